@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { createTextSchema, dateSchema, idSchema, instantSchema } from './common';
+import { defineRoute } from './route';
+
+const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, { error: 'That e-mail address is too long.', abort: true })
+  .regex(z.regexes.email, EMAIL_MESSAGE);
+
+const SIGN_IN_CODE_MESSAGE = 'Enter the eight digits from the e-mail.';
+
+export const signInCodeSchema = z
+  .string(SIGN_IN_CODE_MESSAGE)
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{8}$/, SIGN_IN_CODE_MESSAGE);
+
+export const displayNameSchema = createTextSchema('Your name', 2, 30);
+export const unitsSchema = z.enum(['kg', 'lb'], 'Choose kg or lb.');
+export const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);
+export const userStatusSchema = z.enum(['active', 'suspended', 'blocked', 'deleted']);
+const timeZoneSchema = z
+  .string('The time zone is missing.')
+  .max(64, 'That time zone is not known.');
+
+const userSchema = z.object({
+  id: idSchema,
+  /** The sign-in address. */
+  authId: z.string(),
+  displayName: z.string(),
+  hasChosenName: z.boolean(),
+  birthDate: dateSchema.nullable(),
+  timeZone: z.string(),
+  units: unitsSchema,
+  disclaimerAcceptedAt: instantSchema.nullable(),
+  healthAccess: healthAccessSchema,
+  status: userStatusSchema,
+  suspensionReason: z.string().nullable(),
+  supportEmail: z.string(),
+  createdAt: instantSchema,
+});
+
+export const tokenPairSchema = z.object({ token: z.string(), refreshToken: z.string() });
+
+export type User = z.infer<typeof userSchema>;
+export type Units = z.infer<typeof unitsSchema>;
+export type HealthAccess = z.infer<typeof healthAccessSchema>;
+export type UserStatus = z.infer<typeof userStatusSchema>;
+export type TokenPair = z.infer<typeof tokenPairSchema>;
+
+export const accountRoutes = {
+  requestCode: defineRoute({
+    method: 'POST',
+    path: '/auth/code',
+    access: 'public',
+    summary: 'E-mail a sign-in code',
+    body: z.object({ email: emailSchema }),
+    response: z.object({ expiresInSeconds: z.int() }),
+    status: 202,
+  }),
+  createSession: defineRoute({
+    method: 'POST',
+    path: '/auth/session',
+    access: 'public',
+    summary: 'Exchange a sign-in code for tokens',
+    body: z.object({ email: emailSchema, code: signInCodeSchema }),
+    response: tokenPairSchema.extend({ user: userSchema }),
+  }),
+  refreshSession: defineRoute({
+    method: 'POST',
+    path: '/auth/refresh',
+    access: 'public',
+    summary: 'Rotate the tokens',
+    body: z.object({ refreshToken: z.string().max(200) }),
+    response: tokenPairSchema,
+  }),
+  deleteSession: defineRoute({
+    method: 'DELETE',
+    path: '/auth/session',
+    access: 'account',
+    summary: 'Sign out on this phone, or everywhere',
+    query: z.object({ everywhere: z.stringbool().optional() }),
+  }),
+  getMe: defineRoute({
+    method: 'GET',
+    path: '/me',
+    access: 'account',
+    summary: 'Read the signed-in user',
+    response: userSchema,
+  }),
+  submitBirthDate: defineRoute({
+    method: 'POST',
+    path: '/me/birth-date',
+    access: 'onboarding',
+    summary: 'Pass the age gate',
+    body: z.object({ birthDate: dateSchema, timeZone: timeZoneSchema }),
+    response: userSchema,
+  }),
+  acceptDisclaimer: defineRoute({
+    method: 'POST',
+    path: '/me/consent',
+    access: 'onboarding',
+    summary: 'Accept the health disclaimer and the community rules',
+    body: z.object({ accepted: z.literal(true, 'Accept the disclaimer to continue.') }),
+    response: userSchema,
+  }),
+  updateMe: defineRoute({
+    method: 'PATCH',
+    path: '/me',
+    access: 'user',
+    summary: 'Change the profile',
+    body: z
+      .object({
+        displayName: displayNameSchema,
+        timeZone: timeZoneSchema,
+        units: unitsSchema,
+        healthAccess: healthAccessSchema,
+      })
+      .partial(),
+    response: userSchema,
+  }),
+};

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { metricSchema } from '../challenges';
+import { dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { evidenceSourceSchema, rejectReasonSchema } from './evidence';
+import { defineRoute } from './route';
+
+const challengeStatusSchema = z.enum(['open', 'completed', 'missed']);
+const boardPeriodSchema = z.enum(['today', 'week', 'season'], 'Choose today, week or season.');
+
+const challengeSchema = z.object({
+  id: idSchema,
+  groupId: idSchema,
+  period: z.enum(['daily', 'weekly']),
+  metric: metricSchema,
+  target: z.int(),
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+  verifiedValue: z.int(),
+  status: challengeStatusSchema,
+  completedAt: instantSchema.nullable(),
+  /** True for a week that the viewer joined after its Monday. */
+  isWarmUp: z.boolean(),
+});
+
+const streakSchema = z.object({
+  current: z.int(),
+  best: z.int(),
+  lastCompletedDate: dateSchema.nullable(),
+});
+
+const dayPointsSchema = z.object({
+  dailyChallenge: z.int(),
+  weeklyChallenge: z.int(),
+  steps: z.int(),
+  total: z.int(),
+});
+
+const challengesSchema = z.object({
+  date: dateSchema,
+  steps: z.int(),
+  distanceM: z.int(),
+  points: dayPointsSchema,
+  daily: challengeSchema,
+  weekly: challengeSchema,
+  streak: streakSchema,
+});
+
+const receiptSourceSchema = z.object({
+  source: evidenceSourceSchema,
+  deviceSource: z.string(),
+  steps: z.int(),
+  distanceM: z.int(),
+});
+
+const receiptSchema = challengesSchema.extend({
+  /** Verified sources. What is reported but not counted was seen by another source too. */
+  sources: z.array(
+    receiptSourceSchema.extend({ countedSteps: z.int(), countedDistanceM: z.int() }),
+  ),
+  rejected: z.array(receiptSourceSchema.extend({ id: idSchema, rejectReason: rejectReasonSchema })),
+  pendingCount: z.int(),
+});
+
+const leaderboardRowSchema = z.object({
+  rank: z.int(),
+  userId: idSchema,
+  displayName: z.string(),
+  points: z.int(),
+  streak: z.int(),
+});
+
+const progressSchema = z.object({
+  today: dateSchema,
+  streak: streakSchema,
+  /** The viewer's days in the group over the last twelve weeks, oldest first. */
+  days: z.array(
+    z.object({
+      date: dateSchema,
+      metric: metricSchema,
+      target: z.int(),
+      verifiedValue: z.int(),
+      status: challengeStatusSchema,
+    }),
+  ),
+  /** Every member's totals on the viewer's date. */
+  friends: z.array(
+    z.object({
+      userId: idSchema,
+      displayName: z.string(),
+      steps: z.int(),
+      distanceM: z.int(),
+      lastSyncedAt: instantSchema.nullable(),
+    }),
+  ),
+});
+
+export type BoardPeriod = z.infer<typeof boardPeriodSchema>;
+export type ChallengeStatus = z.infer<typeof challengeStatusSchema>;
+export type Challenge = z.infer<typeof challengeSchema>;
+export type Challenges = z.infer<typeof challengesSchema>;
+export type DayPoints = z.infer<typeof dayPointsSchema>;
+export type Streak = z.infer<typeof streakSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
+export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
+export type Progress = z.infer<typeof progressSchema>;
+
+export const scoreRoutes = {
+  getChallenges: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/challenges',
+    access: 'groupMember',
+    summary: "Read today's and this week's challenge with the viewer's progress",
+    params: idParamsSchema,
+    response: challengesSchema,
+  }),
+  getReceipt: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/receipts/:date',
+    access: 'groupMember',
+    summary: "Explain what counted on one of the viewer's days",
+    params: idParamsSchema.extend({ date: dateSchema }),
+    response: receiptSchema,
+  }),
+  getLeaderboard: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/leaderboard',
+    access: 'groupMember',
+    summary: 'Rank the members; the season board is empty without a championship',
+    params: idParamsSchema,
+    query: z.object({ period: boardPeriodSchema.default('today') }),
+    response: z.object({ rows: z.array(leaderboardRowSchema) }),
+  }),
+  getProgress: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/progress',
+    access: 'groupMember',
+    summary: "Read the viewer's history and each friend's day",
+    params: idParamsSchema,
+    response: progressSchema,
+  }),
+};

@@ -1,0 +1,57 @@
+/** A calendar date as `YYYY-MM-DD`. String order equals date order. */
+export type IsoDate = string;
+
+/** One of a member's days, in epoch milliseconds. `start` is inclusive and `end` exclusive. */
+export interface DayWindow {
+  date: IsoDate;
+  start: number;
+  end: number;
+}
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function toIsoInstant(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
+
+export function toUtcDate(epochMs: number): IsoDate {
+  return toIsoInstant(epochMs).slice(0, 10);
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+/** Negative when `to` is before `from`. */
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** The Monday of the week that contains `date`. */
+export function getWeekStart(date: IsoDate): IsoDate {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return addDays(date, -daysSinceMonday);
+}
+
+/** The Sunday of the week that contains `date`. */
+export function getWeekEnd(date: IsoDate): IsoDate {
+  return addDays(getWeekStart(date), 6);
+}
+
+/** Both bounds are inclusive; the list is empty when `last` is before `first`. */
+export function listDates(first: IsoDate, last: IsoDate): IsoDate[] {
+  const length = Math.max(0, countDaysBetween(first, last) + 1);
+  return Array.from({ length }, (_, index) => addDays(first, index));
+}
+
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second;
+}
+
+/** The date in UTC+14, which no member's date can be ahead of. */
+export function getLatestDateOnEarth(epochMs: number): IsoDate {
+  return toUtcDate(epochMs + 14 * HOUR_MS);
+}

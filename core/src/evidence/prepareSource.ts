@@ -1,0 +1,94 @@
+import { MAX_SAMPLE_VALUE } from '../contracts/evidence';
+import { MAX_SAMPLES_PER_RECORD } from '../limits';
+import { classifyDistance, classifySteps } from './classifyRecords';
+import { calculateDayTotals } from './dayTotals';
+import type { RecordPart } from './deviceSource';
+import {
+  clipMeasurements,
+  mergeMeasurements,
+  roundKeepingTotal,
+  sumValues,
+  type Measurement,
+} from './measurements';
+import {
+  exceedsSpeed,
+  hasImplausibleStride,
+  type HealthRecord,
+  type Interval,
+  type Sample,
+} from './sample';
+import { spreadOverSlots } from './slots';
+
+interface PreparedSource {
+  samplesByPart: Record<RecordPart, Sample[]>;
+  excludedDistanceM: number;
+}
+
+function toWholeSteps(measurements: readonly Measurement[]): Measurement[] {
+  return roundKeepingTotal(measurements).filter(({ value }) => value > 0);
+}
+
+function toStepSample({ start, end, value }: Measurement): Sample {
+  return { start, end, steps: value, distanceM: null };
+}
+
+/** A distance that fails the speed or stride check is left out; the steps stay. */
+function attachDistance(
+  steps: readonly Measurement[],
+  getDistanceM: (steps: Measurement) => number,
+): Sample[] {
+  const distances = roundKeepingTotal(
+    steps.map((measurement) => ({ ...measurement, value: getDistanceM(measurement) })),
+  );
+  return steps.map(toStepSample).map((stepSample, index) => {
+    const sample = { ...stepSample, distanceM: distances[index]?.value ?? null };
+    return exceedsSpeed(sample) || hasImplausibleStride(sample) ? stepSample : sample;
+  });
+}
+
+/** Rounded up and fitted to the wire limits, so that the server rejects them for their cadence. */
+function toBurstSamples(bursts: readonly Measurement[]): Sample[] {
+  return mergeMeasurements(bursts)
+    .slice(0, MAX_SAMPLES_PER_RECORD)
+    .map((burst) =>
+      toStepSample({ ...burst, value: Math.min(Math.ceil(burst.value), MAX_SAMPLE_VALUE) }),
+    );
+}
+
+/** Turns the records of one source into that source's samples for `day`. */
+export function prepareSource(
+  records: readonly HealthRecord[],
+  day: Interval,
+  now: number,
+): PreparedSource {
+  const steps = classifySteps(records, day, now);
+  const slotSteps = toWholeSteps(spreadOverSlots(steps.timed, day));
+  const lumpSteps = toWholeSteps(mergeMeasurements(steps.lumps));
+  const sourceSteps = calculateDayTotals([
+    slotSteps.map(toStepSample),
+    lumpSteps.map(toStepSample),
+  ]).steps;
+
+  const distance = classifyDistance(records, day, now);
+  const timedTotalM = sumValues(distance.timed);
+  const usesDayTotal = distance.dayTotalM > timedTotalM;
+  const slotDistances = new Map(
+    spreadOverSlots(distance.timed, day).map((slot) => [slot.start, slot.value]),
+  );
+
+  const timed = attachDistance(slotSteps, (slot) => {
+    if (usesDayTotal) return (distance.dayTotalM * slot.value) / sourceSteps;
+    return slotDistances.get(slot.start) ?? 0;
+  });
+  const lump = attachDistance(lumpSteps, (lumpMeasurement) => {
+    if (usesDayTotal) return (distance.dayTotalM * lumpMeasurement.value) / sourceSteps;
+    const dayTotalShareM = (distance.dayTotalM * lumpMeasurement.value) / sumValues(lumpSteps);
+    return Math.max(dayTotalShareM, sumValues(clipMeasurements(distance.timed, lumpMeasurement)));
+  });
+
+  const measuredM = Math.round(Math.max(distance.dayTotalM, timedTotalM));
+  return {
+    samplesByPart: { timed, lump, burst: toBurstSamples(steps.bursts) },
+    excludedDistanceM: Math.max(0, measuredM - calculateDayTotals([timed, lump]).distanceM),
+  };
+}
