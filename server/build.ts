@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import manifest from './package.json' with { type: 'json' };
+
+// core is a development dependency, so it is the only package that gets bundled.
+await build({
+  entryPoints: ['src/main.ts'],
+  outfile: 'dist/main.js',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  external: Object.keys(manifest.dependencies),
+});

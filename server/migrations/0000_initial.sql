@@ -1,0 +1,180 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"family_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"token_hash" text NOT NULL,
+	"token_expires_at" timestamp with time zone NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"refresh_expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "sessions_refreshHash_unique" UNIQUE("refresh_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_hash" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_address_hash_purpose_pk" PRIMARY KEY("address_hash","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" text,
+	"display_name" text NOT NULL,
+	"has_chosen_name" boolean DEFAULT false NOT NULL,
+	"birth_date" date,
+	"calendar" jsonb NOT NULL,
+	"units" text DEFAULT 'kg' NOT NULL,
+	"disclaimer_accepted_at" timestamp with time zone,
+	"health_access" text DEFAULT 'unknown' NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"suspension_reason" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
+);
+--> statement-breakpoint
+CREATE TABLE "activity_evidence" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "activity_evidence_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"device_source" text NOT NULL,
+	"date" date NOT NULL,
+	"steps" integer NOT NULL,
+	"distance_m" integer NOT NULL,
+	"samples" jsonb NOT NULL,
+	"span" jsonb NOT NULL,
+	"submitted_at" timestamp with time zone NOT NULL,
+	"verdict" text DEFAULT 'pending' NOT NULL,
+	"reject_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "feed_preferences" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"read_up_to" timestamp (3) with time zone,
+	CONSTRAINT "feed_preferences_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"author_id" uuid,
+	"kind" text NOT NULL,
+	"body" text NOT NULL,
+	"image_id" uuid,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"erased" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"image_id" uuid,
+	"owner_id" uuid NOT NULL,
+	"invite_code" text NOT NULL,
+	"invite_expires_at" timestamp with time zone NOT NULL,
+	"max_members" integer NOT NULL,
+	"challenge_rules" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "groups_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	"joined_date" date NOT NULL,
+	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"subject_hash" text NOT NULL,
+	"name" text NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "rate_limit_counters_subject_hash_name_pk" PRIMARY KEY("subject_hash","name")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "day_scores" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"steps" integer NOT NULL,
+	"distance_m" integer NOT NULL,
+	"daily_value" integer NOT NULL,
+	"daily_completed_at" timestamp with time zone,
+	"weekly_completed_at" timestamp with time zone,
+	"points" integer NOT NULL,
+	CONSTRAINT "day_scores_user_id_group_id_date_pk" PRIMARY KEY("user_id","group_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "streaks" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"current" integer NOT NULL,
+	"best" integer NOT NULL,
+	"last_completed_date" date,
+	"expires_at" timestamp with time zone,
+	CONSTRAINT "streaks_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_evidence" ADD CONSTRAINT "activity_evidence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_preferences" ADD CONSTRAINT "feed_preferences_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_preferences" ADD CONSTRAINT "feed_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_scores" ADD CONSTRAINT "day_scores_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_scores" ADD CONSTRAINT "day_scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streaks" ADD CONSTRAINT "streaks_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streaks" ADD CONSTRAINT "streaks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_family_id_index" ON "sessions" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "sessions_refresh_expires_at_index" ON "sessions" USING btree ("refresh_expires_at");--> statement-breakpoint
+CREATE INDEX "activity_evidence_user_id_date_index" ON "activity_evidence" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "activity_evidence_user_id_submitted_at_index" ON "activity_evidence" USING btree ("user_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "activity_evidence_pending_index" ON "activity_evidence" USING btree ("user_id","sequence") WHERE "activity_evidence"."verdict" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_group_id_created_at_index" ON "messages" USING btree ("group_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_group_id_changed_at_index" ON "messages" USING btree ("group_id","changed_at");--> statement-breakpoint
+CREATE INDEX "messages_author_id_index" ON "messages" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "messages_image_id_index" ON "messages" USING btree ("image_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "images_group_id_index" ON "images" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "images_uploader_id_index" ON "images" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "rate_limit_counters_expires_at_index" ON "rate_limit_counters" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "day_scores_board_index" ON "day_scores" USING btree ("group_id","date","user_id","points","steps");--> statement-breakpoint
+CREATE INDEX "streaks_user_id_index" ON "streaks" USING btree ("user_id");

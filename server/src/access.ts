@@ -1,0 +1,118 @@
+import { idSchema } from '@wayfellow/core/contracts/common';
+import type { Role } from '@wayfellow/core/contracts/groups';
+import type { AccessLevel } from '@wayfellow/core/contracts/route';
+import type { IsoDate } from '@wayfellow/core/dates';
+import { and, eq, sql } from 'drizzle-orm';
+import type { ServerContext } from './context';
+import { definePreparedQuery } from './database';
+import { ApiError, createNotFoundError, createUnauthorizedError } from './lib/apiError';
+import { getMemberDate, type MemberCalendar } from './lib/memberCalendar';
+import { hashToken } from './lib/secrets';
+import { sessions, users, type UserRow } from './modules/accounts/tables';
+import { memberships } from './modules/groups/tables';
+
+export interface Viewer {
+  id: string;
+  displayName: string;
+  calendar: MemberCalendar;
+  /** The viewer's own date when the request arrived. */
+  today: IsoDate;
+  sessionFamilyId: string;
+  tokenExpiresAt: number;
+}
+
+export interface ViewerMembership {
+  groupId: string;
+  role: Role;
+  joinedDate: IsoDate;
+}
+
+interface AccessGrant {
+  viewer: Viewer;
+  membership: ViewerMembership | null;
+}
+
+type MemberAccessLevel = Exclude<AccessLevel, 'public' | 'moderator'>;
+type AccountGates = Pick<UserRow, 'status'> & { hasBirthDate: boolean; hasConsented: boolean };
+
+const getCallerQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: users.id,
+      displayName: users.displayName,
+      status: users.status,
+      calendar: users.calendar,
+      hasBirthDate: sql<boolean>`${users.birthDate} is not null`,
+      hasConsented: sql<boolean>`${users.disclaimerAcceptedAt} is not null`,
+      sessionFamilyId: sessions.familyId,
+      tokenExpiresAt: sessions.tokenExpiresAt,
+      role: memberships.role,
+      joinedDate: memberships.joinedDate,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.groupId, sql.placeholder('groupId')),
+        eq(memberships.userId, users.id),
+        eq(memberships.status, 'active'),
+      ),
+    )
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('get_caller'),
+);
+
+export function createUnderAgeError(): ApiError {
+  return new ApiError(403, 'under_age', 'Wayfellow is for adults aged 18 and over.');
+}
+
+export function createAgeGateError(): ApiError {
+  return new ApiError(403, 'birth_date_required', 'Confirm your birth date first.');
+}
+
+function assertAccountGates(account: AccountGates, level: MemberAccessLevel): void {
+  if (level === 'account') return;
+  if (account.status === 'blocked') throw createUnderAgeError();
+  if (account.status === 'suspended' && level !== 'ownData') {
+    throw new ApiError(403, 'suspended', 'This account is suspended.');
+  }
+  if (level === 'onboarding') return;
+  if (!account.hasBirthDate) throw createAgeGateError();
+  if (!account.hasConsented) {
+    throw new ApiError(403, 'consent_required', 'Accept the health disclaimer first.');
+  }
+}
+
+/** Decides a member's access for routes, images and sockets alike; throws an ApiError to refuse. */
+export async function authorizeMember(
+  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
+  token: string | undefined,
+  level: MemberAccessLevel,
+  requestedGroupId?: string,
+): Promise<AccessGrant> {
+  if (!token) throw createUnauthorizedError();
+  const groupId = idSchema.optional().safeParse(requestedGroupId).data ?? null;
+  const [caller] = await getCallerQuery(db).execute({ tokenHash: hashToken(token), groupId });
+  const now = clock.now();
+  if (!caller || caller.status === 'deleted' || caller.tokenExpiresAt.getTime() <= now) {
+    throw createUnauthorizedError();
+  }
+  assertAccountGates(caller, level);
+
+  const viewer: Viewer = {
+    id: caller.id,
+    displayName: caller.displayName,
+    calendar: caller.calendar,
+    today: getMemberDate(caller.calendar, now),
+    sessionFamilyId: caller.sessionFamilyId,
+    tokenExpiresAt: caller.tokenExpiresAt.getTime(),
+  };
+  if (level !== 'groupMember' && level !== 'groupOwner') return { viewer, membership: null };
+
+  if (!groupId || !caller.role || !caller.joinedDate) throw createNotFoundError();
+  if (level === 'groupOwner' && caller.role !== 'owner') {
+    throw new ApiError(403, 'owner_only', "Only the group's owner can do that.");
+  }
+  return { viewer, membership: { groupId, role: caller.role, joinedDate: caller.joinedDate } };
+}

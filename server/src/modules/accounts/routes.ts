@@ -1,0 +1,42 @@
+import { accountRoutes } from '@wayfellow/core/contracts/accounts';
+import { SECOND_MS } from '@wayfellow/core/dates';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../../context';
+import { addRoute } from '../../lib/addRoute';
+import { endSessions, refreshSession, startSession } from './sessions';
+import { CODE_LIFETIME_MS, consumeSignInCode, sendSignInCode } from './signInCodes';
+import {
+  acceptDisclaimer,
+  findOrCreateUser,
+  getUser,
+  submitBirthDate,
+  updateProfile,
+} from './users';
+
+export function registerAccountRoutes(app: FastifyInstance, context: ServerContext): void {
+  addRoute(app, accountRoutes.requestCode, async ({ body, ip }) => {
+    await sendSignInCode(context, { email: body.email, ip, purpose: 'app' });
+    return { expiresInSeconds: CODE_LIFETIME_MS / SECOND_MS };
+  });
+  addRoute(app, accountRoutes.createSession, async ({ body }) => {
+    await consumeSignInCode(context, { ...body, purpose: 'app' });
+    const user = await findOrCreateUser(context, body.email);
+    return { ...(await startSession(context, user.id)), user };
+  });
+  addRoute(app, accountRoutes.refreshSession, ({ body }) =>
+    refreshSession(context, body.refreshToken),
+  );
+  addRoute(app, accountRoutes.deleteSession, ({ viewer, query }) =>
+    endSessions(context, viewer, query),
+  );
+  addRoute(app, accountRoutes.getMe, ({ viewer }) => getUser(context, viewer.id));
+  addRoute(app, accountRoutes.submitBirthDate, ({ viewer, body }) =>
+    submitBirthDate(context, viewer.id, body),
+  );
+  addRoute(app, accountRoutes.acceptDisclaimer, ({ viewer }) =>
+    acceptDisclaimer(context, viewer.id),
+  );
+  addRoute(app, accountRoutes.updateMe, ({ viewer, body }) =>
+    updateProfile(context, viewer.id, body),
+  );
+}

@@ -1,0 +1,104 @@
+import { randomInt } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { ApiError } from '../../lib/apiError';
+import { hashWithKey } from '../../lib/secrets';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits/service';
+import { signInCodes, type CodePurpose } from './tables';
+
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const MAX_CODE_ATTEMPTS = 5;
+
+const MAIL_WORDING: Record<CodePurpose, { subject: string; action: string }> = {
+  app: { subject: 'Your Wayfellow sign-in code', action: 'sign in to Wayfellow' },
+  console: { subject: 'Your Wayfellow console code', action: "open the moderators' console" },
+  deletion: { subject: 'Your Wayfellow deletion code', action: 'delete your Wayfellow account' },
+};
+
+interface CodeRequest {
+  email: string;
+  ip: string;
+  purpose: CodePurpose;
+}
+
+function listCodeLimits({ settings }: ServerContext, { email, ip }: CodeRequest): RateLimit[] {
+  return [
+    {
+      name: 'code_ip',
+      subject: ip,
+      maxCount: settings.SIGN_IN_CODES_PER_IP_HOUR,
+      windowMs: HOUR_MS,
+    },
+    {
+      name: 'code_address',
+      subject: email,
+      maxCount: settings.SIGN_IN_CODES_PER_ADDRESS_HOUR,
+      windowMs: HOUR_MS,
+    },
+  ];
+}
+
+/** Replaces any earlier code for the same address and purpose. */
+export async function sendSignInCode(context: ServerContext, request: CodeRequest): Promise<void> {
+  const { db, clock, mailer, settings, log } = context;
+  const { email, purpose } = request;
+  const limits = listCodeLimits(context, request);
+  for (const limit of limits) await consumeRateLimit(context, limit);
+
+  const code = String(randomInt(100_000_000)).padStart(8, '0');
+  const codeColumns = {
+    codeHash: hashWithKey(settings.SECRET_KEY, `${email} ${code}`),
+    attemptCount: 0,
+    expiresAt: new Date(clock.now() + CODE_LIFETIME_MS),
+  };
+  await db
+    .insert(signInCodes)
+    .values({ addressHash: hashWithKey(settings.SECRET_KEY, email), purpose, ...codeColumns })
+    .onConflictDoUpdate({
+      target: [signInCodes.addressHash, signInCodes.purpose],
+      set: codeColumns,
+    });
+
+  const { subject, action } = MAIL_WORDING[purpose];
+  const text = `Enter this code to ${action}:\n\n${code}\n\nIt works once, for ten minutes. If you didn't ask for it, you can ignore this e-mail.\n`;
+  try {
+    await mailer.send({ to: email, subject, text });
+  } catch (error) {
+    log.error({ err: error }, 'Could not send a sign-in code');
+    // A mail outage must not lock the address out once it is over.
+    for (const limit of limits) await refundRateLimit(context, limit);
+    await db.delete(signInCodes).where(eq(signInCodes.codeHash, codeColumns.codeHash));
+    throw new ApiError(503, 'mail_unavailable', "We couldn't send the e-mail. Try again shortly.", {
+      retryAfterSeconds: 30,
+    });
+  }
+}
+
+/** Uses up the code, or throws. Each step is one statement, so races gain no extra attempts. */
+export async function consumeSignInCode(
+  { db, clock, settings }: ServerContext,
+  { email, code, purpose }: { email: string; code: string; purpose: CodePurpose },
+): Promise<void> {
+  const isRequestedCode = and(
+    eq(signInCodes.addressHash, hashWithKey(settings.SECRET_KEY, email)),
+    eq(signInCodes.purpose, purpose),
+    gt(signInCodes.expiresAt, new Date(clock.now())),
+  );
+  const attempt = await db
+    .update(signInCodes)
+    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
+    .where(and(isRequestedCode, lt(signInCodes.attemptCount, MAX_CODE_ATTEMPTS)));
+  if (attempt.rowCount) {
+    const codeHash = hashWithKey(settings.SECRET_KEY, `${email} ${code}`);
+    const match = await db
+      .delete(signInCodes)
+      .where(and(isRequestedCode, eq(signInCodes.codeHash, codeHash)));
+    if (match.rowCount) return;
+  }
+  throw new ApiError(
+    401,
+    'code_invalid',
+    'That code is wrong or has expired. Check it, or ask for a new one.',
+  );
+}

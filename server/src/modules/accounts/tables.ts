@@ -1,0 +1,69 @@
+import type { HealthAccess, Units, UserStatus } from '@wayfellow/core/contracts/accounts';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { MemberCalendar } from '../../lib/memberCalendar';
+
+/** A deleted user keeps an anonymous row, so that messages and final standings keep their ids. */
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** The normalised e-mail address; null once deleted. */
+  authId: text().unique(),
+  displayName: text().notNull(),
+  hasChosenName: boolean().notNull().default(false),
+  birthDate: date(),
+  calendar: jsonb().$type<MemberCalendar>().notNull(),
+  units: text().$type<Units>().notNull().default('kg'),
+  disclaimerAcceptedAt: timestamp({ withTimezone: true }),
+  healthAccess: text().$type<HealthAccess>().notNull().default('unknown'),
+  status: text().$type<UserStatus>().notNull().default('active'),
+  suspensionReason: text(),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export type UserRow = typeof users.$inferSelect;
+
+/** One row per issued token pair. A family is one sign-in and all its rotations. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    familyId: uuid().notNull(),
+    parentId: uuid(),
+    tokenHash: text().notNull().unique(),
+    tokenExpiresAt: timestamp({ withTimezone: true }).notNull(),
+    refreshHash: text().notNull().unique(),
+    refreshExpiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index().on(table.familyId),
+    index().on(table.refreshExpiresAt),
+  ],
+);
+
+export type CodePurpose = 'app' | 'console' | 'deletion';
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    addressHash: text().notNull(),
+    purpose: text().$type<CodePurpose>().notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.addressHash, table.purpose] })],
+);

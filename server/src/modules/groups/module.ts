@@ -1,0 +1,7 @@
+import type { ServerModule } from '../../context';
+
+export const groupsModule: ServerModule = {
+  register() {},
+  exportUserData: async () => ({}),
+  async eraseUserData() {},
+};

@@ -1,0 +1,47 @@
+import type { ChallengeRule } from '@wayfellow/core/challenges';
+import type { Role } from '@wayfellow/core/contracts/groups';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+
+export const groups = pgTable('groups', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  imageId: uuid(),
+  ownerId: uuid()
+    .notNull()
+    .references(() => users.id),
+  inviteCode: text().notNull().unique(),
+  inviteExpiresAt: timestamp({ withTimezone: true }).notNull(),
+  maxMembers: integer().notNull(),
+  /** Every challenge of the group is derived from these. */
+  challengeRules: jsonb().$type<ChallengeRule[]>().notNull(),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text().$type<Role>().notNull(),
+    status: text().$type<'active' | 'removed' | 'left'>().notNull(),
+    joinedAt: timestamp({ withTimezone: true }).notNull(),
+    /** The member's own date at `joinedAt`: the first date that scores. Rejoining resets both. */
+    joinedDate: date().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);

@@ -1,0 +1,7 @@
+import type { ServerModule } from '../../context';
+
+export const imagesModule: ServerModule = {
+  register() {},
+  exportUserData: async () => ({}),
+  async eraseUserData() {},
+};

@@ -1,0 +1,24 @@
+import { customType, index, integer, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { groups } from '../groups/tables';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const images = pgTable(
+  'images',
+  {
+    id: uuid().primaryKey(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    uploaderId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** JPEG, re-encoded without metadata. */
+    content: bytea().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.groupId), index().on(table.uploaderId)],
+);

@@ -1,0 +1,73 @@
+import { findChallengeTarget, type ChallengePeriod } from '@wayfellow/core/challenges';
+import type { Challenge, Challenges } from '@wayfellow/core/contracts/scores';
+import {
+  getLaterDate,
+  getWeekEnd,
+  getWeekStart,
+  toIsoInstant,
+  type IsoDate,
+} from '@wayfellow/core/dates';
+import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
+import { calculateDayPoints, getChallengeStatus, getMetricValue } from '@wayfellow/core/points';
+import { v5 as createNameBasedUuid } from 'uuid';
+import type { Viewer, ViewerMembership } from '../../access';
+import type { ServerContext } from '../../context';
+import { getDayEnd, getDayWindow } from '../../lib/memberCalendar';
+import { getMemberScores } from './memberScores';
+
+/** Challenges are derived from the group's rules, so they exist without any job having run. */
+export async function getChallenges(
+  context: ServerContext,
+  viewer: Viewer,
+  { groupId, joinedDate }: ViewerMembership,
+  date: IsoDate,
+): Promise<Challenges> {
+  const weekStart = getWeekStart(date);
+  const weekEnd = getWeekEnd(date);
+  const { rules, streak, days } = await getMemberScores(context, {
+    groupId,
+    userId: viewer.id,
+    firstDate: getLaterDate(weekStart, joinedDate),
+    lastDate: weekEnd,
+  });
+  const day = days.find((score) => score.date === date);
+
+  function buildChallenge(
+    period: ChallengePeriod,
+    firstDate: IsoDate,
+    lastDate: IsoDate,
+    completedAt: Date | null | undefined,
+  ): Challenge {
+    const { metric, target } = findChallengeTarget(rules, period, firstDate);
+    return {
+      id: createNameBasedUuid(`${period} ${firstDate}`, groupId),
+      groupId,
+      period,
+      metric,
+      target,
+      startsAt: toIsoInstant(getDayWindow(viewer.calendar, firstDate).start),
+      endsAt: toIsoInstant(getDayEnd(viewer.calendar, lastDate)),
+      verifiedValue:
+        period === 'daily' ? (day?.dailyValue ?? 0) : getMetricValue(sumSamples(days), metric),
+      status: getChallengeStatus(Boolean(completedAt), lastDate < viewer.today),
+      completedAt: completedAt?.toISOString() ?? null,
+      isWarmUp: joinedDate > firstDate,
+    };
+  }
+
+  const steps = day?.steps ?? 0;
+  const weeklyCompletedAt = days.find((score) => score.weeklyCompletedAt)?.weeklyCompletedAt;
+  return {
+    date,
+    steps,
+    distanceM: day?.distanceM ?? 0,
+    points: calculateDayPoints({
+      steps,
+      completesDaily: Boolean(day?.dailyCompletedAt),
+      completesWeekly: Boolean(day?.weeklyCompletedAt),
+    }),
+    daily: buildChallenge('daily', date, date, day?.dailyCompletedAt),
+    weekly: buildChallenge('weekly', weekStart, weekEnd, weeklyCompletedAt),
+    streak,
+  };
+}

@@ -1,0 +1,74 @@
+import { findChallengeTarget } from '@wayfellow/core/challenges';
+import type { Progress } from '@wayfellow/core/contracts/scores';
+import { addDays, getLaterDate, getWeekStart, listDates } from '@wayfellow/core/dates';
+import { getChallengeStatus } from '@wayfellow/core/points';
+import { and, desc, eq, gte, max, sql } from 'drizzle-orm';
+import type { Viewer, ViewerMembership } from '../../access';
+import type { ServerContext } from '../../context';
+import { definePreparedQuery } from '../../database';
+import { users } from '../accounts/tables';
+import { activityEvidence } from '../evidence/tables';
+import { memberships } from '../groups/tables';
+import { getMemberScores } from './memberScores';
+import { dayScores } from './tables';
+
+const HISTORY_WEEK_COUNT = 12;
+
+const getFriendsQuery = definePreparedQuery((db) => {
+  const latestSubmission = db
+    .select({ submittedAt: max(activityEvidence.submittedAt) })
+    .from(activityEvidence)
+    .where(eq(activityEvidence.userId, users.id));
+  const steps = sql<number>`coalesce(${dayScores.steps}, 0)`;
+  return db
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      steps,
+      distanceM: sql<number>`coalesce(${dayScores.distanceM}, 0)`,
+      lastSyncedAt: sql`${latestSubmission}`.mapWith((value: string): string | null =>
+        new Date(value).toISOString(),
+      ),
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(
+      dayScores,
+      and(
+        eq(dayScores.groupId, memberships.groupId),
+        eq(dayScores.userId, users.id),
+        eq(dayScores.date, sql.placeholder('today')),
+        gte(dayScores.date, memberships.joinedDate),
+      ),
+    )
+    .where(
+      and(eq(memberships.groupId, sql.placeholder('groupId')), eq(memberships.status, 'active')),
+    )
+    .orderBy(desc(steps), users.displayName)
+    .prepare('list_friend_progress');
+});
+
+export async function getProgress(
+  context: ServerContext,
+  { id: userId, today }: Viewer,
+  { groupId, joinedDate }: ViewerMembership,
+): Promise<Progress> {
+  const historyStart = addDays(getWeekStart(today), -7 * (HISTORY_WEEK_COUNT - 1));
+  const firstDate = getLaterDate(historyStart, joinedDate);
+  const [scores, friends] = await Promise.all([
+    getMemberScores(context, { groupId, userId, firstDate, lastDate: today }),
+    getFriendsQuery(context.db).execute({ groupId, today }),
+  ]);
+
+  const scoresByDate = new Map(scores.days.map((score) => [score.date, score]));
+  const days = listDates(firstDate, today).map((date) => {
+    const score = scoresByDate.get(date);
+    return {
+      date,
+      ...findChallengeTarget(scores.rules, 'daily', date),
+      verifiedValue: score?.dailyValue ?? 0,
+      status: getChallengeStatus(Boolean(score?.dailyCompletedAt), date < today),
+    };
+  });
+  return { today, streak: scores.streak, days, friends };
+}

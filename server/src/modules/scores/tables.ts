@@ -1,0 +1,59 @@
+import { date, index, integer, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { groups } from '../groups/tables';
+
+/**
+ * One row per group, member and day with verified activity. A leaver's rows stay, so readers
+ * filter on an active membership and on `date >= joinedDate`.
+ */
+export const dayScores = pgTable(
+  'day_scores',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    date: date().notNull(),
+    steps: integer().notNull(),
+    distanceM: integer().notNull(),
+    /** The daily challenge's metric, from evidence that arrived within its 48 hours. */
+    dailyValue: integer().notNull(),
+    dailyCompletedAt: timestamp({ withTimezone: true }),
+    /** Set on the one day on which the week's running total reached the target. */
+    weeklyCompletedAt: timestamp({ withTimezone: true }),
+    points: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.groupId, table.date] }),
+    // Covers the boards' sums, so they need no heap reads.
+    index('day_scores_board_index').on(
+      table.groupId,
+      table.date,
+      table.userId,
+      table.points,
+      table.steps,
+    ),
+  ],
+);
+
+/** Derived from `dayScores` by the same function that writes them. */
+export const streaks = pgTable(
+  'streaks',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The run that ends on `lastCompletedDate`. */
+    current: integer().notNull(),
+    best: integer().notNull(),
+    lastCompletedDate: date(),
+    /** The end of the member's day after `lastCompletedDate`; `current` reads as 0 from then on. */
+    expiresAt: timestamp({ withTimezone: true }),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);

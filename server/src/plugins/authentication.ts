@@ -1,0 +1,57 @@
+import type { AccessLevel } from '@wayfellow/core/contracts/route';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { authorizeMember, type Viewer, type ViewerMembership } from '../access';
+import type { ServerContext } from '../context';
+import { createUnauthorizedError } from '../lib/apiError';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: AccessLevel;
+    /** Maps the `:id` parameter to its group, where `:id` is not itself a group id. */
+    findGroupId?: (context: ServerContext, id: string) => Promise<string | undefined>;
+  }
+  interface FastifyRequest {
+    viewer: Viewer | null;
+    membership: ViewerMembership | null;
+  }
+}
+
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+/** Browsers cannot set headers on a WebSocket, so they send the subprotocols `bearer, TOKEN`. */
+export function readBearerToken({ headers }: FastifyRequest): string | undefined {
+  const credentials = headers.authorization ?? headers['sec-websocket-protocol'];
+  return credentials?.match(/^bearer[, ]+(\S+)$/i)?.[1];
+}
+
+async function findRequestedGroupId(
+  context: ServerContext,
+  request: FastifyRequest,
+): Promise<string | undefined> {
+  const { id } = request.params as { id?: string };
+  if (!id || !UUID_PATTERN.test(id)) return undefined;
+  const { findGroupId } = request.routeOptions.config;
+  return findGroupId ? findGroupId(context, id) : id;
+}
+
+/** Checks each route's declared access level before the body is read. */
+export function registerAuthentication(app: FastifyInstance, context: ServerContext): void {
+  app.decorateRequest('viewer', null);
+  app.decorateRequest('membership', null);
+
+  app.addHook('onRoute', (route) => {
+    if (!route.config?.access) {
+      throw new Error(`Route ${route.method} ${route.url} does not declare config.access`);
+    }
+  });
+
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (request.is404 || access === 'public') return;
+    if (!access || access === 'moderator') throw createUnauthorizedError();
+    const groupId = await findRequestedGroupId(context, request);
+    const grant = await authorizeMember(context, readBearerToken(request), access, groupId);
+    request.viewer = grant.viewer;
+    request.membership = grant.membership;
+  });
+}

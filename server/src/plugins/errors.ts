@@ -1,0 +1,39 @@
+import type { ErrorResponse } from '@wayfellow/core/contracts/common';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { ApiError, createNotFoundError } from '../lib/apiError';
+
+const MAX_REPORTED_FIELDS = 20;
+
+function toValidationError(issues: NonNullable<FastifyError['validation']>): ApiError {
+  const fields: Record<string, string> = {};
+  for (const issue of issues.slice(0, MAX_REPORTED_FIELDS)) {
+    const fieldPath = issue.instancePath.slice(1).replaceAll('/', '.') || 'body';
+    fields[fieldPath] ??= issue.message ?? 'That value is not valid.';
+  }
+  return new ApiError(422, 'invalid', issues[0]?.message ?? 'That is not valid.', { fields });
+}
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return toValidationError(error.validation);
+  if (error.statusCode === 413) return new ApiError(413, 'too_large', 'That is too large to send.');
+  if (error.statusCode === 403) return new ApiError(403, 'forbidden', 'That is not allowed.');
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError(422, 'unreadable', "The request's format could not be read.");
+  }
+  return new ApiError(500, 'internal', 'Something went wrong on our side. Please try again.');
+}
+
+export function registerErrorHandler(app: FastifyInstance): void {
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError();
+  });
+
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { statusCode, code, message, details } = toApiError(error);
+    if (statusCode === 500) request.log.error({ err: error }, 'Request failed');
+    if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+    const response: ErrorResponse = { error: { code, message, fields: details.fields } };
+    return reply.code(statusCode).type('application/json').send(response);
+  });
+}

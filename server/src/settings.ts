@@ -1,0 +1,67 @@
+import { emailSchema } from '@wayfellow/core/contracts/accounts';
+import { z } from 'zod';
+
+function isLoopback(url: URL): boolean {
+  return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(url.hostname);
+}
+
+/** Makes STARTTLS mandatory on `smtp:`, so that a sign-in code never crosses a network in clear. */
+function requireSmtpTls(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (url.protocol === 'smtp:' && !isLoopback(url)) {
+    url.searchParams.set('requireTLS', 'true');
+    url.searchParams.delete('ignoreTLS');
+    url.searchParams.delete('opportunisticTLS');
+  }
+  return url.href;
+}
+
+const commaListSchema = z
+  .string()
+  .default('')
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
+    .transform(requireSmtpTls),
+  MAIL_FROM: z.string('is required').includes('@', 'must contain an e-mail address'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an https:// URL', abort: true })
+    .refine(
+      (url) => url.startsWith('https:') || isLoopback(new URL(url)),
+      'must use https unless the host is loopback',
+    )
+    .transform((url) => url.replace(/\/+$/, '')),
+  SUPPORT_EMAIL: emailSchema,
+  SECRET_KEY: z.string('is required').min(32, 'must have at least 32 characters'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: commaListSchema,
+  CORS_ORIGINS: commaListSchema,
+  MODERATOR_EMAILS: commaListSchema.pipe(z.array(emailSchema)),
+  LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
+  METRICS_PORT: positiveIntegerSchema.optional(),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(12),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: commaListSchema,
+  APP_STORE_URL: z.httpUrl().optional(),
+  PLAY_STORE_URL: z.httpUrl().optional(),
+  SIGN_IN_CODES_PER_ADDRESS_HOUR: positiveIntegerSchema.default(5),
+  SIGN_IN_CODES_PER_IP_HOUR: positiveIntegerSchema.default(100),
+  WRONG_INVITES_PER_HOUR: positiveIntegerSchema.default(10),
+  MESSAGES_PER_MINUTE: positiveIntegerSchema.default(120),
+  REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const result = settingsSchema.safeParse(environment);
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new Error(`Invalid settings:\n${lines.join('\n')}`);
+}
