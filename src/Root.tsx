@@ -1,0 +1,18 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { AppProviders } from '@/features/shell/AppProviders';
+import type { AppRuntime } from '@/lib/appContext';
+
+void preventAutoHideAsync();
+
+const routes = require.context('../app');
+
+/** The whole app. An entry point hands it the device's services and the client built on them. */
+export function Root(runtime: AppRuntime): ReactElement {
+  return (
+    <AppProviders runtime={runtime}>
+      <ExpoRoot context={routes} />
+    </AppProviders>
+  );
+}

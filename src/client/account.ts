@@ -1,0 +1,72 @@
+import type { Api } from './api';
+import { createHealthSync, type HealthSync } from './healthSync';
+import type { Profile } from './profile';
+import { createWriteQueue, type WriteQueue } from './queue/writeQueue';
+import type { ClientServices, KeyValueStorage } from './services';
+import type { Session } from './session';
+import { createSocketClient, type SocketClient } from './socket/socketClient';
+import { createAccountStorage } from './storedValue';
+import { createVerdictTracker, type VerdictTracker } from './verdictTracker';
+
+/** Everything that belongs to one signed-in account. Another account shares none of it. */
+export interface Account {
+  userId: string;
+  api: Api;
+  session: Session;
+  profile: Profile;
+  storage: KeyValueStorage;
+  queue: WriteQueue;
+  socket: SocketClient;
+  verdicts: VerdictTracker;
+  healthSync: HealthSync;
+  /** Ends timers and connections; stored data stays. */
+  stop(): void;
+  /** Deletes the account's cache, queue and files from the phone. */
+  erase(): Promise<void>;
+}
+
+export async function openAccount(
+  services: ClientServices,
+  session: Session,
+  profile: Profile,
+): Promise<Account> {
+  const { api } = session;
+  const userId = profile.store.getState().id;
+  const accountStorage = createAccountStorage(services.storage, userId);
+  let isErased = false;
+  const storage: KeyValueStorage = {
+    ...accountStorage,
+    // A throttled cache write can arrive after the erasure.
+    async setItem(key, value) {
+      if (!isErased) await accountStorage.setItem(key, value);
+    },
+  };
+
+  const socket = createSocketClient(services, session);
+  const verdicts = createVerdictTracker(api, socket);
+  const queue = await createWriteQueue({ services, api, storage, verdicts });
+  const healthSync = await createHealthSync({ services, api, storage, verdicts, profile });
+
+  return {
+    userId,
+    api,
+    session,
+    profile,
+    storage,
+    queue,
+    socket,
+    verdicts,
+    healthSync,
+    stop() {
+      session.end();
+      queue.stop();
+      socket.disconnect();
+      verdicts.stop();
+    },
+    async erase() {
+      await queue.discardAll();
+      isErased = true;
+      for (const key of await storage.getAllKeys()) await storage.removeItem(key);
+    },
+  };
+}

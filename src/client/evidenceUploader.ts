@@ -1,0 +1,70 @@
+import hashText from '@emotion/hash';
+import { evidenceRoutes, type Evidence } from '@wayfellow/core/contracts/evidence';
+import { toSubmission, type EvidenceDraft } from '@wayfellow/core/evidence/submission';
+import type { WriteContext } from './queue/writeKind';
+import { isRefusal } from './requestError';
+import { createStoredValue } from './storedValue';
+
+interface SentRecord {
+  evidenceId: string;
+  draftHash: string;
+}
+
+interface EvidenceUploader {
+  /** Sends the drafts that differ from what was last sent, and returns their evidence ids. */
+  uploadChanged(drafts: readonly EvidenceDraft[]): Promise<string[]>;
+  waitForRejections(evidenceIds: readonly string[]): Promise<Evidence[]>;
+}
+
+export function createEvidenceUploader({
+  services,
+  api,
+  storage,
+  verdicts,
+}: WriteContext): EvidenceUploader {
+  const storedRecords = createStoredValue<SentRecord[]>(storage, 'sentEvidence');
+
+  async function forgetRecord(evidenceId: string): Promise<void> {
+    const sentRecords = (await storedRecords.read()) ?? [];
+    await storedRecords.write(sentRecords.filter((record) => record.evidenceId !== evidenceId));
+  }
+
+  return {
+    async uploadChanged(drafts) {
+      const draftsByHash = new Map(drafts.map((draft) => [hashText(JSON.stringify(draft)), draft]));
+      const earlierRecords = (await storedRecords.read()) ?? [];
+      const sentRecords = earlierRecords.filter((record) => draftsByHash.has(record.draftHash));
+      const evidenceIds: string[] = [];
+      let refusal: unknown;
+
+      for (const [draftHash, draft] of draftsByHash) {
+        if (sentRecords.some((record) => record.draftHash === draftHash)) continue;
+        const evidenceId = services.createId();
+        try {
+          await api.call(evidenceRoutes.submitEvidence, { body: toSubmission(evidenceId, draft) });
+        } catch (error) {
+          // One refused record must not keep the other sources and days from counting.
+          if (!isRefusal(error)) throw error;
+          refusal = error;
+          continue;
+        }
+        evidenceIds.push(evidenceId);
+        sentRecords.push({ evidenceId, draftHash });
+        await storedRecords.write(sentRecords);
+      }
+      if (refusal) throw refusal;
+      return evidenceIds;
+    },
+
+    async waitForRejections(evidenceIds) {
+      const rejections: Evidence[] = [];
+      for (const evidence of await Promise.all(evidenceIds.map(verdicts.waitForVerdict))) {
+        if (evidence?.verdict !== 'rejected') continue;
+        rejections.push(evidence);
+        // Samples from a phone whose clock runs fast pass later, so the next sync resends them.
+        if (evidence.rejectReason === 'outside_window') await forgetRecord(evidence.id);
+      }
+      return rejections;
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import type { Api } from '../api';
+import type { ClientServices, KeyValueStorage } from '../services';
+import type { VerdictTracker } from '../verdictTracker';
+
+export interface WriteContext {
+  services: ClientServices;
+  api: Api;
+  storage: KeyValueStorage;
+  verdicts: VerdictTracker;
+}
+
+/** `Payload` is stored as JSON, so changing it changes the phone store's format. */
+export interface WriteKind<Payload, Result> {
+  /** Must be idempotent: it runs again when a reply is lost. `writeId` stays the same. */
+  send(context: WriteContext, payload: Payload, writeId: string): Promise<Result>;
+  /** Releases what the payload refers to, after the write is sent or discarded. */
+  release?(context: WriteContext, payload: Payload): Promise<void>;
+}
+
+export function defineWriteKind<Payload, Result>(
+  kind: WriteKind<Payload, Result>,
+): WriteKind<Payload, Result> {
+  return kind;
+}

@@ -1,0 +1,22 @@
+import { feedWrites } from './feedWrites';
+import { liveSessionWrites } from './liveSessionWrites';
+import { weightWrites } from './weightWrites';
+
+export const writeKinds = { ...liveSessionWrites, ...weightWrites, ...feedWrites };
+
+type WriteKinds = typeof writeKinds;
+
+export type WriteKindName = keyof WriteKinds;
+export type WritePayload<Name extends WriteKindName> = Parameters<WriteKinds[Name]['send']>[1];
+export type WriteResult<Name extends WriteKindName> = Awaited<ReturnType<WriteKinds[Name]['send']>>;
+
+export type QueuedWrite<Names extends WriteKindName = WriteKindName> = {
+  [Name in Names]: {
+    id: string;
+    kind: Name;
+    payload: WritePayload<Name>;
+    queuedAt: number;
+    /** The server's refusal. A failed write waits for Retry or Discard and holds up nothing. */
+    failure: { code: string; message: string } | null;
+  };
+}[Names];

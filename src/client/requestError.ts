@@ -1,0 +1,34 @@
+import { errorResponseSchema } from '@wayfellow/core/contracts/common';
+import { SECOND_MS } from '@wayfellow/core/dates';
+import type { AxiosResponse } from 'axios';
+
+/** `status` is null and `code` is `network` when no reply came from our server. */
+export class RequestError extends Error {
+  constructor(
+    readonly status: number | null,
+    readonly code: string,
+    message: string,
+    readonly fields: Record<string, string> = {},
+    readonly retryAfterMs = 0,
+  ) {
+    super(message);
+  }
+}
+
+/** A body that is not our error shape came from a proxy or captive portal, so it is no refusal. */
+export function toRequestError(response: AxiosResponse | undefined): RequestError {
+  const error = errorResponseSchema.safeParse(response?.data).data?.error;
+  if (!response || !error) return new RequestError(null, 'network', 'The server is unreachable');
+  const retryAfterMs = (Number(response.headers['retry-after']) || 0) * SECOND_MS;
+  return new RequestError(response.status, error.code, error.message, error.fields, retryAfterMs);
+}
+
+/** True when the server has refused the request itself, so that repeating it cannot help. */
+export function isRefusal(error: unknown): error is RequestError {
+  if (!(error instanceof RequestError) || error.status === null) return false;
+  return error.status < 500 && ![401, 408, 429].includes(error.status);
+}
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof RequestError && error.status === 401;
+}

@@ -1,0 +1,75 @@
+import { accountRoutes, type TokenPair } from '@wayfellow/core/contracts/accounts';
+import type { AxiosRequestConfig } from 'axios';
+import { createApi, type Api } from './api';
+import { isUnauthorized } from './requestError';
+import type { StoredValue } from './storedValue';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** One sign-in: an API that sends its token and refreshes it on a 401. */
+export interface Session {
+  api: Api;
+  tokens: StoreApi<TokenPair>;
+  /** Callers that hold the same `expiredToken` share one refresh. */
+  refreshTokens(expiredToken: string): Promise<void>;
+  end(): void;
+}
+
+interface SessionOptions {
+  publicApi: Api;
+  initialTokens: TokenPair;
+  storedTokens: StoredValue<TokenPair>;
+  onRefreshRefused(): Promise<void>;
+}
+
+export function createSession(options: SessionOptions): Session {
+  const { publicApi, storedTokens } = options;
+  const tokens = createStore(() => options.initialTokens);
+  let pendingRefresh: Promise<void> | undefined;
+  let hasEnded = false;
+
+  async function rotateTokens(): Promise<void> {
+    try {
+      const body = { refreshToken: tokens.getState().refreshToken };
+      const rotatedTokens = await publicApi.call(accountRoutes.refreshSession, { body });
+      if (hasEnded) return;
+      await storedTokens.write(rotatedTokens);
+      tokens.setState(rotatedTokens);
+    } catch (error) {
+      if (isUnauthorized(error) && !hasEnded) await options.onRefreshRefused();
+      throw error;
+    }
+  }
+
+  async function refreshTokens(expiredToken: string): Promise<void> {
+    if (tokens.getState().token !== expiredToken) return;
+    pendingRefresh ??= rotateTokens().finally(() => {
+      pendingRefresh = undefined;
+    });
+    await pendingRefresh;
+  }
+
+  function sendWithToken<Response>(config: AxiosRequestConfig): Promise<Response> {
+    const headers = { ...config.headers, Authorization: `Bearer ${tokens.getState().token}` };
+    return publicApi.sendRequest({ ...config, headers });
+  }
+
+  const api = createApi(async (config) => {
+    const { token } = tokens.getState();
+    try {
+      return await sendWithToken(config);
+    } catch (error) {
+      if (!isUnauthorized(error)) throw error;
+      await refreshTokens(token);
+      return sendWithToken(config);
+    }
+  });
+
+  return {
+    api,
+    tokens,
+    refreshTokens,
+    end() {
+      hasEnded = true;
+    },
+  };
+}

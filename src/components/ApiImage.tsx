@@ -1,0 +1,24 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAccount, useServices } from '@/lib/appContext';
+
+interface ApiImageProps extends Omit<ImageProps, 'source'> {
+  /** An `imageUrl` from the API. */
+  path: string;
+  alt: string;
+}
+
+/** An image that only members may fetch. It loads again after a token refresh. */
+export function ApiImage({ path, alt, ...imageProps }: ApiImageProps): ReactElement {
+  const { apiUrl } = useServices();
+  const { token } = useStore(useAccount().session.tokens);
+  const source = {
+    uri: apiUrl + path,
+    cacheKey: path,
+    headers: { Authorization: `Bearer ${token}` },
+  };
+  return (
+    <Image source={source} alt={alt} accessibilityLabel={alt} recyclingKey={path} {...imageProps} />
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { corner, fontFamilies, space, usePalette } from '@/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+
+interface FormFieldProps<Values extends FieldValues, Output> extends TextInputProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+  /** A unit shown at the end of the field. */
+  suffix?: string;
+}
+
+/** A labelled react-hook-form text field with its error underneath. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  suffix,
+  style,
+  ...inputProps
+}: FormFieldProps<Values, Output>): ReactElement {
+  const palette = usePalette();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const errorMessage = fieldState.error?.message;
+  const idleBorderColor = isFocused ? palette.accent : palette.edge;
+
+  return (
+    <Column gap={6}>
+      <AppText variant="noteStrong" tone="inkSoft">
+        {label}
+      </AppText>
+      <Row
+        style={[
+          styles.frame,
+          {
+            backgroundColor: palette.panel,
+            borderColor: errorMessage ? palette.danger : idleBorderColor,
+          },
+        ]}
+      >
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          placeholderTextColor={palette.inkFaint}
+          selectionColor={palette.accent}
+          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={1.6}
+          style={[
+            styles.input,
+            { color: palette.ink },
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {suffix !== undefined && (
+          <AppText variant="smallStrong" tone="inkSoft" style={styles.suffix}>
+            {suffix}
+          </AppText>
+        )}
+      </Row>
+      {errorMessage !== undefined && (
+        <AppText variant="note" tone="danger" role="alert">
+          {errorMessage}
+        </AppText>
+      )}
+      {errorMessage === undefined && hint !== undefined && (
+        <AppText variant="note" tone="inkSoft">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: corner.field, borderWidth: 1.5 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: space.x4,
+    fontFamily: fontFamilies.regular,
+    fontSize: 17,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 96, paddingVertical: space.x3, textAlignVertical: 'top' },
+  suffix: { paddingRight: space.x4 },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { corner, usePalette, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): unknown;
+  tone?: Tone | 'onAccent';
+  /** Drops the round panel, for use inside a row. */
+  isPlain?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  isPlain,
+  isDisabled,
+}: IconButtonProps): ReactElement {
+  const palette = usePalette();
+  const panelStyle = {
+    backgroundColor: palette.panel,
+    borderColor: palette.edge,
+    borderWidth: StyleSheet.hairlineWidth,
+  };
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[{ alignItems: 'center', borderRadius: corner.capsule }, !isPlain && panelStyle]}
+    >
+      <Icon name={icon} tone={tone} size={21} />
+    </Tappable>
+  );
+}

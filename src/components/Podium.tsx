@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatPoints } from '@/lib/format';
+import { corner, getTint, space, usePalette } from '@/theme';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Column, Row } from './Flex';
+import { GradientFill } from './GradientFill';
+
+interface PodiumEntry {
+  rank: number;
+  userId: string;
+  displayName: string;
+  points: number;
+}
+
+function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { rank, userId, displayName } = entry;
+  const points = formatPoints(entry.points);
+  const stepStyle = [styles.step, { height: 92 - rank * 16 }];
+  return (
+    <Column
+      accessible
+      role="img"
+      aria-label={t('podiumPlace', { rank, name: displayName, points })}
+      align="center"
+      fills
+      style={styles.column}
+    >
+      <Avatar id={userId} name={displayName} size={rank === 1 ? 60 : 48} />
+      <AppText variant="smallStrong" numberOfLines={1} style={styles.name}>
+        {displayName}
+      </AppText>
+      <AppText variant="note" tone="inkSoft" numberOfLines={1}>
+        {points}
+      </AppText>
+      {rank === 1 ? (
+        <GradientFill style={stepStyle}>
+          <AppText variant="figure" tone="onAccent">
+            {rank}
+          </AppText>
+        </GradientFill>
+      ) : (
+        <View style={[stepStyle, { backgroundColor: getTint(palette.accent) }]}>
+          <AppText variant="figureSmall" tone="accent">
+            {rank}
+          </AppText>
+        </View>
+      )}
+    </Column>
+  );
+}
+
+/** The first three of a ranked list, with the leader in the middle. Ties stand equally high. */
+export function Podium({ rows }: { rows: readonly PodiumEntry[] }): ReactElement {
+  const entries = [rows[1], rows[0], rows[2]].filter((entry) => entry !== undefined);
+  return (
+    <Row align="flex-end" justify="center" gap={space.x2}>
+      {entries.map((entry) => (
+        <PodiumStep key={entry.userId} entry={entry} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { maxWidth: 140 },
+  name: { marginTop: space.x2, maxWidth: '100%' },
+  step: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: space.x2,
+    borderRadius: corner.field,
+  },
+});

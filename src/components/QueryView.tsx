@@ -1,0 +1,75 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { getErrorMessage } from '@/lib/errorMessage';
+import { formatTimeAgo } from '@/lib/format';
+import { useIsOnline } from '@/lib/useIsOnline';
+import { useNow } from '@/lib/useNow';
+import { space, usePalette } from '@/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Row } from './Flex';
+import { Icon } from './Icon';
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data>;
+  children(data: Data): ReactNode;
+}
+
+function LastUpdated({ query }: { query: UseQueryResult }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  return (
+    <Row gap={space.x2} justify="center">
+      <Icon name="cloud-offline-outline" tone="inkSoft" size={16} />
+      <AppText variant="note" tone="inkSoft">
+        {t('lastUpdated', { timeAgo: formatTimeAgo(query.dataUpdatedAt, now) })}
+      </AppText>
+      {isOnline && (
+        <Button label={t('actions.retry')} variant="plain" isCompact onPress={query.refetch} />
+      )}
+    </Row>
+  );
+}
+
+/** Renders a query's data, or its loading, error or offline state. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isOnline = useIsOnline();
+
+  if (query.data !== undefined) {
+    return (
+      <>
+        {(!isOnline || query.isError) && <LastUpdated query={query} />}
+        {children(query.data)}
+      </>
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState icon="cloud-offline" title={t('offline.title')} message={t('offline.message')} />
+    );
+  }
+  if (query.isError) {
+    return (
+      <EmptyState
+        icon="alert-circle"
+        title={t('errors.loadTitle')}
+        message={getErrorMessage(query.error)}
+      >
+        <Button label={t('actions.tryAgain')} variant="tinted" onPress={query.refetch} />
+      </EmptyState>
+    );
+  }
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      color={palette.accent}
+      style={{ padding: space.x12 }}
+    />
+  );
+}

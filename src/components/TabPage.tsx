@@ -1,0 +1,71 @@
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { GUTTER, space, usePalette } from '@/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { PageFrame } from './PageFrame';
+
+/** The height of all that floats over a tab's bottom edge: tab bar, banner and session bar. */
+export const TabOverlayHeightContext = createContext(0);
+
+interface TabPageProps {
+  /** A greeting or date above the title. */
+  overline: string;
+  title: string;
+  actions?: ReactNode;
+  onRefresh?(): Promise<unknown>;
+  children: ReactNode;
+}
+
+/** One of Home's four tabs. */
+export function TabPage({
+  overline,
+  title,
+  actions,
+  onRefresh,
+  children,
+}: TabPageProps): ReactElement {
+  const palette = usePalette();
+  const overlayHeight = use(TabOverlayHeightContext);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh(): void {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <PageFrame>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: overlayHeight + space.x6 }]}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={startRefresh}
+              tintColor={palette.accent}
+              colors={[palette.accent]}
+            />
+          )
+        }
+      >
+        <Row gap={space.x2} align="flex-end">
+          <Column fills>
+            <AppText variant="smallStrong" tone="inkSoft" numberOfLines={1}>
+              {overline}
+            </AppText>
+            <AppText variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+              {title}
+            </AppText>
+          </Column>
+          {actions}
+        </Row>
+        {children}
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: space.x5, gap: space.x5 },
+});

@@ -1,0 +1,1 @@
+export const challengesStrings = {} as const;

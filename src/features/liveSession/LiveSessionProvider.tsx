@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LiveSessionProvider({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

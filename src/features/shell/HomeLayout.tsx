@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useState, type ReactElement } from 'react';
+import { TabOverlayHeightContext } from '@/components/TabPage';
+import { HOME_TABS, TabOverlay } from './TabOverlay';
+
+export function HomeLayout(): ReactElement {
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  return (
+    <TabOverlayHeightContext value={overlayHeight}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <TabOverlay {...tabBarProps} onHeightChange={setOverlayHeight} />}
+      >
+        {HOME_TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </TabOverlayHeightContext>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Metric } from '@wayfellow/core/challenges';
+import type { Units } from '@wayfellow/core/contracts/accounts';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type IsoDate } from '@wayfellow/core/dates';
+import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
+import { t } from 'i18next';
+
+// An undefined locale is the phone's own.
+const countFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
+const timeFormat: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+
+function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+}
+
+const dateFormats = {
+  weekdayInitial: createDateFormat({ weekday: 'narrow' }),
+  weekday: createDateFormat({ weekday: 'short' }),
+  short: createDateFormat({ day: 'numeric', month: 'short' }),
+  medium: createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
+  long: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+  withYear: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
+};
+
+export function formatCount(count: number): string {
+  return countFormat.format(count);
+}
+
+export function formatDecimal(value: number, fractionDigits: number): string {
+  return value.toLocaleString(undefined, {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
+}
+
+/** Kilometres go with kg and miles with lb. */
+export function formatDistance(metres: number, units: Units, fractionDigits = 1): string {
+  const value = formatDecimal(metres / getMetresPerDistanceUnit(units), fractionDigits);
+  return t(units === 'kg' ? 'units.kilometres' : 'units.miles', { value });
+}
+
+export function formatSteps(steps: number): string {
+  return t('units.steps', { count: steps, value: formatCount(steps) });
+}
+
+export function formatPoints(points: number): string {
+  return t('units.points', { count: points, value: formatCount(points) });
+}
+
+export function formatMetricValue(value: number, metric: Metric, units: Units): string {
+  return metric === 'steps' ? formatSteps(value) : formatDistance(value, units);
+}
+
+export function formatDate(date: IsoDate, style: keyof typeof dateFormats): string {
+  return dateFormats[style].format(new Date(date));
+}
+
+/** The phone's calendar date at an instant. For display only: the server defines scoring days. */
+export function toLocalDate(instant: number | string): IsoDate {
+  const date = new Date(instant);
+  return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+export function formatTime(instant: number | string): string {
+  return new Date(instant).toLocaleTimeString(undefined, timeFormat);
+}
+
+export function formatTimeAgo(instant: number | string, now: number): string {
+  const elapsedMs = now - new Date(instant).getTime();
+  if (elapsedMs < MINUTE_MS) return t('timeAgo.now');
+  if (elapsedMs < HOUR_MS)
+    return t('timeAgo.minutes', { count: Math.floor(elapsedMs / MINUTE_MS) });
+  if (elapsedMs < DAY_MS) return t('timeAgo.hours', { count: Math.floor(elapsedMs / HOUR_MS) });
+  return t('timeAgo.days', { count: Math.floor(elapsedMs / DAY_MS) });
+}

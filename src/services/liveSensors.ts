@@ -1,0 +1,1 @@
+export type LiveSensors = Record<string, never>;

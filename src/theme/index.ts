@@ -1,0 +1,4 @@
+export * from './measures';
+export * from './palettes';
+export * from './typeStyles';
+export * from './usePalette';
