@@ -1,0 +1,3 @@
+import type { LiveSensors } from '@/services/liveSensors';
+
+export const devLiveSensors: LiveSensors = {};

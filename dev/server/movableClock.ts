@@ -1,0 +1,16 @@
+import type { Clock } from '@wayfellow/core/clock';
+
+export interface MovableClock extends Clock {
+  setTime(epochMs: number): void;
+}
+
+/** Runs at the pace of `baseClock`, at a distance that `setTime` changes. */
+export function createMovableClock(baseClock: Clock): MovableClock {
+  let offsetMs = 0;
+  return {
+    now: () => baseClock.now() + offsetMs,
+    setTime(epochMs) {
+      offsetMs = epochMs - baseClock.now();
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import { jest } from '@jest/globals';
+import { setUpTests } from 'react-native-reanimated';
+
+// The mocks that these libraries ship for Jest, which has no native runtime.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+setUpTests();

@@ -1,0 +1,15 @@
+import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import type { TestUser } from './testUsers';
+
+/** Resolves with the group as its owner sees it. */
+export async function createGroup(
+  owner: TestUser,
+  members: TestUser[] = [],
+  name = 'Lunch Walkers',
+) {
+  const group = await owner.call(groupRoutes.createGroup, { body: { name } });
+  for (const member of members) {
+    await member.call(groupRoutes.joinGroup, { body: { code: group.inviteCode! } });
+  }
+  return group;
+}
