@@ -5,7 +5,9 @@ import { devClock } from './devClock';
 import { devHealthSource } from './devHealthSource';
 import { apiUrlState } from './deviceState';
 import { devLiveSensors } from './liveSession/devLiveSensors';
+import { devPhotoFiles, devPhotoPicker } from './devPhotos';
 import { devPushService } from './devPushService';
+import { devSharing } from './devSharing';
 
 const tabStorage: KeyValueStorage = {
   getItem: async (key) => sessionStorage.getItem(key),
@@ -39,8 +41,8 @@ export function createDevServices(): Services {
     push: devPushService,
     entitlements: freeEntitlements,
     liveSensors: devLiveSensors,
-    photoFiles: {} as never,
-    photoPicker: {} as never,
-    sharing: {} as never,
+    photoFiles: devPhotoFiles,
+    photoPicker: devPhotoPicker,
+    sharing: devSharing,
   };
 }

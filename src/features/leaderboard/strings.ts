@@ -1,1 +1,31 @@
-export const leaderboardStrings = {} as const;
+export const leaderboardStrings = {
+  periodLabel: 'Leaderboard period',
+  periods: { today: 'Today', week: 'Week', season: 'Season' },
+  row: {
+    streak: '{{count}}-day streak',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    points_one: 'point',
+    points_other: 'points',
+  },
+  noPoints: {
+    today: 'A fresh day',
+    week: 'A fresh week',
+    season: 'A fresh season',
+    message: 'Everyone is level. The first 1,000 verified steps take the lead.',
+  },
+  alone: {
+    title: 'Better with company',
+    message: "It's just you so far. Friends appear here the moment they join.",
+    action: 'Invite friends',
+  },
+  noSeason: {
+    title: 'No championship yet',
+    ownerMessage: 'Start one, and every activity point counts towards it for 4 to 12 weeks.',
+    memberMessage: "Once the group's owner starts one, every activity point counts towards it.",
+    action: 'Go to Season',
+  },
+  scoring:
+    '{{daily}} points for the daily challenge, {{weekly}} for the weekly one, and 1 for every {{steps}}, up to {{cap}} a day.',
+  seeProgress: 'See progress',
+} as const;

@@ -1,0 +1,27 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { SharedFile, Sharing } from '@/services/sharing';
+import { defineDeviceState } from './deviceState';
+
+/** The text most recently handed to the share sheet. */
+export const sharedTextState = defineDeviceState<string | null>('sharedText', null);
+
+function toBlob({ content, encoding, mimeType }: SharedFile): Blob {
+  const part =
+    encoding === 'base64' ? Uint8Array.from(atob(content), (byte) => byte.charCodeAt(0)) : content;
+  return new Blob([part], { type: mimeType });
+}
+
+/** Copies text to the clipboard and downloads files. */
+export const devSharing: Sharing = {
+  async shareText(text) {
+    sharedTextState.set(text);
+    await setStringAsync(text);
+  },
+  async shareFile(file) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(toBlob(file));
+    link.download = file.fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};
