@@ -1,7 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { registerAssets } from './assets';
+import { registerPublicPages } from './publicPages';
 
 export async function registerWebPages(
-  _app: FastifyInstance,
-  _context: ServerContext,
-): Promise<void> {}
+  app: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  await registerAssets(app);
+  await app.register((scope) => registerPublicPages(scope, context));
+}

@@ -1,0 +1,17 @@
+import { index, json, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+
+export const dataExports = pgTable(
+  'data_exports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Null while the export is pending. `json`, unlike `jsonb`, keeps the order of keys. */
+    data: json().$type<Record<string, unknown>>(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
