@@ -1,1 +1,48 @@
-export const noticesStrings = {} as const;
+export const noticesStrings = {
+  title: 'Notifications',
+  kinds: {
+    verdict: { label: 'Results', detail: 'A walk checked, or a challenge completed' },
+    challengeReminder: { label: 'Challenge reminders', detail: 'While there is time to finish' },
+    chat: { label: 'Messages', detail: 'Unread chat in groups you have not muted' },
+    newSeason: { label: 'New seasons', detail: 'When a group sets one up' },
+    weighInReminder: {
+      label: 'Morning check-in',
+      detail: 'Monday, Wednesday and Friday during a journey. It never mentions weight.',
+    },
+  },
+  quietHours: 'Wayfellow stays quiet from {{start}} to {{end}}.',
+  permission: {
+    title: 'Notifications are off',
+    message: 'Allow them to hear about results, reminders and messages.',
+    allow: 'Allow notifications',
+    openSettings: 'Open settings',
+    openSettingsLabel: 'Open notification settings',
+  },
+  liveVerified: { title: 'Your walk is verified', body: '{{steps}} from your live session.' },
+  liveRejected: "Part of your live session didn't count",
+  syncRejected: "Some steps didn't count",
+  completed: {
+    daily: "Today's challenge is done",
+    weekly: "This week's challenge is done",
+    oneGroup: 'You reached {{target}} in {{groupName}}.',
+    manyGroups: 'You reached the target in {{count}} groups.',
+  },
+  reminder: {
+    daily: "There's still time today",
+    weekly: 'The weekly challenge ends tonight',
+    remaining: 'At your last sync you had {{remaining}} to go in {{groupName}}.',
+    upcoming: "See how close you are to today's target.",
+  },
+  checkIn: { title: 'Good morning', body: 'Have a moment for your check-in?' },
+  chat: {
+    title: 'Your groups are talking',
+    oneGroup_one: '{{value}} unread message',
+    oneGroup_other: '{{value}} unread messages',
+    manyGroups: 'Unread messages in {{count}} groups',
+  },
+  newSeason: {
+    title: 'A new season in {{groupName}}',
+    starts: 'It starts on {{date}}.',
+    started: 'It has begun. Take a look.',
+  },
+} as const;

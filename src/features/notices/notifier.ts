@@ -1,0 +1,93 @@
+import type { Account } from '@/client/account';
+import type { KeyValueStorage } from '@/client/services';
+import { createStoredValue } from '@/client/storedValue';
+import type { Notice, NoticeKind, ScheduledNotice } from '@/services/pushService';
+import type { Services } from '@/services/services';
+import { createNoticePreferenceStore, type NoticePreferenceStore } from './noticePreferences';
+import { isQuietTime } from './noticeTimes';
+
+export type NoticeServices = Pick<Services, 'clock' | 'push'>;
+
+/** A notice and the events that it reports. It is shown only if one of them is new. */
+export interface Announcement {
+  eventKeys: string[];
+  notice: Notice;
+}
+
+/** The one way to the PushService: it applies the switches and quiet hours, and repeats nothing. */
+export interface Notifier {
+  preferences: NoticePreferenceStore;
+  /** Resolves with whether notices are allowed. */
+  requestPermission(): Promise<boolean>;
+  announce(announcement: Announcement): Promise<void>;
+  replaceSchedule(kind: NoticeKind, notices: readonly ScheduledNotice[]): Promise<void>;
+  setKindEnabled(kind: NoticeKind, isEnabled: boolean): Promise<void>;
+  /** Cancels every notice and ignores later calls, such as a refresh that outlives a sign-out. */
+  close(): Promise<void>;
+}
+
+const MAX_REMEMBERED_EVENTS = 500;
+
+export function createNotifier(
+  { clock, push }: NoticeServices,
+  storage: KeyValueStorage,
+): Notifier {
+  const preferences = createNoticePreferenceStore(storage);
+  const storedEventKeys = createStoredValue<string[]>(storage, 'announcedEvents');
+  let previousTask: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
+
+  /** Tasks run one at a time, because the app and a background sync can report the same event. */
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    if (isClosed) return Promise.resolve();
+    const result = previousTask.then(task, task);
+    previousTask = result;
+    return result;
+  }
+
+  async function showIfNew({ eventKeys, notice }: Announcement): Promise<void> {
+    // The events stay new, so a sync in the morning reports those that still hold.
+    if (isQuietTime(clock.now())) return;
+    const knownKeys = (await storedEventKeys.read()) ?? [];
+    const newKeys = eventKeys.filter((key) => !knownKeys.includes(key));
+    if (newKeys.length === 0) return;
+    if ((await preferences.read())[notice.kind]) await push.show(notice);
+    await storedEventKeys.write([...knownKeys, ...newKeys].slice(-MAX_REMEMBERED_EVENTS));
+  }
+
+  function replaceSchedule(kind: NoticeKind, notices: readonly ScheduledNotice[]): Promise<void> {
+    return enqueueTask(async () => {
+      const isEnabled = (await preferences.read())[kind];
+      await push.replaceSchedule(kind, isEnabled ? notices : []);
+    });
+  }
+
+  return {
+    preferences,
+    replaceSchedule,
+    announce: (announcement) => enqueueTask(() => showIfNew(announcement)),
+    async requestPermission() {
+      const isAllowed = await push.register();
+      await preferences.update({ hasRequestedPermission: true });
+      return isAllowed;
+    },
+    async setKindEnabled(kind, isEnabled) {
+      await preferences.update({ [kind]: isEnabled });
+      if (!isEnabled) await replaceSchedule(kind, []);
+    },
+    close() {
+      const cancellation = enqueueTask(() => push.cancelAll());
+      isClosed = true;
+      return cancellation;
+    },
+  };
+}
+
+const notifiersByAccount = new WeakMap<Account, Notifier>();
+
+/** Screens and the background task share one notifier for each sign-in. */
+export function getNotifier(services: NoticeServices, account: Account): Notifier {
+  const notifier = notifiersByAccount.get(account) ?? createNotifier(services, account.storage);
+  notifiersByAccount.set(account, notifier);
+  return notifier;
+}

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useServices } from '@/lib/appContext';
+import { showErrorToast } from '@/store/toastStore';
+import { useNoticePreferences, useNotifier } from './useNotifier';
+import { buildWeighInReminders, type ReminderJourney } from './weighInReminders';
+
+/**
+ * Keeps the optional reminder scheduled for the member's journeys. Pass a memoised list, or
+ * undefined while it is unknown, which leaves the schedule as it is.
+ */
+export function useWeighInReminder(journeys: readonly ReminderJourney[] | undefined): void {
+  const { clock } = useServices();
+  const notifier = useNotifier();
+  const isEnabled = useNoticePreferences().weighInReminder;
+
+  useEffect(() => {
+    if (!journeys || !isEnabled) return;
+    notifier
+      .replaceSchedule('weighInReminder', buildWeighInReminders(journeys, clock.now()))
+      .catch(showErrorToast);
+  }, [clock, notifier, journeys, isEnabled]);
+}
