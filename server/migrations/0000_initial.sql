@@ -88,6 +88,7 @@ CREATE TABLE "groups" (
 	"owner_id" uuid NOT NULL,
 	"invite_code" text NOT NULL,
 	"invite_expires_at" timestamp with time zone NOT NULL,
+	"invite_version" integer DEFAULT 1 NOT NULL,
 	"max_members" integer NOT NULL,
 	"challenge_rules" jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -101,6 +102,7 @@ CREATE TABLE "memberships" (
 	"status" text NOT NULL,
 	"joined_at" timestamp with time zone NOT NULL,
 	"joined_date" date NOT NULL,
+	"removed_at_invite_version" integer,
 	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
@@ -111,7 +113,8 @@ CREATE TABLE "images" (
 	"content" "bytea" NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -184,6 +187,7 @@ CREATE INDEX "messages_image_id_index" ON "messages" USING btree ("image_id");--
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "images_group_id_index" ON "images" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "images_uploader_id_index" ON "images" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "images_expires_at_index" ON "images" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "rate_limit_counters_expires_at_index" ON "rate_limit_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "day_scores_board_index" ON "day_scores" USING btree ("group_id","date","user_id","points","steps");--> statement-breakpoint

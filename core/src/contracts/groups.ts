@@ -1,15 +1,29 @@
 import { z } from 'zod';
 import { metricSchema } from '../challenges';
+import { inviteTextSchema } from '../inviteCode';
+import { createTargetSchema } from '../targets';
 import { createTextSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
 export const groupNameSchema = createTextSchema('The group name', 3, 40);
-export const roleSchema = z.enum(['owner', 'member']);
+const roleSchema = z.enum(['owner', 'member']);
 
-const challengeTargetSchema = z.object({
-  metric: metricSchema,
-  target: z.int().min(100).max(700_000),
+const targetsInputSchema = z.object({
+  daily: createTargetSchema('daily').optional(),
+  weekly: createTargetSchema('weekly').optional(),
 });
+
+const targetSchema = z.object({ metric: metricSchema, target: z.int() });
+
+const targetScheduleSchema = z.object({
+  /** The target of the viewer's current period. */
+  current: targetSchema,
+  upcoming: targetSchema,
+  /** The start of the first period that has begun for no member. A change applies from here. */
+  upcomingFrom: dateSchema,
+});
+
+const groupTargetsSchema = z.object({ daily: targetScheduleSchema, weekly: targetScheduleSchema });
 
 const groupSchema = z.object({
   id: idSchema,
@@ -40,6 +54,8 @@ const memberSchema = z.object({
 export type Group = z.infer<typeof groupSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type Role = z.infer<typeof roleSchema>;
+export type GroupTargets = z.infer<typeof groupTargetsSchema>;
+export type TargetsInput = z.infer<typeof targetsInputSchema>;
 
 export const groupRoutes = {
   listGroups: defineRoute({
@@ -54,21 +70,66 @@ export const groupRoutes = {
     path: '/groups',
     access: 'user',
     summary: 'Create a group',
-    body: z.object({
-      id: idSchema.optional(),
-      name: groupNameSchema,
-      daily: challengeTargetSchema.optional(),
-      weekly: challengeTargetSchema.optional(),
-    }),
+    body: z.object({ id: idSchema.optional(), name: groupNameSchema, ...targetsInputSchema.shape }),
     response: groupSchema,
   }),
   joinGroup: defineRoute({
     method: 'POST',
     path: '/groups/join',
     access: 'user',
-    summary: 'Join a group by invite code',
-    body: z.object({ code: z.string() }),
+    summary: 'Join a group by invite code, link or message',
+    body: z.object({ code: inviteTextSchema }),
     response: groupSchema,
+  }),
+  updateGroup: defineRoute({
+    method: 'PATCH',
+    path: '/groups/:id',
+    access: 'groupOwner',
+    summary: "Change a group's name or image",
+    params: idParamsSchema,
+    body: z.object({ name: groupNameSchema, imageId: idSchema.nullable() }).partial(),
+    response: groupSchema,
+  }),
+  deleteGroup: defineRoute({
+    method: 'DELETE',
+    path: '/groups/:id',
+    access: 'groupOwner',
+    summary: 'Delete a group with everything in it',
+    params: idParamsSchema,
+  }),
+  regenerateInvite: defineRoute({
+    method: 'POST',
+    path: '/groups/:id/invite',
+    access: 'groupOwner',
+    summary: 'Replace the invite code',
+    params: idParamsSchema,
+    response: groupSchema,
+  }),
+  transferOwnership: defineRoute({
+    method: 'PUT',
+    path: '/groups/:id/owner',
+    access: 'groupOwner',
+    summary: 'Make another member the owner',
+    params: idParamsSchema,
+    body: z.object({ userId: idSchema }),
+    response: groupSchema,
+  }),
+  getTargets: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/targets',
+    access: 'groupMember',
+    summary: 'Read the current and upcoming challenge targets',
+    params: idParamsSchema,
+    response: groupTargetsSchema,
+  }),
+  updateTargets: defineRoute({
+    method: 'PATCH',
+    path: '/groups/:id/targets',
+    access: 'groupOwner',
+    summary: 'Change the targets of the periods that have begun for no member',
+    params: idParamsSchema,
+    body: targetsInputSchema,
+    response: groupTargetsSchema,
   }),
   listMembers: defineRoute({
     method: 'GET',
@@ -77,5 +138,12 @@ export const groupRoutes = {
     summary: "List a group's members",
     params: idParamsSchema,
     response: z.object({ members: z.array(memberSchema) }),
+  }),
+  removeMember: defineRoute({
+    method: 'DELETE',
+    path: '/groups/:id/members/:userId',
+    access: 'groupMember',
+    summary: "Leave a group (one's own id) or, as its owner, remove a member",
+    params: idParamsSchema.extend({ userId: idSchema }),
   }),
 };

@@ -22,11 +22,15 @@ export const groups = pgTable('groups', {
     .references(() => users.id),
   inviteCode: text().notNull().unique(),
   inviteExpiresAt: timestamp({ withTimezone: true }).notNull(),
+  /** Rises each time the code is regenerated. */
+  inviteVersion: integer().notNull().default(1),
   maxMembers: integer().notNull(),
   /** Every challenge of the group is derived from these. */
   challengeRules: jsonb().$type<ChallengeRule[]>().notNull(),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+export type GroupRow = typeof groups.$inferSelect;
 
 export const memberships = pgTable(
   'memberships',
@@ -42,6 +46,8 @@ export const memberships = pgTable(
     joinedAt: timestamp({ withTimezone: true }).notNull(),
     /** The member's own date at `joinedAt`: the first date that scores. Rejoining resets both. */
     joinedDate: date().notNull(),
+    /** The group's `inviteVersion` at the removal; rejoining needs a later one. */
+    removedAtInviteVersion: integer(),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
 );

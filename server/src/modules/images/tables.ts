@@ -19,6 +19,8 @@ export const images = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
+    /** Null once the image is attached to a message or is the group's image. */
+    expiresAt: timestamp({ withTimezone: true }),
   },
-  (table) => [index().on(table.groupId), index().on(table.uploaderId)],
+  (table) => [index().on(table.groupId), index().on(table.uploaderId), index().on(table.expiresAt)],
 );

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+/** Leaves out 0, O, 1, I and L, which are easily confused. */
+export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+export const INVITE_CODE_LENGTH = 8;
+export const INVITE_LIFETIME_DAYS = 14;
+
+const SEPARATOR = '[\\s\\u2010-\\u2015-]';
+const HALF_CODE = `[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH / 2}}`;
+const WRITTEN_CODE = `\\b(${HALF_CODE}${SEPARATOR}?${HALF_CODE})\\b`;
+
+const SEPARATOR_PATTERN = new RegExp(SEPARATOR, 'g');
+const CODE_PATTERN = new RegExp(`^${HALF_CODE}${HALF_CODE}$`);
+
+/** Most specific first. The last is case-sensitive, because "together" is a well-formed code. */
+const EMBEDDED_CODE_PATTERNS = [
+  new RegExp(`/invite/${WRITTEN_CODE}`, 'i'),
+  new RegExp(`\\bcode(?: is)?[\\s:="'“]+${WRITTEN_CODE}`, 'i'),
+  new RegExp(WRITTEN_CODE),
+];
+
+/** Finds the code in what was typed or pasted: a bare code, an invite link or a whole message. */
+export function parseInviteCode(text: string): string | undefined {
+  return [text, ...EMBEDDED_CODE_PATTERNS.map((pattern) => pattern.exec(text)?.[1] ?? '')]
+    .map((candidate) => candidate.replace(SEPARATOR_PATTERN, '').toUpperCase())
+    .find((candidate) => CODE_PATTERN.test(candidate));
+}
+
+export const inviteTextSchema = z
+  .string('Enter the invite code.')
+  .max(2000, 'That is too long for an invite. Enter only the code or the link.');
+
+export const inviteCodeSchema = inviteTextSchema
+  .transform(parseInviteCode)
+  .pipe(z.string('An invite code has eight letters and digits, and never 0, O, 1, I or L.'));
