@@ -1,3 +1,10 @@
+CREATE TABLE "address_bans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"address_hash" text NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "address_bans_addressHash_unique" UNIQUE("address_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,

@@ -1,5 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
+import { createNotFoundError } from '../../lib/apiError';
 import type { MemberCalendar } from '../../lib/memberCalendar';
 import { users } from './tables';
 
@@ -22,4 +23,11 @@ export async function lockMember(
 ): Promise<MemberCalendar | undefined> {
   const [member] = await getLockQuery(tx).execute({ userId });
   return member?.calendar;
+}
+
+/** Locks in id order, so that two callers cannot deadlock. Throws a 404 for an unknown or deleted id. */
+export async function lockExistingMembers(tx: Executor, userIds: string[]): Promise<void> {
+  for (const userId of userIds.toSorted()) {
+    if (!(await lockMember(tx, userId))) throw createNotFoundError();
+  }
 }

@@ -1,15 +1,21 @@
 import { eq, lte } from 'drizzle-orm';
 import type { ServerModule } from '../../context';
+import { eraseAccount } from './eraseAccount';
 import { registerAccountRoutes } from './routes';
-import { sessions, signInCodes } from './tables';
+import { sessions, signInCodes, users } from './tables';
 import { getUser } from './users';
 
 export const accountsModule: ServerModule = {
   register: registerAccountRoutes,
-  exportUserData: async (context, userId) => ({ profile: await getUser(context, userId) }),
-  async eraseUserData(_context, { tx, userId }) {
-    await tx.delete(sessions).where(eq(sessions.userId, userId));
+  async exportUserData(context, userId) {
+    const [row] = await context.db
+      .select({ calendar: users.calendar })
+      .from(users)
+      .where(eq(users.id, userId));
+    const { supportEmail, ...profile } = await getUser(context, userId);
+    return { profile, timeZones: row?.calendar };
   },
+  eraseUserData: eraseAccount,
   async sweep({ db, clock }) {
     const now = new Date(clock.now());
     await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));

@@ -7,6 +7,7 @@ import type { ServerContext } from '../../context';
 import { acquireLock, type Executor } from '../../database';
 import { createUnauthorizedError } from '../../lib/apiError';
 import { generateToken, hashToken } from '../../lib/secrets';
+import { lockMember } from './lockMember';
 import { sessions } from './tables';
 
 const TOKEN_LIFETIME_MS = HOUR_MS;
@@ -29,7 +30,10 @@ async function issueTokens(
 }
 
 export function startSession({ db, clock }: ServerContext, userId: string): Promise<TokenPair> {
-  return issueTokens(db, clock.now(), { userId, familyId: randomUUID() });
+  return db.transaction(async (tx) => {
+    if (!(await lockMember(tx, userId))) throw createUnauthorizedError();
+    return issueTokens(tx, clock.now(), { userId, familyId: randomUUID() });
+  });
 }
 
 /**
@@ -65,18 +69,24 @@ export function refreshSession(
   });
 }
 
+/** Without `familyId`, deletes all of the user's sessions. */
+export async function deleteSessions(
+  tx: Executor,
+  userId: string,
+  familyId?: string,
+): Promise<void> {
+  await acquireLock(tx, `sessions:${userId}`);
+  await tx
+    .delete(sessions)
+    .where(familyId ? eq(sessions.familyId, familyId) : eq(sessions.userId, userId));
+}
+
 export async function endSessions(
   { db, events }: ServerContext,
   viewer: Viewer,
   { everywhere }: { everywhere?: boolean },
 ): Promise<void> {
-  await db.transaction(async (tx) => {
-    await acquireLock(tx, `sessions:${viewer.id}`);
-    await tx
-      .delete(sessions)
-      .where(
-        everywhere ? eq(sessions.userId, viewer.id) : eq(sessions.familyId, viewer.sessionFamilyId),
-      );
-  });
+  const familyId = everywhere ? undefined : viewer.sessionFamilyId;
+  await db.transaction((tx) => deleteSessions(tx, viewer.id, familyId));
   events.publish('account.changed', { userId: viewer.id });
 }

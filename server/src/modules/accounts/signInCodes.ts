@@ -4,6 +4,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../lib/apiError';
 import { hashWithKey } from '../../lib/secrets';
+import type { Mail } from '../../mailer';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits/service';
 import { signInCodes, type CodePurpose } from './tables';
 
@@ -39,12 +40,14 @@ function listCodeLimits({ settings }: ServerContext, { email, ip }: CodeRequest)
   ];
 }
 
-/** Replaces any earlier code for the same address and purpose. */
-export async function sendSignInCode(context: ServerContext, request: CodeRequest): Promise<void> {
-  const { db, clock, mailer, settings, log } = context;
+/** Replaces any earlier code for the same address and purpose, and returns the mail to send. */
+export async function issueSignInCode(
+  context: ServerContext,
+  request: CodeRequest,
+): Promise<{ mail: Mail; codeHash: string }> {
+  const { db, clock, settings } = context;
   const { email, purpose } = request;
-  const limits = listCodeLimits(context, request);
-  for (const limit of limits) await consumeRateLimit(context, limit);
+  for (const limit of listCodeLimits(context, request)) await consumeRateLimit(context, limit);
 
   const code = String(randomInt(100_000_000)).padStart(8, '0');
   const codeColumns = {
@@ -62,13 +65,19 @@ export async function sendSignInCode(context: ServerContext, request: CodeReques
 
   const { subject, action } = MAIL_WORDING[purpose];
   const text = `Enter this code to ${action}:\n\n${code}\n\nIt works once, for ten minutes. If you didn't ask for it, you can ignore this e-mail.\n`;
+  return { mail: { to: email, subject, text }, codeHash: codeColumns.codeHash };
+}
+
+export async function sendSignInCode(context: ServerContext, request: CodeRequest): Promise<void> {
+  const { db, mailer, log } = context;
+  const { mail, codeHash } = await issueSignInCode(context, request);
   try {
-    await mailer.send({ to: email, subject, text });
+    await mailer.send(mail);
   } catch (error) {
     log.error({ err: error }, 'Could not send a sign-in code');
     // A mail outage must not lock the address out once it is over.
-    for (const limit of limits) await refundRateLimit(context, limit);
-    await db.delete(signInCodes).where(eq(signInCodes.codeHash, codeColumns.codeHash));
+    for (const limit of listCodeLimits(context, request)) await refundRateLimit(context, limit);
+    await db.delete(signInCodes).where(eq(signInCodes.codeHash, codeHash));
     throw new ApiError(503, 'mail_unavailable', "We couldn't send the e-mail. Try again shortly.", {
       retryAfterSeconds: 30,
     });

@@ -67,3 +67,12 @@ export const signInCodes = pgTable(
   },
   (table) => [primaryKey({ columns: [table.addressHash, table.purpose] })],
 );
+
+export type BanStatus = Extract<UserStatus, 'blocked' | 'suspended'>;
+
+/** A deleted account's ban, which moves to the address's next account. */
+export const addressBans = pgTable('address_bans', {
+  id: uuid().primaryKey().defaultRandom(),
+  addressHash: text().notNull().unique(),
+  status: text().$type<BanStatus>().notNull(),
+});

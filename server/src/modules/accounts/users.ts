@@ -13,7 +13,7 @@ import {
   isKnownTimeZone,
 } from '../../lib/memberCalendar';
 import { rescoreMemberWeek } from '../scores/rescore';
-import { users, type UserRow } from './tables';
+import { addressBans, users, type UserRow } from './tables';
 
 // Not derived from the address, which friends never see.
 const DEFAULT_DISPLAY_NAME = 'New walker';
@@ -44,18 +44,28 @@ export async function getUser(context: ServerContext, userId: string): Promise<U
   return toUser(context, row);
 }
 
-export async function findOrCreateUser(context: ServerContext, email: string): Promise<User> {
-  const [row] = await context.db
-    .insert(users)
-    .values({
-      authId: email,
-      displayName: DEFAULT_DISPLAY_NAME,
-      calendar: createCalendar('UTC'),
-      createdAt: new Date(context.clock.now()),
-    })
-    .onConflictDoUpdate({ target: users.authId, set: { authId: email } })
-    .returning();
-  return toUser(context, row);
+export function findOrCreateUser(context: ServerContext, email: string): Promise<User> {
+  const { db, clock, settings } = context;
+  return db.transaction(async (tx) => {
+    const [row] = await tx
+      .insert(users)
+      .values({
+        authId: email,
+        displayName: DEFAULT_DISPLAY_NAME,
+        calendar: createCalendar('UTC'),
+        createdAt: new Date(clock.now()),
+      })
+      .onConflictDoUpdate({ target: users.authId, set: { authId: email } })
+      .returning();
+    // The insert waits for a concurrent deletion, so any ban that the deletion leaves is seen here.
+    const [ban] = await tx
+      .delete(addressBans)
+      .where(eq(addressBans.addressHash, hashWithKey(settings.SECRET_KEY, email)))
+      .returning({ status: addressBans.status });
+    if (!ban) return toUser(context, row);
+    const [bannedRow] = await tx.update(users).set(ban).where(eq(users.authId, email)).returning();
+    return toUser(context, bannedRow);
+  });
 }
 
 export async function submitBirthDate(
