@@ -1,8 +1,43 @@
-import { evidenceRoutes, type EvidenceSubmission } from '@wayfellow/core/contracts/evidence';
+import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
+import { addDays, DAY_MS, type DayWindow } from '@wayfellow/core/dates';
+import { toDayWindow } from '@wayfellow/core/evidence/submission';
+import { listWalkSubmissions, type FinishedWalk } from '@wayfellow/core/live/finishedWalk';
+import type { WalkMinute } from '@wayfellow/core/live/recording';
 import { defineWriteKind } from './writeKind';
+
+export interface SentWalk {
+  evidenceIds: string[];
+  /** True when steps fell on days that no membership covers, or that have closed. */
+  hasUnsentSteps: boolean;
+}
+
+/** A phone whose clock runs fast reaches midnight before the server lists the new day. */
+function addFollowingDay(days: readonly DayWindow[]): DayWindow[] {
+  const today = days.at(-1);
+  if (!today) return [];
+  return [...days, { date: addDays(today.date, 1), start: today.end, end: today.end + DAY_MS }];
+}
+
+function isUnsent({ start, steps }: WalkMinute, days: readonly DayWindow[]): boolean {
+  return steps > 0 && !days.some((day) => day.start <= start && start < day.end);
+}
 
 export const liveSessionWrites = {
   liveSession: defineWriteKind({
-    send: ({ api }, body: EvidenceSubmission) => api.call(evidenceRoutes.submitEvidence, { body }),
+    // Day edges are fetched at send time: offline, the phone may not know a day that has begun.
+    async send({ api, verdicts }, walk: FinishedWalk): Promise<SentWalk> {
+      const openDays = (await api.call(evidenceRoutes.listOpenDays)).days.map(toDayWindow);
+      const days = addFollowingDay(openDays);
+      const submissions = listWalkSubmissions(walk, days);
+      for (const body of submissions) {
+        await api.call(evidenceRoutes.submitEvidence, { body });
+        // Polls, so that the verdict's subscribers hear of it without a socket too.
+        void verdicts.waitForVerdict(body.id);
+      }
+      return {
+        evidenceIds: submissions.map(({ id }) => id),
+        hasUnsentSteps: walk.minutes.some((minute) => isUnsent(minute, days)),
+      };
+    },
   }),
 };

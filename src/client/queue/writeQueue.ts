@@ -4,6 +4,7 @@ import { createListeners } from '../listeners';
 import { isRefusal, RequestError } from '../requestError';
 import type { Unsubscribe } from '../services';
 import { createStoredValue } from '../storedValue';
+import { createSerialRunner } from './serialRunner';
 import type { WriteContext, WriteKind } from './writeKind';
 import {
   writeKinds,
@@ -30,6 +31,9 @@ export interface WriteQueue {
   stop(): void;
 }
 
+const MAX_LOCAL_ERROR_COUNT = 3;
+const LOCAL_FAILURE = { code: 'local_error', message: "This couldn't be sent from your phone." };
+
 function getWriteKind(write: QueuedWrite): WriteKind<unknown, unknown> {
   return writeKinds[write.kind];
 }
@@ -40,34 +44,50 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
   const initialWrites = (await storedWrites.read()) ?? [];
   const store = createStore(() => ({ writes: initialWrites }));
   const sentListeners = createListeners<{ write: QueuedWrite; result: unknown }>();
-  let previousUpdate: Promise<unknown> = Promise.resolve();
-  let previousFlush: Promise<void> = Promise.resolve();
+  const runUpdate = createSerialRunner();
+  const runFlush = createSerialRunner();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let localErrorCount = 0;
+  let rateLimitedUntil = 0;
   let isStopped = false;
 
-  /** Updates run one at a time, and reach the store only after they have reached storage. */
-  function updateWrites(update: (writes: QueuedWrite[]) => QueuedWrite[]): Promise<void> {
-    async function applyUpdate(): Promise<void> {
-      const writes = update(store.getState().writes);
+  /** Updates reach the store only after they have reached storage. Resolves with the old writes. */
+  function updateWrites(update: (writes: QueuedWrite[]) => QueuedWrite[]): Promise<QueuedWrite[]> {
+    return runUpdate(async () => {
+      const previousWrites = store.getState().writes;
+      const writes = update(previousWrites);
       await storedWrites.write(writes);
       store.setState({ writes });
-    }
-    const result = previousUpdate.then(applyUpdate, applyUpdate);
-    previousUpdate = result;
-    return result;
+      return previousWrites;
+    });
   }
 
-  function setFailure(writeId: string, failure: QueuedWrite['failure']): Promise<void> {
-    return updateWrites((writes) =>
+  async function setFailure(writeId: string, failure: QueuedWrite['failure']): Promise<void> {
+    await updateWrites((writes) =>
       writes.map((write) => (write.id === writeId ? { ...write, failure } : write)),
     );
   }
 
   async function removeWrite(writeId: string): Promise<void> {
-    const write = store.getState().writes.find(({ id }) => id === writeId);
-    await updateWrites((writes) => writes.filter(({ id }) => id !== writeId));
-    if (write) await getWriteKind(write).release?.(context, write.payload);
+    const previousWrites = await updateWrites((writes) =>
+      writes.filter(({ id }) => id !== writeId),
+    );
+    const write = previousWrites.find(({ id }) => id === writeId);
+    if (!write) return;
+    // A file that cannot be deleted must not stop later writes, or an account's erasure.
+    await getWriteKind(write)
+      .release?.(context, write.payload)
+      .catch(() => undefined);
+  }
+
+  /** Null for an error that is worth another attempt. */
+  function toFailure(error: unknown): QueuedWrite['failure'] {
+    if (isRefusal(error)) return { code: error.code, message: error.message };
+    if (error instanceof RequestError) return null;
+    // A lasting error on the phone, such as a missing photo, would block every later write.
+    localErrorCount += 1;
+    return localErrorCount < MAX_LOCAL_ERROR_COUNT ? null : LOCAL_FAILURE;
   }
 
   async function sendWrite(write: QueuedWrite): Promise<void> {
@@ -75,16 +95,18 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
     try {
       result = await getWriteKind(write).send(context, write.payload, write.id);
     } catch (error) {
-      if (!isRefusal(error) || isStopped) throw error;
-      return setFailure(write.id, { code: error.code, message: error.message });
+      const failure = toFailure(error);
+      if (!failure || isStopped) throw error;
+      return setFailure(write.id, failure);
     }
+    if (!isStopped) await sentListeners.emit({ write, result });
     // After a stop, storage may belong to a newer queue, which resends the write harmlessly.
-    if (isStopped) return;
-    await sentListeners.emit({ write, result });
-    await removeWrite(write.id);
+    if (!isStopped) await removeWrite(write.id);
   }
 
   async function sendPendingWrites(): Promise<void> {
+    // A new write or a change of network cuts a backoff short, but not the server's Retry-After.
+    if (services.clock.now() < rateLimitedUntil) return;
     clearTimeout(retryTimer);
     while (!isStopped && services.network.isOnline()) {
       const write = store.getState().writes.find(({ failure }) => !failure);
@@ -92,6 +114,7 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
       try {
         await sendWrite(write);
         failureCount = 0;
+        localErrorCount = 0;
       } catch (error) {
         return scheduleRetry(error);
       }
@@ -102,15 +125,22 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
     if (isStopped) return;
     failureCount += 1;
     const retryAfterMs = error instanceof RequestError ? error.retryAfterMs : 0;
-    retryTimer = setTimeout(flush, Math.max(retryAfterMs, getBackoffDelayMs(failureCount)));
+    rateLimitedUntil = services.clock.now() + retryAfterMs;
+    const delayMs = Math.max(retryAfterMs, getBackoffDelayMs(failureCount));
+    retryTimer = setTimeout(() => {
+      rateLimitedUntil = 0;
+      void flush();
+    }, delayMs);
   }
 
   function flush(): Promise<void> {
-    previousFlush = previousFlush.then(sendPendingWrites);
-    return previousFlush;
+    return runFlush(sendPendingWrites);
   }
 
-  const unsubscribeFromNetwork = services.network.subscribe(flush);
+  const unsubscribeFromNetwork = services.network.subscribe(() => {
+    failureCount = 0;
+    void flush();
+  });
   void flush();
 
   return {

@@ -1,0 +1,49 @@
+import { toFinishedWalk, type FinishedWalk } from '@wayfellow/core/live/finishedWalk';
+import type { Chunk } from '@wayfellow/core/live/recording';
+import type { LiveSession } from '@wayfellow/core/live/session';
+import type { KeyValueStorage } from '@/client/services';
+import { createStoredValue, type StoredValue } from '@/client/storedValue';
+
+interface SessionArchive {
+  readSession(): Promise<LiveSession | undefined>;
+  writeSession(session: LiveSession): Promise<void>;
+  writeChunk(index: number, chunk: Chunk): Promise<void>;
+  readWalk(session: LiveSession): Promise<FinishedWalk>;
+  /** Removes the session, and keeps only when it ended. */
+  removeSession(session: LiveSession): Promise<void>;
+}
+
+/** The stored form of the session in progress: one small value, and a value for each full chunk. */
+export function createSessionArchive(storage: KeyValueStorage): SessionArchive {
+  const storedSession = createStoredValue<LiveSession>(storage, 'liveSession');
+  const storedPreviousEnd = createStoredValue<number>(storage, 'liveSession.previousEnd');
+
+  function getStoredChunk(index: number): StoredValue<Chunk> {
+    return createStoredValue(storage, `liveSession.chunk.${index}`);
+  }
+
+  function listStoredChunks({ recording }: LiveSession): StoredValue<Chunk>[] {
+    return Array.from({ length: recording.storedChunkCount }, (_, index) => getStoredChunk(index));
+  }
+
+  return {
+    readSession: storedSession.read,
+    // Coordinates stay in memory.
+    writeSession: (session) => storedSession.write({ ...session, track: null }),
+    writeChunk: (index, chunk) => getStoredChunk(index).write(chunk),
+    async readWalk(session) {
+      const chunks = await Promise.all(listStoredChunks(session).map((chunk) => chunk.read()));
+      const previousEnd = (await storedPreviousEnd.read()) ?? 0;
+      return toFinishedWalk(
+        session,
+        chunks.filter((chunk) => chunk !== undefined),
+        previousEnd,
+      );
+    },
+    async removeSession(session) {
+      await storedPreviousEnd.write(session.updatedAt);
+      await storedSession.remove();
+      await Promise.all(listStoredChunks(session).map((chunk) => chunk.remove()));
+    },
+  };
+}

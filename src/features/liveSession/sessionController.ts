@@ -1,0 +1,146 @@
+import type { Clock } from '@wayfellow/core/clock';
+import { SECOND_MS } from '@wayfellow/core/dates';
+import {
+  reduceSession,
+  startSession,
+  type DatedTotals,
+  type SessionEvent,
+} from '@wayfellow/core/live/session';
+import type { Account } from '@/client/account';
+import type { SentWalk } from '@/client/queue/liveSessionWrites';
+import type { Unsubscribe } from '@/client/services';
+import type { LiveSensors, LocationWatcher } from '@/services/liveSensors';
+import { createLiveSessionStore, type LiveSessionStore } from './liveSessionStore';
+import { createSensorSubscriptions } from './sensorSubscriptions';
+import { createSessionPersistence } from './sessionPersistence';
+
+interface ControllerOptions {
+  services: { liveSensors: LiveSensors; clock: Clock; createId(): string };
+  account: Pick<Account, 'storage' | 'queue' | 'verdicts'>;
+  notification: LocationWatcher['notification'];
+}
+
+/** Connects the state machine to the sensors, the phone's storage and the write queue. */
+export interface SessionController {
+  store: LiveSessionStore;
+  /** Restores a stored session. The returned function saves it and stops every sensor. */
+  open(): Unsubscribe;
+  start(): Promise<void>;
+  pause(): Promise<void>;
+  resume(): Promise<void>;
+  finish(): Promise<void>;
+  /** Picks up a location permission that was changed in the system's settings. */
+  refreshLocationAccess(): Promise<void>;
+  reportVerifiedTotals(totals: DatedTotals): void;
+  dismissOutcome(): void;
+}
+
+const SAVE_INTERVAL_MS = 15 * SECOND_MS;
+
+export function createSessionController(options: ControllerOptions): SessionController {
+  const { services, account, notification } = options;
+  const { liveSensors, clock } = services;
+  const store = createLiveSessionStore();
+  const persistence = createSessionPersistence(store, account);
+  const sensors = createSensorSubscriptions({
+    liveSensors,
+    clock,
+    notification,
+    dispatch,
+    onLocationFailure: () => store.setState({ locationAccess: 'failed' }),
+  });
+  let savedAt = 0;
+
+  function saveSession(): void {
+    savedAt = store.getState().session?.updatedAt ?? 0;
+    persistence.save().then(
+      () => store.setState({ hasSaveFailed: false }),
+      () => store.setState({ hasSaveFailed: true }),
+    );
+  }
+
+  function dispatch(event: SessionEvent): void {
+    const previous = store.getState().session;
+    if (!previous) return;
+    const session = reduceSession(previous, event);
+    store.setState({ session });
+    if (session.status !== previous.status) {
+      saveSession();
+    } else if (session.updatedAt - savedAt >= SAVE_INTERVAL_MS) {
+      saveSession();
+      // Behind a locked screen, steps arrive only when they are asked for.
+      void sensors.flushSteps();
+    }
+  }
+
+  async function changeStatus(type: 'pause' | 'resume' | 'finish'): Promise<void> {
+    await sensors.flushSteps();
+    dispatch({ type, at: clock.now() });
+  }
+
+  /** Resolves with whether steps can be counted. Location is optional. */
+  async function requestAccess(): Promise<boolean> {
+    const motionAccess = await liveSensors.requestMotionAccess();
+    store.setState({ motionAccess });
+    if (motionAccess !== 'granted') return false;
+    store.setState({ locationAccess: await liveSensors.requestLocationAccess() });
+    return true;
+  }
+
+  async function collectVerdicts(sessionId: string, sentWalk: SentWalk): Promise<void> {
+    const results = await Promise.all(sentWalk.evidenceIds.map(account.verdicts.waitForVerdict));
+    const records = results.filter((record) => record !== undefined);
+    const { outcome } = store.getState();
+    if (outcome?.sessionId !== sessionId || records.length < results.length) return;
+    const verdicts = { records, hasUnsentSteps: sentWalk.hasUnsentSteps };
+    store.setState({ outcome: { ...outcome, verdicts } });
+  }
+
+  return {
+    store,
+    open() {
+      const unsubscribeFromStore = store.subscribe(({ session, locationAccess }) =>
+        sensors.update(session?.status, locationAccess === 'granted'),
+      );
+      const unsubscribeFromQueue = account.queue.subscribeToSent(
+        'liveSession',
+        (sentWalk, walk) => {
+          // Not awaited: later writes must not wait for the verdict.
+          void collectVerdicts(walk.sessionId, sentWalk);
+        },
+      );
+      persistence
+        .restore()
+        .catch(() => store.setState({ hasSaveFailed: true }))
+        .finally(() => store.setState({ isRestored: true }));
+
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromQueue();
+        sensors.update(undefined, false);
+        dispatch({ type: 'interrupt' });
+      };
+    },
+    async start() {
+      if (!(await requestAccess()) || store.getState().session) return;
+      store.setState({ session: startSession(services.createId(), clock.now()), outcome: null });
+      saveSession();
+    },
+    pause: () => changeStatus('pause'),
+    async resume() {
+      // A permission can lapse while the app is closed.
+      const isInterrupted = store.getState().session?.status === 'interrupted';
+      if (!isInterrupted || (await requestAccess())) await changeStatus('resume');
+    },
+    async finish() {
+      await changeStatus('finish');
+      await persistence.enqueueFinished();
+    },
+    async refreshLocationAccess() {
+      if (store.getState().locationAccess === null) return;
+      store.setState({ locationAccess: await liveSensors.getLocationAccess() });
+    },
+    reportVerifiedTotals: (totals) => dispatch({ type: 'dayVerified', totals }),
+    dismissOutcome: () => store.setState({ outcome: null }),
+  };
+}
