@@ -162,6 +162,48 @@ CREATE TABLE "streaks" (
 	CONSTRAINT "streaks_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "season_results" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"season_id" uuid NOT NULL,
+	"user_id" uuid,
+	"rank" integer NOT NULL,
+	"points" integer NOT NULL,
+	CONSTRAINT "season_results_seasonId_userId_unique" UNIQUE("season_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "seasons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"finalized_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "weigh_ins" (
+	"user_id" uuid NOT NULL,
+	"season_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"grams" integer NOT NULL,
+	"is_scored" boolean NOT NULL,
+	CONSTRAINT "weigh_ins_user_id_season_id_date_pk" PRIMARY KEY("user_id","season_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "weight_goals" (
+	"user_id" uuid NOT NULL,
+	"season_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"start_grams" integer NOT NULL,
+	"goal_grams" integer NOT NULL,
+	"is_ranked" boolean NOT NULL,
+	"joined_date" date NOT NULL,
+	"first_weigh_in_date" date,
+	"forfeited_weeks" integer[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "weight_goals_user_id_season_id_pk" PRIMARY KEY("user_id","season_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "data_exports" ADD CONSTRAINT "data_exports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_evidence" ADD CONSTRAINT "activity_evidence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -180,6 +222,11 @@ ALTER TABLE "day_scores" ADD CONSTRAINT "day_scores_group_id_groups_id_fk" FOREI
 ALTER TABLE "day_scores" ADD CONSTRAINT "day_scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streaks" ADD CONSTRAINT "streaks_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streaks" ADD CONSTRAINT "streaks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "season_results" ADD CONSTRAINT "season_results_season_id_seasons_id_fk" FOREIGN KEY ("season_id") REFERENCES "public"."seasons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "season_results" ADD CONSTRAINT "season_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seasons" ADD CONSTRAINT "seasons_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weigh_ins" ADD CONSTRAINT "weigh_ins_goal_fk" FOREIGN KEY ("user_id","season_id") REFERENCES "public"."weight_goals"("user_id","season_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weight_goals" ADD CONSTRAINT "weight_goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_family_id_index" ON "sessions" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "sessions_refresh_expires_at_index" ON "sessions" USING btree ("refresh_expires_at");--> statement-breakpoint
@@ -198,4 +245,8 @@ CREATE INDEX "images_expires_at_index" ON "images" USING btree ("expires_at");--
 CREATE INDEX "rate_limit_counters_expires_at_index" ON "rate_limit_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "day_scores_board_index" ON "day_scores" USING btree ("group_id","date","user_id","points","steps");--> statement-breakpoint
-CREATE INDEX "streaks_user_id_index" ON "streaks" USING btree ("user_id");
+CREATE INDEX "streaks_user_id_index" ON "streaks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "season_results_user_id_index" ON "season_results" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "seasons_group_id_type_start_date_index" ON "seasons" USING btree ("group_id","type","start_date");--> statement-breakpoint
+CREATE INDEX "seasons_provisional_index" ON "seasons" USING btree ("end_date") WHERE "seasons"."finalized_at" is null;--> statement-breakpoint
+CREATE INDEX "weight_goals_season_id_index" ON "weight_goals" USING btree ("season_id");

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { MAX_SEASON_WEEKS, MIN_SEASON_WEEKS } from '../seasons';
+import { dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { defineRoute } from './route';
+
+const WEEKS_MESSAGE = `A season lasts ${MIN_SEASON_WEEKS} to ${MAX_SEASON_WEEKS} whole weeks.`;
+
+const seasonTypeSchema = z.enum(
+  ['championship', 'weight_journey'],
+  'Choose a Group Championship or a Weight Journey.',
+);
+
+const newSeasonSchema = z.object({
+  id: idSchema.optional(),
+  type: seasonTypeSchema,
+  startDate: dateSchema,
+  weeks: z
+    .int(WEEKS_MESSAGE)
+    .min(MIN_SEASON_WEEKS, WEEKS_MESSAGE)
+    .max(MAX_SEASON_WEEKS, WEEKS_MESSAGE),
+});
+
+const seasonSchema = z.object({
+  id: idSchema,
+  groupId: idSchema,
+  type: seasonTypeSchema,
+  startDate: dateSchema,
+  /** The season's last day. */
+  endDate: dateSchema,
+  weeks: z.int(),
+  /** On the viewer's date. */
+  status: z.enum(['scheduled', 'active', 'ended']),
+  /** True once the results are stored. */
+  isFinal: z.boolean(),
+  createdAt: instantSchema,
+});
+
+const standingSchema = z.object({
+  rank: z.int(),
+  /** For a member who erased their data, a random id that belongs to nobody. */
+  userId: idSchema,
+  displayName: z.string(),
+  points: z.int(),
+});
+
+const standingsSchema = z.object({ season: seasonSchema, rows: z.array(standingSchema) });
+
+export type SeasonType = z.infer<typeof seasonTypeSchema>;
+export type NewSeason = z.infer<typeof newSeasonSchema>;
+export type Season = z.infer<typeof seasonSchema>;
+export type Standing = z.infer<typeof standingSchema>;
+export type Standings = z.infer<typeof standingsSchema>;
+
+export const seasonRoutes = {
+  listSeasons: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/seasons',
+    access: 'groupMember',
+    summary: "List a group's seasons, latest start first",
+    params: idParamsSchema,
+    response: z.object({ seasons: z.array(seasonSchema) }),
+  }),
+  createSeason: defineRoute({
+    method: 'POST',
+    path: '/groups/:id/seasons',
+    access: 'groupOwner',
+    summary: 'Schedule a season',
+    params: idParamsSchema,
+    body: newSeasonSchema,
+    response: seasonSchema,
+  }),
+  cancelSeason: defineRoute({
+    method: 'DELETE',
+    path: '/seasons/:id',
+    access: 'groupOwner',
+    summary: 'Cancel a season that has begun for nobody',
+    params: idParamsSchema,
+  }),
+  getStandings: defineRoute({
+    method: 'GET',
+    path: '/seasons/:id/standings',
+    access: 'groupMember',
+    summary: "Read a season's points and ranks",
+    params: idParamsSchema,
+    response: standingsSchema,
+  }),
+};

@@ -1,0 +1,139 @@
+import { z } from 'zod';
+import { getGoalRange } from '../weight/goal';
+import { fromGrams, isInRange, toGrams, WEIGHT_RANGE } from '../weight/grams';
+import { dateSchema, idParamsSchema, idSchema } from './common';
+import { defineRoute } from './route';
+
+// No message here quotes the rejected value or a limit derived from it.
+const WEIGHT_MESSAGE = 'Enter a weight from 30 to 300 kg (66.2 to 661.3 lb).';
+const GOAL_MESSAGE = 'Choose a goal from 0.5 kg to 25% below your start weight.';
+
+const kgSchema = z
+  .number(WEIGHT_MESSAGE)
+  .min(fromGrams(WEIGHT_RANGE.min, 'kg'), WEIGHT_MESSAGE)
+  .max(fromGrams(WEIGHT_RANGE.max, 'kg'), WEIGHT_MESSAGE);
+
+const isRankedSchema = z.boolean('Choose ranked or unranked.');
+
+const goalInputSchema = z
+  .object({
+    startKg: kgSchema,
+    goalKg: kgSchema,
+    /** Defaults to true for a new goal, and to the current value for a changed one. */
+    isRanked: isRankedSchema.optional(),
+  })
+  .refine(
+    ({ startKg, goalKg }) => isInRange(toGrams(goalKg, 'kg'), getGoalRange(toGrams(startKg, 'kg'))),
+    { path: ['goalKg'], error: GOAL_MESSAGE },
+  );
+
+const goalSchema = z.object({
+  startKg: z.number(),
+  goalKg: z.number(),
+  isRanked: z.boolean(),
+  /** The member's date when the goal was first set. */
+  joinedDate: dateSchema,
+  /** The goal is locked once this date has ended. */
+  firstWeighInDate: dateSchema.nullable(),
+  forfeitedWeeks: z.array(z.int()),
+});
+
+const weighInSchema = z.object({
+  date: dateSchema,
+  kg: z.number(),
+  /** False for an entry made or changed over 48 hours after its week ended. */
+  isScored: z.boolean(),
+});
+
+const journeySummarySchema = z.object({
+  seasonId: idSchema,
+  /** Null once the viewer is no longer in the group. */
+  group: z.object({ id: idSchema, name: z.string() }).nullable(),
+  startDate: dateSchema,
+  endDate: dateSchema,
+});
+
+const journeySchema = journeySummarySchema.extend({
+  today: dateSchema,
+  /** Null until the viewer takes part. */
+  goal: goalSchema.nullable(),
+  /** Oldest first. */
+  weighIns: z.array(weighInSchema),
+});
+
+const weighInParamsSchema = idParamsSchema.extend({ date: dateSchema });
+
+export type GoalInput = z.infer<typeof goalInputSchema>;
+export type Goal = z.infer<typeof goalSchema>;
+export type WeighIn = z.infer<typeof weighInSchema>;
+export type JourneySummary = z.infer<typeof journeySummarySchema>;
+export type Journey = z.infer<typeof journeySchema>;
+
+/** Every route here reads or writes the viewer's own rows only. */
+export const weightRoutes = {
+  listJourneys: defineRoute({
+    method: 'GET',
+    path: '/me/journeys',
+    access: 'ownData',
+    summary: "List the viewer's Weight Journeys, latest start first",
+    response: z.object({ journeys: z.array(journeySummarySchema) }),
+  }),
+  getJourney: defineRoute({
+    method: 'GET',
+    path: '/seasons/:id/journey',
+    access: 'ownData',
+    summary: "Read the viewer's goal and weigh-ins",
+    params: idParamsSchema,
+    response: journeySchema,
+  }),
+  setGoal: defineRoute({
+    method: 'PUT',
+    path: '/seasons/:id/goal',
+    access: 'groupMember',
+    summary: 'Take part in a Weight Journey, or change the goal',
+    params: idParamsSchema,
+    body: goalInputSchema,
+    response: goalSchema,
+  }),
+  setRanking: defineRoute({
+    method: 'PATCH',
+    path: '/seasons/:id/goal',
+    access: 'groupMember',
+    summary: 'Appear in the standings, or take part unranked',
+    params: idParamsSchema,
+    body: z.object({ isRanked: isRankedSchema }),
+    response: goalSchema,
+  }),
+  leaveJourney: defineRoute({
+    method: 'DELETE',
+    path: '/seasons/:id/goal',
+    access: 'ownData',
+    summary: "Erase the viewer's goal, weigh-ins, points and stored exports",
+    params: idParamsSchema,
+  }),
+  listWeighIns: defineRoute({
+    method: 'GET',
+    path: '/seasons/:id/weigh-ins',
+    access: 'ownData',
+    summary: "List the viewer's weigh-ins; anyone else's list is empty",
+    params: idParamsSchema,
+    query: z.object({ userId: idSchema.optional() }),
+    response: z.object({ weighIns: z.array(weighInSchema) }),
+  }),
+  saveWeighIn: defineRoute({
+    method: 'PUT',
+    path: '/seasons/:id/weigh-ins/:date',
+    access: 'user',
+    summary: "Add or correct a day's weigh-in",
+    params: weighInParamsSchema,
+    body: z.object({ kg: kgSchema }),
+    response: weighInSchema,
+  }),
+  deleteWeighIn: defineRoute({
+    method: 'DELETE',
+    path: '/seasons/:id/weigh-ins/:date',
+    access: 'ownData',
+    summary: "Delete a day's weigh-in",
+    params: weighInParamsSchema,
+  }),
+};

@@ -1,0 +1,59 @@
+import { addDays, countDaysBetween, HOUR_MS, toUtcDate, type IsoDate } from './dates';
+
+export const MIN_SEASON_WEEKS = 4;
+export const MAX_SEASON_WEEKS = 12;
+export const MAX_START_DELAY_DAYS = 365;
+
+/** From 00:00 UTC on `endDate` to 48 hours after that date has ended in UTC-12. */
+const FINALIZATION_DELAY_MS = (3 * 24 + 12) * HOUR_MS;
+
+export type SeasonStatus = 'scheduled' | 'active' | 'ended';
+
+/** Both dates are inclusive. */
+export interface SeasonDates {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
+/** A season's weeks are seven-day blocks from `startDate`, numbered from 1. */
+export function getWeekNumber(startDate: IsoDate, date: IsoDate): number {
+  return Math.floor(countDaysBetween(startDate, date) / 7) + 1;
+}
+
+export function getWeekEndDate(startDate: IsoDate, weekNumber: number): IsoDate {
+  return addDays(startDate, weekNumber * 7 - 1);
+}
+
+export function countSeasonWeeks({ startDate, endDate }: SeasonDates): number {
+  return getWeekNumber(startDate, endDate);
+}
+
+export function getSeasonStatus({ startDate, endDate }: SeasonDates, today: IsoDate): SeasonStatus {
+  if (today < startDate) return 'scheduled';
+  return today > endDate ? 'ended' : 'active';
+}
+
+/** The instant at which the results stop being provisional. */
+export function getFinalizationTime(endDate: IsoDate): number {
+  return Date.parse(endDate) + FINALIZATION_DELAY_MS;
+}
+
+/** The latest `endDate` whose results are final at `now`. */
+export function getLatestFinalEndDate(now: number): IsoDate {
+  return toUtcDate(now - FINALIZATION_DELAY_MS);
+}
+
+/** The first date from `earliestDate` on which a season of `weeks` overlaps none of `seasons`. */
+export function findFreeStartDate(
+  seasons: readonly SeasonDates[],
+  earliestDate: IsoDate,
+  weeks: number,
+): IsoDate {
+  const endDate = getWeekEndDate(earliestDate, weeks);
+  const overlappingSeason = seasons.find(
+    (season) => season.startDate <= endDate && season.endDate >= earliestDate,
+  );
+  return overlappingSeason
+    ? findFreeStartDate(seasons, addDays(overlappingSeason.endDate, 1), weeks)
+    : earliestDate;
+}

@@ -1,0 +1,33 @@
+import { countDaysBetween, getLaterDate, type IsoDate } from '../dates';
+import type { SeasonDates } from '../seasons';
+import { WEIGHT_RANGE, type GramRange } from './grams';
+
+export const MAX_WEEKLY_LOSS_GRAMS = 1000;
+export const MIN_GOAL_LOSS_GRAMS = 500;
+const MAX_GOAL_LOSS_FRACTION = 0.25;
+
+// Pounds are rounded to whole grams, which puts 160 to 120 lb a fraction of a gram over 25%.
+const ROUNDING_TOLERANCE_GRAMS = 1;
+
+export interface GoalGrams {
+  startGrams: number;
+  goalGrams: number;
+}
+
+export function getGoalRange(startGrams: number): GramRange {
+  const lowestGrams = Math.ceil(startGrams * (1 - MAX_GOAL_LOSS_FRACTION));
+  return {
+    min: Math.max(WEIGHT_RANGE.min, lowestGrams - ROUNDING_TOLERANCE_GRAMS),
+    max: startGrams - MIN_GOAL_LOSS_GRAMS + ROUNDING_TOLERANCE_GRAMS,
+  };
+}
+
+/** Whether reaching the goal in the season's remaining days needs over 1 kg a week. */
+export function isAmbitiousGoal(goal: GoalGrams, season: SeasonDates, today: IsoDate): boolean {
+  const dayCount = countDaysBetween(getLaterDate(season.startDate, today), season.endDate) + 1;
+  return (goal.startGrams - goal.goalGrams) * 7 > MAX_WEEKLY_LOSS_GRAMS * dayCount;
+}
+
+export function isGoalLocked(firstWeighInDate: IsoDate | null, today: IsoDate): boolean {
+  return firstWeighInDate !== null && today > firstWeighInDate;
+}

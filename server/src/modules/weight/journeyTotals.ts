@@ -1,0 +1,56 @@
+import type { Standing } from '@wayfellow/core/contracts/seasons';
+import { scoreJourney, type JourneyFacts } from '@wayfellow/core/weight/journeyScore';
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Executor } from '../../database';
+import { getMemberDate } from '../../lib/memberCalendar';
+import { users } from '../accounts/tables';
+import { memberships } from '../groups/tables';
+import type { SeasonRow } from '../seasons/tables';
+import { weighIns, weightGoals } from './tables';
+
+const getParticipantsQuery = definePreparedQuery((db) => {
+  const memberWeighIns = db
+    .select({
+      entries: sql`coalesce(json_agg(json_build_object(
+        'date', ${weighIns.date}, 'grams', ${weighIns.grams}, 'isScored', ${weighIns.isScored}
+      )), '[]')`,
+    })
+    .from(weighIns)
+    .where(
+      and(eq(weighIns.userId, weightGoals.userId), eq(weighIns.seasonId, weightGoals.seasonId)),
+    );
+  return db
+    .select({
+      displayName: users.displayName,
+      calendar: users.calendar,
+      goal: weightGoals,
+      entries: sql<JourneyFacts['weighIns']>`${memberWeighIns}`,
+    })
+    .from(weightGoals)
+    .innerJoin(users, eq(users.id, weightGoals.userId))
+    .innerJoin(memberships, eq(memberships.userId, users.id))
+    .where(
+      and(
+        eq(weightGoals.seasonId, sql.placeholder('seasonId')),
+        eq(weightGoals.isRanked, true),
+        eq(memberships.groupId, sql.placeholder('groupId')),
+        eq(memberships.status, 'active'),
+      ),
+    )
+    .orderBy(users.displayName, users.id)
+    .prepare('get_journey_participants');
+});
+
+/** All that leaves this module about other people: one total for each ranked, active member. */
+export async function listJourneyTotals(
+  db: Executor,
+  { id, groupId }: SeasonRow,
+  now: number,
+): Promise<Omit<Standing, 'rank'>[]> {
+  const participants = await getParticipantsQuery(db).execute({ seasonId: id, groupId });
+  return participants.map(({ displayName, calendar, goal, entries }) => ({
+    userId: goal.userId,
+    displayName,
+    points: scoreJourney({ ...goal, weighIns: entries }, getMemberDate(calendar, now)).total,
+  }));
+}

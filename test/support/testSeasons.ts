@@ -1,0 +1,43 @@
+import { seasonRoutes, type NewSeason } from '@wayfellow/core/contracts/seasons';
+import { weightRoutes, type GoalInput } from '@wayfellow/core/contracts/weight';
+import { toUtcDate } from '@wayfellow/core/dates';
+import type { TestUser } from './testUsers';
+
+/** By default a four-week season that starts on the server's UTC date. */
+export function createSeason(
+  owner: TestUser,
+  groupId: string,
+  season: Pick<NewSeason, 'type'> & Partial<NewSeason>,
+) {
+  const body = { startDate: toUtcDate(owner.server.clock.now()), weeks: 4, ...season };
+  return owner.call(seasonRoutes.createSeason, { params: { id: groupId }, body });
+}
+
+export function setGoal(user: TestUser, seasonId: string, goal: Partial<GoalInput> = {}) {
+  const body = { startKg: 82, goalKg: 78, ...goal };
+  return user.call(weightRoutes.setGoal, { params: { id: seasonId }, body });
+}
+
+/** `date` defaults to the server's UTC date. */
+export function saveWeighIn(
+  user: TestUser,
+  seasonId: string,
+  kg: number,
+  date = toUtcDate(user.server.clock.now()),
+) {
+  return user.call(weightRoutes.saveWeighIn, { params: { id: seasonId, date }, body: { kg } });
+}
+
+export function getJourney(user: TestUser, seasonId: string) {
+  return user.call(weightRoutes.getJourney, { params: { id: seasonId } });
+}
+
+export function getStandings(viewer: TestUser, seasonId: string) {
+  return viewer.call(seasonRoutes.getStandings, { params: { id: seasonId } });
+}
+
+/** Resolves with `[rank, displayName, points]` for each row. */
+export async function listRanks(viewer: TestUser, seasonId: string) {
+  const { rows } = await getStandings(viewer, seasonId);
+  return rows.map((row) => [row.rank, row.displayName, row.points]);
+}
