@@ -6,17 +6,22 @@ import fastify, { type FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
 import { serverModules } from './modules';
 import { registerAuthentication } from './plugins/authentication';
-import { registerErrorHandler } from './plugins/errors';
+import { registerErrorHandler, sendError } from './plugins/errors';
 import { registerHealth } from './plugins/health';
 import { createJobRunner } from './plugins/jobs';
-import { createLoggerOptions, type LogStream } from './plugins/logging';
+import { createLoggingOptions, type LogStream } from './plugins/logging';
+import { registerMetrics } from './plugins/metrics';
 import { registerOpenApi } from './plugins/openApi';
+import { registerOverloadGuard } from './plugins/overload';
 import { connectEventBus } from './plugins/realtime/eventBus';
 import { SocketRegistry } from './plugins/realtime/socketRegistry';
 import { registerSocketRoute } from './plugins/realtime/socketRoute';
 import { registerRequestLimit } from './plugins/requestLimit';
 import { scheduleSweeps } from './plugins/sweep';
 import { registerWebPages } from './web/registerWebPages';
+
+// Long enough to upload a photo on a weak signal.
+const REQUEST_TIMEOUT_MS = 120_000;
 
 type Dependencies = Pick<ServerContext, 'db' | 'clock' | 'mailer' | 'settings'> & {
   logStream?: LogStream;
@@ -31,7 +36,9 @@ export interface Server {
 export async function buildServer({ logStream, ...dependencies }: Dependencies): Promise<Server> {
   const { db, settings } = dependencies;
   const app = fastify({
-    logger: createLoggerOptions(settings, logStream),
+    ...createLoggingOptions(settings, logStream),
+    frameworkErrors: sendError,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
   });
@@ -56,6 +63,8 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
       maxAge: 3600,
     });
   }
+  await registerMetrics(app, context);
+  registerOverloadGuard(app, context);
   registerAuthentication(app, context);
   await registerRequestLimit(app, settings);
   await registerOpenApi(app);

@@ -13,6 +13,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 30_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 // A failed connection also rejects its queries, which is where the error is handled.
 function ignoreConnectionError(): void {}
@@ -24,22 +26,45 @@ export function connectDatabase(
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
 /** Drizzle's migrator takes no lock, so concurrent starts are serialised here. */
 export async function migrateDatabase(db: Database): Promise<void> {
   const connection = await db.$client.connect();
   try {
+    await connection.query('set statement_timeout = 0');
     await connection.query("select pg_advisory_lock(hashtextextended('migrations', 0))");
     await migrate(drizzle(connection), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runMigrations({ pgPool: db.$client, logger: new Logger(() => () => undefined) });
   } finally {
     // Destroying the connection releases the lock.
     connection.release(true);
+  }
+}
+
+const executorByConnection = new WeakMap<pg.PoolClient, Executor>();
+
+/**
+ * Use instead of `db.transaction`, which never returns its connection to the pool when BEGIN fails.
+ * Keeping one executor per connection also lets transactions reuse their prepared queries.
+ */
+export async function runTransaction<Result>(
+  db: Database,
+  run: (tx: Executor) => Promise<Result>,
+): Promise<Result> {
+  const connection = await db.$client.connect();
+  const executor = executorByConnection.get(connection) ?? drizzle(connection, DRIZZLE_OPTIONS);
+  executorByConnection.set(connection, executor);
+  try {
+    return await executor.transaction(() => run(executor));
+  } finally {
+    connection.release();
   }
 }
 

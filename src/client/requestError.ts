@@ -18,6 +18,9 @@ export class RequestError extends Error {
 /** A body that is not our error shape came from a proxy or captive portal, so it is no refusal. */
 export function toRequestError(response: AxiosResponse | undefined): RequestError {
   const error = errorResponseSchema.safeParse(response?.data).data?.error;
+  // A proxy's size limit is the exception: resending would block the write queue for ever.
+  if (response?.status === 413 && !error)
+    return new RequestError(413, 'too_large', 'That is too large to send.');
   if (!response || !error) return new RequestError(null, 'network', 'The server is unreachable');
   const retryAfterMs = (Number(response.headers['retry-after']) || 0) * SECOND_MS;
   return new RequestError(response.status, error.code, error.message, error.fields, retryAfterMs);

@@ -27,6 +27,15 @@ export function createUnauthorizedError(): ApiError {
   return new ApiError(401, 'unauthorized', 'Please sign in again.');
 }
 
+export function createUnavailableError(): ApiError {
+  return new ApiError(
+    503,
+    'unavailable',
+    'Wayfellow is busy right now. Please try again shortly.',
+    { retryAfterSeconds: 2 },
+  );
+}
+
 export function createRateLimitError(retryAfterMs: number): ApiError {
   const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
   const minuteCount = Math.ceil(retryAfterSeconds / 60);

@@ -1,6 +1,7 @@
 import type { ErrorResponse } from '@wayfellow/core/contracts/common';
-import type { FastifyError, FastifyInstance } from 'fastify';
-import { ApiError, createNotFoundError } from '../lib/apiError';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError, createNotFoundError, createUnavailableError } from '../lib/apiError';
+import { isDatabaseUnavailable } from './overload';
 
 const MAX_REPORTED_FIELDS = 20;
 
@@ -13,7 +14,7 @@ function toValidationError(issues: NonNullable<FastifyError['validation']>): Api
   return new ApiError(422, 'invalid', issues[0]?.message ?? 'That is not valid.', { fields });
 }
 
-function toApiError(error: FastifyError | ApiError): ApiError {
+export function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) return toValidationError(error.validation);
   if (error.statusCode === 413) return new ApiError(413, 'too_large', 'That is too large to send.');
@@ -21,19 +22,22 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(422, 'unreadable', "The request's format could not be read.");
   }
+  if (isDatabaseUnavailable(error)) return createUnavailableError();
   return new ApiError(500, 'internal', 'Something went wrong on our side. Please try again.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, code, message, details } = toApiError(error);
+  if (statusCode >= 500 && !(error instanceof ApiError))
+    request.log.error({ err: error }, 'Request failed');
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  const response: ErrorResponse = { error: { code, message, fields: details.fields } };
+  reply.code(statusCode).type('application/json').send(response);
 }
 
 export function registerErrorHandler(app: FastifyInstance): void {
   app.setNotFoundHandler(() => {
     throw createNotFoundError();
   });
-
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { statusCode, code, message, details } = toApiError(error);
-    if (statusCode === 500) request.log.error({ err: error }, 'Request failed');
-    if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-    const response: ErrorResponse = { error: { code, message, fields: details.fields } };
-    return reply.code(statusCode).type('application/json').send(response);
-  });
+  app.setErrorHandler(sendError);
 }

@@ -1,4 +1,9 @@
-import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 import type { Settings } from '../settings';
 
 export interface LogStream {
@@ -29,17 +34,32 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
-export function createLoggerOptions(
+/** One line per request. It has the route pattern, since a URL can hold an invite code or a date. */
+class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const entry = {
+      method: request.method,
+      route: request.routeOptions.url,
+      statusCode: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+      err: error ?? undefined,
+    };
+    request.log.info(entry, 'Request completed');
+  }
+}
+
+export function createLoggingOptions(
   settings: Settings,
   stream?: LogStream,
-): FastifyServerOptions['logger'] {
+): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
-    level: settings.LOG_LEVEL,
-    stream,
-    serializers: {
-      err: serializeError,
-      // The route pattern, not the URL, which can hold an invite code or a weigh-in date.
-      req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
-    },
+    logger: { level: settings.LOG_LEVEL, stream, serializers: { err: serializeError } },
+    logController: new RequestLogController(),
   };
 }

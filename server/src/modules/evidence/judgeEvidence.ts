@@ -3,7 +3,7 @@ import { listObsoleteRecords } from '@wayfellow/core/evidence/currentSamples';
 import { findRejectReason, SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { getDayEnd, getDayWindow, type MemberCalendar } from '../../lib/memberCalendar';
 import { lockMember } from '../accounts/lockMember';
 import { rescoreMemberWeek } from '../scores/rescore';
@@ -67,7 +67,7 @@ export async function judgePendingEvidence(
   const evidenceIds: string[] = [];
   const changedGroupIds: string[] = [];
 
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     const calendar = await lockMember(tx, userId);
     const pendingDays = await tx
       .selectDistinct({ date: activityEvidence.date })

@@ -4,7 +4,7 @@ import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { MAX_SOURCES_PER_DAY } from '@wayfellow/core/limits';
 import { and, countDistinct, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { ApiError, createUnauthorizedError } from '../../lib/apiError';
 import { lockMember } from '../accounts/lockMember';
 import { findEvidence } from './records';
@@ -47,7 +47,7 @@ export async function submitEvidence(
     distanceM,
   }));
 
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     if (!(await lockMember(tx, userId))) throw createUnauthorizedError();
     const insertion = await tx
       .insert(activityEvidence)

@@ -124,7 +124,10 @@ export async function rescoreMemberWeek(
     })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')));
+    .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')))
+    .orderBy(groups.id)
+    // Keeps the groups from being deleted while their rows are written.
+    .for('key share', { of: groups });
   if (!calendar || memberGroups.length === 0) return [];
 
   const days = await listWeekActivity(tx, { userId, calendar }, date);

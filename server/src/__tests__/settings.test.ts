@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { TEST_SETTINGS } from '../../../test/support/testServer';
+import { parseSettings } from '../settings';
+
+const VALID_SETTINGS = { ...TEST_SETTINGS, DATABASE_URL: 'postgres://localhost/wayfellow' };
+
+test.each(['DATABASE_URL', 'SMTP_URL', 'MAIL_FROM', 'PUBLIC_URL', 'SUPPORT_EMAIL', 'SECRET_KEY'])(
+  'a missing %s is named',
+  (name) => {
+    expect(() => parseSettings({ ...VALID_SETTINGS, [name]: undefined })).toThrow(name);
+  },
+);
+
+test('PUBLIC_URL needs https unless its host is loopback', () => {
+  expect(() => parseSettings({ ...VALID_SETTINGS, PUBLIC_URL: 'http://walk.example.com' })).toThrow(
+    'PUBLIC_URL: must use https',
+  );
+});
+
+test('SMTP to another host always requires TLS', () => {
+  const settings = parseSettings({
+    ...VALID_SETTINGS,
+    SMTP_URL: 'smtp://mail.example.com:587?ignoreTLS=true',
+  });
+
+  expect(settings.SMTP_URL).toBe('smtp://mail.example.com:587?requireTLS=true');
+});
+
+test('moderator addresses are split and normalised', () => {
+  const settings = parseSettings({
+    ...VALID_SETTINGS,
+    MODERATOR_EMAILS: ' A@Example.com, b@example.com ',
+  });
+
+  expect(settings.MODERATOR_EMAILS).toEqual(['a@example.com', 'b@example.com']);
+});
