@@ -12,6 +12,7 @@ import {
   getMemberDate,
   isKnownTimeZone,
 } from '../../lib/memberCalendar';
+import { hashWithKey } from '../../lib/secrets';
 import { rescoreMemberWeek } from '../scores/rescore';
 import { addressBans, users, type UserRow } from './tables';
 
