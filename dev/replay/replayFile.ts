@@ -7,6 +7,8 @@ const INSTANT_MESSAGE = 'expected an ISO 8601 instant with a zone, such as 2026-
 const epochMsSchema = z
   .string(INSTANT_MESSAGE)
   .trim()
+  // Health exports write `2026-03-03 08:00:00 +0200`.
+  .overwrite((text) => text.replace(/^(\S{10}) /, '$1T').replace(/ ?([+-]\d\d):?(\d\d)$/, '$1:$2'))
   .refine((text) => instantSchema.safeParse(text).success, INSTANT_MESSAGE)
   .transform(Date.parse);
 

@@ -23,6 +23,15 @@ test("a walk across the zone's midnight is shared by both days", () => {
   ]);
 });
 
+test.each(['2026-07-01T23:40:00+0200', '2026-07-01 23:40:00 +0200', '2026-07-01 21:40:00Z'])(
+  'the time %s is read as the same instant',
+  (start) => {
+    expect(
+      replayFile({ timeZone: 'Europe/Berlin', records: [{ ...RECORD, start }] })[0].steps,
+    ).toBe(2200);
+  },
+);
+
 test('a time without a zone is refused with its position', () => {
   const records = [RECORD, { ...RECORD, start: '2026-07-01T08:00:00' }];
 

@@ -1,7 +1,7 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { rankByPoints } from '@wayfellow/core/ranking';
-import { and, between, eq, gte, sql } from 'drizzle-orm';
+import { and, between, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
 import { users } from '../accounts/tables';
 import { memberships } from '../groups/tables';
@@ -15,7 +15,22 @@ interface BoardRequest {
   now: number;
 }
 
-const getBoardQuery = definePreparedQuery((db) => {
+interface BoardScope {
+  firstDate: SQLWrapper;
+  lastDate: SQLWrapper;
+  memberFilter?: SQL;
+}
+
+interface BoardQuery {
+  execute(placeholders: Record<string, unknown>): Promise<Omit<LeaderboardRow, 'rank'>[]>;
+}
+
+/** Each active member's points and streak. Needs the placeholders `groupId` and `now`. */
+export function prepareBoardQuery(
+  db: Executor,
+  name: string,
+  { firstDate, lastDate, memberFilter }: BoardScope,
+): BoardQuery {
   const memberPoints = db
     .select({ total: sql`coalesce(sum(${dayScores.points}), 0)::int` })
     .from(dayScores)
@@ -24,7 +39,7 @@ const getBoardQuery = definePreparedQuery((db) => {
         eq(dayScores.groupId, memberships.groupId),
         eq(dayScores.userId, memberships.userId),
         gte(dayScores.date, memberships.joinedDate),
-        between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
+        between(dayScores.date, firstDate, lastDate),
       ),
     );
   return db
@@ -38,11 +53,22 @@ const getBoardQuery = definePreparedQuery((db) => {
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(streaks, and(eq(streaks.groupId, memberships.groupId), eq(streaks.userId, users.id)))
     .where(
-      and(eq(memberships.groupId, sql.placeholder('groupId')), eq(memberships.status, 'active')),
+      and(
+        eq(memberships.groupId, sql.placeholder('groupId')),
+        eq(memberships.status, 'active'),
+        memberFilter,
+      ),
     )
     .orderBy(users.displayName, users.id)
-    .prepare('get_leaderboard');
-});
+    .prepare(name);
+}
+
+const getBoardQuery = definePreparedQuery((db) =>
+  prepareBoardQuery(db, 'get_leaderboard', {
+    firstDate: sql.placeholder('firstDate'),
+    lastDate: sql.placeholder('lastDate'),
+  }),
+);
 
 /** Ranks the group's active members by their activity points from `firstDate` to `lastDate`. */
 export async function rankMembers(db: Executor, request: BoardRequest): Promise<LeaderboardRow[]> {
