@@ -1,6 +1,47 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Column } from '@/components/Flex';
+import { FrostedPanel } from '@/components/FrostedPanel';
+import { IconTile } from '@/components/Icon';
+import { Tag } from '@/components/Tag';
+import { corner, space } from '@/theme';
 
-/** Pinned above the tab bar on Groups and Challenges. It takes no props, so no health context can reach it. */
-export function BannerSlot(): ReactElement | null {
-  return null;
+// The banner floats over the page, so large text must not let it cover the content.
+const MAX_FONT_SCALE = 1.2;
+
+/** Pinned above the tab bar. It takes no props, so no health context can reach it. */
+export function BannerSlot(): ReactElement {
+  const { t } = useTranslation('ads');
+  return (
+    <FrostedPanel role="complementary" aria-label={t('label')} style={styles.banner}>
+      <IconTile name="trail-sign" size={34} />
+      <Column fills>
+        <AppText variant="noteStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('title')}
+        </AppText>
+        <AppText
+          variant="note"
+          tone="inkSoft"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {t('message')}
+        </AppText>
+      </Column>
+      <Tag label={t('badge')} tone="inkSoft" />
+    </FrostedPanel>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.x3,
+    borderRadius: corner.bubble,
+    paddingHorizontal: space.x3,
+    paddingVertical: space.x2,
+  },
+});

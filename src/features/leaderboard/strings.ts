@@ -12,12 +12,11 @@ export const leaderboardStrings = {
     today: 'A fresh day',
     week: 'A fresh week',
     season: 'A fresh season',
-    message: 'Everyone is level. The first 1,000 verified steps take the lead.',
+    message: 'No points yet. The first {{steps}} take the lead.',
   },
-  alone: {
-    title: 'Better with company',
-    message: "It's just you so far. Friends appear here the moment they join.",
-    action: 'Invite friends',
+  invite: {
+    label: 'Invite friends',
+    detail: "It's just you so far. They appear here as they join.",
   },
   noSeason: {
     title: 'No championship yet',
@@ -27,5 +26,5 @@ export const leaderboardStrings = {
   },
   scoring:
     '{{daily}} points for the daily challenge, {{weekly}} for the weekly one, and 1 for every {{steps}}, up to {{cap}} a day.',
-  seeProgress: 'See progress',
+  progress: { label: 'Progress', detail: 'Your days, and how far everyone is today' },
 } as const;

@@ -1,0 +1,45 @@
+import type { Challenges } from '@wayfellow/core/contracts/scores';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { HeroCard } from '@/components/HeroCard';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { corner, space, usePalette } from '@/theme';
+import { DailySummary } from './DailySummary';
+import { openLiveSession } from './navigation';
+import { useChallengeText } from './useChallengeText';
+
+export function DailyCard({ challenges }: { challenges: Challenges }): ReactElement {
+  const { t } = useTranslation('challenges');
+  const palette = usePalette();
+  const { timeLeft } = useChallengeText(challenges.daily);
+  return (
+    <HeroCard>
+      <DailySummary challenges={challenges} fact={{ icon: 'time', label: timeLeft }} />
+      <Tappable
+        aria-label={t('startLive')}
+        onPress={openLiveSession}
+        style={[styles.liveButton, { backgroundColor: palette.onAccent }]}
+      >
+        <Icon name="play" tone="accent" size={17} />
+        <AppText variant="smallStrong" tone="accent" style={styles.liveLabel}>
+          {t('startLive')}
+        </AppText>
+      </Tappable>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  liveButton: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.x2,
+    borderRadius: corner.capsule,
+    paddingHorizontal: space.x4,
+  },
+  liveLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,36 @@
+import type { IsoDate } from '@wayfellow/core/dates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { useAccount } from '@/lib/appContext';
+import { formatDate, formatSteps } from '@/lib/format';
+import { openReceipt } from './navigation';
+import { useReceipt } from './queries';
+
+interface RejectionNoticeProps {
+  groupId: string;
+  today: IsoDate;
+}
+
+/** The last sync's newest rejection, otherwise today's from the receipt, which outlasts a restart. */
+export function RejectionNotice({ groupId, today }: RejectionNoticeProps): ReactElement | null {
+  const { t } = useTranslation(['challenges', 'common']);
+  const syncRejection = useStore(useAccount().healthSync.store, (state) => state.rejections.at(-1));
+  const receiptRejection = useReceipt(groupId, today).data?.rejected.at(-1);
+  const rejection = syncRejection ?? receiptRejection;
+  if (!rejection?.rejectReason) return null;
+
+  const date = syncRejection?.date ?? today;
+  const title = t(date === today ? 'rejection.title' : 'rejection.titleOnDate', {
+    steps: formatSteps(rejection.steps),
+    date: formatDate(date, 'medium'),
+  });
+  const reason = t(`common:rejectReasons.${rejection.rejectReason}`);
+  return (
+    <Callout icon="information-circle" title={title} message={t('rejection.message', { reason })}>
+      <Button label={t('rejection.action')} isCompact onPress={() => openReceipt(groupId, date)} />
+    </Callout>
+  );
+}

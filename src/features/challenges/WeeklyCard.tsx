@@ -1,0 +1,82 @@
+import type { Challenges } from '@wayfellow/core/contracts/scores';
+import { getWeekEnd, listDates } from '@wayfellow/core/dates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Column, Row } from '@/components/Flex';
+import { Meter } from '@/components/Meter';
+import { Panel } from '@/components/Panel';
+import { Tag } from '@/components/Tag';
+import { Tappable } from '@/components/Tappable';
+import { useUser } from '@/lib/appContext';
+import { formatMetricValue } from '@/lib/format';
+import { space } from '@/theme';
+import { openLiveSession, openReceipt } from './navigation';
+import { useChallengeText } from './useChallengeText';
+
+/** The warm-up explanation, or the daily pace that reaches the target. */
+function WeeklyHint({ challenges }: { challenges: Challenges }): ReactElement | null {
+  const { t } = useTranslation('challenges');
+  const { units } = useUser();
+  const { weekly, date } = challenges;
+  const remainingDayCount = listDates(date, getWeekEnd(date)).length;
+  if (weekly.status === 'completed' || (remainingDayCount === 1 && !weekly.isWarmUp)) return null;
+
+  const dailyPace = Math.ceil((weekly.target - weekly.verifiedValue) / remainingDayCount);
+  return (
+    <AppText variant="note" tone="inkSoft">
+      {weekly.isWarmUp
+        ? t('warmUp')
+        : t('remainingPerDay', { amount: formatMetricValue(dailyPace, weekly.metric, units) })}
+    </AppText>
+  );
+}
+
+export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactElement {
+  const { t } = useTranslation('challenges');
+  const { weekly, date } = challenges;
+  const text = useChallengeText(weekly);
+  const metricTone = weekly.metric === 'steps' ? 'accent' : 'distance';
+  const tone = weekly.status === 'completed' ? 'done' : metricTone;
+
+  return (
+    <Panel>
+      <Tappable
+        aria-label={t('openReceipt', { summary: `${text.summary} ${text.timeLeft}.` })}
+        onPress={() => openReceipt(weekly.groupId, date)}
+        style={{ gap: space.x2 }}
+      >
+        <Row gap={space.x2}>
+          <Column fills>
+            <AppText variant="eyebrow" tone="inkSoft" numberOfLines={1}>
+              {text.period}
+            </AppText>
+          </Column>
+          <Tag label={text.status} tone={tone} />
+        </Row>
+        <Row align="baseline" wraps style={{ columnGap: space.x2 }}>
+          <AppText variant="figure">{text.value}</AppText>
+          <AppText variant="smallStrong" tone="inkSoft">
+            {text.ofTarget}
+          </AppText>
+        </Row>
+        <Meter fraction={weekly.verifiedValue / weekly.target} tone={tone} />
+        <Row justify="space-between" wraps>
+          <AppText variant="noteStrong">{text.outlook}</AppText>
+          <AppText variant="note" tone="inkSoft">
+            {text.timeLeft}
+          </AppText>
+        </Row>
+      </Tappable>
+      <WeeklyHint challenges={challenges} />
+      <Button
+        label={t('startLive')}
+        icon="play"
+        variant="tinted"
+        isCompact
+        onPress={openLiveSession}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { Challenge } from '@wayfellow/core/contracts/scores';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
+import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
+
+export const DISTANCE_FRACTION_DIGITS = 2;
+
+/** In steps or metres, as the challenge's metric says. */
+interface RoundedProgress {
+  value: number;
+  target: number;
+  remaining: number;
+}
+
+/** Rounds to the precision shown, without letting an unreached target look reached. */
+export function roundProgress(
+  { metric, target, verifiedValue }: Pick<Challenge, 'metric' | 'target' | 'verifiedValue'>,
+  units: Units,
+): RoundedProgress {
+  const increment =
+    metric === 'steps' ? 1 : getMetresPerDistanceUnit(units) / 10 ** DISTANCE_FRACTION_DIGITS;
+  const targetIncrements = Math.round(target / increment);
+  const maxIncrements = verifiedValue < target ? targetIncrements - 1 : Infinity;
+  const valueIncrements = Math.min(Math.round(verifiedValue / increment), maxIncrements);
+  return {
+    value: valueIncrements * increment,
+    target: targetIncrements * increment,
+    remaining: Math.max(0, targetIncrements - valueIncrements) * increment,
+  };
+}
+
+/** Days include the current one, as people count them; hours are rounded down. */
+export function getTimeLeft(
+  endsAt: string,
+  now: number,
+): { unit: 'minutes' | 'hours' | 'days'; count: number } {
+  const remainingMs = Math.max(0, Date.parse(endsAt) - now);
+  if (remainingMs > DAY_MS) return { unit: 'days', count: Math.ceil(remainingMs / DAY_MS) };
+  if (remainingMs >= HOUR_MS) return { unit: 'hours', count: Math.floor(remainingMs / HOUR_MS) };
+  return { unit: 'minutes', count: Math.ceil(remainingMs / MINUTE_MS) };
+}

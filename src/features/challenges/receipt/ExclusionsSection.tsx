@@ -1,0 +1,58 @@
+import type { Receipt } from '@wayfellow/core/contracts/scores';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { IconName } from '@/components/Icon';
+import { MenuGroup, MenuRow } from '@/components/Menu';
+import { Section } from '@/components/Section';
+import { useAccount, useUser } from '@/lib/appContext';
+import { formatMetricValue, formatSteps } from '@/lib/format';
+import { listExclusions, type Exclusion } from './exclusions';
+import { getSourceName } from './sourceName';
+
+const EXCLUSION_ICONS: Record<Exclusion['kind'], IconName> = {
+  duplicate: 'copy',
+  manual: 'create',
+  distance: 'bus',
+  late: 'time',
+};
+
+export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactElement | null {
+  const { t } = useTranslation(['challenges', 'common']);
+  const { units } = useUser();
+  const phoneExclusions = useStore(
+    useAccount().healthSync.store,
+    (state) => state.exclusionsByDate[receipt.date],
+  );
+  const exclusions = listExclusions(receipt, phoneExclusions);
+  if (exclusions.length === 0 && receipt.rejected.length === 0) return null;
+
+  return (
+    <Section index={2} title={t('receipt.leftOutTitle')}>
+      <MenuGroup>
+        {receipt.rejected.map((record) => (
+          <MenuRow
+            key={record.id}
+            icon="close-circle"
+            label={t('receipt.leftOut.rejected', { amount: formatSteps(record.steps) })}
+            detail={t('receipt.leftOut.rejectedDetail', {
+              source: getSourceName(record),
+              reason: t(`common:rejectReasons.${record.rejectReason}`),
+            })}
+          />
+        ))}
+        {exclusions.map(({ kind, metric, amount }) => (
+          <MenuRow
+            key={kind}
+            icon={EXCLUSION_ICONS[kind]}
+            tone="inkSoft"
+            label={t(`receipt.leftOut.${kind}`, {
+              amount: formatMetricValue(amount, metric, units),
+            })}
+            detail={t(`receipt.leftOut.${kind}Detail`)}
+          />
+        ))}
+      </MenuGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import type { BoardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
+import { STEPS_PER_POINT } from '@wayfellow/core/points';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Callout } from '@/components/Callout';
+import { Podium } from '@/components/Podium';
+import { formatSteps } from '@/lib/format';
+import { space } from '@/theme';
+
+interface BoardHeaderProps {
+  period: BoardPeriod;
+  rows: readonly LeaderboardRow[];
+}
+
+/** The podium of those who have points, or a note while nobody has any. */
+export function BoardHeader({ period, rows }: BoardHeaderProps): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const scoringRows = rows.filter((row) => row.points > 0);
+  return (
+    <View style={{ paddingTop: space.x2, paddingBottom: space.x4 }}>
+      {scoringRows.length > 0 ? (
+        <Podium rows={scoringRows} />
+      ) : (
+        <Callout
+          icon="sunny"
+          tone="distance"
+          title={t(`noPoints.${period}`)}
+          message={t('noPoints.message', { steps: formatSteps(STEPS_PER_POINT) })}
+        />
+      )}
+    </View>
+  );
+}

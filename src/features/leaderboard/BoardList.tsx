@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Group } from '@wayfellow/core/contracts/groups';
+import type { BoardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FrostedPanel } from '@/components/FrostedPanel';
+import { StandingRow } from '@/components/StandingRow';
+import { CheerButton } from '@/features/motivation/CheerButton';
+import { useAccount } from '@/lib/appContext';
+import { corner, GUTTER, MIN_TOUCH_SIZE, space } from '@/theme';
+import { BoardFooter } from './BoardFooter';
+import { BoardHeader } from './BoardHeader';
+
+interface BoardListProps {
+  group: Group;
+  period: BoardPeriod;
+  rows: readonly LeaderboardRow[];
+}
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
+const PINNED_ROW_CLEARANCE = 80;
+
+function BoardRow({ group, row }: { group: Group; row: LeaderboardRow }): ReactElement {
+  const isViewer = row.userId === useAccount().userId;
+  return (
+    <StandingRow row={row} isViewer={isViewer}>
+      {group.memberCount > 1 && (
+        <View style={styles.cheerSlot}>
+          {!isViewer && (
+            // FlashList recycles rows, and the button's state belongs to one member.
+            <CheerButton
+              key={row.userId}
+              groupId={group.id}
+              userId={row.userId}
+              displayName={row.displayName}
+            />
+          )}
+        </View>
+      )}
+    </StandingRow>
+  );
+}
+
+/** The ranked list. The viewer's row is pinned to the bottom while it is scrolled out of view. */
+export function BoardList({ group, period, rows }: BoardListProps): ReactElement {
+  const { userId } = useAccount();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, space.x4);
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
+  const viewerIndex = rows.findIndex((row) => row.userId === userId);
+  const pinnedRow = visibleIndexes?.includes(viewerIndex) === false ? rows[viewerIndex] : undefined;
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.userId}
+        renderItem={({ item }) => <BoardRow group={group} row={item} />}
+        ListHeaderComponent={<BoardHeader period={period} rows={rows} />}
+        ListFooterComponent={<BoardFooter group={group} />}
+        // By default the scroll position follows a row whose rank changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleIndexes(viewableItems.map(({ index }) => index))
+        }
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: bottomInset + PINNED_ROW_CLEARANCE,
+        }}
+      />
+      {pinnedRow && (
+        <FrostedPanel style={[styles.pinnedRow, { bottom: bottomInset }]}>
+          <BoardRow group={group} row={pinnedRow} />
+        </FrostedPanel>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  cheerSlot: { minWidth: MIN_TOUCH_SIZE },
+  pinnedRow: { position: 'absolute', left: GUTTER, right: GUTTER, borderRadius: corner.field },
+});

@@ -1,0 +1,123 @@
+import type { Progress } from '@wayfellow/core/contracts/scores';
+import { addDays, listDates, type IsoDate } from '@wayfellow/core/dates';
+import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { AppText } from '@/components/AppText';
+import { CapsuleToggle } from '@/components/CapsuleToggle';
+import { Column, Row } from '@/components/Flex';
+import { Panel } from '@/components/Panel';
+import { useUser } from '@/lib/appContext';
+import { formatDate, formatDecimal, formatMetricValue } from '@/lib/format';
+import { space, usePalette } from '@/theme';
+import { AxisLabel } from './AxisLabel';
+import { DayBar } from './DayBar';
+import type { ProgressDay } from './history';
+
+const RANGES = ['week', 'month'] as const;
+const RANGE_LAYOUTS = { week: { dayCount: 7, gap: space.x2 }, month: { dayCount: 28, gap: 3 } };
+const CHART_HEIGHT = 132;
+const MIN_TOP_FRACTION = 1.25;
+
+function TargetLine(): ReactElement {
+  const palette = usePalette();
+  return (
+    <Svg width="100%" height={2}>
+      <Line x2="100%" y1={1} y2={1} stroke={palette.ink} strokeWidth={1.5} strokeDasharray="4 4" />
+    </Svg>
+  );
+}
+
+/** The weekday over the day's figure, in thousands of steps or in kilometres or miles. */
+function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined }): ReactElement {
+  const { t } = useTranslation('progress');
+  const { units } = useUser();
+  const isSteps = day?.metric === 'steps';
+  const amount = (day?.verifiedValue ?? 0) / (isSteps ? 1000 : getMetresPerDistanceUnit(units));
+  const value = formatDecimal(amount, amount < 10 ? 1 : 0);
+  return (
+    <Column fills align="center">
+      <AxisLabel>{formatDate(date, 'weekday')}</AxisLabel>
+      {amount > 0 && (
+        <AxisLabel tone="ink">{isSteps ? t('bars.thousands', { value }) : value}</AxisLabel>
+      )}
+    </Column>
+  );
+}
+
+/** Recent days as bars. Each is scaled to its own target, so a changed target keeps one line. */
+export function DayBars({ progress }: { progress: Progress }): ReactElement {
+  const { t } = useTranslation('progress');
+  const { units } = useUser();
+  const [range, setRange] = useState<(typeof RANGES)[number]>('week');
+  const { dayCount, gap } = RANGE_LAYOUTS[range];
+  const firstDate = addDays(progress.today, 1 - dayCount);
+  const dates = listDates(firstDate, progress.today);
+  const days = progress.days.slice(-dayCount);
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const currentDay = days.at(-1);
+  const fractions = days.map((day) => day.verifiedValue / day.target);
+  const targetHeight = CHART_HEIGHT / Math.max(MIN_TOP_FRACTION, ...fractions);
+
+  function describeDay({ date, metric, target, verifiedValue }: ProgressDay): string {
+    return t('bars.daySummary', {
+      date: formatDate(date, 'long'),
+      value: formatMetricValue(verifiedValue, metric, units),
+      target: formatMetricValue(target, metric, units),
+    });
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <CapsuleToggle
+        label={t('bars.rangeLabel')}
+        options={RANGES.map((value) => ({ value, label: t(`bars.ranges.${value}`) }))}
+        value={range}
+        onChange={setRange}
+      />
+      <Column accessible role="img" aria-label={days.map(describeDay).join(' ')} gap={space.x2}>
+        <Row align="flex-end" gap={gap} style={styles.chart}>
+          {dates.map((date) => (
+            <DayBar key={date} day={daysByDate.get(date)} targetHeight={targetHeight} />
+          ))}
+          <View style={[styles.targetLine, { bottom: targetHeight - 1 }]}>
+            <TargetLine />
+          </View>
+        </Row>
+        {range === 'week' ? (
+          <Row align="flex-start" style={{ marginHorizontal: -gap / 2 }}>
+            {dates.map((date) => (
+              <DayCaption key={date} date={date} day={daysByDate.get(date)} />
+            ))}
+          </Row>
+        ) : (
+          <Row justify="space-between">
+            <AxisLabel>{formatDate(firstDate, 'short')}</AxisLabel>
+            <AxisLabel>{formatDate(progress.today, 'short')}</AxisLabel>
+          </Row>
+        )}
+      </Column>
+      {currentDay && (
+        <Row gap={space.x2}>
+          <View aria-hidden style={styles.legendLine}>
+            <TargetLine />
+          </View>
+          <AppText variant="note" tone="inkSoft">
+            {t('bars.target', {
+              amount: formatMetricValue(currentDay.target, currentDay.metric, units),
+            })}
+          </AppText>
+        </Row>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.x4 },
+  chart: { height: CHART_HEIGHT },
+  targetLine: { position: 'absolute', left: 0, right: 0 },
+  legendLine: { width: space.x5 },
+});

@@ -1,0 +1,71 @@
+import type { ChallengeTarget } from '@wayfellow/core/challenges';
+import type { Progress } from '@wayfellow/core/contracts/scores';
+import { getMetricValue } from '@wayfellow/core/points';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Column, Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { MenuGroup } from '@/components/Menu';
+import { Meter } from '@/components/Meter';
+import { useUser } from '@/lib/appContext';
+import { formatMetricValue, formatTimeAgo } from '@/lib/format';
+import { useNow } from '@/lib/useNow';
+import { space } from '@/theme';
+
+interface FriendRowProps {
+  friend: Progress['friends'][number];
+  challenge: ChallengeTarget;
+  now: number;
+}
+
+function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
+  const { t } = useTranslation('progress');
+  const viewer = useUser();
+  const { userId, displayName, lastSyncedAt } = friend;
+  const value = getMetricValue(friend, challenge.metric);
+  const isCompleted = value >= challenge.target;
+  return (
+    <Row accessible role="group" gap={space.x3} style={{ paddingVertical: space.x3 }}>
+      <Avatar id={userId} name={displayName} />
+      <Column fills gap={space.x1}>
+        <Row gap={space.x1}>
+          <AppText variant="smallStrong" numberOfLines={1} style={{ flexShrink: 1 }}>
+            {userId === viewer.id ? t('friends.viewerName', { name: displayName }) : displayName}
+          </AppText>
+          {isCompleted && <Icon name="checkmark-circle" tone="done" size={16} />}
+        </Row>
+        <Meter fraction={value / challenge.target} tone={isCompleted ? 'done' : 'accent'} />
+        <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
+          <AppText variant="noteStrong">
+            {formatMetricValue(value, challenge.metric, viewer.units)}
+          </AppText>
+          <AppText variant="note" tone="inkSoft">
+            {lastSyncedAt
+              ? t('friends.synced', { timeAgo: formatTimeAgo(lastSyncedAt, now) })
+              : t('friends.neverSynced')}
+          </AppText>
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+/** How far each member is towards today's target, furthest first. */
+export function FriendsToday({ progress }: { progress: Progress }): ReactElement | null {
+  const now = useNow();
+  const challenge = progress.days.at(-1);
+  if (!challenge) return null;
+  const { metric } = challenge;
+  const friends = [...progress.friends].sort(
+    (first, second) => getMetricValue(second, metric) - getMetricValue(first, metric),
+  );
+  return (
+    <MenuGroup>
+      {friends.map((friend) => (
+        <FriendRow key={friend.userId} friend={friend} challenge={challenge} now={now} />
+      ))}
+    </MenuGroup>
+  );
+}

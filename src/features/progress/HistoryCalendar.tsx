@@ -1,0 +1,81 @@
+import type { Progress } from '@wayfellow/core/contracts/scores';
+import type { IsoDate } from '@wayfellow/core/dates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { Panel } from '@/components/Panel';
+import { formatDate } from '@/lib/format';
+import { space, usePalette } from '@/theme';
+import { AxisLabel } from './AxisLabel';
+import { DAY_LEVELS, getDayLevel, getLevelColors } from './dayLevel';
+import { countCompletedDays, listCalendarWeeks } from './history';
+
+const WEEKS_PER_LABEL = 3;
+const WEEKDAY_COLUMN_WIDTH = 14;
+
+/** A column a week and a cell a day. Days outside the membership are only outlined. */
+export function HistoryCalendar({ progress }: { progress: Progress }): ReactElement {
+  const { t } = useTranslation('progress');
+  const palette = usePalette();
+  const levelColors = getLevelColors(palette);
+  const weeks = listCalendarWeeks(progress.today);
+  const labelledWeeks = weeks.filter((_, index) => index % WEEKS_PER_LABEL === 0);
+  const daysByDate = new Map(progress.days.map((day) => [day.date, day]));
+  const summary = t('calendar.summary', { count: countCompletedDays(progress.days) });
+
+  function getCellStyle(date: IsoDate): ViewStyle {
+    const day = daysByDate.get(date);
+    if (!day) return { borderWidth: 1, borderColor: palette.edge };
+    const backgroundColor = levelColors[getDayLevel(day)];
+    if (date !== progress.today) return { backgroundColor };
+    return { backgroundColor, borderWidth: 2, borderColor: palette.ink };
+  }
+
+  return (
+    <Panel>
+      <Column accessible role="img" aria-label={summary} gap={space.x2}>
+        <Row gap={space.x1} style={styles.weekLabels}>
+          {labelledWeeks.map(({ start }) => (
+            <Column key={start} fills>
+              <AxisLabel>{formatDate(start, 'short')}</AxisLabel>
+            </Column>
+          ))}
+        </Row>
+        <Row gap={space.x1} align="stretch">
+          <Column justify="space-around" style={styles.weekdays}>
+            {weeks[0]?.dates.map((date) => (
+              <AxisLabel key={date}>{formatDate(date, 'weekdayInitial')}</AxisLabel>
+            ))}
+          </Column>
+          {weeks.map(({ start, dates }) => (
+            <Column key={start} fills gap={space.x1}>
+              {dates.map((date) => (
+                <View key={date} style={[styles.cell, getCellStyle(date)]} />
+              ))}
+            </Column>
+          ))}
+        </Row>
+      </Column>
+      <Row aria-hidden wraps style={styles.legend}>
+        {DAY_LEVELS.map((level) => (
+          <Row key={level} gap={space.x1}>
+            <View style={[styles.swatch, { backgroundColor: levelColors[level] }]} />
+            <AppText variant="note" tone="inkSoft">
+              {t(`calendar.levels.${level}`)}
+            </AppText>
+          </Row>
+        ))}
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekLabels: { marginLeft: WEEKDAY_COLUMN_WIDTH + space.x1 },
+  weekdays: { width: WEEKDAY_COLUMN_WIDTH },
+  cell: { width: '100%', aspectRatio: 1, borderRadius: 6 },
+  legend: { columnGap: space.x3 },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});

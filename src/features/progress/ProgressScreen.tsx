@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/Page';
+import { QueryView } from '@/components/QueryView';
+import { Section } from '@/components/Section';
+import { useGroup } from '@/features/groups/queries';
+import { DayBars } from './DayBars';
+import { FriendsToday } from './FriendsToday';
+import { HistoryCalendar } from './HistoryCalendar';
+import { useProgress } from './queries';
+import { StreakHero } from './StreakHero';
+
+export function ProgressScreen(): ReactElement {
+  const { t } = useTranslation('progress');
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const group = useGroup(groupId);
+  const query = useProgress(groupId);
+  return (
+    <Page title={t('title')} subtitle={group?.name}>
+      <QueryView query={query}>
+        {(progress) => (
+          <>
+            <StreakHero progress={progress} />
+            <Section index={1} title={t('bars.title')}>
+              <DayBars progress={progress} />
+            </Section>
+            <Section index={2} title={t('calendar.title')}>
+              <HistoryCalendar progress={progress} />
+            </Section>
+            <Section index={3} title={t('friends.title')}>
+              <FriendsToday progress={progress} />
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}
