@@ -24,7 +24,8 @@ export interface LocationWatcher {
 export interface LiveSensors {
   requestMotionAccess(): Promise<MotionAccess>;
   requestLocationAccess(): Promise<LocationAccess>;
-  /** Never prompts. */
+  /** The two getters never prompt. */
+  getMotionAccess(): Promise<MotionAccess>;
   getLocationAccess(): Promise<LocationAccess>;
   openSettings(): Promise<void>;
   /** Silent in the background; the missed steps may then arrive as one reading. */

@@ -24,6 +24,7 @@ function watchSeconds(listener: (second: SimulatedSecond) => void): Unsubscribe 
 export const devLiveSensors: LiveSensors = {
   requestMotionAccess: async () => motionAccessState.get(),
   requestLocationAccess: async () => locationAccessState.get(),
+  getMotionAccess: async () => motionAccessState.get(),
   getLocationAccess: async () => locationAccessState.get(),
   async openSettings() {
     if (motionAccessState.get() === 'denied') motionAccessState.set('granted');

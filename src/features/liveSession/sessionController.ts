@@ -4,6 +4,7 @@ import {
   reduceSession,
   startSession,
   type DatedTotals,
+  type LiveSession,
   type SessionEvent,
 } from '@wayfellow/core/live/session';
 import type { Account } from '@/client/account';
@@ -29,13 +30,23 @@ export interface SessionController {
   pause(): Promise<void>;
   resume(): Promise<void>;
   finish(): Promise<void>;
-  /** Picks up a location permission that was changed in the system's settings. */
-  refreshLocationAccess(): Promise<void>;
+  /** Picks up a permission that was changed in the system's settings. */
+  refreshAccess(): Promise<void>;
   reportVerifiedTotals(totals: DatedTotals): void;
   dismissOutcome(): void;
 }
 
 const SAVE_INTERVAL_MS = 15 * SECOND_MS;
+/** A backlog from a locked screen is saved at once. */
+const MAX_UNSAVED_STEPS = 100;
+
+function isSaveDue(session: LiveSession, savedSession: LiveSession | null): boolean {
+  return (
+    session.status !== savedSession?.status ||
+    session.updatedAt - savedSession.updatedAt >= SAVE_INTERVAL_MS ||
+    session.steps - savedSession.steps > MAX_UNSAVED_STEPS
+  );
+}
 
 export function createSessionController(options: ControllerOptions): SessionController {
   const { services, account, notification } = options;
@@ -49,10 +60,10 @@ export function createSessionController(options: ControllerOptions): SessionCont
     dispatch,
     onLocationFailure: () => store.setState({ locationAccess: 'failed' }),
   });
-  let savedAt = 0;
+  let savedSession: LiveSession | null = null;
 
   function saveSession(): void {
-    savedAt = store.getState().session?.updatedAt ?? 0;
+    savedSession = store.getState().session;
     persistence.save().then(
       () => store.setState({ hasSaveFailed: false }),
       () => store.setState({ hasSaveFailed: true }),
@@ -64,13 +75,10 @@ export function createSessionController(options: ControllerOptions): SessionCont
     if (!previous) return;
     const session = reduceSession(previous, event);
     store.setState({ session });
-    if (session.status !== previous.status) {
-      saveSession();
-    } else if (session.updatedAt - savedAt >= SAVE_INTERVAL_MS) {
-      saveSession();
-      // Behind a locked screen, steps arrive only when they are asked for.
-      void sensors.flushSteps();
-    }
+    if (!isSaveDue(session, savedSession)) return;
+    saveSession();
+    // Behind a locked screen, steps arrive only when they are asked for.
+    if (session.status === 'running') void sensors.flushSteps();
   }
 
   async function changeStatus(type: 'pause' | 'resume' | 'finish'): Promise<void> {
@@ -136,9 +144,12 @@ export function createSessionController(options: ControllerOptions): SessionCont
       await changeStatus('finish');
       await persistence.enqueueFinished();
     },
-    async refreshLocationAccess() {
-      if (store.getState().locationAccess === null) return;
-      store.setState({ locationAccess: await liveSensors.getLocationAccess() });
+    async refreshAccess() {
+      const { motionAccess, session } = store.getState();
+      if (motionAccess === 'denied') {
+        store.setState({ motionAccess: await liveSensors.getMotionAccess() });
+      }
+      if (session) store.setState({ locationAccess: await liveSensors.getLocationAccess() });
     },
     reportVerifiedTotals: (totals) => dispatch({ type: 'dayVerified', totals }),
     dismissOutcome: () => store.setState({ outcome: null }),

@@ -1,12 +1,12 @@
 import type { Clock } from '@wayfellow/core/clock';
 import type { Pedometer } from 'expo-sensors';
 import type { PlatformOSType } from 'react-native';
-import type { LiveSensors } from '../liveSensors';
+import type { LiveSensors, MotionAccess } from '../liveSensors';
 
 export interface StepLibraries {
   pedometer: Pick<
     typeof Pedometer,
-    'isAvailableAsync' | 'requestPermissionsAsync' | 'watchStepCount' | 'getStepCountAsync'
+    'isAvailableAsync' | 'getPermissionsAsync' | 'requestPermissionsAsync' | 'watchStepCount' | 'getStepCountAsync'
   >;
   platform: PlatformOSType;
   clock: Clock;
@@ -19,13 +19,15 @@ export function createStepSensor({
   pedometer,
   platform,
   clock,
-}: StepLibraries): Pick<LiveSensors, 'requestMotionAccess' | 'watchSteps'> {
-  return {
-    async requestMotionAccess() {
-      if (!(await pedometer.isAvailableAsync())) return 'unavailable';
-      return (await pedometer.requestPermissionsAsync()).granted ? 'granted' : 'denied';
-    },
+}: StepLibraries): Pick<LiveSensors, 'requestMotionAccess' | 'getMotionAccess' | 'watchSteps'> {
+  async function toAccess(getPermission: () => Promise<{ granted: boolean }>): Promise<MotionAccess> {
+    if (!(await pedometer.isAvailableAsync())) return 'unavailable';
+    return (await getPermission()).granted ? 'granted' : 'denied';
+  }
 
+  return {
+    requestMotionAccess: () => toAccess(pedometer.requestPermissionsAsync),
+    getMotionAccess: () => toAccess(pedometer.getPermissionsAsync),
     watchSteps(listener) {
       const subscribedAt = new Date(clock.now());
       let reportedCount = platform === 'android' ? ANDROID_INITIAL_COUNT : 0;

@@ -1,0 +1,43 @@
+import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
+import { getPaceMsPerMetre } from '@wayfellow/core/live/sessionFigures';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureTile } from '@/components/FigureTile';
+import { Row } from '@/components/Flex';
+import { useUser } from '@/lib/appContext';
+import { formatDistance } from '@/lib/format';
+import { space } from '@/theme';
+import { formatDuration } from './formatDuration';
+
+interface DistanceTilesProps {
+  /** Null when distance is not measured. */
+  distanceM: number | null;
+  durationMs: number;
+}
+
+/** Distance and average pace, in the member's units. */
+export function DistanceTiles({ distanceM, durationMs }: DistanceTilesProps): ReactElement {
+  const { t } = useTranslation('liveSession');
+  const { units } = useUser();
+  const paceMsPerMetre = getPaceMsPerMetre(durationMs, distanceM ?? 0);
+  return (
+    <Row gap={space.x3} align="stretch">
+      <FigureTile
+        icon="navigate"
+        tone="distance"
+        label={t('figures.distance')}
+        figure={distanceM === null ? t('figures.unmeasured') : formatDistance(distanceM, units, 2)}
+      />
+      <FigureTile
+        icon="speedometer"
+        tone="distance"
+        label={t(`figures.pace.${units}`)}
+        figure={
+          paceMsPerMetre === null
+            ? t('figures.unmeasured')
+            : formatDuration(paceMsPerMetre * getMetresPerDistanceUnit(units))
+        }
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Challenges } from '@wayfellow/core/contracts/scores';
+import type { LiveSession } from '@wayfellow/core/live/session';
+import { estimateDayTotals } from '@wayfellow/core/live/sessionFigures';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { HeroCard } from '@/components/HeroCard';
+import { Ring } from '@/components/Ring';
+import { Tag } from '@/components/Tag';
+import { useChallenges } from '@/features/challenges/queries';
+import { useSelectedGroup } from '@/features/groups/queries';
+import { useUser } from '@/lib/appContext';
+import { formatCount, formatDistance, formatMetricValue, formatSteps } from '@/lib/format';
+import { space } from '@/theme';
+import { formatDuration } from './formatDuration';
+import { useSessionController } from './liveSessionContext';
+
+interface HeroProps {
+  session: LiveSession;
+}
+
+interface TargetProgress {
+  fraction: number;
+  caption: string;
+}
+
+const RING_SIZE = 220;
+
+function Hero({ session, progress }: HeroProps & { progress?: TargetProgress }): ReactElement {
+  const { t } = useTranslation('liveSession');
+  const steps = Math.round(session.steps);
+  return (
+    <HeroCard>
+      <Row justify="space-between" gap={space.x2} wraps>
+        <Tag
+          label={t(`status.${session.status}`)}
+          icon={session.status === 'running' ? 'radio-button-on' : 'pause'}
+          tone="onAccent"
+        />
+        <AppText variant="figure" tone="onAccent" role="timer">
+          {formatDuration(session.activeMs)}
+        </AppText>
+      </Row>
+      <Column align="center" gap={space.x4}>
+        <Ring
+          fraction={progress?.fraction ?? 0}
+          size={RING_SIZE}
+          tone="onAccent"
+          label={formatSteps(steps)}
+        >
+          <AppText variant="figureLarge" tone="onAccent" maxFontSizeMultiplier={1}>
+            {formatCount(steps)}
+          </AppText>
+          <AppText variant="smallStrong" tone="onAccent">
+            {t('figures.steps', { count: steps })}
+          </AppText>
+        </Ring>
+        {progress && (
+          <AppText variant="smallStrong" tone="onAccent" isCentered>
+            {progress.caption}
+          </AppText>
+        )}
+      </Column>
+    </HeroCard>
+  );
+}
+
+function TargetHero({ session, groupId }: HeroProps & { groupId: string }): ReactElement {
+  const { t } = useTranslation('liveSession');
+  const { units } = useUser();
+  const controller = useSessionController();
+  const challenges = useChallenges(groupId).data;
+
+  useEffect(() => {
+    if (challenges) controller.reportVerifiedTotals(challenges);
+  }, [controller, challenges]);
+
+  function describeProgress(verified: Challenges): TargetProgress {
+    const { steps, distanceM } = estimateDayTotals(session, verified);
+    const { metric, target } = verified.daily;
+    const fraction = (metric === 'steps' ? steps : distanceM) / target;
+    const caption = t(fraction >= 1 ? 'target.reached' : 'target.progress', {
+      value: metric === 'steps' ? formatCount(steps) : formatDistance(distanceM, units),
+      target: formatMetricValue(target, metric, units),
+    });
+    return { fraction, caption };
+  }
+
+  return <Hero session={session} progress={challenges && describeProgress(challenges)} />;
+}
+
+/** The timer, and the session's steps inside the ring toward the selected group's daily target. */
+export function SessionHero({ session }: HeroProps): ReactElement {
+  const group = useSelectedGroup();
+  return group ? <TargetHero session={session} groupId={group.id} /> : <Hero session={session} />;
+}

@@ -1,0 +1,100 @@
+import { MINUTE_MS } from '@wayfellow/core/dates';
+import type { WalkSummary } from '@wayfellow/core/live/finishedWalk';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Column, Row } from '@/components/Flex';
+import { HeroCard } from '@/components/HeroCard';
+import { IconTile } from '@/components/Icon';
+import { Page } from '@/components/Page';
+import { goBack } from '@/components/PageFrame';
+import { formatCount } from '@/lib/format';
+import { space } from '@/theme';
+import { DistanceTiles } from './DistanceTiles';
+import { formatDuration } from './formatDuration';
+import { useSessionController } from './liveSessionContext';
+import type { WalkOutcome } from './liveSessionStore';
+import { WalkVerdict } from './WalkVerdict';
+
+/** Shorter waits, such as at crossings, are part of any walk. */
+const MIN_NOTED_MINUTES_WITHOUT_STEPS = 3;
+
+function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
+  const { t } = useTranslation('liveSession');
+  const tooFastMinutes = Math.ceil(summary.tooFastMs / MINUTE_MS);
+  const minutesWithoutSteps = Math.round(summary.withoutStepsMs / MINUTE_MS);
+  return (
+    <>
+      {tooFastMinutes > 0 && (
+        <AppText variant="note" tone="inkSoft" isCentered>
+          {t('summary.tooFast', { count: tooFastMinutes })}
+        </AppText>
+      )}
+      {minutesWithoutSteps >= MIN_NOTED_MINUTES_WITHOUT_STEPS && (
+        <AppText variant="note" tone="inkSoft" isCentered>
+          {t('summary.withoutSteps', { count: minutesWithoutSteps })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function SessionSummary({ outcome }: { outcome: WalkOutcome }): ReactElement {
+  const { t } = useTranslation(['liveSession', 'common']);
+  const controller = useSessionController();
+  const { summary } = outcome;
+
+  if (!outcome.isQueued) {
+    return (
+      <Page title={t('title')}>
+        <EmptyState
+          icon="footsteps"
+          title={t('summary.emptyTitle')}
+          message={t('summary.emptyMessage')}
+        >
+          <Button label={t('summary.startAgain')} onPress={controller.dismissOutcome} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <Page title={t('title')} footer={<Button label={t('common:actions.done')} onPress={goBack} />}>
+      <Column gap={space.x4}>
+        <HeroCard>
+          <Row gap={space.x3}>
+            <IconTile name="flag" tone="onAccent" />
+            <AppText variant="eyebrow" tone="onAccent" role="heading">
+              {t('summary.eyebrow')}
+            </AppText>
+          </Row>
+          <Row justify="space-between" align="flex-end" gap={space.x3} wraps>
+            <Column accessible>
+              <AppText variant="figureLarge" tone="onAccent">
+                {formatCount(summary.steps)}
+              </AppText>
+              <AppText variant="smallStrong" tone="onAccent">
+                {t('figures.steps', { count: summary.steps })}
+              </AppText>
+            </Column>
+            <Column accessible>
+              <AppText variant="figure" tone="onAccent">
+                {formatDuration(summary.activeMs)}
+              </AppText>
+              <AppText variant="smallStrong" tone="onAccent">
+                {t('figures.time')}
+              </AppText>
+            </Column>
+          </Row>
+        </HeroCard>
+        <WalkVerdict outcome={outcome} />
+        <DistanceTiles
+          distanceM={summary.distanceM > 0 ? summary.distanceM : null}
+          durationMs={summary.measuredMs}
+        />
+        <SummaryNotes summary={summary} />
+      </Column>
+    </Page>
+  );
+}
