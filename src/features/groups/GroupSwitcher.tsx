@@ -1,6 +1,75 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
+import { selectGroup } from '@/store/selectedGroupStore';
+import { corner, space, usePalette } from '@/theme';
+import { GroupAvatar } from './GroupAvatar';
+import { GroupRow } from './GroupRow';
+import { useGroups, useSelectedGroup } from './queries';
 
 /** Picks the selected group; renders nothing for someone in one group. */
 export function GroupSwitcher(): ReactElement | null {
-  return null;
+  const { t } = useTranslation('groups');
+  const palette = usePalette();
+  const groups = useGroups().data ?? [];
+  const selectedGroup = useSelectedGroup();
+  const [isOpen, setIsOpen] = useState(false);
+
+  if (!selectedGroup || groups.length < 2) return null;
+  return (
+    <>
+      <Tappable
+        aria-label={t('switcher.label', { name: selectedGroup.name })}
+        onPress={() => setIsOpen(true)}
+        style={[styles.capsule, { backgroundColor: palette.panel, borderColor: palette.edge }]}
+      >
+        <Row gap={space.x2}>
+          <GroupAvatar group={selectedGroup} size={26} />
+          <AppText variant="smallStrong" numberOfLines={1} style={styles.name}>
+            {selectedGroup.name}
+          </AppText>
+          <Icon name="chevron-down" tone="inkSoft" size={16} />
+        </Row>
+      </Tappable>
+      {isOpen && (
+        <Sheet title={t('switcher.title')} onClose={() => setIsOpen(false)}>
+          <Column role="radiogroup" aria-label={t('switcher.title')} gap={space.x4}>
+            {groups.map((group) => (
+              <Tappable
+                key={group.id}
+                role="radio"
+                aria-checked={group.id === selectedGroup.id}
+                onPress={() => {
+                  selectGroup(group.id);
+                  setIsOpen(false);
+                }}
+              >
+                <GroupRow group={group}>
+                  {group.id === selectedGroup.id && (
+                    <Icon name="checkmark-circle" tone="accent" size={24} />
+                  )}
+                </GroupRow>
+              </Tappable>
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  capsule: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.x3,
+    borderRadius: corner.capsule,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  name: { flexShrink: 1 },
+});

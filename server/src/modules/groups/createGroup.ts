@@ -4,6 +4,7 @@ import type { TargetsInput } from '@wayfellow/core/contracts/groups';
 import { MAX_GROUP_MEMBERS } from '@wayfellow/core/limits';
 import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database';
 import { ApiError, createUnauthorizedError } from '../../lib/apiError';
 import { lockMember } from '../accounts/lockMember';
 import { addMembership } from './addMembership';
@@ -28,7 +29,7 @@ export async function createGroup(
   }: NewGroup,
 ): Promise<string> {
   const now = clock.now();
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     if (!(await lockMember(tx, viewer.id))) throw createUnauthorizedError();
     const [insertedGroup] = await tx
       .insert(groups)

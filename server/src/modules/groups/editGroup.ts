@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database';
 import { attachImage, deleteImage } from '../images/attachments';
 import { lockOwnedGroup, type OwnerRequest } from './lockGroup';
 import { groups } from './tables';
@@ -16,7 +17,7 @@ export async function updateGroup(
   changes: GroupChanges,
 ): Promise<void> {
   const { groupId, ownerId } = request;
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     const group = await lockOwnedGroup(tx, request);
     const { name = group.name, imageId = group.imageId } = changes;
     if (imageId !== group.imageId) {
@@ -33,7 +34,7 @@ export async function deleteGroup(
   request: OwnerRequest,
 ): Promise<void> {
   const { groupId } = request;
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     await lockOwnedGroup(tx, request);
     await tx.delete(groups).where(eq(groups.id, groupId));
   });

@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ErasureRequest, ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { publishMembershipEnded } from './events';
 import { lockGroup, lockOwnedGroup, type OwnerRequest } from './lockGroup';
 import { replaceDepartedOwner } from './ownership';
@@ -8,7 +8,7 @@ import { isActiveMembershipIn, isActiveMembershipOf } from './queries';
 import { groups, memberships, type GroupRow } from './tables';
 
 /** The caller holds the lock on `group`. Returns false if the user was not an active member. */
-async function endMembership(
+export async function endMembership(
   tx: Executor,
   group: GroupRow,
   userId: string,
@@ -28,7 +28,7 @@ export async function leaveGroup(
   groupId: string,
   userId: string,
 ): Promise<void> {
-  await context.db.transaction(async (tx) =>
+  await runTransaction(context.db, async (tx) =>
     endMembership(tx, await lockGroup(tx, groupId), userId, 'left'),
   );
   publishMembershipEnded(context, groupId, userId);
@@ -40,7 +40,7 @@ export async function removeMember(
   request: OwnerRequest,
   userId: string,
 ): Promise<boolean> {
-  const wasMember = await context.db.transaction(async (tx) =>
+  const wasMember = await runTransaction(context.db, async (tx) =>
     endMembership(tx, await lockOwnedGroup(tx, request), userId, 'removed'),
   );
   if (wasMember) publishMembershipEnded(context, request.groupId, userId);

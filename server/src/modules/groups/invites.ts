@@ -7,6 +7,7 @@ import {
 } from '@wayfellow/core/inviteCode';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database';
 import { lockOwnedGroup, type OwnerRequest } from './lockGroup';
 import { groups, type GroupRow } from './tables';
 
@@ -24,7 +25,7 @@ export async function regenerateInvite(
   { db, clock, events }: ServerContext,
   request: OwnerRequest,
 ): Promise<void> {
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     const group = await lockOwnedGroup(tx, request);
     await tx
       .update(groups)

@@ -3,7 +3,7 @@ import { parseInviteCode } from '@wayfellow/core/inviteCode';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { ApiError, createUnauthorizedError } from '../../lib/apiError';
 import { lockMember } from '../accounts/lockMember';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits/service';
@@ -89,7 +89,7 @@ export async function joinGroup(
   inviteText: string,
 ): Promise<string> {
   const { groupId, inviteVersion } = await findInvite(context, viewer.id, inviteText);
-  const isNewMember = await context.db.transaction(async (tx) => {
+  const isNewMember = await runTransaction(context.db, async (tx) => {
     if (!(await lockMember(tx, viewer.id))) throw createUnauthorizedError();
     const group = await lockGroup(tx, groupId);
     if (group.inviteVersion !== inviteVersion) throw createInvalidInviteError();

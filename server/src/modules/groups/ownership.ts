@@ -1,6 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { ApiError } from '../../lib/apiError';
 import { users } from '../accounts/tables';
 import { lockOwnedGroup, type OwnerRequest } from './lockGroup';
@@ -37,7 +37,7 @@ export async function transferOwnership(
   newOwnerId: string,
 ): Promise<void> {
   const { groupId } = request;
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     await lockOwnedGroup(tx, request);
     const [newOwner] = await tx
       .select({ status: users.status })

@@ -4,7 +4,7 @@ import { getLaterDate, type IsoDate } from '@wayfellow/core/dates';
 import { getNextPeriodStart, getPeriodStart, scheduleTarget } from '@wayfellow/core/targetSchedule';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { createNotFoundError } from '../../lib/apiError';
 import { getMemberDate } from '../../lib/memberCalendar';
 import { users } from '../accounts/tables';
@@ -54,7 +54,7 @@ export async function updateTargets(
   { daily, weekly }: TargetsInput,
 ): Promise<void> {
   const { groupId } = request;
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     let { challengeRules } = await lockOwnedGroup(tx, request);
     const latestDate = await getLatestMemberDate(tx, groupId, clock.now());
     if (daily) challengeRules = scheduleTarget(challengeRules, 'daily', daily, latestDate);

@@ -1,7 +1,7 @@
 import { getImageUrl, type UploadedImage } from '@wayfellow/core/contracts/images';
 import { DAY_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { ApiError, createUnauthorizedError } from '../../lib/apiError';
 import { lockMember } from '../accounts/lockMember';
 import { lockGroup } from '../groups/lockGroup';
@@ -39,7 +39,7 @@ export async function uploadImage(
   });
   const photo = await encodePhoto(bytes);
   const now = clock.now();
-  const image = await db.transaction(async (tx) => {
+  const image = await runTransaction(db, async (tx) => {
     // The account or the group can be deleted while the photo is received and encoded.
     if (!(await lockMember(tx, uploaderId))) throw createUnauthorizedError();
     await lockGroup(tx, groupId);

@@ -1,0 +1,55 @@
+import type { Group } from '@wayfellow/core/contracts/groups';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { Panel } from '@/components/Panel';
+import { Section } from '@/components/Section';
+import { Tappable } from '@/components/Tappable';
+import { UnreadBadge } from '@/features/feed/UnreadBadge';
+import { selectGroup } from '@/store/selectedGroupStore';
+import { space } from '@/theme';
+import { GroupRow } from './GroupRow';
+
+function openGroup(groupId: string): void {
+  selectGroup(groupId);
+  router.navigate(`/group/${groupId}`);
+}
+
+export function GroupList({ groups }: { groups: Group[] }): ReactElement {
+  const { t } = useTranslation('groups');
+  const buttonProps = { variant: 'tinted', isCompact: true, style: styles.button } as const;
+  return (
+    <Section title={t('yourGroups')} index={1}>
+      {groups.map((group) => (
+        <Tappable key={group.id} onPress={() => openGroup(group.id)}>
+          <Panel>
+            <GroupRow group={group}>
+              <UnreadBadge groupId={group.id} />
+              <Icon name="chevron-forward" tone="inkFaint" size={18} />
+            </GroupRow>
+          </Panel>
+        </Tappable>
+      ))}
+      <Row gap={space.x2} wraps>
+        <Button
+          {...buttonProps}
+          icon="add"
+          label={t('createAction')}
+          onPress={() => router.navigate('/create-group')}
+        />
+        <Button
+          {...buttonProps}
+          icon="ticket-outline"
+          label={t('joinAction')}
+          onPress={() => router.navigate('/join-group')}
+        />
+      </Row>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { MenuLink } from '@/components/Menu';
+import { showToast } from '@/store/toastStore';
+import { useGroupActions } from '../useGroupActions';
+
+/** A row for a MenuGroup that replaces the invite after a confirmation. */
+export function RegenerateInviteRow({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation('groups');
+  const { regenerateInvite } = useGroupActions();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <MenuLink
+        icon="refresh"
+        label={t('invite.regenerate')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('invite.regenerateTitle')}
+          message={t('invite.regenerateMessage')}
+          confirmLabel={t('invite.regenerateConfirm')}
+          onConfirm={async () => {
+            await regenerateInvite(groupId);
+            showToast(t('invite.regenerated'));
+          }}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Group, Member } from '@wayfellow/core/contracts/groups';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { MenuGroup, MenuLink } from '@/components/Menu';
+import { PageBody } from '@/components/Page';
+import { QueryView } from '@/components/QueryView';
+import { useAccount } from '@/lib/appContext';
+import { RegenerateInviteRow } from '../invite/RegenerateInviteRow';
+import { useMembers } from '../queries';
+import { MemberActionsSheet } from './MemberActionsSheet';
+import { MemberRow } from './MemberRow';
+
+export function MembersTab({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation('groups');
+  const { userId: viewerId } = useAccount();
+  const membersQuery = useMembers(group.id);
+  const blockedUsers: { userId: string }[] = [];
+  const [selectedMember, setSelectedMember] = useState<Member | null>(null);
+
+  function isBlocked(member: Member): boolean {
+    return blockedUsers.some(({ userId }) => userId === member.userId);
+  }
+
+  return (
+    <PageBody>
+      {group.role === 'owner' && (
+        <MenuGroup>
+          <MenuLink
+            icon="person-add"
+            label={t('inviteAction')}
+            detail={t('members.capacity', { count: group.memberCount, max: group.maxMembers })}
+            onPress={() => router.navigate(`/group/${group.id}/invite`)}
+          />
+          <RegenerateInviteRow groupId={group.id} />
+        </MenuGroup>
+      )}
+      <QueryView query={membersQuery}>
+        {(members) => (
+          <MenuGroup>
+            {members.map((member) => (
+              <MemberRow key={member.userId} member={member} isBlocked={isBlocked(member)}>
+                {member.userId !== viewerId && (
+                  <IconButton
+                    icon="ellipsis-horizontal"
+                    tone="inkSoft"
+                    label={t('members.options', { name: member.displayName })}
+                    isPlain
+                    onPress={() => setSelectedMember(member)}
+                  />
+                )}
+              </MemberRow>
+            ))}
+          </MenuGroup>
+        )}
+      </QueryView>
+      {group.role === 'member' && (
+        <AppText variant="note" tone="inkSoft" isCentered>
+          {t('invite.ownerOnlyMessage')}
+        </AppText>
+      )}
+      {selectedMember && (
+        <MemberActionsSheet
+          group={group}
+          member={selectedMember}
+          isBlocked={isBlocked(selectedMember)}
+          onClose={() => setSelectedMember(null)}
+        />
+      )}
+    </PageBody>
+  );
+}

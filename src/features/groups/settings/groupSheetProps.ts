@@ -1,0 +1,6 @@
+import type { Group } from '@wayfellow/core/contracts/groups';
+
+export interface GroupSheetProps {
+  group: Group;
+  onClose(): void;
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ChallengePeriod } from '@wayfellow/core/challenges';
+import type { GroupTargets, TargetsInput } from '@wayfellow/core/contracts/groups';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ErrorCallout } from '@/components/Callout';
+import { Sheet } from '@/components/Sheet';
+import { useUser } from '@/lib/appContext';
+import { formatDate } from '@/lib/format';
+import { showToast } from '@/store/toastStore';
+import { useGroupActions } from '../useGroupActions';
+import { TargetField } from './TargetField';
+import { createTargetsFormSchema, toTypedTarget } from './targetsForm';
+
+interface TargetsSheetProps {
+  groupId: string;
+  targets: GroupTargets;
+  onClose(): void;
+}
+
+export function TargetsSheet({ groupId, targets, onClose }: TargetsSheetProps): ReactElement {
+  const { t } = useTranslation(['groups', 'common']);
+  const { units } = useUser();
+  const { updateTargets } = useGroupActions();
+  const defaultValues = {
+    daily: toTypedTarget(targets.daily.upcoming, units),
+    weekly: toTypedTarget(targets.weekly.upcoming, units),
+  };
+  const form = useForm({ resolver: zodResolver(createTargetsFormSchema(units)), defaultValues });
+
+  function isEdited(period: ChallengePeriod): boolean {
+    const { metric, target } = form.getValues(period);
+    return metric !== defaultValues[period].metric || target !== defaultValues[period].target;
+  }
+
+  const update = useMutation({
+    // A distance is rounded for display, so sending an unedited one back could change it.
+    mutationFn: ({ daily, weekly }: TargetsInput) =>
+      updateTargets(groupId, {
+        daily: isEdited('daily') ? daily : undefined,
+        weekly: isEdited('weekly') ? weekly : undefined,
+      }),
+    onSuccess() {
+      showToast(t('targets.saved'));
+      onClose();
+    },
+  });
+
+  function getHint(period: ChallengePeriod): string {
+    return t('targets.appliesFrom', { date: formatDate(targets[period].upcomingFrom, 'long') });
+  }
+
+  return (
+    <Sheet title={t('targets.change')} onClose={onClose} ignoresBackdrop={form.formState.isDirty}>
+      <FormProvider {...form}>
+        <TargetField period="daily" hint={getHint('daily')} />
+        <TargetField period="weekly" hint={getHint('weekly')} />
+      </FormProvider>
+      <ErrorCallout error={update.error} />
+      <Button
+        label={t('common:actions.save')}
+        isBusy={update.isPending}
+        onPress={form.handleSubmit((values) => update.mutate(values))}
+      />
+    </Sheet>
+  );
+}
