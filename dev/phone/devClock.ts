@@ -1,9 +1,18 @@
 import type { Clock } from '@wayfellow/core/clock';
-import { clockOffsetState } from './deviceState';
+import { devRoutes } from '../devRoutes';
+import { devApi } from './devApi';
+import { clockOffsetState, demoIdState } from './deviceState';
 
 export const devClock: Clock = { now: () => Date.now() + clockOffsetState.get() };
 
-/** Moves the clock forward for the app and the server together. */
+/** Never lowers the offset, because replies can arrive out of order. */
+export function raiseClockOffset(clockOffsetMs: number): void {
+  if (clockOffsetMs > clockOffsetState.get()) clockOffsetState.set(clockOffsetMs);
+}
+
+/** Moves the clock forward for the app and, under the workbench, for the dev server too. */
 export async function advanceDevClock(durationMs: number): Promise<void> {
-  clockOffsetState.set(clockOffsetState.get() + durationMs);
+  if (demoIdState.get() === null) return raiseClockOffset(clockOffsetState.get() + durationMs);
+  const status = await devApi.call(devRoutes.advanceClock, { body: { durationMs } });
+  raiseClockOffset(status.clockOffsetMs);
 }

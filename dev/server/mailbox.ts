@@ -1,4 +1,5 @@
 import type { Mail, Mailer } from '@wayfellow/server/mailer';
+import { findSignInCode } from '../signInCode';
 
 export interface Mailbox extends Mailer {
   /** Oldest first. */
@@ -14,9 +15,7 @@ export function createMailbox(): Mailbox {
       mails.push(mail);
     },
     getLatestCode(email) {
-      const codes = mails.flatMap(
-        (mail) => (mail.to === email && mail.text.match(/^\d{8}$/m)) || [],
-      );
+      const codes = mails.flatMap((mail) => (mail.to === email && findSignInCode(mail.text)) || []);
       const code = codes.at(-1);
       if (!code) throw new Error(`No sign-in code has been sent to ${email}`);
       return code;

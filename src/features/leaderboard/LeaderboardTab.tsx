@@ -45,7 +45,7 @@ export function LeaderboardTab({ group }: { group: Group }): ReactElement {
   return (
     <Column fills gap={space.x2}>
       <View style={styles.toggle}>
-        <CapsuleToggle
+        <CapsuleToggle<BoardPeriod>
           label={t('periodLabel')}
           options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
           value={period}

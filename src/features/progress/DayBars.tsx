@@ -16,7 +16,9 @@ import { AxisLabel } from './AxisLabel';
 import { DayBar } from './DayBar';
 import type { ProgressDay } from './history';
 
-const RANGES = ['week', 'month'] as const;
+type ChartRange = 'week' | 'month';
+
+const RANGES: readonly ChartRange[] = ['week', 'month'];
 const RANGE_LAYOUTS = { week: { dayCount: 7, gap: space.x2 }, month: { dayCount: 28, gap: 3 } };
 const CHART_HEIGHT = 132;
 const MIN_TOP_FRACTION = 1.25;
@@ -51,7 +53,7 @@ function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined
 export function DayBars({ progress }: { progress: Progress }): ReactElement {
   const { t } = useTranslation('progress');
   const { units } = useUser();
-  const [range, setRange] = useState<(typeof RANGES)[number]>('week');
+  const [range, setRange] = useState<ChartRange>('week');
   const { dayCount, gap } = RANGE_LAYOUTS[range];
   const firstDate = addDays(progress.today, 1 - dayCount);
   const dates = listDates(firstDate, progress.today);
@@ -71,7 +73,7 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
 
   return (
     <Panel style={styles.panel}>
-      <CapsuleToggle
+      <CapsuleToggle<ChartRange>
         label={t('bars.rangeLabel')}
         options={RANGES.map((value) => ({ value, label: t(`bars.ranges.${value}`) }))}
         value={range}

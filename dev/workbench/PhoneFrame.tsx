@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { formatTime } from '@/lib/format';
+import { fixedColors, getGlow, space, usePalette } from '@/theme';
+import { airplaneModeState } from '../phone/devNetwork';
+import { phoneFrameRef } from './phoneControl';
+import { useDeviceState } from './useDeviceState';
+import { useDevTime } from './useDevTime';
+
+const SCREEN_WIDTH = 390;
+
+function StatusBar(): ReactElement {
+  const isAirplaneModeOn = useDeviceState(airplaneModeState);
+  const now = useDevTime();
+  return (
+    <Row justify="space-between" style={styles.statusBar}>
+      <AppText variant="noteStrong">{formatTime(now)}</AppText>
+      <Icon name={isAirplaneModeOn ? 'airplane' : 'wifi'} size={16} />
+    </Row>
+  );
+}
+
+/** Opens the app at the window's own path, so that deep links work. */
+export function PhoneFrame(): ReactElement {
+  const [backgroundColor] = usePalette().pageWash;
+  return (
+    <Column justify="center" style={styles.container}>
+      <View style={[styles.bezel, { backgroundColor }]}>
+        <StatusBar />
+        <iframe
+          ref={phoneFrameRef}
+          title="Phone"
+          src={location.pathname + location.search}
+          style={{ flex: 1, width: SCREEN_WIDTH, border: 0 }}
+        />
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: space.x4, paddingLeft: space.x6 },
+  bezel: {
+    flex: 1,
+    maxHeight: 864,
+    borderWidth: 10,
+    borderRadius: 48,
+    borderColor: fixedColors.black,
+    boxShadow: getGlow(fixedColors.black),
+    overflow: 'hidden',
+  },
+  statusBar: { height: 30, paddingHorizontal: space.x8, paddingTop: space.x1 },
+});
