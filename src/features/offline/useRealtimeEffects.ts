@@ -1,12 +1,25 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useGroups } from '@/features/groups/queries';
 import { useAccount } from '@/lib/appContext';
 import { getGroupKey, getScoresKey, GROUP_LIST_KEY } from '@/lib/queryKeys';
 
+const ALL_QUERIES_KEY: QueryKey = [];
+
+/**
+ * A request in flight may predate the event, so another follows it. Cancelling it instead would
+ * let a stream of events starve a slow connection.
+ */
+async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const options = { cancelRefetch: false };
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
+  await queryClient.invalidateQueries({ queryKey }, options);
+}
+
 /** Keeps the socket in each group's room, and refetches what its events outdate. */
 export function useRealtimeEffects(): void {
-  const { socket, verdicts } = useAccount();
+  const { socket, verdicts, profile, queue } = useAccount();
   const queryClient = useQueryClient();
   const groups = useGroups().data;
 
@@ -14,25 +27,41 @@ export function useRealtimeEffects(): void {
     const groupIds = groups?.map((group) => group.id) ?? [];
     socket.setRooms(groupIds);
     return verdicts.subscribe(() => {
-      for (const groupId of groupIds)
-        void queryClient.invalidateQueries({ queryKey: getScoresKey(groupId) });
+      for (const groupId of groupIds) void refreshQueries(queryClient, getScoresKey(groupId));
     });
   }, [socket, verdicts, groups, queryClient]);
 
   useEffect(() => {
+    const refresh = (queryKey: QueryKey): Promise<void> => refreshQueries(queryClient, queryKey);
+
+    async function handleLostRoom({ groupId }: { groupId?: string }): Promise<void> {
+      if (!groupId) return;
+      await refresh(GROUP_LIST_KEY);
+      queryClient.removeQueries({ queryKey: getGroupKey(groupId), type: 'inactive' });
+    }
+
     const subscriptions = [
-      socket.subscribe('leaderboard.changed', ({ groupId }) =>
-        queryClient.invalidateQueries({ queryKey: getScoresKey(groupId) }),
+      socket.subscribe('leaderboard.changed', ({ groupId }) => refresh(getScoresKey(groupId))),
+      socket.subscribe('group.changed', ({ groupId }) =>
+        Promise.all([refresh(GROUP_LIST_KEY), refresh(getGroupKey(groupId))]),
       ),
-      socket.subscribe('group.changed', ({ groupId }) => {
-        void queryClient.invalidateQueries({ queryKey: GROUP_LIST_KEY });
-        void queryClient.invalidateQueries({ queryKey: getGroupKey(groupId) });
-      }),
+      // Covers what changed between a screen's first fetch and the start of the room's events.
+      socket.subscribe('joined', ({ groupId }) => refresh(getGroupKey(groupId))),
+      socket.subscribe('resync', () => refresh(ALL_QUERIES_KEY)),
+      // The server is reachable again, so the queue need not wait for its backoff.
+      socket.subscribe('resync', () => queue.flush()),
+      socket.subscribe('membership.ended', handleLostRoom),
+      socket.subscribe('error', handleLostRoom),
+      socket.subscribe('refused', (user) => profile.store.setState(user)),
     ];
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') socket.connect();
+    });
     socket.connect();
     return () => {
       socket.disconnect();
+      appStateSubscription.remove();
       for (const unsubscribe of subscriptions) unsubscribe();
     };
-  }, [socket, queryClient]);
+  }, [socket, profile, queue, queryClient]);
 }

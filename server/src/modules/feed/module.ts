@@ -1,7 +1,16 @@
 import type { ServerModule } from '../../context';
+import { deliverMessages } from './delivery';
+import { registerFeedRoutes } from './routes';
+import { eraseFeedData, exportFeedData } from './userData';
 
 export const feedModule: ServerModule = {
-  register() {},
-  exportUserData: async () => ({}),
-  async eraseUserData() {},
+  async register(app, context) {
+    deliverMessages(context);
+    await registerFeedRoutes(app, context);
+  },
+  exportUserData: exportFeedData,
+  eraseUserData: eraseFeedData,
+  async sweep({ sockets }) {
+    for (const connection of sockets.connections) connection.closeIfExpired();
+  },
 };

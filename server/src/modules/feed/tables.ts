@@ -1,5 +1,8 @@
+import type { MessageKind } from '@wayfellow/core/contracts/feed';
+import { isNotNull } from 'drizzle-orm';
 import {
   boolean,
+  doublePrecision,
   index,
   pgTable,
   primaryKey,
@@ -11,17 +14,31 @@ import {
 import { users } from '../accounts/tables';
 import { groups } from '../groups/tables';
 
+/**
+ * The source of a group's `changedAt` values. A writer locks this row until it commits, so the
+ * values rise in commit order. It is locked before any of the group's messages.
+ */
+export const feeds = pgTable('feeds', {
+  groupId: uuid()
+    .primaryKey()
+    .references(() => groups.id, { onDelete: 'cascade' }),
+  changedAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
+});
+
 export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey(),
+    // Not a key into groups, whose check would deadlock with a concurrent deletion of the group.
     groupId: uuid()
       .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
+      .references(() => feeds.groupId, { onDelete: 'cascade' }),
     authorId: uuid().references(() => users.id),
-    kind: text().$type<'chat' | 'post'>().notNull(),
+    kind: text().$type<MessageKind>().notNull(),
     body: text().notNull(),
     imageId: uuid(),
+    imageAspectRatio: doublePrecision(),
+    offensive: boolean().notNull().default(false),
     hidden: boolean().notNull().default(false),
     /** The author deleted it: the row stays, without body and image, so that phones catch up. */
     erased: boolean().notNull().default(false),
@@ -30,10 +47,25 @@ export const messages = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.groupId, table.createdAt),
-    uniqueIndex().on(table.groupId, table.changedAt),
+    // Not unique: updating a unique column would wait for every foreign key check on the row.
+    index().on(table.groupId, table.changedAt),
     index().on(table.authorId),
-    index().on(table.imageId),
+    index().on(table.imageId).where(isNotNull(table.imageId)),
   ],
+);
+
+export const reactions = pgTable(
+  'reactions',
+  {
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    emoji: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.messageId, table.userId] }), index().on(table.userId)],
 );
 
 export const feedPreferences = pgTable(

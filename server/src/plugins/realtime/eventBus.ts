@@ -1,7 +1,9 @@
 import { EventEmitter } from 'node:events';
+import type { MessageEventType } from '@wayfellow/core/contracts/socket';
 import type { FastifyBaseLogger } from 'fastify';
-import pg from 'pg';
 import type { Database } from '../../database';
+import { createBatcher } from './batcher';
+import { listenToChannel } from './channelListener';
 
 /** Events between server processes. They carry ids only; a receiver reads what it may show. */
 export interface ServerEvents {
@@ -13,6 +15,12 @@ export interface ServerEvents {
   /** A sign-out, suspension or deletion: the user's sockets must be authorised again. */
   'account.changed': { userId: string };
   'cheer.received': { groupId: string; userId: string };
+  'message.written': { groupId: string; messageId: string; frameType: MessageEventType };
+  'feed.changed': { groupId: string };
+  /** `userId` is the blocker. */
+  'blocks.changed': { userId: string };
+  /** Local to one process: its LISTEN connection was down, so it may have missed events. */
+  'listener.reconnected': Record<string, never>;
 }
 
 type EventType = keyof ServerEvents;
@@ -24,6 +32,7 @@ export interface EventBus {
     type: Type,
     handleEvent: (data: ServerEvents[Type]) => void | Promise<void>,
   ): void;
+  /** Sends the events that are still pending, then disconnects. */
   close(): Promise<void>;
 }
 
@@ -31,21 +40,35 @@ const CHANNEL = 'wayfellow_events';
 
 export async function connectEventBus(db: Database, log: FastifyBaseLogger): Promise<EventBus> {
   const emitter = new EventEmitter();
-  const listener = new pg.Client(db.$client.options);
-  listener.on('error', (error) => log.warn({ err: error }, 'LISTEN connection failed'));
-  listener.on('notification', ({ payload = '' }) => {
-    const { type, data } = JSON.parse(payload) as { type: string; data: unknown };
-    emitter.emit(type, data);
+
+  // NOTIFY holds a global lock until its commit, so events share a statement when they can.
+  const outbox = createBatcher<string>(
+    (payloads) =>
+      db.$client.query({
+        name: 'publish_events',
+        text: 'select pg_notify($1, payload) from unnest($2::text[]) as payload',
+        values: [CHANNEL, payloads],
+      }),
+    (error) => log.warn({ err: error }, 'Could not publish events'),
+  );
+
+  const closeListener = await listenToChannel({
+    clientConfig: db.$client.options,
+    channel: CHANNEL,
+    log,
+    onPayload(payload) {
+      try {
+        const { type, data } = JSON.parse(payload) as { type: EventType; data: unknown };
+        emitter.emit(type, data);
+      } catch (error) {
+        log.warn({ err: error }, 'Ignored a malformed notification');
+      }
+    },
+    onReconnect: () => void emitter.emit('listener.reconnected' satisfies EventType, {}),
   });
-  await listener.connect();
-  await listener.query(`listen ${CHANNEL}`);
 
   return {
-    publish(type, data) {
-      db.$client
-        .query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify({ type, data })])
-        .catch((error: unknown) => log.warn({ err: error, type }, 'Could not publish event'));
-    },
+    publish: (type, data) => outbox.add(JSON.stringify({ type, data })),
     subscribe(type, handleEvent) {
       emitter.on(type, async (data) => {
         try {
@@ -55,6 +78,8 @@ export async function connectEventBus(db: Database, log: FastifyBaseLogger): Pro
         }
       });
     },
-    close: () => listener.end(),
+    async close() {
+      await Promise.all([outbox.flush(), closeListener()]);
+    },
   };
 }

@@ -1,0 +1,167 @@
+import { z } from 'zod';
+import { createTextSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { defineRoute } from './route';
+
+export const MAX_MESSAGE_LENGTH = 1000;
+export const FEED_PAGE_SIZE = 50;
+export const MAX_FEED_PAGE_SIZE = 200;
+export const MAX_UNREAD_COUNT = 100;
+
+export const messageBodySchema = createTextSchema('A message', 1, MAX_MESSAGE_LENGTH);
+const messageKindSchema = z.enum(['chat', 'post'], 'A message is either a chat or a post.');
+
+const FLAG = String.raw`\p{Regional_Indicator}{2}`;
+const KEYCAP = String.raw`[#*0-9]\uFE0F?\u20E3`;
+const PICTOGRAPH = String.raw`\p{Extended_Pictographic}[\p{Emoji_Modifier}\uFE0F\u{E0020}-\u{E007F}]{0,8}`;
+const EMOJI_PATTERN = new RegExp(
+  String.raw`^(${FLAG}|${KEYCAP}|${PICTOGRAPH}(\u200D${PICTOGRAPH}){0,4})$`,
+  'u',
+);
+const EMOJI_MESSAGE = 'A reaction is one emoji.';
+const emojiSchema = z
+  .string(EMOJI_MESSAGE)
+  .trim()
+  .refine((text) => EMOJI_PATTERN.test(text), EMOJI_MESSAGE);
+
+// Documented but not validated: a page holds hundreds, all read from typed columns.
+const storedIdSchema = z.string().meta({ format: 'uuid' });
+const storedInstantSchema = z.string().meta({ format: 'date-time' });
+
+const reactionSchema = z.object({
+  userId: storedIdSchema,
+  displayName: z.string(),
+  emoji: z.string(),
+});
+
+const messageSchema = z.object({
+  id: storedIdSchema,
+  groupId: storedIdSchema,
+  /** Null, like `authorName`, once the author has deleted their account. */
+  authorId: storedIdSchema.nullable(),
+  authorName: z.string().nullable(),
+  kind: messageKindSchema,
+  /** Empty when the message is hidden or erased. */
+  body: z.string(),
+  /** A path on the API; fetching it needs the bearer token. */
+  imageUrl: z.string().nullable(),
+  /** Width divided by height. */
+  imageAspectRatio: z.number().nullable(),
+  reactions: z.array(reactionSchema),
+  /** The word filter matched the body, so the app folds it behind "Show". */
+  offensive: z.boolean(),
+  hidden: z.boolean(),
+  /** The author deleted it. Only `since` pages and events carry such a message. */
+  erased: z.boolean(),
+  createdAt: storedInstantSchema,
+  /** Rises strictly within a group, in commit order. */
+  changedAt: storedInstantSchema,
+});
+
+const messagePageSchema = z.object({ messages: z.array(messageSchema), hasMore: z.boolean() });
+
+const LIMIT_MESSAGE = `The limit is a whole number from 1 to ${MAX_FEED_PAGE_SIZE}.`;
+
+const pageQuerySchema = z
+  .object({
+    limit: z.coerce
+      .number<number>(LIMIT_MESSAGE)
+      .int(LIMIT_MESSAGE)
+      .min(1, LIMIT_MESSAGE)
+      .max(MAX_FEED_PAGE_SIZE, LIMIT_MESSAGE)
+      .default(FEED_PAGE_SIZE),
+    before: instantSchema.optional(),
+    since: instantSchema.optional(),
+  })
+  .refine(({ before, since }) => !before || !since, 'Use either before or since, not both.');
+
+const feedSummarySchema = z.object({
+  groupId: idSchema,
+  /** Other members' visible messages after `readUpTo`, up to MAX_UNREAD_COUNT. */
+  unreadCount: z.int(),
+  /** The `createdAt` of the newest unread message. */
+  latestUnreadAt: instantSchema.nullable(),
+  readUpTo: instantSchema,
+  muted: z.boolean(),
+});
+
+export type Message = z.infer<typeof messageSchema>;
+export type MessageKind = z.infer<typeof messageKindSchema>;
+export type MessagePage = z.infer<typeof messagePageSchema>;
+export type MessagePageQuery = z.infer<typeof pageQuerySchema>;
+export type Reaction = z.infer<typeof reactionSchema>;
+export type FeedSummary = z.infer<typeof feedSummarySchema>;
+
+export const feedRoutes = {
+  sendMessage: defineRoute({
+    method: 'POST',
+    path: '/groups/:id/messages',
+    access: 'groupMember',
+    summary: 'Send a chat message or a post',
+    params: idParamsSchema,
+    body: z
+      .object({
+        id: idSchema,
+        kind: messageKindSchema,
+        body: messageBodySchema,
+        /** An image that the sender has uploaded to this group. */
+        imageId: idSchema.optional(),
+      })
+      .refine(({ kind, imageId }) => kind === 'post' || !imageId, {
+        path: ['imageId'],
+        error: 'Only a post can have a photo.',
+      }),
+    response: messageSchema,
+  }),
+  listMessages: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/messages',
+    access: 'groupMember',
+    summary: 'List messages created before an instant (newest first) or changed since one',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: messagePageSchema,
+  }),
+  deleteMessage: defineRoute({
+    method: 'DELETE',
+    path: '/messages/:id',
+    access: 'groupMember',
+    summary: "Delete one of the viewer's own messages",
+    params: idParamsSchema,
+    response: messageSchema,
+  }),
+  setReaction: defineRoute({
+    method: 'PUT',
+    path: '/messages/:id/reaction',
+    access: 'groupMember',
+    summary: "Set or replace the viewer's reaction",
+    params: idParamsSchema,
+    body: z.object({ emoji: emojiSchema }),
+    response: messageSchema,
+  }),
+  deleteReaction: defineRoute({
+    method: 'DELETE',
+    path: '/messages/:id/reaction',
+    access: 'groupMember',
+    summary: "Remove the viewer's reaction",
+    params: idParamsSchema,
+    response: messageSchema,
+  }),
+  listFeedSummaries: defineRoute({
+    method: 'GET',
+    path: '/me/feeds',
+    access: 'user',
+    summary: "List the unread count and mute setting of each of the viewer's groups",
+    response: z.object({ feeds: z.array(feedSummarySchema) }),
+  }),
+  updateFeedPreferences: defineRoute({
+    method: 'PATCH',
+    path: '/groups/:id/feed',
+    access: 'groupMember',
+    summary: 'Mute a group, or mark its messages as read',
+    params: idParamsSchema,
+    body: z.object({
+      muted: z.boolean('Muted is either true or false.').optional(),
+      readUpTo: instantSchema.optional(),
+    }),
+  }),
+};

@@ -1,0 +1,76 @@
+import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Executor } from '../../database';
+import { memberships } from '../groups/tables';
+import { formatInstant, isNotBlockedByViewer } from './messageFields';
+import type { FeedScope } from './readMessages';
+import { feedPreferences, feeds, messages } from './tables';
+
+/** Only this many of a group's newest messages are examined, however long its history is. */
+const UNREAD_SCAN_LIMIT = 2 * MAX_UNREAD_COUNT;
+
+// What was written before the member joined is not unread.
+const readUpTo = sql`greatest(${feedPreferences.readUpTo}, ${memberships.joinedAt} - interval '1 ms')`;
+
+const unread = sql`lateral (
+  select count(*) as count, max(created_at) as latest_at from (
+    select * from ${messages}
+    where ${messages.groupId} = ${memberships.groupId} and ${messages.createdAt} > ${readUpTo}
+    order by ${messages.createdAt} desc limit ${UNREAD_SCAN_LIMIT}
+  ) as recent
+  where author_id is distinct from ${memberships.userId} and not hidden and not erased
+    and ${isNotBlockedByViewer(sql`author_id`)}
+) as unread`;
+
+const getSummariesQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      groupId: memberships.groupId,
+      unreadCount: sql<number>`least(unread.count, ${MAX_UNREAD_COUNT})::int`,
+      latestUnreadAt: formatInstant(sql`unread.latest_at`),
+      readUpTo: formatInstant(readUpTo),
+      muted: sql<boolean>`${feedPreferences.muted} is true`,
+    })
+    .from(memberships)
+    .leftJoin(
+      feedPreferences,
+      and(
+        eq(feedPreferences.userId, memberships.userId),
+        eq(feedPreferences.groupId, memberships.groupId),
+      ),
+    )
+    .crossJoin(unread)
+    .where(
+      and(eq(memberships.userId, sql.placeholder('viewerId')), eq(memberships.status, 'active')),
+    )
+    .prepare('get_feed_summaries'),
+);
+
+export function listFeedSummaries(db: Executor, viewerId: string): Promise<FeedSummary[]> {
+  return getSummariesQuery(db).execute({ viewerId });
+}
+
+/** The read marker never moves back, and never past the group's latest change. */
+export async function updateFeedPreferences(
+  db: Executor,
+  { groupId, viewerId }: FeedScope,
+  changes: { muted?: boolean; readUpTo?: string },
+): Promise<void> {
+  const clampedReadUpTo =
+    changes.readUpTo === undefined
+      ? null
+      : sql`(
+          select least(${feeds.changedAt}, ${new Date(changes.readUpTo)}) from ${feeds}
+          where ${eq(feeds.groupId, groupId)}
+        )`;
+  await db
+    .insert(feedPreferences)
+    .values({ groupId, userId: viewerId, muted: changes.muted, readUpTo: clampedReadUpTo })
+    .onConflictDoUpdate({
+      target: [feedPreferences.userId, feedPreferences.groupId],
+      set: {
+        muted: changes.muted,
+        readUpTo: sql`greatest(${feedPreferences.readUpTo}, excluded.read_up_to)`,
+      },
+    });
+}

@@ -1,0 +1,63 @@
+import { feedRoutes } from '@wayfellow/core/contracts/feed';
+import type { FastifyInstance } from 'fastify';
+import type { Viewer, ViewerMembership } from '../../access';
+import type { ServerContext } from '../../context';
+import { addRoute } from '../../lib/addRoute';
+import { createRateLimitError } from '../../lib/apiError';
+import { eraseMessage, setReaction } from './messageActions';
+import { listFeedSummaries, updateFeedPreferences } from './preferences';
+import { findMessageGroupId, listMessages, type FeedScope } from './readMessages';
+import { sendMessage } from './sendMessage';
+
+function getScope(caller: { viewer: Viewer; membership: ViewerMembership }): FeedScope {
+  return { groupId: caller.membership.groupId, viewerId: caller.viewer.id };
+}
+
+function registerSendRoute(app: FastifyInstance, context: ServerContext): void {
+  // Inherits the request limit's window and its key, which is the member.
+  const countMessage = app.createRateLimit({ max: context.settings.MESSAGES_PER_MINUTE });
+  app.addHook('preHandler', async (request) => {
+    const limit = await countMessage(request);
+    if (!limit.isAllowed && limit.isExceeded) throw createRateLimitError(limit.ttl);
+  });
+  addRoute(app, feedRoutes.sendMessage, ({ viewer, membership, body }) =>
+    sendMessage(context, viewer, { ...body, groupId: membership.groupId }),
+  );
+}
+
+export async function registerFeedRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  const { db } = context;
+  const messageRouteConfig = { findGroupId: findMessageGroupId };
+
+  await app.register(async (scope) => registerSendRoute(scope, context));
+  addRoute(app, feedRoutes.listMessages, (request) =>
+    listMessages(db, getScope(request), request.query),
+  );
+  addRoute(
+    app,
+    feedRoutes.deleteMessage,
+    (request) => eraseMessage(context, getScope(request), request.params.id),
+    messageRouteConfig,
+  );
+  addRoute(
+    app,
+    feedRoutes.setReaction,
+    (request) => setReaction(context, getScope(request), request.params.id, request.body.emoji),
+    messageRouteConfig,
+  );
+  addRoute(
+    app,
+    feedRoutes.deleteReaction,
+    (request) => setReaction(context, getScope(request), request.params.id, null),
+    messageRouteConfig,
+  );
+  addRoute(app, feedRoutes.listFeedSummaries, async ({ viewer }) => ({
+    feeds: await listFeedSummaries(db, viewer.id),
+  }));
+  addRoute(app, feedRoutes.updateFeedPreferences, (request) =>
+    updateFeedPreferences(db, getScope(request), request.body),
+  );
+}

@@ -1,0 +1,131 @@
+import type { Clock } from '@wayfellow/core/clock';
+import {
+  feedRoutes,
+  MAX_FEED_PAGE_SIZE,
+  type Message,
+  type MessagePage,
+  type MessagePageQuery,
+} from '@wayfellow/core/contracts/feed';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Api } from '../api';
+import type { KeyValueStorage } from '../services';
+import { removeSavedFeed, saveFeed } from './feedCache';
+import {
+  advanceCursor,
+  applyChanges,
+  getLaterInstant,
+  INITIAL_CURSOR,
+  mergeMessages,
+  type Feed,
+} from './feedState';
+
+export interface FeedDependencies {
+  api: Api;
+  storage: KeyValueStorage;
+  clock: Clock;
+}
+
+export interface GroupFeed {
+  store: StoreApi<Feed>;
+  /** Applies an event or a write's reply. It does not move the cursor: earlier ones may be lost. */
+  applyMessage(message: Message): Promise<void>;
+  /**
+   * Fetches every change after the cursor, unless the cursor has reached a heartbeat's
+   * `latestChangedAt`. A failure is stored in the feed's `error`.
+   */
+  sync(latestChangedAt?: string): Promise<void>;
+  /** Replaces the feed with the server's newest page, now or on the next successful sync. */
+  reload(): Promise<void>;
+  loadOlder(): Promise<void>;
+  /** Deletes the stored copy, and stores nothing afterwards. */
+  erase(): Promise<void>;
+}
+
+export function createGroupFeed(
+  { api, storage, clock }: FeedDependencies,
+  groupId: string,
+  initialFeed: Feed,
+): GroupFeed {
+  const store = createStore(() => initialFeed);
+  let previousTask: Promise<unknown> = Promise.resolve();
+  let isErased = false;
+
+  /** One request at a time, so that no page is older than a cursor that has already passed it. */
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    const result = previousTask.then(task, task);
+    previousTask = result;
+    return result;
+  }
+
+  async function updateFeed(changes: Partial<Feed>): Promise<void> {
+    store.setState(changes);
+    if (!isErased) await saveFeed(storage, groupId, store.getState());
+  }
+
+  function fetchPage(query: Partial<MessagePageQuery>): Promise<MessagePage> {
+    return api.call(feedRoutes.listMessages, { params: { id: groupId }, query });
+  }
+
+  async function fetchNewestPage(): Promise<string> {
+    const outdatedMessages = new Set(store.getState().messages);
+    const page = await fetchPage({});
+    const receivedMeanwhile = store
+      .getState()
+      .messages.filter((message) => !outdatedMessages.has(message));
+    const newest = { messages: mergeMessages([], page.messages), hasOlder: page.hasMore };
+    store.setState({ ...newest, messages: applyChanges(newest, receivedMeanwhile) });
+    return advanceCursor(INITIAL_CURSOR, page.messages);
+  }
+
+  async function fetchChanges(since: string): Promise<string> {
+    const page = await fetchPage({ since, limit: MAX_FEED_PAGE_SIZE });
+    const cursor = advanceCursor(since, page.messages);
+    store.setState((feed) => ({ messages: applyChanges(feed, page.messages), cursor }));
+    return page.hasMore ? fetchChanges(cursor) : cursor;
+  }
+
+  async function syncFeed(latestChangedAt?: string): Promise<void> {
+    const { cursor } = store.getState();
+    if (cursor && latestChangedAt && cursor >= latestChangedAt) {
+      return store.setState({ updatedAt: clock.now(), error: null });
+    }
+    try {
+      const fetchedCursor = await (cursor ? fetchChanges(cursor) : fetchNewestPage());
+      // The reply also covers `latestChangedAt` when that change was a blocked member's.
+      const coveredCursor = getLaterInstant(fetchedCursor, latestChangedAt ?? INITIAL_CURSOR);
+      await updateFeed({ cursor: coveredCursor, updatedAt: clock.now(), error: null });
+    } catch (error) {
+      store.setState({ error });
+    }
+  }
+
+  async function fetchOlderPage(): Promise<void> {
+    const { messages, hasOlder } = store.getState();
+    if (!hasOlder) return;
+    const page = await fetchPage({ before: messages[0]?.createdAt });
+    store.setState((feed) => ({
+      messages: mergeMessages(feed.messages, page.messages),
+      hasOlder: page.hasMore,
+    }));
+  }
+
+  return {
+    store,
+    async applyMessage(message) {
+      const feed = store.getState();
+      const messages = applyChanges(feed, [message]);
+      if (messages !== feed.messages) await updateFeed({ messages });
+    },
+    sync: (latestChangedAt) => enqueueTask(() => syncFeed(latestChangedAt)),
+    reload: () =>
+      enqueueTask(() => {
+        store.setState({ cursor: null });
+        return syncFeed();
+      }),
+    loadOlder: () => enqueueTask(fetchOlderPage),
+    erase() {
+      isErased = true;
+      return removeSavedFeed(storage, groupId);
+    },
+  };
+}
