@@ -138,6 +138,26 @@ CREATE TABLE "images" (
 	"expires_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "cheers" (
+	"sender_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"hidden" boolean NOT NULL,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "cheers_sender_id_date_recipient_id_pk" PRIMARY KEY("sender_id","date","recipient_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trails" (
+	"group_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"trail_key" text NOT NULL,
+	"erased_steps" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "trails_group_id_start_date_pk" PRIMARY KEY("group_id","start_date")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"subject_hash" text NOT NULL,
 	"name" text NOT NULL,
@@ -233,6 +253,10 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOR
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trails" ADD CONSTRAINT "trails_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_scores" ADD CONSTRAINT "day_scores_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +284,9 @@ CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id"
 CREATE INDEX "images_group_id_index" ON "images" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "images_uploader_id_index" ON "images" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "images_expires_at_index" ON "images" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "cheers_recipient_id_dismissed_index" ON "cheers" USING btree ("recipient_id","dismissed");--> statement-breakpoint
+CREATE INDEX "cheers_group_id_index" ON "cheers" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "cheers_sent_at_index" ON "cheers" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "rate_limit_counters_expires_at_index" ON "rate_limit_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "day_scores_board_index" ON "day_scores" USING btree ("group_id","date","user_id","points","steps");--> statement-breakpoint

@@ -1,7 +1,39 @@
+import { DAY_MS } from '@wayfellow/core/dates';
+import { CHEER_RETENTION_DAYS } from '@wayfellow/core/motivation/cheers';
+import { and, eq, lt, not, or } from 'drizzle-orm';
 import type { ServerModule } from '../../context';
+import { registerMotivationRoutes } from './routes';
+import { cheers } from './tables';
+import { anonymiseTrailSteps } from './trailChanges';
 
 export const motivationModule: ServerModule = {
-  register() {},
-  exportUserData: async () => ({}),
-  async eraseUserData() {},
+  register(app, context) {
+    registerMotivationRoutes(app, context);
+    context.events.subscribe('cheer.received', ({ groupId, userId }) =>
+      context.sockets.sendToUser(userId, { type: 'cheer.received', data: { groupId } }),
+    );
+  },
+  // Without the `hidden` and `dismissed` columns, which would tell a sender about the recipient.
+  exportUserData: async ({ db }, userId) => ({
+    cheers: await db
+      .select({
+        groupId: cheers.groupId,
+        senderId: cheers.senderId,
+        recipientId: cheers.recipientId,
+        sentAt: cheers.sentAt,
+      })
+      .from(cheers)
+      .where(
+        or(eq(cheers.senderId, userId), and(eq(cheers.recipientId, userId), not(cheers.hidden))),
+      )
+      .orderBy(cheers.sentAt),
+  }),
+  async eraseUserData(_context, { tx, userId }) {
+    await anonymiseTrailSteps(tx, userId);
+    await tx.delete(cheers).where(or(eq(cheers.senderId, userId), eq(cheers.recipientId, userId)));
+  },
+  async sweep({ db, clock }) {
+    const oldestSentAt = new Date(clock.now() - CHEER_RETENTION_DAYS * DAY_MS);
+    await db.delete(cheers).where(lt(cheers.sentAt, oldestSentAt));
+  },
 };

@@ -1,0 +1,21 @@
+export const CHEER_RETENTION_DAYS = 30;
+
+interface CheerRelation {
+  senderBlocksRecipient: boolean;
+  recipientBlocksSender: boolean;
+  recipientMutedGroup: boolean;
+}
+
+/**
+ * - `live`: announced at once, and waits in the recipient's inbox.
+ * - `silent`: only waits in the inbox.
+ * - `hidden`: appears sent to the sender, who must not learn of the block, and is never shown.
+ * - `refused`: not stored.
+ */
+type CheerDelivery = 'live' | 'silent' | 'hidden' | 'refused';
+
+export function decideCheerDelivery(relation: CheerRelation): CheerDelivery {
+  if (relation.senderBlocksRecipient) return 'refused';
+  if (relation.recipientBlocksSender) return 'hidden';
+  return relation.recipientMutedGroup ? 'silent' : 'live';
+}

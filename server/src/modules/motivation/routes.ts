@@ -1,0 +1,40 @@
+import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
+import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../../context';
+import { addRoute } from '../../lib/addRoute';
+import { listBadges } from './badges';
+import { dismissCheers, getCheers } from './cheerInbox';
+import { getMostImproved } from './mostImproved';
+import { getRecap } from './recap';
+import { sendCheer } from './sendCheer';
+import { startTrail } from './trailChanges';
+import { getTrailState } from './trailState';
+
+export function registerMotivationRoutes(app: FastifyInstance, context: ServerContext): void {
+  const { db } = context;
+  addRoute(app, motivationRoutes.getTrail, ({ viewer, membership }) =>
+    getTrailState(db, membership.groupId, viewer.today),
+  );
+  addRoute(app, motivationRoutes.startTrail, async ({ viewer, membership: { groupId }, body }) => {
+    await startTrail(context, { ...body, groupId, ownerId: viewer.id, today: viewer.today });
+    return getTrailState(db, groupId, viewer.today);
+  });
+  addRoute(app, motivationRoutes.getMostImproved, ({ viewer, membership }) =>
+    getMostImproved(db, viewer, membership.groupId),
+  );
+  addRoute(app, motivationRoutes.getRecap, async ({ viewer, membership, query }) => ({
+    recap: await getRecap(context, viewer, membership, query.week),
+  }));
+  addRoute(app, motivationRoutes.listBadges, async ({ viewer }) => ({
+    badges: await listBadges(db, viewer.id),
+  }));
+
+  addRoute(app, cheerRoutes.sendCheer, ({ viewer, membership, params }) =>
+    sendCheer(context, viewer, { groupId: membership.groupId, recipientId: params.userId }),
+  );
+  addRoute(app, cheerRoutes.getCheers, ({ viewer }) => getCheers(db, viewer));
+  addRoute(app, cheerRoutes.dismissCheers, ({ viewer, body }) =>
+    dismissCheers(db, viewer.id, body.upTo),
+  );
+}
