@@ -1,9 +1,11 @@
 import { accountRoutes, type TokenPair } from '@wayfellow/core/contracts/accounts';
 import type { AxiosRequestConfig } from 'axios';
-import { createApi, type Api } from './api';
-import { isUnauthorized } from './requestError';
-import type { StoredValue } from './storedValue';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createApi, type Api } from './api';
+import { createListeners } from './listeners';
+import { isUnauthorized } from './requestError';
+import type { Unsubscribe } from './services';
+import type { StoredValue } from './storedValue';
 
 /** One sign-in: an API that sends its token and refreshes it on a 401. */
 export interface Session {
@@ -11,6 +13,8 @@ export interface Session {
   tokens: StoreApi<TokenPair>;
   /** Callers that hold the same `expiredToken` share one refresh. */
   refreshTokens(expiredToken: string): Promise<void>;
+  /** Hears every failed call, whichever part of the app made it. */
+  subscribeToErrors(listener: (error: unknown) => void): Unsubscribe;
   end(): void;
 }
 
@@ -25,6 +29,7 @@ export function createSession(options: SessionOptions): Session {
   const { publicApi, storedTokens } = options;
   const tokens = createStore(() => options.initialTokens);
   let pendingRefresh: Promise<void> | undefined;
+  const errorListeners = createListeners<unknown>();
   let hasEnded = false;
 
   async function rotateTokens(): Promise<void> {
@@ -58,6 +63,7 @@ export function createSession(options: SessionOptions): Session {
     try {
       return await sendWithToken(config);
     } catch (error) {
+      void errorListeners.emit(error);
       if (!isUnauthorized(error)) throw error;
       await refreshTokens(token);
       return sendWithToken(config);
@@ -68,6 +74,7 @@ export function createSession(options: SessionOptions): Session {
     api,
     tokens,
     refreshTokens,
+    subscribeToErrors: errorListeners.add,
     end() {
       hasEnded = true;
     },
