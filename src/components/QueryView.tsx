@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -13,23 +12,41 @@ import { EmptyState } from './EmptyState';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 
-interface QueryViewProps<Data> {
-  query: UseQueryResult<Data>;
-  children(data: Data): ReactNode;
+/** The part of a `useQuery` result that decides what is shown. */
+interface QueryState<Data> {
+  data: Data | undefined;
+  /** Zero if no reply has ever arrived. */
+  dataUpdatedAt: number;
+  error: unknown;
+  /** False for data that was restored from storage, until a request has ended. */
+  isFetched: boolean;
+  isFetching: boolean;
+  refetch(): unknown;
 }
 
-function LastUpdated({ query }: { query: UseQueryResult }): ReactElement {
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  children(data: NoInfer<Data>): ReactNode;
+}
+
+function LastUpdated({ query }: { query: QueryState<unknown> }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isOnline = useIsOnline();
   return (
-    <Row gap={space.x2} justify="center">
-      <Icon name="cloud-offline-outline" tone="inkSoft" size={16} />
+    <Row gap={space.x2} justify="center" wraps>
+      <Icon name={isOnline ? 'time-outline' : 'cloud-offline-outline'} tone="inkSoft" size={16} />
       <AppText variant="note" tone="inkSoft">
         {t('lastUpdated', { timeAgo: formatTimeAgo(query.dataUpdatedAt, now) })}
       </AppText>
-      {isOnline && (
-        <Button label={t('actions.retry')} variant="plain" isCompact onPress={query.refetch} />
+      {isOnline && Boolean(query.error) && (
+        <Button
+          label={t('actions.retry')}
+          variant="plain"
+          isCompact
+          isBusy={query.isFetching}
+          onPress={query.refetch}
+        />
       )}
     </Row>
   );
@@ -42,9 +59,10 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   const isOnline = useIsOnline();
 
   if (query.data !== undefined) {
+    const isCurrent = isOnline && query.isFetched && !query.error;
     return (
       <>
-        {(!isOnline || query.isError) && <LastUpdated query={query} />}
+        {!isCurrent && query.dataUpdatedAt > 0 && <LastUpdated query={query} />}
         {children(query.data)}
       </>
     );
@@ -54,7 +72,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
       <EmptyState icon="cloud-offline" title={t('offline.title')} message={t('offline.message')} />
     );
   }
-  if (query.isError) {
+  if (query.error && !query.isFetching) {
     return (
       <EmptyState
         icon="alert-circle"

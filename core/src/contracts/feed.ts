@@ -7,7 +7,7 @@ export const FEED_PAGE_SIZE = 50;
 export const MAX_FEED_PAGE_SIZE = 200;
 export const MAX_UNREAD_COUNT = 100;
 
-export const messageBodySchema = createTextSchema('A message', 1, MAX_MESSAGE_LENGTH);
+const messageBodySchema = createTextSchema('A message', 1, MAX_MESSAGE_LENGTH);
 const messageKindSchema = z.enum(['chat', 'post'], 'A message is either a chat or a post.');
 
 const FLAG = String.raw`\p{Regional_Indicator}{2}`;

@@ -8,6 +8,7 @@ import {
 } from '@wayfellow/core/contracts/feed';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api';
+import { createSerialRunner } from '../queue/serialRunner';
 import type { KeyValueStorage } from '../services';
 import { removeSavedFeed, saveFeed } from './feedCache';
 import {
@@ -47,15 +48,9 @@ export function createGroupFeed(
   initialFeed: Feed,
 ): GroupFeed {
   const store = createStore(() => initialFeed);
-  let previousTask: Promise<unknown> = Promise.resolve();
+  // One request at a time, so that no page is older than a cursor that has already passed it.
+  const runSerially = createSerialRunner();
   let isErased = false;
-
-  /** One request at a time, so that no page is older than a cursor that has already passed it. */
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = previousTask.then(task, task);
-    previousTask = result;
-    return result;
-  }
 
   async function updateFeed(changes: Partial<Feed>): Promise<void> {
     store.setState(changes);
@@ -116,13 +111,13 @@ export function createGroupFeed(
       const messages = applyChanges(feed, [message]);
       if (messages !== feed.messages) await updateFeed({ messages });
     },
-    sync: (latestChangedAt) => enqueueTask(() => syncFeed(latestChangedAt)),
+    sync: (latestChangedAt) => runSerially(() => syncFeed(latestChangedAt)),
     reload: () =>
-      enqueueTask(() => {
+      runSerially(() => {
         store.setState({ cursor: null });
         return syncFeed();
       }),
-    loadOlder: () => enqueueTask(fetchOlderPage),
+    loadOlder: () => runSerially(fetchOlderPage),
     erase() {
       isErased = true;
       return removeSavedFeed(storage, groupId);

@@ -1,6 +1,5 @@
 import { feedRoutes, type MessageKind } from '@wayfellow/core/contracts/feed';
 import type { Photo } from '../../services/photos';
-import { RequestError } from '../requestError';
 import { uploadPhoto } from '../uploadPhoto';
 import { defineWriteKind } from './writeKind';
 
@@ -18,18 +17,12 @@ interface ReactionPayload {
   emoji: string | null;
 }
 
-/** An unreadable file becomes a refusal; retrying it forever would hold up the whole queue. */
-function rethrowUploadError(error: unknown): never {
-  if (error instanceof RequestError) throw error;
-  throw new RequestError(422, 'photo_unreadable', "The photo couldn't be read from this phone.");
-}
-
 export const feedWrites = {
   message: defineWriteKind({
     async send({ api, services }, { groupId, kind, body, photo }: MessagePayload, writeId) {
       if (photo) {
         const upload = { groupId, imageId: writeId, fileName: photo.fileName };
-        await uploadPhoto(api, services.photoFiles, upload).catch(rethrowUploadError);
+        await uploadPhoto(api, services.photoFiles, upload);
       }
       return api.call(feedRoutes.sendMessage, {
         params: { id: groupId },

@@ -1,7 +1,105 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Message } from '@wayfellow/core/contracts/feed';
 import type { Group } from '@wayfellow/core/contracts/groups';
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
+import { AppState, Keyboard } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Column } from '@/components/Flex';
+import { QueryView } from '@/components/QueryView';
+import { Composer } from './composer/Composer';
+import { EmptyFeed } from './EmptyFeed';
+import { buildFeedRows } from './feedRows';
+import { useFeedSync } from './FeedSyncProvider';
+import type { OpenOverlay, OverlayName } from './messages/messageDetails';
+import { MessageList } from './messages/MessageList';
+import { MessageOverlay } from './overlays/MessageOverlay';
+import { useFeedWrites } from './queries';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+function useIsScreenVisible(): boolean {
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  return useIsFocused() && appState !== 'background';
+}
 
 /** A group's Feed tab. It fills the space under the group's header and scrolls itself. */
-export function FeedTab(_props: { group: Group }): ReactElement | null {
-  return null;
+export function FeedTab({ group }: { group: Group }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isVisible = useIsScreenVisible();
+  const feed = useFeedSync().getFeed(group.id);
+  const { messages, updatedAt, cursor, error } = useStore(feed.store);
+  const writes = useFeedWrites((groupId) => groupId === group.id);
+  const rows = useMemo(() => buildFeedRows(messages, writes), [messages, writes]);
+  const { mutate: syncFeed, isPending: isSyncing } = useMutation({ mutationFn: () => feed.sync() });
+  const [overlay, setOverlay] = useState<{ name: OverlayName; message: Message } | null>(null);
+  const overlayRow = overlay && rows.find((row) => row.id === overlay.message.id);
+
+  const openOverlay = useCallback<OpenOverlay>((name, message) => {
+    Keyboard.dismiss();
+    setOverlay({ name, message });
+  }, []);
+
+  useEffect(() => {
+    if (isVisible) syncFeed();
+  }, [isVisible, syncFeed]);
+
+  const feedQuery = {
+    data: updatedAt === null && rows.length === 0 ? undefined : rows,
+    dataUpdatedAt: updatedAt ?? 0,
+    error,
+    isFetched: cursor !== null,
+    isFetching: isSyncing,
+    refetch: () => syncFeed(),
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
+      <Column fills>
+        <QueryView query={feedQuery}>
+          {() =>
+            rows.length === 0 ? (
+              <EmptyFeed groupId={group.id} />
+            ) : (
+              <MessageList
+                groupId={group.id}
+                rows={rows}
+                isVisible={isVisible}
+                onOpenOverlay={openOverlay}
+              />
+            )
+          }
+        </QueryView>
+      </Column>
+      <Column style={{ paddingBottom: insets.bottom }}>
+        <Composer groupId={group.id} />
+      </Column>
+      {overlay && (
+        <MessageOverlay
+          name={overlay.name}
+          message={messages.find(({ id }) => id === overlay.message.id) ?? overlay.message}
+          queuedEmoji={overlayRow?.type === 'message' ? overlayRow.data.queuedEmoji : undefined}
+          onOpenOverlay={openOverlay}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
 }

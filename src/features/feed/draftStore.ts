@@ -1,25 +1,13 @@
+import type { MessageKind } from '@wayfellow/core/contracts/feed';
 import { create } from 'zustand';
-import type { Photo } from '@/services/photos';
 
-export interface Draft {
-  chatText: string;
-  postText: string;
-  postPhoto: Photo | null;
+/** What the member has typed and not sent, by group and kind of message. */
+export const useDraftStore = create<Record<string, string>>(() => ({}));
+
+export function getDraft(groupId: string, kind: MessageKind): string {
+  return useDraftStore.getState()[`${groupId}.${kind}`] ?? '';
 }
 
-const EMPTY_DRAFT: Draft = { chatText: '', postText: '', postPhoto: null };
-
-/** What the member has typed and not sent, by group id. */
-export const useDraftStore = create<Record<string, Draft>>(() => ({}));
-
-export function useDraft(groupId: string): Draft {
-  return useDraftStore((drafts) => drafts[groupId] ?? EMPTY_DRAFT);
-}
-
-export function getDraft(groupId: string): Draft {
-  return useDraftStore.getState()[groupId] ?? EMPTY_DRAFT;
-}
-
-export function updateDraft(groupId: string, changes: Partial<Draft>): void {
-  useDraftStore.setState({ [groupId]: { ...getDraft(groupId), ...changes } });
+export function setDraft(groupId: string, kind: MessageKind, text: string): void {
+  useDraftStore.setState({ [`${groupId}.${kind}`]: text });
 }

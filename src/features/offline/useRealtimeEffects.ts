@@ -34,12 +34,6 @@ export function useRealtimeEffects(): void {
   useEffect(() => {
     const refresh = (queryKey: QueryKey): Promise<void> => refreshQueries(queryClient, queryKey);
 
-    async function handleLostRoom({ groupId }: { groupId?: string }): Promise<void> {
-      if (!groupId) return;
-      await refresh(GROUP_LIST_KEY);
-      queryClient.removeQueries({ queryKey: getGroupKey(groupId), type: 'inactive' });
-    }
-
     const subscriptions = [
       socket.subscribe('leaderboard.changed', ({ groupId }) => refresh(getScoresKey(groupId))),
       socket.subscribe('group.changed', ({ groupId }) =>
@@ -50,8 +44,9 @@ export function useRealtimeEffects(): void {
       socket.subscribe('resync', () => refresh(ALL_QUERIES_KEY)),
       // The server is reachable again, so the queue need not wait for its backoff.
       socket.subscribe('resync', () => queue.flush()),
-      socket.subscribe('membership.ended', handleLostRoom),
-      socket.subscribe('error', handleLostRoom),
+      socket.subscribe('membership.ended', () => refresh(GROUP_LIST_KEY)),
+      // A refused join means that the membership ended while the socket was closed.
+      socket.subscribe('error', () => refresh(GROUP_LIST_KEY)),
       socket.subscribe('refused', (user) => profile.store.setState(user)),
     ];
     const appStateSubscription = AppState.addEventListener('change', (appState) => {

@@ -1,0 +1,116 @@
+import { useMutation } from '@tanstack/react-query';
+import { countCodePoints } from '@wayfellow/core/contracts/common';
+import { MAX_MESSAGE_LENGTH } from '@wayfellow/core/contracts/feed';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { GradientFill } from '@/components/GradientFill';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Tappable } from '@/components/Tappable';
+import { useAccount } from '@/lib/appContext';
+import { showErrorToast } from '@/store/toastStore';
+import { corner, fontFamilies, GUTTER, space, usePalette } from '@/theme';
+import { getDraft, setDraft, useDraftStore } from '../draftStore';
+import { PostSheet } from './PostSheet';
+
+const CONTROL_HEIGHT = 48;
+
+export function Composer({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation('feed');
+  const { queue } = useAccount();
+  const palette = usePalette();
+  const draft = useDraftStore(() => getDraft(groupId, 'chat'));
+  const [isFocused, setIsFocused] = useState(false);
+  const [isWritingPost, setIsWritingPost] = useState(false);
+  const length = countCodePoints(draft.trim());
+  const excessLength = length - MAX_MESSAGE_LENGTH;
+  const borderColor = isFocused ? palette.accent : palette.edge;
+
+  const submission = useMutation({
+    async mutationFn(text: string) {
+      await queue.enqueue('message', { groupId, kind: 'chat', body: text.trim(), photo: null });
+      // Cleared only once the message is stored, and without what was typed meanwhile.
+      setDraft(groupId, 'chat', getDraft(groupId, 'chat').replace(text, ''));
+    },
+    onError: showErrorToast,
+  });
+
+  return (
+    <Column gap={space.x1} style={styles.composer}>
+      {excessLength > 0 && (
+        <AppText variant="note" tone="danger" role="alert" isCentered>
+          {t('composer.tooLong', { count: excessLength })}
+        </AppText>
+      )}
+      <Row gap={space.x2} align="flex-end">
+        <Row
+          fills
+          align="flex-end"
+          style={[styles.capsule, { backgroundColor: palette.panel, borderColor }]}
+        >
+          <TextInput
+            multiline
+            aria-label={t('composer.label')}
+            placeholder={t('composer.label')}
+            value={draft}
+            onChangeText={(text) => setDraft(groupId, 'chat', text)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            placeholderTextColor={palette.inkFaint}
+            selectionColor={palette.accent}
+            keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+            maxFontSizeMultiplier={1.6}
+            style={[styles.input, { color: palette.ink }]}
+          />
+          <IconButton
+            icon="image-outline"
+            tone="inkSoft"
+            label={t('post.title')}
+            isPlain
+            onPress={() => setIsWritingPost(true)}
+          />
+        </Row>
+        <Tappable
+          aria-label={t('composer.send')}
+          disabled={length === 0 || excessLength > 0 || submission.isPending}
+          onPress={() => submission.mutate(draft)}
+        >
+          <GradientFill style={styles.sendButton}>
+            <Icon name="arrow-up" tone="onAccent" size={22} />
+          </GradientFill>
+        </Tappable>
+      </Row>
+      {isWritingPost && <PostSheet groupId={groupId} onClose={() => setIsWritingPost(false)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { paddingHorizontal: GUTTER, paddingTop: space.x2, paddingBottom: space.x3 },
+  capsule: { borderRadius: CONTROL_HEIGHT / 2, borderWidth: 1, padding: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    maxHeight: 132,
+    paddingLeft: space.x4,
+    paddingTop: 11,
+    paddingBottom: 11,
+    fontFamily: fontFamilies.regular,
+    fontSize: 17,
+    lineHeight: 22,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    // A phone's multiline field grows with its text by itself; a browser's needs this.
+    ...{ fieldSizing: 'content' },
+  },
+  sendButton: {
+    width: CONTROL_HEIGHT,
+    height: CONTROL_HEIGHT,
+    borderRadius: corner.capsule,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { createTextSchema } from '@wayfellow/core/contracts/common';
+import { MAX_MESSAGE_LENGTH } from '@wayfellow/core/contracts/feed';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '@/components/Button';
+import { Callout, ErrorCallout } from '@/components/Callout';
+import { FormField } from '@/components/FormField';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
+import { useAccount, useServices } from '@/lib/appContext';
+import { corner, space } from '@/theme';
+import { getDraft, setDraft } from '../draftStore';
+import { LocalPhoto } from '../outbox/LocalPhoto';
+
+const postFormSchema = z.object({ body: createTextSchema('The text', 1, MAX_MESSAGE_LENGTH) });
+
+/** Closing the sheet keeps the text as a draft and deletes the app's copy of the photo. */
+export function PostSheet({
+  groupId,
+  onClose,
+}: {
+  groupId: string;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation('feed');
+  const { queue } = useAccount();
+  const { photoPicker, photoFiles } = useServices();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(postFormSchema),
+    defaultValues: { body: getDraft(groupId, 'post') },
+  });
+  const text = useWatch({ control, name: 'body' });
+  const photoSelection = useMutation({
+    mutationFn: () => photoPicker.pickPhoto({ isSquare: false }),
+  });
+  const photo = photoSelection.data ?? null;
+  const submission = useMutation({
+    mutationFn: (body: string) => queue.enqueue('message', { groupId, kind: 'post', body, photo }),
+    onSuccess() {
+      setDraft(groupId, 'post', '');
+      onClose();
+    },
+  });
+
+  useEffect(() => setDraft(groupId, 'post', text), [groupId, text]);
+
+  function removePhoto(): void {
+    if (photo && !submission.isPending) photoFiles.remove(photo.fileName).catch(() => undefined);
+    photoSelection.reset();
+  }
+
+  function cancelPost(): void {
+    removePhoto();
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('post.title')} ignoresBackdrop={photo !== null} onClose={cancelPost}>
+      <FormField
+        control={control}
+        name="body"
+        label={t('post.label')}
+        placeholder={t('post.placeholder')}
+        multiline
+      />
+      {photo ? (
+        <View style={styles.preview}>
+          <LocalPhoto photo={photo} />
+          <View style={styles.removeButton}>
+            <IconButton icon="trash-outline" label={t('post.removePhoto')} onPress={removePhoto} />
+          </View>
+        </View>
+      ) : (
+        <Button
+          label={t('post.addPhoto')}
+          icon="image"
+          variant="tinted"
+          isBusy={photoSelection.isPending}
+          onPress={() => photoSelection.mutate()}
+        />
+      )}
+      {photoSelection.isError && (
+        <Callout icon="alert-circle" tone="danger" message={t('post.photoError')} />
+      )}
+      <ErrorCallout error={submission.error} />
+      <Button
+        label={t('post.submit')}
+        isBusy={submission.isPending}
+        isDisabled={photoSelection.isPending}
+        onPress={handleSubmit(({ body }) => submission.mutate(body))}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { borderRadius: corner.field, overflow: 'hidden' },
+  removeButton: { position: 'absolute', top: space.x2, right: space.x2 },
+});

@@ -1,0 +1,145 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Flex';
+import { showErrorToast } from '@/store/toastStore';
+import { MIN_TOUCH_SIZE, space } from '@/theme';
+import type { FeedRow } from '../feedRows';
+import { useFeedSync } from '../FeedSyncProvider';
+import { WriteRow } from '../outbox/WriteRow';
+import { useUnreadMessages } from '../queries';
+import { markAsRead } from '../readMarkerStore';
+import type { OpenOverlay } from './messageDetails';
+import { MessageRow } from './MessageRow';
+
+/** As a share of the list's height. */
+const BOTTOM_THRESHOLD = 0.25;
+
+const CHAT_SCROLL_BEHAVIOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+interface MessageListProps {
+  groupId: string;
+  rows: FeedRow[];
+  /** Messages count as read only while the member can see the list. */
+  isVisible: boolean;
+  onOpenOverlay: OpenOverlay;
+}
+
+function isNearBottom({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+  return distance <= layoutMeasurement.height * BOTTOM_THRESHOLD;
+}
+
+function getRowId(row: FeedRow): string {
+  return row.id;
+}
+
+function getRowType(row: FeedRow): string {
+  return row.type === 'message' ? row.data.message.kind : row.type;
+}
+
+export function MessageList({
+  groupId,
+  rows,
+  isVisible,
+  onOpenOverlay,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation('feed');
+  const feed = useFeedSync().getFeed(groupId);
+  const hasOlder = useStore(feed.store, (state) => state.hasOlder);
+  const newestCreatedAt = useStore(feed.store, (state) => state.messages.at(-1)?.createdAt);
+  const olderPage = useMutation({ mutationFn: feed.loadOlder });
+  const unreadMessages = useUnreadMessages(groupId);
+  const [firstUnreadId] = useState(unreadMessages[0]?.id);
+  const [isAtBottom, setIsAtBottom] = useState(true);
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  const lastRow = rows.at(-1);
+  const newestWriteId = lastRow?.type === 'write' ? lastRow.id : undefined;
+
+  useEffect(() => {
+    if (isVisible && isAtBottom && newestCreatedAt) markAsRead(groupId, newestCreatedAt);
+  }, [groupId, isVisible, isAtBottom, newestCreatedAt]);
+
+  useEffect(() => {
+    if (newestWriteId) listRef.current?.scrollToEnd({ animated: false });
+  }, [newestWriteId]);
+
+  const renderRow = useCallback<ListRenderItem<FeedRow>>(
+    ({ item: row }) =>
+      row.type === 'write' ? (
+        <WriteRow write={row.write} />
+      ) : (
+        <MessageRow
+          {...row.data}
+          isFirstUnread={row.id === firstUnreadId}
+          onOpenOverlay={onOpenOverlay}
+        />
+      ),
+    [firstUnreadId, onOpenOverlay],
+  );
+
+  return (
+    <Column fills>
+      <FlashList
+        ref={listRef}
+        role="log"
+        aria-label={t('listLabel')}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowId}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={CHAT_SCROLL_BEHAVIOR}
+        onScroll={({ nativeEvent }) => setIsAtBottom(isNearBottom(nativeEvent))}
+        onStartReached={() => olderPage.mutate()}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {hasOlder && (
+              <Button
+                label={t('earlier')}
+                variant="plain"
+                isCompact
+                isBusy={olderPage.isPending}
+                onPress={() => olderPage.mutate(undefined, { onError: showErrorToast })}
+              />
+            )}
+          </View>
+        }
+      />
+      {!isAtBottom && (
+        <Button
+          label={
+            unreadMessages.length > 0
+              ? t('newMessages', { count: unreadMessages.length })
+              : t('jumpToLatest')
+          }
+          icon="arrow-down"
+          isCompact
+          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+          style={styles.jumpButton}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.x2 },
+  // The same height with and without its button, so that reaching the first message moves nothing.
+  header: { minHeight: MIN_TOUCH_SIZE },
+  jumpButton: { position: 'absolute', bottom: space.x2, alignSelf: 'center' },
+});

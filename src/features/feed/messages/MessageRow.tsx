@@ -1,0 +1,97 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Column, Row } from '@/components/Flex';
+import { Icon, IconTile } from '@/components/Icon';
+import { useAccount } from '@/lib/appContext';
+import { toLocalDate } from '@/lib/format';
+import { GUTTER, space } from '@/theme';
+import type { MessageRowData } from '../feedRows';
+import { DayDivider, Divider } from './Dividers';
+import { MessageBubble } from './MessageBubble';
+import { getAuthorName, useReactions, type OpenOverlay } from './messageDetails';
+import { ReactionSummary } from './ReactionSummary';
+
+const AVATAR_SIZE = 32;
+
+interface MessageRowProps extends MessageRowData {
+  isFirstUnread: boolean;
+  onOpenOverlay: OpenOverlay;
+}
+
+function HiddenNotice(): ReactElement {
+  const { t } = useTranslation('feed');
+  return (
+    <Row gap={space.x2} justify="center" style={styles.runStart}>
+      <Icon name="eye-off-outline" tone="inkSoft" size={15} />
+      <AppText variant="note" tone="inkSoft" style={styles.notice}>
+        {t('message.hidden')}
+      </AppText>
+    </Row>
+  );
+}
+
+function VisibleMessage(props: MessageRowProps): ReactElement {
+  const { message, startsRun, onOpenOverlay } = props;
+  const reactions = useReactions(props);
+  const isOwn = message.authorId === useAccount().userId;
+  const authorName = getAuthorName(message);
+  const avatar = message.authorId ? (
+    <Avatar id={message.authorId} name={authorName} size={AVATAR_SIZE} />
+  ) : (
+    <IconTile name="person" tone="inkFaint" size={AVATAR_SIZE} />
+  );
+
+  return (
+    <Row
+      align="flex-start"
+      gap={space.x2}
+      style={[
+        startsRun ? styles.runStart : styles.runContinuation,
+        isOwn ? styles.own : styles.other,
+      ]}
+    >
+      {!isOwn && <View style={styles.avatar}>{startsRun && avatar}</View>}
+      <Column fills align={isOwn ? 'flex-end' : 'flex-start'}>
+        {!isOwn && startsRun && (
+          <AppText variant="noteStrong" tone="inkSoft" numberOfLines={1} style={styles.name}>
+            {authorName}
+          </AppText>
+        )}
+        <MessageBubble message={message} isOwn={isOwn} onOpenOverlay={onOpenOverlay} />
+        {reactions.length > 0 && (
+          <ReactionSummary
+            reactions={reactions}
+            onPress={() => onOpenOverlay('reactions', message)}
+          />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+/** Dividers belong to the row below them, so that loading history never moves a list item. */
+export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
+  const { t } = useTranslation('feed');
+  const { message, startsDay, isFirstUnread } = props;
+  return (
+    <View style={styles.row}>
+      {startsDay && <DayDivider date={toLocalDate(message.createdAt)} />}
+      {isFirstUnread && <Divider label={t('unreadDivider')} isAccented />}
+      {message.hidden ? <HiddenNotice /> : <VisibleMessage {...props} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: GUTTER },
+  runStart: { paddingTop: space.x3 },
+  runContinuation: { paddingTop: space.x1 },
+  own: { paddingLeft: space.x8 },
+  other: { paddingRight: space.x4 },
+  avatar: { width: AVATAR_SIZE },
+  name: { marginBottom: space.x1, marginLeft: 2 },
+  notice: { flexShrink: 1 },
+});

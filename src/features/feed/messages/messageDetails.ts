@@ -1,0 +1,23 @@
+import type { Message, Reaction } from '@wayfellow/core/contracts/feed';
+import { t } from 'i18next';
+import { useAccount } from '@/lib/appContext';
+import type { MessageRowData } from '../feedRows';
+
+export type OverlayName = 'menu' | 'reactions' | 'photo' | 'delete' | 'report' | 'block';
+export type OpenOverlay = (name: OverlayName, message: Message) => void;
+
+export function getAuthorName(message: Message): string {
+  return message.authorName ?? t('deletedMember');
+}
+
+/** The message's reactions with the viewer's first, as it will be once the queue has sent it. */
+export function useReactions({
+  message,
+  queuedEmoji,
+}: Pick<MessageRowData, 'message' | 'queuedEmoji'>): Reaction[] {
+  const { userId } = useAccount();
+  const storedEmoji = message.reactions.find((reaction) => reaction.userId === userId)?.emoji;
+  const emoji = queuedEmoji === undefined ? storedEmoji : queuedEmoji;
+  const otherReactions = message.reactions.filter((reaction) => reaction.userId !== userId);
+  return emoji ? [{ userId, displayName: t('you'), emoji }, ...otherReactions] : otherReactions;
+}

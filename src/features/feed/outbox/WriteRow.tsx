@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { GUTTER, space } from '@/theme';
+import { Bubble, BubbleText } from '../messages/Bubble';
+import type { FeedWrite } from '../feedRows';
+import { describeWrite, FailedWriteActions } from './FailedWriteActions';
+import { LocalPhoto } from './LocalPhoto';
+
+/** A write that is still in the queue: pending, or refused with its reason. */
+export const WriteRow = memo(function WriteRow({ write }: { write: FeedWrite }): ReactElement {
+  const { t } = useTranslation('feed');
+  const { failure } = write;
+  const message = write.kind === 'message' ? write.payload : undefined;
+  const variant = message?.kind === 'post' ? 'post' : 'own';
+
+  return (
+    <Column align="flex-end" gap={space.x1} style={styles.row}>
+      <Bubble variant={variant}>
+        {message?.photo && <LocalPhoto photo={message.photo} />}
+        <BubbleText
+          variant={variant}
+          body={describeWrite(write)}
+          status={failure ? t('outbox.failed') : t('outbox.pending')}
+          statusIcon={failure ? 'alert-circle' : 'time-outline'}
+        />
+      </Bubble>
+      {failure && (
+        <>
+          <AppText variant="note" tone="danger" role="alert" style={styles.reason}>
+            {failure.message}
+          </AppText>
+          <Row gap={space.x1} justify="flex-end" wraps>
+            <FailedWriteActions write={write} />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: GUTTER + space.x8, paddingRight: GUTTER, paddingTop: space.x2 },
+  reason: { textAlign: 'right' },
+});

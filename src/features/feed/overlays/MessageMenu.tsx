@@ -1,0 +1,118 @@
+import type { Message, Reaction } from '@wayfellow/core/contracts/feed';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Flex';
+import { MenuGroup, MenuLink } from '@/components/Menu';
+import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
+import { useAccount } from '@/lib/appContext';
+import { showErrorToast } from '@/store/toastStore';
+import { corner, getTint, usePalette } from '@/theme';
+import { copyText } from '../copyText';
+import { getAuthorName, type OpenOverlay } from '../messages/messageDetails';
+
+const REACTION_EMOJIS = ['👍', '❤️', '👏', '🔥', '😂', '💪'];
+
+interface MessageMenuProps {
+  message: Message;
+  reactions: Reaction[];
+  onOpenOverlay: OpenOverlay;
+  onClose(): void;
+}
+
+export function MessageMenu({
+  message,
+  reactions,
+  onOpenOverlay,
+  onClose,
+}: MessageMenuProps): ReactElement {
+  const { t } = useTranslation('feed');
+  const { userId, queue } = useAccount();
+  const palette = usePalette();
+  const isOwn = message.authorId === userId;
+  const ownEmoji = reactions.find((reaction) => reaction.userId === userId)?.emoji;
+  const selectedStyle = {
+    backgroundColor: getTint(palette.accent),
+    borderColor: palette.accent,
+    borderWidth: 2,
+  };
+
+  function toggleReaction(emoji: string): void {
+    const target = { groupId: message.groupId, messageId: message.id };
+    queue
+      .enqueue('reaction', { ...target, emoji: emoji === ownEmoji ? null : emoji })
+      .catch(showErrorToast);
+    onClose();
+  }
+
+  function copyBody(): void {
+    void copyText(message.body);
+    onClose();
+  }
+
+  return (
+    <Sheet title={isOwn ? t('menu.ownTitle') : getAuthorName(message)} onClose={onClose}>
+      {!message.offensive && (
+        <AppText variant="small" tone="inkSoft" numberOfLines={2}>
+          {message.body}
+        </AppText>
+      )}
+      <Row justify="space-between" gap={2}>
+        {REACTION_EMOJIS.map((emoji) => (
+          <Tappable
+            key={emoji}
+            role="checkbox"
+            aria-checked={emoji === ownEmoji}
+            aria-label={t('reactions.react', { emoji })}
+            onPress={() => toggleReaction(emoji)}
+            style={[
+              styles.emoji,
+              emoji === ownEmoji ? selectedStyle : { backgroundColor: palette.well },
+            ]}
+          >
+            <AppText variant="heading" allowFontScaling={false}>
+              {emoji}
+            </AppText>
+          </Tappable>
+        ))}
+      </Row>
+      <MenuGroup>
+        <MenuLink icon="copy" label={t('menu.copy')} onPress={copyBody} />
+        {isOwn ? (
+          <MenuLink
+            icon="trash"
+            tone="danger"
+            label={t('menu.delete')}
+            onPress={() => onOpenOverlay('delete', message)}
+          />
+        ) : (
+          <MenuLink
+            icon="flag"
+            label={t('menu.report')}
+            onPress={() => onOpenOverlay('report', message)}
+          />
+        )}
+        {!isOwn && message.authorId !== null && (
+          <MenuLink
+            icon="ban"
+            tone="danger"
+            label={t('menu.block')}
+            onPress={() => onOpenOverlay('block', message)}
+          />
+        )}
+      </MenuGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  emoji: {
+    flex: 1,
+    maxWidth: 52,
+    aspectRatio: 1,
+    alignItems: 'center',
+    borderRadius: corner.capsule,
+  },
+});
