@@ -1,6 +1,48 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { showToast } from '@/store/toastStore';
+import { useHealthAccess, useManageHealthAccess } from './healthAccess';
+import { useLiveOnlyStore } from './liveOnlyStore';
+
+const BUTTON_STYLE = { flexGrow: 1 };
 
 /** Shown on the Groups and Challenges tabs while steps cannot be read. */
 export function HealthAccessBanner(): ReactElement | null {
-  return null;
+  const { t } = useTranslation('health');
+  const access = useHealthAccess();
+  const { manageAccess, isPending } = useManageHealthAccess();
+  const isLiveOnly = useLiveOnlyStore((state) => state.isLiveOnly);
+  if (access === null || access === 'granted' || isLiveOnly !== false) return null;
+
+  function chooseLiveOnly(): void {
+    useLiveOnlyStore.setState({ isLiveOnly: true });
+    if (access !== 'unavailable') showToast(t('liveOnlyToast'));
+  }
+
+  return (
+    <Callout
+      icon="heart"
+      title={t(`banner.${access}.title`)}
+      message={t(`banner.${access}.message`)}
+    >
+      {access !== 'unavailable' && (
+        <Button
+          label={t(`banner.${access}.action`)}
+          onPress={manageAccess}
+          isBusy={isPending}
+          style={BUTTON_STYLE}
+          isCompact
+        />
+      )}
+      <Button
+        label={t('liveOnly')}
+        variant="plain"
+        onPress={chooseLiveOnly}
+        style={BUTTON_STYLE}
+        isCompact
+      />
+    </Callout>
+  );
 }

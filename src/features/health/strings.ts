@@ -1,1 +1,42 @@
-export const healthStrings = {} as const;
+export const healthStrings = {
+  rowLabel: 'Health access',
+  liveOnly: 'Use live sessions only',
+  liveOnlyToast: 'Live sessions it is. You can connect your steps in Profile at any time.',
+  status: {
+    granted: 'Reading steps and distance',
+    notRequested: 'Not connected',
+    denied: 'Off. Only live sessions count.',
+    possiblyDenied: 'No steps found in the last week',
+    updateRequired: 'Health Connect is missing or out of date',
+    unavailable: 'Not available on this phone',
+  },
+  banner: {
+    notRequested: {
+      title: 'Count your everyday steps',
+      message: 'Let Wayfellow read steps and distance, and every walk counts by itself.',
+      action: 'Connect steps',
+    },
+    denied: {
+      title: 'Health access is off',
+      message:
+        "Wayfellow can't read your steps. Allow it in settings, or record each walk as a live session.",
+      action: 'Open settings',
+    },
+    possiblyDenied: {
+      title: 'Health access may be off',
+      message:
+        'No steps have arrived for a week. In the Health app, tap your picture, then Apps, then Wayfellow, and turn on steps and distance.',
+      action: 'Open settings',
+    },
+    updateRequired: {
+      title: 'Health Connect is needed',
+      message:
+        'Android shares your steps through Health Connect. Install or update it, then come back.',
+      action: 'Get Health Connect',
+    },
+    unavailable: {
+      title: "This phone can't share its steps",
+      message: 'You can still take part: record each walk as a live session.',
+    },
+  },
+} as const;

@@ -1,6 +1,62 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { MenuGroup } from '@/components/Menu';
+import { Section } from '@/components/Section';
+import { useServices } from '@/lib/appContext';
+import { formatTime, toLocalDate } from '@/lib/format';
+import { NOTICE_KINDS } from '@/services/pushService';
+import { showErrorToast } from '@/store/toastStore';
+import { NoticeSwitch } from './NoticeSwitch';
+import { getLocalInstant, QUIET_END_HOUR, QUIET_START_HOUR } from './noticeTimes';
+import { useAreNoticesAllowed, useNoticePreferences, useNotifier } from './useNotifier';
+
+function PermissionCallout(): ReactElement {
+  const { t } = useTranslation('notices');
+  const { push } = useServices();
+  const notifier = useNotifier();
+  const { hasRequestedPermission } = useNoticePreferences();
+  // After a refusal the system no longer shows its prompt.
+  const allowNotices = hasRequestedPermission ? push.openSettings : notifier.requestPermission;
+
+  return (
+    <Callout
+      icon="notifications-off"
+      title={t('permission.title')}
+      message={t('permission.message')}
+    >
+      <Button
+        label={t('permission.allow')}
+        onPress={() => allowNotices().catch(showErrorToast)}
+        isCompact
+      />
+    </Callout>
+  );
+}
 
 /** Profile's Section of notification switches. */
-export function NoticeSettings(): ReactElement | null {
-  return null;
+export function NoticeSettings(): ReactElement {
+  const { t } = useTranslation('notices');
+  const { clock } = useServices();
+  const isAllowed = useAreNoticesAllowed();
+
+  function formatHour(hour: number): string {
+    return formatTime(getLocalInstant(toLocalDate(clock.now()), hour));
+  }
+
+  return (
+    <Section title={t('title')} index={3}>
+      {isAllowed === false && <PermissionCallout />}
+      <MenuGroup>
+        {NOTICE_KINDS.map((kind) => (
+          <NoticeSwitch key={kind} kind={kind} />
+        ))}
+      </MenuGroup>
+      <AppText variant="note" tone="inkSoft">
+        {t('quietHours', { start: formatHour(QUIET_START_HOUR), end: formatHour(QUIET_END_HOUR) })}
+      </AppText>
+    </Section>
+  );
 }

@@ -1,3 +1,4 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Account } from '@/client/account';
 import type { KeyValueStorage } from '@/client/services';
 import { createStoredValue } from '@/client/storedValue';
@@ -17,9 +18,11 @@ export interface Announcement {
 /** The one way to the PushService: it applies the switches and quiet hours, and repeats nothing. */
 export interface Notifier {
   preferences: NoticePreferenceStore;
-  /** Resolves with whether notices are allowed. */
-  requestPermission(): Promise<boolean>;
-  announce(announcement: Announcement): Promise<void>;
+  /** Whether the system allows notices; null until it has been read. */
+  permission: StoreApi<boolean | null>;
+  refreshPermission(): Promise<void>;
+  requestPermission(): Promise<void>;
+  announce(announcement: Announcement | undefined): Promise<void>;
   replaceSchedule(kind: NoticeKind, notices: readonly ScheduledNotice[]): Promise<void>;
   setKindEnabled(kind: NoticeKind, isEnabled: boolean): Promise<void>;
   /** Cancels every notice and ignores later calls, such as a refresh that outlives a sign-out. */
@@ -33,6 +36,7 @@ export function createNotifier(
   storage: KeyValueStorage,
 ): Notifier {
   const preferences = createNoticePreferenceStore(storage);
+  const permission = createStore<boolean | null>(() => null);
   const storedEventKeys = createStoredValue<string[]>(storage, 'announcedEvents');
   let previousTask: Promise<unknown> = Promise.resolve();
   let isClosed = false;
@@ -64,12 +68,17 @@ export function createNotifier(
 
   return {
     preferences,
+    permission,
     replaceSchedule,
-    announce: (announcement) => enqueueTask(() => showIfNew(announcement)),
+    async announce(announcement) {
+      if (announcement) await enqueueTask(() => showIfNew(announcement));
+    },
+    async refreshPermission() {
+      permission.setState(await push.isAllowed());
+    },
     async requestPermission() {
-      const isAllowed = await push.register();
+      permission.setState(await push.register());
       await preferences.update({ hasRequestedPermission: true });
-      return isAllowed;
     },
     async setKindEnabled(kind, isEnabled) {
       await preferences.update({ [kind]: isEnabled });

@@ -15,8 +15,6 @@ export const noticesStrings = {
     title: 'Notifications are off',
     message: 'Allow them to hear about results, reminders and messages.',
     allow: 'Allow notifications',
-    openSettings: 'Open settings',
-    openSettingsLabel: 'Open notification settings',
   },
   liveVerified: { title: 'Your walk is verified', body: '{{steps}} from your live session.' },
   liveRejected: "Part of your live session didn't count",
@@ -24,8 +22,8 @@ export const noticesStrings = {
   completed: {
     daily: "Today's challenge is done",
     weekly: "This week's challenge is done",
-    oneGroup: 'You reached {{target}} in {{groupName}}.',
-    manyGroups: 'You reached the target in {{count}} groups.',
+    body_one: 'You reached {{target}} in {{groupName}}.',
+    body_other: 'You reached the target in {{count}} groups.',
   },
   reminder: {
     daily: "There's still time today",

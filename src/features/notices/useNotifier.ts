@@ -10,3 +10,8 @@ export function useNotifier(): Notifier {
 export function useNoticePreferences(): NoticePreferences {
   return useStore(useNotifier().preferences.store);
 }
+
+/** Null until the system's setting has been read. */
+export function useAreNoticesAllowed(): boolean | null {
+  return useStore(useNotifier().permission);
+}

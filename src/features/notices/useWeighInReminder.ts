@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServices } from '@/lib/appContext';
 import { showErrorToast } from '@/store/toastStore';
-import { useNoticePreferences, useNotifier } from './useNotifier';
+import { useAreNoticesAllowed, useNoticePreferences, useNotifier } from './useNotifier';
 import { buildWeighInReminders, type ReminderJourney } from './weighInReminders';
 
 /**
@@ -11,12 +11,13 @@ import { buildWeighInReminders, type ReminderJourney } from './weighInReminders'
 export function useWeighInReminder(journeys: readonly ReminderJourney[] | undefined): void {
   const { clock } = useServices();
   const notifier = useNotifier();
+  const isAllowed = useAreNoticesAllowed();
   const isEnabled = useNoticePreferences().weighInReminder;
 
   useEffect(() => {
-    if (!journeys || !isEnabled) return;
+    if (!journeys || !isAllowed || !isEnabled) return;
     notifier
       .replaceSchedule('weighInReminder', buildWeighInReminders(journeys, clock.now()))
       .catch(showErrorToast);
-  }, [clock, notifier, journeys, isEnabled]);
+  }, [clock, notifier, journeys, isAllowed, isEnabled]);
 }

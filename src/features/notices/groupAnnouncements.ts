@@ -1,0 +1,64 @@
+import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
+import type { Group } from '@wayfellow/core/contracts/groups';
+import type { Season } from '@wayfellow/core/contracts/seasons';
+import { DAY_MS } from '@wayfellow/core/dates';
+import { t } from 'i18next';
+import { formatCount, formatDate } from '@/lib/format';
+import type { Announcement } from './notifier';
+
+type GroupChat = Pick<Group, 'id' | 'name'> & Pick<FeedSummary, 'unreadCount' | 'latestUnreadAt'>;
+
+/** An older season is no news, for example to someone who has just joined the group. */
+const MAX_SEASON_AGE_MS = 3 * DAY_MS;
+
+/** One notice for all groups. It quotes no message, since a lock screen is not private. */
+export function buildChatAnnouncement(groups: readonly GroupChat[]): Announcement | undefined {
+  const unreadGroups = groups.filter(({ unreadCount }) => unreadCount > 0);
+  const [firstGroup] = unreadGroups;
+  if (!firstGroup) return undefined;
+
+  const count = firstGroup.unreadCount;
+  const value = count < MAX_UNREAD_COUNT ? formatCount(count) : `${formatCount(count - 1)}+`;
+  const content =
+    unreadGroups.length === 1
+      ? {
+          title: firstGroup.name,
+          body: t('chat.oneGroup', { ns: 'notices', count, value }),
+          path: `/group/${firstGroup.id}?tab=feed`,
+        }
+      : {
+          title: t('chat.title', { ns: 'notices' }),
+          body: t('chat.manyGroups', { ns: 'notices', count: unreadGroups.length }),
+          path: '/',
+        };
+  return {
+    eventKeys: unreadGroups.map(({ id, latestUnreadAt }) => `chat.${id}.${latestUnreadAt}`),
+    notice: { id: 'chat', kind: 'chat', ...content },
+  };
+}
+
+/** The owner set the season up, and is not told. */
+export function buildSeasonAnnouncement(
+  group: Pick<Group, 'id' | 'name' | 'role'>,
+  season: Pick<Season, 'id' | 'status' | 'startDate' | 'createdAt'>,
+  now: number,
+): Announcement | undefined {
+  const isNew = now - Date.parse(season.createdAt) < MAX_SEASON_AGE_MS;
+  if (!isNew || group.role === 'owner') return undefined;
+  const eventKey = `season.${season.id}`;
+  return {
+    eventKeys: [eventKey],
+    notice: {
+      id: eventKey,
+      kind: 'newSeason',
+      // The season's type stays off the lock screen, because it can be a Weight Journey.
+      title: t('newSeason.title', { ns: 'notices', groupName: group.name }),
+      body:
+        season.status === 'scheduled'
+          ? t('newSeason.starts', { ns: 'notices', date: formatDate(season.startDate, 'long') })
+          : t('newSeason.started', { ns: 'notices' }),
+      path: '/season',
+      groupId: group.id,
+    },
+  };
+}

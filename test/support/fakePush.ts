@@ -1,0 +1,18 @@
+import type { Notice, NoticeKind, ScheduledNotice } from '../../src/services/pushService';
+
+/** A PushService that records what it is asked to show and schedule. */
+export function createFakePush() {
+  const push = {
+    shown: [] as Notice[],
+    scheduled: [] as ScheduledNotice[],
+    show: async (notice: Notice) => void push.shown.push(notice),
+    async replaceSchedule(kind: NoticeKind, notices: ScheduledNotice[]) {
+      push.scheduled = [...push.scheduled.filter((notice) => notice.kind !== kind), ...notices];
+    },
+    async cancelAll() {
+      push.shown = [];
+      push.scheduled = [];
+    },
+  };
+  return push;
+}

@@ -1,0 +1,11 @@
+import type { KeyValueStorage } from '../../src/client/services';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const valuesByKey = new Map<string, string>();
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => void valuesByKey.set(key, value),
+    removeItem: async (key) => void valuesByKey.delete(key),
+    getAllKeys: async () => [...valuesByKey.keys()],
+  };
+}
