@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import { createPhotoFiles, createPhotoPicker } from '../nativePhotos';
+import { createFakeFileSystem } from './fakeFileSystem';
+
+async function pickPhoto(originalSize) {
+  const { fileSystem, contentsByUri } = createFakeFileSystem();
+  let scale = 1;
+  const context = {
+    resize({ width, height }) {
+      scale = width ? width / originalSize.width : height / originalSize.height;
+    },
+    async renderAsync() {
+      const size = { width: originalSize.width * scale, height: originalSize.height * scale };
+      async function saveAsync() {
+        contentsByUri.set('/cache/resized.jpg', 'jpeg');
+        return { uri: '/cache/resized.jpg', ...size };
+      }
+      return { ...size, saveAsync };
+    },
+  };
+  const pickerResult = originalSize
+    ? { canceled: false, assets: [{ uri: '/cache/picked.heic', width: 0, height: 0 }] }
+    : { canceled: true, assets: null };
+  const picker = createPhotoPicker({
+    fileSystem,
+    imagePicker: { launchImageLibraryAsync: async () => pickerResult },
+    imageManipulator: {
+      ImageManipulator: { manipulate: () => context },
+      SaveFormat: { JPEG: 'jpeg' },
+    },
+    createId: () => 'photo-1',
+  });
+  return {
+    photo: await picker.pickPhoto({ isSquare: false }),
+    photoFiles: createPhotoFiles(fileSystem),
+    contentsByUri,
+  };
+}
+
+test.each([
+  [
+    { width: 4000, height: 3000 },
+    { width: 1600, height: 1200 },
+  ],
+  [
+    { width: 3000, height: 4000 },
+    { width: 1200, height: 1600 },
+  ],
+  [
+    { width: 800, height: 600 },
+    { width: 800, height: 600 },
+  ],
+])('a photo of %o is stored as %o', async (originalSize, expectedSize) => {
+  expect((await pickPhoto(originalSize)).photo).toMatchObject(expectedSize);
+});
+
+test('a picked photo moves from the cache to the document directory', async () => {
+  const { contentsByUri } = await pickPhoto({ width: 800, height: 600 });
+
+  expect([...contentsByUri.keys()]).toEqual(['/documents/photos/photo-1.jpg']);
+});
+
+test('cancelling the picker gives null', async () => {
+  expect((await pickPhoto(null)).photo).toBeNull();
+});
+
+test('removing a photo twice deletes it without an error', async () => {
+  const { photo, photoFiles, contentsByUri } = await pickPhoto({ width: 800, height: 600 });
+
+  await photoFiles.remove(photo.fileName);
+  await photoFiles.remove(photo.fileName);
+
+  expect(contentsByUri.size).toBe(0);
+});

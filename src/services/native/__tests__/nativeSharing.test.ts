@@ -1,0 +1,62 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { createNativeSharing } from '../nativeSharing';
+import { createFakeFileSystem } from './fakeFileSystem';
+
+const EXPORT_FILE = {
+  fileName: 'export.json',
+  mimeType: 'application/json',
+  content: '{"kg":81.4}',
+  encoding: 'utf8',
+};
+
+function setUp(platform, { fileSystem, contentsByUri } = createFakeFileSystem()) {
+  const shareAsync = vi.fn(async (uri) => contentsByUri.get(uri));
+  const sharing = createNativeSharing({
+    fileSystem,
+    fileSharing: { shareAsync },
+    textSharing: { share: vi.fn() },
+    platform,
+  });
+  return { sharing, shareAsync, fileSystem, contentsByUri };
+}
+
+afterEach(() => vi.useRealTimers());
+
+test('on iOS the file exists during the share and is deleted after it', async () => {
+  const { sharing, shareAsync, contentsByUri } = setUp('ios');
+
+  await sharing.shareFile(EXPORT_FILE);
+
+  expect(shareAsync).toHaveResolvedWith(EXPORT_FILE.content);
+  expect(contentsByUri.size).toBe(0);
+});
+
+test('a failed share deletes the file', async () => {
+  const { sharing, shareAsync, contentsByUri } = setUp('ios');
+  shareAsync.mockRejectedValue(new Error('No view controller'));
+
+  await expect(sharing.shareFile(EXPORT_FILE)).rejects.toThrow('No view controller');
+
+  expect(contentsByUri.size).toBe(0);
+});
+
+test('on Android the receiving app gets time to read the file before it is deleted', async () => {
+  vi.useFakeTimers();
+  const { sharing, contentsByUri } = setUp('android');
+
+  await sharing.shareFile(EXPORT_FILE);
+  expect(contentsByUri.size).toBe(1);
+  vi.runAllTimers();
+
+  expect(contentsByUri.size).toBe(0);
+});
+
+test('a file left by a killed app is deleted at the next launch', async () => {
+  vi.useFakeTimers();
+  const firstLaunch = setUp('android');
+  await firstLaunch.sharing.shareFile(EXPORT_FILE);
+
+  const { contentsByUri } = setUp('android', firstLaunch);
+
+  expect(contentsByUri.size).toBe(0);
+});

@@ -1,0 +1,29 @@
+import { DAY_MS, toIsoInstant } from '@wayfellow/core/dates';
+import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
+import type { KeyValueStorage } from '@/client/services';
+import { createStoredValue, type StoredValue } from '@/client/storedValue';
+
+export interface QueryRange {
+  start: string;
+  end: string;
+}
+
+/** Neither system tells a refusal from a prompt that was never shown, so the app remembers. */
+export function createPromptFlag(storage: KeyValueStorage): StoredValue<boolean> {
+  return createStoredValue(storage, 'health.hasPrompted');
+}
+
+/** Both stores match on a record's start, so the query begins a day before `interval`. */
+export async function readOverlappingRecords(
+  interval: Interval,
+  queryRecords: (range: QueryRange) => Promise<HealthRecord[]>,
+): Promise<HealthRecord[]> {
+  const records = await queryRecords({
+    start: toIsoInstant(interval.start - DAY_MS),
+    end: toIsoInstant(interval.end),
+  });
+  if (records.some(({ start, end, value }) => !Number.isFinite(start + end + value))) {
+    throw new Error('The health store returned a record with an invalid start, end or value');
+  }
+  return records.filter(({ start, end }) => end >= interval.start && start < interval.end);
+}

@@ -1,0 +1,199 @@
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { PROJECT_ROOT, runExpo, SERVER_URL } from './runExpo';
+
+interface ManifestNode {
+  $: Record<string, string>;
+}
+
+const PREBUILD_TIMEOUT_MS = 10 * 60_000;
+const CONFIG_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins', 'src/theme'];
+
+let projectDirectory: string;
+let nativeConfig: Awaited<ReturnType<typeof readNativeConfig>>;
+
+async function readNativeConfig() {
+  const { stdout } = await runExpo(['config', '--type', 'introspect', '--json'], {
+    cwd: projectDirectory,
+  });
+  const { android, ios } = JSON.parse(stdout)._internal.modResults;
+  const { manifest } = android.manifest;
+  return {
+    manifest,
+    application: manifest.application[0],
+    infoPlist: ios.infoPlist,
+    entitlements: ios.entitlements,
+  };
+}
+
+function readProjectFile(path: string) {
+  return readFileSync(join(projectDirectory, path), 'utf8');
+}
+
+function findActivity(name: string) {
+  return nativeConfig.application.activity.find(
+    ({ $ }: ManifestNode) => $['android:name'] === name,
+  );
+}
+
+function listPermissions({ isBlocked }: { isBlocked: boolean }) {
+  return nativeConfig.manifest['uses-permission']
+    .filter(({ $ }: ManifestNode) => ($['tools:node'] === 'remove') === isBlocked)
+    .map(({ $ }: ManifestNode) => $['android:name']!.replace('android.permission.', ''))
+    .sort();
+}
+
+// Prebuild writes android/ and ios/ and edits package.json, so it runs on a copy.
+beforeAll(async () => {
+  projectDirectory = mkdtempSync(join(tmpdir(), 'wayfellow-prebuild-'));
+  for (const path of CONFIG_INPUTS) {
+    cpSync(join(PROJECT_ROOT, path), join(projectDirectory, path), { recursive: true });
+  }
+  symlinkSync(join(PROJECT_ROOT, 'node_modules'), join(projectDirectory, 'node_modules'));
+  await runExpo(['prebuild', '--no-install'], { cwd: projectDirectory });
+  nativeConfig = await readNativeConfig();
+}, PREBUILD_TIMEOUT_MS);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+describe('Android', () => {
+  test('requests only the permissions that the app uses', () => {
+    expect(listPermissions({ isBlocked: false })).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACTIVITY_RECOGNITION',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'health.READ_DISTANCE',
+      'health.READ_HEALTH_DATA_IN_BACKGROUND',
+      'health.READ_STEPS',
+    ]);
+  });
+
+  test('removes the sensitive permissions that libraries declare', () => {
+    expect(listPermissions({ isBlocked: true })).toEqual(
+      expect.arrayContaining([
+        'CAMERA',
+        'RECORD_AUDIO',
+        'READ_EXTERNAL_STORAGE',
+        'SCHEDULE_EXACT_ALARM',
+      ]),
+    );
+  });
+
+  test('turns off backups and limits device transfers', () => {
+    expect(nativeConfig.application.$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
+  });
+
+  test('allows no cleartext traffic', () => {
+    expect(nativeConfig.application.$).not.toHaveProperty('android:usesCleartextTraffic');
+  });
+
+  test("opens the server's invite links", () => {
+    expect(findActivity('.MainActivity')['intent-filter']).toContainEqual(
+      expect.objectContaining({
+        $: expect.objectContaining({ 'android:autoVerify': 'true' }),
+        data: [
+          {
+            $: {
+              'android:scheme': 'https',
+              'android:host': 'walk.example.com',
+              'android:pathPrefix': '/invite/',
+            },
+          },
+        ],
+      }),
+    );
+  });
+
+  test("routes both of Health Connect's rationale intents to the privacy activity", () => {
+    expect(findActivity('.HealthPrivacyActivity')['intent-filter']).toEqual([
+      { action: [{ $: { 'android:name': 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE' } }] },
+    ]);
+    expect(nativeConfig.application['activity-alias']).toMatchObject([
+      {
+        $: { 'android:targetActivity': '.HealthPrivacyActivity' },
+        'intent-filter': [
+          { action: [{ $: { 'android:name': 'android.intent.action.VIEW_PERMISSION_USAGE' } }] },
+        ],
+      },
+    ]);
+  });
+
+  test("the privacy activity opens the server's privacy page", () => {
+    const source = readProjectFile(
+      'android/app/src/main/java/app/wayfellow/HealthPrivacyActivity.kt',
+    );
+
+    expect(source).toContain(`Uri.parse("${SERVER_URL}/privacy")`);
+  });
+
+  test('has the notification icon', () => {
+    const iconPath = 'android/app/src/main/res/drawable-xxxhdpi/notification_icon.png';
+
+    expect(existsSync(join(projectDirectory, iconPath))).toBe(true);
+  });
+
+  test("sets Health Connect's minimum SDK and Notifee's repository", () => {
+    const properties = readProjectFile('android/gradle.properties');
+
+    expect(properties).toContain('android.minSdkVersion=26');
+    expect(properties).toContain('@notifee/react-native/android/libs');
+  });
+});
+
+describe('iOS', () => {
+  test('has only the HealthKit and app link entitlements', () => {
+    expect(nativeConfig.entitlements).toEqual({
+      'com.apple.developer.associated-domains': ['applinks:walk.example.com'],
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.healthkit.access': [],
+    });
+  });
+
+  test('has a purpose string of its own for each permission, and for no other', () => {
+    // expo-dev-client's build phase strips the local network string from a release.
+    const { NSLocalNetworkUsageDescription, ...infoPlist } = nativeConfig.infoPlist;
+    const purposes = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+    const ownPurpose = expect.stringMatching(/^Wayfellow /);
+
+    expect(Object.fromEntries(purposes)).toEqual({
+      NSHealthShareUsageDescription: ownPurpose,
+      NSHealthUpdateUsageDescription: ownPurpose,
+      NSLocationWhenInUseUsageDescription: ownPurpose,
+      NSMotionUsageDescription: ownPurpose,
+      NSPhotoLibraryAddUsageDescription: ownPurpose,
+      NSPhotoLibraryUsageDescription: ownPurpose,
+    });
+  });
+
+  test('permits background sync and a live session behind the lock screen', () => {
+    expect(nativeConfig.infoPlist).toMatchObject({
+      UIBackgroundModes: expect.arrayContaining(['location', 'processing']),
+      BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
+    });
+  });
+
+  test('allows no cleartext traffic', () => {
+    expect(nativeConfig.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+
+  test('excludes AsyncStorage from backups', () => {
+    expect(nativeConfig.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  });
+
+  test('excludes the document directory from backups at launch', () => {
+    expect(readProjectFile('ios/Wayfellow/AppDelegate.swift')).toMatch(
+      /isExcludedFromBackup = true[^}]*return super\.application\(application, didFinishLaunching/,
+    );
+  });
+});

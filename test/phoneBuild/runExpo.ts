@@ -1,0 +1,18 @@
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { OFFLINE_EXPO_ENVIRONMENT } from '../../dev/expoEnvironment';
+
+export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const SERVER_URL = 'https://walk.example.com';
+
+/** Runs Expo's CLI, which needs no platform SDK for these commands. */
+export function runExpo(args: string[], { cwd = PROJECT_ROOT, serverUrl = SERVER_URL } = {}) {
+  // Vitest sets NODE_ENV, and Expo would keep it instead of setting its own.
+  const { NODE_ENV, ...environment } = process.env;
+  return promisify(execFile)(join(PROJECT_ROOT, 'node_modules/.bin/expo'), args, {
+    cwd,
+    env: { ...environment, ...OFFLINE_EXPO_ENVIRONMENT, CI: '1', WAYFELLOW_SERVER_URL: serverUrl },
+  });
+}
