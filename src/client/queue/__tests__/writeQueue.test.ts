@@ -1,0 +1,253 @@
+import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@wayfellow/core/contracts/accounts';
+import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
+import { users } from '@wayfellow/server/modules/accounts/tables';
+import { activityEvidence } from '@wayfellow/server/modules/evidence/tables';
+import { AxiosError, type AxiosResponse } from 'axios';
+import { describe, expect, vi } from 'vitest';
+import { test } from '../../../../test/support/serverTest';
+import { createGroup } from '../../../../test/support/testGroups';
+import { TEST_START, type TestServer } from '../../../../test/support/testServer';
+import { createUser } from '../../../../test/support/testUsers';
+import { waitUntil } from '../../../../test/support/waitUntil';
+import { createQueuePhone, NETWORK_ERROR } from './queuePhone';
+
+/** A one-minute walk, told apart from others by its `steps`. */
+function buildWalk(steps: number, sessionId: string = randomUUID()) {
+  const start = Date.parse(TEST_START) - HOUR_MS + steps * MINUTE_MS;
+  const bounds = { start, end: start + MINUTE_MS };
+  return { sessionId, startedAt: start, bounds, minutes: [{ ...bounds, steps, distanceM: 0 }] };
+}
+
+function rejectWith(status: number, data: unknown, headers = {}) {
+  const response = { status, data, headers } as AxiosResponse;
+  return () => Promise.reject(new AxiosError('Failed', undefined, undefined, undefined, response));
+}
+
+const ERROR_BODY = { error: { code: 'unavailable', message: 'Try again soon.' } };
+
+async function setUpQueue(server: TestServer) {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  const phone = createQueuePhone(server);
+  await phone.signIn(ana.email);
+  const getWrites = () => phone.account.queue.store.getState().writes;
+  return {
+    ana,
+    phone,
+    getWrites,
+    enqueueWalk: (...walk: Parameters<typeof buildWalk>) =>
+      phone.account.queue.enqueue('liveSession', buildWalk(...walk)),
+    /** Waits until no write is pending, and lists the server's records in order of arrival. */
+    async listDeliveredSteps() {
+      await waitUntil('no write is pending', () => getWrites().every(({ failure }) => failure));
+      const rows = await server.db.select().from(activityEvidence).orderBy(activityEvidence.sequence);
+      return rows.map(({ steps }) => steps);
+    },
+  };
+}
+
+describe('durability and order', () => {
+  test('writes made offline are sent in order when the connection returns', async ({ server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    phone.setOnline(false);
+    await Promise.all([3, 1, 2].map((steps) => enqueueWalk(steps)));
+
+    phone.setOnline(true);
+
+    expect(await listDeliveredSteps()).toEqual([3, 1, 2]);
+  });
+
+  test('writes survive a restart', async ({ server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    phone.setOnline(false);
+    await enqueueWalk(1);
+    await enqueueWalk(2);
+
+    await phone.restart();
+    phone.setOnline(true);
+
+    expect(await listDeliveredSteps()).toEqual([1, 2]);
+  });
+
+  test('a queue stored in version 1 of the format is sent', async ({ server }) => {
+    const { ana, phone, listDeliveredSteps } = await setUpQueue(server);
+    const write = { id: 'a', kind: 'liveSession', payload: buildWalk(1), queuedAt: 0, failure: null };
+    phone.items.set(`account.${ana.id}.writeQueue`, JSON.stringify({ version: 1, value: [write] }));
+
+    await phone.restart();
+
+    expect(await listDeliveredSteps()).toEqual([1]);
+  });
+
+  test('a write that cannot be stored is never shown as pending', async ({ server }) => {
+    const { phone, enqueueWalk, getWrites } = await setUpQueue(server);
+    vi.spyOn(phone.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+    await expect(enqueueWalk(1)).rejects.toThrow('Disk full');
+
+    expect(getWrites()).toEqual([]);
+  });
+
+  test('a sent write stays in the queue until its listeners have run', async ({ server }) => {
+    const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
+    const queueLengths: number[] = [];
+    phone.account.queue.subscribeToSent('liveSession', () => queueLengths.push(getWrites().length));
+
+    await enqueueWalk(1);
+    await listDeliveredSteps();
+
+    expect(queueLengths).toEqual([1]);
+  });
+});
+
+describe('retries', () => {
+  test('a lost reply does not double the write', async ({ server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    phone.submissionInterceptors.push(async (_config, sendToServer) => {
+      await sendToServer();
+      throw NETWORK_ERROR;
+    });
+
+    await enqueueWalk(1);
+
+    expect(await listDeliveredSteps()).toEqual([1]);
+    expect(phone.requests.filter(({ url }) => url === '/evidence')).toHaveLength(2);
+  });
+
+  test('a kill before the reply does not double the write', async ({ server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    phone.submissionInterceptors.push(async (_config, sendToServer) => {
+      const response = await sendToServer();
+      await phone.restart();
+      return response;
+    });
+
+    await enqueueWalk(1);
+
+    expect(await listDeliveredSteps()).toEqual([1]);
+  });
+
+  test.for([
+    [408, ERROR_BODY],
+    [429, ERROR_BODY],
+    [503, ERROR_BODY],
+    [403, '<html>Sign in to the hotel network</html>'],
+  ] as const)('a %i is retried, and later writes wait for it', async ([status, body], { server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    phone.submissionInterceptors.push(rejectWith(status, body));
+
+    await enqueueWalk(1);
+    await enqueueWalk(2);
+
+    expect(await listDeliveredSteps()).toEqual([1, 2]);
+  });
+
+  test('nothing is sent before Retry-After has passed', async ({ server }) => {
+    const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
+    phone.submissionInterceptors.push(rejectWith(429, ERROR_BODY, { 'retry-after': '600' }));
+    await enqueueWalk(1);
+    await enqueueWalk(2);
+    await phone.account.queue.flush();
+    expect(getWrites()).toHaveLength(2);
+
+    await server.setTime(server.clock.now() + 10 * MINUTE_MS);
+    await phone.account.queue.flush();
+
+    expect(await listDeliveredSteps()).toEqual([1, 2]);
+  });
+
+  test('an expired token is refreshed, and the write goes through', async ({ server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    await server.setTime(server.clock.now() + 2 * HOUR_MS);
+
+    await enqueueWalk(1);
+
+    expect(await listDeliveredSteps()).toEqual([1]);
+    expect(phone.requests.filter(({ url }) => url === '/auth/refresh')).toHaveLength(1);
+  });
+});
+
+describe('refusals', () => {
+  test('a refused write keeps its reason over a restart, and the rest go on', async ({ server }) => {
+    const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
+    await enqueueWalk(1);
+    const refusedId = await enqueueWalk(2, 'malformed-session-id');
+    await enqueueWalk(3);
+
+    expect(await listDeliveredSteps()).toEqual([1, 3]);
+    await phone.restart();
+    expect(getWrites()).toMatchObject([
+      { id: refusedId, failure: { message: 'That is not a valid id.' } },
+    ]);
+  });
+
+  test('Retry sends a refused write again', async ({ server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    await server.db.update(users).set({ status: 'suspended' });
+    const writeId = await enqueueWalk(1);
+    expect(await listDeliveredSteps()).toEqual([]);
+    await server.db.update(users).set({ status: 'active' });
+
+    await phone.account.queue.retry(writeId);
+
+    expect(await listDeliveredSteps()).toEqual([1]);
+  });
+
+  test('a discarded write is gone for good', async ({ server }) => {
+    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    phone.setOnline(false);
+    const writeId = await enqueueWalk(1);
+    await enqueueWalk(2);
+
+    await phone.account.queue.discard(writeId);
+    await phone.restart();
+    phone.setOnline(true);
+
+    expect(await listDeliveredSteps()).toEqual([2]);
+  });
+
+  test('a write that keeps failing on the phone does not block the rest', async ({ server }) => {
+    const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
+    const throwLocalError = () => Promise.reject(new Error('File not found'));
+    phone.submissionInterceptors.push(...Array(3).fill(throwLocalError));
+
+    await enqueueWalk(1);
+    await enqueueWalk(2);
+
+    expect(await listDeliveredSteps()).toEqual([2]);
+    expect(getWrites()).toMatchObject([{ failure: { code: 'local_error' } }]);
+  });
+});
+
+describe('after a refused refresh', () => {
+  async function setUpRevokedSession(server: TestServer) {
+    const setup = await setUpQueue(server);
+    await setup.ana.call(accountRoutes.deleteSession, { query: { everywhere: 'true' } });
+    await setup.enqueueWalk(1);
+    await waitUntil('the client is signed out', () => !setup.phone.account);
+    return setup;
+  }
+
+  test('another account neither sees nor sends the queue', async ({ server }) => {
+    const { phone, getWrites, listDeliveredSteps } = await setUpRevokedSession(server);
+    const ben = await createUser(server, 'Ben');
+    await createGroup(ben);
+
+    await phone.signIn(ben.email);
+    await phone.account.queue.flush();
+
+    expect(getWrites()).toEqual([]);
+    expect(await listDeliveredSteps()).toEqual([]);
+  });
+
+  test('the queue is sent when the same account signs in again', async ({ server }) => {
+    const { ana, phone, listDeliveredSteps } = await setUpRevokedSession(server);
+    await phone.signIn('ben@example.com');
+    await phone.client.signOut();
+
+    await phone.signIn(ana.email);
+
+    expect(await listDeliveredSteps()).toEqual([1]);
+  });
+});

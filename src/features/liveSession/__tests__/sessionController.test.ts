@@ -1,0 +1,264 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@wayfellow/core/dates';
+import type { StepReading } from '@wayfellow/core/live/readings';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { expect, vi } from 'vitest';
+import { createQueuePhone, NETWORK_ERROR } from '@/client/queue/__tests__/queuePhone';
+import type { LiveSensors, LocationWatcher } from '@/services/liveSensors';
+import {
+  createWalkSimulator,
+  type WalkConditions,
+} from '../../../../dev/phone/liveSession/walkSimulator';
+import { test } from '../../../../test/support/serverTest';
+import { createGroup } from '../../../../test/support/testGroups';
+import type { TestServer } from '../../../../test/support/testServer';
+import { createUser } from '../../../../test/support/testUsers';
+import { waitUntil } from '../../../../test/support/waitUntil';
+import { createSessionController } from '../sessionController';
+
+interface Watchers {
+  steps?: (reading: StepReading) => void;
+  location?: LocationWatcher;
+  ticks?: () => void;
+  keepAwake?: true;
+}
+
+function createFakeSensors() {
+  const watchers: Watchers = {};
+  function addWatcher<Name extends keyof Watchers>(name: Name, watcher: Watchers[Name]) {
+    watchers[name] = watcher;
+    return () => Reflect.deleteProperty(watchers, name);
+  }
+  const grantAccess = async () => 'granted' as const;
+  const flushSteps = vi.fn(async (): Promise<void> => undefined);
+  const liveSensors: LiveSensors = {
+    requestMotionAccess: grantAccess,
+    requestLocationAccess: grantAccess,
+    getMotionAccess: grantAccess,
+    getLocationAccess: grantAccess,
+    openSettings: async () => undefined,
+    watchSteps: (listener) => ({ flush: flushSteps, stop: addWatcher('steps', listener) }),
+    watchLocation: (watcher) => addWatcher('location', watcher),
+    watchTicks: (listener) => addWatcher('ticks', listener),
+    keepScreenAwake: () => addWatcher('keepAwake', true),
+  };
+  return { watchers, flushSteps, liveSensors };
+}
+
+async function setUpPhone(server: TestServer, timeZone = 'UTC') {
+  const ana = await createUser(server, 'Ana', { timeZone });
+  await createGroup(ana);
+  const phone = createQueuePhone(server);
+  await phone.signIn(ana.email);
+  return phone;
+}
+
+/** Opens a controller on the phone's storage, as a launch of the app does. */
+async function launchApp(server: TestServer, phone: ReturnType<typeof createQueuePhone>) {
+  const { watchers, flushSteps, liveSensors } = createFakeSensors();
+  const simulator = createWalkSimulator();
+  const controller = createSessionController({
+    services: { ...phone.services, liveSensors },
+    account: phone.account,
+    notification: { title: 'Title', body: 'Body' },
+  });
+  const close = controller.open();
+  await waitUntil('the session is restored', () => controller.store.getState().isRestored);
+
+  async function play(seconds: number, conditions: WalkConditions = { activity: 'stroll' }) {
+    for (let second = 0; second < seconds; second += 1) {
+      server.clock.setTime(server.clock.now() + SECOND_MS);
+      const { fix, ...reading } = simulator.simulateSecond(server.clock.now(), conditions);
+      if (reading.steps > 0) watchers.steps?.(reading);
+      watchers.location?.onFix(fix);
+      watchers.ticks?.();
+      await yieldToEventLoop();
+    }
+  }
+  const waitForVerdicts = () =>
+    waitUntil('the walk has its verdicts', () => controller.store.getState().outcome?.verdicts);
+  return { ...controller, watchers, flushSteps, close, play, waitForVerdicts };
+}
+
+test('a three-hour walk keeps memory and writes per minute flat', async ({ server }) => {
+  const phone = await setUpPhone(server);
+  const app = await launchApp(server, phone);
+  await app.start();
+  await app.play(1);
+  const setItem = vi.spyOn(phone.services.storage, 'setItem');
+
+  async function measureHour() {
+    setItem.mockClear();
+    let peakStateBytes = 0;
+    for (let minute = 0; minute < 60; minute += 1) {
+      await app.play(60);
+      peakStateBytes = Math.max(peakStateBytes, JSON.stringify(app.store.getState()).length);
+    }
+    const values = setItem.mock.calls.map(([, value]) => value);
+    return { peakStateBytes, writeCount: values.length, writtenBytes: values.join('').length };
+  }
+  const firstHour = await measureHour();
+  await measureHour();
+  const thirdHour = await measureHour();
+  await app.finish();
+
+  expect(thirdHour.writeCount).toBe(firstHour.writeCount);
+  expect(thirdHour.writeCount / 60).toBeLessThan(5);
+  expect(thirdHour.writtenBytes / firstHour.writtenBytes).toBeLessThan(1.02);
+  expect(thirdHour.peakStateBytes / firstHour.peakStateBytes).toBeLessThan(1.05);
+  expect((await app.waitForVerdicts()).records).toMatchObject([
+    { verdict: 'verified', steps: 19_441 },
+  ]);
+});
+
+test('a killed app loses under a minute', async ({ server }) => {
+  const phone = await setUpPhone(server);
+  const killedApp = await launchApp(server, phone);
+  await killedApp.start();
+  await killedApp.play(25 * 60 + 14);
+
+  const app = await launchApp(server, phone);
+  expect(app.store.getState().session?.status).toBe('interrupted');
+  await app.finish();
+
+  expect((await app.waitForVerdicts()).records).toMatchObject([{ verdict: 'verified', steps: 2700 }]);
+});
+
+test('a kill just after the walk is queued counts it once', async ({ server }) => {
+  const phone = await setUpPhone(server);
+  const killedApp = await launchApp(server, phone);
+  await killedApp.start();
+  await killedApp.play(120);
+  vi.spyOn(phone.services.storage, 'removeItem').mockRejectedValueOnce(new Error('Killed'));
+  await expect(killedApp.finish()).rejects.toThrow('Killed');
+  const firstVerdicts = await killedApp.waitForVerdicts();
+
+  const app = await launchApp(server, phone);
+
+  expect(await app.waitForVerdicts()).toEqual(firstVerdicts);
+  expect(app.store.getState().session).toBeNull();
+});
+
+test('a walk outlasts a time in which storage is full', async ({ server }) => {
+  const phone = await setUpPhone(server);
+  const app = await launchApp(server, phone);
+  await app.start();
+  const setItem = vi.spyOn(phone.services.storage, 'setItem').mockRejectedValue(new Error('Full'));
+  await app.play(25 * 60);
+  expect(app.store.getState().hasSaveFailed).toBe(true);
+
+  setItem.mockRestore();
+  await app.finish();
+
+  expect((await app.waitForVerdicts()).records).toMatchObject([{ steps: 2700 }]);
+});
+
+test('finishing first collects the steps that the system still holds', async ({ server }) => {
+  const app = await launchApp(server, await setUpPhone(server));
+  await app.start();
+  server.clock.setTime(server.clock.now() + 20 * MINUTE_MS);
+  app.flushSteps.mockImplementationOnce(async () =>
+    app.watchers.steps!({ at: server.clock.now(), steps: 2200 }),
+  );
+
+  await app.finish();
+
+  expect((await app.waitForVerdicts()).records).toMatchObject([{ verdict: 'verified', steps: 2200 }]);
+});
+
+test("an offline walk is split at the member's midnight, despite a lost reply", async ({ server }) => {
+  await server.setTime('2026-03-04T23:56:30+05:45');
+  const phone = await setUpPhone(server, 'Asia/Kathmandu');
+  phone.setOnline(false);
+  const app = await launchApp(server, phone);
+  await app.start();
+  await app.play(600);
+  await app.finish();
+  phone.submissionInterceptors.push(async (_config, sendToServer) => {
+    await sendToServer();
+    throw NETWORK_ERROR;
+  });
+
+  phone.setOnline(true);
+
+  expect((await app.waitForVerdicts()).records).toMatchObject([
+    { date: '2026-03-04', verdict: 'verified', steps: 378 },
+    { date: '2026-03-05', verdict: 'verified', steps: 702 },
+  ]);
+});
+
+test("steps after midnight count when the phone's clock runs a little fast", async ({ server }) => {
+  await server.setTime('2026-03-04T23:58:00Z');
+  const phone = await setUpPhone(server);
+  phone.setOnline(false);
+  const app = await launchApp(server, phone);
+  await app.start();
+  await app.play(240);
+  await app.finish();
+
+  await server.setTime('2026-03-04T23:59:00Z');
+  phone.setOnline(true);
+
+  expect((await app.waitForVerdicts()).records).toMatchObject(
+    Array(2).fill({ verdict: 'verified', steps: 216 }),
+  );
+});
+
+test('a walk whose day has closed is reported as unsent', async ({ server }) => {
+  const phone = await setUpPhone(server);
+  phone.setOnline(false);
+  const app = await launchApp(server, phone);
+  await app.start();
+  await app.play(120);
+  await app.finish();
+
+  await server.setTime(server.clock.now() + 14 * DAY_MS);
+  phone.setOnline(true);
+
+  expect(await app.waitForVerdicts()).toEqual({ records: [], hasUnsentSteps: true });
+});
+
+test('short sessions in a row are all verified', async ({ server }) => {
+  const app = await launchApp(server, await setUpPhone(server));
+
+  for (let sessionCount = 0; sessionCount < 3; sessionCount += 1) {
+    await app.start();
+    await app.play(20);
+    await app.finish();
+
+    expect((await app.waitForVerdicts()).records).toMatchObject([{ verdict: 'verified', steps: 36 }]);
+  }
+});
+
+test('coordinates are neither stored nor sent', async ({ server }) => {
+  const phone = await setUpPhone(server);
+  const setItem = vi.spyOn(phone.services.storage, 'setItem');
+  const app = await launchApp(server, phone);
+  await app.start();
+  await app.play(700);
+  await app.finish();
+  const { records } = await app.waitForVerdicts();
+
+  const output = JSON.stringify([setItem.mock.calls, phone.requests.map(({ data }) => data)]);
+
+  expect(records[0]!.distanceM).toBeGreaterThan(900);
+  expect(output).not.toMatch(/latitude|longitude|-0\.1[56]/);
+});
+
+test('a pause keeps only the pedometer on', async ({ server }) => {
+  const app = await launchApp(server, await setUpPhone(server));
+  await app.start();
+
+  await app.pause();
+
+  expect(Object.keys(app.watchers)).toEqual(['steps']);
+});
+
+test.for(['finish', 'close'] as const)('%s stops every sensor', async (action, { server }) => {
+  const app = await launchApp(server, await setUpPhone(server));
+  await app.start();
+  expect(Object.keys(app.watchers)).toHaveLength(4);
+
+  await app[action]();
+
+  expect(app.watchers).toEqual({});
+});
