@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
@@ -6,6 +6,7 @@ import { CapsuleToggle } from '@/components/CapsuleToggle';
 import { Row } from '@/components/Flex';
 import { space } from '@/theme';
 import { locationAccessState, motionAccessState } from '../../phone/liveSession/devLiveSensors';
+import { useDeviceState } from '../useDeviceState';
 import { startPlayback, useWalkPlayer } from './walkPlayer';
 
 const GPS_JUMP_SECONDS = 5;
@@ -32,11 +33,8 @@ const LOCATION_OPTIONS = [
 ] as const;
 
 function SensorAccessControls(): ReactElement {
-  const motionAccess = useSyncExternalStore(motionAccessState.subscribe, motionAccessState.get);
-  const locationAccess = useSyncExternalStore(
-    locationAccessState.subscribe,
-    locationAccessState.get,
-  );
+  const motionAccess = useDeviceState(motionAccessState);
+  const locationAccess = useDeviceState(locationAccessState);
   return (
     <>
       <AppText variant="noteStrong">Motion sensor</AppText>

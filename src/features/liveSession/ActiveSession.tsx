@@ -3,9 +3,9 @@ import type { LiveSession } from '@wayfellow/core/live/session';
 import { getTimeWithoutStepsMs, isAboveWalkingSpeed } from '@wayfellow/core/live/sessionFigures';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Column } from '@/components/Flex';
-import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
 import { formatTimeAgo } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
@@ -38,7 +38,11 @@ function MovementCallout({ session }: { session: LiveSession }): ReactElement | 
   }
   const count = Math.floor(getTimeWithoutStepsMs(session) / MINUTE_MS);
   return count < MIN_MINUTES_WITHOUT_STEPS ? null : (
-    <Callout icon="hourglass" title={t('noSteps.title', { count })} message={t('noSteps.message')} />
+    <Callout
+      icon="hourglass"
+      title={t('noSteps.title', { count })}
+      message={t('noSteps.message')}
+    />
   );
 }
 
@@ -53,7 +57,14 @@ export function ActiveSession({ session }: { session: LiveSession }): ReactEleme
       title={t('title')}
       actions={
         session.status === 'running' && (
-          <IconButton icon="lock-closed" label={t('lock.title')} onPress={() => setIsLocked(true)} />
+          <Button
+            icon="lock-closed"
+            label={t('lock.action')}
+            spokenLabel={t('lock.title')}
+            variant="tinted"
+            isCompact
+            onPress={() => setIsLocked(true)}
+          />
         )
       }
       footer={<SessionControls status={session.status} />}
@@ -72,10 +83,9 @@ export function ActiveSession({ session }: { session: LiveSession }): ReactEleme
           <InterruptionCallout stoppedAt={session.previousSegment.end} />
         )}
         <SessionHero session={session} />
-        <DistanceTiles
-          distanceM={hasLocationAccess || session.distanceM > 0 ? session.distanceM : null}
-          durationMs={session.activeMs}
-        />
+        {(hasLocationAccess || session.distanceM > 0) && (
+          <DistanceTiles distanceM={session.distanceM} durationMs={session.activeMs} />
+        )}
         <MovementCallout session={session} />
         <LocationAccessCallout />
       </Column>

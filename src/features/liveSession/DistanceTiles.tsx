@@ -10,8 +10,7 @@ import { space } from '@/theme';
 import { formatDuration } from './formatDuration';
 
 interface DistanceTilesProps {
-  /** Null when distance is not measured. */
-  distanceM: number | null;
+  distanceM: number;
   durationMs: number;
 }
 
@@ -19,14 +18,14 @@ interface DistanceTilesProps {
 export function DistanceTiles({ distanceM, durationMs }: DistanceTilesProps): ReactElement {
   const { t } = useTranslation('liveSession');
   const { units } = useUser();
-  const paceMsPerMetre = getPaceMsPerMetre(durationMs, distanceM ?? 0);
+  const paceMsPerMetre = getPaceMsPerMetre(durationMs, distanceM);
   return (
     <Row gap={space.x3} align="stretch">
       <FigureTile
         icon="navigate"
         tone="distance"
         label={t('figures.distance')}
-        figure={distanceM === null ? t('figures.unmeasured') : formatDistance(distanceM, units, 2)}
+        figure={formatDistance(distanceM, units, 2)}
       />
       <FigureTile
         icon="speedometer"

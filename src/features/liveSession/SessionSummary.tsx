@@ -10,8 +10,10 @@ import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { goBack } from '@/components/PageFrame';
+import { useSelectedGroup } from '@/features/groups/queries';
 import { formatCount } from '@/lib/format';
 import { space } from '@/theme';
+import { ChallengeMeters } from './ChallengeMeters';
 import { DistanceTiles } from './DistanceTiles';
 import { formatDuration } from './formatDuration';
 import { useSessionController } from './liveSessionContext';
@@ -44,6 +46,7 @@ function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
 export function SessionSummary({ outcome }: { outcome: WalkOutcome }): ReactElement {
   const { t } = useTranslation(['liveSession', 'common']);
   const controller = useSessionController();
+  const group = useSelectedGroup();
   const { summary } = outcome;
 
   if (!outcome.isQueued) {
@@ -89,11 +92,11 @@ export function SessionSummary({ outcome }: { outcome: WalkOutcome }): ReactElem
           </Row>
         </HeroCard>
         <WalkVerdict outcome={outcome} />
-        <DistanceTiles
-          distanceM={summary.distanceM > 0 ? summary.distanceM : null}
-          durationMs={summary.measuredMs}
-        />
+        {summary.distanceM > 0 && (
+          <DistanceTiles distanceM={summary.distanceM} durationMs={summary.measuredMs} />
+        )}
         <SummaryNotes summary={summary} />
+        {group && <ChallengeMeters groupId={group.id} />}
       </Column>
     </Page>
   );

@@ -16,7 +16,7 @@ export const liveSessionStrings = {
     message: "Create or join one, and a live session will count toward that group's challenges.",
   },
   ready: {
-    title: 'Ready when you are',
+    title: 'Ready to walk?',
     message: 'Watch your steps add up as you walk.',
     start: 'Start walking',
     motionTitle: 'Steps from motion',
@@ -78,10 +78,12 @@ export const liveSessionStrings = {
   },
   saveFailed: {
     title: "This walk isn't being saved",
-    message: 'Your phone may be out of space. Free some up, and keep Wayfellow open until you finish.',
+    message:
+      'Your phone may be out of space. Free some up, and keep Wayfellow open until you finish.',
   },
   lock: {
     title: 'Pocket lock',
+    action: 'Lock',
     unlock: 'Unlock',
     hold: 'Hold to unlock',
     confirm: 'Unlock now',

@@ -6,7 +6,11 @@ import type { LiveSensors, MotionAccess } from '../liveSensors';
 export interface StepLibraries {
   pedometer: Pick<
     typeof Pedometer,
-    'isAvailableAsync' | 'getPermissionsAsync' | 'requestPermissionsAsync' | 'watchStepCount' | 'getStepCountAsync'
+    | 'isAvailableAsync'
+    | 'getPermissionsAsync'
+    | 'requestPermissionsAsync'
+    | 'watchStepCount'
+    | 'getStepCountAsync'
   >;
   platform: PlatformOSType;
   clock: Clock;
@@ -20,7 +24,9 @@ export function createStepSensor({
   platform,
   clock,
 }: StepLibraries): Pick<LiveSensors, 'requestMotionAccess' | 'getMotionAccess' | 'watchSteps'> {
-  async function toAccess(getPermission: () => Promise<{ granted: boolean }>): Promise<MotionAccess> {
+  async function toAccess(
+    getPermission: () => Promise<{ granted: boolean }>,
+  ): Promise<MotionAccess> {
     if (!(await pedometer.isAvailableAsync())) return 'unavailable';
     return (await getPermission()).granted ? 'granted' : 'denied';
   }

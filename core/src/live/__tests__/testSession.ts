@@ -29,7 +29,12 @@ function judgeSubmission(submission: EvidenceSubmission) {
     { source: submission.source, samples, submittedAt: day.end },
     { day, weekEnd: day.end, isCoveredByChallenge: true, verifiedRecords: [] },
   );
-  return { ...submission, deviceSource: submission.samples[0]!.deviceSource, samples, rejectReason };
+  return {
+    ...submission,
+    deviceSource: submission.samples[0]!.deviceSource,
+    samples,
+    rejectReason,
+  };
 }
 
 /** Drives the state machine with simulated sensors. */

@@ -41,7 +41,10 @@ async function setUpQueue(server: TestServer) {
     /** Waits until no write is pending, and lists the server's records in order of arrival. */
     async listDeliveredSteps() {
       await waitUntil('no write is pending', () => getWrites().every(({ failure }) => failure));
-      const rows = await server.db.select().from(activityEvidence).orderBy(activityEvidence.sequence);
+      const rows = await server.db
+        .select()
+        .from(activityEvidence)
+        .orderBy(activityEvidence.sequence);
       return rows.map(({ steps }) => steps);
     },
   };
@@ -72,7 +75,13 @@ describe('durability and order', () => {
 
   test('a queue stored in version 1 of the format is sent', async ({ server }) => {
     const { ana, phone, listDeliveredSteps } = await setUpQueue(server);
-    const write = { id: 'a', kind: 'liveSession', payload: buildWalk(1), queuedAt: 0, failure: null };
+    const write = {
+      id: 'a',
+      kind: 'liveSession',
+      payload: buildWalk(1),
+      queuedAt: 0,
+      failure: null,
+    };
     phone.items.set(`account.${ana.id}.writeQueue`, JSON.stringify({ version: 1, value: [write] }));
 
     await phone.restart();
@@ -133,15 +142,18 @@ describe('retries', () => {
     [429, ERROR_BODY],
     [503, ERROR_BODY],
     [403, '<html>Sign in to the hotel network</html>'],
-  ] as const)('a %i is retried, and later writes wait for it', async ([status, body], { server }) => {
-    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
-    phone.submissionInterceptors.push(rejectWith(status, body));
+  ] as const)(
+    'a %i is retried, and later writes wait for it',
+    async ([status, body], { server }) => {
+      const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+      phone.submissionInterceptors.push(rejectWith(status, body));
 
-    await enqueueWalk(1);
-    await enqueueWalk(2);
+      await enqueueWalk(1);
+      await enqueueWalk(2);
 
-    expect(await listDeliveredSteps()).toEqual([1, 2]);
-  });
+      expect(await listDeliveredSteps()).toEqual([1, 2]);
+    },
+  );
 
   test('nothing is sent before Retry-After has passed', async ({ server }) => {
     const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
@@ -169,7 +181,9 @@ describe('retries', () => {
 });
 
 describe('refusals', () => {
-  test('a refused write keeps its reason over a restart, and the rest go on', async ({ server }) => {
+  test('a refused write keeps its reason over a restart, and the rest go on', async ({
+    server,
+  }) => {
     const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
     await enqueueWalk(1);
     const refusedId = await enqueueWalk(2, 'malformed-session-id');

@@ -120,7 +120,9 @@ test('a killed app loses under a minute', async ({ server }) => {
   expect(app.store.getState().session?.status).toBe('interrupted');
   await app.finish();
 
-  expect((await app.waitForVerdicts()).records).toMatchObject([{ verdict: 'verified', steps: 2700 }]);
+  expect((await app.waitForVerdicts()).records).toMatchObject([
+    { verdict: 'verified', steps: 2700 },
+  ]);
 });
 
 test('a kill just after the walk is queued counts it once', async ({ server }) => {
@@ -162,10 +164,14 @@ test('finishing first collects the steps that the system still holds', async ({ 
 
   await app.finish();
 
-  expect((await app.waitForVerdicts()).records).toMatchObject([{ verdict: 'verified', steps: 2200 }]);
+  expect((await app.waitForVerdicts()).records).toMatchObject([
+    { verdict: 'verified', steps: 2200 },
+  ]);
 });
 
-test("an offline walk is split at the member's midnight, despite a lost reply", async ({ server }) => {
+test("an offline walk is split at the member's midnight, despite a lost reply", async ({
+  server,
+}) => {
   await server.setTime('2026-03-04T23:56:30+05:45');
   const phone = await setUpPhone(server, 'Asia/Kathmandu');
   phone.setOnline(false);
@@ -225,7 +231,9 @@ test('short sessions in a row are all verified', async ({ server }) => {
     await app.play(20);
     await app.finish();
 
-    expect((await app.waitForVerdicts()).records).toMatchObject([{ verdict: 'verified', steps: 36 }]);
+    expect((await app.waitForVerdicts()).records).toMatchObject([
+      { verdict: 'verified', steps: 36 },
+    ]);
   }
 });
 
