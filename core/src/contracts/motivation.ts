@@ -48,7 +48,6 @@ const awardSchema = z.object({ members: z.array(namedMemberSchema), value: z.int
 const recapSchema = z.object({
   weekStart: dateSchema,
   hasEarlierWeek: z.boolean(),
-  hasLaterWeek: z.boolean(),
   /** True while late steps can still change the week. */
   isProvisional: z.boolean(),
   steps: z.int(),

@@ -81,3 +81,10 @@ export function calculateBadges({ days, liveDayCount, championshipCount }: Badge
     return { key, value, target, isEarned: value === target };
   });
 }
+
+/** The unearned badge that is closest to its target. */
+export function findNextBadge(badges: readonly Badge[]): Badge | undefined {
+  return badges
+    .filter((badge) => !badge.isEarned)
+    .sort((first, second) => second.value / second.target - first.value / first.target)[0];
+}

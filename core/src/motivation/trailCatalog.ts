@@ -101,3 +101,8 @@ export function listWaypoints(trailKey: TrailKey): Waypoint[] {
 export function getTrailLengthM(trailKey: TrailKey): number {
   return Math.max(...listWaypoints(trailKey).map((waypoint) => waypoint.distanceM));
 }
+
+export function getTrailEndpoints(trailKey: TrailKey): { start: string; end: string } {
+  const [start = '', ...laterNames] = Object.keys(WAYPOINT_KILOMETRES[trailKey]);
+  return { start, end: laterNames.at(-1) ?? start };
+}

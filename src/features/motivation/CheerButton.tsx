@@ -1,10 +1,89 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { useAccount } from '@/lib/appContext';
+import { showErrorToast, showToast } from '@/store/toastStore';
+import { corner, getTint, SPRING_CONFIG, usePalette } from '@/theme';
+import { CHEERS_KEY, useCheers } from './queries';
 
-/** The 44-point cheer button at the end of a friend's row. */
-export function CheerButton(_props: {
+interface CheerButtonProps {
   groupId: string;
   userId: string;
   displayName: string;
-}): ReactElement | null {
-  return null;
 }
+
+/** The 44-point cheer button at the end of a friend's row. The viewer's own row has none. */
+export function CheerButton({
+  groupId,
+  userId,
+  displayName,
+}: CheerButtonProps): ReactElement | null {
+  const { t } = useTranslation('motivation');
+  const palette = usePalette();
+  const { api, userId: viewerId } = useAccount();
+  const queryClient = useQueryClient();
+  const cheeredUserIds = useCheers().data?.cheeredUserIds ?? [];
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const cheer = useMutation({
+    mutationFn: (recipientId: string) =>
+      api.call(cheerRoutes.sendCheer, { params: { id: groupId, userId: recipientId } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: CHEERS_KEY }),
+    onError: showErrorToast,
+  });
+  if (userId === viewerId) return null;
+
+  // A list can recycle this component for another member while the request is pending.
+  const isCheered =
+    cheeredUserIds.includes(userId) || (cheer.isPending && cheer.variables === userId);
+  const label = t(isCheered ? 'cheers.sent' : 'cheers.send', { name: displayName });
+
+  function sendCheer(): void {
+    scale.set(withSequence(withTiming(1.3, { duration: 110 }), withSpring(1, SPRING_CONFIG)));
+    cheer.mutate(userId);
+  }
+
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={isCheered ? () => showToast(label) : sendCheer}
+      style={styles.button}
+    >
+      <Animated.View
+        style={[
+          styles.disc,
+          { backgroundColor: isCheered ? palette.accent : getTint(palette.accent) },
+          scaleStyle,
+        ]}
+      >
+        <Icon
+          name={isCheered ? 'heart' : 'heart-outline'}
+          tone={isCheered ? 'onAccent' : 'accent'}
+          size={18}
+        />
+      </Animated.View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+  disc: {
+    width: 34,
+    height: 34,
+    borderRadius: corner.capsule,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

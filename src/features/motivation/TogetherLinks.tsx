@@ -1,6 +1,73 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuGroup, MenuLink } from '@/components/Menu';
+import { useUser } from '@/lib/appContext';
+import { formatCount, formatSteps } from '@/lib/format';
+import { useMostImproved, useRecap, useTrailState } from './queries';
+import { describeTrailPosition } from './summaries';
+
+interface LinkProps {
+  groupId: string;
+}
+
+export function RecapLink({ groupId }: LinkProps): ReactElement {
+  const { t } = useTranslation('motivation');
+  const recap = useRecap(groupId).data;
+  const summary = recap
+    ? t('recap.summary', { steps: formatSteps(recap.steps) })
+    : t('recap.pending');
+  return (
+    <MenuLink
+      icon="calendar"
+      label={t('recap.title')}
+      detail={recap === undefined ? undefined : summary}
+      onPress={() => router.push(`/group/${groupId}/recap`)}
+    />
+  );
+}
+
+export function MostImprovedLink({ groupId }: LinkProps): ReactElement {
+  const { t } = useTranslation('motivation');
+  const leader = useMostImproved(groupId).data?.rows[0];
+  const summary = leader
+    ? t('improved.summary', { name: leader.displayName, value: formatCount(leader.gainPercent) })
+    : t('improved.invitation');
+  return (
+    <MenuLink
+      icon="trending-up"
+      tone="done"
+      label={t('improved.title')}
+      detail={summary}
+      onPress={() => router.push(`/group/${groupId}/most-improved`)}
+    />
+  );
+}
+
+export function TrailLink({ groupId }: LinkProps): ReactElement {
+  const { t } = useTranslation('motivation');
+  const { units } = useUser();
+  const trail = useTrailState(groupId).data?.trail;
+  return (
+    <MenuLink
+      icon="trail-sign"
+      tone="distance"
+      label={t('trail.title')}
+      detail={
+        trail ? describeTrailPosition(trail.trailKey, trail.walkedM, units) : t('trail.invitation')
+      }
+      onPress={() => router.push(`/group/${groupId}/trail`)}
+    />
+  );
+}
 
 /** A group's compact card that opens the recap, most improved and the trail. */
-export function TogetherLinks(_props: { groupId: string }): ReactElement | null {
-  return null;
+export function TogetherLinks({ groupId }: LinkProps): ReactElement {
+  return (
+    <MenuGroup>
+      <RecapLink groupId={groupId} />
+      <MostImprovedLink groupId={groupId} />
+      <TrailLink groupId={groupId} />
+    </MenuGroup>
+  );
 }

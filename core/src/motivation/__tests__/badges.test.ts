@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addDays } from '../../dates';
-import { calculateBadges, type BadgeDay, type BadgeKey } from '../badges';
+import { calculateBadges, findNextBadge, type BadgeDay, type BadgeKey } from '../badges';
 
 function buildDays(dailySteps: number[], distanceM = 0) {
   return dailySteps.map((steps, index) => ({
@@ -56,4 +56,14 @@ test('live days and championships earn their own badges', () => {
 
   const earnedKeys = badges.filter((badge) => badge.isEarned).map((badge) => badge.key);
   expect(earnedKeys).toEqual(['live_1', 'live_10', 'season_1']);
+});
+
+test('the next badge is the unearned one closest to its target', () => {
+  const badges = calculateBadges({
+    days: buildDays([6000]),
+    liveDayCount: 9,
+    championshipCount: 0,
+  });
+
+  expect(findNextBadge(badges)?.key).toBe('live_10');
 });

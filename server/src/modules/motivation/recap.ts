@@ -114,7 +114,6 @@ export async function getRecap(
   return {
     weekStart,
     hasEarlierWeek: group.firstScoredDate < weekStart,
-    hasLaterWeek: weekStart < latestWeekStart,
     isProvisional: isRecapProvisional(weekStart, clock.now()),
     steps: sumBy(group.days, (day) => (day.date >= weekStart ? day.steps : 0)),
     previousSteps: sumBy(group.days, (day) => (day.date < weekStart ? day.steps : 0)),

@@ -97,7 +97,6 @@ test("Monday's recap has the totals, the trail and the viewer's week", async ({
     weekStart: '2026-03-09',
     isProvisional: true,
     hasEarlierWeek: true,
-    hasLaterWeek: false,
     steps: 12_000,
     previousSteps: 4000,
     trails: [{ trailKey: 'west_highland_way', fromM: 3000, toM: 12_000 }],
@@ -118,7 +117,6 @@ test('any date of a past week opens its recap', async ({ server, friends }) => {
     steps: 8000,
     isProvisional: false,
     hasEarlierWeek: false,
-    hasLaterWeek: true,
   });
 });
 

@@ -1,0 +1,1 @@
+export { MostImprovedScreen as default } from '@/features/motivation/improved/MostImprovedScreen';

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { Meter } from '@/components/Meter';
+import { space } from '@/theme';
+
+interface ComparisonBarsProps {
+  bars: readonly { label: string; value: number }[];
+  formatValue(value: number): string;
+}
+
+/** Labelled bars on one scale, for a hero card. */
+export function ComparisonBars({ bars, formatValue }: ComparisonBarsProps): ReactElement {
+  const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
+  return (
+    <Column gap={space.x3}>
+      {bars.map(({ label, value }) => (
+        <Column key={label} accessible gap={space.x1}>
+          <Row justify="space-between" wraps>
+            <AppText variant="note" tone="onAccent">
+              {label}
+            </AppText>
+            <AppText variant="noteStrong" tone="onAccent">
+              {formatValue(value)}
+            </AppText>
+          </Row>
+          <Meter fraction={value / maxValue} tone="onAccent" />
+        </Column>
+      ))}
+    </Column>
+  );
+}

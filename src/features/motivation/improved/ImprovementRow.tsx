@@ -1,0 +1,58 @@
+import type { Improvement } from '@wayfellow/core/contracts/motivation';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Column, Row } from '@/components/Flex';
+import { useUser } from '@/lib/appContext';
+import { formatCount } from '@/lib/format';
+import { MIN_TOUCH_SIZE, space } from '@/theme';
+import { CheerButton } from '../CheerButton';
+
+export function ImprovementRow({
+  groupId,
+  row,
+}: {
+  groupId: string;
+  row: Improvement;
+}): ReactElement {
+  const { t } = useTranslation(['motivation', 'common']);
+  const { rank, userId, displayName } = row;
+  const name = useUser().id === userId ? t('common:you') : displayName;
+  const figures = {
+    value: formatCount(row.gainPercent),
+    from: formatCount(row.baselineSteps),
+    to: formatCount(row.averageSteps),
+  };
+  return (
+    <Row gap={space.x1}>
+      <Row
+        accessible
+        role="group"
+        aria-label={t('improved.row', { rank, name, ...figures })}
+        fills
+        gap={space.x3}
+      >
+        <Avatar id={userId} name={displayName} />
+        <Column fills>
+          <Row gap={space.x2}>
+            <Column fills>
+              <AppText variant="smallStrong" numberOfLines={1}>
+                {name}
+              </AppText>
+            </Column>
+            <AppText variant={rank === 1 ? 'figureSmall' : 'bodyStrong'} tone="done">
+              {t('gain', figures)}
+            </AppText>
+          </Row>
+          <AppText variant="note" tone="inkSoft">
+            {t('improved.change', figures)}
+          </AppText>
+        </Column>
+      </Row>
+      <Column style={{ width: MIN_TOUCH_SIZE }}>
+        <CheerButton groupId={groupId} userId={userId} displayName={displayName} />
+      </Column>
+    </Row>
+  );
+}

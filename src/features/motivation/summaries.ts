@@ -1,0 +1,53 @@
+import type { Units } from '@wayfellow/core/contracts/accounts';
+import { getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
+import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
+import { calculateChangePercent } from '@wayfellow/core/motivation/improvement';
+import {
+  getTrailEndpoints,
+  getTrailLengthM,
+  type TrailKey,
+} from '@wayfellow/core/motivation/trailCatalog';
+import { findNextWaypoint } from '@wayfellow/core/motivation/trailProgress';
+import { t } from 'i18next';
+import { formatCount, formatDate, formatDistance } from '@/lib/format';
+
+/** Names the first two and counts the rest. */
+export function formatNames([first = '', second, ...others]: readonly string[]): string {
+  if (second === undefined) return first;
+  if (others.length === 0) return t('motivation:names.pair', { first, second });
+  return t('motivation:names.many', { first, second, count: others.length });
+}
+
+/** At least 0.1, so that a waypoint that is still ahead never reads as 0.0 away. */
+function formatRemainingDistance(metres: number, units: Units): string {
+  return formatDistance(Math.max(metres, getMetresPerDistanceUnit(units) / 10), units);
+}
+
+export function describeTrailPosition(trailKey: TrailKey, walkedM: number, units: Units): string {
+  const next = findNextWaypoint(trailKey, walkedM);
+  if (!next) return t('motivation:trail.arrived', { waypoint: getTrailEndpoints(trailKey).end });
+  const distance = formatRemainingDistance(next.distanceM - walkedM, units);
+  return t('motivation:trail.toWaypoint', { distance, waypoint: next.name });
+}
+
+export function describeTrailProgress(trailKey: TrailKey, walkedM: number, units: Units): string {
+  const lengthM = getTrailLengthM(trailKey);
+  return t('motivation:fraction', {
+    value: formatDistance(walkedM, units, walkedM < lengthM ? 1 : 0),
+    total: formatDistance(lengthM, units, 0),
+  });
+}
+
+export function formatWeek(weekStart: IsoDate): string {
+  const last = formatDate(getWeekEnd(weekStart), 'short');
+  return t('motivation:recap.dates', { first: formatDate(weekStart, 'short'), last });
+}
+
+export function describeWeekChange(week: { steps: number; previousSteps: number }): string {
+  if (week.steps === 0) return t('motivation:recap.rest');
+  const percent = calculateChangePercent(week.steps, week.previousSteps);
+  if (percent === null) return t('motivation:recap.noComparison');
+  if (percent === 0) return t('motivation:recap.same');
+  const value = formatCount(Math.abs(percent));
+  return t(percent > 0 ? 'motivation:recap.more' : 'motivation:recap.fewer', { value });
+}

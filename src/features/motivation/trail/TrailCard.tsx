@@ -1,0 +1,45 @@
+import type { Group } from '@wayfellow/core/contracts/groups';
+import type { Trail } from '@wayfellow/core/contracts/motivation';
+import { getTrailLengthM } from '@wayfellow/core/motivation/trailCatalog';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Meter } from '@/components/Meter';
+import { useUser } from '@/lib/appContext';
+import { describeTrailPosition, describeTrailProgress } from '../summaries';
+import { PanoramaCard } from './PanoramaCard';
+
+export function TrailCard({ group, trail }: { group: Group; trail: Trail | null }): ReactElement {
+  const { t } = useTranslation('motivation');
+  const { units } = useUser();
+  const openTrail = (): void => router.push(`/group/${group.id}/trail`);
+
+  if (!trail) {
+    return (
+      <PanoramaCard
+        trailKey="pacific_crest_trail"
+        title={t('trail.invitation')}
+        detail={t(group.role === 'owner' ? 'trail.ownerPrompt' : 'trail.memberPrompt')}
+        onPress={openTrail}
+      />
+    );
+  }
+  const { trailKey, walkedM, finishedDate } = trail;
+  return (
+    <PanoramaCard
+      trailKey={trailKey}
+      title={t(`trails.${trailKey}.name`)}
+      detail={describeTrailPosition(trailKey, walkedM, units)}
+      onPress={openTrail}
+    >
+      <Meter
+        fraction={walkedM / getTrailLengthM(trailKey)}
+        tone={finishedDate ? 'done' : 'accent'}
+      />
+      <AppText variant="note" tone="inkSoft">
+        {describeTrailProgress(trailKey, walkedM, units)}
+      </AppText>
+    </PanoramaCard>
+  );
+}

@@ -1,0 +1,73 @@
+import type { TrailState } from '@wayfellow/core/contracts/motivation';
+import {
+  getTrailLengthM,
+  TRAIL_KEYS,
+  type TrailKey,
+} from '@wayfellow/core/motivation/trailCatalog';
+import { estimateDayCount } from '@wayfellow/core/motivation/trailProgress';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Flex';
+import { Section } from '@/components/Section';
+import { Tag } from '@/components/Tag';
+import { useUser } from '@/lib/appContext';
+import { formatDistance } from '@/lib/format';
+import { PanoramaCard } from './PanoramaCard';
+
+const MAX_DURATION_IN_DAYS = 20;
+
+function DurationTag({ dayCount }: { dayCount: number }): ReactElement {
+  const { t } = useTranslation('motivation');
+  const label =
+    dayCount <= MAX_DURATION_IN_DAYS
+      ? t('picker.days', { count: dayCount })
+      : t('picker.weeks', { count: Math.round(dayCount / 7) });
+  return (
+    <Row>
+      <Tag icon="time" tone="distance" label={label} />
+    </Row>
+  );
+}
+
+interface TrailPickerProps {
+  state: TrailState;
+  /** Absent for a member who is not the owner, who can only browse. */
+  onPick?(trailKey: TrailKey): void;
+}
+
+export function TrailPicker({
+  state: { trail, dailyPaceM },
+  onPick,
+}: TrailPickerProps): ReactElement {
+  const { t } = useTranslation('motivation');
+  const { units } = useUser();
+  const activeTrailKey = trail?.finishedDate === null ? trail.trailKey : undefined;
+  return (
+    <>
+      <AppText tone="inkSoft">{t(onPick ? 'trail.ownerPrompt' : 'trail.memberPrompt')}</AppText>
+      {TRAIL_KEYS.filter((trailKey) => trailKey !== activeTrailKey).map((trailKey, index) => {
+        const lengthM = getTrailLengthM(trailKey);
+        const dayCount = estimateDayCount(lengthM, dailyPaceM);
+        return (
+          <Section key={trailKey} index={index}>
+            <PanoramaCard
+              trailKey={trailKey}
+              title={t(`trails.${trailKey}.name`)}
+              detail={t('picker.facts', {
+                region: t(`trails.${trailKey}.region`),
+                distance: formatDistance(lengthM, units, 0),
+              })}
+              onPress={onPick && (() => onPick(trailKey))}
+            >
+              {dayCount !== null && <DurationTag dayCount={dayCount} />}
+            </PanoramaCard>
+          </Section>
+        );
+      })}
+      <AppText variant="note" tone="inkSoft" isCentered>
+        {t('picker.rounded')}
+      </AppText>
+    </>
+  );
+}
