@@ -1,6 +1,9 @@
 import { useClientState } from '@/lib/appContext';
+import { useHealthPromptStore } from './healthPromptStore';
+import { getOnboardingStage } from './onboardingStage';
 
 export function useIsOnboarded(): boolean {
   const { user } = useClientState();
-  return user?.status === 'active' && user.disclaimerAcceptedAt !== null && user.hasChosenName;
+  const { isPending } = useHealthPromptStore();
+  return user !== null && getOnboardingStage(user, isPending) === null;
 }

@@ -1,11 +1,17 @@
 import { eq, sql } from 'drizzle-orm';
 import type { ServerModule } from '../../context';
+import { registerAppLinks } from './appLinks';
 import { eraseMemberships } from './endMembership';
+import { registerInvitePage } from './invitePage';
 import { registerGroupRoutes } from './routes';
 import { groups, memberships } from './tables';
 
 export const groupsModule: ServerModule = {
-  register: registerGroupRoutes,
+  async register(app, context) {
+    registerGroupRoutes(app, context);
+    registerAppLinks(app, context.settings);
+    await app.register((scope) => registerInvitePage(scope, context));
+  },
   exportUserData: async ({ db }, userId) => ({
     memberships: await db
       .select({

@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { BrandMark } from '@/components/BrandMark';
+import { ErrorCallout } from '@/components/Callout';
+import { Row } from '@/components/Flex';
+import { Icon, IconTile } from '@/components/Icon';
+import { MenuGroup, MenuRow } from '@/components/Menu';
+import { useServices } from '@/lib/appContext';
+import { space } from '@/theme';
+import { setHealthPromptPending } from './healthPromptStore';
+import { StepPage } from './StepPage';
+
+const TILE_SIZE = 80;
+
+/** Any answer leads on to Home, where a banner explains missing access. */
+export function HealthPermissionStep(): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const { health } = useServices();
+  const accessRequest = useMutation({
+    mutationFn: () => health.requestAccess(),
+    onSuccess: () => setHealthPromptPending(false),
+  });
+  const footer = (
+    <>
+      <ErrorCallout error={accessRequest.error} />
+      <Button
+        label={t('health.allow')}
+        isBusy={accessRequest.isPending}
+        onPress={() => accessRequest.mutate()}
+      />
+      <Button
+        label={t('health.skip')}
+        variant="plain"
+        isCompact
+        onPress={() => setHealthPromptPending(false)}
+      />
+    </>
+  );
+
+  return (
+    <StepPage
+      step="health"
+      eyebrow={t('health.eyebrow')}
+      title={t('health.title')}
+      intro={t('health.intro')}
+      footer={footer}
+    >
+      <Row aria-hidden justify="center" gap={space.x4} style={{ paddingVertical: space.x5 }}>
+        <IconTile name="heart" tone="danger" size={TILE_SIZE} />
+        <Icon name="arrow-forward" tone="inkFaint" size={24} />
+        <BrandMark size={TILE_SIZE} />
+      </Row>
+      <MenuGroup>
+        <MenuRow icon="footsteps" label={t('health.readsTitle')} detail={t('health.reads')} />
+        <MenuRow
+          icon="people"
+          tone="distance"
+          label={t('health.groupsTitle')}
+          detail={t('health.groups')}
+        />
+        <MenuRow
+          icon="shield-checkmark"
+          tone="private"
+          label={t('health.adsTitle')}
+          detail={t('health.ads')}
+        />
+      </MenuGroup>
+    </StepPage>
+  );
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { displayNameSchema, type Units } from '@wayfellow/core/contracts/accounts';
+import { getLocales } from 'expo-localization';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { useAccount } from '@/lib/appContext';
+import { getErrorMessage } from '@/lib/errorMessage';
+import { StepPage } from './StepPage';
+
+const nameFormSchema = z.object({ displayName: displayNameSchema });
+
+/** Both the US and the UK system measure distance in miles, which go with lb. */
+function getDefaultUnits(): Units {
+  const [{ measurementSystem }] = getLocales();
+  return measurementSystem === 'us' || measurementSystem === 'uk' ? 'lb' : 'kg';
+}
+
+export function NameStep(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { profile } = useAccount();
+  const form = useForm({
+    resolver: zodResolver(nameFormSchema),
+    defaultValues: { displayName: '' },
+  });
+  const update = useMutation({
+    mutationFn: (displayName: string) => profile.update({ displayName, units: getDefaultUnits() }),
+    onError: (error) => form.setError('displayName', { message: getErrorMessage(error) }),
+  });
+  const submitName = form.handleSubmit(({ displayName }) => update.mutate(displayName));
+
+  return (
+    <StepPage
+      step="name"
+      eyebrow={t('name.eyebrow')}
+      title={t('name.title')}
+      intro={t('name.intro')}
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          isBusy={update.isPending}
+          onPress={submitName}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t('name.label')}
+        hint={t('name.hint')}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitName()}
+      />
+    </StepPage>
+  );
+}

@@ -1,6 +1,0 @@
-import type { ReactElement } from 'react';
-
-/** Everything before Home. */
-export function OnboardingScreen(): ReactElement | null {
-  return null;
-}

@@ -1,0 +1,59 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { BrandMark } from '@/components/BrandMark';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { Column, Row } from '@/components/Flex';
+import { PageBody } from '@/components/Page';
+import { PageFrame } from '@/components/PageFrame';
+import { getPendingInvite } from '@/features/groups/invite/pendingInvite';
+import { useServices } from '@/lib/appContext';
+import { space } from '@/theme';
+import { WelcomePicture } from './WelcomePicture';
+
+function useHasPendingInvite(): boolean {
+  const { storage } = useServices();
+  const [code, setCode] = useState<string>();
+  useFocusEffect(
+    useCallback(() => {
+      void getPendingInvite(storage).read().then(setCode);
+    }, [storage]),
+  );
+  return code !== undefined;
+}
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const hasPendingInvite = useHasPendingInvite();
+  const footer = (
+    <>
+      <Button label={t('welcome.signIn')} onPress={() => router.navigate('/welcome/email')} />
+      <AppText variant="note" tone="inkSoft" isCentered style={{ marginTop: space.x1 }}>
+        {t('welcome.footnote')}
+      </AppText>
+    </>
+  );
+
+  return (
+    <PageFrame>
+      <PageBody footer={footer}>
+        <Row gap={space.x3} style={{ marginTop: space.x3 }}>
+          <BrandMark size={40} />
+          <AppText variant="heading" aria-hidden>
+            {t('common:appName')}
+          </AppText>
+        </Row>
+        {hasPendingInvite && <Callout icon="ticket" message={t('welcome.invited')} />}
+        <WelcomePicture />
+        <Column gap={space.x3}>
+          <AppText variant="display" role="heading">
+            {t('welcome.tagline')}
+          </AppText>
+          <AppText tone="inkSoft">{t('welcome.pitch')}</AppText>
+        </Column>
+      </PageBody>
+    </PageFrame>
+  );
+}
