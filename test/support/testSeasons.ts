@@ -1,7 +1,8 @@
 import { seasonRoutes, type NewSeason } from '@wayfellow/core/contracts/seasons';
 import { weightRoutes, type GoalInput } from '@wayfellow/core/contracts/weight';
 import { toUtcDate } from '@wayfellow/core/dates';
-import type { TestUser } from './testUsers';
+import { createGroup } from './testGroups';
+import { createUser, type ReachableServer, type TestUser } from './testUsers';
 
 /** By default a four-week season that starts on the server's UTC date. */
 export function createSeason(
@@ -16,6 +17,16 @@ export function createSeason(
 export function setGoal(user: TestUser, seasonId: string, goal: Partial<GoalInput> = {}) {
   const body = { startKg: 82, goalKg: 78, ...goal };
   return user.call(weightRoutes.setGoal, { params: { id: seasonId }, body });
+}
+
+/** Ben's group has a four-week journey from today, in which Ana's goal is 82 kg to 78 kg. */
+export async function createJourney(server: ReachableServer) {
+  const ben = await createUser(server, 'Ben');
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ben, [ana]);
+  const season = await createSeason(ben, group.id, { type: 'weight_journey' });
+  await setGoal(ana, season.id);
+  return { ana, ben, groupId: group.id, seasonId: season.id };
 }
 
 /** `date` defaults to the server's UTC date. */

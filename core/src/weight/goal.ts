@@ -1,6 +1,6 @@
 import { countDaysBetween, getLaterDate, type IsoDate } from '../dates';
 import type { SeasonDates } from '../seasons';
-import { WEIGHT_RANGE, type GramRange } from './grams';
+import { toGrams, WEIGHT_RANGE, type GramRange } from './grams';
 
 export const MAX_WEEKLY_LOSS_GRAMS = 1000;
 export const MIN_GOAL_LOSS_GRAMS = 500;
@@ -12,6 +12,10 @@ const ROUNDING_TOLERANCE_GRAMS = 1;
 export interface GoalGrams {
   startGrams: number;
   goalGrams: number;
+}
+
+export function toGoalGrams({ startKg, goalKg }: { startKg: number; goalKg: number }): GoalGrams {
+  return { startGrams: toGrams(startKg, 'kg'), goalGrams: toGrams(goalKg, 'kg') };
 }
 
 export function getGoalRange(startGrams: number): GramRange {

@@ -1,1 +1,21 @@
-export const weightWrites = {};
+import { weightRoutes, type WeighIn } from '@wayfellow/core/contracts/weight';
+import type { IsoDate } from '@wayfellow/core/dates';
+import { defineWriteKind } from './writeKind';
+
+export interface WeighInChange {
+  seasonId: string;
+  date: IsoDate;
+  /** Null deletes the day's entry. */
+  kg: number | null;
+}
+
+export const weightWrites = {
+  weighIn: defineWriteKind({
+    send({ api }, { seasonId, date, kg }: WeighInChange): Promise<WeighIn | undefined> {
+      const params = { id: seasonId, date };
+      return kg === null
+        ? api.call(weightRoutes.deleteWeighIn, { params })
+        : api.call(weightRoutes.saveWeighIn, { params, body: { kg } });
+    },
+  }),
+};

@@ -1,7 +1,7 @@
 import { getLatestFinalEndDate } from '@wayfellow/core/seasons';
 import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { activityEvidence } from '../evidence/tables';
 import { isActiveMembershipIn } from '../groups/queries';
 import { memberships } from '../groups/tables';
@@ -49,7 +49,7 @@ export async function finalizeDueSeasons({ db, clock, events, log }: ServerConte
   const now = clock.now();
   for (const { id, groupId } of await db.select().from(seasons).where(isDueAt(now))) {
     try {
-      const isStored = await db.transaction((tx) => storeResults(tx, id, now));
+      const isStored = await runTransaction(db, (tx) => storeResults(tx, id, now));
       if (isStored) events.publish('group.changed', { groupId });
     } catch (error) {
       log.error({ err: error, seasonId: id }, 'Could not finalize season');

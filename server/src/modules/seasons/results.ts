@@ -2,6 +2,7 @@ import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
 import { users } from '../accounts/tables';
+import { isActiveMembershipIn } from '../groups/queries';
 import { memberships } from '../groups/tables';
 import { currentStreakSql } from '../scores/currentStreak';
 import { streaks } from '../scores/tables';
@@ -22,11 +23,7 @@ const getResultsQuery = definePreparedQuery((db) =>
     .leftJoin(users, eq(users.id, seasonResults.userId))
     .leftJoin(
       memberships,
-      and(
-        eq(memberships.groupId, sql.placeholder('groupId')),
-        eq(memberships.userId, users.id),
-        eq(memberships.status, 'active'),
-      ),
+      and(isActiveMembershipIn(sql.placeholder('groupId')), eq(memberships.userId, users.id)),
     )
     .leftJoin(streaks, and(eq(streaks.groupId, memberships.groupId), eq(streaks.userId, users.id)))
     .where(eq(seasonResults.seasonId, sql.placeholder('seasonId')))

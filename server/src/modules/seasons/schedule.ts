@@ -4,7 +4,7 @@ import { findFreeStartDate, getWeekEndDate, MAX_START_DELAY_DAYS } from '@wayfel
 import { desc, eq } from 'drizzle-orm';
 import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { ApiError, createFieldError, createNotFoundError } from '../../lib/apiError';
 import { getMemberDate } from '../../lib/memberCalendar';
 import { users } from '../accounts/tables';
@@ -54,7 +54,7 @@ export async function createSeason(
   newSeason: NewSeason,
 ): Promise<Season> {
   const { id, type, startDate, weeks } = newSeason;
-  const season = await db.transaction(async (tx) => {
+  const season = await runTransaction(db, async (tx) => {
     // The lock makes the overlap check and the insert atomic.
     await lockOwnedGroup(tx, { groupId, ownerId: viewer.id });
     const groupSeasons = await listSeasons(tx, viewer, groupId);
@@ -80,7 +80,7 @@ export async function cancelSeason(
   groupId: string,
   seasonId: string,
 ): Promise<void> {
-  await db.transaction(async (tx) => {
+  await runTransaction(db, async (tx) => {
     const season = await lockSeason(tx, seasonId, 'update');
     if (!season) throw createNotFoundError();
     const members = await tx

@@ -4,8 +4,8 @@ import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database';
 import { createNotFoundError } from '../../lib/apiError';
-import { rankMembers } from '../scores/leaderboard';
 import { listJourneyTotals } from '../weight/journeyTotals';
+import { rankChampionship } from './championship';
 import { findSeason, toSeason } from './records';
 import { listFinalResults } from './results';
 import type { SeasonRow } from './tables';
@@ -15,9 +15,8 @@ export async function calculateStandings(
   season: SeasonRow,
   now: number,
 ): Promise<Standing[]> {
-  const { groupId, startDate, endDate } = season;
   return season.type === 'championship'
-    ? rankMembers(db, { groupId, firstDate: startDate, lastDate: endDate, now })
+    ? rankChampionship(db, season, now)
     : rankByPoints(await listJourneyTotals(db, season, now));
 }
 

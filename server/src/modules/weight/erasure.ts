@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { deleteUserExports } from '../dataRights/deleteUserExports';
 import { anonymizeResults } from '../seasons/results';
 import { lockJourney } from './journeys';
@@ -8,7 +8,7 @@ import { matchJourney, type JourneyKey } from './records';
 import { weightGoals } from './tables';
 
 export async function leaveJourney({ db, events }: ServerContext, key: JourneyKey): Promise<void> {
-  const { goal, summary } = await db.transaction(async (tx) => {
+  const { goal, summary } = await runTransaction(db, async (tx) => {
     const journey = await lockJourney(tx, key);
     if (journey.goal) {
       await tx.delete(weightGoals).where(matchJourney(weightGoals, key));

@@ -1,10 +1,10 @@
 import type { Goal, GoalInput } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { SeasonDates } from '@wayfellow/core/seasons';
-import { isGoalLocked } from '@wayfellow/core/weight/goal';
-import { toGrams } from '@wayfellow/core/weight/grams';
+import { isGoalLocked, toGoalGrams } from '@wayfellow/core/weight/goal';
 import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database';
 import { ApiError } from '../../lib/apiError';
 import { lockJourney } from './journeys';
 import { assertWritable, toGoal, type JourneyKey } from './records';
@@ -15,7 +15,7 @@ async function upsertGoal(
   key: JourneyKey,
   buildGoal: (currentGoal: GoalRow | undefined, season: SeasonDates) => GoalRow,
 ): Promise<Goal> {
-  const { savedGoal, group, wasRanked } = await db.transaction(async (tx) => {
+  const { savedGoal, group, wasRanked } = await runTransaction(db, async (tx) => {
     const { goal, summary } = await lockJourney(tx, key);
     const row = buildGoal(goal, summary);
     await tx
@@ -49,8 +49,7 @@ export function setGoal(
   input: GoalInput,
 ): Promise<Goal> {
   const key = { userId: viewer.id, seasonId };
-  const startGrams = toGrams(input.startKg, 'kg');
-  const goalGrams = toGrams(input.goalKg, 'kg');
+  const { startGrams, goalGrams } = toGoalGrams(input);
   return upsertGoal(context, key, (currentGoal, { startDate, endDate }) => {
     const goal: GoalRow = {
       ...key,

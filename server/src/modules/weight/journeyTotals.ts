@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
 import { getMemberDate } from '../../lib/memberCalendar';
 import { users } from '../accounts/tables';
+import { isActiveMembershipIn } from '../groups/queries';
 import { memberships } from '../groups/tables';
 import type { SeasonRow } from '../seasons/tables';
 import { weighIns, weightGoals } from './tables';
@@ -33,8 +34,7 @@ const getParticipantsQuery = definePreparedQuery((db) => {
       and(
         eq(weightGoals.seasonId, sql.placeholder('seasonId')),
         eq(weightGoals.isRanked, true),
-        eq(memberships.groupId, sql.placeholder('groupId')),
-        eq(memberships.status, 'active'),
+        isActiveMembershipIn(sql.placeholder('groupId')),
       ),
     )
     .orderBy(users.displayName, users.id)

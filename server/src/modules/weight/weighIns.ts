@@ -7,7 +7,7 @@ import { getScoringDeadline, scoreJourney } from '@wayfellow/core/weight/journey
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { createFieldError } from '../../lib/apiError';
 import { getDayEnd } from '../../lib/memberCalendar';
 import { lockJourney } from './journeys';
@@ -72,7 +72,7 @@ export function saveWeighIn(
 ): Promise<WeighIn> {
   const key = { userId: viewer.id, seasonId };
   const grams = toGrams(kg, 'kg');
-  return db.transaction(async (tx) => {
+  return runTransaction(db, async (tx) => {
     const { goal } = await lockJourney(tx, key);
     const rows = await listWeighInRows(tx, key);
     const currentRow = rows.find((row) => row.date === date);
@@ -103,7 +103,7 @@ export function deleteWeighIn(
   { seasonId, date }: WeighInAddress,
 ): Promise<void> {
   const key = { userId: viewer.id, seasonId };
-  return db.transaction(async (tx) => {
+  return runTransaction(db, async (tx) => {
     const { goal } = await lockJourney(tx, key);
     if (!goal) return;
     const snapshot = { viewer, goal, rows: await listWeighInRows(tx, key), now: clock.now() };

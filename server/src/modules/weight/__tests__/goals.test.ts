@@ -2,6 +2,7 @@ import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { expect } from 'vitest';
 import { test } from '../../../../../test/support/serverTest';
 import {
+  createJourney,
   createSeason,
   getJourney,
   getStandings,
@@ -9,7 +10,6 @@ import {
   saveWeighIn,
   setGoal,
 } from '../../../../../test/support/testSeasons';
-import { createJourney } from './journeyFixture';
 
 test('only members with a goal are listed, with a rank and a total', async ({ server }) => {
   const { ana, ben, seasonId } = await createJourney(server);

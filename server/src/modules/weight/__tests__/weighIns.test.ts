@@ -1,12 +1,23 @@
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { describe, expect } from 'vitest';
 import { test } from '../../../../../test/support/serverTest';
-import { getJourney, saveWeighIn, setGoal } from '../../../../../test/support/testSeasons';
+import {
+  createJourney,
+  getJourney,
+  getStandings,
+  saveWeighIn,
+  setGoal,
+} from '../../../../../test/support/testSeasons';
 import type { TestServer } from '../../../../../test/support/testServer';
-import { createJourney, getPoints } from './journeyFixture';
+import type { TestUser } from '../../../../../test/support/testUsers';
 
 // Week 1 is 4 to 10 March.
 const WEEK_1_DEADLINE = Date.parse('2026-03-13T00:00:00Z');
+
+async function getPoints(user: TestUser, seasonId: string) {
+  const { rows } = await getStandings(user, seasonId);
+  return rows.find((row) => row.userId === user.id)?.points;
+}
 
 test('a day has one entry, which a second request corrects', async ({ server }) => {
   const { ana, seasonId } = await createJourney(server);

@@ -1,0 +1,1 @@
+export { JourneyListScreen as default } from '@/features/weight/JourneyListScreen';

@@ -1,0 +1,1 @@
+export { StandingsScreen as default } from '@/features/seasons/StandingsScreen';

@@ -1,0 +1,43 @@
+import type { Season } from '@wayfellow/core/contracts/seasons';
+import { addDays, type IsoDate } from '@wayfellow/core/dates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ErrorCallout } from '@/components/Callout';
+import { Column } from '@/components/Flex';
+import { useGroup } from '@/features/groups/queries';
+import { space } from '@/theme';
+import { hasSuccessor } from './partitionSeasons';
+import { useCreateSeason, useSeasons } from './queries';
+
+interface RematchButtonProps {
+  season: Season;
+  today: IsoDate;
+}
+
+/** Lets the owner repeat an ended season. It starts tomorrow, so that a stray tap can be undone. */
+export function RematchButton({ season, today }: RematchButtonProps): ReactElement | null {
+  const { t } = useTranslation('seasons');
+  const { groupId, type, weeks } = season;
+  const isOwner = useGroup(groupId)?.role === 'owner';
+  const groupSeasons = useSeasons(groupId).data;
+  const creation = useCreateSeason(groupId);
+  if (!isOwner || !groupSeasons || hasSuccessor(season, groupSeasons)) return null;
+
+  return (
+    <Column gap={space.x2}>
+      <ErrorCallout error={creation.error} />
+      <Button
+        label={t('rematch.action')}
+        spokenLabel={t('rematch.spoken', { type: t(`types.${type}`) })}
+        icon="refresh"
+        isBusy={creation.isPending}
+        onPress={() => creation.mutate({ type, weeks, startDate: addDays(today, 1) })}
+      />
+      <AppText variant="note" tone="inkSoft" isCentered>
+        {t('rematch.hint', { weeks: t('weeks', { count: weeks }) })}
+      </AppText>
+    </Column>
+  );
+}

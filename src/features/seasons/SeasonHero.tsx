@@ -1,0 +1,60 @@
+import type { Season } from '@wayfellow/core/contracts/seasons';
+import { countDaysBetween, type IsoDate } from '@wayfellow/core/dates';
+import { getSeasonStatus } from '@wayfellow/core/seasons';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { HeroCard } from '@/components/HeroCard';
+import { Icon } from '@/components/Icon';
+import { useAccount } from '@/lib/appContext';
+import { formatCount } from '@/lib/format';
+import { space } from '@/theme';
+import { HeroFigure } from './HeroFigure';
+import { useStandings } from './queries';
+import { formatSeasonDates, formatSeasonPhase, SEASON_SYMBOLS } from './seasonLabels';
+import { WeekTrack } from './WeekTrack';
+
+export function SeasonHero({ season, today }: { season: Season; today: IsoDate }): ReactElement {
+  const { t } = useTranslation('seasons');
+  const { userId } = useAccount();
+  const { icon, tone } = SEASON_SYMBOLS[season.type];
+  const status = getSeasonStatus(season, today);
+  const rows = useStandings(season.groupId, season.id).data?.rows;
+  const viewerRow = status === 'scheduled' ? undefined : rows?.find((row) => row.userId === userId);
+  const remainingDayCount = countDaysBetween(today, season.endDate) + 1;
+
+  return (
+    <HeroCard tone={tone}>
+      <Column gap={space.x1}>
+        <Row gap={space.x2}>
+          <Icon name={icon} tone="onAccent" size={16} />
+          <AppText variant="eyebrow" tone="onAccent" style={{ flexShrink: 1 }}>
+            {t(`types.${season.type}`)}
+          </AppText>
+        </Row>
+        <AppText variant="figure" tone="onAccent">
+          {formatSeasonPhase(season, today)}
+        </AppText>
+        <AppText variant="smallStrong" tone="onAccent">
+          {formatSeasonDates(season, today)}
+        </AppText>
+      </Column>
+      <WeekTrack season={season} today={today} tone="onAccent" />
+      {(viewerRow || status === 'active') && (
+        <Row justify="space-between" gap={space.x3} wraps>
+          {viewerRow && <HeroFigure label={t('hero.rank')} figure={formatCount(viewerRow.rank)} />}
+          {viewerRow && (
+            <HeroFigure label={t('hero.points')} figure={formatCount(viewerRow.points)} />
+          )}
+          {status === 'active' && (
+            <HeroFigure
+              label={t('hero.daysLeft', { count: remainingDayCount })}
+              figure={formatCount(remainingDayCount)}
+            />
+          )}
+        </Row>
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Standings } from '@wayfellow/core/contracts/seasons';
+import { getFinalizationTime } from '@wayfellow/core/seasons';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { Podium } from '@/components/Podium';
+import { Tag } from '@/components/Tag';
+import { formatDate, formatTime, toLocalDate } from '@/lib/format';
+import { space } from '@/theme';
+
+/** An ended season's podium, marked provisional or final. */
+export function SeasonResult({
+  standings: { season, rows },
+}: {
+  standings: Standings;
+}): ReactElement {
+  const { t } = useTranslation('seasons');
+  const finalizationTime = getFinalizationTime(season.endDate);
+  const scoringRows = rows.filter((row) => row.points > 0);
+  return (
+    <Column gap={space.x3}>
+      <Row justify="center">
+        {season.isFinal ? (
+          <Tag label={t('final')} icon="checkmark-circle" tone="done" />
+        ) : (
+          <Tag label={t('provisional')} icon="hourglass" />
+        )}
+      </Row>
+      {scoringRows.length > 0 ? (
+        <Podium rows={scoringRows} />
+      ) : (
+        <AppText variant="small" tone="inkSoft" isCentered>
+          {t('standings.noPoints')}
+        </AppText>
+      )}
+      {!season.isFinal && (
+        <AppText variant="note" tone="inkSoft" isCentered>
+          {t('provisionalNote', {
+            date: formatDate(toLocalDate(finalizationTime), 'medium'),
+            time: formatTime(finalizationTime),
+          })}
+        </AppText>
+      )}
+    </Column>
+  );
+}

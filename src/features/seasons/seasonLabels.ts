@@ -1,0 +1,42 @@
+import type { SeasonType } from '@wayfellow/core/contracts/seasons';
+import { countDaysBetween, type IsoDate } from '@wayfellow/core/dates';
+import {
+  countSeasonWeeks,
+  getSeasonStatus,
+  getWeekNumber,
+  type SeasonDates,
+} from '@wayfellow/core/seasons';
+import { t } from 'i18next';
+import type { IconName } from '@/components/Icon';
+import { formatDate } from '@/lib/format';
+
+export const SEASON_SYMBOLS: Record<SeasonType, { icon: IconName; tone: 'accent' | 'private' }> = {
+  championship: { icon: 'trophy', tone: 'accent' },
+  weight_journey: { icon: 'lock-closed', tone: 'private' },
+};
+
+/** Includes the year when the season does not end in the current one. */
+export function formatSeasonDates({ startDate, endDate }: SeasonDates, today: IsoDate): string {
+  const endStyle = endDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear';
+  return t('dates', {
+    ns: 'seasons',
+    start: formatDate(startDate, 'short'),
+    end: formatDate(endDate, endStyle),
+  });
+}
+
+/** "Starts in 3 days", "Week 3 of 8" or "Finished". */
+export function formatSeasonPhase(season: SeasonDates, today: IsoDate): string {
+  switch (getSeasonStatus(season, today)) {
+    case 'scheduled':
+      return t('startsIn', { ns: 'seasons', count: countDaysBetween(today, season.startDate) });
+    case 'active':
+      return t('weekOf', {
+        ns: 'seasons',
+        week: getWeekNumber(season.startDate, today),
+        count: countSeasonWeeks(season),
+      });
+    case 'ended':
+      return t('ended', { ns: 'seasons' });
+  }
+}

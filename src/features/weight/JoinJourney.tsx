@@ -1,0 +1,85 @@
+import type { Journey } from '@wayfellow/core/contracts/weight';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ErrorCallout } from '@/components/Callout';
+import { Column } from '@/components/Flex';
+import { HeroCard } from '@/components/HeroCard';
+import { PageBody } from '@/components/Page';
+import { Panel } from '@/components/Panel';
+import { Section } from '@/components/Section';
+import { StandingRow } from '@/components/StandingRow';
+import { formatSeasonDates } from '@/features/seasons/seasonLabels';
+import { useUser } from '@/lib/appContext';
+import { corner, space, usePalette } from '@/theme';
+import { GoalFields, useGoalForm } from './GoalFields';
+import { MedicalDisclaimer } from './MedicalDisclaimer';
+import { PrivateSection } from './PrivateSection';
+import { useSetGoal } from './queries';
+import { UnrankedSwitch } from './UnrankedSwitch';
+import { formatWeeklyLimit } from './weightLabels';
+
+/** Shows what friends will see, offers unranked, and takes the goal. */
+export function JoinJourney({ journey }: { journey: Journey }): ReactElement {
+  const { t } = useTranslation('weight');
+  const palette = usePalette();
+  const { id: userId, displayName, units } = useUser();
+  const form = useGoalForm();
+  const goalMutation = useSetGoal(journey.seasonId);
+  const [isRanked, setIsRanked] = useState(true);
+
+  const footer = (
+    <>
+      <ErrorCallout error={goalMutation.error} />
+      <Button
+        label={t('join.submit')}
+        tone="private"
+        isBusy={goalMutation.isPending}
+        onPress={form.handleSubmit((goal) => goalMutation.mutate({ ...goal, isRanked }))}
+      />
+    </>
+  );
+
+  return (
+    <PageBody footer={footer}>
+      <HeroCard tone="private">
+        <Column gap={space.x1}>
+          <AppText variant="eyebrow" tone="onAccent">
+            {formatSeasonDates(journey, journey.today)}
+          </AppText>
+          <AppText variant="heading" tone="onAccent">
+            {t('join.title')}
+          </AppText>
+          <AppText variant="small" tone="onAccent">
+            {t('join.message')}
+          </AppText>
+        </Column>
+      </HeroCard>
+      <Section title={t('join.friendsTitle')}>
+        <Panel>
+          {isRanked && (
+            <Column style={{ backgroundColor: palette.well, borderRadius: corner.field }}>
+              <StandingRow row={{ rank: 1, userId, displayName, points: 0 }} isViewer={false} />
+            </Column>
+          )}
+          <AppText variant="small" tone="inkSoft">
+            {t(isRanked ? 'join.ranked' : 'join.unranked')}
+          </AppText>
+          <UnrankedSwitch isRanked={isRanked} onChange={setIsRanked} />
+        </Panel>
+      </Section>
+      <PrivateSection title={t('join.goalTitle')} index={1}>
+        <Panel>
+          <GoalFields form={form} journey={journey} />
+        </Panel>
+      </PrivateSection>
+      <Section title={t('join.pointsTitle')} index={2}>
+        <AppText variant="small" tone="inkSoft">
+          {t('rules', { limit: formatWeeklyLimit(units) })}
+        </AppText>
+      </Section>
+      <MedicalDisclaimer />
+    </PageBody>
+  );
+}
