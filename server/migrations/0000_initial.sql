@@ -173,6 +173,49 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "console_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"moderator_email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "escalation_mails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient" text NOT NULL,
+	"cause" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_log" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "moderation_log_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"moderator_email" text NOT NULL,
+	"action" text NOT NULL,
+	"target_user_id" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "report_cases_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"group_id" uuid NOT NULL,
+	"message_id" uuid,
+	"target_user_id" uuid,
+	"message_body" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"hidden_by" text,
+	"owner_action" text,
+	"escalation_cause" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"note" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "day_scores" (
 	"group_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -259,6 +302,10 @@ ALTER TABLE "cheers" ADD CONSTRAINT "cheers_group_id_groups_id_fk" FOREIGN KEY (
 ALTER TABLE "trails" ADD CONSTRAINT "trails_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_cases" ADD CONSTRAINT "report_cases_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_report_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."report_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_scores" ADD CONSTRAINT "day_scores_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_scores" ADD CONSTRAINT "day_scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streaks" ADD CONSTRAINT "streaks_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +336,12 @@ CREATE INDEX "cheers_group_id_index" ON "cheers" USING btree ("group_id");--> st
 CREATE INDEX "cheers_sent_at_index" ON "cheers" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "rate_limit_counters_expires_at_index" ON "rate_limit_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "moderation_log_target_user_id_index" ON "moderation_log" USING btree ("target_user_id");--> statement-breakpoint
+CREATE INDEX "report_cases_group_id_index" ON "report_cases" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "report_cases_target_user_id_index" ON "report_cases" USING btree ("target_user_id");--> statement-breakpoint
+CREATE INDEX "report_cases_open_index" ON "report_cases" USING btree ("sequence") WHERE "report_cases"."status" = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_case_id_reporter_id_index" ON "reports" USING btree ("case_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "day_scores_board_index" ON "day_scores" USING btree ("group_id","date","user_id","points","steps");--> statement-breakpoint
 CREATE INDEX "streaks_user_id_index" ON "streaks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "season_results_user_id_index" ON "season_results" USING btree ("user_id");--> statement-breakpoint

@@ -2,7 +2,7 @@ import { idSchema } from '@wayfellow/core/contracts/common';
 import type { Role } from '@wayfellow/core/contracts/groups';
 import type { AccessLevel } from '@wayfellow/core/contracts/route';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from './context';
 import { definePreparedQuery } from './database';
 import { ApiError, createNotFoundError, createUnauthorizedError } from './lib/apiError';
@@ -10,6 +10,7 @@ import { getMemberDate, type MemberCalendar } from './lib/memberCalendar';
 import { hashToken } from './lib/secrets';
 import { sessions, users, type UserRow } from './modules/accounts/tables';
 import { memberships } from './modules/groups/tables';
+import { consoleSessions } from './modules/safety/tables';
 
 export interface Viewer {
   id: string;
@@ -25,6 +26,11 @@ export interface ViewerMembership {
   groupId: string;
   role: Role;
   joinedDate: IsoDate;
+}
+
+export interface Moderator {
+  email: string;
+  tokenHash: string;
 }
 
 interface AccessGrant {
@@ -115,4 +121,22 @@ export async function authorizeMember(
     throw new ApiError(403, 'owner_only', "Only the group's owner can do that.");
   }
   return { viewer, membership: { groupId, role: caller.role, joinedDate: caller.joinedDate } };
+}
+
+/** Removing an address from MODERATOR_EMAILS also ends the sessions that it has open. */
+export async function findModerator(
+  { db, clock, settings }: ServerContext,
+  consoleToken: string | undefined,
+): Promise<Moderator | undefined> {
+  if (!consoleToken) return undefined;
+  const [moderator] = await db
+    .select({ email: consoleSessions.moderatorEmail, tokenHash: consoleSessions.tokenHash })
+    .from(consoleSessions)
+    .where(
+      and(
+        eq(consoleSessions.tokenHash, hashToken(consoleToken)),
+        gt(consoleSessions.expiresAt, new Date(clock.now())),
+      ),
+    );
+  return moderator && settings.MODERATOR_EMAILS.includes(moderator.email) ? moderator : undefined;
 }

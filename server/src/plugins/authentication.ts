@@ -1,6 +1,13 @@
+import { fastifyCookie } from '@fastify/cookie';
 import type { AccessLevel } from '@wayfellow/core/contracts/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { authorizeMember, type Viewer, type ViewerMembership } from '../access';
+import {
+  authorizeMember,
+  findModerator,
+  type Moderator,
+  type Viewer,
+  type ViewerMembership,
+} from '../access';
 import type { ServerContext } from '../context';
 import { createUnauthorizedError } from '../lib/apiError';
 
@@ -13,8 +20,11 @@ declare module 'fastify' {
   interface FastifyRequest {
     viewer: Viewer | null;
     membership: ViewerMembership | null;
+    moderator: Moderator | null;
   }
 }
+
+export const CONSOLE_COOKIE_NAME = 'console_session';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
@@ -22,6 +32,10 @@ const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 export function readBearerToken({ headers }: FastifyRequest): string | undefined {
   const credentials = headers.authorization ?? headers['sec-websocket-protocol'];
   return credentials?.match(/^bearer[, ]+(\S+)$/i)?.[1];
+}
+
+export function readConsoleToken({ headers }: FastifyRequest): string | undefined {
+  return fastifyCookie.parse(headers.cookie ?? '')[CONSOLE_COOKIE_NAME];
 }
 
 async function findRequestedGroupId(
@@ -38,6 +52,7 @@ async function findRequestedGroupId(
 export function registerAuthentication(app: FastifyInstance, context: ServerContext): void {
   app.decorateRequest('viewer', null);
   app.decorateRequest('membership', null);
+  app.decorateRequest('moderator', null);
 
   app.addHook('onRoute', (route) => {
     if (!route.config?.access) {
@@ -48,7 +63,13 @@ export function registerAuthentication(app: FastifyInstance, context: ServerCont
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (request.is404 || access === 'public') return;
-    if (!access || access === 'moderator') throw createUnauthorizedError();
+    if (!access) throw createUnauthorizedError();
+    if (access === 'moderator') {
+      const moderator = await findModerator(context, readConsoleToken(request));
+      if (!moderator) throw createUnauthorizedError();
+      request.moderator = moderator;
+      return;
+    }
     const groupId = await findRequestedGroupId(context, request);
     const grant = await authorizeMember(context, readBearerToken(request), access, groupId);
     request.viewer = grant.viewer;

@@ -1,10 +1,23 @@
 import type { ParsedRouteInput, RouteContract } from '@wayfellow/core/contracts/route';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { Moderator } from '../access';
 
-type PageRequest<Route extends RouteContract> = ParsedRouteInput<Route> & { ip: string };
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    formTemplate?: string;
+  }
+}
+
+interface PageContract extends RouteContract {
+  /** The template of the form that posts here. A refusal renders it again with the error. */
+  formTemplate?: string;
+}
+
+type PageRequest<Route extends PageContract> = ParsedRouteInput<Route> &
+  (Route['access'] extends 'moderator' ? { moderator: Moderator } : { ip: string });
 
 /** Like `addRoute`, for a route that replies with a page, a file or a redirect. */
-export function addPage<const Route extends RouteContract>(
+export function addPage<const Route extends PageContract>(
   scope: FastifyInstance,
   route: Route,
   handleRequest: (request: PageRequest<Route>, reply: FastifyReply) => Promise<unknown>,
@@ -12,7 +25,7 @@ export function addPage<const Route extends RouteContract>(
   scope.route({
     method: route.method,
     url: route.path,
-    config: { access: route.access },
+    config: { access: route.access, formTemplate: route.formTemplate },
     schema: {
       summary: route.summary,
       description: `Access: ${route.access}`,
@@ -21,8 +34,8 @@ export function addPage<const Route extends RouteContract>(
       ...(route.query && { querystring: route.query }),
       ...(route.body && { body: route.body, consumes: ['application/x-www-form-urlencoded'] }),
     },
-    handler({ params, query, body, ip }, reply) {
-      const input: unknown = { params, query, body, ip };
+    handler({ params, query, body, ip, moderator }, reply) {
+      const input: unknown = { params, query, body, ip, moderator };
       return handleRequest(input as PageRequest<Route>, reply);
     },
   });

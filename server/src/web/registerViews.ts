@@ -3,6 +3,7 @@ import { Eta } from 'eta';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { VIEWS_DIRECTORY } from '../paths';
+import { registerPageErrorHandler } from './pageErrors';
 
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
@@ -24,6 +25,7 @@ export async function registerViews(
     production: true,
     defaultContext: { supportEmail: settings.SUPPORT_EMAIL },
   });
+  registerPageErrorHandler(scope);
   scope.addHook('onSend', async (_request, reply) => {
     reply.header('content-security-policy', CONTENT_SECURITY_POLICY);
     reply.header('cache-control', 'no-store');

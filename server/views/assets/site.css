@@ -260,3 +260,31 @@ summary {
   font-weight: 600;
   cursor: pointer;
 }
+
+.tabs {
+  display: flex;
+  padding: 4px;
+  border-radius: 28px;
+  background: var(--edge);
+}
+.tabs a {
+  flex: auto;
+  padding: 11px 0;
+  border-radius: 24px;
+  color: var(--text-second);
+  font-size: 0.9375rem;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+}
+.tabs a[aria-current] {
+  background: var(--panel);
+  color: var(--text);
+}
+.rows {
+  list-style: none;
+}
+.rows li + li {
+  padding-top: 12px;
+  border-top: 1px solid var(--edge);
+}

@@ -1,10 +1,54 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuGroup, MenuLink } from '@/components/Menu';
+import { Section } from '@/components/Section';
 import { TabPage } from '@/components/TabPage';
+import { HealthAccessRow } from '@/features/health/HealthAccessRow';
+import { useLiveSessionState } from '@/features/liveSession/liveSessionContext';
+import { BadgesSection } from '@/features/motivation/BadgesSection';
+import { NoticeSettings } from '@/features/notices/NoticeSettings';
+import { AboutMenu } from './AboutMenu';
+import { AccountMenu } from './AccountMenu';
+import { IdentityCard } from './IdentityCard';
+import { Preferences } from './Preferences';
 
 export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const hasLiveSession = useLiveSessionState((state) => state.session !== null);
   return (
-    <TabPage overline="" title="Profile">
-      {null}
+    <TabPage overline={t('overline')} title={t('common:tabs.profile')}>
+      <IdentityCard />
+      <BadgesSection />
+      <Section title={t('preferences.title')} index={2}>
+        <Preferences />
+      </Section>
+      <NoticeSettings />
+      <Section title={t('data.title')} index={3}>
+        <MenuGroup>
+          <HealthAccessRow />
+          <MenuLink
+            icon="lock-closed"
+            tone="private"
+            label={t('data.journeys')}
+            detail={t('data.journeysDetail')}
+            onPress={() => router.push('/journeys')}
+          />
+          <MenuLink icon="ban" label={t('data.blocked')} onPress={() => router.push('/blocked')} />
+          <MenuLink
+            icon="download"
+            tone="distance"
+            label={t('data.export')}
+            onPress={() => router.push('/export')}
+          />
+        </MenuGroup>
+      </Section>
+      <Section title={t('about.title')} index={4}>
+        <AboutMenu />
+      </Section>
+      <Section title={t('account.title')} index={5}>
+        <AccountMenu hasLiveSession={hasLiveSession} />
+      </Section>
     </TabPage>
   );
 }

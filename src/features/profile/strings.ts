@@ -1,1 +1,93 @@
-export const profileStrings = {} as const;
+export const profileStrings = {
+  overline: 'You and your settings',
+  identity: {
+    since: 'Walking since {{date}}',
+    editName: 'Change your name',
+    nameLabel: 'Your name',
+    nameHint: 'Your groups see this name. They never see your e-mail address.',
+    nameSaved: 'Name saved',
+  },
+  preferences: {
+    title: 'Preferences',
+    units: 'Units',
+    kg: 'kg · km',
+    lb: 'lb · miles',
+    appearance: 'Appearance',
+    system: 'Auto',
+    light: 'Light',
+    dark: 'Dark',
+    frosted: 'Frosted',
+  },
+  data: {
+    title: 'Privacy and data',
+    journeys: 'My Weight Journeys',
+    journeysDetail: 'Only you',
+    blocked: 'Blocked members',
+    export: 'Export my data',
+  },
+  about: {
+    title: 'About Wayfellow',
+    disclaimer: 'Health disclaimer',
+    disclaimerText: 'Wayfellow is not medical advice and not a medical device.',
+    privacy: 'Privacy notice',
+    rules: 'Community rules',
+    contact: 'Contact us',
+  },
+  account: { title: 'Account' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: "This phone's copy of your data is removed. Sign in again to get everything back.",
+    unsent_one:
+      "{{count}} message, weigh-in or walk hasn't been sent yet. Signing out now discards it.",
+    unsent_other:
+      "{{count}} messages, weigh-ins or walks haven't been sent yet. Signing out now discards them.",
+    liveSession: 'A live session is in progress. Signing out now discards its steps.',
+    everywhere: 'Sign out everywhere',
+    everywhereDetail: 'Also on your other phones',
+    discardAndSignOut: 'Discard and sign out',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      "Your name, address, activity, weights, photos and reactions are erased at once, from this phone too. Groups you own pass to their longest-standing member. This can't be undone.",
+    signInOnlyMessage: "Your account and e-mail address are erased at once. This can't be undone.",
+    banStays: "Deleting doesn't lift the restriction on this address.",
+    eraseMessages: 'Also erase what I wrote',
+    eraseMessagesDetail: 'Otherwise your messages stay under "Deleted member"',
+    confirm: 'Delete my account',
+    done: 'Your account has been deleted',
+  },
+  export: {
+    title: 'Export my data',
+    emptyTitle: 'Take a copy with you',
+    emptyMessage:
+      'Everything we hold on you as one file, with your weigh-ins and daily activity as spreadsheets too.',
+    request: 'Prepare my export',
+    requestAgain: 'Prepare a fresh export',
+    pendingTitle: 'Gathering your data',
+    pendingMessage: 'This usually takes a few seconds. You can leave and come back.',
+    readyTitle: 'Your export is ready',
+    readyMessage:
+      'Made on {{createdDate}} at {{createdTime}}. We remove it from our server on {{expiryDate}}.',
+    privateMessage:
+      'These files can hold your weights. Share them only where you want those to be seen.',
+    files: {
+      everything: { label: 'Everything', detail: 'JSON file' },
+      dailyActivity: { label: 'Daily activity', detail: 'CSV spreadsheet' },
+      weighIns: { label: 'Weigh-ins', detail: 'CSV spreadsheet' },
+    },
+  },
+  suspended: {
+    title: 'Your account is suspended',
+    message: "You can't use your groups for now. Your data is still yours.",
+    reasonTitle: 'Why',
+    defaultReason: 'A moderator found that the community rules were broken.',
+    appeal: 'Think this is a mistake?',
+    appealDetail: 'Write to {{email}}',
+    noMailApp: 'No mail app is set up. Write to {{email}}.',
+    checkAgain: 'Check again',
+    unchanged: 'Your account is still suspended',
+  },
+} as const;

@@ -1,10 +1,33 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { showToast } from '@/store/toastStore';
+import { useSetBlocked } from './queries';
 
-/** Confirms and makes a block. */
-export function BlockSheet(_props: {
+interface BlockSheetProps {
   userId: string;
   displayName: string;
   onClose(): void;
-}): ReactElement | null {
-  return null;
+}
+
+/** Confirms and makes a block. */
+export function BlockSheet({ userId, displayName: name, onClose }: BlockSheetProps): ReactElement {
+  const { t } = useTranslation('safety');
+  const setBlocked = useSetBlocked();
+
+  async function blockMember(): Promise<void> {
+    await setBlocked(userId, true);
+    showToast(t('block.done', { name }));
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('block.title', { name })}
+      message={t('block.message')}
+      confirmLabel={t('block.confirm')}
+      isDestructive
+      onConfirm={blockMember}
+      onClose={onClose}
+    />
+  );
 }

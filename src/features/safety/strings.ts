@@ -1,1 +1,74 @@
-export const safetyStrings = {} as const;
+export const safetyStrings = {
+  reasons: {
+    spam: { label: 'Spam', detail: 'Ads, scams or flooding' },
+    harassment: { label: 'Harassment', detail: 'Bullying, threats or shaming' },
+    inappropriate: { label: 'Inappropriate', detail: 'Sexual, violent or unsafe' },
+    other: { label: 'Other', detail: 'Tell us in the note' },
+  },
+  report: {
+    messageTitle: 'Report this message',
+    memberTitle: 'Report {{name}}',
+    reasonLabel: 'Reason',
+    noteLabel: 'Note (optional)',
+    noteHint: "The group's owner or our moderators read your note. They aren't shown your name.",
+    submit: 'Send report',
+    thanksTitle: 'Thanks',
+    thanksMessage: "Your report will be reviewed. {{name}} isn't told who made it.",
+  },
+  block: {
+    title: 'Block {{name}}?',
+    message:
+      "You won't see their messages, photos, reactions or cheers in any group, and neither of you can react to the other. They aren't told. You can undo this in Profile.",
+    confirm: 'Block',
+    done: '{{name}} is blocked',
+  },
+  blocked: {
+    title: 'Blocked members',
+    intro:
+      "You don't see what these members post, and they can't join a group that you own. They aren't told.",
+    since: 'Since {{date}}',
+    unblock: 'Unblock',
+    unblockSpoken: 'Unblock {{name}}',
+    unblocked: '{{name}} is unblocked',
+    emptyTitle: "You haven't blocked anyone",
+    emptyMessage: 'If you ever need to, open the menu on their message or their row in Members.',
+  },
+  review: {
+    title: 'Reports',
+    button_zero: 'Reports',
+    button_one: '{{count}} report to review',
+    button_other: '{{count}} reports to review',
+    intro: "Reports are anonymous. Any that wait for 24 hours also go to Wayfellow's moderators.",
+    openTitle: 'To review',
+    hiddenTitle: 'Hidden messages',
+    emptyTitle: 'Nothing to review',
+    emptyMessage: 'When a member reports a message or a person, it appears here.',
+    messageReported: 'Message reported {{timeAgo}}',
+    memberReported: 'Member reported {{timeAgo}}',
+    photo: 'The reported photo',
+    hiddenTag: 'Hidden',
+    erasedTag: 'Since deleted',
+    escalatedTag: 'Also with moderators',
+    reasonWithNote: '{{reason}}: {{note}}',
+    keepHidden: 'Keep hidden',
+    actions: {
+      hide: 'Hide message',
+      restore: 'Restore message',
+      dismiss: 'Dismiss',
+      remove: 'Remove member',
+      escalate: 'Send to moderators',
+    },
+    results: {
+      hide: 'The message is hidden',
+      restore: 'The message is back in the feed',
+      dismiss: 'Report dismissed',
+      remove: 'Member removed',
+      escalate: 'Sent to the moderators',
+    },
+    removeTitle: 'Remove {{name}}?',
+    removeMessage:
+      'They lose access to the group at once, and need a new invite code to come back.',
+    removeAndHideMessage:
+      'They lose access to the group at once, and need a new invite code to come back. The reported message is hidden too.',
+  },
+} as const;

@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
-import { acquireLock, type Executor } from '../../database';
+import { acquireLock, runTransaction, type Executor } from '../../database';
 import { createUnauthorizedError } from '../../lib/apiError';
 import { generateToken, hashToken } from '../../lib/secrets';
 import { lockMember } from './lockMember';
@@ -30,7 +30,7 @@ async function issueTokens(
 }
 
 export function startSession({ db, clock }: ServerContext, userId: string): Promise<TokenPair> {
-  return db.transaction(async (tx) => {
+  return runTransaction(db, async (tx) => {
     if (!(await lockMember(tx, userId))) throw createUnauthorizedError();
     return issueTokens(tx, clock.now(), { userId, familyId: randomUUID() });
   });
@@ -49,7 +49,7 @@ export function refreshSession(
     eq(sessions.refreshHash, hashToken(refreshToken)),
     gt(sessions.refreshExpiresAt, new Date(now)),
   );
-  return db.transaction(async (tx) => {
+  return runTransaction(db, async (tx) => {
     const [session] = await tx.select().from(sessions).where(isPresentedSession);
     if (!session) throw createUnauthorizedError();
     const { id, userId, familyId } = session;
@@ -87,6 +87,6 @@ export async function endSessions(
   { everywhere }: { everywhere?: boolean },
 ): Promise<void> {
   const familyId = everywhere ? undefined : viewer.sessionFamilyId;
-  await db.transaction((tx) => deleteSessions(tx, viewer.id, familyId));
+  await runTransaction(db, (tx) => deleteSessions(tx, viewer.id, familyId));
   events.publish('account.changed', { userId: viewer.id });
 }

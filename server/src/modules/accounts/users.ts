@@ -4,6 +4,7 @@ import type { ParsedRouteInput } from '@wayfellow/core/contracts/route';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { createAgeGateError, createUnderAgeError } from '../../access';
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database';
 import { ApiError, createFieldError, createUnauthorizedError } from '../../lib/apiError';
 import {
   changeTimeZone,
@@ -47,7 +48,7 @@ export async function getUser(context: ServerContext, userId: string): Promise<U
 
 export function findOrCreateUser(context: ServerContext, email: string): Promise<User> {
   const { db, clock, settings } = context;
-  return db.transaction(async (tx) => {
+  return runTransaction(db, async (tx) => {
     const [row] = await tx
       .insert(users)
       .values({
@@ -111,7 +112,7 @@ export async function updateProfile(
   { timeZone, ...changes }: ProfileChanges,
 ): Promise<User> {
   if (timeZone !== undefined) assertKnownTimeZone(timeZone);
-  return context.db.transaction(async (tx) => {
+  return runTransaction(context.db, async (tx) => {
     const [current] = await tx
       .select()
       .from(users)

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { ErasureRequest, ServerContext } from '../../context';
+import type { ServerContext } from '../../context';
+import { runTransactionWithCallbacks } from '../../lib/transaction';
 import { lockMember } from '../accounts/lockMember';
 import { users } from '../accounts/tables';
 
@@ -13,20 +14,12 @@ export async function deleteAccount(
   userId: string,
   { eraseMessages = false }: DeletionOptions,
 ): Promise<void> {
-  const commitCallbacks: (() => void)[] = [];
-  await context.db.transaction(async (tx) => {
-    if (!(await lockMember(tx, userId))) return;
-    const request: ErasureRequest = {
-      tx,
-      userId,
-      eraseMessages,
-      afterCommit: (callback) => commitCallbacks.push(callback),
-    };
+  await runTransactionWithCallbacks(context.db, async (transaction) => {
+    if (!(await lockMember(transaction.tx, userId))) return;
     for (const serverModule of context.modules.toReversed()) {
-      await serverModule.eraseUserData(context, request);
+      await serverModule.eraseUserData(context, { ...transaction, userId, eraseMessages });
     }
   });
-  for (const callback of commitCallbacks) callback();
 }
 
 /** Does nothing when `email` has no account. */

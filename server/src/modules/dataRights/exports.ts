@@ -2,6 +2,7 @@ import type { DataExport, ExportSummary } from '@wayfellow/core/contracts/dataRi
 import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
 import { and, desc, eq, gt, isNull, lte, notInArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database';
 import { createNotFoundError, createUnauthorizedError } from '../../lib/apiError';
 import { lockMember } from '../accounts/lockMember';
 import { consumeRateLimit } from '../rateLimits/service';
@@ -40,7 +41,7 @@ export async function requestExport(
 ): Promise<ExportSummary> {
   await consumeRateLimit(context, { ...EXPORT_RATE_LIMIT, subject: userId });
   const now = context.clock.now();
-  const [row] = await context.db.transaction(async (tx) => {
+  const [row] = await runTransaction(context.db, async (tx) => {
     if (!(await lockMember(tx, userId))) return [];
     const isOwnExport = eq(dataExports.userId, userId);
     const keptIds = tx

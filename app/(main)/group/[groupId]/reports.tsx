@@ -1,0 +1,1 @@
+export { ReviewInboxScreen as default } from '@/features/safety/ReviewInboxScreen';

@@ -1,0 +1,104 @@
+import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
+import { DAY_MS } from '@wayfellow/core/dates';
+import { expect, vi } from 'vitest';
+import { test } from '../../../../../test/support/serverTest';
+import { createExport } from '../../../../../test/support/testExports';
+import { createGroup } from '../../../../../test/support/testGroups';
+import { createSeason, saveWeighIn, setGoal } from '../../../../../test/support/testSeasons';
+import type { TestServer } from '../../../../../test/support/testServer';
+import { createUser } from '../../../../../test/support/testUsers';
+import { submitWalk } from '../../../../../test/support/testWalks';
+import { runSweep } from '../../../plugins/sweep';
+import { buildExport } from '../exports';
+import { dataRightsModule } from '../module';
+import { dataExports } from '../tables';
+
+async function createJourneyMember(server: TestServer) {
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ana);
+  const season = await createSeason(ana, group.id, { type: 'weight_journey' });
+  await setGoal(ana, season.id);
+  await saveWeighIn(ana, season.id, 81.4);
+  return { ana, season };
+}
+
+test('daily activity and weigh-ins also come as CSV', async ({ server }) => {
+  const { ana } = await createJourneyMember(server);
+  await submitWalk(ana, { steps: 6200, distanceM: 4400 });
+
+  const { csv } = await createExport(ana);
+
+  expect(csv!.dailyActivity).toBe('date,steps,distanceM\n2026-03-04,6200,4400\n');
+  expect(csv!.weighIns).toMatch(/^date,kg.*\n2026-03-04,81\.4\b.*\n$/);
+});
+
+test("another member's export is not found", async ({ server }) => {
+  const { id } = await createExport(await createUser(server, 'Ana'));
+  const ben = await createUser(server, 'Ben');
+
+  expect((await ben.request('GET', `/me/export/${id}`)).status).toBe(404);
+  expect((await ben.call(dataRightsRoutes.listExports)).exports).toEqual([]);
+});
+
+test('an export expires after seven days and is then swept', async ({ server }) => {
+  const ana = await createUser(server, 'Ana');
+  const { id } = await createExport(ana);
+  await server.setTime(server.clock.now() + 7 * DAY_MS - 1);
+  expect((await ana.request('GET', `/me/export/${id}`)).status).toBe(200);
+
+  server.clock.setTime(server.clock.now() + 1);
+
+  expect((await ana.request('GET', `/me/export/${id}`)).status).toBe(404);
+  await runSweep(server.context);
+  expect(await server.db.$count(dataExports)).toBe(0);
+});
+
+test('only the three newest exports are stored', async ({ server }) => {
+  const ana = await createUser(server, 'Ana');
+  const exportIds = [];
+
+  for (let index = 0; index < 4; index++) {
+    server.clock.setTime(server.clock.now() + 1);
+    exportIds.unshift((await ana.call(dataRightsRoutes.requestExport)).id);
+  }
+
+  const { exports } = await ana.call(dataRightsRoutes.listExports);
+  expect(exports.map(({ id }) => id)).toEqual(exportIds.slice(0, 3));
+});
+
+test('the sweep builds an export whose job was lost', async ({ server }) => {
+  const ana = await createUser(server, 'Ana');
+  vi.spyOn(server.context.jobs, 'add').mockResolvedValue();
+  const { id } = await ana.call(dataRightsRoutes.requestExport);
+
+  await runSweep(server.context);
+
+  expect((await ana.request('GET', `/me/export/${id}`)).body).toMatchObject({
+    status: 'ready',
+    data: { profile: { displayName: 'Ana' } },
+  });
+});
+
+test.for(['/seasons/:id/goal', '/me'])(
+  'DELETE %s during an export leaves no stored copy',
+  async (path, { server }) => {
+    const { ana, season } = await createJourneyMember(server);
+    vi.spyOn(server.context.jobs, 'add').mockResolvedValue();
+    const { id } = await ana.call(dataRightsRoutes.requestExport);
+    // Runs after every section has been read and before the export is stored.
+    const erasingModule = {
+      ...dataRightsModule,
+      async exportUserData() {
+        await ana.api.sendRequest({ method: 'DELETE', url: path.replace(':id', season.id) });
+        return {};
+      },
+    };
+
+    await buildExport(
+      { ...server.context, modules: [...server.context.modules, erasingModule] },
+      id,
+    );
+
+    expect(await server.db.$count(dataExports)).toBe(0);
+  },
+);

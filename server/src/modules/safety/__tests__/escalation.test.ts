@@ -1,0 +1,96 @@
+import { DAY_MS } from '@wayfellow/core/dates';
+import { expect, vi } from 'vitest';
+import { test } from '../../../../../test/support/serverTest';
+import { signInModerator } from '../../../../../test/support/testModerator';
+import { createReportScenario } from '../../../../../test/support/testReports';
+import { MODERATOR_EMAIL, type TestServer } from '../../../../../test/support/testServer';
+import { waitUntil } from '../../../../../test/support/waitUntil';
+import { runSweep } from '../../../plugins/sweep';
+
+function listModeratorMails(server: TestServer) {
+  return server.mailbox.mails.filter((mail) => mail.to === MODERATOR_EMAIL);
+}
+
+function waitForMailText(server: TestServer) {
+  return waitUntil('the moderator has mail', () => listModeratorMails(server)[0]?.text);
+}
+
+test("auto-hiding mails the moderators a link and none of the members' text", async ({
+  server,
+}) => {
+  const { reportUntilHidden } = await createReportScenario(server);
+
+  await reportUntilHidden();
+
+  expect(await waitForMailText(server)).toBe(
+    'A Wayfellow report needs review:\n\n- Reported by three members\n\nOpen the queue: http://localhost/console\n',
+  );
+});
+
+test('the owner passes a case to the moderators', async ({ server }) => {
+  const { ben, report, reviewAsOwner, getInbox } = await createReportScenario(server);
+  await report(ben);
+
+  await reviewAsOwner('escalate');
+
+  expect(await waitForMailText(server)).toContain('Passed on by the owner');
+  expect((await getInbox()).openCases).toEqual([]);
+});
+
+test('a report about the owner goes straight to the moderators', async ({ server }) => {
+  const { owner, ben, report } = await createReportScenario(server);
+
+  await report(ben, { targetUserId: owner.id, messageId: undefined });
+
+  expect(await waitForMailText(server)).toContain('About the owner');
+});
+
+test('a case escalates when the reported member becomes the owner', async ({ server }) => {
+  const { owner, ben, dev, groupId, report } = await createReportScenario(server);
+  await report(dev, { targetUserId: ben.id, messageId: undefined });
+  await owner.request('PUT', `/groups/${groupId}/owner`, { userId: ben.id });
+
+  await runSweep(server.context);
+
+  expect((await ben.request('GET', `/groups/${groupId}/reports`)).body.openCases).toEqual([]);
+  expect(await waitForMailText(server)).toContain('About the owner');
+});
+
+test('a case reaches the queue after 24 hours and no sooner', async ({ server }) => {
+  const { ben, report } = await createReportScenario(server);
+  await report(ben);
+  await server.setTime(server.clock.now() + DAY_MS - 1);
+  const moderator = await signInModerator(server);
+  expect(await moderator.listCaseIds()).toEqual([]);
+
+  await server.setTime(server.clock.now() + 1);
+
+  expect(await moderator.listCaseIds()).toHaveLength(1);
+});
+
+test("an escalated case stays in the queue after the owner's decision", async ({ server }) => {
+  const { reportUntilHidden, reviewAsOwner } = await createReportScenario(server);
+  await reportUntilHidden();
+
+  await reviewAsOwner('restore');
+
+  const moderator = await signInModerator(server);
+  expect((await moderator.request('GET', '/console/queue')).text).toContain(
+    'The owner restored it',
+  );
+});
+
+test('escalation mail survives a mail outage and is sent once', async ({ server }) => {
+  const { reportUntilHidden } = await createReportScenario(server);
+  const sendMail = vi.spyOn(server.mailbox, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
+  await reportUntilHidden();
+  await waitUntil('the send has failed', () =>
+    server.logLines.some((line) => line.includes('Could not send escalation mail')),
+  );
+
+  sendMail.mockRestore();
+  await Promise.all([runSweep(server.context), runSweep(server.context)]);
+  await runSweep(server.context);
+
+  expect(listModeratorMails(server)).toHaveLength(1);
+});

@@ -1,0 +1,89 @@
+import type { RouteResponse } from '@wayfellow/core/contracts/route';
+import type { OwnerAction, ReportCase, safetyRoutes } from '@wayfellow/core/contracts/safety';
+import { and, asc, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { runTransactionWithCallbacks, type Transaction } from '../../lib/transaction';
+import { messages } from '../feed/tables';
+import { endMembership } from '../groups/endMembership';
+import { publishMembershipEnded } from '../groups/events';
+import { lockOwnedGroup, type OwnerRequest } from '../groups/lockGroup';
+import { listCases, type CaseDetails } from './caseQueries';
+import { decideCase, lockCase, publishCaseChange } from './decideCase';
+import { escalateCases } from './escalation';
+import { reportCases } from './tables';
+
+const isAwaitingOwner = and(eq(reportCases.status, 'open'), isNull(reportCases.ownerAction));
+const isHiddenByOwner = eq(reportCases.hiddenBy, 'owner');
+
+export function isReviewableByOwner({ groupId, ownerId }: OwnerRequest): SQL | undefined {
+  return and(
+    eq(reportCases.groupId, groupId),
+    sql`${reportCases.targetUserId} is distinct from ${ownerId}`,
+    sql`${reportCases.escalationCause} is distinct from 'about_owner'`,
+    or(isAwaitingOwner, isHiddenByOwner),
+  );
+}
+
+function toReportCase(row: CaseDetails): ReportCase {
+  const { id, targetUserId, targetName } = row;
+  const message = {
+    body: row.messageBody ?? '',
+    imageUrl: row.hasImage ? `/reports/${id}/image` : null,
+    hidden: row.hiddenBy !== null,
+    erased: row.isMessageErased,
+  };
+  return {
+    id,
+    target:
+      targetUserId && targetName
+        ? { userId: targetUserId, displayName: targetName, isMember: row.isTargetMember }
+        : null,
+    message: row.messageId ? message : null,
+    reports: row.reports,
+    isEscalated: row.escalationCause !== null && row.status === 'open',
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function getReviewInbox(
+  { db }: ServerContext,
+  request: OwnerRequest,
+): Promise<RouteResponse<typeof safetyRoutes.getReviewInbox>> {
+  const isReviewable = isReviewableByOwner(request);
+  const isRestorable = and(isHiddenByOwner, eq(messages.erased, false));
+  const [openRows, hiddenRows] = await Promise.all([
+    listCases(db, and(isReviewable, isAwaitingOwner), asc(reportCases.sequence)),
+    listCases(db, and(isReviewable, isRestorable), desc(reportCases.sequence)),
+  ]);
+  return { openCases: openRows.map(toReportCase), hiddenCases: hiddenRows.map(toReportCase) };
+}
+
+async function removeReportedMember(
+  context: ServerContext,
+  { tx, afterCommit }: Transaction,
+  request: OwnerRequest,
+  userId: string,
+): Promise<void> {
+  const wasMember = await endMembership(tx, await lockOwnedGroup(tx, request), userId, 'removed');
+  if (wasMember) afterCommit(() => publishMembershipEnded(context, request.groupId, userId));
+}
+
+export async function reviewCaseAsOwner(
+  context: ServerContext,
+  request: OwnerRequest,
+  { caseId, action }: { caseId: string; action: OwnerAction },
+): Promise<void> {
+  await runTransactionWithCallbacks(context.db, async (transaction) => {
+    const reportCase = await lockCase(transaction.tx, caseId, isReviewableByOwner(request));
+    const isThisCase = eq(reportCases.id, caseId);
+    await transaction.tx.update(reportCases).set({ ownerAction: action }).where(isThisCase);
+    if (action === 'escalate')
+      await escalateCases(context, transaction, isThisCase, 'owner_request');
+    else
+      await decideCase(context, transaction, reportCase, { reviewer: 'owner', decision: action });
+    if (action === 'remove' && reportCase.targetUserId) {
+      await removeReportedMember(context, transaction, request, reportCase.targetUserId);
+    }
+    transaction.afterCommit(() => publishCaseChange(context, reportCase));
+  });
+}

@@ -1,0 +1,61 @@
+import { idParamsSchema } from '@wayfellow/core/contracts/common';
+import { safetyRoutes } from '@wayfellow/core/contracts/safety';
+import type { FastifyInstance } from 'fastify';
+import type { Viewer, ViewerMembership } from '../../access';
+import type { ServerContext } from '../../context';
+import { addRoute } from '../../lib/addRoute';
+import { blockUser, listBlocks, unblockUser } from './blocks';
+import { findCaseGroupId, readCaseImage } from './caseQueries';
+import { createReport } from './createReport';
+import { getReviewInbox, isReviewableByOwner, reviewCaseAsOwner } from './ownerReview';
+
+export function registerSafetyRoutes(app: FastifyInstance, context: ServerContext): void {
+  addRoute(app, safetyRoutes.listBlocks, async ({ viewer }) => ({
+    blocks: await listBlocks(context, viewer.id),
+  }));
+  addRoute(app, safetyRoutes.blockUser, ({ viewer, params }) =>
+    blockUser(context, viewer.id, params.userId),
+  );
+  addRoute(app, safetyRoutes.unblockUser, ({ viewer, params }) =>
+    unblockUser(context, viewer.id, params.userId),
+  );
+  addRoute(app, safetyRoutes.createReport, ({ viewer, body }) =>
+    createReport(context, viewer.id, body),
+  );
+  addRoute(app, safetyRoutes.getReviewInbox, ({ viewer, membership }) =>
+    getReviewInbox(context, { groupId: membership.groupId, ownerId: viewer.id }),
+  );
+  addRoute(
+    app,
+    safetyRoutes.reviewCase,
+    ({ viewer, membership, params, body }) =>
+      reviewCaseAsOwner(
+        context,
+        { groupId: membership.groupId, ownerId: viewer.id },
+        { caseId: params.id, action: body.action },
+      ),
+    { findGroupId: findCaseGroupId },
+  );
+
+  // Apart from the feed's image route, because an owner also reviews members whom they have blocked.
+  app.get<{ Params: { id: string } }>(
+    '/reports/:id/image',
+    {
+      config: { access: 'groupOwner', findGroupId: findCaseGroupId },
+      schema: {
+        summary: "Download a reported message's image as a JPEG",
+        description: 'Access: groupOwner',
+        security: [{ bearer: [] }],
+        params: idParamsSchema,
+      },
+    },
+    async (request, reply) => {
+      const isReviewable = isReviewableByOwner({
+        groupId: request.getDecorator<ViewerMembership>('membership').groupId,
+        ownerId: request.getDecorator<Viewer>('viewer').id,
+      });
+      const content = await readCaseImage(context.db, request.params.id, isReviewable);
+      return reply.type('image/jpeg').header('cache-control', 'private, no-store').send(content);
+    },
+  );
+}

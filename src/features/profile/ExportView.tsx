@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ErrorCallout } from '@/components/Callout';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryView } from '@/components/QueryView';
+import { ExportFiles } from './ExportFiles';
+import { useLatestExport, useRequestExport } from './exportQueries';
+
+export function ExportView(): ReactElement {
+  const { t } = useTranslation('profile');
+  const exportQuery = useLatestExport();
+  const request = useRequestExport();
+  const isPending = request.isPending || exportQuery.data?.status === 'pending';
+
+  return (
+    <QueryView query={exportQuery}>
+      {(summary) =>
+        summary?.status === 'ready' ? (
+          <>
+            <ExportFiles summary={summary} />
+            <ErrorCallout error={request.error} />
+            <Button
+              label={t('export.requestAgain')}
+              variant="tinted"
+              isBusy={isPending}
+              onPress={() => request.mutate()}
+            />
+          </>
+        ) : (
+          <EmptyState
+            icon="download"
+            title={t(isPending ? 'export.pendingTitle' : 'export.emptyTitle')}
+            message={t(isPending ? 'export.pendingMessage' : 'export.emptyMessage')}
+          >
+            <ErrorCallout error={request.error} />
+            <Button
+              label={t('export.request')}
+              isBusy={isPending}
+              onPress={() => request.mutate()}
+            />
+          </EmptyState>
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { unitsSchema, type Units } from '@wayfellow/core/contracts/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CapsuleToggle } from '@/components/CapsuleToggle';
+import { MenuGroup, MenuRow } from '@/components/Menu';
+import { useAccount, useUser } from '@/lib/appContext';
+import { useAppearanceStore, type Appearance } from '@/store/appearanceStore';
+import { showErrorToast } from '@/store/toastStore';
+import { space } from '@/theme';
+
+const APPEARANCES: Appearance[] = ['system', 'light', 'dark', 'frosted'];
+
+export function Preferences(): ReactElement {
+  const { t } = useTranslation('profile');
+  const { profile } = useAccount();
+  const user = useUser();
+  const appearance = useAppearanceStore((state) => state.appearance);
+  const unitsChange = useMutation({
+    mutationFn: (units: Units) => profile.update({ units }),
+    scope: { id: 'units' },
+    onError: showErrorToast,
+  });
+
+  return (
+    <MenuGroup>
+      <View style={styles.setting}>
+        <MenuRow icon="speedometer" tone="distance" label={t('preferences.units')} />
+        <CapsuleToggle
+          label={t('preferences.units')}
+          options={unitsSchema.options.map((value) => ({
+            value,
+            label: t(`preferences.${value}`),
+          }))}
+          value={unitsChange.isPending ? unitsChange.variables : user.units}
+          onChange={(units) => unitsChange.mutate(units)}
+        />
+      </View>
+      <View style={styles.setting}>
+        <MenuRow icon="contrast" label={t('preferences.appearance')} />
+        <CapsuleToggle
+          label={t('preferences.appearance')}
+          options={APPEARANCES.map((value) => ({ value, label: t(`preferences.${value}`) }))}
+          value={appearance}
+          onChange={(value) => useAppearanceStore.setState({ appearance: value })}
+        />
+      </View>
+    </MenuGroup>
+  );
+}
+
+const styles = StyleSheet.create({ setting: { paddingBottom: space.x3 } });

@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import type { OwnerAction, ReportCase } from '@wayfellow/core/contracts/safety';
+import { listOwnerActions } from '@wayfellow/core/moderation';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Row } from '@/components/Flex';
+import { showErrorToast, showToast } from '@/store/toastStore';
+import { space } from '@/theme';
+import { useReviewCase } from './queries';
+
+export interface CaseProps {
+  groupId: string;
+  reportCase: ReportCase;
+  /** False for a message that the owner has hidden, which can only be restored. */
+  isOpen: boolean;
+}
+
+export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactElement {
+  const { t } = useTranslation('safety');
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const reviewCase = useReviewCase(groupId, reportCase.id);
+  const { target, message } = reportCase;
+
+  async function applyAction(action: OwnerAction): Promise<void> {
+    await reviewCase(action);
+    showToast(t(`review.results.${action}`));
+  }
+  const review = useMutation({ mutationFn: applyAction, onError: showErrorToast });
+
+  return (
+    <Row gap={space.x2} wraps>
+      {listOwnerActions(reportCase, isOpen).map((action) => (
+        <Button
+          key={action}
+          label={t(
+            action === 'hide' && message?.hidden ? 'review.keepHidden' : `review.actions.${action}`,
+          )}
+          variant="tinted"
+          tone={action === 'remove' ? 'danger' : 'accent'}
+          isCompact
+          isBusy={review.isPending && review.variables === action}
+          isDisabled={review.isPending}
+          style={{ flexGrow: 1 }}
+          onPress={() =>
+            action === 'remove' ? setIsConfirmingRemoval(true) : review.mutate(action)
+          }
+        />
+      ))}
+      {isConfirmingRemoval && target && (
+        <ConfirmSheet
+          title={t('review.removeTitle', { name: target.displayName })}
+          message={t(message ? 'review.removeAndHideMessage' : 'review.removeMessage')}
+          confirmLabel={t('review.actions.remove')}
+          isDestructive
+          onConfirm={() => applyAction('remove')}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </Row>
+  );
+}
