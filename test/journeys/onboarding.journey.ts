@@ -126,7 +126,7 @@ test('a new phone offers health access again, and it can be skipped', async ({
 test('an invite link survives a restart and sign-up', async ({ server, openApp }) => {
   const group = await createGroup(await createUser(server, 'Ana'));
   const page = await openApp({ path: new URL(group.inviteUrl!).pathname });
-  await expect(page.getByText("You've been invited to a group.")).toBeVisible();
+  await expect(page.getByText("You've been invited")).toBeVisible();
   await checkScreen(page, 'welcome-invited', { height: 667 });
   await page.reload();
 

@@ -8,6 +8,7 @@ import { MenuGroup, MenuLink } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { TabPage } from '@/components/TabPage';
 import { TodayHero } from '@/features/challenges/TodayHero';
+import { StrandedMessages } from '@/features/feed/StrandedMessages';
 import { HealthAccessBanner } from '@/features/health/HealthAccessBanner';
 import { CheersInbox } from '@/features/motivation/CheersInbox';
 import { TogetherCards } from '@/features/motivation/TogetherCards';
@@ -54,6 +55,7 @@ export function GroupsScreen(): ReactElement {
       onRefresh={() => Promise.all([healthSync.sync(), queryClient.invalidateQueries()])}
     >
       <HealthAccessBanner />
+      <StrandedMessages />
       <QueryView query={groupsQuery}>
         {(groups) =>
           selectedGroup ? (

@@ -55,6 +55,7 @@ export function AgeGateStep(): ReactElement {
               maxLength={digitCount}
               selectTextOnFocus
               onChange={({ nativeEvent }) => {
+                if (dateError) form.clearErrors();
                 if (nextField && nativeEvent.text.length === digitCount) form.setFocus(nextField);
               }}
               onSubmitEditing={() => submitDate()}

@@ -13,10 +13,10 @@ const SUN_RINGS = [
 ];
 
 const BIRDS = 'M62 118q7-7 13 1q7-7 14-1M96 98q5-5 10 1q5-6 10-1';
-const FAR_HILLS = 'M0 246q44-44 92-8t104 34 92-44 72-2V420H0z';
-const NEAR_HILLS = 'M0 286q60-34 130-6t130 0 100-12V420H0z';
-const RIDGE = 'M0 328q170-52 360-18V420H0z';
-const TRAIL = 'M70 424c20-34 190-20 178-52s-150-12-146-46';
+const FAR_HILLS = 'M0 246q44-44 92-8t104 34 92-44 72-2V332H0z';
+const NEAR_HILLS = 'M0 286q60-34 130-6t130 0 100-12V332H0z';
+const RIDGE = 'M0 328q170-52 360-18V440H0z';
+const TRAIL = 'M70 434c20-40 190-30 178-62s-150-12-146-46';
 const PINES = 'M22 326l13-52 13 52zM44 322l9-36 9 36zM312 308l12-48 12 52z';
 
 /** Each walker is drawn with the feet at the origin. */
@@ -27,7 +27,7 @@ const WALKERS = [
   },
   {
     transform: 'translate(178 300) scale(1.16)',
-    limbs: 'M0-32l11 12-1 18M0-32l-3 16-10 13M3-54l-10 10 0 11M3-54l6 13 11 1',
+    limbs: 'M0-32l11 12-1 18M0-32l-3 16-10 13M3-54l-13 8-4 11M3-54l7 13 10 5',
   },
   {
     transform: 'translate(234 299) scale(1.06)',
@@ -44,7 +44,7 @@ export function WelcomePicture(): ReactElement {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 360 420"
+        viewBox="0 30 360 400"
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
@@ -54,7 +54,7 @@ export function WelcomePicture(): ReactElement {
             <Stop offset="0.65" stopColor={SKY_BOTTOM_COLOR} />
           </LinearGradient>
         </Defs>
-        <Rect width={360} height={420} fill={`url(#${skyId})`} />
+        <Rect width={360} height={332} fill={`url(#${skyId})`} />
         {SUN_RINGS.map((ring) => (
           <Circle key={ring.r} cx={182} cy={236} fill={white} {...ring} />
         ))}

@@ -45,13 +45,20 @@ export function WelcomeScreen(): ReactElement {
             {t('common:appName')}
           </AppText>
         </Row>
-        {hasPendingInvite && <Callout icon="ticket" message={t('welcome.invited')} />}
         <WelcomePicture />
         <Column gap={space.x3}>
           <AppText variant="display" role="heading">
             {t('welcome.tagline')}
           </AppText>
-          <AppText tone="inkSoft">{t('welcome.pitch')}</AppText>
+          {hasPendingInvite ? (
+            <Callout
+              icon="ticket"
+              title={t('welcome.invitedTitle')}
+              message={t('welcome.invited')}
+            />
+          ) : (
+            <AppText tone="inkSoft">{t('welcome.pitch')}</AppText>
+          )}
         </Column>
       </PageBody>
     </PageFrame>

@@ -6,9 +6,10 @@ export const onboardingStrings = {
     tagline: 'Walk together.\nWeigh in private.',
     pitch:
       'Daily and weekly walking challenges with your own friends. No strangers, no public feed, and your weight stays yours.',
-    invited: "You've been invited to a group. Sign in to join it.",
+    invitedTitle: "You've been invited",
+    invited: "Sign in to join your friend's private walking group.",
     signIn: 'Sign in with e-mail',
-    footnote: 'New here? Signing in makes your account. Free, for adults 18 and over.',
+    footnote: 'New here? Signing in makes your account.\nFree, for adults 18 and over.',
   },
   email: {
     eyebrow: 'Sign in',
@@ -55,10 +56,10 @@ export const onboardingStrings = {
       "Wayfellow isn't a medical device. Ask a doctor before you change your activity or weight, above all if you're pregnant, have a health condition or have had an eating disorder. Stop if you feel unwell.",
     conductTitle: 'Be kind',
     conduct:
-      'No harassment, spam or explicit content, and no remarks about anyone’s body. You can report or block any member.',
+      "No harassment, spam or explicit content, and no remarks about anyone's body. You can report or block any member.",
     rules: 'Community rules',
     privacy: 'Privacy policy',
-    consent: 'You accept this disclaimer and the community rules.',
+    consent: 'By continuing, you accept this disclaimer and the community rules.',
     accept: 'Accept and continue',
   },
   name: {
@@ -75,9 +76,9 @@ export const onboardingStrings = {
     readsTitle: 'Steps and distance only',
     reads: 'Nothing else is read, and nothing is written.',
     groupsTitle: 'Only for your groups',
-    groups: "Nothing leaves your phone until you're in one.",
+    groups: 'No steps leave your phone until you join a group.',
     adsTitle: 'Never for advertising',
-    ads: "You can turn access off in your phone's settings.",
+    ads: 'Your health data is not sold or used for ads.',
     allow: 'Allow health access',
     skip: 'Not now',
   },
