@@ -26,7 +26,7 @@ export function RematchButton({ season, today }: RematchButtonProps): ReactEleme
   if (!isOwner || !groupSeasons || hasSuccessor(season, groupSeasons)) return null;
 
   return (
-    <Column gap={space.x2}>
+    <Column gap={space.x2} style={{ marginTop: space.x2 }}>
       <ErrorCallout error={creation.error} />
       <Button
         label={t('rematch.action')}

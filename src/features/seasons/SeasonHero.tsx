@@ -42,7 +42,11 @@ export function SeasonHero({ season, today }: { season: Season; today: IsoDate }
       </Column>
       <WeekTrack season={season} today={today} tone="onAccent" />
       {(viewerRow || status === 'active') && (
-        <Row justify="space-between" gap={space.x3} wraps>
+        <Row
+          justify={status === 'active' ? 'space-between' : undefined}
+          gap={status === 'active' ? space.x3 : space.x8}
+          wraps
+        >
           {viewerRow && <HeroFigure label={t('hero.rank')} figure={formatCount(viewerRow.rank)} />}
           {viewerRow && (
             <HeroFigure label={t('hero.points')} figure={formatCount(viewerRow.points)} />

@@ -57,7 +57,7 @@ export function SeasonOverview({ seasons }: { seasons: readonly Season[] }): Rea
       {[...active, ...latestResults].map((season, index) => (
         <Section
           key={season.id}
-          title={t(`types.${season.type}`)}
+          title={t(season === featuredSeason ? 'standings.title' : `types.${season.type}`)}
           index={index}
           accessory={
             <Button

@@ -1,7 +1,7 @@
 export const weightStrings = {
   title: 'Weight Journey',
   onlyYou: 'Only you',
-  value: { kg: '{{value}} kg', lb: '{{value}} lb' },
+  value: { kg: '{{value}}\u00A0kg', lb: '{{value}}\u00A0lb' },
   disclaimer:
     'Wayfellow is not medical advice and not a medical device. Ask a health professional what is right for you.',
   rules:
@@ -105,7 +105,7 @@ export const weightStrings = {
   settings: {
     title: 'Settings',
     unranked: 'Take part unranked',
-    unrankedDetail: 'Stay out of the standings altogether',
+    unrankedDetail: 'Stay out of the standings',
     changeGoal: 'Change goal',
     goalLocked: 'Your goal is locked',
     goalLockedDetail: 'It locks when the day of your first weigh-in ends',
