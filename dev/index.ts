@@ -1,9 +1,12 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { runBackgroundSync } from '@/background/runBackgroundSync';
 import { createClient } from '@/client/createClient';
 import { Root } from '@/Root';
+import { showErrorToast } from '@/store/toastStore';
 import { createDevServices } from './phone/createDevServices';
+import { backgroundSyncCountState } from './phone/devBackgroundSync';
 import { interceptImageRequests } from './phone/devNetwork';
 import { Workbench } from './workbench/Workbench';
 
@@ -16,5 +19,8 @@ if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   interceptImageRequests();
   const services = createDevServices();
   const client = createClient(services);
+  backgroundSyncCountState.subscribe(() =>
+    runBackgroundSync({ services, client }).catch(showErrorToast),
+  );
   registerRootComponent(() => createElement(Root, { services, client }));
 }

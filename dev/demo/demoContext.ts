@@ -3,6 +3,7 @@ import type { Server } from '@wayfellow/server/app';
 import { createCalendar, getDayWindow, getMemberDate } from '@wayfellow/server/lib/memberCalendar';
 import { startSession } from '@wayfellow/server/modules/accounts/sessions';
 import { findOrCreateUser } from '@wayfellow/server/modules/accounts/users';
+import { AxiosHeaders } from 'axios';
 import type { InjectOptions } from 'fastify';
 import { createApi, type Api } from '../../src/client/api';
 import type { DemoPerson } from './people';
@@ -42,7 +43,7 @@ export function createDemoContext({ app, context }: Server, timeline: DemoTimeli
   }
 
   function getApi(person: DemoPerson): Api {
-    return createApi(async ({ method, url, params, data }) => {
+    return createApi(async ({ method, url, params, data, headers }) => {
       // A token lasts an hour, and the clock jumps further than that between events.
       const { token } = await startSession(context, await getUserId(person));
       const response = await app.inject({
@@ -50,7 +51,9 @@ export function createDemoContext({ app, context }: Server, timeline: DemoTimeli
         url,
         query: params,
         payload: data,
-        headers: { authorization: `Bearer ${token}` },
+        headers: AxiosHeaders.from(headers as AxiosHeaders)
+          .setAuthorization(`Bearer ${token}`)
+          .toJSON(true),
       });
       if (response.statusCode >= 400) {
         throw new DemoRequestError(`${method} ${url} as ${person.email}: ${response.body}`);

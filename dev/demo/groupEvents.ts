@@ -47,6 +47,10 @@ async function createGroup(demo: DemoContext, { owner, members, body }: GroupPla
   }
 }
 
+function regenerateInvite(demo: DemoContext): Promise<unknown> {
+  return demo.getApi(ana).call(groupRoutes.regenerateInvite, { params: { id: DEMO_GROUP_ID } });
+}
+
 export function listGroupEvents(demo: DemoContext): DemoEvent[] {
   const { firstDate, getInstant } = demo;
   return [
@@ -56,5 +60,6 @@ export function listGroupEvents(demo: DemoContext): DemoEvent[] {
       instant: getInstant(addDays(firstDate, 35), 6),
       run: () => createGroup(demo, DISTANCE_GROUP),
     },
+    { instant: getInstant(addDays(firstDate, 41), 6), run: () => regenerateInvite(demo) },
   ];
 }

@@ -5,25 +5,27 @@ export interface DemoPerson {
 
 export interface DemoWalker extends DemoPerson {
   averageSteps: number;
-  hasWatch: boolean;
+  hasWatch?: boolean;
+  /** Walks more in the latest weeks, which puts them on the most improved list. */
+  isImproving?: boolean;
 }
 
 function definePerson(firstName: string): DemoPerson {
   return { displayName: `${firstName} Demo`, email: `${firstName.toLowerCase()}@example.com` };
 }
 
-function defineWalker(firstName: string, averageSteps: number, hasWatch = false): DemoWalker {
-  return { ...definePerson(firstName), averageSteps, hasWatch };
+function defineWalker(firstName: string, averageSteps: number): DemoWalker {
+  return { ...definePerson(firstName), averageSteps };
 }
 
 /** The members of the demo group. Ana owns it. */
 export const WALKERS = {
-  ana: defineWalker('Ana', 9400, true),
+  ana: { ...defineWalker('Ana', 9400), hasWatch: true },
   ben: defineWalker('Ben', 7600),
   chloe: defineWalker('Chloe', 11_800),
   devi: defineWalker('Devi', 6800),
   elif: defineWalker('Elif', 8600),
-  femi: defineWalker('Femi', 5900),
+  femi: { ...defineWalker('Femi', 4900), isImproving: true },
 };
 
 /** Adults who have finished onboarding and have no data. */

@@ -10,11 +10,15 @@ import {
   type DemoEvent,
   type DemoTimeline,
 } from './demoContext';
+import { listFeedEvents } from './feedEvents';
 import { listGroupEvents } from './groupEvents';
+import { createTrailEvent, listCheerEvents } from './motivationEvents';
 import { listSeasonEvents } from './seasonEvents';
 import { listWalkEvents } from './walkEvents';
 
 const HISTORY_WEEK_COUNT = 6;
+// Cheers wait until they are dismissed, so only recent days get any.
+const CHEER_DAY_COUNT = 2;
 
 /** A timeline that starts six full weeks before the week of `now`, and its first instant. */
 export function createTimeline(now: number, timeZone: string): DemoTimeline & { start: number } {
@@ -24,10 +28,15 @@ export function createTimeline(now: number, timeZone: string): DemoTimeline & { 
 }
 
 function listEvents(demo: DemoContext, { start, end }: Interval): DemoEvent[] {
-  const dailyEvents = listDates(demo.getDate(start), demo.getDate(end)).flatMap((date) => [
-    ...listWalkEvents(demo, date, end),
-  ]);
-  return [...listGroupEvents(demo), ...listSeasonEvents(demo), ...dailyEvents]
+  const dates = listDates(demo.getDate(start), demo.getDate(end));
+  return [
+    ...listGroupEvents(demo),
+    ...listSeasonEvents(demo),
+    createTrailEvent(demo),
+    ...dates.flatMap((date) => listWalkEvents(demo, date, end)),
+    ...dates.flatMap((date) => listFeedEvents(demo, date)),
+    ...dates.slice(-CHEER_DAY_COUNT).flatMap((date) => listCheerEvents(demo, date)),
+  ]
     .filter(({ instant }) => instant > start && instant <= end)
     .sort((first, second) => first.instant - second.instant);
 }

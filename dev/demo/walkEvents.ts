@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
-import { MINUTE_MS, type IsoDate } from '@wayfellow/core/dates';
+import { countDaysBetween, MINUTE_MS, type IsoDate } from '@wayfellow/core/dates';
 import { prepareDay } from '@wayfellow/core/evidence/prepareDay';
 import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
 import { toSubmission } from '@wayfellow/core/evidence/submission';
@@ -21,10 +21,18 @@ const DAILY_ROUTINE = [
 const START_SPREAD_HOURS = 2;
 const STEPS_PER_MINUTE = 108;
 const WATCH_TO_PHONE_RATIO = 1.03;
+const IMPROVEMENT_DAY_INDEX = 35;
+const IMPROVEMENT_RATIO = 1.6;
+
+function getAverageSteps(demo: DemoContext, walker: DemoWalker, date: IsoDate): number {
+  const hasImproved =
+    walker.isImproving && countDaysBetween(demo.firstDate, date) >= IMPROVEMENT_DAY_INDEX;
+  return walker.averageSteps * (hasImproved ? IMPROVEMENT_RATIO : 1);
+}
 
 function listWalks(demo: DemoContext, walker: DemoWalker, date: IsoDate): DemoWalk[] {
   const seed = `${walker.email} ${date}`;
-  const daySteps = walker.averageSteps * (0.55 + 0.9 * getSeededFraction(seed));
+  const daySteps = getAverageSteps(demo, walker, date) * (0.55 + 0.9 * getSeededFraction(seed));
   return DAILY_ROUTINE.map(({ earliestHour, share }) => {
     const delayHours = START_SPREAD_HOURS * getSeededFraction(`${seed} ${earliestHour}`);
     const start = demo.getInstant(date, earliestHour + delayHours);

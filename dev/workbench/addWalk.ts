@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@wayfellow/core/dates';
 import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
+import { formatSourceName } from '@/services/healthSourceName';
 import { devRoutes } from '../devRoutes';
 import { devApi } from '../phone/devApi';
 import { advanceDevClock, devClock } from '../phone/devClock';
@@ -18,9 +19,9 @@ export interface WalkPreset {
 const serialNumberState = defineDeviceState('serialNumber', '');
 
 /** Unique to this tab, because a source's newer record replaces what another tab has sent. */
-function getSourceName(device: 'Phone' | 'Watch'): string {
-  if (!serialNumberState.get()) serialNumberState.set(crypto.randomUUID().slice(0, 4));
-  return `Health · ${device} ${serialNumberState.get().toUpperCase()}`;
+function getSourceName(deviceName: 'Phone' | 'Watch'): string {
+  if (!serialNumberState.get()) serialNumberState.set(crypto.randomUUID());
+  return formatSourceName({ appName: 'Health', deviceName, identity: [serialNumberState.get()] });
 }
 
 export const WALK_PRESETS: WalkPreset[] = [

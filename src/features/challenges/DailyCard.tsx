@@ -1,6 +1,5 @@
 import type { Challenges } from '@wayfellow/core/contracts/scores';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
@@ -10,22 +9,23 @@ import { corner, space, usePalette } from '@/theme';
 import { DailySummary } from './DailySummary';
 import { openLiveSession } from './navigation';
 import { useChallengeText } from './useChallengeText';
+import { useLiveButtonLabel } from './useLiveButtonLabel';
 
 export function DailyCard({ challenges }: { challenges: Challenges }): ReactElement {
-  const { t } = useTranslation('challenges');
+  const liveButtonLabel = useLiveButtonLabel();
   const palette = usePalette();
   const { timeLeft } = useChallengeText(challenges.daily);
   return (
     <HeroCard>
       <DailySummary challenges={challenges} fact={{ icon: 'time', label: timeLeft }} />
       <Tappable
-        aria-label={t('startLive')}
+        aria-label={liveButtonLabel}
         onPress={openLiveSession}
         style={[styles.liveButton, { backgroundColor: palette.onAccent }]}
       >
         <Icon name="play" tone="accent" size={17} />
         <AppText variant="smallStrong" tone="accent" style={styles.liveLabel}>
-          {t('startLive')}
+          {liveButtonLabel}
         </AppText>
       </Tappable>
     </HeroCard>

@@ -30,7 +30,12 @@ export function RejectionNotice({ groupId, today }: RejectionNoticeProps): React
   const reason = t(`common:rejectReasons.${rejection.rejectReason}`);
   return (
     <Callout icon="information-circle" title={title} message={t('rejection.message', { reason })}>
-      <Button label={t('rejection.action')} isCompact onPress={() => openReceipt(groupId, date)} />
+      <Button
+        label={t('rejection.action')}
+        variant="tinted"
+        isCompact
+        onPress={() => openReceipt(groupId, date)}
+      />
     </Callout>
   );
 }

@@ -14,6 +14,7 @@ import { formatMetricValue } from '@/lib/format';
 import { space } from '@/theme';
 import { openLiveSession, openReceipt } from './navigation';
 import { useChallengeText } from './useChallengeText';
+import { useLiveButtonLabel } from './useLiveButtonLabel';
 
 /** The warm-up explanation, or the daily pace that reaches the target. */
 function WeeklyHint({ challenges }: { challenges: Challenges }): ReactElement | null {
@@ -37,6 +38,7 @@ export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactEle
   const { t } = useTranslation('challenges');
   const { weekly, date } = challenges;
   const text = useChallengeText(weekly);
+  const liveButtonLabel = useLiveButtonLabel();
   const metricTone = weekly.metric === 'steps' ? 'accent' : 'distance';
   const tone = weekly.status === 'completed' ? 'done' : metricTone;
 
@@ -71,7 +73,7 @@ export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactEle
       </Tappable>
       <WeeklyHint challenges={challenges} />
       <Button
-        label={t('startLive')}
+        label={liveButtonLabel}
         icon="play"
         variant="tinted"
         isCompact

@@ -21,6 +21,7 @@ export const challengesStrings = {
   warmUp:
     'You joined part-way through, so this week is a warm-up. Your first full week starts on Monday.',
   startLive: 'Start live session',
+  openLive: 'Open live session',
   openReceipt: "{{summary}} Open today's receipt",
   todayIn: 'Today · {{group}}',
   streak: '{{count}}-day streak',
@@ -29,7 +30,7 @@ export const challengesStrings = {
     receipt: "Today's receipt",
     receiptDetail: 'What counted, and why',
     progress: 'Your progress',
-    progressDetail: 'Your days, streaks and friends',
+    progressDetail: 'Days, streaks and friends',
   },
   points: {
     titleToday: "Today's points",

@@ -12,6 +12,7 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { openProgress } from '@/features/challenges/navigation';
+import { TogetherLinks } from '@/features/motivation/TogetherLinks';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';
 
@@ -35,6 +36,7 @@ export function BoardFooter({ group }: { group: Group }): ReactElement {
           onPress={() => openProgress(group.id)}
         />
       </MenuGroup>
+      <TogetherLinks groupId={group.id} />
       <AppText variant="note" tone="inkSoft" isCentered>
         {t('scoring', {
           daily: DAILY_CHALLENGE_POINTS,

@@ -13,15 +13,14 @@ interface BoardHeaderProps {
   rows: readonly LeaderboardRow[];
 }
 
-/** The podium of those who have points, or a note while nobody has any. */
+/** The podium of those who have points, or a note while nobody has any. A group of one has no podium. */
 export function BoardHeader({ period, rows }: BoardHeaderProps): ReactElement {
   const { t } = useTranslation('leaderboard');
   const scoringRows = rows.filter((row) => row.points > 0);
   return (
     <View style={{ paddingTop: space.x2, paddingBottom: space.x4 }}>
-      {scoringRows.length > 0 ? (
-        <Podium rows={scoringRows} />
-      ) : (
+      {scoringRows.length > 0 && rows.length > 1 && <Podium rows={scoringRows} />}
+      {scoringRows.length === 0 && (
         <Callout
           icon="sunny"
           tone="distance"

@@ -8,7 +8,7 @@ import { FrostedPanel } from '@/components/FrostedPanel';
 import { StandingRow } from '@/components/StandingRow';
 import { CheerButton } from '@/features/motivation/CheerButton';
 import { useAccount } from '@/lib/appContext';
-import { corner, GUTTER, MIN_TOUCH_SIZE, space } from '@/theme';
+import { GUTTER, MIN_TOUCH_SIZE, space } from '@/theme';
 import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
 
@@ -45,7 +45,7 @@ function BoardRow({ group, row }: { group: Group; row: LeaderboardRow }): ReactE
 /** The ranked list. The viewer's row is pinned to the bottom while it is scrolled out of view. */
 export function BoardList({ group, period, rows }: BoardListProps): ReactElement {
   const { userId } = useAccount();
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, space.x4);
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, space.x2);
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
   const viewerIndex = rows.findIndex((row) => row.userId === userId);
   const pinnedRow = visibleIndexes?.includes(viewerIndex) === false ? rows[viewerIndex] : undefined;
@@ -70,7 +70,7 @@ export function BoardList({ group, period, rows }: BoardListProps): ReactElement
         }}
       />
       {pinnedRow && (
-        <FrostedPanel style={[styles.pinnedRow, { bottom: bottomInset }]}>
+        <FrostedPanel style={[styles.pinnedRow, { paddingBottom: bottomInset }]}>
           <BoardRow group={group} row={pinnedRow} />
         </FrostedPanel>
       )}
@@ -81,5 +81,12 @@ export function BoardList({ group, period, rows }: BoardListProps): ReactElement
 const styles = StyleSheet.create({
   container: { flex: 1 },
   cheerSlot: { minWidth: MIN_TOUCH_SIZE },
-  pinnedRow: { position: 'absolute', left: GUTTER, right: GUTTER, borderRadius: corner.field },
+  pinnedRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.x2,
+  },
 });

@@ -66,6 +66,6 @@ export function LeaderboardTab({ group }: { group: Group }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toggle: { paddingHorizontal: GUTTER },
+  toggle: { alignSelf: 'center', width: 240 },
   emptyState: { flexGrow: 1, paddingHorizontal: GUTTER },
 });

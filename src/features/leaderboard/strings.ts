@@ -26,5 +26,5 @@ export const leaderboardStrings = {
   },
   scoring:
     '{{daily}} points for the daily challenge, {{weekly}} for the weekly one, and 1 for every {{steps}}, up to {{cap}} a day.',
-  progress: { label: 'Progress', detail: 'Your days, and how far everyone is today' },
+  progress: { label: 'Progress', detail: 'Days, streaks and friends' },
 } as const;

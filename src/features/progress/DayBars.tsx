@@ -10,7 +10,7 @@ import { CapsuleToggle } from '@/components/CapsuleToggle';
 import { Column, Row } from '@/components/Flex';
 import { Panel } from '@/components/Panel';
 import { useUser } from '@/lib/appContext';
-import { formatDate, formatDecimal, formatMetricValue } from '@/lib/format';
+import { formatCount, formatDate, formatDecimal, formatMetricValue } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 import { AxisLabel } from './AxisLabel';
 import { DayBar } from './DayBar';
@@ -38,7 +38,9 @@ function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined
   const { units } = useUser();
   const isSteps = day?.metric === 'steps';
   const amount = (day?.verifiedValue ?? 0) / (isSteps ? 1000 : getMetresPerDistanceUnit(units));
-  const value = formatDecimal(amount, amount < 10 ? 1 : 0);
+  // Rounded down, so that a day just short of its target does not read as reaching it.
+  const value =
+    amount < 10 ? formatDecimal(Math.floor(amount * 10) / 10, 1) : formatCount(Math.floor(amount));
   return (
     <Column fills align="center">
       <AxisLabel>{formatDate(date, 'weekday')}</AxisLabel>

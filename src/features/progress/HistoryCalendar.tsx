@@ -75,7 +75,7 @@ export function HistoryCalendar({ progress }: { progress: Progress }): ReactElem
 const styles = StyleSheet.create({
   weekLabels: { marginLeft: WEEKDAY_COLUMN_WIDTH + space.x1 },
   weekdays: { width: WEEKDAY_COLUMN_WIDTH },
-  cell: { width: '100%', aspectRatio: 1, borderRadius: 6 },
+  cell: { width: '100%', aspectRatio: 1, borderRadius: 5 },
   legend: { columnGap: space.x3 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -1,23 +1,21 @@
-import { useLocalSearchParams } from 'expo-router';
+import type { Group } from '@wayfellow/core/contracts/groups';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
-import { useGroup } from '@/features/groups/queries';
+import { GroupGuard } from '@/features/groups/GroupGuard';
 import { DayBars } from './DayBars';
 import { FriendsToday } from './FriendsToday';
 import { HistoryCalendar } from './HistoryCalendar';
 import { useProgress } from './queries';
 import { StreakHero } from './StreakHero';
 
-export function ProgressScreen(): ReactElement {
+function ProgressPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('progress');
-  const { groupId } = useLocalSearchParams<{ groupId: string }>();
-  const group = useGroup(groupId);
-  const query = useProgress(groupId);
+  const query = useProgress(group.id);
   return (
-    <Page title={t('title')} subtitle={group?.name}>
+    <Page title={t('title')} subtitle={group.name}>
       <QueryView query={query}>
         {(progress) => (
           <>
@@ -36,4 +34,8 @@ export function ProgressScreen(): ReactElement {
       </QueryView>
     </Page>
   );
+}
+
+export function ProgressScreen(): ReactElement {
+  return <GroupGuard>{(group) => <ProgressPage group={group} />}</GroupGuard>;
 }

@@ -8,7 +8,7 @@ import { HeroCard } from '@/components/HeroCard';
 import { Page } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
-import { useGroup } from '@/features/groups/queries';
+import { GroupGuard } from '@/features/groups/GroupGuard';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { DailyProgress } from '../DailyProgress';
 import { PointsPanel } from '../PointsPanel';
@@ -46,17 +46,20 @@ function DayReceipt({ groupId, date }: { groupId: string; date: IsoDate }): Reac
 /** What each device reported on one day, what counted, what was left out, and each point. */
 export function ReceiptScreen(): ReactElement {
   const { t } = useTranslation('challenges');
-  const { groupId, date } = useLocalSearchParams<{ groupId: string; date: string }>();
-  const group = useGroup(groupId);
+  const { date } = useLocalSearchParams<{ date: string }>();
   if (!dateSchema.safeParse(date).success) return <NotFoundScreen />;
   return (
-    <Page title={t('receipt.title')} subtitle={group?.name}>
-      <DayPager
-        date={date}
-        firstDate={group?.joinedDate ?? date}
-        onChange={(selectedDate) => router.setParams({ date: selectedDate })}
-      />
-      <DayReceipt groupId={groupId} date={date} />
-    </Page>
+    <GroupGuard>
+      {(group) => (
+        <Page title={t('receipt.title')} subtitle={group.name}>
+          <DayPager
+            date={date}
+            firstDate={group.joinedDate}
+            onChange={(selectedDate) => router.setParams({ date: selectedDate })}
+          />
+          <DayReceipt groupId={group.id} date={date} />
+        </Page>
+      )}
+    </GroupGuard>
   );
 }

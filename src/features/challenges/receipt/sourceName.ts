@@ -1,10 +1,11 @@
 import type { EvidenceSource } from '@wayfellow/core/contracts/evidence';
 import { parseDeviceSource } from '@wayfellow/core/evidence/deviceSource';
 import { t } from 'i18next';
+import { getSourceLabel } from '@/services/healthSourceName';
 
 export function getSourceName(record: { source: EvidenceSource; deviceSource: string }): string {
   if (record.source === 'live_session') return t('receipt.liveSessions', { ns: 'challenges' });
   const { sourceName, part } = parseDeviceSource(record.deviceSource);
-  if (part !== 'lump') return sourceName;
-  return t('receipt.lumpSource', { ns: 'challenges', name: sourceName });
+  const name = getSourceLabel(sourceName);
+  return part === 'lump' ? t('receipt.lumpSource', { ns: 'challenges', name }) : name;
 }

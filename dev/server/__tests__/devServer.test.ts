@@ -1,0 +1,112 @@
+import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sendRequest } from '../../../test/support/testUsers';
+import { DEMO_GROUP_ID } from '../../demo/demoContext';
+import { FIXED_SESSION, WALKERS } from '../../demo/people';
+import { createThrowawayDatabase, type ThrowawayDatabase } from '../postgresAdmin';
+import { startDevServer } from '../startDevServer';
+
+const APP_ORIGIN = 'http://localhost:8081';
+const GROUP_PATH = `/groups/${DEMO_GROUP_ID}`;
+
+// Building the demo data is slow, so the tests share one server. Those that change it come last.
+const printedLines: string[] = [];
+let systemTime = Date.parse('2026-04-01T13:00:00Z');
+let database: ThrowawayDatabase;
+let server: Awaited<ReturnType<typeof startDevServer>>;
+
+async function startServer() {
+  server = await startDevServer({
+    databaseUrl: database.url,
+    port: 0,
+    appOrigins: [APP_ORIGIN],
+    baseClock: { now: () => systemTime },
+    timeZone: 'Europe/Berlin',
+    printLine: (line) => printedLines.push(line),
+  });
+}
+
+function postDevRoute(path: string, body: object, headers: object = { origin: APP_ORIGIN }) {
+  return fetch(server.url + path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+}
+
+async function getAs(email: string, path: string) {
+  const { token } = await (await postDevRoute('/dev/sessions', { email })).json();
+  return (await sendRequest(server, 'GET', path, { token })).body;
+}
+
+async function getAnaHistory() {
+  const { today, days } = await getAs(WALKERS.ana.email, `${GROUP_PATH}/progress`);
+  const emptyDays = days.filter((day) => day.verifiedValue === 0);
+  return { today, dayCount: days.length, emptyDays };
+}
+
+beforeAll(async () => {
+  database = await createThrowawayDatabase();
+  await startServer();
+}, 240_000);
+
+afterAll(async () => {
+  await server.stop();
+  await database.drop();
+});
+
+test('the server accepts every request that builds the demo data', () => {
+  expect(printedLines).toEqual(['Building the demo data…']);
+});
+
+test('the demo group has verified steps for every day of six weeks, up to today', async () => {
+  expect(await getAnaHistory()).toEqual({ today: '2026-04-01', dayCount: 45, emptyDays: [] });
+});
+
+test('the demo group has a final and an active season of each type', async () => {
+  const { seasons } = await getAs(WALKERS.ana.email, `${GROUP_PATH}/seasons`);
+
+  expect(seasons.map(({ type, status, isFinal }) => [type, status, isFinal]).sort()).toEqual([
+    ['championship', 'active', false],
+    ['championship', 'ended', true],
+    ['weight_journey', 'active', false],
+    ['weight_journey', 'ended', true],
+  ]);
+});
+
+test("the demo group's invite is still valid", async () => {
+  const { groups } = await getAs(WALKERS.ana.email, '/groups');
+
+  const { inviteExpiresAt } = groups.find(({ id }) => id === DEMO_GROUP_ID);
+  expect(Date.parse(inviteExpiresAt)).toBeGreaterThan(systemTime);
+});
+
+test('the fixed token belongs to an adult with no groups', async () => {
+  const response = await sendRequest(server, 'GET', '/groups', { token: FIXED_SESSION.token });
+
+  expect(response.body).toEqual({ groups: [] });
+});
+
+test.each([{}, { origin: 'http://localhost:9999' }])(
+  'dev routes refuse a request with headers %o',
+  async (headers) => {
+    const response = await postDevRoute('/dev/sessions', { email: WALKERS.ana.email }, headers);
+
+    expect(response.status).toBe(403);
+  },
+);
+
+test('the clock does not move backwards', async () => {
+  expect((await postDevRoute('/dev/clock', { durationMs: -HOUR_MS })).status).toBe(422);
+});
+
+test('a restart keeps the clock offset and tops the demo data up to the new date', async () => {
+  await postDevRoute('/dev/clock', { durationMs: DAY_MS });
+  await server.stop();
+  systemTime += 3 * DAY_MS;
+
+  await startServer();
+
+  expect(await getAnaHistory()).toEqual({ today: '2026-04-05', dayCount: 49, emptyDays: [] });
+  expect(printedLines).toEqual(['Building the demo data…']);
+});

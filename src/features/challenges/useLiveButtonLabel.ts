@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { useLiveSessionState } from '@/features/liveSession/liveSessionContext';
+
+export function useLiveButtonLabel(): string {
+  const { t } = useTranslation('challenges');
+  const hasSession = useLiveSessionState((state) => state.session !== null);
+  return t(hasSession ? 'openLive' : 'startLive');
+}
