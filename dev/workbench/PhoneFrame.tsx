@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
+import { GradientFill } from '@/components/GradientFill';
 import { Icon } from '@/components/Icon';
 import { formatTime } from '@/lib/format';
 import { fixedColors, getGlow, space, usePalette } from '@/theme';
@@ -25,10 +26,10 @@ function StatusBar(): ReactElement {
 
 /** Opens the app at the window's own path, so that deep links work. */
 export function PhoneFrame(): ReactElement {
-  const [backgroundColor] = usePalette().pageWash;
+  const palette = usePalette();
   return (
     <Column justify="center" style={styles.container}>
-      <View style={[styles.bezel, { backgroundColor }]}>
+      <GradientFill colors={palette.pageWash} style={styles.bezel}>
         <StatusBar />
         <iframe
           ref={phoneFrameRef}
@@ -36,7 +37,8 @@ export function PhoneFrame(): ReactElement {
           src={location.pathname + location.search}
           style={{ flex: 1, width: SCREEN_WIDTH, border: 0 }}
         />
-      </View>
+        <View style={[styles.homeIndicator, { backgroundColor: palette.ink }]} />
+      </GradientFill>
     </Column>
   );
 }
@@ -47,10 +49,16 @@ const styles = StyleSheet.create({
     flex: 1,
     maxHeight: 864,
     borderWidth: 10,
-    borderRadius: 48,
+    borderRadius: 34,
     borderColor: fixedColors.black,
     boxShadow: getGlow(fixedColors.black),
-    overflow: 'hidden',
   },
-  statusBar: { height: 30, paddingHorizontal: space.x8, paddingTop: space.x1 },
+  statusBar: { height: 30, paddingHorizontal: space.x5, paddingTop: space.x1 },
+  homeIndicator: {
+    alignSelf: 'center',
+    width: 120,
+    height: 4,
+    borderRadius: 2,
+    marginVertical: space.x2,
+  },
 });
