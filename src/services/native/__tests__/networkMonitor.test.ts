@@ -1,17 +1,22 @@
 import { expect, test, vi } from 'vitest';
+import { test as serverTest } from '../../../../test/support/serverTest';
 import { createNetworkMonitor } from '../networkMonitor';
 
-function setUp() {
+function setUp(apiUrl = 'https://walk.example.com') {
   const netInfo = { configure: vi.fn(), addEventListener: vi.fn(), refresh: vi.fn() };
   const appState = { addEventListener: vi.fn() };
-  const monitor = createNetworkMonitor({ netInfo, appState, apiUrl: 'https://walk.example.com' });
+  const monitor = createNetworkMonitor({ netInfo, appState, apiUrl });
   return { monitor, netInfo, emitState: netInfo.addEventListener.mock.calls[0][0] };
 }
 
-test('reachability is probed at our own server', () => {
-  expect(setUp().netInfo.configure.mock.calls[0][0].reachabilityUrl).toBe(
-    'https://walk.example.com/health',
-  );
+serverTest("our server passes NetInfo's HEAD probe", async ({ server }) => {
+  const { reachabilityUrl, reachabilityTest } = setUp(server.url).netInfo.configure.mock
+    .calls[0][0];
+  expect(reachabilityUrl).toBe(`${server.url}/health`);
+
+  const response = await fetch(reachabilityUrl, { method: 'HEAD' });
+
+  expect(await reachabilityTest(response)).toBe(true);
 });
 
 test.each([
