@@ -15,10 +15,11 @@ export function HealthAccessBanner(): ReactElement | null {
   const { manageAccess, isPending } = useManageHealthAccess();
   const isLiveOnly = useLiveOnlyStore((state) => state.isLiveOnly);
   if (access === null || access === 'granted' || isLiveOnly !== false) return null;
+  const canConnect = access !== 'unavailable';
 
   function chooseLiveOnly(): void {
     useLiveOnlyStore.setState({ isLiveOnly: true });
-    if (access !== 'unavailable') showToast(t('liveOnlyToast'));
+    if (canConnect) showToast(t('liveOnlyToast'));
   }
 
   return (
@@ -27,7 +28,7 @@ export function HealthAccessBanner(): ReactElement | null {
       title={t(`banner.${access}.title`)}
       message={t(`banner.${access}.message`)}
     >
-      {access !== 'unavailable' && (
+      {canConnect && (
         <Button
           label={t(`banner.${access}.action`)}
           onPress={manageAccess}
@@ -38,7 +39,7 @@ export function HealthAccessBanner(): ReactElement | null {
       )}
       <Button
         label={t('liveOnly')}
-        variant="plain"
+        variant={canConnect ? 'plain' : 'filled'}
         onPress={chooseLiveOnly}
         style={BUTTON_STYLE}
         isCompact

@@ -18,8 +18,7 @@ export const healthStrings = {
     },
     denied: {
       title: 'Health access is off',
-      message:
-        "Wayfellow can't read your steps. Allow it in settings, or record each walk as a live session.",
+      message: 'Turn it on to count your everyday steps, or record each walk live.',
       action: 'Open settings',
     },
     possiblyDenied: {

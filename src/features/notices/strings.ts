@@ -1,13 +1,13 @@
 export const noticesStrings = {
   title: 'Notifications',
   kinds: {
-    verdict: { label: 'Results', detail: 'A walk checked, or a challenge completed' },
+    verdict: { label: 'Results', detail: 'Walks checked, targets reached' },
     challengeReminder: { label: 'Challenge reminders', detail: 'While there is time to finish' },
-    chat: { label: 'Messages', detail: 'Unread chat in groups you have not muted' },
+    chat: { label: 'Messages', detail: 'Unread chat, unless muted' },
     newSeason: { label: 'New seasons', detail: 'When a group sets one up' },
     weighInReminder: {
       label: 'Morning check-in',
-      detail: 'Monday, Wednesday and Friday during a journey. It never mentions weight.',
+      detail: 'Three times a week during a journey. Never mentions weight.',
     },
   },
   quietHours: 'Wayfellow stays quiet from {{start}} to {{end}}.',

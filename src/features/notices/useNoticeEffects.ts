@@ -9,10 +9,12 @@ import { useNoticePermission } from './useNoticePermission';
 import { useNotifier } from './useNotifier';
 import { buildVerdictAnnouncement } from './verdictAnnouncements';
 
+const TAB_PATHS = ['/', '/challenges', '/season'];
+
 function openNotice({ path, groupId }: Notice): void {
   if (groupId !== undefined) selectGroup(groupId);
   // From a screen above Home, navigating to a tab would push a second Home.
-  if (router.canDismiss()) router.dismissAll();
+  if (TAB_PATHS.includes(path) && router.canDismiss()) router.dismissAll();
   router.navigate(path);
 }
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useServices } from '@/lib/appContext';
+import { useServices, useUser } from '@/lib/appContext';
 import { showErrorToast } from '@/store/toastStore';
 import { useAreNoticesAllowed, useNoticePreferences, useNotifier } from './useNotifier';
 import { buildWeighInReminders, type ReminderJourney } from './weighInReminders';
@@ -11,6 +11,8 @@ import { buildWeighInReminders, type ReminderJourney } from './weighInReminders'
 export function useWeighInReminder(journeys: readonly ReminderJourney[] | undefined): void {
   const { clock } = useServices();
   const notifier = useNotifier();
+  // The schedule holds instants, which fall at night after a move to another zone.
+  const { timeZone } = useUser();
   const isAllowed = useAreNoticesAllowed();
   const isEnabled = useNoticePreferences().weighInReminder;
 
@@ -19,5 +21,5 @@ export function useWeighInReminder(journeys: readonly ReminderJourney[] | undefi
     notifier
       .replaceSchedule('weighInReminder', buildWeighInReminders(journeys, clock.now()))
       .catch(showErrorToast);
-  }, [clock, notifier, journeys, isAllowed, isEnabled]);
+  }, [clock, notifier, journeys, isAllowed, isEnabled, timeZone]);
 }

@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { palettes } from '../src/theme/palettes';
 
-// Draws every PNG in this directory from mark.svg: npx tsx assets/generateImages.mts
+// Draws every PNG in this directory from mark.svg: npx tsx assets/generateImages.ts
 
 interface ImageSpec {
   fileName: string;
@@ -30,7 +30,7 @@ const BACKGROUND_SHAPES = {
 };
 
 function resolveAssetPath(fileName: string): string {
-  return fileURLToPath(new URL(fileName, import.meta.url));
+  return join(__dirname, fileName);
 }
 
 function buildSvg(markSvg: string, { sizePx, markScale, background }: ImageSpec): string {
@@ -46,9 +46,9 @@ function buildSvg(markSvg: string, { sizePx, markScale, background }: ImageSpec)
     </svg>`;
 }
 
-const markSvg = await readFile(resolveAssetPath('mark.svg'), 'utf8');
+const markSvg = readFileSync(resolveAssetPath('mark.svg'), 'utf8');
 for (const spec of IMAGE_SPECS) {
-  await sharp(Buffer.from(buildSvg(spec.markScale > 0 ? markSvg : '', spec)))
+  void sharp(Buffer.from(buildSvg(spec.markScale > 0 ? markSvg : '', spec)))
     .png({ compressionLevel: 9, adaptiveFiltering: true })
     .toFile(resolveAssetPath(spec.fileName));
 }
