@@ -92,6 +92,23 @@ test('a tap that launches the app opens its screen above Home', async ({
   await expect(page.getByRole('tab', { name: 'Groups' })).toBeVisible();
 });
 
+test('a background sync reports unread chat, and a tap opens the feed', async ({
+  server,
+  user,
+  openApp,
+}) => {
+  const ben = await createUser(server, 'Ben');
+  const group = await createGroup(ben, [user], 'Family');
+  const page = await openApp({ user });
+  await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
+  await sendChat(ben, group.id, 'Park at six?');
+
+  await setDeviceState(page, 'backgroundSyncCount', 1);
+  await tapOnlyNotice(page, 'Family');
+
+  await expect(page.getByText('Park at six?')).toBeVisible();
+});
+
 test('the switch in Profile cancels and restores the reminders', async ({ user, openApp }) => {
   const page = await openApp({
     user,

@@ -9,10 +9,15 @@ export const SERVER_URL = 'https://walk.example.com';
 
 /** Runs Expo's CLI, which needs no platform SDK for these commands. */
 export function runExpo(args: string[], { cwd = PROJECT_ROOT, serverUrl = SERVER_URL } = {}) {
-  // Vitest sets NODE_ENV, and Expo would keep it instead of setting its own.
-  const { NODE_ENV, ...environment } = process.env;
   return promisify(execFile)(join(PROJECT_ROOT, 'node_modules/.bin/expo'), args, {
     cwd,
-    env: { ...environment, ...OFFLINE_EXPO_ENVIRONMENT, CI: '1', WAYFELLOW_SERVER_URL: serverUrl },
+    env: {
+      ...process.env,
+      ...OFFLINE_EXPO_ENVIRONMENT,
+      // Vitest sets NODE_ENV, and Expo would keep it instead of setting its own.
+      NODE_ENV: undefined,
+      CI: '1',
+      WAYFELLOW_SERVER_URL: serverUrl,
+    },
   });
 }
