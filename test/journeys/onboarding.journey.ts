@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { users } from '@wayfellow/server/modules/accounts/tables';
 import { checkScreen } from '../support/checkScreen';
-import { test } from '../support/journeyTest';
+import { bringToForeground, test } from '../support/journeyTest';
 import {
   enterBirthDate,
   enterSignInCode,
@@ -99,6 +100,21 @@ test('a mistyped birth date is named and blocks nobody', async ({ server, openAp
   await page.getByRole('button', { name: "Yes, I'm 36" }).click();
 
   await expect(page.getByText('This is not medical advice')).toBeVisible();
+});
+
+test('a blocked account returns to the age gate once it is reopened', async ({
+  server,
+  openApp,
+}) => {
+  const user = await signIn(server, 'ana@example.com');
+  await user.request('POST', '/me/birth-date', { birthDate: '2019-05-17', timeZone: 'UTC' });
+  const page = await openApp({ user });
+  await expect(page.getByText('this account is blocked')).toBeVisible();
+
+  await server.db.update(users).set({ status: 'active' });
+  await bringToForeground(page);
+
+  await expect(page.getByText('When were you born?')).toBeVisible();
 });
 
 test('signing out during sign-up returns to Welcome', async ({ server, openApp }) => {

@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
-import { MenuGroup, MenuLink } from '@/components/Menu';
-import { useAccount, useServices } from '@/lib/appContext';
+import { MenuGroup } from '@/components/Menu';
+import { WebPageLink } from '@/features/profile/WebPageLink';
+import { useAccount } from '@/lib/appContext';
 import { DisclaimerPoints } from './DisclaimerPoints';
-import { openLink } from './openLink';
 import { StepPage } from './StepPage';
 
 export function DisclaimerStep(): ReactElement {
   const { t } = useTranslation('onboarding');
   const { api, profile } = useAccount();
-  const { apiUrl } = useServices();
   const consent = useMutation({
     mutationFn: () => api.call(accountRoutes.acceptDisclaimer, { body: { accepted: true } }),
     onSuccess: (user) => profile.store.setState(user),
@@ -42,18 +41,8 @@ export function DisclaimerStep(): ReactElement {
     >
       <DisclaimerPoints />
       <MenuGroup>
-        <MenuLink
-          icon="people"
-          tone="distance"
-          label={t('disclaimer.rules')}
-          onPress={() => openLink(`${apiUrl}/rules`)}
-        />
-        <MenuLink
-          icon="lock-closed"
-          tone="private"
-          label={t('disclaimer.privacy')}
-          onPress={() => openLink(`${apiUrl}/privacy`)}
-        />
+        <WebPageLink page="rules" />
+        <WebPageLink page="privacy" />
       </MenuGroup>
     </StepPage>
   );

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { displayNameSchema, type Units } from '@wayfellow/core/contracts/accounts';
-import { getLocales } from 'expo-localization';
+import { displayNameSchema } from '@wayfellow/core/contracts/accounts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,15 +9,10 @@ import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { useAccount } from '@/lib/appContext';
 import { getErrorMessage } from '@/lib/errorMessage';
+import { getDefaultUnits } from './defaultUnits';
 import { StepPage } from './StepPage';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
-
-/** Both the US and the UK system measure distance in miles, which go with lb. */
-function getDefaultUnits(): Units {
-  const [{ measurementSystem }] = getLocales();
-  return measurementSystem === 'us' || measurementSystem === 'uk' ? 'lb' : 'kg';
-}
 
 export function NameStep(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);

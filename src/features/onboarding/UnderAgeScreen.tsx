@@ -1,3 +1,4 @@
+import { openURL } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -5,14 +6,21 @@ import { EmptyState } from '@/components/EmptyState';
 import { PageBody } from '@/components/Page';
 import { PageFrame } from '@/components/PageFrame';
 import { DeleteAccountSheet } from '@/features/profile/DeleteAccountSheet';
+import { useProfileEffects } from '@/features/profile/useProfileEffects';
 import { useClient, useUser } from '@/lib/appContext';
-import { openLink } from './openLink';
+import { showToast } from '@/store/toastStore';
 
 export function UnderAgeScreen(): ReactElement {
   const { t } = useTranslation('onboarding');
   const client = useClient();
   const { supportEmail } = useUser();
   const [isDeleting, setIsDeleting] = useState(false);
+  // A moderator can reopen the age gate.
+  useProfileEffects();
+
+  function openMailApp(): void {
+    openURL(`mailto:${supportEmail}`).catch(() => showToast(t('underAge.noMailApp'), true));
+  }
 
   return (
     <PageFrame>
@@ -23,11 +31,7 @@ export function UnderAgeScreen(): ReactElement {
           message={t('underAge.message', { email: supportEmail })}
         >
           <Button label={t('signOut')} onPress={() => client.signOut()} />
-          <Button
-            label={t('underAge.contact')}
-            variant="tinted"
-            onPress={() => openLink(`mailto:${supportEmail}`)}
-          />
+          <Button label={t('underAge.contact')} variant="tinted" onPress={openMailApp} />
           <Button
             label={t('underAge.deleteAccount')}
             variant="plain"

@@ -1,7 +1,6 @@
 export const onboardingStrings = {
   stepProgress: 'Step {{number}} of {{total}}',
   signOut: 'Sign out',
-  linkFailed: "Your phone couldn't open that link.",
   welcome: {
     tagline: 'Walk together.\nWeigh in private.',
     pitch:
@@ -46,6 +45,7 @@ export const onboardingStrings = {
     message:
       "You need to be 18 or over, so this account is blocked. We haven't kept your birth date. If it was a typo, write to {{email}}.",
     contact: 'Contact us',
+    noMailApp: 'This phone has no mail app set up.',
     deleteAccount: 'Delete account',
   },
   disclaimer: {
@@ -57,8 +57,6 @@ export const onboardingStrings = {
     conductTitle: 'Be kind',
     conduct:
       "No harassment, spam or explicit content, and no remarks about anyone's body. You can report or block any member.",
-    rules: 'Community rules',
-    privacy: 'Privacy policy',
     consent: 'By continuing, you accept this disclaimer and the community rules.',
     accept: 'Accept and continue',
   },

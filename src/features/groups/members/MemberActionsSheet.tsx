@@ -1,13 +1,13 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
 import { BlockSheet } from '@/features/safety/BlockSheet';
+import { useSetBlocked } from '@/features/safety/queries';
 import { ReportSheet } from '@/features/safety/ReportSheet';
-import { showToast } from '@/store/toastStore';
+import { showErrorToast, showToast } from '@/store/toastStore';
 import { useGroupActions } from '../useGroupActions';
 import { TransferSheet } from './TransferSheet';
 
@@ -29,13 +29,17 @@ export function MemberActionsSheet({
 }: MemberActionsSheetProps): ReactElement {
   const { t } = useTranslation('groups');
   const { removeMember } = useGroupActions();
+  const setBlocked = useSetBlocked();
   const [action, setAction] = useState<MemberAction | null>(null);
   const { userId, displayName: name } = member;
   const isOwner = group.role === 'owner';
 
-  function openBlockList(): void {
+  function unblockMember(): void {
     onClose();
-    router.navigate('/blocked');
+    setBlocked(userId, false).then(
+      () => showToast(t('members.unblocked', { name })),
+      showErrorToast,
+    );
   }
 
   if (action === 'transfer') {
@@ -76,7 +80,7 @@ export function MemberActionsSheet({
         )}
         <MenuLink icon="flag" label={t('members.report')} onPress={() => setAction('report')} />
         {isBlocked ? (
-          <MenuLink icon="ban" label={t('members.manageBlocks')} onPress={openBlockList} />
+          <MenuLink icon="ban" label={t('members.unblock')} onPress={unblockMember} />
         ) : (
           <MenuLink icon="ban" label={t('members.block')} onPress={() => setAction('block')} />
         )}

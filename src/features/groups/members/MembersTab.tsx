@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { PageBody } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
+import { useBlocks } from '@/features/safety/queries';
 import { useAccount } from '@/lib/appContext';
 import { RegenerateInviteRow } from '../invite/RegenerateInviteRow';
 import { useMembers } from '../queries';
@@ -17,7 +18,7 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('groups');
   const { userId: viewerId } = useAccount();
   const membersQuery = useMembers(group.id);
-  const blockedUsers: { userId: string }[] = [];
+  const blockedUsers = useBlocks().data ?? [];
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
 
   function isBlocked(member: Member): boolean {
