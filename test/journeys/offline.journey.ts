@@ -42,7 +42,7 @@ test('acceptance 10: a message sent offline is pending, then delivered', async (
   await sendChat(ben, group.id, 'Hello?');
 
   await expect(page.getByText('Pending')).toBeVisible();
-  await expect(page.getByText('Last updated')).toBeVisible();
+  await expect(page.getByText('Last updated').filter({ visible: true })).toBeVisible();
   expect(await listBodies(ben, group.id)).not.toContain('No signal up here');
   await checkScreen(page, 'feed-offline');
 
@@ -79,7 +79,7 @@ test('acceptance 10: pending messages survive a restart without the server', asy
   await page.reload();
 
   await expect(getSentMessage(page, 'How is the ridge?')).toBeVisible();
-  await expect(page.getByText('Last updated')).toBeVisible();
+  await expect(page.getByText('Last updated').filter({ visible: true })).toBeVisible();
   await expect(page.getByText('Pending')).toHaveCount(2);
   await checkScreen(page, 'feed-unreachable');
 

@@ -4,14 +4,20 @@ import { WebSocket } from 'ws';
 import type { TestUser } from './testUsers';
 import { waitUntil } from './waitUntil';
 
+/** Sends the token in the handshake's header, as a phone does. */
+export function openNodeSocket(url: string, token: string) {
+  const socket = new WebSocket(url, { headers: { authorization: `Bearer ${token}` } });
+  return socket as WebSocket & globalThis.WebSocket;
+}
+
 /** A plain socket that records its frames. With `groupId`, it resolves once that room is joined. */
 export async function openTestSocket(
   user: TestUser,
   groupId?: string,
   serverUrl = user.server.url,
 ) {
-  const headers = { authorization: `Bearer ${(await user.getTokens()).token}` };
-  const socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/ws`, { headers });
+  const { token } = await user.getTokens();
+  const socket = openNodeSocket(`${serverUrl.replace('http', 'ws')}/ws`, token);
   const frames: SocketFrame[] = [];
   socket.on('message', (payload) => frames.push(JSON.parse(payload.toString())));
   const closeCode = new Promise<number>((resolve) => socket.on('close', resolve));

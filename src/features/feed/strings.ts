@@ -11,7 +11,7 @@ export const feedStrings = {
   unread_other: '{{count}} unread messages',
   empty: {
     title: 'Start the conversation',
-    message: 'Only this group sees what you write here.',
+    message: 'Say hello, share a photo or plan the next walk.',
     openers: {
       hello: 'Hello, everyone! 👋',
       walk: "Who's up for a walk today?",

@@ -1,21 +1,12 @@
-import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useGroups } from '@/features/groups/queries';
 import { useAccount } from '@/lib/appContext';
 import { getGroupKey, getScoresKey, GROUP_LIST_KEY } from '@/lib/queryKeys';
+import { refreshQueries } from '@/lib/refreshQueries';
 
 const ALL_QUERIES_KEY: QueryKey = [];
-
-/**
- * A request in flight may predate the event, so another follows it. Cancelling it instead would
- * let a stream of events starve a slow connection.
- */
-async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  const options = { cancelRefetch: false };
-  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
-  await queryClient.invalidateQueries({ queryKey }, options);
-}
 
 /** Keeps the socket in each group's room, and refetches what its events outdate. */
 export function useRealtimeEffects(): void {

@@ -9,18 +9,20 @@ import { formatDate } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 
 export function Divider({
-  label,
-  isAccented,
+  dayLabel,
+  isUnread,
 }: {
-  label: string;
-  isAccented?: boolean;
+  dayLabel?: string;
+  isUnread: boolean;
 }): ReactElement {
+  const { t } = useTranslation('feed');
+  const label = [dayLabel, isUnread && t('unreadDivider')].filter(Boolean).join(' · ');
   const palette = usePalette();
-  const lineStyle = [styles.line, { backgroundColor: isAccented ? palette.accent : palette.edge }];
+  const lineStyle = [styles.line, { backgroundColor: isUnread ? palette.accent : palette.edge }];
   return (
     <Row gap={space.x3} style={styles.divider}>
       <View style={lineStyle} />
-      <AppText variant="tiny" tone={isAccented ? 'accent' : 'inkSoft'} role="heading">
+      <AppText variant="tiny" tone={isUnread ? 'accent' : 'inkSoft'} role="heading">
         {label}
       </AppText>
       <View style={lineStyle} />
@@ -28,13 +30,13 @@ export function Divider({
   );
 }
 
-export function DayDivider({ date }: { date: IsoDate }): ReactElement {
+export function DayDivider({ date, isUnread }: { date: IsoDate; isUnread: boolean }): ReactElement {
   const { t } = useTranslation('feed');
   const today = useLocalDate();
-  if (date === today) return <Divider label={t('today')} />;
-  if (date === addDays(today, -1)) return <Divider label={t('yesterday')} />;
+  const relativeLabels = { [today]: t('today'), [addDays(today, -1)]: t('yesterday') };
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return <Divider label={formatDate(date, isThisYear ? 'long' : 'withYear')} />;
+  const dayLabel = relativeLabels[date] ?? formatDate(date, isThisYear ? 'long' : 'withYear');
+  return <Divider dayLabel={dayLabel} isUnread={isUnread} />;
 }
 
 const styles = StyleSheet.create({

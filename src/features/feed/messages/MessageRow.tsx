@@ -74,12 +74,11 @@ function VisibleMessage(props: MessageRowProps): ReactElement {
 
 /** Dividers belong to the row below them, so that loading history never moves a list item. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
-  const { t } = useTranslation('feed');
   const { message, startsDay, isFirstUnread } = props;
   return (
     <View style={styles.row}>
-      {startsDay && <DayDivider date={toLocalDate(message.createdAt)} />}
-      {isFirstUnread && <Divider label={t('unreadDivider')} isAccented />}
+      {startsDay && <DayDivider date={toLocalDate(message.createdAt)} isUnread={isFirstUnread} />}
+      {!startsDay && isFirstUnread && <Divider isUnread />}
       {message.hidden ? <HiddenNotice /> : <VisibleMessage {...props} />}
     </View>
   );

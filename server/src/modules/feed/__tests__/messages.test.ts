@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
-import sharp from 'sharp';
 import { expect } from 'vitest';
 import { test } from '../../../../../test/support/feedTest';
 import { createGroup } from '../../../../../test/support/testGroups';
+import { uploadImage } from '../../../../../test/support/testImages';
 import {
   listBodies,
   listMessages,
@@ -12,18 +12,6 @@ import {
 } from '../../../../../test/support/testMessages';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { createUser, type TestUser } from '../../../../../test/support/testUsers';
-
-async function uploadImage(user: TestUser, groupId: string) {
-  const imageId = randomUUID();
-  const create = { width: 300, height: 200, channels: 3, background: 'green' } as const;
-  await user.api.sendRequest({
-    method: 'PUT',
-    url: `/groups/${groupId}/images/${imageId}`,
-    headers: { 'Content-Type': 'image/jpeg' },
-    data: await sharp({ create }).jpeg().toBuffer(),
-  });
-  return imageId;
-}
 
 function sendPost(user: TestUser, groupId: string, imageId: string, id: string = randomUUID()) {
   const body = { id, kind: 'post', body: 'The view', imageId } as const;
@@ -166,7 +154,7 @@ test('a deleted message leaves history and reaches since without content', async
 });
 
 test('repeating a photo post returns the first result', async ({ ana, group }) => {
-  const imageId = await uploadImage(ana, group.id);
+  const { id: imageId } = await uploadImage(ana, group.id);
   const post = await sendPost(ana, group.id, imageId);
 
   expect(post).toMatchObject({ imageUrl: `/images/${imageId}`, imageAspectRatio: 1.5 });
@@ -178,14 +166,14 @@ test("a post with another member's upload is refused and not stored", async ({
   ben,
   group,
 }) => {
-  const imageId = await uploadImage(ana, group.id);
+  const { id: imageId } = await uploadImage(ana, group.id);
 
   await expect(sendPost(ben, group.id, imageId)).rejects.toMatchObject({ status: 422 });
   expect(await listBodies(ana, group.id)).toEqual([]);
 });
 
 test('deleting a post deletes its photo', async ({ ana, group }) => {
-  const post = await sendPost(ana, group.id, await uploadImage(ana, group.id));
+  const post = await sendPost(ana, group.id, (await uploadImage(ana, group.id)).id);
 
   await ana.call(feedRoutes.deleteMessage, { params: { id: post.id } });
 

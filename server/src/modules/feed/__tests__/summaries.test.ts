@@ -17,7 +17,14 @@ function updatePreferences(
   return user.call(feedRoutes.updateFeedPreferences, { params: { id }, body });
 }
 
-test('own, deleted and blocked messages are not unread', async ({ ana, ben, cleo, group }) => {
+test('own, deleted and blocked messages are not unread', async ({
+  server,
+  ana,
+  ben,
+  cleo,
+  group,
+}) => {
+  server.clock.setTime(server.clock.now() + 1000);
   const unread = await sendChat(ana, group.id, 'Unread');
   await ana.request('DELETE', `/messages/${(await sendChat(ana, group.id, 'Deleted')).id}`);
   await sendChat(ben, group.id, 'Own');

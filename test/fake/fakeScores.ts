@@ -1,0 +1,173 @@
+import { findChallengeTarget, type ChallengePeriod } from '@wayfellow/core/challenges';
+import { sumBy } from '@wayfellow/core/collections';
+import { evidenceRoutes, type Evidence } from '@wayfellow/core/contracts/evidence';
+import { scoreRoutes, type Challenge } from '@wayfellow/core/contracts/scores';
+import { DAY_MS, getWeekEnd, getWeekStart, listDates, toIsoInstant } from '@wayfellow/core/dates';
+import {
+  calculateVerifiedTotals,
+  getSpan,
+  type VerifiedRecord,
+} from '@wayfellow/core/evidence/currentSamples';
+import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
+import { toDayWindow } from '@wayfellow/core/evidence/submission';
+import { findRejectReason } from '@wayfellow/core/evidence/verification';
+import {
+  calculateDayPoints,
+  getChallengeStatus,
+  getMetricValue,
+  scoreWeek,
+} from '@wayfellow/core/points';
+import { rankByPoints } from '@wayfellow/core/ranking';
+import { calculateStreak } from '@wayfellow/core/streaks';
+import { getNextPeriodStart, getPeriodStart } from '@wayfellow/core/targetSchedule';
+import type { FakeEmitter } from './fakeEmitter';
+import { refuseRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
+
+function toOpenDay(date: string) {
+  const start = Date.parse(date);
+  return { date, start: toIsoInstant(start), end: toIsoInstant(start + DAY_MS) };
+}
+
+/** Evidence is judged as it arrives, and only the current week is scored. */
+export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter: FakeEmitter) {
+  const records = new Map<string, Evidence & VerifiedRecord & { userId: string }>();
+
+  function listVerifiedRecords(userId: string, date: string) {
+    return [...records.values()].filter(
+      (record) => record.userId === userId && record.date === date && !record.rejectReason,
+    );
+  }
+
+  function listScoredDates(group: FakeGroup, userId: string) {
+    const joinedAt = group.joinedAtByUserId.get(userId);
+    const weekDates = listDates(getWeekStart(state.getToday()), state.getToday());
+    return joinedAt ? weekDates.filter((date) => date >= joinedAt.slice(0, 10)) : [];
+  }
+
+  function listOpenDates(userId: string) {
+    const dates = [...state.groups.values()].flatMap((group) => listScoredDates(group, userId));
+    return [...new Set(dates)].sort();
+  }
+
+  function scoreMember(group: FakeGroup, userId: string, firstDate: string) {
+    const days = listScoredDates(group, userId).map((date) => {
+      const totals = calculateVerifiedTotals(listVerifiedRecords(userId, date));
+      return { date, totals, onTimeTotals: totals };
+    });
+    const scores = scoreWeek(days, group.rules);
+    const completedDates = scores.filter((score) => score.completesDaily).map(({ date }) => date);
+    return {
+      scores: scores.filter(({ date }) => date >= firstDate),
+      streak: calculateStreak(completedDates),
+    };
+  }
+
+  function getChallenge(group: FakeGroup, userId: string, period: ChallengePeriod): Challenge {
+    const startDate = getPeriodStart(period, state.getToday());
+    const { metric, target } = findChallengeTarget(group.rules, period, startDate);
+    const { scores } = scoreMember(group, userId, startDate);
+    const verifiedValue = sumBy(scores, (score) => getMetricValue(score, metric));
+    return {
+      id: group.id,
+      groupId: group.id,
+      period,
+      metric,
+      target,
+      startsAt: toOpenDay(startDate).start,
+      endsAt: toOpenDay(getNextPeriodStart(period, startDate)).start,
+      verifiedValue,
+      status: getChallengeStatus(verifiedValue >= target, false),
+      completedAt: verifiedValue >= target ? state.getNow() : null,
+      isWarmUp: scores[0]?.date !== startDate,
+    };
+  }
+
+  function rankMembers(group: FakeGroup, firstDate: string) {
+    const rows = [...group.joinedAtByUserId.keys()].map((userId) => {
+      const { scores, streak } = scoreMember(group, userId, firstDate);
+      const { displayName } = state.users.get(userId)!;
+      return {
+        userId,
+        displayName,
+        points: sumBy(scores, (score) => score.points),
+        streak: streak.current,
+      };
+    });
+    return rankByPoints(rows);
+  }
+
+  addRoute(evidenceRoutes.listOpenDays, ({ viewer }) => ({
+    days: listOpenDates(viewer.id).map(toOpenDay),
+  }));
+  addRoute(evidenceRoutes.submitEvidence, ({ viewer, body }) => {
+    const { id, source, date } = body;
+    const samples = body.samples.map((sample) => ({
+      ...sample,
+      start: Date.parse(sample.start),
+      end: Date.parse(sample.end),
+    }));
+    const rejectReason = findRejectReason(
+      { source, samples, submittedAt: state.clock.now() },
+      {
+        day: toDayWindow(toOpenDay(date)),
+        weekEnd: Date.parse(getWeekEnd(date)) + DAY_MS,
+        isCoveredByChallenge: listOpenDates(viewer.id).includes(date),
+        verifiedRecords: listVerifiedRecords(viewer.id, date).filter((record) => record.id !== id),
+      },
+    );
+    const verdict = rejectReason ? 'rejected' : 'verified';
+    const evidence: Evidence = {
+      id,
+      source,
+      date,
+      ...sumSamples(samples),
+      submittedAt: state.getNow(),
+      verdict,
+      rejectReason,
+    };
+    const { deviceSource } = samples[0]!;
+    records.set(id, {
+      ...evidence,
+      userId: viewer.id,
+      deviceSource,
+      samples,
+      span: getSpan(samples),
+    });
+
+    emitter.sendToUser(viewer.id, { type: 'verdict.ready', data: evidence });
+    for (const { id: groupId, joinedAtByUserId } of state.groups.values()) {
+      if (rejectReason || !joinedAtByUserId.has(viewer.id)) continue;
+      emitter.sendToRoom(groupId, () => ({ type: 'leaderboard.changed', data: { groupId } }));
+    }
+    return { id, verdict: 'pending' };
+  });
+  addRoute(evidenceRoutes.getEvidence, ({ viewer, params }) => {
+    const record = records.get(params.id);
+    return record?.userId === viewer.id ? record : refuseRequest(404, 'not_found');
+  });
+
+  addRoute(scoreRoutes.getChallenges, ({ viewer, params }) => {
+    const group = state.getGroup(params.id, viewer);
+    const { scores, streak } = scoreMember(group, viewer.id, state.getToday());
+    return {
+      ...scores[0]!,
+      points: calculateDayPoints(scores[0]!),
+      daily: getChallenge(group, viewer.id, 'daily'),
+      weekly: getChallenge(group, viewer.id, 'weekly'),
+      streak,
+    };
+  });
+  addRoute(scoreRoutes.getLeaderboard, ({ viewer, params, query }) => {
+    const group = state.getGroup(params.id, viewer);
+    const today = state.getToday();
+    const championship = [...state.seasons.values()].find(
+      (season) => season.groupId === group.id && season.type === 'championship',
+    );
+    const firstDate = { today, week: getWeekStart(today), season: championship?.startDate }[
+      query.period
+    ];
+    return { rows: firstDate ? rankMembers(group, firstDate) : [] };
+  });
+
+  return { rankMembers };
+}

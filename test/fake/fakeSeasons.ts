@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@wayfellow/core/contracts/accounts';
+import { seasonRoutes, type Season, type Standing } from '@wayfellow/core/contracts/seasons';
+import { weightRoutes, type Goal, type WeighIn } from '@wayfellow/core/contracts/weight';
+import { rankByPoints } from '@wayfellow/core/ranking';
+import {
+  findFreeStartDate,
+  getFinalizationTime,
+  getSeasonStatus,
+  getWeekEndDate,
+} from '@wayfellow/core/seasons';
+import { toGrams } from '@wayfellow/core/weight/grams';
+import { scoreJourney } from '@wayfellow/core/weight/journeyScore';
+import { refuseRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
+
+interface FakeJourney {
+  seasonId: string;
+  user: User;
+  goal: Goal;
+  weighIns: WeighIn[];
+}
+
+export function addSeasonRoutes(
+  addRoute: AddFakeRoute,
+  state: FakeState,
+  rankMembers: (group: FakeGroup, firstDate: string) => Standing[],
+) {
+  const journeysByKey = new Map<string, FakeJourney>();
+
+  function getSeason(seasonId: string, viewer: User): Season {
+    const season = state.seasons.get(seasonId) ?? refuseRequest(404, 'not_found');
+    state.getGroup(season.groupId, viewer);
+    const isFinal = state.clock.now() >= getFinalizationTime(season.endDate);
+    return { ...season, status: getSeasonStatus(season, state.getToday()), isFinal };
+  }
+
+  function listSeasons(groupId: string, viewer: User) {
+    const group = state.getGroup(groupId, viewer);
+    const seasons = [...state.seasons.values()].filter((season) => season.groupId === group.id);
+    return seasons.map(({ id }) => getSeason(id, viewer));
+  }
+
+  function rankJourneys(season: Season) {
+    const rows = [...journeysByKey.values()]
+      .filter(({ seasonId, goal }) => seasonId === season.id && goal.isRanked)
+      .map(({ user, goal, weighIns }) => {
+        const facts = {
+          ...season,
+          ...goal,
+          startGrams: toGrams(goal.startKg, 'kg'),
+          goalGrams: toGrams(goal.goalKg, 'kg'),
+          weighIns: weighIns.map((weighIn) => ({ ...weighIn, grams: toGrams(weighIn.kg, 'kg') })),
+        };
+        const points = scoreJourney(facts, state.getToday()).total;
+        return { userId: user.id, displayName: user.displayName, points };
+      });
+    return rankByPoints(rows);
+  }
+
+  addRoute(seasonRoutes.listSeasons, ({ viewer, params }) => ({
+    seasons: listSeasons(params.id, viewer),
+  }));
+  addRoute(seasonRoutes.createSeason, ({ viewer, params, body }) => {
+    const { id = randomUUID(), startDate, weeks } = body;
+    const sameType = listSeasons(params.id, viewer).filter(({ type }) => type === body.type);
+    if (findFreeStartDate(sameType, startDate, weeks) !== startDate) refuseRequest(409, 'conflict');
+    const endDate = getWeekEndDate(startDate, weeks);
+    state.seasons.set(id, { ...body, id, groupId: params.id, endDate, createdAt: state.getNow() });
+    return getSeason(id, viewer);
+  });
+  addRoute(seasonRoutes.getStandings, ({ viewer, params }) => {
+    const season = getSeason(params.id, viewer);
+    if (season.type === 'weight_journey') return { season, rows: rankJourneys(season) };
+    return { season, rows: rankMembers(state.getGroup(season.groupId, viewer), season.startDate) };
+  });
+
+  addRoute(weightRoutes.setGoal, ({ viewer, params, body }) => {
+    const seasonId = getSeason(params.id, viewer).id;
+    const goal = {
+      isRanked: true,
+      ...body,
+      joinedDate: state.getToday(),
+      firstWeighInDate: null,
+      forfeitedWeeks: [],
+    };
+    const weighIns = journeysByKey.get(viewer.id + seasonId)?.weighIns ?? [];
+    journeysByKey.set(viewer.id + seasonId, { seasonId, user: viewer, goal, weighIns });
+    return goal;
+  });
+  addRoute(weightRoutes.saveWeighIn, ({ viewer, params: { id, date }, body }) => {
+    const journey = journeysByKey.get(viewer.id + id) ?? refuseRequest(404, 'not_found');
+    const weighIn = { date, kg: body.kg, isScored: true };
+    journey.weighIns = [...journey.weighIns.filter((other) => other.date !== date), weighIn];
+    return weighIn;
+  });
+  addRoute(weightRoutes.listWeighIns, ({ viewer, params, query: { userId = viewer.id } }) => {
+    const journey = userId === viewer.id ? journeysByKey.get(userId + params.id) : undefined;
+    return { weighIns: journey?.weighIns ?? [] };
+  });
+}

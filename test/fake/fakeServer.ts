@@ -1,0 +1,83 @@
+import type { RouteContract } from '@wayfellow/core/contracts/route';
+import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { createMovableClock } from '../../dev/server/movableClock';
+import { RequestError } from '../../src/client/requestError';
+import { addAccountRoutes, FAKE_SIGN_IN_CODE } from './fakeAccounts';
+import { createFakeEmitter } from './fakeEmitter';
+import { addFeedRoutes } from './fakeFeed';
+import { addGroupRoutes } from './fakeGroups';
+import { addScoreRoutes } from './fakeScores';
+import { addSeasonRoutes } from './fakeSeasons';
+import { createFakeState, refuseRequest, type AddFakeRoute } from './fakeState';
+
+export type FakeServer = ReturnType<typeof createFakeServer>;
+
+function parseInput(schema: RouteContract['body'], input: unknown) {
+  const result = schema?.safeParse(input);
+  if (result?.error) refuseRequest(422, 'invalid', result.error.issues[0]!.message);
+  return result?.data;
+}
+
+/** The API's main calls in memory. Shapes come from the contracts and rules from core. */
+export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
+  const clock = createMovableClock({ now: () => Date.parse(startTime) });
+  const state = createFakeState(clock);
+  const emitter = createFakeEmitter(state);
+  const bindings: { route: RouteContract; pattern: RegExp; handle(request: never): unknown }[] = [];
+
+  const addRoute: AddFakeRoute = (route, handle) => {
+    const pattern = new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
+    bindings.push({ route, pattern, handle });
+  };
+  addAccountRoutes(addRoute, state);
+  addGroupRoutes(addRoute, state, emitter);
+  const { rankMembers } = addScoreRoutes(addRoute, state, emitter);
+  addSeasonRoutes(addRoute, state, rankMembers);
+  addFeedRoutes(addRoute, state, emitter);
+
+  function handleRequest({ method, url = '', headers, ...config }: InternalAxiosRequestConfig) {
+    const { route, pattern, handle } =
+      bindings.find(
+        (binding) => binding.route.method === method!.toUpperCase() && binding.pattern.test(url),
+      ) ?? refuseRequest(404, 'not_found');
+    const token = String(headers.Authorization).replace('Bearer ', '');
+    const viewer = state.users.get(state.userIdByToken.get(token) ?? '');
+    const params = { ...pattern.exec(url)!.groups };
+    if (route.access !== 'public' && !viewer) refuseRequest(401, 'unauthorized');
+    if (
+      route.access === 'groupOwner' &&
+      state.getGroup(params.id!, viewer!).ownerId !== viewer!.id
+    ) {
+      refuseRequest(403, 'owner_only');
+    }
+    const response = handle({
+      viewer,
+      params: parseInput(route.params, params),
+      query: parseInput(route.query, config.params ?? {}),
+      body: parseInput(route.body, config.data && JSON.parse(config.data)),
+    } as never);
+    return route.response?.parse(response);
+  }
+
+  const httpAdapter: AxiosAdapter = async (config) => {
+    const response = { config, headers: {}, statusText: '' };
+    try {
+      return { ...response, status: 200, data: handleRequest(config) };
+    } catch (error) {
+      if (!(error instanceof RequestError)) throw error;
+      const { status, code, message } = error;
+      const refusal = { ...response, status: status!, data: { error: { code, message } } };
+      throw new AxiosError(message, code, config, null, refusal);
+    }
+  };
+
+  return {
+    url: 'http://localhost',
+    clock,
+    state,
+    emitter,
+    httpAdapter,
+    openSocket: emitter.openSocket,
+    mailbox: { getLatestCode: () => FAKE_SIGN_IN_CODE },
+  };
+}
