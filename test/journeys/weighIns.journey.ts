@@ -77,7 +77,7 @@ test('correcting a closed week warns first that it will not score', async ({ ser
   await page.getByRole('button', { name: 'Show all 9' }).click();
 
   await getWeighInRow(page, /12 Mar 81.8 kg/).click();
-  await expect(page.getByText('This week closed over 48 hours ago')).toBeVisible();
+  await expect(page.getByText('This week ended over 48 hours ago')).toBeVisible();
   await checkScreen(page, 'weigh-in-closed-week');
   await submitWeight(page, '81');
 

@@ -9,6 +9,7 @@ interface JsonSchema {
   default?: unknown;
   minimum?: number;
   anyOf?: JsonSchema[];
+  oneOf?: JsonSchema[];
   items?: JsonSchema;
   properties?: Record<string, JsonSchema>;
   required?: string[];
@@ -47,6 +48,8 @@ export interface RequestExamples {
   valuesByName: Record<string, unknown>;
   /** Values that take precedence within one operation, by its name. */
   valuesByOperation: Record<string, Record<string, unknown>>;
+  /** JPEG bodies, by the name of the operation. */
+  uploadsByOperation: Record<string, Buffer>;
 }
 
 export interface ApiRequest {
@@ -75,7 +78,8 @@ function buildValue(name: string, schema: JsonSchema, examples: RequestExamples)
   if (name in examples.valuesByName) return examples.valuesByName[name];
   if (schema.default !== undefined) return schema.default;
   if (schema.enum) return schema.enum[0];
-  if (schema.anyOf) return buildValue(name, schema.anyOf[0]!, examples);
+  const [firstAlternative] = schema.anyOf ?? schema.oneOf ?? [];
+  if (firstAlternative) return buildValue(name, firstAlternative, examples);
   if (schema.items) return [buildValue(name, schema.items, examples)];
   if (schema.format === 'uuid') return randomUUID();
   if (schema.format === 'date') return toUtcDate(examples.now);
@@ -128,6 +132,21 @@ export function buildRequests(
   return urls.map((url) => ({
     method,
     url,
-    body: bodySchema && buildValue('', bodySchema, examples),
+    body: bodySchema ? buildValue('', bodySchema, examples) : examples.uploadsByOperation[name],
   }));
+}
+
+export function sendApiRequest(
+  server: { url: string },
+  { method, url, body }: ApiRequest,
+  headers: Record<string, string>,
+) {
+  const isUpload = Buffer.isBuffer(body);
+  const contentType = isUpload ? 'image/jpeg' : 'application/json';
+  return fetch(server.url + url, {
+    method,
+    redirect: 'manual',
+    headers: body === undefined ? headers : { ...headers, 'content-type': contentType },
+    body: isUpload ? new Uint8Array(body) : JSON.stringify(body),
+  });
 }

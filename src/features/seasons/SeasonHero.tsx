@@ -33,7 +33,7 @@ export function SeasonHero({ season, today }: { season: Season; today: IsoDate }
             {t(`types.${season.type}`)}
           </AppText>
         </Row>
-        <AppText variant="figure" tone="onAccent">
+        <AppText variant="title" tone="onAccent">
           {formatSeasonPhase(season, today)}
         </AppText>
         <AppText variant="smallStrong" tone="onAccent">
@@ -42,11 +42,7 @@ export function SeasonHero({ season, today }: { season: Season; today: IsoDate }
       </Column>
       <WeekTrack season={season} today={today} tone="onAccent" />
       {(viewerRow || status === 'active') && (
-        <Row
-          justify={status === 'active' ? 'space-between' : undefined}
-          gap={status === 'active' ? space.x3 : space.x8}
-          wraps
-        >
+        <Row wraps style={{ columnGap: space.x6, rowGap: space.x2 }}>
           {viewerRow && <HeroFigure label={t('hero.rank')} figure={formatCount(viewerRow.rank)} />}
           {viewerRow && (
             <HeroFigure label={t('hero.points')} figure={formatCount(viewerRow.points)} />

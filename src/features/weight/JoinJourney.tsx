@@ -13,6 +13,7 @@ import { StandingRow } from '@/components/StandingRow';
 import { formatSeasonDates } from '@/features/seasons/seasonLabels';
 import { useUser } from '@/lib/appContext';
 import { corner, space, usePalette } from '@/theme';
+import { FailedWeighIns } from './FailedWeighIns';
 import { GoalFields, useGoalForm } from './GoalFields';
 import { MedicalDisclaimer } from './MedicalDisclaimer';
 import { PrivateSection } from './PrivateSection';
@@ -43,6 +44,7 @@ export function JoinJourney({ journey }: { journey: Journey }): ReactElement {
 
   return (
     <PageBody footer={footer}>
+      <FailedWeighIns seasonId={journey.seasonId} />
       <HeroCard tone="private">
         <Column gap={space.x1}>
           <AppText variant="eyebrow" tone="onAccent">

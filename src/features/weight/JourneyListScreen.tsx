@@ -10,6 +10,7 @@ import { Page } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { formatSeasonDates, formatSeasonPhase } from '@/features/seasons/seasonLabels';
 import { useLocalDate } from '@/lib/datedQuery';
+import { FailedWeighIns } from './FailedWeighIns';
 import { useJourneyList } from './queries';
 
 function JourneyLinks({ journeys }: { journeys: readonly JourneySummary[] }): ReactElement {
@@ -59,6 +60,7 @@ export function JourneyListScreen(): ReactElement {
   const query = useJourneyList();
   return (
     <Page title={t('list.title')}>
+      <FailedWeighIns />
       <QueryView query={query}>{(journeys) => <JourneyLinks journeys={journeys} />}</QueryView>
     </Page>
   );

@@ -13,7 +13,7 @@ import { PageBody } from '@/components/Page';
 import { useAccount, useUser } from '@/lib/appContext';
 import { formatDate } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
-import { FailedWeighIn } from './FailedWeighIn';
+import { FailedWeighIns } from './FailedWeighIns';
 import { JourneyHero } from './JourneyHero';
 import { JourneySettings } from './JourneySettings';
 import { MedicalDisclaimer } from './MedicalDisclaimer';
@@ -64,9 +64,7 @@ export function JourneyOverview({ journey, goal }: { journey: Journey; goal: Goa
 
   return (
     <PageBody footer={footer}>
-      {writes.map((write) => (
-        <FailedWeighIn key={write.id} write={write} />
-      ))}
+      <FailedWeighIns seasonId={seasonId} />
       <JourneyHero journey={journey} goal={facts} latestEntry={latestEntry} />
       {!journey.group && <Callout icon="lock-closed" tone="private" message={t('outsideGroup')} />}
       {lastEndedWeek?.outcome === 'tooFast' && (

@@ -125,7 +125,7 @@ export function TrendChart({
           />
         )}
       </View>
-      <Row aria-hidden justify="center" gap={space.x3} wraps>
+      <Row aria-hidden justify="center" wraps style={{ columnGap: space.x3, rowGap: space.x1 }}>
         {LEGEND_ITEMS.map(({ name, icon, tone }) => (
           <Row key={name} gap={space.x1}>
             <Icon name={icon} tone={tone} size={name === 'weighIns' ? 9 : 16} />

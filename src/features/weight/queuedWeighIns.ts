@@ -15,11 +15,11 @@ export interface WeighInEntry {
 
 export function selectJourneyWrites(
   writes: readonly QueuedWrite[],
-  seasonId: string,
+  seasonId?: string,
 ): WeighInWrite[] {
   return writes
     .filter((write) => write.kind === 'weighIn')
-    .filter((write) => write.payload.seasonId === seasonId);
+    .filter((write) => seasonId === undefined || write.payload.seasonId === seasonId);
 }
 
 /** Replaces the day's queued writes, so that retrying an older one cannot overwrite this one. */

@@ -93,7 +93,7 @@ export const weightStrings = {
     showAll: 'Show all {{count}}',
     states: { pending: 'Pending', deleting: 'Deleting', unscored: 'Not scored' },
     closedWeek:
-      'This week closed over 48 hours ago. A corrected entry is kept and charted, but no longer earns points.',
+      'This week ended over 48 hours ago. A corrected entry is kept and charted, but no longer earns points.',
     final: "The results are final, so this entry can't be corrected. You can still delete it.",
     delete: 'Delete weigh-in',
     deleteTitle: 'Delete this weigh-in?',
@@ -119,7 +119,7 @@ export const weightStrings = {
   list: {
     title: 'My Weight Journeys',
     formerGroup: 'A former group',
-    detail: '{{phase}} · {{dates}}',
+    detail: '{{dates}}\n{{phase}}',
     note: 'Your journeys stay here even after you leave a group.',
     emptyTitle: 'No journeys yet',
     emptyMessage: 'Join a Weight Journey from the Season tab, and it will be kept here for you.',

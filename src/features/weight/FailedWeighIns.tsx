@@ -1,16 +1,16 @@
 import { toGrams } from '@wayfellow/core/weight/grams';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { useAccount, useUser } from '@/lib/appContext';
 import { formatDate } from '@/lib/format';
 import { showErrorToast } from '@/store/toastStore';
-import type { WeighInWrite } from './queuedWeighIns';
+import { selectJourneyWrites, type WeighInWrite } from './queuedWeighIns';
 import { formatGrams } from './weightLabels';
 
-/** A refused write with its reason, Retry and Discard. Renders nothing for a pending one. */
-export function FailedWeighIn({ write }: { write: WeighInWrite }): ReactElement | null {
+function FailedWeighIn({ write }: { write: WeighInWrite }): ReactElement | null {
   const { t } = useTranslation(['weight', 'common']);
   const { queue } = useAccount();
   const { units } = useUser();
@@ -39,4 +39,12 @@ export function FailedWeighIn({ write }: { write: WeighInWrite }): ReactElement 
       />
     </Callout>
   );
+}
+
+/** Refused writes with their reason, Retry and Discard: one journey's, or all without `seasonId`. */
+export function FailedWeighIns({ seasonId }: { seasonId?: string }): ReactElement[] {
+  const { writes } = useStore(useAccount().queue.store);
+  return selectJourneyWrites(writes, seasonId).map((write) => (
+    <FailedWeighIn key={write.id} write={write} />
+  ));
 }
