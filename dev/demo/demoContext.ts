@@ -37,9 +37,12 @@ export class DemoRequestError extends Error {}
 
 export function createDemoContext({ app, context }: Server, timeline: DemoTimeline): DemoContext {
   const calendar = createCalendar(timeline.timeZone);
+  const userIdsByEmail = new Map<string, string>();
 
-  async function getUserId(person: DemoPerson): Promise<string> {
-    return (await findOrCreateUser(context, person.email)).id;
+  async function getUserId({ email }: DemoPerson): Promise<string> {
+    const userId = userIdsByEmail.get(email) ?? (await findOrCreateUser(context, email)).id;
+    userIdsByEmail.set(email, userId);
+    return userId;
   }
 
   function getApi(person: DemoPerson): Api {

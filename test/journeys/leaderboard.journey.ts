@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
 import { buildHealthRecords, syncHealthRecords } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/journeyTest';
@@ -43,6 +44,28 @@ test('the Week board adds up the days', async ({ server, openApp }) => {
 
   await expect(page.getByRole('group', { name: 'Rank 1: Ana, 19 points' })).toBeVisible();
   await checkScreen(page, 'leaderboard-alone');
+});
+
+test('the Season board ranks the active championship and names its week', async ({
+  server,
+  openApp,
+}) => {
+  const [ana, ben] = [await createUser(server, 'Ana'), await createUser(server, 'Ben')];
+  const group = await createGroup(ana, [ben]);
+  await ana.call(seasonRoutes.createSeason, {
+    params: { id: group.id },
+    body: { type: 'championship', startDate: '2026-03-04', weeks: 4 },
+  });
+  await submitWalk(ben, { steps: 6200 });
+  await submitWalk(ana, { steps: 2000 });
+  await server.setTime('2026-03-12T15:00:00Z');
+  const page = await openApp({ user: ana, path: getBoardPath(group) });
+
+  await page.getByRole('radio', { name: 'Season' }).click();
+
+  await expect(page.getByRole('group', { name: 'Rank 1: Ben, 16 points' })).toBeVisible();
+  await expect(page.getByText('Week 2 of 4')).toBeVisible();
+  await checkScreen(page, 'leaderboard-season');
 });
 
 test('without a championship, the Season board leads to the Season tab', async ({

@@ -35,9 +35,8 @@ function MailRow({ mail }: { mail: DevStatus['mails'][number] }): ReactElement {
 }
 
 export function MailboxCard({ mails }: Pick<DevStatus, 'mails'>): ReactElement {
-  const hint = mails.length === 0 ? 'Sign-in codes for any address arrive here.' : undefined;
   return (
-    <ControlCard icon="mail" title="Mailbox" hint={hint}>
+    <ControlCard icon="mail" title="Mailbox" hint="Sign-in codes for any address arrive here.">
       {mails.map((mail, index) => (
         <MailRow key={index} mail={mail} />
       ))}

@@ -43,13 +43,7 @@ export function SyncStatus(): ReactElement | null {
   const isOnline = useIsOnline();
   const now = useNow();
 
-  if (!isOnline) {
-    return (
-      <StatusLine label={t('sync.offline')}>
-        <Icon name="pause-circle" tone="inkSoft" size={17} />
-      </StatusLine>
-    );
-  }
+  if (!isOnline) return <Callout icon="pause-circle" tone="inkSoft" message={t('sync.offline')} />;
   if (status === 'failed') {
     return (
       <Callout

@@ -49,7 +49,7 @@ export const challengesStrings = {
     syncing: 'Syncing your steps…',
     verifying: 'Pending: checking your steps…',
     synced: 'Synced {{timeAgo}}',
-    offline: "Your steps will sync when you're back online",
+    offline: "Your steps will sync when you're back online.",
     failedTitle: "Your steps didn't sync",
     readFailed: "Your phone's health data couldn't be read just now. Nothing is lost.",
   },

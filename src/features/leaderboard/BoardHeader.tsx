@@ -7,18 +7,21 @@ import { Callout } from '@/components/Callout';
 import { Podium } from '@/components/Podium';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';
+import { ChampionshipCaption } from './ChampionshipCaption';
 
 interface BoardHeaderProps {
+  groupId: string;
   period: BoardPeriod;
   rows: readonly LeaderboardRow[];
 }
 
 /** The podium of those who have points, or a note while nobody has any. A group of one has no podium. */
-export function BoardHeader({ period, rows }: BoardHeaderProps): ReactElement {
+export function BoardHeader({ groupId, period, rows }: BoardHeaderProps): ReactElement {
   const { t } = useTranslation('leaderboard');
   const scoringRows = rows.filter((row) => row.points > 0);
   return (
-    <View style={{ paddingTop: space.x2, paddingBottom: space.x4 }}>
+    <View style={{ paddingTop: space.x2, paddingBottom: space.x4, gap: space.x3 }}>
+      {period === 'season' && <ChampionshipCaption groupId={groupId} />}
       {scoringRows.length > 0 && rows.length > 1 && <Podium rows={scoringRows} />}
       {scoringRows.length === 0 && (
         <Callout

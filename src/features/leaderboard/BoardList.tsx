@@ -56,7 +56,7 @@ export function BoardList({ group, period, rows }: BoardListProps): ReactElement
         data={rows}
         keyExtractor={(row) => row.userId}
         renderItem={({ item }) => <BoardRow group={group} row={item} />}
-        ListHeaderComponent={<BoardHeader period={period} rows={rows} />}
+        ListHeaderComponent={<BoardHeader groupId={group.id} period={period} rows={rows} />}
         ListFooterComponent={<BoardFooter group={group} />}
         // By default the scroll position follows a row whose rank changes.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -18,6 +18,7 @@ export const leaderboardStrings = {
     label: 'Invite friends',
     detail: "It's just you so far. They appear here as they join.",
   },
+  championshipCaption: '{{dates}} · {{phase}}',
   noSeason: {
     title: 'No championship yet',
     ownerMessage: 'Start one, and every activity point counts towards it for 4 to 12 weeks.',

@@ -89,6 +89,11 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
           <View style={[styles.targetLine, { bottom: targetHeight - 1 }]}>
             <TargetLine />
           </View>
+          {fractions.every((fraction) => fraction === 0) && (
+            <AppText variant="note" tone="inkSoft" isCentered style={styles.emptyNote}>
+              {t('bars.empty')}
+            </AppText>
+          )}
         </Row>
         {range === 'week' ? (
           <Row align="flex-start" style={{ marginHorizontal: -gap / 2 }}>
@@ -123,5 +128,6 @@ const styles = StyleSheet.create({
   panel: { gap: space.x4 },
   chart: { height: CHART_HEIGHT },
   targetLine: { position: 'absolute', left: 0, right: 0 },
+  emptyNote: { position: 'absolute', left: 0, right: 0, bottom: CHART_HEIGHT / 3 },
   legendLine: { width: space.x5 },
 });

@@ -14,6 +14,7 @@ export const progressStrings = {
     title: 'Your days',
     rangeLabel: 'Days shown',
     ranges: { week: '7 days', month: '28 days' },
+    empty: 'Your next walk will show here.',
     target: 'Target: {{amount}}',
     daySummary: '{{date}}: {{value}} of {{target}}.',
     thousands: '{{value}}k',
