@@ -25,7 +25,7 @@ const MIN_NOTED_MINUTES_WITHOUT_STEPS = 3;
 
 function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
   const { t } = useTranslation('liveSession');
-  const tooFastMinutes = Math.ceil(summary.tooFastMs / MINUTE_MS);
+  const tooFastMinutes = Math.round(summary.tooFastMs / MINUTE_MS);
   const minutesWithoutSteps = Math.round(summary.withoutStepsMs / MINUTE_MS);
   return (
     <>
@@ -95,8 +95,8 @@ export function SessionSummary({ outcome }: { outcome: WalkOutcome }): ReactElem
         {summary.distanceM > 0 && (
           <DistanceTiles distanceM={summary.distanceM} durationMs={summary.measuredMs} />
         )}
-        <SummaryNotes summary={summary} />
         {group && <ChallengeMeters groupId={group.id} />}
+        <SummaryNotes summary={summary} />
       </Column>
     </Page>
   );

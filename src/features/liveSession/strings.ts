@@ -90,8 +90,8 @@ export const liveSessionStrings = {
   },
   summary: {
     eyebrow: 'Your walk',
-    tooFast_one: "{{count}} minute was faster than walking and isn't in these figures.",
-    tooFast_other: "{{count}} minutes were faster than walking and aren't in these figures.",
+    tooFast_one: "{{count}} minute was faster than walking and doesn't count.",
+    tooFast_other: "{{count}} minutes were faster than walking and don't count.",
     withoutSteps:
       'No steps were counted for {{count}} minutes. If you were walking with the screen off, try the pocket lock next time.',
     emptyTitle: 'No steps this time',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { onTestFinished } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import type { TestServer } from '../../../../test/support/testServer';
 import { createClient } from '../../createClient';
 import type { ClientServices } from '../../services';
@@ -15,13 +16,7 @@ export const NETWORK_ERROR = new AxiosError('Network Error', AxiosError.ERR_NETW
 
 /** The real client on in-memory storage, with a network that the test controls. */
 export function createQueuePhone(server: TestServer) {
-  const items = new Map<string, string>();
-  const storage = {
-    getItem: async (key: string) => items.get(key) ?? null,
-    setItem: async (key: string, value: string) => void items.set(key, value),
-    removeItem: async (key: string) => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
+  const storage = createMemoryStorage();
   const isOnline = createStore(() => true);
   const services = {
     apiUrl: server.url,
@@ -40,7 +35,6 @@ export function createQueuePhone(server: TestServer) {
 
   const phone = {
     services,
-    items,
     requests: [] as InternalAxiosRequestConfig[],
     /** Each handles one `POST /evidence`, in order. */
     submissionInterceptors: [] as Interceptor[],
