@@ -155,6 +155,7 @@ CREATE TABLE "trails" (
 	"end_date" date,
 	"trail_key" text NOT NULL,
 	"erased_steps" integer DEFAULT 0 NOT NULL,
+	"erased_up_to_date" date NOT NULL,
 	CONSTRAINT "trails_group_id_start_date_pk" PRIMARY KEY("group_id","start_date")
 );
 --> statement-breakpoint

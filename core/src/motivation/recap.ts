@@ -1,5 +1,5 @@
 import type { Award, Recap } from '../contracts/motivation';
-import { addDays, getWeekEnd, getWeekStart, type IsoDate } from '../dates';
+import { addDays, countDaysBetween, getWeekEnd, getWeekStart, type IsoDate } from '../dates';
 import { getFinalizationTime } from '../seasons';
 import { rankImprovements, type MemberWeek } from './improvement';
 import { calculateTrailPosition, type TrailActivity } from './trailProgress';
@@ -56,10 +56,16 @@ export function findWeekAwards(members: readonly MemberWeek[]): Recap['awards'] 
   };
 }
 
+/** Erased steps have no dates, so they are spread evenly over the dates that they cover. */
 function calculateDistanceOn(trail: TrailActivity, lastDate: IsoDate): number {
   if (lastDate < trail.startDate) return 0;
-  const days = trail.days.filter((day) => day.date <= lastDate);
-  return calculateTrailPosition({ ...trail, days }).walkedM;
+  const countDaysUpTo = (date: IsoDate): number => countDaysBetween(trail.startDate, date) + 1;
+  const erasedFraction = Math.min(1, countDaysUpTo(lastDate) / countDaysUpTo(trail.erasedUpToDate));
+  return calculateTrailPosition({
+    ...trail,
+    erasedSteps: trail.erasedSteps * erasedFraction,
+    days: trail.days.filter((day) => day.date <= lastDate),
+  }).walkedM;
 }
 
 /** Where each trail stood before and after the week. Trails that did not move are left out. */

@@ -87,7 +87,7 @@ const WAYPOINT_KILOMETRES: Record<TrailKey, Record<string, number>> = {
     'Crater Lake': 2930,
     'Bridge of the Gods': 3455,
     'Snoqualmie Pass': 3850,
-    'Canadian border': 4265,
+    Canada: 4265,
   },
 };
 

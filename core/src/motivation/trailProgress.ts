@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { addDays, countDaysBetween, getLaterDate, type IsoDate } from '../dates';
 import { getTrailLengthM, listWaypoints, type TrailKey, type Waypoint } from './trailCatalog';
 
@@ -13,8 +14,9 @@ export interface DaySteps {
 export interface TrailActivity {
   trailKey: TrailKey;
   startDate: IsoDate;
-  /** The undated total of members who erased their data. It counts on `startDate`. */
+  /** The total, from `startDate` to `erasedUpToDate`, of members who erased their data. */
   erasedSteps: number;
+  erasedUpToDate: IsoDate;
   /** The group's capped steps per date, oldest first. */
   days: readonly DaySteps[];
 }
@@ -32,7 +34,13 @@ export function convertStepsToMetres(steps: number): number {
 
 export function calculateTrailPosition(activity: TrailActivity): TrailPosition {
   const lengthM = getTrailLengthM(activity.trailKey);
-  const days = [{ date: activity.startDate, steps: activity.erasedSteps }, ...activity.days];
+  const { erasedSteps, erasedUpToDate } = activity;
+  // Only the sum is known up to `erasedUpToDate`, so those dates are merged into one.
+  const keptSteps = sumBy(activity.days, (day) => (day.date <= erasedUpToDate ? day.steps : 0));
+  const days = [
+    { date: erasedUpToDate, steps: erasedSteps + keptSteps },
+    ...activity.days.filter((day) => day.date > erasedUpToDate),
+  ];
   let totalSteps = 0;
   for (const { date, steps } of days) {
     totalSteps += steps;

@@ -52,7 +52,7 @@ export function BadgesSection(): ReactElement {
           icon="ribbon"
           label={t('badges.open')}
           detail={nextUp}
-          onPress={() => router.push('/badges')}
+          onPress={() => router.navigate('/badges')}
         />
       </Panel>
     </Section>

@@ -22,7 +22,7 @@ export function RecapLink({ groupId }: LinkProps): ReactElement {
       icon="calendar"
       label={t('recap.title')}
       detail={recap === undefined ? undefined : summary}
-      onPress={() => router.push(`/group/${groupId}/recap`)}
+      onPress={() => router.navigate(`/group/${groupId}/recap`)}
     />
   );
 }
@@ -39,7 +39,7 @@ export function MostImprovedLink({ groupId }: LinkProps): ReactElement {
       tone="done"
       label={t('improved.title')}
       detail={summary}
-      onPress={() => router.push(`/group/${groupId}/most-improved`)}
+      onPress={() => router.navigate(`/group/${groupId}/most-improved`)}
     />
   );
 }
@@ -56,7 +56,7 @@ export function TrailLink({ groupId }: LinkProps): ReactElement {
       detail={
         trail ? describeTrailPosition(trail.trailKey, trail.walkedM, units) : t('trail.invitation')
       }
-      onPress={() => router.push(`/group/${groupId}/trail`)}
+      onPress={() => router.navigate(`/group/${groupId}/trail`)}
     />
   );
 }

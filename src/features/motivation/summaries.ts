@@ -9,7 +9,7 @@ import {
 } from '@wayfellow/core/motivation/trailCatalog';
 import { findNextWaypoint } from '@wayfellow/core/motivation/trailProgress';
 import { t } from 'i18next';
-import { formatCount, formatDate, formatDistance } from '@/lib/format';
+import { formatCount, formatDate, formatDecimal, formatDistance } from '@/lib/format';
 
 /** Names the first two and counts the rest. */
 export function formatNames([first = '', second, ...others]: readonly string[]): string {
@@ -30,12 +30,25 @@ export function describeTrailPosition(trailKey: TrailKey, walkedM: number, units
   return t('motivation:trail.toWaypoint', { distance, waypoint: next.name });
 }
 
+const MAX_METRES_WITH_DECIMAL = 100_000;
+
+/** With one decimal where `metres` is not a whole number of kilometres. */
+export function formatTargetDistance(metres: number, units: Units): string {
+  return formatDistance(metres, units, metres % 1000 === 0 ? 0 : 1);
+}
+
+/** Rounds `metres` down, so that it does not reach the target early. */
+export function formatDistanceProgress(metres: number, targetM: number, units: Units): string {
+  const total = formatTargetDistance(targetM, units);
+  if (metres >= targetM) return t('motivation:wholeDistance', { total });
+  const fractionDigits = metres < MAX_METRES_WITH_DECIMAL ? 1 : 0;
+  const scale = 10 ** fractionDigits;
+  const value = Math.floor((metres * scale) / getMetresPerDistanceUnit(units)) / scale;
+  return t('motivation:fraction', { value: formatDecimal(value, fractionDigits), total });
+}
+
 export function describeTrailProgress(trailKey: TrailKey, walkedM: number, units: Units): string {
-  const lengthM = getTrailLengthM(trailKey);
-  return t('motivation:fraction', {
-    value: formatDistance(walkedM, units, walkedM < lengthM ? 1 : 0),
-    total: formatDistance(lengthM, units, 0),
-  });
+  return formatDistanceProgress(walkedM, getTrailLengthM(trailKey), units);
 }
 
 export function formatWeek(weekStart: IsoDate): string {

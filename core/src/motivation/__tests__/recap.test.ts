@@ -57,7 +57,12 @@ test('a week without steps has no awards', () => {
   });
 });
 
-const TRAIL = { trailKey: 'inca_trail', startDate: '2026-03-01', erasedSteps: 0 } as const;
+const TRAIL = {
+  trailKey: 'inca_trail',
+  startDate: '2026-03-01',
+  erasedSteps: 0,
+  erasedUpToDate: '2026-03-01',
+} as const;
 
 test("a trail's movement covers Monday to Sunday only", () => {
   const dates = ['2026-03-01', '2026-03-02', '2026-03-08', '2026-03-09'];
@@ -72,4 +77,10 @@ test('a trail that was finished before the week is left out', () => {
   const days = ['2026-03-01', '2026-03-02'].map((date) => ({ date, steps: 60_000 }));
 
   expect(listTrailMovements([{ ...TRAIL, days }], '2026-03-02')).toEqual([]);
+});
+
+test('erased steps are spread evenly over the dates that they cover', () => {
+  const trail = { ...TRAIL, erasedSteps: 40_000, erasedUpToDate: '2026-03-10', days: [] };
+
+  expect(listTrailMovements([trail], '2026-03-02')).toMatchObject([{ fromM: 3000, toM: 24_000 }]);
 });

@@ -14,12 +14,17 @@ import {
 
 const START_DATE = '2026-03-02';
 
-function calculateIncaTrailPosition(dailySteps: number[], erasedSteps = 0) {
+function calculateIncaTrailPosition(
+  dailySteps: number[],
+  erasedSteps = 0,
+  erasedUpToDate = START_DATE,
+) {
   const days = dailySteps.map((steps, index) => ({ date: addDays(START_DATE, index), steps }));
   return calculateTrailPosition({
     trailKey: 'inca_trail',
     startDate: START_DATE,
     erasedSteps,
+    erasedUpToDate,
     days,
   });
 }
@@ -47,7 +52,7 @@ test('the position stops at the end, on the date that reached it', () => {
   });
 });
 
-test("moving a member's steps to the anonymous total keeps the position", () => {
+test("moving a member's steps to the anonymous total keeps the position and finish date", () => {
   const dayArbitrary = fc.record({ kept: fc.nat(9000), erased: fc.nat(9000) });
   fc.assert(
     fc.property(fc.array(dayArbitrary, { maxLength: 12 }), (days) => {
@@ -56,9 +61,10 @@ test("moving a member's steps to the anonymous total keeps the position", () => 
       const after = calculateIncaTrailPosition(
         days.map((day) => day.kept),
         erasedSteps,
+        before.finishedDate ?? addDays(START_DATE, days.length),
       );
 
-      expect(after.walkedM).toBe(before.walkedM);
+      expect(after).toMatchObject({ walkedM: before.walkedM, finishedDate: before.finishedDate });
     }),
     { seed: 1 },
   );

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@wayfellow/core/dates';
 import { CHEER_RETENTION_DAYS } from '@wayfellow/core/motivation/cheers';
-import { and, eq, lt, not, or } from 'drizzle-orm';
+import { and, eq, lt, not, or, sql } from 'drizzle-orm';
 import type { ServerModule } from '../../context';
 import { registerMotivationRoutes } from './routes';
 import { cheers } from './tables';
@@ -13,13 +13,12 @@ export const motivationModule: ServerModule = {
       context.sockets.sendToUser(userId, { type: 'cheer.received', data: { groupId } }),
     );
   },
-  // Without the `hidden` and `dismissed` columns, which would tell a sender about the recipient.
+  // Holds nothing about the other member: not their id, nor whether they saw the cheer.
   exportUserData: async ({ db }, userId) => ({
     cheers: await db
       .select({
         groupId: cheers.groupId,
-        senderId: cheers.senderId,
-        recipientId: cheers.recipientId,
+        direction: sql`case when ${eq(cheers.senderId, userId)} then 'sent' else 'received' end`,
         sentAt: cheers.sentAt,
       })
       .from(cheers)

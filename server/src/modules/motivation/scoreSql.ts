@@ -20,6 +20,7 @@ export const trailActivityColumns = {
   trailKey: trails.trailKey,
   startDate: trails.startDate,
   erasedSteps: trails.erasedSteps,
+  erasedUpToDate: trails.erasedUpToDate,
   days: sql<DaySteps[]>`(select coalesce(json_agg(totals order by totals.date), '[]') from (
     select ${dayScores.date} as date, ${trailStepsSql} as steps
     from ${dayScores} where ${isOnTrailSql} group by 1) totals)`,

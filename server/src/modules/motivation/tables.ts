@@ -26,6 +26,8 @@ export const trails = pgTable(
     trailKey: text().$type<TrailKey>().notNull(),
     /** The anonymous total of members whose score rows were erased. */
     erasedSteps: integer().notNull().default(0),
+    /** The last date that `erasedSteps` covers. It keeps an erasure from moving the finish date. */
+    erasedUpToDate: date().notNull(),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.startDate] })],
 );

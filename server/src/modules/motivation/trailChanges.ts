@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '@wayfellow/core/dates';
+import { addDays, getLaterDate, type IsoDate } from '@wayfellow/core/dates';
 import type { TrailKey } from '@wayfellow/core/motivation/trailCatalog';
 import {
   calculateTrailPosition,
@@ -31,7 +31,7 @@ export async function startTrail(
     // A trail that is replaced on its own start date hands over its row.
     await tx
       .insert(trails)
-      .values({ groupId, startDate, trailKey })
+      .values({ groupId, startDate, trailKey, erasedUpToDate: startDate })
       .onConflictDoUpdate({
         target: [trails.groupId, trails.startDate],
         set: { trailKey, endDate: null },
@@ -57,14 +57,17 @@ export async function anonymiseTrailSteps(tx: Executor, userId: string): Promise
     .where(inArray(trails.groupId, groupIds));
 
   for (const trail of groupTrails) {
-    const lastDate = calculateTrailPosition(trail).finishedDate ?? 'infinity';
+    const lastScoredDate = trail.days.at(-1)?.date ?? trail.startDate;
+    const lastDate =
+      calculateTrailPosition(trail).finishedDate ??
+      getLaterDate(lastScoredDate, trail.erasedUpToDate);
     const memberSteps = tx
       .select({ steps: trailStepsSql })
       .from(dayScores)
       .where(and(isOnTrailSql, eq(dayScores.userId, userId), lte(dayScores.date, lastDate)));
     await tx
       .update(trails)
-      .set({ erasedSteps: sql`${trails.erasedSteps} + ${memberSteps}` })
+      .set({ erasedSteps: sql`${trails.erasedSteps} + ${memberSteps}`, erasedUpToDate: lastDate })
       .where(and(eq(trails.groupId, trail.groupId), eq(trails.startDate, trail.startDate)));
   }
 }

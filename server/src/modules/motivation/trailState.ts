@@ -46,7 +46,8 @@ const getTrailQuery = definePreparedQuery((db) => {
     .where(and(eq(memberships.groupId, trails.groupId), eq(memberships.status, 'active')));
   return db
     .select({
-      ...trailActivityColumns,
+      choice: trails,
+      days: trailActivityColumns.days,
       shares: sql<Trail['shares']>`${shares}`,
       recentSteps: sql<number>`${recentSteps}`,
       firstScoredDate: firstScoredDateSql,
@@ -70,19 +71,16 @@ export async function getTrailState(
   };
   const [row] = await getTrailQuery(db).execute({ ...parameters, lastShareDate: 'infinity' });
   if (!row) throw createNotFoundError();
-  const { trailKey, startDate, erasedSteps, days } = row;
+  const { choice, days } = row;
   const dailyPaceM = calculateDailyPaceM(row.recentSteps, row.firstScoredDate, today);
-  if (!trailKey || !startDate || erasedSteps === null) return { trail: null, dailyPaceM };
+  if (!choice) return { trail: null, dailyPaceM };
 
-  const { totalSteps, ...position } = calculateTrailPosition({
-    trailKey,
-    startDate,
-    erasedSteps,
-    days,
-  });
-  const [{ shares } = row] = position.finishedDate
+  const { trailKey, startDate } = choice;
+  const { totalSteps, ...position } = calculateTrailPosition({ ...choice, days });
+  const [finishedRow] = position.finishedDate
     ? await getTrailQuery(db).execute({ ...parameters, lastShareDate: position.finishedDate })
-    : [row];
+    : [];
+  const { shares } = finishedRow ?? row;
   const remainingM = getTrailLengthM(trailKey) - position.walkedM;
   const trail = {
     trailKey,

@@ -25,7 +25,7 @@ export function BadgeMedal({ badge, size }: { badge: Badge; size: number }): Rea
   }
   return (
     <Ring fraction={badge.value / badge.target} size={size} tone={tone} label={label}>
-      <Icon name={icon} tone="inkFaint" size={size * 0.4} />
+      <Icon name={icon} tone={tone} size={size * 0.4} />
     </Ring>
   );
 }

@@ -11,15 +11,16 @@ import { Section } from '@/components/Section';
 import { useUser } from '@/lib/appContext';
 import { space } from '@/theme';
 import { useBadges } from '../queries';
+import { formatTargetDistance } from '../summaries';
 import { BadgeMedal } from './BadgeMedal';
-import { describeBadgeProgress, describeEarnedCount, formatBadgeDistance } from './badgeSummaries';
+import { describeBadgeProgress, describeEarnedCount } from './badgeSummaries';
 
 function BadgeTile({ badge }: { badge: Badge }): ReactElement {
   const { t } = useTranslation('motivation');
   const { units } = useUser();
   const goal = t(`badges.goals.${BADGE_RULES[badge.key].metric}`, {
     count: badge.target,
-    distance: formatBadgeDistance(badge.target, units),
+    distance: formatTargetDistance(badge.target, units),
     breakDays: MIN_BREAK_DAYS,
   });
   return (

@@ -8,6 +8,7 @@ import { useUser } from '@/lib/appContext';
 import { formatCount } from '@/lib/format';
 import { MIN_TOUCH_SIZE, space } from '@/theme';
 import { CheerButton } from '../CheerButton';
+import { Rosette } from '../Rosette';
 
 export function ImprovementRow({
   groupId,
@@ -18,7 +19,8 @@ export function ImprovementRow({
 }): ReactElement {
   const { t } = useTranslation(['motivation', 'common']);
   const { rank, userId, displayName } = row;
-  const name = useUser().id === userId ? t('common:you') : displayName;
+  const isViewer = useUser().id === userId;
+  const name = isViewer ? t('common:you') : displayName;
   const figures = {
     value: formatCount(row.gainPercent),
     from: formatCount(row.baselineSteps),
@@ -50,7 +52,8 @@ export function ImprovementRow({
           </AppText>
         </Column>
       </Row>
-      <Column style={{ width: MIN_TOUCH_SIZE }}>
+      <Column align="center" style={{ width: MIN_TOUCH_SIZE }}>
+        {isViewer && <Rosette icon="trending-up" tone="done" size={34} />}
         <CheerButton groupId={groupId} userId={userId} displayName={displayName} />
       </Column>
     </Row>

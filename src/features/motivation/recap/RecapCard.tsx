@@ -16,7 +16,7 @@ import { AwardList } from './AwardList';
 export function RecapCard({ groupId, recap }: { groupId: string; recap: Recap }): ReactElement {
   const { t } = useTranslation('motivation');
   return (
-    <Tappable onPress={() => router.push(`/group/${groupId}/recap`)}>
+    <Tappable onPress={() => router.navigate(`/group/${groupId}/recap`)}>
       <Panel>
         <Row gap={space.x2}>
           <Column fills gap={2}>

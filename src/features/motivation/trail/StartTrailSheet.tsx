@@ -16,7 +16,7 @@ import { getTrailQueryKey, useTrailState } from '../queries';
 interface StartTrailSheetProps {
   groupId: string;
   trailKey: TrailKey;
-  onStarted(): void;
+  onStarted?(): void;
   onClose(): void;
 }
 
@@ -36,7 +36,7 @@ export function StartTrailSheet({
     const input = { params: { id: groupId }, body: { trailKey } };
     const state = await api.call(motivationRoutes.startTrail, input);
     queryClient.setQueryData(getTrailQueryKey(groupId), state);
-    onStarted();
+    onStarted?.();
   }
 
   return (

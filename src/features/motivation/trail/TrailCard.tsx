@@ -13,7 +13,7 @@ import { PanoramaCard } from './PanoramaCard';
 export function TrailCard({ group, trail }: { group: Group; trail: Trail | null }): ReactElement {
   const { t } = useTranslation('motivation');
   const { units } = useUser();
-  const openTrail = (): void => router.push(`/group/${group.id}/trail`);
+  const openTrail = (): void => router.navigate(`/group/${group.id}/trail`);
 
   if (!trail) {
     return (

@@ -1,4 +1,3 @@
-import type { Units } from '@wayfellow/core/contracts/accounts';
 import type { Trail } from '@wayfellow/core/contracts/motivation';
 import { countDaysBetween, type IsoDate } from '@wayfellow/core/dates';
 import { getTrailLengthM } from '@wayfellow/core/motivation/trailCatalog';
@@ -11,15 +10,14 @@ import { Icon } from '@/components/Icon';
 import { Meter } from '@/components/Meter';
 import { useUser } from '@/lib/appContext';
 import { useLocalDate } from '@/lib/datedQuery';
-import { formatDate, formatDistance } from '@/lib/format';
+import { formatDate } from '@/lib/format';
 import { space } from '@/theme';
 import { describeTrailPosition, describeTrailProgress } from '../summaries';
 
-function describeSchedule(trail: Trail, today: IsoDate, units: Units): string {
+function describeSchedule(trail: Trail, today: IsoDate): string {
   const { startDate, finishedDate, arrivalDate } = trail;
   if (finishedDate) {
     return t('motivation:trail.completeSummary', {
-      distance: formatDistance(trail.walkedM, units, 0),
       count: countDaysBetween(startDate, finishedDate) + 1,
       date: formatDate(finishedDate, 'withYear'),
     });
@@ -60,7 +58,7 @@ export function TrailHero({ trail }: { trail: Trail }): ReactElement {
         <Icon name={finishedDate ? 'trophy' : 'flag'} tone="onAccent" size={18} />
         <Column fills>
           <AppText variant="small" tone="onAccent">
-            {describeSchedule(trail, today, units)}
+            {describeSchedule(trail, today)}
           </AppText>
         </Column>
       </Row>

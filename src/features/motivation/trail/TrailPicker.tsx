@@ -1,3 +1,4 @@
+import type { Group } from '@wayfellow/core/contracts/groups';
 import type { TrailState } from '@wayfellow/core/contracts/motivation';
 import {
   getTrailLengthM,
@@ -5,7 +6,7 @@ import {
   type TrailKey,
 } from '@wayfellow/core/motivation/trailCatalog';
 import { estimateDayCount } from '@wayfellow/core/motivation/trailProgress';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
@@ -14,6 +15,7 @@ import { Tag } from '@/components/Tag';
 import { useUser } from '@/lib/appContext';
 import { formatDistance } from '@/lib/format';
 import { PanoramaCard } from './PanoramaCard';
+import { StartTrailSheet } from './StartTrailSheet';
 
 const MAX_DURATION_IN_DAYS = 20;
 
@@ -31,21 +33,25 @@ function DurationTag({ dayCount }: { dayCount: number }): ReactElement {
 }
 
 interface TrailPickerProps {
+  group: Group;
   state: TrailState;
-  /** Absent for a member who is not the owner, who can only browse. */
-  onPick?(trailKey: TrailKey): void;
+  onStarted?(): void;
 }
 
+/** The owner picks a trail; other members can only browse. */
 export function TrailPicker({
+  group,
   state: { trail, dailyPaceM },
-  onPick,
+  onStarted,
 }: TrailPickerProps): ReactElement {
   const { t } = useTranslation('motivation');
   const { units } = useUser();
+  const [pickedTrailKey, setPickedTrailKey] = useState<TrailKey>();
+  const isOwner = group.role === 'owner';
   const activeTrailKey = trail?.finishedDate === null ? trail.trailKey : undefined;
   return (
     <>
-      <AppText tone="inkSoft">{t(onPick ? 'trail.ownerPrompt' : 'trail.memberPrompt')}</AppText>
+      <AppText tone="inkSoft">{t(isOwner ? 'trail.ownerPrompt' : 'trail.memberPrompt')}</AppText>
       {TRAIL_KEYS.filter((trailKey) => trailKey !== activeTrailKey).map((trailKey, index) => {
         const lengthM = getTrailLengthM(trailKey);
         const dayCount = estimateDayCount(lengthM, dailyPaceM);
@@ -58,7 +64,7 @@ export function TrailPicker({
                 region: t(`trails.${trailKey}.region`),
                 distance: formatDistance(lengthM, units, 0),
               })}
-              onPress={onPick && (() => onPick(trailKey))}
+              onPress={isOwner ? () => setPickedTrailKey(trailKey) : undefined}
             >
               {dayCount !== null && <DurationTag dayCount={dayCount} />}
             </PanoramaCard>
@@ -68,6 +74,14 @@ export function TrailPicker({
       <AppText variant="note" tone="inkSoft" isCentered>
         {t('picker.rounded')}
       </AppText>
+      {pickedTrailKey && (
+        <StartTrailSheet
+          groupId={group.id}
+          trailKey={pickedTrailKey}
+          onStarted={onStarted}
+          onClose={() => setPickedTrailKey(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -30,6 +30,7 @@ function ShareRow({ trail, name, steps, picture, tone }: ShareRowProps): ReactEl
   const { units } = useUser();
   const totalSteps = trail.formerMemberSteps + sumBy(trail.shares, (share) => share.steps);
   const fraction = steps / Math.max(1, totalSteps);
+  const maxSteps = Math.max(1, trail.formerMemberSteps, trail.shares[0]?.steps ?? 0);
   // A fraction of `walkedM`, so that the shares of a finished trail add up to its length.
   const distance = formatDistance(fraction * trail.walkedM, units);
   const share = t('trail.share', { distance, percent: formatCount(fraction * 100) });
@@ -52,7 +53,7 @@ function ShareRow({ trail, name, steps, picture, tone }: ShareRowProps): ReactEl
             {share}
           </AppText>
         </Row>
-        <Meter fraction={fraction} tone={tone} />
+        <Meter fraction={steps / maxSteps} tone={tone} />
       </Column>
     </Row>
   );

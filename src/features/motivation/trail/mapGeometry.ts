@@ -62,20 +62,22 @@ export function isLabelOnRight(waypoint: Point, width: number): boolean {
   return waypoint.x < width / 2;
 }
 
-const SPRITE_SPACING = 44;
-const PATH_CLEARANCE = 24;
-const LABEL_CLEARANCE = 205;
+const SPRITE_SPACING = 50;
+const PATH_CLEARANCE = 32;
+const LABEL_BASE_WIDTH = 100;
+const LABEL_CHARACTER_WIDTH = 7;
 
 /** Fills each row from both edges inwards, up to the path on one side and the label on the other. */
 export function layOutSprites(
-  waypoints: readonly Point[],
+  waypoints: readonly MapWaypoint[],
   spriteNames: readonly SpriteName[],
   width: number,
 ): SpritePlacement[] {
   const points = waypoints.flatMap((waypoint) => {
+    const labelClearance = LABEL_BASE_WIDTH + waypoint.name.length * LABEL_CHARACTER_WIDTH;
     const [leftClearance, rightClearance] = isLabelOnRight(waypoint, width)
-      ? [PATH_CLEARANCE, LABEL_CLEARANCE]
-      : [LABEL_CLEARANCE, PATH_CLEARANCE];
+      ? [PATH_CLEARANCE, labelClearance]
+      : [labelClearance, PATH_CLEARANCE];
     const xPositions = [
       ...distributeSprites(0, waypoint.x - leftClearance),
       ...distributeSprites(waypoint.x + rightClearance, width),

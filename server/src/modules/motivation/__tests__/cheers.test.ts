@@ -117,9 +117,7 @@ test('a hidden cheer is exported to its sender only, with no sign of the block',
 
   expect(await motivationModule.exportUserData(server.context, ben.id)).toEqual({ cheers: [] });
   expect(await motivationModule.exportUserData(server.context, cleo.id)).toEqual({
-    cheers: [
-      { groupId: group.id, senderId: cleo.id, recipientId: ben.id, sentAt: expect.any(Date) },
-    ],
+    cheers: [{ groupId: group.id, direction: 'sent', sentAt: expect.any(Date) }],
   });
 });
 

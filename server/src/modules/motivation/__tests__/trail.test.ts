@@ -80,7 +80,7 @@ test("an erased member's capped steps stay as an anonymous total", async ({ frie
   });
 });
 
-test('a finished trail stays finished when a leaver erases their data', async ({
+test('a finished trail keeps its finish date when a leaver erases their data', async ({
   server,
   friends,
 }) => {
@@ -94,7 +94,7 @@ test('a finished trail stays finished when a leaver erases their data', async ({
 
   expect((await ana.call(getTrail, { params })).trail).toMatchObject({
     walkedM: 43_000,
-    finishedDate: expect.any(String),
+    finishedDate: '2026-03-05',
     formerMemberSteps: 60_000,
   });
 });

@@ -1,0 +1,1 @@
+export { ChooseTrailScreen as default } from '@/features/motivation/trail/ChooseTrailScreen';
