@@ -48,6 +48,7 @@ const settingsSchema = z.object({
   METRICS_PORT: positiveIntegerSchema.optional(),
   DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(12),
   MAX_QUEUED_QUERIES: positiveIntegerSchema.default(500),
+  SWEEP_INTERVAL_SECONDS: positiveIntegerSchema.max(3600).default(60),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_FINGERPRINTS: commaListSchema,
   APP_STORE_URL: z.httpUrl().optional(),

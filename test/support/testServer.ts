@@ -22,6 +22,14 @@ export const TEST_SETTINGS = {
   DATABASE_POOL_SIZE: '5',
 };
 
+export const UNLIMITED_RATES = {
+  SIGN_IN_CODES_PER_ADDRESS_HOUR: '1000000',
+  SIGN_IN_CODES_PER_IP_HOUR: '1000000',
+  WRONG_INVITES_PER_HOUR: '1000000',
+  MESSAGES_PER_MINUTE: '1000000',
+  REQUESTS_PER_MINUTE: '1000000',
+};
+
 export interface TestServerOptions {
   startTime?: string;
   /** By default the clock stands still until a test moves it. */

@@ -4,6 +4,7 @@ import { ApiError, createNotFoundError, createUnavailableError } from '../lib/ap
 import { isDatabaseUnavailable } from './overload';
 
 const MAX_REPORTED_FIELDS = 20;
+const FOREIGN_KEY_VIOLATION = '23503';
 
 function toValidationError(issues: NonNullable<FastifyError['validation']>): ApiError {
   const fields: Record<string, string> = {};
@@ -22,6 +23,9 @@ export function toApiError(error: FastifyError | ApiError): ApiError {
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(422, 'unreadable', "The request's format could not be read.");
   }
+  // The group or message was deleted between the access check and the write.
+  if ((error.cause as { code?: string } | undefined)?.code === FOREIGN_KEY_VIOLATION)
+    return createNotFoundError();
   if (isDatabaseUnavailable(error)) return createUnavailableError();
   return new ApiError(500, 'internal', 'Something went wrong on our side. Please try again.');
 }

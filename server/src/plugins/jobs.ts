@@ -7,6 +7,8 @@ interface JobRunner extends JobQueue {
 }
 
 const JOB_CONCURRENCY = 3;
+const COMPLETION_DELAY_MS = 50;
+const RESTART_DELAY_MS = 5000;
 
 // Errors are caught here because graphile-worker would store their messages in the job row.
 function createTaskList(context: ServerContext): TaskList {
@@ -25,29 +27,57 @@ function createTaskList(context: ServerContext): TaskList {
   return taskList;
 }
 
+function startRunner(context: ServerContext): Promise<Runner> {
+  return run({
+    pgPool: context.db.$client,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    taskList: createTaskList(context),
+    // Only batched completion is retried; otherwise a lost connection is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: COMPLETION_DELAY_MS, failJobBatchDelay: 0 } },
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') context.log.error(message);
+    }),
+  });
+}
+
 export function createJobRunner(log: ServerContext['log']): JobRunner {
   let runner: Runner | undefined;
+  let restartTimer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  // A runner ends by itself when the database stays unreachable for minutes.
+  function scheduleRestart(context: ServerContext): void {
+    runner = undefined;
+    if (isStopped) return;
+    log.warn('The job runner is down; restarting it');
+    restartTimer = setTimeout(
+      () => start(context).catch(() => scheduleRestart(context)),
+      RESTART_DELAY_MS,
+    );
+  }
+
+  async function start(context: ServerContext): Promise<void> {
+    runner = await startRunner(context);
+    if (isStopped) return runner.stop();
+    const handleExit = (): void => scheduleRestart(context);
+    runner.promise.then(handleExit, handleExit);
+  }
+
   return {
-    async start(context) {
-      runner = await run({
-        pgPool: context.db.$client,
-        concurrency: JOB_CONCURRENCY,
-        noHandleSignals: true,
-        parsedCronItems: [],
-        taskList: createTaskList(context),
-        logger: new Logger(() => (level, message) => {
-          if (level === 'error') log.error(message);
-        }),
-      });
-    },
+    start,
     async add(jobName, entityId) {
       try {
-        await runner?.addJob(jobName, { entityId }, { maxAttempts: 1 });
+        // The second attempt clears the row of a job whose process was killed.
+        await runner?.addJob(jobName, { entityId }, { maxAttempts: 2 });
       } catch (error) {
         log.error({ err: error, jobName }, 'Could not enqueue job; the sweep will do its work');
       }
     },
     async stop() {
+      isStopped = true;
+      clearTimeout(restartTimer);
       await runner?.stop();
     },
   };

@@ -2,8 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { createUnavailableError } from '../lib/apiError';
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and socket errors.
-const UNAVAILABLE_CODE_PATTERN = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT)/;
+// SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown, timeout).
+const UNAVAILABLE_CODE_PATTERN = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT)/;
 // pg gives its own connection errors no code.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(timeout exceeded|Connection terminated|Client has encountered)/;

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@wayfellow/core/dates';
+import { SECOND_MS } from '@wayfellow/core/dates';
 import type { ServerContext } from '../context';
 
 /** Does every module's due work. One module's failure does not hold up the others. */
@@ -12,14 +12,14 @@ export async function runSweep(context: ServerContext): Promise<void> {
   }
 }
 
-/** Sweeps now and a minute after each sweep ends. Returns a function that stops the schedule. */
+/** Sweeps now and one interval after each sweep ends. Returns a function that stops the schedule. */
 export function scheduleSweeps(context: ServerContext): () => Promise<void> {
   let timer: NodeJS.Timeout | undefined;
   let currentSweep: Promise<void>;
 
   function startSweep(): void {
     currentSweep = runSweep(context).then(() => {
-      timer = setTimeout(startSweep, MINUTE_MS);
+      timer = setTimeout(startSweep, context.settings.SWEEP_INTERVAL_SECONDS * SECOND_MS);
     });
   }
 

@@ -12,7 +12,7 @@ export function NotFoundScreen(): ReactElement {
     <PageFrame>
       <PageBody>
         <EmptyState icon="trail-sign" title={t('notFound.title')} message={t('notFound.message')}>
-          <Button label={t('notFound.action')} onPress={() => router.replace('/')} />
+          <Button label={t('notFound.action')} onPress={() => router.dismissTo('/')} />
         </EmptyState>
       </PageBody>
     </PageFrame>
