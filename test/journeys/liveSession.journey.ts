@@ -86,7 +86,7 @@ test("the ring adds the session to today's steps, and every tab shows it", async
     ).toBeVisible();
   }
   await checkScreen(page, 'live-bar');
-  await pressButton(page, /^Open live session/);
+  await pressButton(page, /^Open live session.*steps/);
   await pressButton(page, 'Stop');
   await checkScreen(page, 'live-stop');
 });
