@@ -127,3 +127,15 @@ test('a draft survives a restart', async ({ server, openApp }) => {
 
   await expect(getComposer(page)).toHaveValue('Half a thought');
 });
+
+test('a group can be muted in its settings', async ({ server, openApp }) => {
+  const { ben, path } = await createChatGroup(server);
+  const page = await openApp({ user: ben, path: `${path}/settings` });
+
+  await page.getByRole('switch', { name: 'Mute this group' }).click();
+
+  await expect
+    .poll(() => ben.call(feedRoutes.listFeedSummaries))
+    .toMatchObject({ feeds: [{ muted: true }] });
+  await expect(page.getByRole('switch', { name: 'Mute this group' })).toBeChecked();
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { checkScreen } from '../support/checkScreen';
 import {
@@ -112,4 +113,23 @@ test('a message queued before a removal keeps its text on the Groups tab', async
   await checkScreen(page, 'groups-stranded');
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('See you at the gate')).toBeHidden();
+});
+
+test('a refused message shows its reason and can be retried', async ({ server, openApp }) => {
+  const { ana, ben, group, path } = await createChatGroup(server);
+  await sendChat(ben, group.id, `https://example.com/${'ridge'.repeat(15)}`);
+  const page = await openApp({ user: ana, path });
+  // The server refuses the first attempt, whose body is replaced on the way.
+  const postData = { id: randomUUID(), kind: 'chat', body: '\0' };
+  await page.route('**/messages', (route) =>
+    route.continue(route.request().method() === 'POST' ? { postData } : {}),
+  );
+
+  await typeAndSend(page, 'Meet at the gate');
+
+  await expect(page.getByRole('alert')).toContainText("can't be saved");
+  await checkScreen(page, 'feed-refused');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(getSentMessage(page, 'Meet at the gate')).toBeVisible();
 });

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
+import { useMembers } from '@/features/groups/queries';
 import { Composer } from './composer/Composer';
 import { EmptyFeed } from './EmptyFeed';
 import { buildFeedRows } from './feedRows';
@@ -42,7 +43,11 @@ export function FeedTab({ group }: { group: Group }): ReactElement {
   const feed = useFeedSync().getFeed(group.id);
   const { messages, updatedAt, cursor, error } = useStore(feed.store);
   const writes = useFeedWrites((groupId) => groupId === group.id);
-  const rows = useMemo(() => buildFeedRows(messages, writes), [messages, writes]);
+  const members = useMembers(group.id).data;
+  const rows = useMemo(
+    () => buildFeedRows(applyCurrentNames(messages, members), writes),
+    [messages, members, writes],
+  );
   const { mutate: syncFeed, isPending: isSyncing } = useMutation({ mutationFn: () => feed.sync() });
   const [overlay, setOverlay] = useState<{ name: OverlayName; message: Message } | null>(null);
   const overlayRow = overlay && rows.find((row) => row.id === overlay.message.id);

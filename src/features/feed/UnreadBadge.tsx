@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Tag } from '@/components/Tag';
+import { Icon } from '@/components/Icon';
 import { formatCount } from '@/lib/format';
 import { corner, space, usePalette } from '@/theme';
 import { useFeedSummary, useFeedWrites, useUnreadMessages } from './queries';
@@ -20,7 +20,11 @@ export function UnreadBadge({ groupId }: { groupId: string }): ReactElement | nu
   const writes = useFeedWrites((writeGroupId) => writeGroupId === groupId);
 
   if (writes.some((write) => write.failure)) {
-    return <Tag label={t('outbox.failed')} icon="alert-circle" tone="danger" />;
+    return (
+      <View accessible role="img" aria-label={t('outbox.failed')}>
+        <Icon name="alert-circle" tone="danger" size={26} />
+      </View>
+    );
   }
   if (count === 0) return null;
   return (

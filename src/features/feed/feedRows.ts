@@ -1,4 +1,5 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
+import type { Member } from '@wayfellow/core/contracts/groups';
 import { MINUTE_MS } from '@wayfellow/core/dates';
 import type { QueuedWrite } from '@/client/queue/writeKinds';
 import { toLocalDate } from '@/lib/format';
@@ -23,6 +24,15 @@ export type FeedRow =
 
 export function isFeedWrite(write: QueuedWrite): write is FeedWrite {
   return write.kind === 'message' || write.kind === 'reaction';
+}
+
+/** A rename changes no `changedAt`, so loaded messages take their author's name from `members`. */
+export function applyCurrentNames(messages: Message[], members: Member[] = []): Message[] {
+  const nameByUserId = new Map(members.map((member) => [member.userId, member.displayName]));
+  return messages.map((message) => {
+    const authorName = nameByUserId.get(message.authorId ?? '') ?? message.authorName;
+    return authorName === message.authorName ? message : { ...message, authorName };
+  });
 }
 
 function continuesRun(previous: Message, message: Message): boolean {

@@ -1,6 +1,8 @@
 import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
+import { definePreparedQuery, runTransaction, type Database, type Executor } from '../../database';
+import { lockExistingMembers } from '../accounts/lockMember';
+import { lockGroup } from '../groups/lockGroup';
 import { memberships } from '../groups/tables';
 import { formatInstant, isNotBlockedByViewer } from './messageFields';
 import type { FeedScope } from './readMessages';
@@ -52,7 +54,7 @@ export function listFeedSummaries(db: Executor, viewerId: string): Promise<FeedS
 
 /** The read marker never moves back, and never past the group's latest change. */
 export async function updateFeedPreferences(
-  db: Executor,
+  db: Database,
   { groupId, viewerId }: FeedScope,
   changes: { muted?: boolean; readUpTo?: string },
 ): Promise<void> {
@@ -63,14 +65,18 @@ export async function updateFeedPreferences(
           select least(${feeds.changedAt}, ${new Date(changes.readUpTo)}) from ${feeds}
           where ${eq(feeds.groupId, groupId)}
         )`;
-  await db
-    .insert(feedPreferences)
-    .values({ groupId, userId: viewerId, muted: changes.muted, readUpTo: clampedReadUpTo })
-    .onConflictDoUpdate({
-      target: [feedPreferences.userId, feedPreferences.groupId],
-      set: {
-        muted: changes.muted,
-        readUpTo: sql`greatest(${feedPreferences.readUpTo}, excluded.read_up_to)`,
-      },
-    });
+  await runTransaction(db, async (tx) => {
+    await lockExistingMembers(tx, [viewerId]);
+    await lockGroup(tx, groupId);
+    await tx
+      .insert(feedPreferences)
+      .values({ groupId, userId: viewerId, muted: changes.muted, readUpTo: clampedReadUpTo })
+      .onConflictDoUpdate({
+        target: [feedPreferences.userId, feedPreferences.groupId],
+        set: {
+          muted: changes.muted,
+          readUpTo: sql`greatest(${feedPreferences.readUpTo}, excluded.read_up_to)`,
+        },
+      });
+  });
 }

@@ -3,12 +3,16 @@ import { getImageUrl } from '@wayfellow/core/contracts/images';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { definePreparedQuery, runTransaction, type Database, type Executor } from '../../database';
-import { ApiError } from '../../lib/apiError';
+import { ApiError, createNotFoundError } from '../../lib/apiError';
+import { users } from '../accounts/tables';
 import { attachImage } from '../images/attachments';
 import { formatInstant } from './messageFields';
 import { findMessage } from './readMessages';
 import { feeds, messages } from './tables';
 import { isOffensive } from './wordFilter';
+
+const NOT_NULL_VIOLATION = '23502';
+const FOREIGN_KEY_VIOLATION = '23503';
 
 interface NewMessage {
   id: string;
@@ -25,10 +29,14 @@ type MessageFields = Omit<NewMessage, 'imageId'> & {
 };
 
 const getInsertQuery = definePreparedQuery((db) => {
+  // The lock waits for an erasure of the account, after which this selects nothing.
+  const existingAuthor = sql`
+    select ${sql.placeholder('groupId')}::uuid, ${sql.placeholder('now')}::timestamptz from ${users}
+    where ${users.id} = ${sql.placeholder('authorId')} and ${users.status} <> 'deleted' for share`;
   const advancedFeed = db.$with('advanced_feed').as(
     db
       .insert(feeds)
-      .values({ groupId: sql.placeholder('groupId'), changedAt: sql.placeholder('now') })
+      .select(existingAuthor)
       .onConflictDoUpdate({
         target: feeds.groupId,
         set: {
@@ -56,13 +64,23 @@ const getInsertQuery = definePreparedQuery((db) => {
     .prepare('insert_message');
 });
 
+/** Without its author the insert has a null `createdAt`, and without its group no foreign key. */
+function rethrowInsertError(error: Error): never {
+  const { code } = (error.cause ?? {}) as { code?: string };
+  throw code === NOT_NULL_VIOLATION || code === FOREIGN_KEY_VIOLATION
+    ? createNotFoundError()
+    : error;
+}
+
 /** Resolves with undefined when the id is already stored. */
 async function insertMessage(
   db: Executor,
   now: number,
   fields: MessageFields,
 ): Promise<Message | undefined> {
-  const [row] = await getInsertQuery(db).execute({ ...fields, now: new Date(now) });
+  const [row] = await getInsertQuery(db)
+    .execute({ ...fields, now: new Date(now) })
+    .catch(rethrowInsertError);
   if (!row) return undefined;
   return {
     ...fields,

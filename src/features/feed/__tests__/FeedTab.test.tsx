@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -146,4 +147,14 @@ test('each day starts with a divider', async () => {
 
   expect(await screen.findAllByText('Yesterday')).toHaveLength(1);
   expect(screen.getAllByText('Today')).toHaveLength(1);
+});
+
+test("a rename shows on the author's loaded messages", async () => {
+  const { server, ana, ben, group } = await openFeed();
+  await ben.call(accountRoutes.updateMe, { body: { displayName: 'Benedict' } });
+
+  const frame = { type: 'group.changed', data: { groupId: group.id } } as const;
+  await runAndSettle(() => server.emitter.sendToUser(ana.id, frame));
+
+  expect(screen.getByText('Benedict')).toBeTruthy();
 });

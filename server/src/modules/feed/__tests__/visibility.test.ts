@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { expect } from 'vitest';
 import { test } from '../../../../../test/support/feedTest';
@@ -12,6 +13,7 @@ import { openTestSocket } from '../../../../../test/support/testSocket';
 import type { TestUser } from '../../../../../test/support/testUsers';
 import { runTransaction } from '../../../database';
 import { setMessageHidden } from '../moderation';
+import { sendMessage } from '../sendMessage';
 
 function blockUser(blocker: TestUser, blocked: TestUser) {
   return blocker.call(safetyRoutes.blockUser, { params: { userId: blocked.id } });
@@ -156,3 +158,15 @@ test('an offensive message is flagged and stored unaltered', async ({ ana, ben, 
   const { messages } = await listMessages(ben, group.id);
   expect(messages).toMatchObject([{ body: 'This hill is shit', offensive: true }]);
 });
+
+test.for(['account', 'group'])(
+  'a send that was authorised before the %s was deleted gets 404',
+  async (subject, { server, ana, group }) => {
+    await ana.request('DELETE', subject === 'account' ? '/me' : `/groups/${group.id}`);
+
+    const message = { id: randomUUID(), groupId: group.id, kind: 'chat', body: 'Late' } as const;
+    const send = sendMessage(server.context, { id: ana.id, displayName: 'Ana' }, message);
+
+    await expect(send).rejects.toMatchObject({ statusCode: 404 });
+  },
+);
