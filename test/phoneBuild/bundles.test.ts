@@ -45,7 +45,7 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
         '/index.ts',
         '/src/services/native/createNativeServices.ts',
         '/src/background/runBackgroundSync.ts',
-        '/app/welcome.tsx',
+        '/app/_layout.tsx',
       ]),
     );
   });
