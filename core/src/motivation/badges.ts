@@ -20,7 +20,7 @@ export const BADGE_KEYS = [
 ] as const;
 
 export type BadgeKey = (typeof BADGE_KEYS)[number];
-export type BadgeMetric = 'streak' | 'distance' | 'liveDays' | 'seasons' | 'comeback';
+type BadgeMetric = 'streak' | 'distance' | 'liveDays' | 'seasons' | 'comeback';
 
 /** `target` is in metres for `distance`, and a count otherwise. */
 export const BADGE_RULES: Record<BadgeKey, { metric: BadgeMetric; target: number }> = {

@@ -1,4 +1,4 @@
-import { findNextBadge, type Badge } from '@wayfellow/core/motivation/badges';
+import { findNextBadge } from '@wayfellow/core/motivation/badges';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

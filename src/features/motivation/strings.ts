@@ -53,7 +53,7 @@ export const motivationStrings = {
     days_other: 'About {{count}} days at your pace',
     weeks: 'About {{count}} weeks at your pace',
     rounded: 'These are real walks. Their distances are rounded.',
-    confirm: '{{start}} to {{end}}, about {{distance}}. Every verified step in the group counts.',
+    confirm: "{{start}} to {{end}}, about {{distance}}. Everyone's verified steps move you along.",
     replaceWarning: 'This ends your walk on the {{name}} at {{distance}}. It cannot be resumed.',
     start: 'Start this trail',
   },
