@@ -1,6 +1,6 @@
 import type { HealthAccess } from '@wayfellow/core/contracts/accounts';
 import { evidenceRoutes, type Evidence } from '@wayfellow/core/contracts/evidence';
-import type { DayWindow, IsoDate } from '@wayfellow/core/dates';
+import { addDays, type DayWindow, type IsoDate } from '@wayfellow/core/dates';
 import { prepareDay, type DayExclusions } from '@wayfellow/core/evidence/prepareDay';
 import { toDayWindow } from '@wayfellow/core/evidence/submission';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -33,6 +33,9 @@ export interface HealthSync {
   /** Resolves once the verdicts are in. Never rejects: a failure goes to the store. */
   sync(): Promise<void>;
 }
+
+// As far back as the progress calendar opens receipts.
+const EXCLUSION_HISTORY_DAYS = 84;
 
 const REPORTED_ACCESS: Record<HealthAccessState, HealthAccess> = {
   granted: 'granted',
@@ -94,9 +97,13 @@ export async function createHealthSync(
     const now = services.clock.now();
     const preparedDays = days.map((day) => prepareDay(records, day, now));
     const evidenceIds = await uploader.uploadChanged(preparedDays.flatMap((day) => day.drafts));
-    const exclusionsByDate = Object.fromEntries(
-      preparedDays.map((day) => [day.date, day.exclusions]),
-    );
+    const oldestKeptDate = addDays(lastDay.date, -EXCLUSION_HISTORY_DAYS);
+    const exclusionsByDate = Object.fromEntries([
+      ...Object.entries(store.getState().exclusionsByDate).filter(
+        ([date]) => date >= oldestKeptDate,
+      ),
+      ...preparedDays.map((day) => [day.date, day.exclusions] as const),
+    ]);
     await saveSummary({ lastSyncedAt: now, exclusionsByDate });
     return evidenceIds;
   }

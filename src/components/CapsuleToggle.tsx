@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { corner, space, SPRING_CONFIG, usePalette } from '@/theme';
 import { AppText } from './AppText';
@@ -15,6 +15,8 @@ interface CapsuleToggleProps<Value extends string> {
   optionRole?: 'tab' | 'radio';
 }
 
+const COMPACT_OPTION_WIDTH = 120;
+
 /** A capsule with a thumb that slides to the chosen option. */
 export function CapsuleToggle<Value extends string>({
   label,
@@ -24,6 +26,7 @@ export function CapsuleToggle<Value extends string>({
   optionRole = 'radio',
 }: CapsuleToggleProps<Value>): ReactElement {
   const palette = usePalette();
+  const isCompact = useWindowDimensions().width / options.length < COMPACT_OPTION_WIDTH;
   const optionPercent = 100 / options.length;
   const selectedIndex = options.findIndex((option) => option.value === value);
   const thumbPosition = useAnimatedStyle(() => ({
@@ -53,7 +56,7 @@ export function CapsuleToggle<Value extends string>({
               style={styles.option}
             >
               <AppText
-                variant={options.length > 3 ? 'noteStrong' : 'smallStrong'}
+                variant={isCompact ? 'noteStrong' : 'smallStrong'}
                 tone={isSelected ? 'ink' : 'inkSoft'}
                 isCentered
                 numberOfLines={1}
