@@ -77,6 +77,10 @@ export function createAgeGateError(): ApiError {
   return new ApiError(403, 'birth_date_required', 'Confirm your birth date first.');
 }
 
+export function createOwnerOnlyError(): ApiError {
+  return new ApiError(403, 'owner_only', "Only the group's owner can do that.");
+}
+
 function assertAccountGates(account: AccountGates, level: MemberAccessLevel): void {
   if (level === 'account') return;
   if (account.status === 'blocked') throw createUnderAgeError();
@@ -118,7 +122,7 @@ export async function authorizeMember(
 
   if (!groupId || !caller.role || !caller.joinedDate) throw createNotFoundError();
   if (level === 'groupOwner' && caller.role !== 'owner') {
-    throw new ApiError(403, 'owner_only', "Only the group's owner can do that.");
+    throw createOwnerOnlyError();
   }
   return { viewer, membership: { groupId, role: caller.role, joinedDate: caller.joinedDate } };
 }

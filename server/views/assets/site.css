@@ -97,6 +97,9 @@ dt,
 dd + dt {
   margin-top: 12px;
 }
+time {
+  white-space: nowrap;
+}
 blockquote {
   padding: 12px 16px;
   border-radius: 16px;
@@ -185,11 +188,13 @@ footer a {
 .button:active {
   transform: scale(0.96);
 }
-.button.secondary,
 .button.danger {
+  background: var(--danger);
+}
+.button.secondary {
   border: 1px solid var(--edge);
   background: var(--panel);
-  color: var(--tone, var(--text));
+  color: var(--text);
 }
 .button.small {
   min-height: 44px;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
+import { DisclaimerPoints } from '@/features/onboarding/DisclaimerPoints';
 import { WebPageLink } from './WebPageLink';
 
 export function AboutMenu(): ReactElement {
@@ -25,7 +25,7 @@ export function AboutMenu(): ReactElement {
       </MenuGroup>
       {isDisclaimerOpen && (
         <Sheet title={t('about.disclaimer')} onClose={closeDisclaimer}>
-          <AppText tone="inkSoft">{t('about.disclaimerText')}</AppText>
+          <DisclaimerPoints />
           <Button label={t('common:actions.done')} onPress={closeDisclaimer} />
         </Sheet>
       )}

@@ -28,7 +28,6 @@ export const profileStrings = {
   about: {
     title: 'About Wayfellow',
     disclaimer: 'Health disclaimer',
-    disclaimerText: 'Wayfellow is not medical advice and not a medical device.',
     privacy: 'Privacy notice',
     rules: 'Community rules',
     contact: 'Contact us',
@@ -37,7 +36,7 @@ export const profileStrings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: "This phone's copy of your data is removed. Sign in again to get everything back.",
+    message: "This phone's copy of your data is removed. Your account stays as it is.",
     unsent_one:
       "{{count}} message, weigh-in or walk hasn't been sent yet. Signing out now discards it.",
     unsent_other:
@@ -74,7 +73,7 @@ export const profileStrings = {
     privateMessage:
       'These files can hold your weights. Share them only where you want those to be seen.',
     files: {
-      everything: { label: 'Everything', detail: 'JSON file' },
+      everything: { label: 'Everything', detail: 'JSON file. Photos are listed, not attached.' },
       dailyActivity: { label: 'Daily activity', detail: 'CSV spreadsheet' },
       weighIns: { label: 'Weigh-ins', detail: 'CSV spreadsheet' },
     },

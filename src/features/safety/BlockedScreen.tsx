@@ -29,7 +29,9 @@ function BlockedRow({ block }: { block: Block }): ReactElement {
     <Row gap={space.x3} style={{ paddingVertical: space.x3 }}>
       <Avatar id={userId} name={name} />
       <Column fills>
-        <AppText variant="smallStrong">{name}</AppText>
+        <AppText variant="smallStrong" numberOfLines={2}>
+          {name}
+        </AppText>
         <AppText variant="note" tone="inkSoft">
           {t('blocked.since', { date: formatDate(toLocalDate(block.createdAt), 'short') })}
         </AppText>

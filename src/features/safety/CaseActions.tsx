@@ -17,6 +17,14 @@ export interface CaseProps {
   isOpen: boolean;
 }
 
+const ACTION_VARIANTS = {
+  hide: 'filled',
+  restore: 'tinted',
+  dismiss: 'tinted',
+  escalate: 'tinted',
+  remove: 'plain',
+} as const;
+
 export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactElement {
   const { t } = useTranslation('safety');
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -37,7 +45,7 @@ export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactEl
           label={t(
             action === 'hide' && message?.hidden ? 'review.keepHidden' : `review.actions.${action}`,
           )}
-          variant="tinted"
+          variant={ACTION_VARIANTS[action]}
           tone={action === 'remove' ? 'danger' : 'accent'}
           isCompact
           isBusy={review.isPending && review.variables === action}

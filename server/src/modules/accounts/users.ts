@@ -14,6 +14,9 @@ import {
   isKnownTimeZone,
 } from '../../lib/memberCalendar';
 import { hashWithKey } from '../../lib/secrets';
+import { publishMembersChanged } from '../groups/events';
+import { isActiveMembershipOf } from '../groups/queries';
+import { memberships } from '../groups/tables';
 import { rescoreMemberWeek } from '../scores/rescore';
 import { addressBans, users, type UserRow } from './tables';
 
@@ -106,13 +109,18 @@ export async function acceptDisclaimer(context: ServerContext, userId: string): 
   return user;
 }
 
+async function publishRename(context: ServerContext, userId: string): Promise<void> {
+  const rows = await context.db.select().from(memberships).where(isActiveMembershipOf(userId));
+  for (const { groupId } of rows) publishMembersChanged(context, groupId);
+}
+
 export async function updateProfile(
   context: ServerContext,
   userId: string,
   { timeZone, ...changes }: ProfileChanges,
 ): Promise<User> {
   if (timeZone !== undefined) assertKnownTimeZone(timeZone);
-  return runTransaction(context.db, async (tx) => {
+  const user = await runTransaction(context.db, async (tx) => {
     const [current] = await tx
       .select()
       .from(users)
@@ -132,4 +140,6 @@ export async function updateProfile(
       await rescoreMemberWeek(tx, { userId, date: getMemberDate(calendar, now), now });
     return toUser(context, row);
   });
+  if (changes.displayName !== undefined) await publishRename(context, userId);
+  return user;
 }

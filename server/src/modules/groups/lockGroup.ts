@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { createOwnerOnlyError } from '../../access';
 import type { Executor } from '../../database';
-import { ApiError, createNotFoundError } from '../../lib/apiError';
+import { createNotFoundError } from '../../lib/apiError';
 import { groups, type GroupRow } from './tables';
 
 /** A request that only the group's owner may make. */
@@ -23,7 +24,7 @@ export async function lockOwnedGroup(
 ): Promise<GroupRow> {
   const group = await lockGroup(tx, groupId);
   if (group.ownerId !== ownerId) {
-    throw new ApiError(403, 'owner_only', "Only the group's owner can do that.");
+    throw createOwnerOnlyError();
   }
   return group;
 }

@@ -76,7 +76,7 @@ function countReporters(tx: Executor, caseId: string): Promise<number> {
   return tx.$count(reports, and(eq(reports.caseId, caseId), isNotNull(reports.reporterId)));
 }
 
-/** Reporting the same subject again replaces the reporter's reason and note. */
+/** Reporting the same subject again updates the reporter's report instead of adding one. */
 export async function createReport(
   context: ServerContext,
   reporterId: string,

@@ -91,8 +91,7 @@ export const consoleSessions = pgTable('console_sessions', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
-export type ModeratorAction =
-  'hide' | 'restore' | 'dismiss' | 'suspend' | 'reinstate' | 'reopen_age_gate';
+type ModeratorAction = 'hide' | 'restore' | 'dismiss' | 'suspend' | 'reinstate' | 'reopen_age_gate';
 
 export const moderationLog = pgTable(
   'moderation_log',

@@ -1,7 +1,9 @@
+import { SOCKET_CLOSE_UNAUTHORIZED } from '@wayfellow/core/contracts/socket';
 import { expect } from 'vitest';
 import { test } from '../../../../test/support/serverTest';
 import { signInModerator, type TestModerator } from '../../../../test/support/testModerator';
 import type { TestServer } from '../../../../test/support/testServer';
+import { openTestSocket } from '../../../../test/support/testSocket';
 import { createUser, signIn } from '../../../../test/support/testUsers';
 
 const EMAIL = 'ana@example.com';
@@ -26,6 +28,15 @@ test('suspension ends access at once, and reinstating returns it', async ({ serv
 
   await moderator.submitForm(`/console/accounts/${ana.id}/reinstate`);
   expect((await ana.request('GET', '/groups')).status).toBe(200);
+});
+
+test("suspension closes the member's open socket", async ({ server }) => {
+  const ana = await createUser(server, 'Ana');
+  const socket = await openTestSocket(ana);
+
+  await (await signInModerator(server)).suspendUser(ana.id);
+
+  expect(await socket.closeCode).toBe(SOCKET_CLOSE_UNAUTHORIZED);
 });
 
 test('a suspended member can still export and delete', async ({ server }) => {
@@ -84,4 +95,18 @@ test('reinstating does not pass a minor through the age gate', async ({ server }
   expect(
     (await moderator.request('POST', `/console/accounts/${minor.id}/reinstate`, {})).status,
   ).toBe(409);
+});
+
+test('a browser gets a refusal as a page that leads back to the queue', async ({ server }) => {
+  const ana = await createUser(server, 'Ana');
+  const headers = { ...(await signInModerator(server)).getHeaders(), accept: 'text/html' };
+
+  const { statusCode, body } = await server.app.inject({
+    method: 'POST',
+    url: `/console/accounts/${ana.id}/reinstate`,
+    headers,
+  });
+
+  expect(statusCode).toBe(409);
+  expect(body).toMatch(/status has changed.*Back to the queue/s);
 });

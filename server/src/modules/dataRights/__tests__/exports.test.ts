@@ -12,6 +12,7 @@ import { runSweep } from '../../../plugins/sweep';
 import { buildExport } from '../exports';
 import { dataRightsModule } from '../module';
 import { dataExports } from '../tables';
+import { ANA, BEN, createFactsPattern, createFullHistory } from './fullHistory';
 
 async function createJourneyMember(server: TestServer) {
   const ana = await createUser(server, 'Ana');
@@ -102,3 +103,27 @@ test.for(['/seasons/:id/goal', '/me'])(
     expect(await server.db.$count(dataExports)).toBe(0);
   },
 );
+
+test("an export holds the member's part of every module", async ({ server }) => {
+  const { ana } = await createFullHistory(server);
+
+  const { data } = await createExport(ana);
+
+  expect(data).toMatchObject({
+    profile: { authId: ANA.email, birthDate: ANA.birthDate },
+    dailyActivity: [{ steps: ANA.steps }],
+    weighIns: [{ kg: ANA.kg }],
+    messages: [{ body: ANA.body }],
+    reports: [{ note: ANA.note }],
+  });
+  expect(Object.values(data!)).not.toContainEqual([]);
+});
+
+test("an export holds nothing of anyone else's", async ({ server }) => {
+  const { ana, ben } = await createFullHistory(server);
+
+  const json = JSON.stringify(await createExport(ana));
+
+  expect(json).not.toMatch(createFactsPattern(BEN));
+  expect(json).not.toMatch(new RegExp(`${ben.id}|${BEN.body}|moderator@`));
+});
