@@ -89,6 +89,18 @@ test('the goal can be changed before it locks', async ({ server, openApp }) => {
   await expect(page.getByRole('group', { name: 'Goal: 79.5 kg' })).toBeVisible();
 });
 
+test("correcting the start weight clears the goal's error", async ({ server, openApp }) => {
+  const { ben, seasonId } = await createJourney(server);
+  const page = await openApp({ user: ben, path: `/journey/${seasonId}` });
+  await fillGoal(page, '80', '85');
+  await page.getByRole('button', { name: 'Start my journey' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Start weight' }).fill('90');
+
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('the optional reminder never mentions weight', async ({ server, openApp }) => {
   const { ana, seasonId } = await createJourney(server);
   const page = await openApp({ user: ana, path: `/journey/${seasonId}` });

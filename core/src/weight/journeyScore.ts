@@ -16,8 +16,7 @@ export interface JourneyFacts extends SeasonDates, GoalGrams {
 }
 
 /** Only `progress` earns points. */
-export type WeekOutcome =
-  'open' | 'empty' | 'progress' | 'tooFast' | 'noLoss' | 'atGoal' | 'forfeited';
+type WeekOutcome = 'open' | 'empty' | 'progress' | 'tooFast' | 'noLoss' | 'atGoal' | 'forfeited';
 
 export interface WeekScore {
   weekNumber: number;

@@ -52,11 +52,7 @@ export function SeasonPanel({ season, today, showsDates }: SeasonPanelProps): Re
         </Column>
       )}
       {/* The tab shows one "last updated" label, so QueryView only stands in for missing data. */}
-      {query.data ? (
-        renderStandings(query.data)
-      ) : (
-        <QueryView query={query}>{renderStandings}</QueryView>
-      )}
+      {query.data ? renderStandings(query.data) : <QueryView query={query}>{() => null}</QueryView>}
       {season.type === 'weight_journey' && (
         <JourneyButton seasonId={season.id} hasEnded={hasEnded} />
       )}

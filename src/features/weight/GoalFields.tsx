@@ -7,7 +7,7 @@ import {
   type GoalGrams,
 } from '@wayfellow/core/weight/goal';
 import { isInRange, parseGrams, WEIGHT_RANGE } from '@wayfellow/core/weight/grams';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
@@ -32,7 +32,7 @@ export function useGoalForm(currentGoal?: GoalGrams): GoalForm {
 
 /** The start and goal weights, with the allowed range and a note on the pace as they are typed. */
 export function GoalFields({
-  form: { control },
+  form: { control, getFieldState, trigger },
   journey,
 }: {
   form: GoalForm;
@@ -53,6 +53,11 @@ export function GoalFields({
     ? t('goal.range', formatRange(range, units))
     : t('goal.rule', { minimum: formatGrams(MIN_GOAL_LOSS_GRAMS, units, 1) });
   const inputProps = { control, suffix: units, inputMode: 'decimal', autoComplete: 'off' } as const;
+
+  // The goal's error names a range that depends on the start weight.
+  useEffect(() => {
+    if (getFieldState('goal').invalid) void trigger('goal');
+  }, [startText, getFieldState, trigger]);
 
   return (
     <>

@@ -26,6 +26,8 @@ interface TrendChartProps {
 }
 
 const CHART_HEIGHT = 220;
+/** More dots would overlap and hide the weekly averages. */
+const MAX_DOT_COUNT = 24;
 /** Keeps the line and the goal off the plot's edges, in the member's units. */
 const DOMAIN_MARGIN = 0.3;
 
@@ -35,7 +37,11 @@ const LEGEND_ITEMS = [
   { name: 'goal', icon: 'ellipsis-horizontal', tone: 'inkSoft' },
 ] as const;
 
-function listSeries(weeks: readonly WeekScore[], palette: Palette): LineChartSeries<TrendPoint>[] {
+function listSeries(
+  weeks: readonly WeekScore[],
+  palette: Palette,
+  isDense: boolean,
+): LineChartSeries<TrendPoint>[] {
   const averageSeries = weeks
     .filter((week) => week.averageGrams !== null)
     .map((week) => ({
@@ -45,16 +51,16 @@ function listSeries(weeks: readonly WeekScore[], palette: Palette): LineChartSer
       dot: false,
     }));
   return [
-    ...averageSeries,
     {
       yKey: 'weight',
       color: palette.private,
-      strokeWidth: 3,
+      strokeWidth: isDense ? 1.5 : 3,
       curve: 'monotone',
       area: true,
       areaFill: { fromOpacity: 0.28, toOpacity: 0 },
-      dot: { radius: 3, fill: 'series', strokeWidth: 1 },
+      dot: !isDense && { radius: 3, fill: 'series', strokeWidth: 1 },
     },
+    ...averageSeries,
   ];
 }
 
@@ -98,7 +104,7 @@ export function TrendChart({
             height={CHART_HEIGHT}
             data={listTrendPoints({ startDate, firstEntry, lastEntry, entries, weeks }, units)}
             xKey="date"
-            series={listSeries(weeks, palette)}
+            series={listSeries(weeks, palette, entries.length > MAX_DOT_COUNT)}
             connectNulls
             legend={false}
             labelStrategy="skip"

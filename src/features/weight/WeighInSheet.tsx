@@ -16,6 +16,7 @@ import { Column, Row } from '@/components/Flex';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
+import { getLocalInstant } from '@/features/notices/noticeTimes';
 import { useAccount, useUser } from '@/lib/appContext';
 import { formatDate } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
@@ -34,7 +35,7 @@ interface WeighInSheetProps {
 }
 
 function getLocalDayEnd(date: IsoDate): number {
-  return new Date(`${addDays(date, 1)}T00:00:00`).getTime();
+  return getLocalInstant(addDays(date, 1), 0);
 }
 
 /** Adds, corrects or deletes one day's entry through the write queue. */

@@ -1,9 +1,10 @@
 import type { Journey, JourneySummary } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database';
 import { createNotFoundError, createUnauthorizedError } from '../../lib/apiError';
 import { lockMember } from '../accounts/lockMember';
+import { users } from '../accounts/tables';
 import { isActiveMembershipOf } from '../groups/queries';
 import { groups, memberships } from '../groups/tables';
 import { lockSeason } from '../seasons/records';
@@ -18,8 +19,17 @@ interface JourneyAccess {
 
 const groupColumns = { id: groups.id, name: groups.name };
 
-function matchSeasonMembership(userId: string): SQL | undefined {
-  return and(eq(memberships.groupId, seasons.groupId), isActiveMembershipOf(userId));
+/** These routes stay open to a suspended member, who must learn nothing of the group from them. */
+function matchSeasonMembership(db: Executor, userId: string): SQL | undefined {
+  const activeUser = db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), eq(users.status, 'active')));
+  return and(
+    eq(memberships.groupId, seasons.groupId),
+    isActiveMembershipOf(userId),
+    exists(activeUser),
+  );
 }
 
 /** A journey is open to the group's members and to whoever has a goal in it; others get 404. */
@@ -29,7 +39,7 @@ async function authorizeJourney(db: Executor, key: JourneyKey): Promise<JourneyA
   const [season] = await db
     .select({ group: groupColumns, startDate: seasons.startDate, endDate: seasons.endDate })
     .from(seasons)
-    .innerJoin(memberships, matchSeasonMembership(userId))
+    .innerJoin(memberships, matchSeasonMembership(db, userId))
     .innerJoin(groups, eq(groups.id, seasons.groupId))
     .where(and(eq(seasons.id, seasonId), eq(seasons.type, 'weight_journey')));
   if (season) return { goal, summary: { seasonId, ...season } };
@@ -61,7 +71,7 @@ export function listJourneys(db: Executor, userId: string): Promise<JourneySumma
     })
     .from(weightGoals)
     .leftJoin(seasons, eq(seasons.id, weightGoals.seasonId))
-    .leftJoin(memberships, matchSeasonMembership(userId))
+    .leftJoin(memberships, matchSeasonMembership(db, userId))
     .leftJoin(groups, eq(groups.id, memberships.groupId))
     .where(eq(weightGoals.userId, userId))
     .orderBy(desc(weightGoals.startDate), weightGoals.seasonId);

@@ -1,6 +1,7 @@
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { describe, expect, vi } from 'vitest';
 import { test } from '../../../../../test/support/serverTest';
+import { signInModerator } from '../../../../../test/support/testModerator';
 import {
   createJourney,
   getJourney,
@@ -62,6 +63,14 @@ describe.each([
     await ana.call(weightRoutes.leaveJourney, { params: { id: seasonId } });
     await expect(getJourney(ana, seasonId)).rejects.toMatchObject({ status: 404 });
   });
+});
+
+test('a suspended member can read their journey, but not its group', async ({ server }) => {
+  const { ana, seasonId } = await createJourney(server);
+
+  await (await signInModerator(server)).suspendUser(ana.id);
+
+  expect(await getJourney(ana, seasonId)).toMatchObject({ group: null, goal: { goalKg: 78 } });
 });
 
 test('leaving a journey erases its goal, weigh-ins, points and export', async ({ server }) => {
