@@ -7,6 +7,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { HealthAccessState } from '../services/healthSource';
 import { createEvidenceUploader } from './evidenceUploader';
 import type { Profile } from './profile';
+import { createSerialRunner } from './queue/serialRunner';
 import type { WriteContext } from './queue/writeKind';
 import { createStoredValue } from './storedValue';
 
@@ -64,7 +65,7 @@ export async function createHealthSync(
     access: null,
     rejections: [],
   }));
-  let previousUpload: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialRunner();
   let latestSyncNumber = 0;
 
   async function saveSummary(changes: Partial<SyncSummary>): Promise<void> {
@@ -116,11 +117,9 @@ export async function createHealthSync(
     }
 
     store.setState({ status: 'syncing', error: null, rejections: [] });
-    // Uploads run one after another, so that an older reading never overwrites a newer one.
-    const upload = previousUpload.then(uploadOpenDays, uploadOpenDays);
-    previousUpload = upload;
     try {
-      const evidenceIds = await upload;
+      // One after another, so that an older reading never overwrites a newer one.
+      const evidenceIds = await runSerially(uploadOpenDays);
       if (evidenceIds.length > 0) setStatus('verifying');
       const rejections = await uploader.waitForRejections(evidenceIds);
       if (rejections.length > 0) store.setState({ rejections });

@@ -109,6 +109,11 @@ export function getTint(color: string): string {
   return `${color}17`;
 }
 
+/** From transparent to a six-digit hex colour. */
+export function getFade(color: string): Gradient {
+  return [`${color}00`, color];
+}
+
 export function getGlow(color: string): string {
   return `0 10px 26px ${color}47`;
 }

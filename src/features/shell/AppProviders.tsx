@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -30,6 +31,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
 
   useEffect(() => {
     void client.restore();
+    // A launch in the background before the first unlock cannot read the keychain.
+    const subscription = AppState.addEventListener('change', client.restore);
+    return () => subscription.remove();
   }, [client]);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { BannerSlot } from '@/features/ads/BannerSlot';
 import { LiveSessionBar } from '@/features/liveSession/LiveSessionBar';
-import { corner, getTint, space, usePalette } from '@/theme';
+import { corner, getFade, getTint, space, usePalette } from '@/theme';
 
 export const HOME_TABS = [
   { name: 'index', icon: 'people', hasBanner: true },
@@ -39,6 +40,7 @@ export function TabOverlay({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.overlay, { paddingBottom: Math.max(insets.bottom, space.x3) }]}
     >
+      <LinearGradient colors={getFade(palette.page)} locations={[0, 0.4]} style={styles.fade} />
       <LiveSessionBar />
       {selectedTab?.hasBanner && <BannerSlot />}
       <FrostedPanel role="tablist" style={styles.tabBar}>
@@ -78,6 +80,15 @@ const styles = StyleSheet.create({
     right: space.x4,
     bottom: 0,
     pointerEvents: 'box-none',
+  },
+  // Keeps scrolled text from showing through the gaps between the bars.
+  fade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -space.x4,
+    right: -space.x4,
+    pointerEvents: 'none',
   },
   tabBar: { height: 62, flexDirection: 'row', borderRadius: corner.capsule, padding: space.x1 },
   tab: { flex: 1, alignItems: 'center', borderRadius: corner.capsule },
