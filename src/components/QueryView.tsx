@@ -26,7 +26,7 @@ interface QueryState<Data> {
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
-  children(data: NoInfer<Data>): ReactNode;
+  children(data: Data): ReactNode;
 }
 
 function LastUpdated({ query }: { query: QueryState<unknown> }): ReactElement {

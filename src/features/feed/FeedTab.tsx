@@ -19,7 +19,7 @@ import { QueryView } from '@/components/QueryView';
 import { useMembers } from '@/features/groups/queries';
 import { Composer } from './composer/Composer';
 import { EmptyFeed } from './EmptyFeed';
-import { buildFeedRows } from './feedRows';
+import { applyCurrentNames, buildFeedRows } from './feedRows';
 import { useFeedSync } from './FeedSyncProvider';
 import type { OpenOverlay, OverlayName } from './messages/messageDetails';
 import { MessageList } from './messages/MessageList';
