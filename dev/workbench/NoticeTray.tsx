@@ -4,6 +4,7 @@ import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Flex';
 import { Tappable } from '@/components/Tappable';
+import { QUIET_END_HOUR, QUIET_START_HOUR } from '@/features/notices/noticeTimes';
 import { formatDate, formatTime, toLocalDate } from '@/lib/format';
 import type { Notice, ScheduledNotice } from '@/services/pushService';
 import { corner, space, usePalette } from '@/theme';
@@ -54,7 +55,8 @@ export function NoticeTray(): ReactElement {
         <ShownNotice key={notice.id} notice={notice} />
       ))}
       <AppText variant="note" tone="inkSoft">
-        {describeSchedule(scheduledNotices)}
+        {describeSchedule(scheduledNotices)} Nothing is shown from {QUIET_START_HOUR}:00 to{' '}
+        {QUIET_END_HOUR}:00.
       </AppText>
       <Button
         label="Run background sync"
