@@ -5,7 +5,7 @@ import { defineDeviceState } from './deviceState';
 
 type NoticePermission = 'notRequested' | 'granted' | 'denied';
 
-export const noticePermissionState = defineDeviceState<NoticePermission>(
+const noticePermissionState = defineDeviceState<NoticePermission>(
   'noticePermission',
   'notRequested',
 );

@@ -26,7 +26,7 @@ type HealthKitSample = ({ quantity: number } | { distance: number }) & {
 };
 
 /** `NativeModules.AppleHealthKit`. The package's own export has no methods in bridgeless mode. */
-export interface AppleHealthKit {
+interface AppleHealthKit {
   isAvailable(callback: NativeCallback<boolean>): void;
   initHealthKit(
     options: { permissions: { read: string[]; write: string[] } },
