@@ -5,7 +5,7 @@ export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/wayfellow_dev';
 
 /** The address of another database on the same PostgreSQL server. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = `/${databaseName}`;
   return url.href;

@@ -8,8 +8,7 @@ import { getScoresKey } from '@/lib/queryKeys';
 
 const ROLLOVER_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
-/** `localDate` comes from `useLocalDate`. */
-export function getChallengesQueryOptions(
+function getChallengesQueryOptions(
   api: Api,
   groupId: string,
   localDate: IsoDate,

@@ -4,11 +4,11 @@ import type { BoardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scor
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FrostedPanel } from '@/components/FrostedPanel';
 import { StandingRow } from '@/components/StandingRow';
+import { useMembers } from '@/features/groups/queries';
 import { CheerButton } from '@/features/motivation/CheerButton';
 import { useAccount } from '@/lib/appContext';
-import { GUTTER, MIN_TOUCH_SIZE, space } from '@/theme';
+import { GUTTER, MIN_TOUCH_SIZE, space, usePalette } from '@/theme';
 import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
 
@@ -23,11 +23,13 @@ const PINNED_ROW_CLEARANCE = 80;
 
 function BoardRow({ group, row }: { group: Group; row: LeaderboardRow }): ReactElement {
   const isViewer = row.userId === useAccount().userId;
+  // A finished championship still lists those who have left since.
+  const hasLeft = useMembers(group.id).data?.every((member) => member.userId !== row.userId);
   return (
     <StandingRow row={row} isViewer={isViewer}>
       {group.memberCount > 1 && (
         <View style={styles.cheerSlot}>
-          {!isViewer && (
+          {!isViewer && !hasLeft && (
             // FlashList recycles rows, and the button's state belongs to one member.
             <CheerButton
               key={row.userId}
@@ -45,6 +47,8 @@ function BoardRow({ group, row }: { group: Group; row: LeaderboardRow }): ReactE
 /** The ranked list. The viewer's row is pinned to the bottom while it is scrolled out of view. */
 export function BoardList({ group, period, rows }: BoardListProps): ReactElement {
   const { userId } = useAccount();
+  const palette = usePalette();
+  const pinnedRowColors = { backgroundColor: palette.raisedPanel, borderColor: palette.edge };
   const bottomInset = Math.max(useSafeAreaInsets().bottom, space.x2);
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
   const viewerIndex = rows.findIndex((row) => row.userId === userId);
@@ -70,9 +74,9 @@ export function BoardList({ group, period, rows }: BoardListProps): ReactElement
         }}
       />
       {pinnedRow && (
-        <FrostedPanel style={[styles.pinnedRow, { paddingBottom: bottomInset }]}>
+        <View style={[styles.pinnedRow, pinnedRowColors, { paddingBottom: bottomInset }]}>
           <BoardRow group={group} row={pinnedRow} />
-        </FrostedPanel>
+        </View>
       )}
     </View>
   );
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
+    borderTopWidth: StyleSheet.hairlineWidth,
     paddingHorizontal: GUTTER,
     paddingTop: space.x2,
   },
