@@ -1,13 +1,13 @@
 import { useId, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import Svg, { Defs, G, LinearGradient, Rect, Stop, Text } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { corner, fixedColors, fontFamilies, getGlow, usePalette } from '@/theme';
+import { createQrPath } from './qrPath';
 
 const CARD = { width: 280, height: 312 };
 const TILE = { x: 48, y: 60, width: 184, height: 184 };
-const QUIET_ZONE = 18;
+const QUIET_ZONE = 20;
 
 interface InviteCardProps {
   code: string;
@@ -21,6 +21,8 @@ export function InviteCard({ code, url, ref }: InviteCardProps): ReactElement {
   const palette = usePalette();
   const gradientId = useId();
   const [startColor, endColor] = palette.accentGradient;
+  const { pathData, modulesPerSide } = createQrPath(url);
+  const moduleSize = (TILE.width - 2 * QUIET_ZONE) / modulesPerSide;
   const textProps = {
     x: CARD.width / 2,
     textAnchor: 'middle',
@@ -47,9 +49,11 @@ export function InviteCard({ code, url, ref }: InviteCardProps): ReactElement {
           {t('invite.cardTitle')}
         </Text>
         <Rect {...TILE} rx={corner.bubble} fill={fixedColors.white} />
-        <G transform={`translate(${TILE.x + QUIET_ZONE} ${TILE.y + QUIET_ZONE})`}>
-          <QRCode value={url} size={TILE.width - 2 * QUIET_ZONE} color={fixedColors.charcoal} />
-        </G>
+        <Path
+          d={pathData}
+          fill={fixedColors.charcoal}
+          transform={`translate(${TILE.x + QUIET_ZONE} ${TILE.y + QUIET_ZONE}) scale(${moduleSize})`}
+        />
         <Text {...textProps} y={287} fontSize={28} letterSpacing={2}>
           {code}
         </Text>
