@@ -16,7 +16,7 @@ export function FrostedPanel({ style, children, ...viewProps }: ViewProps): Reac
       <BlurView
         intensity={70}
         tint={palette.isDark ? 'dark' : 'light'}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { borderRadius: StyleSheet.flatten(style)?.borderRadius }]}
       />
       <View style={[StyleSheet.absoluteFill, { backgroundColor }]} />
       {children}

@@ -27,13 +27,16 @@ export function ToastHost(): ReactElement | null {
   return (
     <Panel
       role="status"
-      style={[styles.toast, { top: insets.top + space.x3, backgroundColor: palette.raisedPanel }]}
+      style={[
+        styles.toast,
+        {
+          top: insets.top + space.x3,
+          backgroundColor: toast.isError ? palette.danger : palette.ink,
+        },
+      ]}
     >
-      <Icon
-        name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-        tone={toast.isError ? 'danger' : 'done'}
-      />
-      <AppText variant="smallStrong" style={styles.message}>
+      <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} tone="onAccent" />
+      <AppText variant="smallStrong" tone="onAccent" style={styles.message}>
         {toast.message}
       </AppText>
     </Panel>
