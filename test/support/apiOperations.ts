@@ -28,7 +28,7 @@ interface OperationObject {
   requestBody?: { content: Record<string, { schema: JsonSchema }> };
 }
 
-export interface ApiOperation {
+interface ApiOperation {
   /** Like "GET /groups/{id}/members". */
   name: string;
   method: string;
@@ -52,7 +52,7 @@ export interface RequestExamples {
   uploadsByOperation: Record<string, Buffer>;
 }
 
-export interface ApiRequest {
+interface ApiRequest {
   method: string;
   /** The path with its query string. */
   url: string;
