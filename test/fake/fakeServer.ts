@@ -10,8 +10,6 @@ import { addScoreRoutes } from './fakeScores';
 import { addSeasonRoutes } from './fakeSeasons';
 import { createFakeState, refuseRequest, type AddFakeRoute } from './fakeState';
 
-export type FakeServer = ReturnType<typeof createFakeServer>;
-
 function parseInput(schema: RouteContract['body'], input: unknown) {
   const result = schema?.safeParse(input);
   if (result?.error) refuseRequest(422, 'invalid', result.error.issues[0]!.message);
