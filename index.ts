@@ -1,17 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import * as BackgroundTask from 'expo-background-task';
+import { Image } from 'expo-image';
 import * as TaskManager from 'expo-task-manager';
 import { createElement } from 'react';
 import { registerBackgroundSync } from '@/background/registerBackgroundSync';
 import { createClient } from '@/client/createClient';
 import { Root } from '@/Root';
 import { createNativeServices } from '@/services/native/createNativeServices';
+import { clearImageCacheOnSignOut } from '@/services/native/imageCache';
 
 // The system also runs this file with no screen, for a background task.
 const services = createNativeServices();
 const runtime = { services, client: createClient(services) };
 
+clearImageCacheOnSignOut(runtime.client, Image);
 void registerBackgroundSync(runtime, {
   backgroundTask: BackgroundTask,
   taskManager: TaskManager,

@@ -1,3 +1,4 @@
+import { createAccountStorage } from './accountStorage';
 import type { Api } from './api';
 import { createHealthSync, type HealthSync } from './healthSync';
 import type { Profile } from './profile';
@@ -5,7 +6,6 @@ import { createWriteQueue, type WriteQueue } from './queue/writeQueue';
 import type { ClientServices, KeyValueStorage } from './services';
 import type { Session } from './session';
 import { createSocketClient, type SocketClient } from './socket/socketClient';
-import { createAccountStorage } from './storedValue';
 import { createVerdictTracker, type VerdictTracker } from './verdictTracker';
 
 /** Everything that belongs to one signed-in account. Another account shares none of it. */
@@ -21,6 +21,8 @@ export interface Account {
   healthSync: HealthSync;
   /** Ends timers and connections; stored data stays. */
   stop(): void;
+  /** Deletes the account's stored data, except what the server has not received. */
+  eraseCache(): Promise<void>;
   /** Deletes the account's cache, queue and files from the phone. */
   erase(): Promise<void>;
 }
@@ -32,15 +34,7 @@ export async function openAccount(
 ): Promise<Account> {
   const { api } = session;
   const userId = profile.store.getState().id;
-  const accountStorage = createAccountStorage(services.storage, userId);
-  let isErased = false;
-  const storage: KeyValueStorage = {
-    ...accountStorage,
-    // A throttled cache write can arrive after the erasure.
-    async setItem(key, value) {
-      if (!isErased) await accountStorage.setItem(key, value);
-    },
-  };
+  const { storage, eraseCache, eraseAll } = createAccountStorage(services.storage, userId);
 
   const socket = createSocketClient(services, session);
   const verdicts = createVerdictTracker(api, socket);
@@ -63,10 +57,10 @@ export async function openAccount(
       socket.disconnect();
       verdicts.stop();
     },
+    eraseCache,
     async erase() {
       await queue.discardAll();
-      isErased = true;
-      for (const key of await storage.getAllKeys()) await storage.removeItem(key);
+      await eraseAll();
     },
   };
 }

@@ -30,9 +30,8 @@ export function createClient(services: ClientServices): Client {
   const store = createStore<ClientState>(() => ({ status: 'loading', user: null, account: null }));
   let pendingRestore: Promise<void> | undefined;
 
-  // Keeps the account's queue, which waits for the same account to sign in again.
-  async function closeAccount(): Promise<void> {
-    store.getState().account?.stop();
+  async function closeAccount(account: Account): Promise<void> {
+    account.stop();
     store.setState(SIGNED_OUT);
     await Promise.all([storedTokens.remove(), storedUser.remove()]);
   }
@@ -42,9 +41,15 @@ export function createClient(services: ClientServices): Client {
       publicApi,
       initialTokens,
       storedTokens,
-      onRefreshRefused: closeAccount,
+      // The account may have been deleted. Unsent data stays, for the same account's next sign-in.
+      async onRefreshRefused() {
+        // The queue starts sending before openAccount has resolved.
+        const refusedAccount = await pendingAccount;
+        await Promise.all([closeAccount(refusedAccount), refusedAccount.eraseCache()]);
+      },
     });
-    const account = await openAccount(services, session, createProfile(session.api, user));
+    const pendingAccount = openAccount(services, session, createProfile(session.api, user));
+    const account = await pendingAccount;
     store.setState({ status: 'signedIn', user, account });
     account.profile.store.subscribe((changedUser) => {
       if (store.getState().account !== account) return;
@@ -88,8 +93,7 @@ export function createClient(services: ClientServices): Client {
       // Signing out of this phone alone must also work offline.
       if (options?.everywhere) await revocation;
       else revocation.catch(() => undefined);
-      await closeAccount();
-      await account.erase();
+      await Promise.all([closeAccount(account), account.erase()]);
     },
   };
 }

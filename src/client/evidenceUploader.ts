@@ -24,7 +24,7 @@ export function createEvidenceUploader({
 }: WriteContext): EvidenceUploader {
   const storedRecords = createStoredValue<SentRecord[]>(storage, 'sentEvidence');
 
-  async function forgetRecord(evidenceId: string): Promise<void> {
+  async function removeSentRecord(evidenceId: string): Promise<void> {
     const sentRecords = (await storedRecords.read()) ?? [];
     await storedRecords.write(sentRecords.filter((record) => record.evidenceId !== evidenceId));
   }
@@ -34,6 +34,8 @@ export function createEvidenceUploader({
       const draftsByHash = new Map(drafts.map((draft) => [hashText(JSON.stringify(draft)), draft]));
       const earlierRecords = (await storedRecords.read()) ?? [];
       const sentRecords = earlierRecords.filter((record) => draftsByHash.has(record.draftHash));
+      // Stored before sending: a draft whose reply is lost has still replaced the earlier record.
+      if (sentRecords.length < earlierRecords.length) await storedRecords.write(sentRecords);
       const evidenceIds: string[] = [];
       let refusal: unknown;
 
@@ -62,7 +64,7 @@ export function createEvidenceUploader({
         if (evidence?.verdict !== 'rejected') continue;
         rejections.push(evidence);
         // Samples from a phone whose clock runs fast pass later, so the next sync resends them.
-        if (evidence.rejectReason === 'outside_window') await forgetRecord(evidence.id);
+        if (evidence.rejectReason === 'outside_window') await removeSentRecord(evidence.id);
       }
       return rejections;
     },

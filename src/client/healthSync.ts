@@ -7,8 +7,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { HealthAccessState } from '../services/healthSource';
 import { createEvidenceUploader } from './evidenceUploader';
 import type { Profile } from './profile';
-import { createSerialRunner } from './queue/serialRunner';
 import type { WriteContext } from './queue/writeKind';
+import { createSerialRunner } from './serialRunner';
 import { createStoredValue } from './storedValue';
 
 interface SyncSummary {

@@ -36,8 +36,8 @@ export function createSession(options: SessionOptions): Session {
     try {
       const body = { refreshToken: tokens.getState().refreshToken };
       const rotatedTokens = await publicApi.call(accountRoutes.refreshSession, { body });
-      if (hasEnded) return;
-      await storedTokens.write(rotatedTokens);
+      // An ended session stores nothing, but its revocation request still needs a valid token.
+      if (!hasEnded) await storedTokens.write(rotatedTokens);
       tokens.setState(rotatedTokens);
     } catch (error) {
       if (isUnauthorized(error) && !hasEnded) await options.onRefreshRefused();

@@ -1,4 +1,4 @@
-import type { KeyValueStorage, SecretStorage } from './services';
+import type { SecretStorage } from './services';
 
 export interface StoredValue<Value> {
   read(): Promise<Value | undefined>;
@@ -23,19 +23,5 @@ export function createStoredValue<Value>(storage: SecretStorage, key: string): S
     },
     write: (value) => storage.setItem(key, JSON.stringify({ version: STORE_VERSION, value })),
     remove: () => storage.removeItem(key),
-  };
-}
-
-/** A view of `storage` that holds only one account's keys. */
-export function createAccountStorage(storage: KeyValueStorage, userId: string): KeyValueStorage {
-  const prefix = `account.${userId}.`;
-  return {
-    getItem: (key) => storage.getItem(prefix + key),
-    setItem: (key, value) => storage.setItem(prefix + key, value),
-    removeItem: (key) => storage.removeItem(prefix + key),
-    async getAllKeys() {
-      const keys = await storage.getAllKeys();
-      return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-    },
   };
 }

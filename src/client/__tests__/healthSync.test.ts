@@ -2,7 +2,9 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
+import { activityEvidence } from '@wayfellow/server/modules/evidence/tables';
 import { expect } from 'vitest';
+import { failRequest } from '../../../test/support/feedPhone';
 import { test } from '../../../test/support/serverTest';
 import { openTestAccount } from './openTestAccount';
 
@@ -79,4 +81,27 @@ test('a sync reports revoked access and a new time zone', async ({ server }) => 
     healthAccess: 'denied',
     timeZone: 'Europe/Oslo',
   });
+});
+
+test('a day that returns to an earlier value after a lost reply is sent again', async ({
+  server,
+}) => {
+  const { phone, account } = await openTestAccount(server);
+  phone.services.health.readRecords = async () => [WALK];
+  await account.healthSync.sync();
+  phone.services.health.readRecords = async () => [{ ...WALK, value: 9000 }];
+  phone.setInterceptor((config, send) =>
+    config.url === '/evidence' ? send(config).then(failRequest) : send(config),
+  );
+  await account.healthSync.sync();
+  phone.setInterceptor(undefined);
+
+  phone.services.health.readRecords = async () => [WALK];
+  await account.healthSync.sync();
+
+  const records = await server.db
+    .select()
+    .from(activityEvidence)
+    .orderBy(activityEvidence.sequence);
+  expect(records.map(({ steps }) => steps)).toEqual([6200, 9000, 6200]);
 });

@@ -8,7 +8,7 @@ import {
 } from '@wayfellow/core/contracts/feed';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api';
-import { createSerialRunner } from '../queue/serialRunner';
+import { createSerialRunner } from '../serialRunner';
 import type { KeyValueStorage } from '../services';
 import { removeSavedFeed, saveFeed } from './feedCache';
 import {

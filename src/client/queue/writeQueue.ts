@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { UNSENT_DATA_KEYS } from '../accountStorage';
 import { getBackoffDelayMs } from '../backoff';
 import { createListeners } from '../listeners';
 import { isRefusal, RequestError } from '../requestError';
+import { createSerialRunner } from '../serialRunner';
 import type { Unsubscribe } from '../services';
 import { createStoredValue } from '../storedValue';
-import { createSerialRunner } from './serialRunner';
 import type { WriteContext, WriteKind } from './writeKind';
 import {
   writeKinds,
@@ -40,7 +41,7 @@ function getWriteKind(write: QueuedWrite): WriteKind<unknown, unknown> {
 
 export async function createWriteQueue(context: WriteContext): Promise<WriteQueue> {
   const { services, storage } = context;
-  const storedWrites = createStoredValue<QueuedWrite[]>(storage, 'writeQueue');
+  const storedWrites = createStoredValue<QueuedWrite[]>(storage, UNSENT_DATA_KEYS.writeQueue);
   const initialWrites = (await storedWrites.read()) ?? [];
   const store = createStore(() => ({ writes: initialWrites }));
   const sentListeners = createListeners<{ write: QueuedWrite; result: unknown }>();

@@ -56,7 +56,8 @@ export function openSocketConnection(
     joinRoom: (groupId) => socket.send(JSON.stringify({ type: 'join', groupId })),
     close() {
       clearTimeout(timeoutTimer);
-      socket.onopen = null;
+      // Android ignores close() during the handshake, and then opens the socket.
+      socket.onopen = () => socket.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();

@@ -1,6 +1,7 @@
 import { toFinishedWalk, type FinishedWalk } from '@wayfellow/core/live/finishedWalk';
 import type { Chunk } from '@wayfellow/core/live/recording';
 import type { LiveSession } from '@wayfellow/core/live/session';
+import { UNSENT_DATA_KEYS } from '@/client/accountStorage';
 import type { KeyValueStorage } from '@/client/services';
 import { createStoredValue, type StoredValue } from '@/client/storedValue';
 
@@ -13,13 +14,15 @@ interface SessionArchive {
   removeSession(session: LiveSession): Promise<void>;
 }
 
+const SESSION_KEY = UNSENT_DATA_KEYS.liveSession;
+
 /** The stored form of the session in progress: one small value, and a value for each full chunk. */
 export function createSessionArchive(storage: KeyValueStorage): SessionArchive {
-  const storedSession = createStoredValue<LiveSession>(storage, 'liveSession');
-  const storedPreviousEnd = createStoredValue<number>(storage, 'liveSession.previousEnd');
+  const storedSession = createStoredValue<LiveSession>(storage, SESSION_KEY);
+  const storedPreviousEnd = createStoredValue<number>(storage, `${SESSION_KEY}.previousEnd`);
 
   function getStoredChunk(index: number): StoredValue<Chunk> {
-    return createStoredValue(storage, `liveSession.chunk.${index}`);
+    return createStoredValue(storage, `${SESSION_KEY}.chunk.${index}`);
   }
 
   function listStoredChunks({ recording }: LiveSession): StoredValue<Chunk>[] {

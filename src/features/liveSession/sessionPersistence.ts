@@ -1,7 +1,7 @@
 import { summarizeWalk } from '@wayfellow/core/live/finishedWalk';
 import { reduceSession } from '@wayfellow/core/live/session';
 import type { Account } from '@/client/account';
-import { createSerialRunner } from '@/client/queue/serialRunner';
+import { createSerialRunner } from '@/client/serialRunner';
 import type { LiveSessionStore } from './liveSessionStore';
 import { createSessionArchive } from './sessionArchive';
 

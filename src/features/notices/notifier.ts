@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Account } from '@/client/account';
+import { createSerialRunner } from '@/client/serialRunner';
 import type { KeyValueStorage } from '@/client/services';
 import { createStoredValue } from '@/client/storedValue';
 import type { Notice, NoticeKind, ScheduledNotice } from '@/services/pushService';
@@ -38,15 +39,12 @@ export function createNotifier(
   const preferences = createNoticePreferenceStore(storage);
   const permission = createStore<boolean | null>(() => null);
   const storedEventKeys = createStoredValue<string[]>(storage, 'announcedEvents');
-  let previousTask: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialRunner();
   let isClosed = false;
 
   /** Tasks run one at a time, because the app and a background sync can report the same event. */
   function enqueueTask(task: () => Promise<void>): Promise<void> {
-    if (isClosed) return Promise.resolve();
-    const result = previousTask.then(task, task);
-    previousTask = result;
-    return result;
+    return isClosed ? Promise.resolve() : runSerially(task);
   }
 
   async function showIfNew({ eventKeys, notice }: Announcement): Promise<void> {

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@wayfellow/core/dates';
 import type { LocationFix } from '@wayfellow/core/live/readings';
 import type * as Location from 'expo-location';
 import type * as TaskManager from 'expo-task-manager';
+import { createSerialRunner } from '@/client/serialRunner';
 import type { LiveSensors, LocationAccess, LocationWatcher } from '../liveSensors';
 
 export interface LocationLibraries {
@@ -44,38 +45,34 @@ function toLocationFix({ coords, timestamp, mocked }: Location.LocationObject): 
 export function createLocationSensor({ location, taskManager }: LocationLibraries): LocationSensor {
   let activeWatcher: LocationWatcher | null = null;
   // Starts and stops run in order, so that a quick pause and resume ends with updates running.
-  let previousChange: Promise<void> = Promise.resolve();
+  const runSerially = createSerialRunner();
 
   function startUpdates({ notification, onStartFailure }: LocationWatcher): void {
-    previousChange = previousChange
-      .then(() =>
-        location.startLocationUpdatesAsync(LOCATION_TASK, {
-          accuracy: location.Accuracy.Highest,
-          activityType: location.ActivityType.Fitness,
-          timeInterval: FIX_INTERVAL_MS,
-          distanceInterval: 0,
-          // The native default is true, and iOS does not resume updates that it has paused.
-          pausesUpdatesAutomatically: false,
-          showsBackgroundLocationIndicator: true,
-          foregroundService: {
-            notificationTitle: notification.title,
-            notificationBody: notification.body,
-            killServiceOnDestroy: true,
-          },
-        }),
-      )
-      .catch(onStartFailure);
+    runSerially(() =>
+      location.startLocationUpdatesAsync(LOCATION_TASK, {
+        accuracy: location.Accuracy.Highest,
+        activityType: location.ActivityType.Fitness,
+        timeInterval: FIX_INTERVAL_MS,
+        distanceInterval: 0,
+        // The native default is true, and iOS does not resume updates that it has paused.
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: {
+          notificationTitle: notification.title,
+          notificationBody: notification.body,
+          killServiceOnDestroy: true,
+        },
+      }),
+    ).catch(onStartFailure);
   }
 
+  /** After a failure, the task's next run calls this again. */
   function stopUpdates(): void {
-    previousChange = previousChange
-      .then(async () => {
-        if (await location.hasStartedLocationUpdatesAsync(LOCATION_TASK)) {
-          await location.stopLocationUpdatesAsync(LOCATION_TASK);
-        }
-      })
-      // The task's next run tries again.
-      .catch(() => undefined);
+    runSerially(async () => {
+      if (await location.hasStartedLocationUpdatesAsync(LOCATION_TASK)) {
+        await location.stopLocationUpdatesAsync(LOCATION_TASK);
+      }
+    }).catch(() => undefined);
   }
 
   async function toAccess(

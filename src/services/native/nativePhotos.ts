@@ -37,7 +37,7 @@ export function createPhotoFiles(fileSystem: FileSystemLibrary): PhotoFiles {
 export function createPhotoPicker(options: PhotoPickerOptions): PhotoPicker {
   const { fileSystem, imagePicker, imageManipulator, createId } = options;
 
-  /** Encoding the pixels again also drops the metadata, with the place where the photo was taken. */
+  /** Re-encoding also drops the EXIF metadata, GPS coordinates included. */
   async function saveResizedCopy(uri: string): Promise<ImageManipulator.ImageResult> {
     const context = imageManipulator.ImageManipulator.manipulate(uri);
     // The picker may report a size of 0, so the size comes from the decoded, upright image.
@@ -60,6 +60,8 @@ export function createPhotoPicker(options: PhotoPickerOptions): PhotoPicker {
       if (!pickedUri) return null;
 
       const { uri, width, height } = await saveResizedCopy(pickedUri);
+      // The picker's full-size copy in the cache directory still has the metadata.
+      new fileSystem.File(pickedUri).delete();
       const fileName = `${createId()}.jpg`;
       const photoFile = getPhotoFile(fileSystem, fileName);
       photoFile.parentDirectory.create({ idempotent: true });

@@ -89,3 +89,16 @@ test('a room is joined once per connection', async () => {
 
   expect(onJoined).toHaveBeenCalledTimes(1);
 });
+
+test('a socket that opens after disconnect, as on Android, is closed', async () => {
+  const { socket, sockets } = await connectPhone();
+  socket.disconnect();
+  socket.connect();
+  const connectingSocket = sockets[1]!;
+  vi.spyOn(connectingSocket, 'close').mockImplementationOnce(() => undefined);
+
+  socket.disconnect();
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(connectingSocket.readyState).not.toBe(connectingSocket.OPEN);
+});

@@ -21,6 +21,7 @@ async function pickPhoto(originalSize) {
   const pickerResult = originalSize
     ? { canceled: false, assets: [{ uri: '/cache/picked.heic', width: 0, height: 0 }] }
     : { canceled: true, assets: null };
+  if (originalSize) contentsByUri.set('/cache/picked.heic', 'heic');
   const picker = createPhotoPicker({
     fileSystem,
     imagePicker: { launchImageLibraryAsync: async () => pickerResult },
@@ -54,7 +55,7 @@ test.each([
   expect((await pickPhoto(originalSize)).photo).toMatchObject(expectedSize);
 });
 
-test('a picked photo moves from the cache to the document directory', async () => {
+test('a picked photo is stored in the document directory, with no copy left in the cache', async () => {
   const { contentsByUri } = await pickPhoto({ width: 800, height: 600 });
 
   expect([...contentsByUri.keys()]).toEqual(['/documents/photos/photo-1.jpg']);
