@@ -10,7 +10,7 @@ import { Root } from '@/Root';
 import { createNativeServices } from '@/services/native/createNativeServices';
 import { clearImageCacheOnSignOut } from '@/services/native/imageCache';
 
-// The system also runs this file with no screen, for a background task.
+// The system also runs this file headless, for a background task.
 const services = createNativeServices();
 const runtime = { services, client: createClient(services) };
 

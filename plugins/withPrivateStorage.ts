@@ -47,7 +47,7 @@ const withAndroidStorageLimit: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-/** Keeps the app's data out of iOS backups, and gives it room on Android. */
+/** Excludes the app's data from iOS backups, and raises AsyncStorage's limit on Android. */
 const withPrivateStorage: ConfigPlugin = (config) =>
   withPlugins(config, [withAsyncStorageExcluded, withDocumentsExcluded, withAndroidStorageLimit]);
 

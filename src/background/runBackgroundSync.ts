@@ -39,7 +39,7 @@ async function syncAccount(services: NoticeServices, account: Account): Promise<
   await announceGroupNews(services, account, groups);
 }
 
-/** What the app does when the system wakes it without a screen. Rejects if the server fails. */
+/** The background task's body, which can run headless. Rejects if a request fails. */
 export async function runBackgroundSync({ services, client }: BackgroundRuntime): Promise<void> {
   await client.restore();
   const { account, user } = client.store.getState();

@@ -1,7 +1,7 @@
 /** Raise this when the shape of a cached reply changes; the caches then start empty. */
 export const CACHE_VERSION = '1';
 
-// In characters of JSON. Android's AsyncStorage holds 6 MB in all and reads at most 2 MB a value.
+// In characters of JSON. Android's AsyncStorage cannot read a value over 2 MB.
 export const MAX_QUERY_CACHE_LENGTH = 700_000;
 export const MAX_FEED_CACHE_LENGTH = 50_000;
 

@@ -15,12 +15,12 @@ interface SyncSummary {
   lastSyncedAt: number | null;
   /** The open days as the server last gave them, oldest first. */
   days: DayWindow[];
-  /** What the phone left out, and so the server never saw. */
+  /** What `prepareDay` excluded from the upload. */
   exclusionsByDate: Record<IsoDate, DayExclusions>;
 }
 
 export interface HealthSyncState extends SyncSummary {
-  /** `verifying` means that all is sent and verdicts are still due. */
+  /** `verifying` means that all records are sent and verdicts are pending. */
   status: 'idle' | 'syncing' | 'verifying' | 'failed';
   /** A RequestError, or whatever the health store threw. */
   error: unknown;
@@ -35,7 +35,7 @@ export interface HealthSync {
   sync(): Promise<void>;
 }
 
-// As far back as the progress calendar opens receipts.
+// The range of dates for which the progress calendar opens receipts.
 const EXCLUSION_HISTORY_DAYS = 84;
 
 const REPORTED_ACCESS: Record<HealthAccessState, HealthAccess> = {
@@ -118,7 +118,7 @@ export async function createHealthSync(
 
     store.setState({ status: 'syncing', error: null, rejections: [] });
     try {
-      // One after another, so that an older reading never overwrites a newer one.
+      // Serial, so that an older reading never overwrites a newer one.
       const evidenceIds = await runSerially(uploadOpenDays);
       if (evidenceIds.length > 0) setStatus('verifying');
       const rejections = await uploader.waitForRejections(evidenceIds);

@@ -15,7 +15,7 @@ export class RequestError extends Error {
   }
 }
 
-/** A body that is not our error shape came from a proxy or captive portal, so it is no refusal. */
+/** A body that is not our error shape came from a proxy or captive portal, so it is retryable. */
 export function toRequestError(response: AxiosResponse | undefined): RequestError {
   const error = errorResponseSchema.safeParse(response?.data).data?.error;
   // A proxy's size limit is the exception: resending would block the write queue for ever.

@@ -13,7 +13,7 @@ export interface Session {
   tokens: StoreApi<TokenPair>;
   /** Callers that hold the same `expiredToken` share one refresh. */
   refreshTokens(expiredToken: string): Promise<void>;
-  /** Hears every failed call, whichever part of the app made it. */
+  /** Calls `listener` with the error of every failed request. */
   subscribeToErrors(listener: (error: unknown) => void): Unsubscribe;
   end(): void;
 }

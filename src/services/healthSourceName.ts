@@ -7,7 +7,7 @@ const IDENTITY_SUFFIX_PATTERN = / \[[0-9a-z]+\]$/;
 interface SourceParts {
   appName: string;
   deviceName: string | undefined;
-  /** Tells apart apps and devices whose names are equal. It must hold no system version. */
+  /** Distinguishes apps and devices whose names are equal. It must hold no system version. */
   identity: readonly unknown[];
 }
 

@@ -28,7 +28,7 @@ export interface LiveSensors {
   getMotionAccess(): Promise<MotionAccess>;
   getLocationAccess(): Promise<LocationAccess>;
   openSettings(): Promise<void>;
-  /** Silent in the background; the missed steps may then arrive as one reading. */
+  /** Emits nothing in the background; the missed steps may then arrive as one reading. */
   watchSteps(listener: (reading: StepReading) => void): StepWatch;
   /** Continues in the background, but must be started while the app is visible. */
   watchLocation(watcher: LocationWatcher): Unsubscribe;

@@ -1,4 +1,4 @@
-/** A shrunken JPEG in the app's own storage, where it survives a restart until removed. */
+/** A downscaled JPEG in the app's own storage, where it survives a restart until removed. */
 export interface Photo {
   fileName: string;
   width: number;

@@ -5,7 +5,7 @@ import type { PhotoPicker } from './photos';
 import type { PushService } from './pushService';
 import type { Sharing } from './sharing';
 
-/** Everything that the app needs from the device. Each entry point hands in its own set. */
+/** Everything that the app needs from the device. Each entry point injects its own set. */
 export interface Services extends ClientServices {
   push: PushService;
   entitlements: Entitlements;

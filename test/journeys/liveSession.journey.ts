@@ -10,7 +10,10 @@ test('a session survives a pause, a reload and midnight, and counts once', async
   openApp,
 }) => {
   await server.setTime('2026-03-04T23:35:00Z');
-  const { user, group, page, play, startRecording } = await openLiveSession(server, openApp);
+  const { user, group, page, simulateWalk, startRecording } = await openLiveSession(
+    server,
+    openApp,
+  );
   const getReceipts = () =>
     Promise.all(
       ['2026-03-04', '2026-03-05'].map((date) =>
@@ -18,21 +21,21 @@ test('a session survives a pause, a reload and midnight, and counts once', async
       ),
     );
   await startRecording();
-  const firstPart = await play(600);
+  const firstPart = await simulateWalk(600);
   await expectText(page, '1,080');
 
   await pressButton(page, 'Pause');
   await expectText(page, 'Paused');
-  await play(120, { activity: 'standing' });
+  await simulateWalk(120, { activity: 'standing' });
   await startRecording('Resume');
-  const secondPart = await play(300);
+  const secondPart = await simulateWalk(300);
   await expectText(page, '1,620');
 
   await page.reload();
   await expectText(page, 'Your walk is saved');
   await checkScreen(page, 'live-interrupted');
   await startRecording('Resume');
-  const thirdPart = await play(900);
+  const thirdPart = await simulateWalk(900);
   await finishWalk(page);
 
   await expectText(page, 'Verified');
@@ -63,7 +66,7 @@ test("the ring adds the session to today's steps, and every tab shows it", async
   server,
   openApp,
 }) => {
-  const { page, play, startRecording } = await openLiveSession(server, openApp, {
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp, {
     earlierSteps: 2000,
   });
   await expectText(page, 'Ready to walk?');
@@ -71,8 +74,8 @@ test("the ring adds the session to today's steps, and every tab shows it", async
   await startRecording();
   await expectText(page, '2,000 of 6,000 steps today');
 
-  await play(1199, { activity: 'stroll', isScreenLocked: true });
-  await play(61);
+  await simulateWalk(1199, { activity: 'stroll', isScreenLocked: true });
+  await simulateWalk(61);
 
   await expectText(page, '4,268 of 6,000 steps today');
   await expectText(page, /^1\.[67]\d km$/);
@@ -95,10 +98,10 @@ test('the pocket lock opens with a long press or with two separate taps', async 
   server,
   openApp,
 }) => {
-  const { page, play, startRecording } = await openLiveSession(server, openApp);
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);
   const unlockButton = page.getByRole('button', { name: 'Unlock', exact: true });
   await startRecording();
-  await play(300);
+  await simulateWalk(300);
 
   await pressButton(page, 'Pocket lock');
   await checkScreen(page, 'live-locked');
@@ -117,10 +120,10 @@ test('a session finished offline is kept, and sent when the connection returns',
   server,
   openApp,
 }) => {
-  const { page, play, startRecording } = await openLiveSession(server, openApp);
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);
   await startRecording();
   await page.context().setOffline(true);
-  await play(600);
+  await simulateWalk(600);
   await finishWalk(page);
   await expectText(page, 'Pending');
   await expectText(page, /It will be sent when you're back online/);

@@ -8,13 +8,15 @@ test('a bus ride is left out with its reason, and the walk to the stop counts', 
   server,
   openApp,
 }) => {
-  const { page, play, startRecording } = await openLiveSession(server, openApp, { units: 'lb' });
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp, {
+    units: 'lb',
+  });
   await startRecording();
-  await play(600);
-  await play(240, { activity: 'standing' });
+  await simulateWalk(600);
+  await simulateWalk(240, { activity: 'standing' });
   await expectText(page, /^No steps for \d minutes$/);
   await checkScreen(page, 'live-no-steps');
-  await play(300, { activity: 'bus' });
+  await simulateWalk(300, { activity: 'bus' });
   await expectText(page, 'Faster than walking');
 
   await finishWalk(page);
@@ -26,14 +28,14 @@ test('a bus ride is left out with its reason, and the walk to the stop counts', 
 });
 
 test('a refused walk stays, with Retry and Discard', async ({ server, openApp }) => {
-  const { page, play, startRecording } = await openLiveSession(server, openApp);
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);
   const error = { code: 'invalid', message: 'A record can have at most 1,500 samples.' };
   async function finishRefusedWalk() {
     await page.route('**/evidence', (route) => route.fulfill({ status: 422, json: { error } }), {
       times: 1,
     });
     await startRecording();
-    await play(300);
+    await simulateWalk(300);
     await finishWalk(page);
     await expectText(page, error.message);
   }
@@ -53,11 +55,11 @@ test('a refused walk stays, with Retry and Discard', async ({ server, openApp })
 });
 
 test('without location, a session counts steps only', async ({ server, openApp }) => {
-  const { page, play, startRecording } = await openLiveSession(server, openApp, {
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp, {
     deviceState: { locationAccess: 'denied' },
   });
   await startRecording();
-  await play(300);
+  await simulateWalk(300);
   await expectText(page, 'Counting steps only');
   await checkScreen(page, 'live-steps-only');
 

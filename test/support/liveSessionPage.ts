@@ -37,7 +37,10 @@ export async function openLiveSession(
   const simulator = createWalkSimulator();
 
   /** Moves the clocks on, and delivers what the sensors measured meanwhile. */
-  async function play(seconds: number, conditions: WalkConditions = { activity: 'stroll' }) {
+  async function simulateWalk(
+    seconds: number,
+    conditions: WalkConditions = { activity: 'stroll' },
+  ) {
     const start = server.clock.now();
     const end = start + seconds * SECOND_MS;
     const sensorSeconds = Array.from({ length: seconds }, (_, index) =>
@@ -52,5 +55,5 @@ export async function openLiveSession(
     await pressButton(page, buttonName);
     await expectText(page, 'Recording');
   }
-  return { user, group, page, play, startRecording };
+  return { user, group, page, simulateWalk, startRecording };
 }

@@ -64,11 +64,11 @@ export function createGroupFeed(
   async function fetchNewestPage(): Promise<string> {
     const outdatedMessages = new Set(store.getState().messages);
     const page = await fetchPage({});
-    const receivedMeanwhile = store
+    const receivedDuringFetch = store
       .getState()
       .messages.filter((message) => !outdatedMessages.has(message));
     const newest = { messages: mergeMessages([], page.messages), hasOlder: page.hasMore };
-    store.setState({ ...newest, messages: applyChanges(newest, receivedMeanwhile) });
+    store.setState({ ...newest, messages: applyChanges(newest, receivedDuringFetch) });
     return advanceCursor(INITIAL_CURSOR, page.messages);
   }
 

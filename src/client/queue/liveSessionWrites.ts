@@ -24,14 +24,14 @@ function isUnsent({ start, steps }: WalkMinute, days: readonly DayWindow[]): boo
 
 export const liveSessionWrites = {
   liveSession: defineWriteKind({
-    // Day edges are fetched at send time: offline, the phone may not know a day that has begun.
+    // Day boundaries are fetched at send time: the cached days may not include today.
     async send({ api, verdicts }, walk: FinishedWalk): Promise<SentWalk> {
       const openDays = (await api.call(evidenceRoutes.listOpenDays)).days.map(toDayWindow);
       const days = addFollowingDay(openDays);
       const submissions = listWalkSubmissions(walk, days);
       for (const body of submissions) {
         await api.call(evidenceRoutes.submitEvidence, { body });
-        // Polls, so that the verdict's subscribers hear of it without a socket too.
+        // Polls, so that the verdict's subscribers are notified without a socket too.
         void verdicts.waitForVerdict(body.id);
       }
       return {

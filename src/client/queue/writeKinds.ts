@@ -16,7 +16,7 @@ export type QueuedWrite<Names extends WriteKindName = WriteKindName> = {
     kind: Name;
     payload: WritePayload<Name>;
     queuedAt: number;
-    /** The server's refusal. A failed write waits for Retry or Discard and holds up nothing. */
+    /** The server's refusal. A failed write waits for Retry or Discard and blocks no other write. */
     failure: { code: string; message: string } | null;
   };
 }[Names];

@@ -82,11 +82,11 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
       .catch(() => undefined);
   }
 
-  /** Null for an error that is worth another attempt. */
+  /** Null for a retryable error. */
   function toFailure(error: unknown): QueuedWrite['failure'] {
     if (isRefusal(error)) return { code: error.code, message: error.message };
     if (error instanceof RequestError) return null;
-    // A lasting error on the phone, such as a missing photo, would block every later write.
+    // A persistent local error, such as a missing photo, would block every later write.
     localErrorCount += 1;
     return localErrorCount < MAX_LOCAL_ERROR_COUNT ? null : LOCAL_FAILURE;
   }
@@ -106,7 +106,7 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
   }
 
   async function sendPendingWrites(): Promise<void> {
-    // A new write or a change of network cuts a backoff short, but not the server's Retry-After.
+    // A new write or a change of network cancels a backoff, but not the server's Retry-After.
     if (services.clock.now() < rateLimitedUntil) return;
     clearTimeout(retryTimer);
     while (!isStopped && services.network.isOnline()) {

@@ -9,7 +9,7 @@ export function LiveSessionScreen(): ReactElement {
   const session = useLiveSessionState((state) => state.session);
   const outcome = useLiveSessionState((state) => state.outcome);
 
-  // Leaving the screen puts the summary away, so that the next visit starts a new walk.
+  // Unmounting clears `outcome`, so that the next visit starts a new walk.
   useEffect(() => controller.dismissOutcome, [controller]);
 
   if (session) return <ActiveSession session={session} />;

@@ -22,8 +22,8 @@ const HOLD_DURATION_MS = SECOND_MS;
 const CONFIRMATION_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
- * A black cover that lets the screen stay on in a pocket. It opens with a long press, a tap and then
- * a second one at the far end of the screen, or a screen reader's activation.
+ * A black modal that blocks touches while the screen stays on. It unlocks on a long press, on two
+ * taps at opposite ends of the screen, or on a screen reader's activate action.
  */
 export function PocketLock({ session, onUnlock }: PocketLockProps): ReactElement {
   const { t } = useTranslation('liveSession');
@@ -45,7 +45,7 @@ export function PocketLock({ session, onUnlock }: PocketLockProps): ReactElement
       onRequestClose={() => setIsConfirming(true)}
     >
       <PaletteContext value={palettes.dark}>
-        <Column fills align="center" justify="space-between" style={[styles.cover, padding]}>
+        <Column fills align="center" justify="space-between" style={[styles.overlay, padding]}>
           <Column style={styles.confirmation}>
             {isConfirming && (
               <Button label={t('lock.confirm')} icon="lock-open" isCompact onPress={onUnlock} />
@@ -84,7 +84,7 @@ export function PocketLock({ session, onUnlock }: PocketLockProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  cover: { backgroundColor: fixedColors.black, paddingHorizontal: GUTTER },
+  overlay: { backgroundColor: fixedColors.black, paddingHorizontal: GUTTER },
   confirmation: { minHeight: MIN_TOUCH_SIZE },
   unlock: { alignItems: 'center', gap: space.x2 },
 });

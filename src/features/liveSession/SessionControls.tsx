@@ -15,11 +15,11 @@ export function SessionControls({ status }: Pick<LiveSession, 'status'>): ReactE
   const controller = useSessionController();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const isRunning = status === 'running';
-  const toggle = useMutation({
+  const statusMutation = useMutation({
     mutationFn: (action: 'pause' | 'resume') => controller[action](),
     onError: showErrorToast,
   });
-  const finish = useMutation({ mutationFn: controller.finish, onError: showErrorToast });
+  const finishMutation = useMutation({ mutationFn: controller.finish, onError: showErrorToast });
   const needsConfirmation = isRunning || status === 'paused';
 
   return (
@@ -28,15 +28,15 @@ export function SessionControls({ status }: Pick<LiveSession, 'status'>): ReactE
         label={t(needsConfirmation ? 'controls.stop' : 'controls.finish')}
         icon="stop"
         variant="tinted"
-        isBusy={finish.isPending}
-        onPress={() => (needsConfirmation ? setIsConfirmingStop(true) : finish.mutate())}
+        isBusy={finishMutation.isPending}
+        onPress={() => (needsConfirmation ? setIsConfirmingStop(true) : finishMutation.mutate())}
         style={styles.button}
       />
       <Button
         label={t(isRunning ? 'controls.pause' : 'controls.resume')}
         icon={isRunning ? 'pause' : 'play'}
         isDisabled={status === 'finished'}
-        onPress={() => toggle.mutate(isRunning ? 'pause' : 'resume')}
+        onPress={() => statusMutation.mutate(isRunning ? 'pause' : 'resume')}
         style={styles.button}
       />
       {isConfirmingStop && (
@@ -52,5 +52,5 @@ export function SessionControls({ status }: Pick<LiveSession, 'status'>): ReactE
   );
 }
 
-// With large text the buttons outgrow one row, and wrap instead of breaking their labels.
+// With large text the buttons overflow one row, and wrap instead of breaking their labels.
 const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '47%' } });

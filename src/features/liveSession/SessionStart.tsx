@@ -29,7 +29,7 @@ export function SessionStart(): ReactElement {
   const isRestored = useLiveSessionState((state) => state.isRestored);
   const queuedWalks = useQueuedWalks();
   const hasNoGroup = useGroups().data?.length === 0;
-  const start = useMutation({ mutationFn: controller.start, onError: showErrorToast });
+  const startMutation = useMutation({ mutationFn: controller.start, onError: showErrorToast });
   const queuedCallouts = queuedWalks.map((write) => (
     <QueuedWalkCallout key={write.id} write={write} showsWalk />
   ));
@@ -49,8 +49,8 @@ export function SessionStart(): ReactElement {
         <Button
           label={t('ready.start')}
           icon="play"
-          isBusy={start.isPending || !isRestored}
-          onPress={() => start.mutate()}
+          isBusy={startMutation.isPending || !isRestored}
+          onPress={() => startMutation.mutate()}
         />
       }
     >

@@ -21,7 +21,7 @@ import type { WalkOutcome } from './liveSessionStore';
 import { WalkVerdict } from './WalkVerdict';
 
 /** Shorter waits, such as at crossings, are part of any walk. */
-const MIN_NOTED_MINUTES_WITHOUT_STEPS = 3;
+const MIN_REPORTED_MINUTES_WITHOUT_STEPS = 3;
 
 function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
   const { t } = useTranslation('liveSession');
@@ -34,7 +34,7 @@ function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
           {t('summary.tooFast', { count: tooFastMinutes })}
         </AppText>
       )}
-      {minutesWithoutSteps >= MIN_NOTED_MINUTES_WITHOUT_STEPS && (
+      {minutesWithoutSteps >= MIN_REPORTED_MINUTES_WITHOUT_STEPS && (
         <AppText variant="note" tone="inkSoft" isCentered>
           {t('summary.withoutSteps', { count: minutesWithoutSteps })}
         </AppText>

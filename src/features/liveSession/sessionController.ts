@@ -30,7 +30,7 @@ export interface SessionController {
   pause(): Promise<void>;
   resume(): Promise<void>;
   finish(): Promise<void>;
-  /** Picks up a permission that was changed in the system's settings. */
+  /** Rereads the permissions, which can change in the system's settings. */
   refreshAccess(): Promise<void>;
   reportVerifiedTotals(totals: DatedTotals): void;
   dismissOutcome(): void;
@@ -64,7 +64,7 @@ export function createSessionController(options: ControllerOptions): SessionCont
 
   function saveSession(): void {
     savedSession = store.getState().session;
-    persistence.save().then(
+    persistence.saveSession().then(
       () => store.setState({ hasSaveFailed: false }),
       () => store.setState({ hasSaveFailed: true }),
     );
@@ -77,7 +77,7 @@ export function createSessionController(options: ControllerOptions): SessionCont
     store.setState({ session });
     if (!isSaveDue(session, savedSession)) return;
     saveSession();
-    // Behind a locked screen, steps arrive only when they are asked for.
+    // While the screen is locked, the pedometer emits no events and must be queried.
     if (session.status === 'running') void sensors.flushSteps();
   }
 
@@ -118,7 +118,7 @@ export function createSessionController(options: ControllerOptions): SessionCont
         },
       );
       persistence
-        .restore()
+        .restoreSession()
         .catch(() => store.setState({ hasSaveFailed: true }))
         .finally(() => store.setState({ isRestored: true }));
 
@@ -142,7 +142,7 @@ export function createSessionController(options: ControllerOptions): SessionCont
     },
     async finish() {
       await changeStatus('finish');
-      await persistence.enqueueFinished();
+      await persistence.enqueueFinishedSession();
     },
     async refreshAccess() {
       const { motionAccess, session } = store.getState();

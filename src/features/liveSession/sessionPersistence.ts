@@ -3,59 +3,62 @@ import { reduceSession } from '@wayfellow/core/live/session';
 import type { Account } from '@/client/account';
 import { createSerialRunner } from '@/client/serialRunner';
 import type { LiveSessionStore } from './liveSessionStore';
-import { createSessionArchive } from './sessionArchive';
+import { createSessionRepository } from './sessionRepository';
 
-/** The operations run one at a time, each on the session as it is when its turn comes. */
+/** The operations run serially, each on the session that `store` holds when it starts. */
 interface SessionPersistence {
-  restore(): Promise<void>;
-  save(): Promise<void>;
-  /** Moves a finished session into the write queue. Repeating it after a failure is harmless. */
-  enqueueFinished(): Promise<void>;
+  restoreSession(): Promise<void>;
+  saveSession(): Promise<void>;
+  /** Moves a finished session into the write queue. Safe to retry after a failure. */
+  enqueueFinishedSession(): Promise<void>;
 }
 
 export function createSessionPersistence(
   store: LiveSessionStore,
   { storage, queue }: Pick<Account, 'storage' | 'queue'>,
 ): SessionPersistence {
-  const archive = createSessionArchive(storage);
+  const repository = createSessionRepository(storage);
   const runSerially = createSerialRunner();
 
-  async function save(): Promise<void> {
+  async function saveSession(): Promise<void> {
     let { session } = store.getState();
     while (session?.recording.fullChunks[0]) {
-      await archive.writeChunk(session.recording.storedChunkCount, session.recording.fullChunks[0]);
+      await repository.writeChunk(
+        session.recording.storedChunkCount,
+        session.recording.fullChunks[0],
+      );
       const latestSession = store.getState().session;
       session = latestSession && reduceSession(latestSession, { type: 'chunkStored' });
       store.setState({ session });
     }
-    if (session) await archive.writeSession(session);
+    if (session) await repository.writeSession(session);
   }
 
-  async function enqueueFinished(): Promise<void> {
+  async function enqueueFinishedSession(): Promise<void> {
     // Stored as finished first: a resumed session would reuse ids that the server already has.
-    await save();
+    await saveSession();
     const { session } = store.getState();
     if (session?.status !== 'finished') return;
 
-    const walk = await archive.readWalk(session);
+    const walk = await repository.readWalk(session);
     const summary = summarizeWalk(walk);
     const isQueued = summary.steps > 0 || summary.tooFastMs > 0;
     if (isQueued) await queue.enqueue('liveSession', walk);
     store.setState({ outcome: { sessionId: session.id, summary, isQueued, verdicts: null } });
-    await archive.removeSession(session);
+    await repository.removeSession(session);
     store.setState({ session: null });
   }
 
-  async function restore(): Promise<void> {
-    const storedSession = await archive.readSession();
+  async function restoreSession(): Promise<void> {
+    const storedSession = await repository.readSession();
     if (!storedSession) return;
     store.setState({ session: reduceSession(storedSession, { type: 'interrupt' }) });
-    if (storedSession.status === 'finished') await enqueueFinished();
+    if (storedSession.status === 'finished') await enqueueFinishedSession();
   }
 
   return {
-    restore: () => runSerially(restore),
-    save: () => runSerially(save),
-    enqueueFinished: () => runSerially(enqueueFinished),
+    restoreSession: () => runSerially(restoreSession),
+    saveSession: () => runSerially(saveSession),
+    enqueueFinishedSession: () => runSerially(enqueueFinishedSession),
   };
 }

@@ -10,7 +10,7 @@ import { getLocalInstant, isSchedulable } from './noticeTimes';
 
 /** On the last day of the period, by the phone's clock. */
 const REMINDER_HOURS: Record<ChallengePeriod, number> = { daily: 19, weekly: 12 };
-/** Reminders go on this long for a phone that neither opens the app nor syncs. */
+/** Days scheduled in advance, for a phone that neither opens the app nor syncs. */
 const UPCOMING_DAY_COUNT = 6;
 
 function buildReminder(period: ChallengePeriod, lastDate: IsoDate, body: string): ScheduledNotice {

@@ -8,7 +8,7 @@ import type { Announcement } from './notifier';
 
 type GroupChat = Pick<Group, 'id' | 'name'> & Pick<FeedSummary, 'unreadCount' | 'latestUnreadAt'>;
 
-/** An older season is no news, for example to someone who has just joined the group. */
+/** An older season is not announced, for example to someone who has just joined the group. */
 const MAX_SEASON_AGE_MS = 3 * DAY_MS;
 
 /** One notice for all groups. It quotes no message, since a lock screen is not private. */
@@ -37,7 +37,7 @@ export function buildChatAnnouncement(groups: readonly GroupChat[]): Announcemen
   };
 }
 
-/** The owner set the season up, and is not told. */
+/** The owner set the season up, and gets no notice. */
 export function buildSeasonAnnouncement(
   group: Pick<Group, 'id' | 'name' | 'role'>,
   season: Pick<Season, 'id' | 'status' | 'startDate' | 'createdAt'>,

@@ -4,7 +4,7 @@ import { createStoredValue } from '@/client/storedValue';
 import type { NoticeKind } from '@/services/pushService';
 
 export interface NoticePreferences extends Record<NoticeKind, boolean> {
-  /** Android reports a refusal and a prompt never shown alike, so the app remembers. */
+  /** Stored because Android reports the same status for denied and never requested. */
   hasRequestedPermission: boolean;
 }
 

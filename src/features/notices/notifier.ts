@@ -16,7 +16,7 @@ export interface Announcement {
   notice: Notice;
 }
 
-/** The one way to the PushService: it applies the switches and quiet hours, and repeats nothing. */
+/** Wraps the PushService: applies the preferences and quiet hours, and deduplicates events. */
 export interface Notifier {
   preferences: NoticePreferenceStore;
   /** Whether the system allows notices; null until it has been read. */
@@ -30,7 +30,7 @@ export interface Notifier {
   close(): Promise<void>;
 }
 
-const MAX_REMEMBERED_EVENTS = 500;
+const MAX_STORED_EVENT_KEYS = 500;
 
 export function createNotifier(
   { clock, push }: NoticeServices,
@@ -54,7 +54,7 @@ export function createNotifier(
     const newKeys = eventKeys.filter((key) => !knownKeys.includes(key));
     if (newKeys.length === 0) return;
     if ((await preferences.read())[notice.kind]) await push.show(notice);
-    await storedEventKeys.write([...knownKeys, ...newKeys].slice(-MAX_REMEMBERED_EVENTS));
+    await storedEventKeys.write([...knownKeys, ...newKeys].slice(-MAX_STORED_EVENT_KEYS));
   }
 
   function replaceSchedule(kind: NoticeKind, notices: readonly ScheduledNotice[]): Promise<void> {

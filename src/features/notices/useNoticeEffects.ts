@@ -38,7 +38,7 @@ export function useNoticeEffects(): void {
     [verdicts, notifier, groups],
   );
 
-  // An unmount is no sign-out: Android also unmounts the app when its activity ends.
+  // Not done on unmount, because Android also unmounts the app when its activity ends.
   useEffect(
     () =>
       client.store.subscribe(({ user }) => {

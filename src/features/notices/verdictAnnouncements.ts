@@ -8,7 +8,7 @@ import { formatMetricValue, formatSteps } from '@/lib/format';
 import type { GroupChallenges } from './groupChallenges';
 import type { Announcement } from './notifier';
 
-/** An older completion is no news, for example after signing in on a new phone. */
+/** An older completion is not announced, for example after signing in on a new phone. */
 const MAX_COMPLETION_AGE_MS = HOUR_MS;
 
 /** Undefined for a verified health sync, which happens many times a day. */

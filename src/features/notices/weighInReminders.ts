@@ -15,7 +15,7 @@ export interface ReminderJourney {
 
 /** Monday, Wednesday and Friday: three weigh-ins a week earn points. */
 const REMINDER_WEEKDAYS = [1, 3, 5];
-/** Covers the longest season, and leaves room under iOS's limit of 64 pending notices. */
+/** Covers the longest season, and stays below iOS's limit of 64 pending notices. */
 const MAX_REMINDER_COUNT = 36;
 
 function listJourneyReminders(journey: ReminderJourney, now: number): ScheduledNotice[] {

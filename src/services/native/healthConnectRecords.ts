@@ -6,7 +6,7 @@ export type HealthConnectRecord = RecordResult<'Steps'> | RecordResult<'Distance
 
 const RECORDING_METHOD_MANUAL_ENTRY = 3;
 
-/** Health Connect gives only the package name, which any other app is shown by. */
+/** Health Connect gives only the package name, which is the label of any app not listed here. */
 const APP_NAMES_BY_PACKAGE: Record<string, string> = {
   android: 'Android',
   'com.fitbit.FitbitMobile': 'Fitbit',

@@ -8,7 +8,7 @@ export interface QueryRange {
   end: string;
 }
 
-/** Neither system tells a refusal from a prompt that was never shown, so the app remembers. */
+/** Whether the prompt was shown: neither system distinguishes denied from never requested. */
 export function createPromptFlag(storage: KeyValueStorage): StoredValue<boolean> {
   return createStoredValue(storage, 'health.hasPrompted');
 }

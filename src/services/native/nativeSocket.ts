@@ -1,4 +1,4 @@
-/** React Native's WebSocket takes handshake headers, which the DOM's typings do not know. */
+/** React Native's WebSocket takes handshake headers, which the DOM's typings do not declare. */
 type NativeWebSocket = new (
   url: string,
   protocols: undefined,

@@ -74,7 +74,7 @@ describe('durability and order', () => {
 });
 
 describe('retries', () => {
-  test('a lost reply does not double the write', async ({ server }) => {
+  test('a lost reply does not duplicate the write', async ({ server }) => {
     const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     phone.submissionInterceptors.push(async (_config, sendToServer) => {
       await sendToServer();
@@ -87,7 +87,7 @@ describe('retries', () => {
     expect(phone.requests.filter(({ url }) => url === '/evidence')).toHaveLength(2);
   });
 
-  test('a kill before the reply does not double the write', async ({ server }) => {
+  test('a kill before the reply does not duplicate the write', async ({ server }) => {
     const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     phone.submissionInterceptors.push(async (_config, sendToServer) => {
       const response = await sendToServer();
@@ -132,7 +132,7 @@ describe('retries', () => {
     expect(await listDeliveredSteps()).toEqual([1, 2]);
   });
 
-  test('an expired token is refreshed, and the write goes through', async ({ server }) => {
+  test('an expired token is refreshed, and the write succeeds', async ({ server }) => {
     const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     await server.setTime(server.clock.now() + 2 * HOUR_MS);
 
@@ -144,7 +144,7 @@ describe('retries', () => {
 });
 
 describe('refusals', () => {
-  test('a refused write keeps its reason over a restart, and the rest go on', async ({
+  test('a refused write keeps its reason over a restart, and later writes are sent', async ({
     server,
   }) => {
     const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
@@ -171,7 +171,7 @@ describe('refusals', () => {
     expect(await listDeliveredSteps()).toEqual([1]);
   });
 
-  test('a discarded write is gone for good', async ({ server }) => {
+  test('a discarded write is not sent after a restart', async ({ server }) => {
     const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     phone.setOnline(false);
     const writeId = await enqueueWalk(1);

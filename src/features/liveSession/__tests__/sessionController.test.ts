@@ -8,14 +8,14 @@ test('a three-hour walk keeps memory and writes per minute flat', async ({ serve
   const phone = await setUpPhone(server);
   const app = await launchApp(server, phone);
   await app.start();
-  await app.play(1);
+  await app.simulateWalk(1);
   const setItem = vi.spyOn(phone.services.storage, 'setItem');
 
   async function measureHour() {
     setItem.mockClear();
     let peakStateBytes = 0;
     for (let minute = 0; minute < 60; minute += 1) {
-      await app.play(60);
+      await app.simulateWalk(60);
       peakStateBytes = Math.max(peakStateBytes, JSON.stringify(app.store.getState()).length);
     }
     const values = setItem.mock.calls.map(([, value]) => value);
@@ -39,7 +39,7 @@ test('a killed app loses under a minute', async ({ server }) => {
   const phone = await setUpPhone(server);
   const killedApp = await launchApp(server, phone);
   await killedApp.start();
-  await killedApp.play(25 * 60 + 14);
+  await killedApp.simulateWalk(25 * 60 + 14);
 
   const app = await launchApp(server, phone);
   expect(app.store.getState().session?.status).toBe('interrupted');
@@ -54,7 +54,7 @@ test('a kill just after the walk is queued counts it once', async ({ server }) =
   const phone = await setUpPhone(server);
   const killedApp = await launchApp(server, phone);
   await killedApp.start();
-  await killedApp.play(120);
+  await killedApp.simulateWalk(120);
   vi.spyOn(phone.services.storage, 'removeItem').mockRejectedValueOnce(new Error('Killed'));
   await expect(killedApp.finish()).rejects.toThrow('Killed');
   const firstVerdicts = await killedApp.waitForVerdicts();
@@ -65,12 +65,12 @@ test('a kill just after the walk is queued counts it once', async ({ server }) =
   expect(app.store.getState().session).toBeNull();
 });
 
-test('a walk outlasts a time in which storage is full', async ({ server }) => {
+test('a walk loses nothing while storage is temporarily full', async ({ server }) => {
   const phone = await setUpPhone(server);
   const app = await launchApp(server, phone);
   await app.start();
   const setItem = vi.spyOn(phone.services.storage, 'setItem').mockRejectedValue(new Error('Full'));
-  await app.play(25 * 60);
+  await app.simulateWalk(25 * 60);
   expect(app.store.getState().hasSaveFailed).toBe(true);
 
   setItem.mockRestore();
@@ -102,7 +102,7 @@ test("an offline walk is split at the member's midnight, despite a lost reply", 
   phone.setOnline(false);
   const app = await launchApp(server, phone);
   await app.start();
-  await app.play(600);
+  await app.simulateWalk(600);
   await app.finish();
   phone.submissionInterceptors.push(async (_config, sendToServer) => {
     await sendToServer();
@@ -123,7 +123,7 @@ test("steps after midnight count when the phone's clock runs a little fast", asy
   phone.setOnline(false);
   const app = await launchApp(server, phone);
   await app.start();
-  await app.play(240);
+  await app.simulateWalk(240);
   await app.finish();
 
   await server.setTime('2026-03-04T23:59:00Z');
@@ -139,7 +139,7 @@ test('a walk whose day has closed is reported as unsent', async ({ server }) => 
   phone.setOnline(false);
   const app = await launchApp(server, phone);
   await app.start();
-  await app.play(120);
+  await app.simulateWalk(120);
   await app.finish();
 
   await server.setTime(server.clock.now() + 14 * DAY_MS);
@@ -153,7 +153,7 @@ test('short sessions in a row are all verified', async ({ server }) => {
 
   for (let sessionCount = 0; sessionCount < 3; sessionCount += 1) {
     await app.start();
-    await app.play(20);
+    await app.simulateWalk(20);
     await app.finish();
 
     expect((await app.waitForVerdicts()).records).toMatchObject([
@@ -167,7 +167,7 @@ test('coordinates are neither stored nor sent', async ({ server }) => {
   const setItem = vi.spyOn(phone.services.storage, 'setItem');
   const app = await launchApp(server, phone);
   await app.start();
-  await app.play(700);
+  await app.simulateWalk(700);
   await app.finish();
   const { records } = await app.waitForVerdicts();
 

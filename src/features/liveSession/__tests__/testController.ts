@@ -63,7 +63,10 @@ export async function launchApp(server: TestServer, phone: ReturnType<typeof cre
   const close = controller.open();
   await waitUntil('the session is restored', () => controller.store.getState().isRestored);
 
-  async function play(seconds: number, conditions: WalkConditions = { activity: 'stroll' }) {
+  async function simulateWalk(
+    seconds: number,
+    conditions: WalkConditions = { activity: 'stroll' },
+  ) {
     for (let second = 0; second < seconds; second += 1) {
       server.clock.setTime(server.clock.now() + SECOND_MS);
       const { fix, ...reading } = simulator.simulateSecond(server.clock.now(), conditions);
@@ -75,5 +78,5 @@ export async function launchApp(server: TestServer, phone: ReturnType<typeof cre
   }
   const waitForVerdicts = () =>
     waitUntil('the walk has its verdicts', () => controller.store.getState().outcome?.verdicts);
-  return { ...controller, watchers, flushSteps, close, play, waitForVerdicts };
+  return { ...controller, watchers, flushSteps, close, simulateWalk, waitForVerdicts };
 }

@@ -14,7 +14,7 @@ const ANNOUNCEMENT = { eventKeys: ['message-1'], notice: NOTICE };
 const REMINDER = { ...NOTICE, kind: 'challengeReminder', showAt: 0 };
 
 /** `localTime` is in the process's own zone, as quiet hours are. */
-function setUp({ storage = createMemoryStorage(), localTime = '12:00' } = {}) {
+function setUpNotifier({ storage = createMemoryStorage(), localTime = '12:00' } = {}) {
   const push = createFakePush();
   const clock = { now: () => Date.parse(`2026-03-04T${localTime}`) };
   return { notifier: createNotifier({ clock, push }, storage), push, storage };
@@ -26,7 +26,7 @@ test.each([
   ['21:59', 1],
   ['22:00', 0],
 ])('at %s local time %i notices are shown', async (localTime, expectedCount) => {
-  const { notifier, push } = setUp({ localTime });
+  const { notifier, push } = setUpNotifier({ localTime });
 
   await notifier.announce(ANNOUNCEMENT);
 
@@ -34,9 +34,9 @@ test.each([
 });
 
 test('an event withheld at night is shown in the morning', async () => {
-  const night = setUp({ localTime: '03:00' });
+  const night = setUpNotifier({ localTime: '03:00' });
   await night.notifier.announce(ANNOUNCEMENT);
-  const { notifier, push } = setUp({ storage: night.storage, localTime: '08:30' });
+  const { notifier, push } = setUpNotifier({ storage: night.storage, localTime: '08:30' });
 
   await notifier.announce(ANNOUNCEMENT);
 
@@ -44,7 +44,7 @@ test('an event withheld at night is shown in the morning', async () => {
 });
 
 test('an event announced twice concurrently is shown once', async () => {
-  const { notifier, push } = setUp();
+  const { notifier, push } = setUpNotifier();
 
   await Promise.all([notifier.announce(ANNOUNCEMENT), notifier.announce(ANNOUNCEMENT)]);
 
@@ -52,9 +52,9 @@ test('an event announced twice concurrently is shown once', async () => {
 });
 
 test('an event is not shown again after a restart', async () => {
-  const firstLaunch = setUp();
+  const firstLaunch = setUpNotifier();
   await firstLaunch.notifier.announce(ANNOUNCEMENT);
-  const { notifier, push } = setUp({ storage: firstLaunch.storage });
+  const { notifier, push } = setUpNotifier({ storage: firstLaunch.storage });
 
   await notifier.announce(ANNOUNCEMENT);
 
@@ -62,9 +62,9 @@ test('an event is not shown again after a restart', async () => {
 });
 
 test('a disabled kind stays disabled after a restart', async () => {
-  const firstLaunch = setUp();
+  const firstLaunch = setUpNotifier();
   await firstLaunch.notifier.setKindEnabled('chat', false);
-  const { notifier, push } = setUp({ storage: firstLaunch.storage });
+  const { notifier, push } = setUpNotifier({ storage: firstLaunch.storage });
 
   await notifier.announce(ANNOUNCEMENT);
 
@@ -72,7 +72,7 @@ test('a disabled kind stays disabled after a restart', async () => {
 });
 
 test('disabling a kind cancels its schedule', async () => {
-  const { notifier, push } = setUp();
+  const { notifier, push } = setUpNotifier();
   await notifier.replaceSchedule('challengeReminder', [REMINDER]);
   expect(push.scheduled).toEqual([REMINDER]);
 
@@ -82,7 +82,7 @@ test('disabling a kind cancels its schedule', async () => {
 });
 
 test('the weigh-in reminder is off by default', async () => {
-  const { notifier, push } = setUp();
+  const { notifier, push } = setUpNotifier();
 
   await notifier.replaceSchedule('weighInReminder', [{ ...REMINDER, kind: 'weighInReminder' }]);
 
@@ -90,7 +90,7 @@ test('the weigh-in reminder is off by default', async () => {
 });
 
 test('a refresh that finishes after sign-out schedules nothing', async () => {
-  const { notifier, push } = setUp();
+  const { notifier, push } = setUpNotifier();
   await notifier.close();
 
   await notifier.replaceSchedule('challengeReminder', [REMINDER]);

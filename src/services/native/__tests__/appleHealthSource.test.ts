@@ -23,7 +23,7 @@ function buildSample(fields) {
   };
 }
 
-function setUp({ samples = {}, errors = {}, isAvailable = true } = {}) {
+function setUpSource({ samples = {}, errors = {}, isAvailable = true } = {}) {
   const healthKit = {
     isAvailable: (callback) => callback(null, isAvailable),
     initHealthKit: vi.fn((_options, callback) => callback(null, true)),
@@ -46,7 +46,7 @@ function setUp({ samples = {}, errors = {}, isAvailable = true } = {}) {
 
 function readSteps(...sampleFields) {
   const StepCount = sampleFields.map((fields) => buildSample({ quantity: 900, ...fields }));
-  return setUp({ samples: { StepCount } }).source.readRecords(DAY);
+  return setUpSource({ samples: { StepCount } }).source.readRecords(DAY);
 }
 
 test('a step sample with a +0200 offset becomes a record at the same instant', async () => {
@@ -63,7 +63,7 @@ test('a step sample with a +0200 offset becomes a record at the same instant', a
 });
 
 test('distance is converted from miles to metres', async () => {
-  const { source } = setUp({ samples: { Running: [buildSample({ distance: 0.5 })] } });
+  const { source } = setUpSource({ samples: { Running: [buildSample({ distance: 0.5 })] } });
 
   expect(await source.readRecords(DAY)).toMatchObject([{ kind: 'distance', value: 804.672 }]);
 });
@@ -117,7 +117,7 @@ test('a very long app name gives a source under 190 characters', async () => {
 });
 
 test('a failed distance query fails the whole read', async () => {
-  const { source } = setUp({
+  const { source } = setUpSource({
     samples: { StepCount: [buildSample({ quantity: 900 })] },
     errors: { Running: LOCKED_ERROR },
   });
@@ -130,14 +130,14 @@ test('a sample with an invalid date fails the whole read', async () => {
 });
 
 test('getAccess reports notRequested without prompting', async () => {
-  const { source, healthKit } = setUp();
+  const { source, healthKit } = setUpSource();
 
   expect(await source.getAccess()).toBe('notRequested');
   expect(healthKit.initHealthKit).not.toHaveBeenCalled();
 });
 
 test('the prompt asks to read steps and distance and to write nothing', async () => {
-  const { source, healthKit } = setUp();
+  const { source, healthKit } = setUpSource();
 
   await source.requestAccess();
 
@@ -148,7 +148,7 @@ test('the prompt asks to read steps and distance and to write nothing', async ()
 
 test('a week without steps is possiblyDenied until a sample appears', async () => {
   const oldSample = buildSample({ quantity: 900, start: '2026-02-20T10:00:00.000+0200' });
-  const { source, samples } = setUp({ samples: { StepCount: [oldSample] } });
+  const { source, samples } = setUpSource({ samples: { StepCount: [oldSample] } });
   expect(await source.requestAccess()).toBe('possiblyDenied');
 
   samples.StepCount.push(buildSample({ quantity: 900 }));
@@ -157,7 +157,7 @@ test('a week without steps is possiblyDenied until a sample appears', async () =
 });
 
 test('a locked phone is an error and not a denial', async () => {
-  const { source, errors } = setUp();
+  const { source, errors } = setUpSource();
   await source.requestAccess();
 
   errors.StepCount = LOCKED_ERROR;
@@ -166,5 +166,5 @@ test('a locked phone is an error and not a denial', async () => {
 });
 
 test('a device without HealthKit is unavailable', async () => {
-  expect(await setUp({ isAvailable: false }).source.requestAccess()).toBe('unavailable');
+  expect(await setUpSource({ isAvailable: false }).source.requestAccess()).toBe('unavailable');
 });

@@ -31,7 +31,7 @@ function buildRecord(fields, metadata = {}) {
   };
 }
 
-function setUp(initialState = {}) {
+function setUpSource(initialState = {}) {
   const phone = {
     sdkStatus: 3,
     grantedTypes: ALL_TYPES,
@@ -88,7 +88,7 @@ function buildStepRecords(length) {
 
 async function listSources(...metadataList) {
   const Steps = metadataList.map((metadata) => buildRecord({ count: 900 }, metadata));
-  const records = await setUp({ records: { Steps } }).source.readRecords(DAY);
+  const records = await setUpSource({ records: { Steps } }).source.readRecords(DAY);
   return records.map(({ source }) => source);
 }
 
@@ -100,7 +100,7 @@ test('steps and distance become records in steps and metres', async () => {
     inInches: 27_559,
     inFeet: 2297,
   };
-  const { source } = setUp({
+  const { source } = setUpSource({
     records: { Steps: [buildRecord({ count: 900 })], Distance: [buildRecord({ distance })] },
   });
   const interval = {
@@ -117,13 +117,13 @@ test('steps and distance become records in steps and metres', async () => {
 test('2,500 records in three pages are each read once', async () => {
   const Steps = buildStepRecords(2500);
 
-  const records = await setUp({ records: { Steps } }).source.readRecords(DAY);
+  const records = await setUpSource({ records: { Steps } }).source.readRecords(DAY);
 
   expect(records.map(({ value }) => value)).toEqual(Steps.map(({ count }) => count));
 });
 
 test('a permission error on the last page fails the whole read', async () => {
-  const { source } = setUp({
+  const { source } = setUpSource({
     records: { Steps: buildStepRecords(2500) },
     failingPageToken: '2000',
   });
@@ -132,7 +132,7 @@ test('a permission error on the last page fails the whole read', async () => {
 });
 
 test('the query runs to the end of the day, which a whole-day record needs', async () => {
-  const { source, healthConnect } = setUp();
+  const { source, healthConnect } = setUpSource();
 
   await source.readRecords(DAY);
 
@@ -142,7 +142,7 @@ test('the query runs to the end of the day, which a whole-day record needs', asy
 });
 
 test('recording method 3 is marked as manual', async () => {
-  const { source } = setUp({
+  const { source } = setUpSource({
     records: { Steps: [buildRecord({ count: 900 }, { recordingMethod: 3 })] },
   });
 
@@ -150,19 +150,22 @@ test('recording method 3 is marked as manual', async () => {
 });
 
 test('steps are read when only distance is refused', async () => {
-  const { source } = setUp({ grantedTypes: ['Steps'], records: { Steps: buildStepRecords(1) } });
+  const { source } = setUpSource({
+    grantedTypes: ['Steps'],
+    records: { Steps: buildStepRecords(1) },
+  });
 
   expect(await source.readRecords(DAY)).toMatchObject([{ kind: 'steps' }]);
 });
 
 test('a background read without its permission fails', async () => {
-  const { source } = setUp({ grantedTypes: ['Steps', 'Distance'], isInBackground: true });
+  const { source } = setUpSource({ grantedTypes: ['Steps', 'Distance'], isInBackground: true });
 
   await expect(source.readRecords(DAY)).rejects.toThrow('READ_HEALTH_DATA_IN_BACKGROUND');
 });
 
 test('a background read with its permission succeeds', async () => {
-  const { source } = setUp({ isInBackground: true, records: { Steps: buildStepRecords(1) } });
+  const { source } = setUpSource({ isInBackground: true, records: { Steps: buildStepRecords(1) } });
 
   expect(await source.readRecords(DAY)).toHaveLength(1);
 });
@@ -200,7 +203,7 @@ test('a null device and an unknown device are the same source', async () => {
 });
 
 test('the prompt asks only to read steps and distance, in the background too', async () => {
-  const { source, healthConnect } = setUp({ grantedTypes: [], promptAnswer: ALL_TYPES });
+  const { source, healthConnect } = setUpSource({ grantedTypes: [], promptAnswer: ALL_TYPES });
 
   expect(await source.requestAccess()).toBe('granted');
   expect(healthConnect.requestPermission).toHaveBeenCalledWith(
@@ -209,14 +212,14 @@ test('the prompt asks only to read steps and distance, in the background too', a
 });
 
 test('access is notRequested before the prompt and denied after a refusal', async () => {
-  const { source } = setUp({ grantedTypes: [] });
+  const { source } = setUpSource({ grantedTypes: [] });
 
   expect(await source.getAccess()).toBe('notRequested');
   expect(await source.requestAccess()).toBe('denied');
 });
 
 test('revoked access is denied', async () => {
-  const { source, phone } = setUp({ promptAnswer: ALL_TYPES });
+  const { source, phone } = setUpSource({ promptAnswer: ALL_TYPES });
   await source.requestAccess();
 
   phone.grantedTypes = [];
@@ -228,14 +231,14 @@ test.each([
   [1, 'unavailable'],
   [2, 'updateRequired'],
 ])('SDK status %i is %s, and shows no prompt', async (sdkStatus, expectedAccess) => {
-  const { source, healthConnect } = setUp({ sdkStatus });
+  const { source, healthConnect } = setUpSource({ sdkStatus });
 
   expect(await source.requestAccess()).toBe(expectedAccess);
   expect(healthConnect.requestPermission).not.toHaveBeenCalled();
 });
 
 test('openSettings opens the store listing when Health Connect is missing', async () => {
-  const { source, healthConnect, openUrl } = setUp({ sdkStatus: 2 });
+  const { source, healthConnect, openUrl } = setUpSource({ sdkStatus: 2 });
 
   await source.openSettings();
 

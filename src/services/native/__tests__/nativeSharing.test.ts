@@ -9,7 +9,7 @@ const EXPORT_FILE = {
   encoding: 'utf8',
 };
 
-function setUp(platform, { fileSystem, contentsByUri } = createFakeFileSystem()) {
+function setUpSharing(platform, { fileSystem, contentsByUri } = createFakeFileSystem()) {
   const shareAsync = vi.fn(async (uri) => contentsByUri.get(uri));
   const sharing = createNativeSharing({
     fileSystem,
@@ -23,7 +23,7 @@ function setUp(platform, { fileSystem, contentsByUri } = createFakeFileSystem())
 afterEach(() => vi.useRealTimers());
 
 test('on iOS the file exists during the share and is deleted after it', async () => {
-  const { sharing, shareAsync, contentsByUri } = setUp('ios');
+  const { sharing, shareAsync, contentsByUri } = setUpSharing('ios');
 
   await sharing.shareFile(EXPORT_FILE);
 
@@ -32,7 +32,7 @@ test('on iOS the file exists during the share and is deleted after it', async ()
 });
 
 test('a failed share deletes the file', async () => {
-  const { sharing, shareAsync, contentsByUri } = setUp('ios');
+  const { sharing, shareAsync, contentsByUri } = setUpSharing('ios');
   shareAsync.mockRejectedValue(new Error('No view controller'));
 
   await expect(sharing.shareFile(EXPORT_FILE)).rejects.toThrow('No view controller');
@@ -42,7 +42,7 @@ test('a failed share deletes the file', async () => {
 
 test('on Android the receiving app gets time to read the file before it is deleted', async () => {
   vi.useFakeTimers();
-  const { sharing, contentsByUri } = setUp('android');
+  const { sharing, contentsByUri } = setUpSharing('android');
 
   await sharing.shareFile(EXPORT_FILE);
   expect(contentsByUri.size).toBe(1);
@@ -53,10 +53,10 @@ test('on Android the receiving app gets time to read the file before it is delet
 
 test('a file left by a killed app is deleted at the next launch', async () => {
   vi.useFakeTimers();
-  const firstLaunch = setUp('android');
+  const firstLaunch = setUpSharing('android');
   await firstLaunch.sharing.shareFile(EXPORT_FILE);
 
-  const { contentsByUri } = setUp('android', firstLaunch);
+  const { contentsByUri } = setUpSharing('android', firstLaunch);
 
   expect(contentsByUri.size).toBe(0);
 });

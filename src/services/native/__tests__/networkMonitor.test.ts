@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { test as serverTest } from '../../../../test/support/serverTest';
 import { createNetworkMonitor } from '../networkMonitor';
 
-function setUp(apiUrl = 'https://walk.example.com') {
+function setUpMonitor(apiUrl = 'https://walk.example.com') {
   const netInfo = { configure: vi.fn(), addEventListener: vi.fn(), refresh: vi.fn() };
   const appState = { addEventListener: vi.fn() };
   const monitor = createNetworkMonitor({ netInfo, appState, apiUrl });
@@ -10,7 +10,7 @@ function setUp(apiUrl = 'https://walk.example.com') {
 }
 
 serverTest("our server passes NetInfo's HEAD probe", async ({ server }) => {
-  const { reachabilityUrl, reachabilityTest } = setUp(server.url).netInfo.configure.mock
+  const { reachabilityUrl, reachabilityTest } = setUpMonitor(server.url).netInfo.configure.mock
     .calls[0][0];
   expect(reachabilityUrl).toBe(`${server.url}/health`);
 
@@ -25,7 +25,7 @@ test.each([
   [{ type: 'wifi', isConnected: true, isInternetReachable: false }, false],
   [{ type: 'none', isConnected: false, isInternetReachable: false }, false],
 ])('for %o isOnline is %s', (state, expected) => {
-  const { monitor, emitState } = setUp();
+  const { monitor, emitState } = setUpMonitor();
 
   emitState(state);
 
@@ -33,7 +33,7 @@ test.each([
 });
 
 test('a listener is called only when the online state changes', () => {
-  const { monitor, emitState } = setUp();
+  const { monitor, emitState } = setUpMonitor();
   const listener = vi.fn();
   monitor.subscribe(listener);
 

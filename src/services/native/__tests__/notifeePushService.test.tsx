@@ -12,7 +12,7 @@ const NOTICE = {
 };
 
 /** Loads Notifee's real JavaScript, validators included, over a fake of its native module. */
-function setUp(
+function setUpPushService(
   platform,
   { authorizationStatus = 1, scheduledIds = [], initialNotification = null } = {},
 ) {
@@ -60,7 +60,7 @@ function flushPromises() {
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
   test('a reminder is scheduled with an inexact alarm that fires while idle', async () => {
-    const { push, nativeModule } = setUp(platform);
+    const { push, nativeModule } = setUpPushService(platform);
     const reminder = buildReminder('daily');
 
     await push.replaceSchedule('challengeReminder', [reminder]);
@@ -72,12 +72,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   });
 
   test('register resolves with false after a refusal', async () => {
-    expect(await setUp(platform, { authorizationStatus: 0 }).push.register()).toBe(false);
+    expect(await setUpPushService(platform, { authorizationStatus: 0 }).push.register()).toBe(
+      false,
+    );
   });
 });
 
 test('on Android a notice has a named channel and opens the app', async () => {
-  const { push, nativeModule } = setUp('android');
+  const { push, nativeModule } = setUpPushService('android');
 
   await push.show(NOTICE);
 
@@ -95,7 +97,7 @@ test.each([
   ['android', 'Tom &amp; &lt;b&gt;Jo'],
   ['ios', 'Tom & <b>Jo'],
 ])("on %s markup in a group's name stays text", async (platform, expectedTitle) => {
-  const { push, nativeModule } = setUp(platform);
+  const { push, nativeModule } = setUpPushService(platform);
 
   await push.show(NOTICE);
 
@@ -103,7 +105,7 @@ test.each([
 });
 
 test('nothing is shown without permission', async () => {
-  const { push, nativeModule } = setUp('ios', { authorizationStatus: -1 });
+  const { push, nativeModule } = setUpPushService('ios', { authorizationStatus: -1 });
 
   await push.show(NOTICE);
 
@@ -116,7 +118,7 @@ test('replaceSchedule cancels only the obsolete notices of its kind', async () =
     'challengeReminder:tomorrow',
     'weighInReminder:friday',
   ];
-  const { push, nativeModule } = setUp('ios', { scheduledIds });
+  const { push, nativeModule } = setUpPushService('ios', { scheduledIds });
 
   await push.replaceSchedule('challengeReminder', [buildReminder('tomorrow')]);
 
@@ -124,7 +126,7 @@ test('replaceSchedule cancels only the obsolete notices of its kind', async () =
 });
 
 test('a tap before the app is ready is delivered when it subscribes', () => {
-  const { push, emitEvent } = setUp('ios');
+  const { push, emitEvent } = setUpPushService('ios');
   const handler = jest.fn();
   emitEvent(PRESS_EVENT);
 
@@ -135,7 +137,7 @@ test('a tap before the app is ready is delivered when it subscribes', () => {
 
 test('the notice that launched the app is delivered once, though iOS reports it twice', async () => {
   const initialNotification = { notification: { data: { notice: JSON.stringify(NOTICE) } } };
-  const { push, emitEvent } = setUp('ios', { initialNotification });
+  const { push, emitEvent } = setUpPushService('ios', { initialNotification });
   const handler = jest.fn();
 
   push.onReceive(handler);
@@ -146,8 +148,8 @@ test('the notice that launched the app is delivered once, though iOS reports it 
   expect(handler).toHaveBeenCalledTimes(1);
 });
 
-test('a dismissal is no tap', () => {
-  const { push, emitEvent } = setUp('ios');
+test('a dismissal is not delivered as a tap', () => {
+  const { push, emitEvent } = setUpPushService('ios');
   const handler = jest.fn();
   push.onReceive(handler);
 

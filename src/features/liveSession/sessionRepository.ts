@@ -5,7 +5,7 @@ import { UNSENT_DATA_KEYS } from '@/client/accountStorage';
 import type { KeyValueStorage } from '@/client/services';
 import { createStoredValue, type StoredValue } from '@/client/storedValue';
 
-interface SessionArchive {
+interface SessionRepository {
   readSession(): Promise<LiveSession | undefined>;
   writeSession(session: LiveSession): Promise<void>;
   writeChunk(index: number, chunk: Chunk): Promise<void>;
@@ -17,7 +17,7 @@ interface SessionArchive {
 const SESSION_KEY = UNSENT_DATA_KEYS.liveSession;
 
 /** The stored form of the session in progress: one small value, and a value for each full chunk. */
-export function createSessionArchive(storage: KeyValueStorage): SessionArchive {
+export function createSessionRepository(storage: KeyValueStorage): SessionRepository {
   const storedSession = createStoredValue<LiveSession>(storage, SESSION_KEY);
   const storedPreviousEnd = createStoredValue<number>(storage, `${SESSION_KEY}.previousEnd`);
 
