@@ -23,7 +23,7 @@ import { systemClock } from '../systemClock';
 import { createAppleHealthSource } from './appleHealthSource';
 import { createHealthConnectSource } from './healthConnectSource';
 import { createNativeLiveSensors } from './nativeLiveSensors';
-import { createPhotoFiles, createPhotoPicker } from './nativePhotos';
+import { createPhotoFiles, createPhotoPicker, removeOrphanedPhotos } from './nativePhotos';
 import { createNativeSharing } from './nativeSharing';
 import { createSocketOpener } from './nativeSocket';
 import { createNetworkMonitor } from './networkMonitor';
@@ -66,6 +66,7 @@ export function createNativeServices(): Services {
   const apiUrl = getServerUrl();
   const clock = systemClock;
   const platform = Platform.OS;
+  void removeOrphanedPhotos(FileSystem, AsyncStorage);
   return {
     apiUrl,
     clock,

@@ -1,6 +1,8 @@
 import type * as FileSystem from 'expo-file-system';
 import type * as ImageManipulator from 'expo-image-manipulator';
 import type * as ImagePicker from 'expo-image-picker';
+import { listQueuedPhotoNames } from '@/client/queue/queuedPhotos';
+import type { KeyValueStorage } from '@/client/services';
 import type { PhotoFiles, PhotoPicker } from '../photos';
 
 export type FileSystemLibrary = Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>;
@@ -12,6 +14,7 @@ interface PhotoPickerOptions {
   createId(): string;
 }
 
+const PHOTO_DIRECTORY_NAME = 'photos';
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
@@ -20,7 +23,7 @@ const JPEG_QUALITY = 0.8;
  * document directory, which the native configuration excludes from backups.
  */
 function getPhotoFile({ File, Paths }: FileSystemLibrary, fileName: string): FileSystem.File {
-  return new File(Paths.document, 'photos', fileName);
+  return new File(Paths.document, PHOTO_DIRECTORY_NAME, fileName);
 }
 
 export function createPhotoFiles(fileSystem: FileSystemLibrary): PhotoFiles {
@@ -32,6 +35,21 @@ export function createPhotoFiles(fileSystem: FileSystemLibrary): PhotoFiles {
       if (file.exists) file.delete();
     },
   };
+}
+
+/** Call at launch. Deletes the photos that a killed app had picked and not yet queued. */
+export async function removeOrphanedPhotos(
+  fileSystem: FileSystemLibrary,
+  storage: KeyValueStorage,
+): Promise<void> {
+  const directory = new fileSystem.Directory(fileSystem.Paths.document, PHOTO_DIRECTORY_NAME);
+  if (!directory.exists) return;
+  // Listed before the await, so that a photo picked in this launch is never included.
+  const files = directory.list();
+  const queuedNames = await listQueuedPhotoNames(storage);
+  for (const file of files) {
+    if (file.exists && !queuedNames.includes(file.name)) file.delete();
+  }
 }
 
 export function createPhotoPicker(options: PhotoPickerOptions): PhotoPicker {

@@ -22,6 +22,10 @@ export function createFakeFileSystem() {
     get exists() {
       return directoryUris.has(this.uri);
     }
+    list() {
+      const uris = [...contentsByUri.keys()].filter((uri) => posix.dirname(uri) === this.uri);
+      return uris.map((uri) => new File(uri));
+    }
     create({ idempotent = false } = {}) {
       if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
       directoryUris.add(this.uri);
@@ -37,6 +41,7 @@ export function createFakeFileSystem() {
   class File {
     constructor(...parts) {
       this.uri = joinUri(parts);
+      this.name = posix.basename(this.uri);
       this.parentDirectory = new Directory(posix.dirname(this.uri));
     }
     get exists() {

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { createPhotoFiles, createPhotoPicker } from '../nativePhotos';
+import { createFakeServer } from '../../../../test/fake/fakeServer';
+import { createTestPhone } from '../../../../test/support/feedPhone';
+import { createPhotoFiles, createPhotoPicker, removeOrphanedPhotos } from '../nativePhotos';
 import { createFakeFileSystem } from './fakeFileSystem';
 
 async function pickPhoto(originalSize) {
@@ -34,6 +36,7 @@ async function pickPhoto(originalSize) {
   return {
     photo: await picker.pickPhoto({ isSquare: false }),
     photoFiles: createPhotoFiles(fileSystem),
+    fileSystem,
     contentsByUri,
   };
 }
@@ -72,4 +75,18 @@ test('removing a photo twice deletes it without an error', async () => {
   await photoFiles.remove(photo.fileName);
 
   expect(contentsByUri.size).toBe(0);
+});
+
+test('a launch deletes the photos that no queued post refers to', async () => {
+  const { photo, fileSystem, contentsByUri } = await pickPhoto({ width: 800, height: 600 });
+  contentsByUri.set('/documents/photos/orphan.jpg', 'jpeg');
+  const phone = await createTestPhone(createFakeServer(), 'Ana');
+  phone.setOnline(false);
+  const account = await phone.launchApp();
+  await account.queue.enqueue('message', { groupId: 'group-1', kind: 'post', body: 'Hi', photo });
+  account.stop();
+
+  await removeOrphanedPhotos(fileSystem, phone.services.storage);
+
+  expect([...contentsByUri.keys()]).toEqual(['/documents/photos/photo-1.jpg']);
 });
