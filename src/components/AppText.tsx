@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { typeStyles, usePalette, type Tone, type TypeStyleName } from '@/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  typeStyles,
+  usePalette,
+  type Tone,
+  type TypeStyleName,
+} from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TypeStyleName;
@@ -20,7 +26,7 @@ export function AppText({
   const typeStyle = typeStyles[variant];
   return (
     <Text
-      maxFontSizeMultiplier={typeStyle.fontSize >= 28 ? 1.25 : 2}
+      maxFontSizeMultiplier={typeStyle.fontSize >= 28 ? COMPACT_MAX_FONT_SCALE : 2}
       style={[typeStyle, { color: palette[tone] }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { getErrorMessage } from '@/lib/errorMessage';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import { corner, getTint, space, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
@@ -23,9 +24,11 @@ export function Callout({
   children,
 }: CalloutProps): ReactElement {
   const palette = usePalette();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <Column
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       gap={space.x3}
       style={{
         backgroundColor: getTint(palette[tone]),

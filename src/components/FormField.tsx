@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { corner, fontFamilies, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Column, Row } from './Flex';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends TextInputProps {
@@ -75,11 +76,7 @@ export function FormField<Values extends FieldValues, Output>({
           </AppText>
         )}
       </Row>
-      {errorMessage !== undefined && (
-        <AppText variant="note" tone="danger" role="alert">
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError message={errorMessage} />
       {errorMessage === undefined && hint !== undefined && (
         <AppText variant="note" tone="inkSoft">
           {hint}

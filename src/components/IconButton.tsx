@@ -24,7 +24,8 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
   const panelStyle = {
-    backgroundColor: palette.panel,
+    // Opaque in every palette, because the button also sits on gradients and photos.
+    backgroundColor: palette.raisedPanel,
     borderColor: palette.edge,
     borderWidth: StyleSheet.hairlineWidth,
   };

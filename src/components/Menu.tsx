@@ -7,8 +7,8 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Tappable } from './Tappable';
 
-interface MenuLabelProps {
-  icon: IconName;
+export interface MenuLabelProps {
+  icon?: IconName;
   tone?: Tone;
   label: string;
   detail?: string;
@@ -37,7 +37,7 @@ export function MenuRow({
 }: MenuLabelProps & { children?: ReactNode }): ReactElement {
   return (
     <Row gap={space.x3} style={styles.row}>
-      <IconTile name={icon} tone={tone} size={34} />
+      {icon && <IconTile name={icon} tone={tone} size={34} />}
       <Column fills>
         <AppText variant="smallStrong" tone={tone === 'danger' ? 'danger' : 'ink'}>
           {label}

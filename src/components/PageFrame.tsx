@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, space, usePalette } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, GUTTER, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { GradientFill } from './GradientFill';
@@ -45,7 +45,12 @@ export function PageHeader({
     <Row gap={space.x2} style={styles.header}>
       <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />
       <Column fills style={styles.titles}>
-        <AppText variant="subheading" role="heading" numberOfLines={1}>
+        <AppText
+          variant="subheading"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPoints } from '@/lib/format';
-import { corner, getTint, space, usePalette } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, corner, getTint, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
@@ -31,10 +31,20 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
       style={styles.column}
     >
       <Avatar id={userId} name={displayName} size={rank === 1 ? 60 : 48} />
-      <AppText variant="smallStrong" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="smallStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.name}
+      >
         {displayName}
       </AppText>
-      <AppText variant="note" tone="inkSoft" numberOfLines={1}>
+      <AppText
+        variant="note"
+        tone="inkSoft"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {points}
       </AppText>
       {rank === 1 ? (
@@ -45,7 +55,11 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
         </GradientFill>
       ) : (
         <View style={[stepStyle, { backgroundColor: getTint(palette.accent) }]}>
-          <AppText variant="figureSmall" tone="accent">
+          <AppText
+            variant="figureSmall"
+            tone="accent"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {rank}
           </AppText>
         </View>

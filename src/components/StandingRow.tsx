@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCount, formatPoints } from '@/lib/format';
-import { corner, getTint, space, usePalette } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, corner, getTint, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
@@ -42,7 +42,7 @@ export function StandingRow({ row, isViewer, children }: StandingRowProps): Reac
         </AppText>
         <Avatar id={userId} name={displayName} />
         <Column fills style={styles.name}>
-          <AppText variant="smallStrong" numberOfLines={1}>
+          <AppText variant="smallStrong" numberOfLines={2}>
             {displayName}
           </AppText>
           <Row gap={space.x2}>
@@ -62,8 +62,10 @@ export function StandingRow({ row, isViewer, children }: StandingRowProps): Reac
           </Row>
         </Column>
         <Column align="flex-end">
-          <AppText variant="figureSmall">{formatCount(points)}</AppText>
-          <AppText variant="tiny" tone="inkSoft">
+          <AppText variant="figureSmall" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {formatCount(points)}
+          </AppText>
+          <AppText variant="tiny" tone="inkSoft" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {t('leaderboard:row.points', { count: points })}
           </AppText>
         </Column>

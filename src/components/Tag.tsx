@@ -21,7 +21,7 @@ export function Tag({ label, icon, tone = 'accent' }: TagProps): ReactElement {
   return (
     <Row gap={space.x1} style={[styles.tag, colors]}>
       {icon && <Icon name={icon} tone={tone} size={13} />}
-      <AppText variant="tiny" tone={tone}>
+      <AppText variant="tiny" tone={tone} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -29,5 +29,11 @@ export function Tag({ label, icon, tone = 'accent' }: TagProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tag: { borderRadius: corner.capsule, paddingHorizontal: 10, paddingVertical: space.x1 },
+  label: { flexShrink: 1 },
+  tag: {
+    maxWidth: '100%',
+    borderRadius: corner.capsule,
+    paddingHorizontal: 10,
+    paddingVertical: space.x1,
+  },
 });

@@ -11,6 +11,11 @@ export const commonStrings = {
     save: 'Save',
     tryAgain: 'Try again',
   },
+  discard: {
+    title: 'Discard changes?',
+    message: "What you entered hasn't been saved.",
+    cancel: 'Keep editing',
+  },
   tabs: { index: 'Groups', challenges: 'Challenges', season: 'Season', profile: 'Profile' },
   you: 'You',
   deletedMember: 'Deleted member',

@@ -16,6 +16,7 @@ const dateFormats = {
   weekdayInitial: createDateFormat({ weekday: 'narrow' }),
   weekday: createDateFormat({ weekday: 'short' }),
   short: createDateFormat({ day: 'numeric', month: 'short' }),
+  shortWithYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
   medium: createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
   long: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
   withYear: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),

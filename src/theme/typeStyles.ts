@@ -38,4 +38,7 @@ export const typeStyles = {
   figureSmall: { ...tabular, fontFamily: heavy, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
 } satisfies Record<string, TextStyle>;
 
+/** The limit on system text scaling for large styles and for text in a fixed width. */
+export const COMPACT_MAX_FONT_SCALE = 1.25;
+
 export type TypeStyleName = keyof typeof typeStyles;

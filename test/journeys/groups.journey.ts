@@ -60,7 +60,7 @@ test('leaving Create Group asks before discarding what was typed', async ({ serv
   await page.getByLabel('Group name').fill('Sunday');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await clickInSheet(page, 'Cancel');
+  await clickInSheet(page, 'Keep editing');
   await expect(page.getByLabel('Group name')).toHaveValue('Sunday');
   await page.getByRole('button', { name: 'Back' }).click();
   await clickInSheet(page, 'Discard');

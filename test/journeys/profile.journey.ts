@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { checkScreen } from '../support/checkScreen';
 import { createChatGroup, getComposer, typeAndSend } from '../support/feedJourney';
+import { clickInSheet } from '../support/groupSteps';
 import { test } from '../support/journeyTest';
 import { listBodies, sendChat } from '../support/testMessages';
 import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
@@ -16,6 +17,23 @@ async function downloadFile(page: Page, name: string) {
   await page.getByRole('button', { name }).click();
   return readFile(await (await download).path(), 'utf8');
 }
+
+test('closing a sheet asks before discarding what was typed', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server, 'Ana'), path: '/profile' });
+  const nameField = page.getByRole('textbox', { name: 'Your name' });
+  await page.getByRole('button', { name: 'Change your name' }).click();
+  await nameField.fill('Anastasia');
+
+  await clickInSheet(page, 'Close');
+  await checkScreen(page, 'discard-prompt');
+  await clickInSheet(page, 'Keep editing');
+  await expect(nameField).toHaveValue('Anastasia');
+  await clickInSheet(page, 'Close');
+  await clickInSheet(page, 'Discard');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Ana', { exact: true })).toBeVisible();
+});
 
 test('name, units and appearance survive a restart', async ({ server, openApp }) => {
   const displayName = 'Anastasia Featherstonehaugh II';

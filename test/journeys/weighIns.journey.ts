@@ -38,7 +38,7 @@ test('the journey charts the weigh-ins and explains every point', async ({ serve
   await expect(page.getByText('Be gentle with yourself')).toBeVisible();
   await expect(page.getByText('50 points', { exact: true })).toBeVisible();
   for (const name of [
-    '4 weigh-ins; three a week score: 15 points',
+    '4 weigh-ins, 3 scored: 15 points',
     'Steady progress toward your goal: 10 points',
     'Faster than 1 kg a week: 0 points',
   ]) {

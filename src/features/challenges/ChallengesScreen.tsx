@@ -41,14 +41,20 @@ export function ChallengesScreen(): ReactElement {
     >
       {group ? (
         <>
-          <SyncStatus />
           <GroupSwitcher />
+          <SyncStatus />
           <HealthAccessBanner />
           <GroupChallenges groupId={group.id} />
         </>
       ) : (
         <QueryView query={groupsQuery}>
-          {() => <NoGroupState title={t('noGroup.title')} message={t('noGroup.message')} />}
+          {() => (
+            <NoGroupState
+              icon="footsteps"
+              title={t('noGroup.title')}
+              message={t('noGroup.message')}
+            />
+          )}
         </QueryView>
       )}
     </TabPage>

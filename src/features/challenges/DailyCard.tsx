@@ -24,7 +24,7 @@ export function DailyCard({ challenges }: { challenges: Challenges }): ReactElem
         style={[styles.liveButton, { backgroundColor: palette.onAccent }]}
       >
         <Icon name="play" tone="accent" size={17} />
-        <AppText variant="smallStrong" tone="accent" style={styles.liveLabel}>
+        <AppText variant="smallStrong" tone="accent" isCentered style={styles.liveLabel}>
           {liveButtonLabel}
         </AppText>
       </Tappable>
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     gap: space.x2,
     borderRadius: corner.capsule,
     paddingHorizontal: space.x4,
+    paddingVertical: space.x2,
   },
   liveLabel: { flexShrink: 1 },
 });

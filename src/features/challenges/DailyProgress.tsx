@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { Ring } from '@/components/Ring';
 import { Tag } from '@/components/Tag';
-import { space } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, space } from '@/theme';
 import { useChallengeText } from './useChallengeText';
 
 interface DailyProgressProps {
@@ -30,7 +30,12 @@ export function DailyProgress({ challenge, eyebrow }: DailyProgressProps): React
     <Column gap={space.x3}>
       <Row gap={space.x2}>
         <Column fills>
-          <AppText variant="eyebrow" tone="onAccent" numberOfLines={1}>
+          <AppText
+            variant="eyebrow"
+            tone="onAccent"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {eyebrow ?? text.period}
           </AppText>
         </Column>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
+import { ProgressLink } from '@/features/progress/ProgressLink';
 import { DailyCard } from './DailyCard';
-import { openProgress, openReceipt } from './navigation';
+import { openReceipt } from './navigation';
 import { PointsPanel } from './PointsPanel';
 import { useChallenges } from './queries';
 import { RejectionNotice } from './RejectionNotice';
@@ -28,12 +29,7 @@ export function GroupChallenges({ groupId }: { groupId: string }): ReactElement 
           </Section>
           <Section index={3}>
             <MenuGroup>
-              <MenuLink
-                icon="stats-chart"
-                label={t('links.progress')}
-                detail={t('links.progressDetail')}
-                onPress={() => openProgress(groupId)}
-              />
+              <ProgressLink groupId={groupId} />
               <MenuLink
                 icon="receipt"
                 tone="distance"

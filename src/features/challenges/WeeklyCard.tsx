@@ -49,12 +49,10 @@ export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactEle
         onPress={() => openReceipt(weekly.groupId, date)}
         style={{ gap: space.x2 }}
       >
-        <Row gap={space.x2}>
-          <Column fills>
-            <AppText variant="eyebrow" tone="inkSoft" numberOfLines={1}>
-              {text.period}
-            </AppText>
-          </Column>
+        <Row justify="space-between" gap={space.x2} wraps>
+          <AppText variant="eyebrow" tone="inkSoft">
+            {text.period}
+          </AppText>
           <Tag label={text.status} tone={tone} />
         </Row>
         <Row align="baseline" wraps style={{ columnGap: space.x2 }}>

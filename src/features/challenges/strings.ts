@@ -29,8 +29,6 @@ export const challengesStrings = {
   links: {
     receipt: "Today's receipt",
     receiptDetail: 'What counted, and why',
-    progress: 'Your progress',
-    progressDetail: 'Days, streaks and friends',
   },
   points: {
     titleToday: "Today's points",

@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { UNSENT_DATA_KEYS } from '@/client/accountStorage';
 import { createFeedSync, type FeedSync } from '@/client/feed/feedSync';
 import { useAccount, useServices } from '@/lib/appContext';
 import { usePersistedStore } from '@/store/usePersistedStore';
@@ -12,7 +13,11 @@ export function FeedSyncProvider({ children }: { children: ReactNode }): ReactEl
   const account = useAccount();
   const { clock } = useServices();
   const [feedSync, setFeedSync] = useState<FeedSync | null>(null);
-  const areDraftsLoaded = usePersistedStore(useDraftStore, account.storage, 'drafts');
+  const areDraftsLoaded = usePersistedStore(
+    useDraftStore,
+    account.storage,
+    UNSENT_DATA_KEYS.drafts,
+  );
   const areMarkersLoaded = usePersistedStore(useReadMarkerStore, account.storage, 'readMarkers');
 
   useEffect(() => {

@@ -65,5 +65,5 @@ export const feedStrings = {
     deleteTitle: 'Delete this message?',
     deleteMessage: "It disappears for everyone in the group. This can't be undone.",
   },
-  mute: { label: 'Mute this group', detail: 'No notices about new messages' },
+  mute: { label: 'Mute this group', detail: 'No notifications for new messages' },
 } as const;

@@ -1,10 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { Group } from '@wayfellow/core/contracts/groups';
 import { MINUTE_MS } from '@wayfellow/core/dates';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, MenuLink } from '@/components/Menu';
+import { MenuGroup } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { TabPage } from '@/components/TabPage';
 import { TodayHero } from '@/features/challenges/TodayHero';
@@ -16,6 +14,7 @@ import { useAccount, useUser } from '@/lib/appContext';
 import { useNow } from '@/lib/useNow';
 import { GroupList } from './GroupList';
 import { GroupSwitcher } from './GroupSwitcher';
+import { InviteFriendsLink } from './invite/InviteFriendsLink';
 import { NoGroupState } from './NoGroupState';
 import { useGroups, useSelectedGroup } from './queries';
 
@@ -23,20 +22,6 @@ function getDayPart(now: number): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date(now).getHours();
   if (hour < 4 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
-}
-
-function InvitePrompt({ group }: { group: Group }): ReactElement {
-  const { t } = useTranslation('groups');
-  return (
-    <MenuGroup>
-      <MenuLink
-        icon="person-add"
-        label={t('inviteAction')}
-        detail={t('alone')}
-        onPress={() => router.navigate(`/group/${group.id}/invite`)}
-      />
-    </MenuGroup>
-  );
 }
 
 export function GroupsScreen(): ReactElement {
@@ -63,12 +48,16 @@ export function GroupsScreen(): ReactElement {
               <GroupSwitcher />
               <TodayHero group={selectedGroup} />
               <CheersInbox />
-              {selectedGroup.memberCount === 1 && <InvitePrompt group={selectedGroup} />}
+              {selectedGroup.memberCount === 1 && (
+                <MenuGroup>
+                  <InviteFriendsLink group={selectedGroup} />
+                </MenuGroup>
+              )}
               <GroupList groups={groups} />
               <TogetherCards group={selectedGroup} />
             </>
           ) : (
-            <NoGroupState title={t('empty.title')} message={t('empty.message')} />
+            <NoGroupState icon="people" title={t('empty.title')} message={t('empty.message')} />
           )
         }
       </QueryView>

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 
 /** An empty state with "Create a group" and "Join with code". */
-export function NoGroupState({ title, message }: { title: string; message: string }): ReactElement {
+export function NoGroupState(props: Omit<EmptyStateProps, 'children'>): ReactElement {
   const { t } = useTranslation('groups');
   return (
-    <EmptyState icon="people" title={title} message={message}>
+    <EmptyState {...props}>
       <Button label={t('createAction')} onPress={() => router.navigate('/create-group')} />
       <Button
         label={t('joinAction')}

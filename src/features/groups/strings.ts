@@ -16,7 +16,7 @@ export const groupsStrings = {
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
   ownedGroup: 'Owner · {{members}}',
-  alone: "It's just you here so far.",
+  alone: "It's just you here so far",
   switcher: { label: 'Switch group. Showing {{name}}', title: 'Switch group' },
   gone: {
     header: 'Group',
@@ -53,8 +53,6 @@ export const groupsStrings = {
     namePlaceholder: 'Sunday Strollers',
     submit: 'Create group',
     pictureFailed: "Your group is ready, but its picture didn't upload. Add it in the settings.",
-    discardTitle: 'Discard this group?',
-    discardMessage: "You haven't created it yet, so what you entered will be lost.",
   },
   join: {
     title: 'Join a group',

@@ -5,14 +5,14 @@ import {
   STEPS_PER_POINT,
   WEEKLY_CHALLENGE_POINTS,
 } from '@wayfellow/core/points';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
-import { MenuGroup, MenuLink } from '@/components/Menu';
-import { openProgress } from '@/features/challenges/navigation';
-import { TogetherLinks } from '@/features/motivation/TogetherLinks';
+import { MenuGroup } from '@/components/Menu';
+import { InviteFriendsLink } from '@/features/groups/invite/InviteFriendsLink';
+import { MostImprovedLink, RecapLink, TrailLink } from '@/features/motivation/TogetherLinks';
+import { ProgressLink } from '@/features/progress/ProgressLink';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';
 
@@ -21,22 +21,12 @@ export function BoardFooter({ group }: { group: Group }): ReactElement {
   return (
     <Column gap={space.x4} style={{ paddingTop: space.x4 }}>
       <MenuGroup>
-        {group.memberCount === 1 && (
-          <MenuLink
-            icon="person-add"
-            label={t('invite.label')}
-            detail={t('invite.detail')}
-            onPress={() => router.push(`/group/${group.id}/invite`)}
-          />
-        )}
-        <MenuLink
-          icon="stats-chart"
-          label={t('progress.label')}
-          detail={t('progress.detail')}
-          onPress={() => openProgress(group.id)}
-        />
+        {group.memberCount === 1 && <InviteFriendsLink group={group} />}
+        <ProgressLink groupId={group.id} />
+        <RecapLink groupId={group.id} />
+        <MostImprovedLink groupId={group.id} />
+        <TrailLink groupId={group.id} />
       </MenuGroup>
-      <TogetherLinks groupId={group.id} />
       <AppText variant="note" tone="inkSoft" isCentered>
         {t('scoring', {
           daily: DAILY_CHALLENGE_POINTS,

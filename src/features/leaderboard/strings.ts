@@ -14,10 +14,6 @@ export const leaderboardStrings = {
     season: 'A fresh season',
     message: 'No points yet. The first {{steps}} take the lead.',
   },
-  invite: {
-    label: 'Invite friends',
-    detail: "It's just you so far. They appear here as they join.",
-  },
   championshipCaption: '{{dates}} · {{phase}}',
   noSeason: {
     title: 'No championship yet',
@@ -27,5 +23,4 @@ export const leaderboardStrings = {
   },
   scoring:
     '{{daily}} points for the daily challenge, {{weekly}} for the weekly one, and 1 for every {{steps}}, up to {{cap}} a day.',
-  progress: { label: 'Progress', detail: 'Days, streaks and friends' },
 } as const;

@@ -16,7 +16,7 @@ export function ComparisonBars({ bars, formatValue }: ComparisonBarsProps): Reac
     <Column gap={space.x3}>
       {bars.map(({ label, value }) => (
         <Column key={label} accessible gap={space.x1}>
-          <Row justify="space-between" wraps>
+          <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
             <AppText variant="note" tone="onAccent">
               {label}
             </AppText>

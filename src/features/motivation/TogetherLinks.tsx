@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, MenuLink } from '@/components/Menu';
+import { MenuLink } from '@/components/Menu';
 import { useUser } from '@/lib/appContext';
 import { formatCount, formatSteps } from '@/lib/format';
 import { useMostImproved, useRecap, useTrailState } from './queries';
@@ -58,16 +58,5 @@ export function TrailLink({ groupId }: LinkProps): ReactElement {
       }
       onPress={() => router.navigate(`/group/${groupId}/trail`)}
     />
-  );
-}
-
-/** A group's compact card that opens the recap, most improved and the trail. */
-export function TogetherLinks({ groupId }: LinkProps): ReactElement {
-  return (
-    <MenuGroup>
-      <RecapLink groupId={groupId} />
-      <MostImprovedLink groupId={groupId} />
-      <TrailLink groupId={groupId} />
-    </MenuGroup>
   );
 }

@@ -7,7 +7,6 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuGroup, MenuSwitch } from '@/components/Menu';
 import { useClient, useClientState } from '@/lib/appContext';
 import { showToast } from '@/store/toastStore';
-import { clearImageCache } from './clearImageCache';
 
 /** Confirms and deletes the account. Also works outside AccountProvider, for a blocked account. */
 export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactElement | null {
@@ -23,7 +22,6 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
     await client.signOut();
     // If the closing socket has ended the session first, signOut found no account to erase.
     await account.erase();
-    await clearImageCache();
     showToast(t('deletion.done'));
   }
 

@@ -17,7 +17,7 @@ export function IdentityCard(): ReactElement {
   const palette = usePalette();
   const user = useUser();
   const [isEditingName, setIsEditingName] = useState(false);
-  const signUpDate = formatDate(toLocalDate(user.createdAt), 'withYear');
+  const signUpDate = formatDate(toLocalDate(user.createdAt), 'shortWithYear');
 
   return (
     <HeroCard>

@@ -32,7 +32,7 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
   const submitForm = handleSubmit((changes) => rename.mutate(changes));
 
   return (
-    <Sheet title={t('identity.editName')} ignoresBackdrop={formState.isDirty} onClose={onClose}>
+    <Sheet title={t('identity.editName')} hasChanges={formState.isDirty} onClose={onClose}>
       <FormField
         control={control}
         name="displayName"

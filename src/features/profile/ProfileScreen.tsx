@@ -32,14 +32,18 @@ export function ProfileScreen(): ReactElement {
             tone="private"
             label={t('data.journeys')}
             detail={t('data.journeysDetail')}
-            onPress={() => router.push('/journeys')}
+            onPress={() => router.navigate('/journeys')}
           />
-          <MenuLink icon="ban" label={t('data.blocked')} onPress={() => router.push('/blocked')} />
+          <MenuLink
+            icon="ban"
+            label={t('data.blocked')}
+            onPress={() => router.navigate('/blocked')}
+          />
           <MenuLink
             icon="download"
             tone="distance"
             label={t('data.export')}
-            onPress={() => router.push('/export')}
+            onPress={() => router.navigate('/export')}
           />
         </MenuGroup>
       </Section>

@@ -5,7 +5,6 @@ import { Callout } from '@/components/Callout';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuGroup, MenuSwitch } from '@/components/Menu';
 import { useAccount, useClient } from '@/lib/appContext';
-import { clearImageCache } from './clearImageCache';
 
 interface SignOutSheetProps {
   hasLiveSession: boolean;
@@ -19,18 +18,13 @@ export function SignOutSheet({ hasLiveSession, onClose }: SignOutSheetProps): Re
   const [everywhere, setEverywhere] = useState(false);
   const discardsData = unsentCount > 0 || hasLiveSession;
 
-  async function signOut(): Promise<void> {
-    await client.signOut({ everywhere });
-    await clearImageCache();
-  }
-
   return (
     <ConfirmSheet
       title={t('signOut.title')}
       message={t('signOut.message')}
       confirmLabel={t(discardsData ? 'signOut.discardAndSignOut' : 'signOut.action')}
       isDestructive={discardsData}
-      onConfirm={signOut}
+      onConfirm={() => client.signOut({ everywhere })}
       onClose={onClose}
     >
       {unsentCount > 0 && (

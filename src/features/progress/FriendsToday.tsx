@@ -21,7 +21,7 @@ interface FriendRowProps {
 }
 
 function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'common']);
   const viewer = useUser();
   const { userId, displayName, lastSyncedAt } = friend;
   const value = getMetricValue(friend, challenge.metric);
@@ -32,7 +32,7 @@ function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
       <Column fills gap={space.x1}>
         <Row gap={space.x1}>
           <AppText variant="smallStrong" numberOfLines={1} style={{ flexShrink: 1 }}>
-            {userId === viewer.id ? t('friends.viewerName', { name: displayName }) : displayName}
+            {userId === viewer.id ? t('common:you') : displayName}
           </AppText>
           {isCompleted && <Icon name="checkmark-circle" tone="done" size={16} />}
         </Row>

@@ -1,5 +1,6 @@
 export const progressStrings = {
   title: 'Progress',
+  link: { label: 'Your progress', detail: 'Days, streaks and friends' },
   streak: {
     current: 'Current streak',
     days_one: '{{count}} day',
@@ -27,7 +28,6 @@ export const progressStrings = {
   },
   friends: {
     title: 'Everyone today',
-    viewerName: '{{name}} (you)',
     synced: 'Synced {{timeAgo}}',
     neverSynced: 'Not synced yet',
   },

@@ -2,63 +2,28 @@ import { reportReasonSchema, type ReportDetails } from '@wayfellow/core/contract
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { Tappable } from '@/components/Tappable';
-import { corner, getTint, space, usePalette } from '@/theme';
+import { FieldError } from '@/components/FieldError';
+import { Column } from '@/components/Flex';
+import { RadioRow } from '@/components/RadioRow';
+import { space } from '@/theme';
 
 export function ReasonPicker({ control }: { control: Control<ReportDetails> }): ReactElement {
   const { t } = useTranslation('safety');
-  const palette = usePalette();
   const { field, fieldState } = useController({ control, name: 'reason' });
-  const selectedStyle = { backgroundColor: getTint(palette.accent), borderColor: palette.accent };
-
   return (
     <Column gap={space.x2}>
       <Column role="radiogroup" aria-label={t('report.reasonLabel')} gap={space.x2}>
-        {reportReasonSchema.options.map((reason) => {
-          const isSelected = reason === field.value;
-          return (
-            <Tappable
-              key={reason}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => field.onChange(reason)}
-              style={[styles.option, isSelected ? selectedStyle : { borderColor: palette.edge }]}
-            >
-              <Row gap={space.x3}>
-                <Column fills>
-                  <AppText variant="smallStrong">{t(`reasons.${reason}.label`)}</AppText>
-                  <AppText variant="note" tone="inkSoft">
-                    {t(`reasons.${reason}.detail`)}
-                  </AppText>
-                </Column>
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  tone={isSelected ? 'accent' : 'inkFaint'}
-                  size={24}
-                />
-              </Row>
-            </Tappable>
-          );
-        })}
+        {reportReasonSchema.options.map((reason) => (
+          <RadioRow
+            key={reason}
+            label={t(`reasons.${reason}.label`)}
+            detail={t(`reasons.${reason}.detail`)}
+            isSelected={reason === field.value}
+            onSelect={() => field.onChange(reason)}
+          />
+        ))}
       </Column>
-      {fieldState.error && (
-        <AppText variant="note" tone="danger" role="alert">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    borderRadius: corner.field,
-    borderWidth: 1.5,
-    paddingHorizontal: space.x4,
-    paddingVertical: space.x2,
-  },
-});

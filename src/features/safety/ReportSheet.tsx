@@ -56,7 +56,7 @@ export function ReportSheet({
   return (
     <Sheet
       title={subject.messageId ? t('report.messageTitle') : t('report.memberTitle', { name })}
-      ignoresBackdrop={formState.dirtyFields.note}
+      hasChanges={formState.dirtyFields.note}
       onClose={onClose}
     >
       <ReasonPicker control={control} />

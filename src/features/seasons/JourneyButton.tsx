@@ -20,7 +20,7 @@ export function JourneyButton({ seasonId, hasEnded }: JourneyButtonProps): React
       icon="lock-closed"
       tone="private"
       variant={hasEnded ? 'tinted' : 'filled'}
-      onPress={() => router.push(`/journey/${seasonId}`)}
+      onPress={() => router.navigate(`/journey/${seasonId}`)}
     />
   );
 }

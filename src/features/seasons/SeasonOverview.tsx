@@ -21,7 +21,7 @@ interface SeasonLinksProps {
 }
 
 function openStandings({ id, groupId }: Season): void {
-  router.push(`/seasons/${id}?groupId=${groupId}`);
+  router.navigate(`/seasons/${id}?groupId=${groupId}`);
 }
 
 function SeasonLinks({ title, seasons, today, index }: SeasonLinksProps): ReactElement | null {

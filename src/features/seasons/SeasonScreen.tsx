@@ -26,7 +26,7 @@ function NoSeasonState({ group, onCreate }: { group: Group; onCreate(): void }):
         <Button
           label={t('empty.suggest')}
           variant="tinted"
-          onPress={() => router.push(`/group/${group.id}?tab=feed`)}
+          onPress={() => router.navigate(`/group/${group.id}?tab=feed`)}
         />
       )}
     </EmptyState>
@@ -37,6 +37,8 @@ function GroupSeasonsPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('seasons');
   const queryClient = useQueryClient();
   const seasonsQuery = useSeasons(group.id);
+  // With several groups the switcher shows the name.
+  const isOnlyGroup = useGroups().data?.length === 1;
   const [isCreating, setIsCreating] = useState(false);
   const openSheet = (): void => setIsCreating(true);
   const showsCreateAction = group.role === 'owner' && Boolean(seasonsQuery.data?.length);
@@ -51,7 +53,7 @@ function GroupSeasonsPage({ group }: { group: Group }): ReactElement {
 
   return (
     <TabPage
-      overline={group.name}
+      overline={isOnlyGroup ? group.name : t('overline')}
       title={t('title')}
       actions={
         showsCreateAction && (
@@ -91,7 +93,9 @@ export function SeasonScreen(): ReactElement {
   return (
     <TabPage overline={t('overline')} title={t('title')}>
       <QueryView query={groupsQuery}>
-        {() => <NoGroupState title={t('noGroup.title')} message={t('noGroup.message')} />}
+        {() => (
+          <NoGroupState icon="trophy" title={t('noGroup.title')} message={t('noGroup.message')} />
+        )}
       </QueryView>
     </TabPage>
   );

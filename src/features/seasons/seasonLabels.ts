@@ -17,7 +17,7 @@ export const SEASON_SYMBOLS: Record<SeasonType, { icon: IconName; tone: 'accent'
 
 /** Includes the year when the season does not end in the current one. */
 export function formatSeasonDates({ startDate, endDate }: SeasonDates, today: IsoDate): string {
-  const endStyle = endDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear';
+  const endStyle = endDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'shortWithYear';
   return t('dates', {
     ns: 'seasons',
     start: formatDate(startDate, 'short'),

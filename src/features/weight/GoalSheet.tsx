@@ -19,7 +19,7 @@ export function GoalSheet({ journey, goal, onClose }: GoalSheetProps): ReactElem
   const form = useGoalForm(goal);
   const goalMutation = useSetGoal(journey.seasonId);
   return (
-    <Sheet title={t('goal.sheetTitle')} onClose={onClose} ignoresBackdrop={form.formState.isDirty}>
+    <Sheet title={t('goal.sheetTitle')} onClose={onClose} hasChanges={form.formState.isDirty}>
       <GoalFields form={form} journey={journey} />
       <ErrorCallout error={goalMutation.error} />
       <Button

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Column } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { PageBody } from '@/components/Page';
@@ -30,20 +31,8 @@ export function JoinJourney({ journey }: { journey: Journey }): ReactElement {
   const goalMutation = useSetGoal(journey.seasonId);
   const [isRanked, setIsRanked] = useState(true);
 
-  const footer = (
-    <>
-      <ErrorCallout error={goalMutation.error} />
-      <Button
-        label={t('join.submit')}
-        tone="private"
-        isBusy={goalMutation.isPending}
-        onPress={form.handleSubmit((goal) => goalMutation.mutate({ ...goal, isRanked }))}
-      />
-    </>
-  );
-
   return (
-    <PageBody footer={footer}>
+    <PageBody>
       <FailedWeighIns seasonId={journey.seasonId} />
       <HeroCard tone="private">
         <Column gap={space.x1}>
@@ -75,6 +64,14 @@ export function JoinJourney({ journey }: { journey: Journey }): ReactElement {
         <Panel>
           <GoalFields form={form} journey={journey} />
         </Panel>
+        <ErrorCallout error={goalMutation.error} />
+        {/* Not pinned: a footer would cover the last field's error. */}
+        <Button
+          label={t('join.submit')}
+          tone="private"
+          isBusy={goalMutation.isPending}
+          onPress={form.handleSubmit((goal) => goalMutation.mutate({ ...goal, isRanked }))}
+        />
       </PrivateSection>
       <Section title={t('join.pointsTitle')} index={2}>
         <AppText variant="small" tone="inkSoft">
@@ -82,6 +79,7 @@ export function JoinJourney({ journey }: { journey: Journey }): ReactElement {
         </AppText>
       </Section>
       <MedicalDisclaimer />
+      <DiscardGuard hasChanges={form.formState.isDirty} />
     </PageBody>
   );
 }

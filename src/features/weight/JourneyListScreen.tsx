@@ -47,7 +47,7 @@ function JourneyLinks({ journeys }: { journeys: readonly JourneySummary[] }): Re
               phase: formatSeasonPhase(journey, today),
               dates: formatSeasonDates(journey, today),
             })}
-            onPress={() => router.push(`/journey/${journey.seasonId}`)}
+            onPress={() => router.navigate(`/journey/${journey.seasonId}`)}
           />
         ))}
       </MenuGroup>

@@ -85,7 +85,7 @@ export function WeighInSheet({
     <Sheet
       title={t(entry ? 'weighIns.edit' : 'weighIns.add')}
       onClose={onClose}
-      ignoresBackdrop={isDirty}
+      hasChanges={isDirty}
     >
       <Row justify="space-between" gap={space.x2} wraps>
         <AppText variant="smallStrong">{formatDate(date, 'long')}</AppText>

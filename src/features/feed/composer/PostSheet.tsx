@@ -60,7 +60,7 @@ export function PostSheet({
   }
 
   return (
-    <Sheet title={t('post.title')} ignoresBackdrop={photo !== null} onClose={cancelPost}>
+    <Sheet title={t('post.title')} hasChanges={photo !== null} onClose={cancelPost}>
       <FormField
         control={control}
         name="body"

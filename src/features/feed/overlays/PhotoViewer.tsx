@@ -46,7 +46,7 @@ export function PhotoViewer({ imageUrl, alt, onClose }: PhotoViewerProps): React
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={alt} onRequestClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView style={styles.backdrop} onAccessibilityEscape={onClose}>
         <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture)}>
           <Animated.View style={[styles.fill, zoomStyle]}>
             <ApiImage path={imageUrl} alt={alt} contentFit="contain" style={styles.fill} />

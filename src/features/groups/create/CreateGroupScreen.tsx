@@ -7,6 +7,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormField } from '@/components/FormField';
 import { Page } from '@/components/Page';
 import { Section } from '@/components/Section';
@@ -17,7 +18,6 @@ import { TargetField } from '../targets/TargetField';
 import { createTargetsFormSchema, getDefaultTypedTarget } from '../targets/targetsForm';
 import { useGroupActions } from '../useGroupActions';
 import { VisibilityNotice } from '../VisibilityNotice';
-import { DiscardGuard } from './DiscardGuard';
 import { DraftPhotoField } from './DraftPhotoField';
 
 export function CreateGroupScreen(): ReactElement {

@@ -32,7 +32,9 @@ export function MemberRow({ member, isBlocked, children }: MemberRowProps): Reac
           {isBlocked && <Tag label={t('members.blocked')} tone="inkSoft" />}
         </Row>
         <AppText variant="note" tone="inkSoft">
-          {t('members.joinedOn', { date: formatDate(toLocalDate(member.joinedAt), 'withYear') })}
+          {t('members.joinedOn', {
+            date: formatDate(toLocalDate(member.joinedAt), 'shortWithYear'),
+          })}
         </AppText>
       </Column>
       {children}

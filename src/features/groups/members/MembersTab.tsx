@@ -1,14 +1,14 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
-import { MenuGroup, MenuLink } from '@/components/Menu';
+import { MenuGroup } from '@/components/Menu';
 import { PageBody } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { useBlocks } from '@/features/safety/queries';
 import { useAccount } from '@/lib/appContext';
+import { InviteFriendsLink } from '../invite/InviteFriendsLink';
 import { RegenerateInviteRow } from '../invite/RegenerateInviteRow';
 import { useMembers } from '../queries';
 import { MemberActionsSheet } from './MemberActionsSheet';
@@ -29,12 +29,7 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
     <PageBody>
       {group.role === 'owner' && (
         <MenuGroup>
-          <MenuLink
-            icon="person-add"
-            label={t('inviteAction')}
-            detail={t('members.capacity', { count: group.memberCount, max: group.maxMembers })}
-            onPress={() => router.navigate(`/group/${group.id}/invite`)}
-          />
+          <InviteFriendsLink group={group} />
           <RegenerateInviteRow groupId={group.id} />
         </MenuGroup>
       )}

@@ -28,7 +28,7 @@ export function RenameSheet({ group, onClose }: GroupSheetProps): ReactElement {
   const submitName = form.handleSubmit(({ name }) => renaming.mutate(name));
 
   return (
-    <Sheet title={t('settings.rename')} onClose={onClose} ignoresBackdrop={form.formState.isDirty}>
+    <Sheet title={t('settings.rename')} onClose={onClose} hasChanges={form.formState.isDirty}>
       <FormField
         control={form.control}
         name="name"

@@ -54,7 +54,7 @@ export function TargetsSheet({ groupId, targets, onClose }: TargetsSheetProps): 
   }
 
   return (
-    <Sheet title={t('targets.change')} onClose={onClose} ignoresBackdrop={form.formState.isDirty}>
+    <Sheet title={t('targets.change')} onClose={onClose} hasChanges={form.formState.isDirty}>
       <FormProvider {...form}>
         <TargetField period="daily" hint={getHint('daily')} />
         <TargetField period="weekly" hint={getHint('weekly')} />

@@ -1,7 +1,7 @@
 import { BADGE_RULES, MIN_BREAK_DAYS, type Badge } from '@wayfellow/core/motivation/badges';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { Page } from '@/components/Page';
@@ -15,16 +15,20 @@ import { formatTargetDistance } from '../summaries';
 import { BadgeMedal } from './BadgeMedal';
 import { describeBadgeProgress, describeEarnedCount } from './badgeSummaries';
 
+// With large text a row holds one tile instead of two.
+const MIN_TILE_WIDTH = 110;
+
 function BadgeTile({ badge }: { badge: Badge }): ReactElement {
   const { t } = useTranslation('motivation');
   const { units } = useUser();
+  const { fontScale } = useWindowDimensions();
   const goal = t(`badges.goals.${BADGE_RULES[badge.key].metric}`, {
     count: badge.target,
     distance: formatTargetDistance(badge.target, units),
     breakDays: MIN_BREAK_DAYS,
   });
   return (
-    <Panel style={styles.tile}>
+    <Panel style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2) }]}>
       <BadgeMedal badge={badge} size={72} />
       <Column gap={2} style={styles.text}>
         <AppText variant="smallStrong" isCentered aria-hidden>

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
 import { useUser } from '@/lib/appContext';
 import { formatCount } from '@/lib/format';
-import { MIN_TOUCH_SIZE, space } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, space } from '@/theme';
 import { CheerButton } from '../CheerButton';
 import { Rosette } from '../Rosette';
 
@@ -39,11 +39,15 @@ export function ImprovementRow({
         <Column fills>
           <Row gap={space.x2}>
             <Column fills>
-              <AppText variant="smallStrong" numberOfLines={1}>
+              <AppText variant="smallStrong" numberOfLines={2}>
                 {name}
               </AppText>
             </Column>
-            <AppText variant={rank === 1 ? 'figureSmall' : 'bodyStrong'} tone="done">
+            <AppText
+              variant={rank === 1 ? 'figureSmall' : 'bodyStrong'}
+              tone="done"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {t('gain', figures)}
             </AppText>
           </Row>

@@ -2,21 +2,17 @@ import type { Group } from '@wayfellow/core/contracts/groups';
 import { addDays, type IsoDate } from '@wayfellow/core/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
-import { Column, Row } from '@/components/Flex';
-import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
+import { Pager } from '@/components/Pager';
 import { QueryView } from '@/components/QueryView';
 import { GroupGuard } from '@/features/groups/GroupGuard';
-import { corner, usePalette } from '@/theme';
 import { useRecap } from '../queries';
 import { formatWeek } from '../summaries';
 import { RecapDetails } from './RecapDetails';
 
 function RecapPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('motivation');
-  const palette = usePalette();
   const [pastWeek, setPastWeek] = useState<IsoDate>();
   const latestWeek = useRecap(group.id).data?.weekStart;
   const recapQuery = useRecap(group.id, pastWeek);
@@ -26,27 +22,19 @@ function RecapPage({ group }: { group: Group }): ReactElement {
   return (
     <Page title={t('recap.title')} subtitle={group.name}>
       {visibleWeek !== undefined && (
-        <Row style={{ backgroundColor: palette.well, borderRadius: corner.capsule }}>
-          <IconButton
-            icon="arrow-back"
-            label={t('recap.earlier')}
-            isPlain
-            isDisabled={!recapQuery.data?.hasEarlierWeek}
-            onPress={() => openWeek(addDays(visibleWeek, -7))}
-          />
-          <Column fills>
-            <AppText variant="bodyStrong" isCentered aria-live="polite">
-              {formatWeek(visibleWeek)}
-            </AppText>
-          </Column>
-          <IconButton
-            icon="arrow-forward"
-            label={t('recap.later')}
-            isPlain
-            isDisabled={pastWeek === undefined}
-            onPress={() => openWeek(addDays(visibleWeek, 7))}
-          />
-        </Row>
+        <Pager
+          title={formatWeek(visibleWeek)}
+          previous={{
+            label: t('recap.earlier'),
+            isDisabled: !recapQuery.data?.hasEarlierWeek,
+            onPress: () => openWeek(addDays(visibleWeek, -7)),
+          }}
+          next={{
+            label: t('recap.later'),
+            isDisabled: pastWeek === undefined,
+            onPress: () => openWeek(addDays(visibleWeek, 7)),
+          }}
+        />
       )}
       <QueryView query={recapQuery}>
         {(recap) =>

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Flex';
+
+interface DiscardPromptProps {
+  onDiscard(): void;
+  onCancel(): void;
+}
+
+/** The body of a sheet that asks whether to discard unsaved input. */
+export function DiscardPrompt({ onDiscard, onCancel }: DiscardPromptProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText tone="inkSoft">{t('discard.message')}</AppText>
+      <Column>
+        <Button label={t('actions.discard')} tone="danger" onPress={onDiscard} />
+        <Button label={t('discard.cancel')} variant="plain" onPress={onCancel} />
+      </Column>
+    </>
+  );
+}
