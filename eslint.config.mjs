@@ -90,6 +90,10 @@ export default defineConfig([
             "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
           message: 'Read the time from the injected clock.',
         },
+        {
+          selector: "MemberExpression[object.name='db'][property.name='transaction']",
+          message: 'Use runTransaction, which always releases its connection.',
+        },
       ],
     },
   },

@@ -12,10 +12,14 @@ const WRITTEN_CODE = `\\b(${HALF_CODE}${SEPARATOR}?${HALF_CODE})\\b`;
 const SEPARATOR_PATTERN = new RegExp(SEPARATOR, 'g');
 const CODE_PATTERN = new RegExp(`^${HALF_CODE}${HALF_CODE}$`);
 
-/** Most specific first. The last is case-sensitive, because "together" is a well-formed code. */
+/**
+ * Most specific first: a link, a labelled code, a word with a digit, and then capitals only, because
+ * "together" is a well-formed code.
+ */
 const EMBEDDED_CODE_PATTERNS = [
   new RegExp(`/invite/${WRITTEN_CODE}`, 'i'),
   new RegExp(`\\bcode(?: is)?[\\s:="'“]+${WRITTEN_CODE}`, 'i'),
+  new RegExp(`\\b(?=\\S{0,8}\\d)(${HALF_CODE}-?${HALF_CODE})\\b`, 'i'),
   new RegExp(WRITTEN_CODE),
 ];
 

@@ -167,6 +167,12 @@ CREATE TABLE "rate_limit_counters" (
 	CONSTRAINT "rate_limit_counters_subject_hash_name_pk" PRIMARY KEY("subject_hash","name")
 );
 --> statement-breakpoint
+CREATE TABLE "blocked_messages" (
+	"blocker_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	CONSTRAINT "blocked_messages_blocker_id_message_id_pk" PRIMARY KEY("blocker_id","message_id")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -301,6 +307,8 @@ ALTER TABLE "cheers" ADD CONSTRAINT "cheers_sender_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trails" ADD CONSTRAINT "trails_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_messages" ADD CONSTRAINT "blocked_messages_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_messages" ADD CONSTRAINT "blocked_messages_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -336,6 +344,7 @@ CREATE INDEX "cheers_recipient_id_dismissed_index" ON "cheers" USING btree ("rec
 CREATE INDEX "cheers_group_id_index" ON "cheers" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "cheers_sent_at_index" ON "cheers" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "rate_limit_counters_expires_at_index" ON "rate_limit_counters" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "blocked_messages_message_id_index" ON "blocked_messages" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "moderation_log_target_user_id_index" ON "moderation_log" USING btree ("target_user_id");--> statement-breakpoint
 CREATE INDEX "report_cases_group_id_index" ON "report_cases" USING btree ("group_id");--> statement-breakpoint
@@ -343,7 +352,8 @@ CREATE INDEX "report_cases_target_user_id_index" ON "report_cases" USING btree (
 CREATE INDEX "report_cases_open_index" ON "report_cases" USING btree ("sequence") WHERE "report_cases"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_case_id_reporter_id_index" ON "reports" USING btree ("case_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
-CREATE INDEX "day_scores_board_index" ON "day_scores" USING btree ("group_id","date","user_id","points","steps");--> statement-breakpoint
+CREATE INDEX "day_scores_member_totals_index" ON "day_scores" USING btree ("group_id","user_id","date","points","steps");--> statement-breakpoint
+CREATE INDEX "day_scores_date_totals_index" ON "day_scores" USING btree ("group_id","date","user_id","steps");--> statement-breakpoint
 CREATE INDEX "streaks_user_id_index" ON "streaks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "season_results_user_id_index" ON "season_results" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "seasons_group_id_type_start_date_index" ON "seasons" USING btree ("group_id","type","start_date");--> statement-breakpoint

@@ -2,14 +2,12 @@ import { idSchema } from '@wayfellow/core/contracts/common';
 import type { Role } from '@wayfellow/core/contracts/groups';
 import type { AccessLevel } from '@wayfellow/core/contracts/route';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { ServerContext } from './context';
-import { definePreparedQuery } from './database';
 import { ApiError, createNotFoundError, createUnauthorizedError } from './lib/apiError';
 import { getMemberDate, type MemberCalendar } from './lib/memberCalendar';
 import { hashToken } from './lib/secrets';
-import { sessions, users, type UserRow } from './modules/accounts/tables';
-import { memberships } from './modules/groups/tables';
+import { findCaller, type Caller } from './modules/accounts/findCaller';
 import { consoleSessions } from './modules/safety/tables';
 
 export interface Viewer {
@@ -39,35 +37,6 @@ interface AccessGrant {
 }
 
 type MemberAccessLevel = Exclude<AccessLevel, 'public' | 'moderator'>;
-type AccountGates = Pick<UserRow, 'status'> & { hasBirthDate: boolean; hasConsented: boolean };
-
-const getCallerQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: users.id,
-      displayName: users.displayName,
-      status: users.status,
-      calendar: users.calendar,
-      hasBirthDate: sql<boolean>`${users.birthDate} is not null`,
-      hasConsented: sql<boolean>`${users.disclaimerAcceptedAt} is not null`,
-      sessionFamilyId: sessions.familyId,
-      tokenExpiresAt: sessions.tokenExpiresAt,
-      role: memberships.role,
-      joinedDate: memberships.joinedDate,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(
-      memberships,
-      and(
-        eq(memberships.groupId, sql.placeholder('groupId')),
-        eq(memberships.userId, users.id),
-        eq(memberships.status, 'active'),
-      ),
-    )
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('get_caller'),
-);
 
 export function createUnderAgeError(): ApiError {
   return new ApiError(403, 'under_age', 'Wayfellow is for adults aged 18 and over.');
@@ -81,7 +50,7 @@ export function createOwnerOnlyError(): ApiError {
   return new ApiError(403, 'owner_only', "Only the group's owner can do that.");
 }
 
-function assertAccountGates(account: AccountGates, level: MemberAccessLevel): void {
+function assertAccountGates(account: Caller, level: MemberAccessLevel): void {
   if (level === 'account') return;
   if (account.status === 'blocked') throw createUnderAgeError();
   if (account.status === 'suspended' && level !== 'ownData') {
@@ -102,10 +71,10 @@ export async function authorizeMember(
   requestedGroupId?: string,
 ): Promise<AccessGrant> {
   if (!token) throw createUnauthorizedError();
-  const groupId = idSchema.optional().safeParse(requestedGroupId).data ?? null;
-  const [caller] = await getCallerQuery(db).execute({ tokenHash: hashToken(token), groupId });
+  const groupId = requestedGroupId && idSchema.safeParse(requestedGroupId).data;
+  const caller = await findCaller(db, { tokenHash: hashToken(token), groupId });
   const now = clock.now();
-  if (!caller || caller.status === 'deleted' || caller.tokenExpiresAt.getTime() <= now) {
+  if (!caller || caller.status === 'deleted' || caller.tokenExpiresAt <= now) {
     throw createUnauthorizedError();
   }
   assertAccountGates(caller, level);
@@ -116,7 +85,7 @@ export async function authorizeMember(
     calendar: caller.calendar,
     today: getMemberDate(caller.calendar, now),
     sessionFamilyId: caller.sessionFamilyId,
-    tokenExpiresAt: caller.tokenExpiresAt.getTime(),
+    tokenExpiresAt: caller.tokenExpiresAt,
   };
   if (level !== 'groupMember' && level !== 'groupOwner') return { viewer, membership: null };
 

@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { MAX_JSON_BYTES, MAX_SOCKET_FRAME_BYTES } from '@wayfellow/core/limits';
 import fastify, { type FastifyInstance } from 'fastify';
@@ -7,6 +6,7 @@ import type { ServerContext } from './context';
 import { serverModules } from './modules';
 import { registerAuthentication } from './plugins/authentication';
 import { registerErrorHandler, sendError } from './plugins/errors';
+import { registerHeaderHandling } from './plugins/headers';
 import { registerHealth } from './plugins/health';
 import { createJobRunner } from './plugins/jobs';
 import { createLoggingOptions, type LogStream } from './plugins/logging';
@@ -54,7 +54,7 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
 
   registerErrorHandler(app);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
-  await app.register(helmet);
+  registerHeaderHandling(app);
   if (settings.CORS_ORIGINS.length > 0) {
     await app.register(cors, {
       origin: settings.CORS_ORIGINS,

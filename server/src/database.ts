@@ -13,6 +13,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 300_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -28,6 +29,8 @@ export function connectDatabase(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
+    // Kept open, since a new connection must prepare and plan every query again.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

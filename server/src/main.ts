@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { buildServer } from './app';
 import { connectDatabase, migrateDatabase } from './database';
 import { createSmtpMailer } from './mailer';
@@ -9,7 +10,9 @@ async function startServer(): Promise<void> {
   const db = connectDatabase(settings);
   await migrateDatabase(db);
   const mailer = createSmtpMailer(settings);
-  const { app } = await buildServer({ db, settings, mailer, clock: systemClock });
+  // Buffered, because a write per request costs as much as a query. It is flushed on exit.
+  const logStream = destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+  const { app } = await buildServer({ db, settings, mailer, clock: systemClock, logStream });
 
   async function stopServer(): Promise<void> {
     await app.close();

@@ -21,6 +21,7 @@ const commaListSchema = z
   .default('')
   .transform((list) => list.split(/[\s,]+/).filter(Boolean));
 
+const mailboxSchema = z.string('is required').includes('@', 'must contain an e-mail address');
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const settingsSchema = z.object({
@@ -28,7 +29,7 @@ const settingsSchema = z.object({
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
     .transform(requireSmtpTls),
-  MAIL_FROM: z.string('is required').includes('@', 'must contain an e-mail address'),
+  MAIL_FROM: mailboxSchema,
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an https:// URL', abort: true })
     .refine(
@@ -36,7 +37,7 @@ const settingsSchema = z.object({
       'must use https unless the host is loopback',
     )
     .transform((url) => url.replace(/\/+$/, '')),
-  SUPPORT_EMAIL: emailSchema,
+  SUPPORT_EMAIL: mailboxSchema,
   SECRET_KEY: z.string('is required').min(32, 'must have at least 32 characters'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -63,7 +64,9 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const result = settingsSchema.safeParse(environment);
+  // `PORT=` in an environment file means unset.
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = settingsSchema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new Error(`Invalid settings:\n${lines.join('\n')}`);

@@ -31,5 +31,5 @@ export async function sendRouteRequest(
     headers: { ...(body !== undefined && { 'content-type': 'application/json' }), ...headers },
     body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
   });
-  return { status: response.status, text: await response.text() };
+  return { status: response.status, headers: response.headers, text: await response.text() };
 }

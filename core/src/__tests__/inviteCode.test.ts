@@ -5,6 +5,8 @@ test.each([
   'ABCD2345',
   ' abcd2345\n',
   'abcd 2345',
+  'Join WEEKENDS with ABCD2345',
+  'hey use abcd2345 to join',
   'ABCD-2345',
   'abcd – 2345',
   'a b c d 2 3 4 5',

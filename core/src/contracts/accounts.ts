@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, dateSchema, idSchema, instantSchema } from './common';
+import { createNameSchema, dateSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
@@ -9,7 +9,8 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, { error: 'That e-mail address is too long.', abort: true })
-  .regex(z.regexes.email, EMAIL_MESSAGE);
+  .regex(z.regexes.html5Email, { error: EMAIL_MESSAGE, abort: true })
+  .regex(/@.+\./, EMAIL_MESSAGE);
 
 const SIGN_IN_CODE_MESSAGE = 'Enter the eight digits from the e-mail.';
 
@@ -18,7 +19,7 @@ export const signInCodeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{8}$/, SIGN_IN_CODE_MESSAGE);
 
-export const displayNameSchema = createTextSchema('Your name', 2, 30);
+export const displayNameSchema = createNameSchema('Your name', 2, 30);
 export const unitsSchema = z.enum(['kg', 'lb'], 'Choose kg or lb.');
 export const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);
 export const userStatusSchema = z.enum(['active', 'suspended', 'blocked', 'deleted']);

@@ -30,13 +30,19 @@ function isStorableText(text: string): boolean {
 }
 
 /** Trimmed free text whose length is counted in code points. `label` starts each message. */
-export function createTextSchema(label: string, minLength: number, maxLength: number): z.ZodString {
+export function createTextSchema(
+  label: string,
+  minLength: number,
+  maxLength: number,
+  normalize = (text: string): string => text,
+): z.ZodString {
   const tooShortMessage =
     minLength === 1
       ? `${label} can't be empty.`
       : `${label} needs at least ${minLength} characters.`;
   return z
     .string(`${label} is missing.`)
+    .overwrite(normalize)
     .trim()
     .refine(isStorableText, `${label} contains a character that can't be saved.`)
     .refine((text) => countCodePoints(text) >= minLength, tooShortMessage)
@@ -44,6 +50,16 @@ export function createTextSchema(label: string, minLength: number, maxLength: nu
       (text) => countCodePoints(text) <= maxLength,
       `${label} can have at most ${maxLength} characters.`,
     );
+}
+
+// Zero-width spaces, blank fillers and direction overrides. Joiners stay: some scripts need them.
+const INVISIBLE_CHARACTERS = /[\u200B\u202A-\u202E\u2060\u2066-\u2069\u3164]/g;
+
+/** Like `createTextSchema`, for one visible line. */
+export function createNameSchema(label: string, minLength: number, maxLength: number): z.ZodString {
+  const toSingleLine = (text: string): string =>
+    text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ');
+  return createTextSchema(label, minLength, maxLength, toSingleLine);
 }
 
 export const errorResponseSchema = z.object({

@@ -23,21 +23,17 @@ const emojiSchema = z
   .trim()
   .refine((text) => EMOJI_PATTERN.test(text), EMOJI_MESSAGE);
 
-// Documented but not validated: a page holds hundreds, all read from typed columns.
-const storedIdSchema = z.string().meta({ format: 'uuid' });
-const storedInstantSchema = z.string().meta({ format: 'date-time' });
-
 const reactionSchema = z.object({
-  userId: storedIdSchema,
+  userId: idSchema,
   displayName: z.string(),
   emoji: z.string(),
 });
 
 const messageSchema = z.object({
-  id: storedIdSchema,
-  groupId: storedIdSchema,
+  id: idSchema,
+  groupId: idSchema,
   /** Null, like `authorName`, once the author has deleted their account. */
-  authorId: storedIdSchema.nullable(),
+  authorId: idSchema.nullable(),
   authorName: z.string().nullable(),
   kind: messageKindSchema,
   /** Empty when the message is hidden or erased. */
@@ -52,9 +48,9 @@ const messageSchema = z.object({
   hidden: z.boolean(),
   /** The author deleted it. Only `since` pages and events carry such a message. */
   erased: z.boolean(),
-  createdAt: storedInstantSchema,
+  createdAt: instantSchema,
   /** Rises strictly within a group, in commit order. */
-  changedAt: storedInstantSchema,
+  changedAt: instantSchema,
 });
 
 const messagePageSchema = z.object({ messages: z.array(messageSchema), hasMore: z.boolean() });

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { metricSchema } from '../challenges';
 import { inviteTextSchema } from '../inviteCode';
 import { createTargetSchema } from '../targets';
-import { createTextSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { createNameSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
-export const groupNameSchema = createTextSchema('The group name', 3, 40);
+export const groupNameSchema = createNameSchema('The group name', 3, 40);
 const roleSchema = z.enum(['owner', 'member']);
 
 const targetsInputSchema = z.object({

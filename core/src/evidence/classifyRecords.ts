@@ -1,9 +1,18 @@
+import { sumBy } from '../collections';
 import { HOUR_MS, SECOND_MS } from '../dates';
 import { clipMeasurements, removeOverlaps, sumValues, type Measurement } from './measurements';
-import { exceedsCadence, hasOverlap, type HealthRecord, type Interval } from './sample';
+import {
+  exceedsCadence,
+  hasImplausibleStride,
+  hasOverlap,
+  type HealthRecord,
+  type Interval,
+} from './sample';
 import { getSlotEnd, spreadOverSlots } from './slots';
 
 const MAX_TIMED_RECORD_MS = 2 * HOUR_MS;
+// Splitting a record at exactly the cadence limit leaves a floating-point error.
+const ROUNDING_TOLERANCE = 1e-6;
 
 export interface ClassifiedSteps {
   timed: Measurement[];
@@ -24,7 +33,7 @@ function isLong({ start, end }: Interval): boolean {
 }
 
 function isTooFast({ start, end, value }: Measurement): boolean {
-  return exceedsCadence({ start, end, steps: value });
+  return exceedsCadence({ start, end, steps: value - ROUNDING_TOLERANCE });
 }
 
 /**
@@ -72,19 +81,30 @@ export function classifySteps(
   };
 }
 
+/** Distances without a duration are running totals, unless only their sum fits the steps. */
+function combineReadings(readings: readonly HealthRecord[], steps: number): number {
+  const values = [...new Map(readings.map(({ start, value }) => [start, value])).values()];
+  const largestM = values.reduce((largest, value) => Math.max(largest, value), 0);
+  const sumM = sumBy(values, (value) => value);
+  return (
+    [largestM, sumM].find((distanceM) => !hasImplausibleStride({ steps, distanceM })) ?? largestM
+  );
+}
+
 export function classifyDistance(
   records: readonly HealthRecord[],
   day: Interval,
   now: number,
+  sourceSteps: number,
 ): ClassifiedDistance {
   const distanceRecords = records.filter((record) => record.kind === 'distance');
   const timedRecords = distanceRecords.filter(
     (record) => record.end > record.start && !isLong(record),
   );
   const longTotalM = sumValues(removeOverlaps(fitToDay(distanceRecords.filter(isLong), day, now)));
-  // Each record without a duration is a running total for the day, so only the largest counts.
-  const dayTotalM = distanceRecords
-    .filter(({ start, end }) => start === end && start >= day.start && start < day.end)
-    .reduce((largest, record) => Math.max(largest, record.value), longTotalM);
+  const readings = distanceRecords.filter(
+    ({ start, end }) => start === end && start >= day.start && start < day.end,
+  );
+  const dayTotalM = Math.max(longTotalM, combineReadings(readings, sourceSteps));
   return { timed: removeOverlaps(fitToDay(timedRecords, day, now)), dayTotalM };
 }

@@ -3,16 +3,11 @@ import { MAX_SAMPLES_PER_RECORD } from '../limits';
 import { classifyDistance, classifySteps } from './classifyRecords';
 import { calculateDayTotals } from './dayTotals';
 import type { RecordPart } from './deviceSource';
-import {
-  clipMeasurements,
-  mergeMeasurements,
-  roundKeepingTotal,
-  sumValues,
-  type Measurement,
-} from './measurements';
+import { mergeMeasurements, roundKeepingTotal, sumValues, type Measurement } from './measurements';
 import {
   exceedsSpeed,
   hasImplausibleStride,
+  hasOverlap,
   type HealthRecord,
   type Interval,
   type Sample,
@@ -69,21 +64,27 @@ export function prepareSource(
     lumpSteps.map(toStepSample),
   ]).steps;
 
-  const distance = classifyDistance(records, day, now);
+  const distance = classifyDistance(records, day, now, sourceSteps);
   const timedTotalM = sumValues(distance.timed);
   const usesDayTotal = distance.dayTotalM > timedTotalM;
-  const slotDistances = new Map(
-    spreadOverSlots(distance.timed, day).map((slot) => [slot.start, slot.value]),
-  );
+  const distanceSlots = spreadOverSlots(distance.timed, day);
+  const slotDistances = new Map(distanceSlots.map((slot) => [slot.start, slot.value]));
 
   const timed = attachDistance(slotSteps, (slot) => {
     if (usesDayTotal) return (distance.dayTotalM * slot.value) / sourceSteps;
     return slotDistances.get(slot.start) ?? 0;
   });
+  // Over a lump's hours the speed check could not catch a ride, so its slots are checked first.
+  const walkedDistance = distanceSlots.filter(
+    (slot) => !exceedsSpeed({ ...slot, steps: 0, distanceM: slot.value }),
+  );
   const lump = attachDistance(lumpSteps, (lumpMeasurement) => {
     if (usesDayTotal) return (distance.dayTotalM * lumpMeasurement.value) / sourceSteps;
     const dayTotalShareM = (distance.dayTotalM * lumpMeasurement.value) / sumValues(lumpSteps);
-    return Math.max(dayTotalShareM, sumValues(clipMeasurements(distance.timed, lumpMeasurement)));
+    return Math.max(
+      dayTotalShareM,
+      sumValues(walkedDistance.filter((slot) => hasOverlap(slot, lumpMeasurement))),
+    );
   });
 
   const measuredM = Math.round(Math.max(distance.dayTotalM, timedTotalM));

@@ -40,7 +40,7 @@ export function exceedsSpeed({ start, end, distanceM }: Sample): boolean {
   return distanceM !== null && distanceM * HOUR_MS > MAX_METRES_PER_HOUR * (end - start);
 }
 
-export function hasImplausibleStride({ steps, distanceM }: Sample): boolean {
+export function hasImplausibleStride({ steps, distanceM }: Omit<Sample, keyof Interval>): boolean {
   if (distanceM === null) return false;
   const distanceMm = Math.round(distanceM * 1000);
   return distanceMm < MIN_STRIDE_MM * steps || distanceMm > MAX_STRIDE_MM * steps;

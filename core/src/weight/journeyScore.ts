@@ -11,7 +11,7 @@ export const MAX_SCORED_WEIGH_INS_PER_WEEK = 3;
 
 export interface JourneyFacts extends SeasonDates, GoalGrams {
   weighIns: readonly { date: IsoDate; grams: number; isScored: boolean }[];
-  /** Weeks that had closed without progress points when an old entry was changed or deleted. */
+  /** Weeks that had ended without progress points when an old entry was changed or deleted. */
   forfeitedWeeks: readonly number[];
 }
 

@@ -34,3 +34,7 @@ test('moderator addresses are split and normalised', () => {
 
   expect(settings.MODERATOR_EMAILS).toEqual(['a@example.com', 'b@example.com']);
 });
+
+test('an empty optional setting takes its default', () => {
+  expect(parseSettings({ ...VALID_SETTINGS, PORT: '' }).PORT).toBe(3000);
+});

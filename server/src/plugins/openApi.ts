@@ -1,15 +1,24 @@
 import swagger from '@fastify/swagger';
+import buildSerializer, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+/** For rules without a message of their own, since zod's wording is not fit to show. */
+function describeIssue({ path = [] }: z.core.$ZodRawIssue): string {
+  const subject = path.length > 0 ? `"${path.join('.')}"` : "The request's body";
+  return `${subject} is missing or not valid.`;
+}
 
 /** Validates requests, filters replies and documents routes from the same zod contracts. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  z.config({ customError: describeIssue });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) =>
+    buildSerializer(
+      z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' }) as Schema,
+    ),
+  );
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

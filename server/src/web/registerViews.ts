@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import view from '@fastify/view';
 import { Eta } from 'eta';
 import type { FastifyInstance } from 'fastify';
@@ -5,20 +6,23 @@ import type { ServerContext } from '../context';
 import { VIEWS_DIRECTORY } from '../paths';
 import { registerPageErrorHandler } from './pageErrors';
 
-const CONTENT_SECURITY_POLICY = [
-  "default-src 'none'",
-  "style-src 'self'",
-  "img-src 'self'",
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: "'none'",
+  styleSrc: "'self'",
+  imgSrc: "'self'",
+  formAction: "'self'",
+  baseUri: "'none'",
+  frameAncestors: "'none'",
+};
 
 /** Adds `reply.viewAsync` and the page headers to `scope`, which should hold only HTML routes. */
 export async function registerViews(
   scope: FastifyInstance,
   { settings }: Pick<ServerContext, 'settings'>,
 ): Promise<void> {
+  await scope.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+  });
   await scope.register(view, {
     engine: { eta: new Eta({ autoEscape: true }) },
     root: VIEWS_DIRECTORY,
@@ -26,8 +30,4 @@ export async function registerViews(
     defaultContext: { supportEmail: settings.SUPPORT_EMAIL },
   });
   registerPageErrorHandler(scope);
-  scope.addHook('onSend', async (_request, reply) => {
-    reply.header('content-security-policy', CONTENT_SECURITY_POLICY);
-    reply.header('cache-control', 'no-store');
-  });
 }

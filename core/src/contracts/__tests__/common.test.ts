@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTextSchema, dateSchema } from '../common';
+import { createNameSchema, createTextSchema, dateSchema } from '../common';
 
 const nameSchema = createTextSchema('The name', 2, 4);
 
@@ -22,3 +22,7 @@ test.each(['2026-02-31', '2026-02-29', '0000-01-01', '9999-12-31', '3/4/2026'])(
     expect(dateSchema.safeParse(date).success).toBe(false);
   },
 );
+
+test('a name is one line without invisible characters', () => {
+  expect(createNameSchema('The name', 2, 30).parse('\u200B Ana\n\n Lee\u202E')).toBe('Ana Lee');
+});

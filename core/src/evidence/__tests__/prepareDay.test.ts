@@ -55,6 +55,12 @@ describe('one source', () => {
     });
   });
 
+  test('a walk at exactly the cadence limit passes across midnight', () => {
+    const record = { ...buildSteps('phone', '23:53-24:00', 6250), end: DAY.end + 18 * MINUTE_MS };
+
+    expect(countDay([record], record.end)).toMatchObject({ steps: 1750, rejected: [] });
+  });
+
   test('records typed in by hand are left out and reported', () => {
     const typedRecord = { ...buildSteps('health app', '13:00-14:00', 5000), manual: true };
 
@@ -192,6 +198,26 @@ describe('distance', () => {
     ];
 
     expect(countDay(records).distanceM).toBe(18_000);
+  });
+
+  test('a lump does not take the distance of a ride', () => {
+    const records = [
+      buildSteps('vendor', '00:00-23:59', 8000),
+      buildDistance('vendor', '10:00-10:25', 10_000),
+    ];
+
+    expect(countDay(records).distanceM).toBe(0);
+  });
+
+  test.each([
+    ['running totals', [1000, 2000, 3000]],
+    ['increments', [1000, 1000, 1000]],
+  ])('distances without a duration can be %s', (_kind, values) => {
+    const readings = values.map((value, index) =>
+      buildDistance('band', `1${index}:00-1${index}:00`, value),
+    );
+
+    expect(countDay([buildSteps('band', '09:00-10:00', 4000), ...readings]).distanceM).toBe(3000);
   });
 
   test('a lump takes the timed distance inside it', () => {

@@ -2,11 +2,13 @@ import type { EvidenceSubmission } from '@wayfellow/core/contracts/evidence';
 import { getSpan } from '@wayfellow/core/evidence/currentSamples';
 import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { MAX_SOURCES_PER_DAY } from '@wayfellow/core/limits';
+import { getLatestFinalEndDate } from '@wayfellow/core/seasons';
 import { and, countDistinct, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransaction, type Executor } from '../../database';
 import { ApiError, createUnauthorizedError } from '../../lib/apiError';
 import { lockMember } from '../accounts/lockMember';
+import { finalizeDueSeasons } from '../seasons/finalize';
 import { findEvidence } from './records';
 import { activityEvidence } from './tables';
 
@@ -34,11 +36,14 @@ async function assertSourceLimit(tx: Executor, userId: string, date: string): Pr
 
 /** Stores a record as pending. Sending the same id again changes nothing. */
 export async function submitEvidence(
-  { db, clock, jobs }: ServerContext,
+  context: ServerContext,
   userId: string,
   submission: EvidenceSubmission,
 ): Promise<void> {
+  const { db, clock, jobs } = context;
   const { id, source, date } = submission;
+  if (date <= getLatestFinalEndDate(clock.now())) await finalizeDueSeasons(context, userId);
+
   const deviceSource = submission.samples[0]?.deviceSource ?? '';
   const samples = submission.samples.map(({ start, end, steps, distanceM }) => ({
     start: Date.parse(start),

@@ -9,7 +9,7 @@ import { encodeFrame, type Connection } from '../../plugins/realtime/connection'
 import type { ServerEvents } from '../../plugins/realtime/eventBus';
 import { users } from '../accounts/tables';
 import { memberships } from '../groups/tables';
-import { blocks } from '../safety/tables';
+import { blockedMessages, blocks } from '../safety/tables';
 import { selectMessage } from './messageFields';
 import { messages, reactions } from './tables';
 
@@ -28,6 +28,8 @@ const recipientIds = sql<Delivery['recipientIds']>`(
   from ${memberships} join ${users} as recipient on recipient.id = ${memberships.userId}
   where ${memberships.groupId} = ${messages.groupId}
     and ${memberships.status} = 'active' and recipient.status = 'active'
+    and recipient.id not in (select ${blockedMessages.blockerId} from ${blockedMessages}
+      where ${blockedMessages.messageId} = ${messages.id})
 )`;
 
 const blockedIdsByUserId = sql<Delivery['blockedIdsByUserId']>`(

@@ -1,12 +1,9 @@
 import type { MessageKind } from '@wayfellow/core/contracts/feed';
 import { sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
-import { createNotFoundError } from '../../lib/apiError';
+import { formatInstant } from '../../lib/jsonQuery';
 import { users } from '../accounts/tables';
-import { formatInstant } from './messageFields';
 import { feeds, messages } from './tables';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 export interface MessageFields {
   id: string;
@@ -68,18 +65,12 @@ export async function insertMessages(
   db: Executor,
   { groupId, rows, now }: { groupId: string; rows: MessageFields[]; now: number },
 ): Promise<CreationTimes> {
-  try {
-    const insertedRows = await getInsertQuery(db).execute({
-      groupId,
-      now: new Date(now),
-      rows: JSON.stringify(rows),
-      rowCount: rows.length,
-      authorIds: rows.map((row) => row.authorId),
-    });
-    return new Map(insertedRows.map(({ id, createdAt }) => [id, createdAt]));
-  } catch (error) {
-    const isGroupDeleted =
-      (error as { cause?: { code?: string } }).cause?.code === FOREIGN_KEY_VIOLATION;
-    throw isGroupDeleted ? createNotFoundError() : error;
-  }
+  const insertedRows = await getInsertQuery(db).execute({
+    groupId,
+    now: new Date(now),
+    rows: JSON.stringify(rows),
+    rowCount: rows.length,
+    authorIds: rows.map((row) => row.authorId),
+  });
+  return new Map(insertedRows.map(({ id, createdAt }) => [id, createdAt]));
 }

@@ -1,14 +1,10 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { formatInstant, selectObject } from '../../lib/jsonQuery';
 import { users } from '../accounts/tables';
-import { blocks } from '../safety/tables';
+import { blockedMessages, blocks } from '../safety/tables';
 import { messages, reactions } from './tables';
-
-/** The format of `Date.toISOString`, in which comparing strings compares instants. */
-export function formatInstant(instant: SQLWrapper): SQL<string> {
-  return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /** Uses the `viewerId` placeholder. True for a null `userId`, which is a deleted member. */
 export function isNotBlockedByViewer(userId: SQLWrapper): SQL {
@@ -18,9 +14,17 @@ export function isNotBlockedByViewer(userId: SQLWrapper): SQL {
   )) is not true`;
 }
 
+/** Uses the `viewerId` placeholder. A block also outlasts the blocked author's account. */
+export function isVisibleToViewer({ id, authorId }: Record<'id' | 'authorId', SQLWrapper>): SQL {
+  return sql`${isNotBlockedByViewer(authorId)} and (${authorId} is not null or ${id} not in (
+    select ${blockedMessages.messageId} from ${blockedMessages}
+    where ${blockedMessages.blockerId} = ${sql.placeholder('viewerId')}
+  ))`;
+}
+
 /** Selects an unredacted Message from `messages` left-joined to its author in `users`. */
 export function selectMessage(reactionFilter: SQL = sql`true`): SQL<Message> {
-  const reactionList = sql`array(
+  const reactionList = sql<Message['reactions']>`array(
     select json_build_object(
       'userId', reactor.id, 'displayName', reactor.display_name, 'emoji', ${reactions.emoji}
     )
@@ -28,21 +32,20 @@ export function selectMessage(reactionFilter: SQL = sql`true`): SQL<Message> {
     where ${reactions.messageId} = ${messages.id} and ${reactionFilter}
     order by ${reactions.userId}
   )`;
-  // One JSON column decodes several times faster than fourteen mapped ones.
-  return sql`(select row_to_json(message) from (select
-    ${messages.id},
-    ${messages.groupId} as "groupId",
-    ${messages.authorId} as "authorId",
-    ${users.displayName} as "authorName",
-    ${messages.kind},
-    ${messages.body},
-    ${getImageUrl('')}::text || ${messages.imageId} as "imageUrl",
-    ${messages.imageAspectRatio} as "imageAspectRatio",
-    ${reactionList} as reactions,
-    ${messages.offensive},
-    ${messages.hidden},
-    ${messages.erased},
-    ${formatInstant(messages.createdAt)} as "createdAt",
-    ${formatInstant(messages.changedAt)} as "changedAt"
-  ) as message)`;
+  return selectObject({
+    id: messages.id,
+    groupId: messages.groupId,
+    authorId: messages.authorId,
+    authorName: users.displayName,
+    kind: messages.kind,
+    body: messages.body,
+    imageUrl: sql<string | null>`${getImageUrl('')}::text || ${messages.imageId}`,
+    imageAspectRatio: messages.imageAspectRatio,
+    reactions: reactionList,
+    offensive: messages.offensive,
+    hidden: messages.hidden,
+    erased: messages.erased,
+    createdAt: formatInstant(messages.createdAt),
+    changedAt: formatInstant(messages.changedAt),
+  });
 }

@@ -1,10 +1,11 @@
 import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
 import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, runTransaction, type Database, type Executor } from '../../database';
+import { formatInstant } from '../../lib/jsonQuery';
 import { lockExistingMembers } from '../accounts/lockMember';
 import { lockGroup } from '../groups/lockGroup';
 import { memberships } from '../groups/tables';
-import { formatInstant, isNotBlockedByViewer } from './messageFields';
+import { isVisibleToViewer } from './messageFields';
 import type { FeedScope } from './readMessages';
 import { feedPreferences, feeds, messages } from './tables';
 
@@ -21,7 +22,7 @@ const unread = sql`lateral (
     order by ${messages.createdAt} desc limit ${UNREAD_SCAN_LIMIT}
   ) as recent
   where author_id is distinct from ${memberships.userId} and not hidden and not erased
-    and ${isNotBlockedByViewer(sql`author_id`)}
+    and ${isVisibleToViewer({ id: sql`recent.id`, authorId: sql`author_id` })}
 ) as unread`;
 
 const getSummariesQuery = definePreparedQuery((db) =>

@@ -2,8 +2,9 @@ import type { Message, MessagePage, MessagePageQuery } from '@wayfellow/core/con
 import { redactMessage } from '@wayfellow/core/messageVisibility';
 import { and, asc, desc, eq, max, not, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
+import { formatInstant } from '../../lib/jsonQuery';
 import { users } from '../accounts/tables';
-import { formatInstant, isNotBlockedByViewer, selectMessage } from './messageFields';
+import { isNotBlockedByViewer, isVisibleToViewer, selectMessage } from './messageFields';
 import { feeds, messages } from './tables';
 
 export interface FeedScope {
@@ -30,7 +31,7 @@ function defineMessageReader(name: string, condition: SQL, order: SQL): MessageR
         and(
           eq(messages.groupId, sql.placeholder('groupId')),
           condition,
-          isNotBlockedByViewer(messages.authorId),
+          isVisibleToViewer(messages),
         ),
       )
       .orderBy(order)

@@ -50,10 +50,10 @@ export async function eraseFeedData(
     await tx.delete(reactions).where(sql`${reactions.messageId} = any(${authoredIds})`);
   }
 
-  const anonymised = { authorId: null, ...(eraseMessages ? ERASED_CONTENT : WITHOUT_IMAGE) };
+  const anonymized = { authorId: null, ...(eraseMessages ? ERASED_CONTENT : WITHOUT_IMAGE) };
   const updates = [
     { targets: reactedTo, changes: {} },
-    { targets: authored, changes: anonymised },
+    { targets: authored, changes: anonymized },
   ];
   for (const { targets, changes } of updates) {
     for (const [groupId, groupTargets] of groupBy(targets, (target) => target.groupId)) {

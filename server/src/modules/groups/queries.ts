@@ -1,17 +1,23 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
-import { and, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQLWrapper, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { definePreparedQuery, type Executor } from '../../database';
 import { createNotFoundError } from '../../lib/apiError';
+import {
+  aggregateArray,
+  defineBatchedQuery,
+  formatInstant,
+  selectObject,
+} from '../../lib/jsonQuery';
 import { users } from '../accounts/tables';
 import { groups, memberships } from './tables';
 
-export function isActiveMembershipIn(groupId: string | Placeholder): SQL | undefined {
+export function isActiveMembershipIn(groupId: string | SQLWrapper): SQL | undefined {
   return and(eq(memberships.groupId, groupId), eq(memberships.status, 'active'));
 }
 
-export function isActiveMembershipOf(userId: string | Placeholder): SQL | undefined {
+export function isActiveMembershipOf(userId: string | SQLWrapper): SQL | undefined {
   return and(eq(memberships.userId, userId), eq(memberships.status, 'active'));
 }
 
@@ -24,27 +30,35 @@ export async function isActiveMember(
   return (await db.$count(memberships, condition)) > 0;
 }
 
-const getGroupsQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: groups.id,
-      name: groups.name,
-      imageId: groups.imageId,
-      ownerId: groups.ownerId,
-      inviteCode: groups.inviteCode,
-      inviteExpiresAt: groups.inviteExpiresAt,
-      maxMembers: groups.maxMembers,
-      createdAt: groups.createdAt,
-      role: memberships.role,
-      joinedDate: memberships.joinedDate,
-      memberCount: sql<number>`(select count(*)::int from ${memberships} as peers
-        where peers.group_id = ${groups.id} and peers.status = 'active')`,
-    })
-    .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(isActiveMembershipOf(sql.placeholder('userId')))
-    .orderBy(memberships.joinedAt, groups.name, groups.id)
-    .prepare('list_groups'),
+interface StoredGroup extends Omit<Group, 'imageUrl' | 'inviteUrl'> {
+  imageId: string | null;
+}
+
+const groupObject = selectObject({
+  id: groups.id,
+  name: groups.name,
+  imageId: groups.imageId,
+  ownerId: groups.ownerId,
+  inviteCode: groups.inviteCode,
+  inviteExpiresAt: formatInstant(groups.inviteExpiresAt),
+  maxMembers: groups.maxMembers,
+  createdAt: formatInstant(groups.createdAt),
+  role: memberships.role,
+  joinedDate: memberships.joinedDate,
+  memberCount: sql<number>`(select count(*) from ${memberships} as peers
+    where peers.group_id = ${groups.id} and peers.status = 'active')`,
+});
+
+const findGroupRows = defineBatchedQuery<{ userId: string }, StoredGroup[]>(
+  'list_groups',
+  (db, readKey) =>
+    db
+      .select({
+        value: aggregateArray(groupObject, [memberships.joinedAt, groups.name, groups.id]),
+      })
+      .from(memberships)
+      .innerJoin(groups, eq(groups.id, memberships.groupId))
+      .where(isActiveMembershipOf(readKey('userId', 'uuid'))),
 );
 
 /** The user's groups in the order of joining. Only an owner gets the invite. */
@@ -52,16 +66,15 @@ export async function listGroups(
   { db, settings }: ServerContext,
   userId: string,
 ): Promise<Group[]> {
-  const rows = await getGroupsQuery(db).execute({ userId });
-  return rows.map(({ imageId, inviteCode, inviteExpiresAt, createdAt, ...columns }) => {
+  const rows = (await findGroupRows(db, { userId })) ?? [];
+  return rows.map(({ imageId, inviteCode, inviteExpiresAt, ...columns }) => {
     const isOwner = columns.role === 'owner';
     return {
       ...columns,
       imageUrl: imageId && getImageUrl(imageId),
       inviteCode: isOwner ? inviteCode : null,
       inviteUrl: isOwner ? `${settings.PUBLIC_URL}/invite/${inviteCode}` : null,
-      inviteExpiresAt: isOwner ? inviteExpiresAt.toISOString() : null,
-      createdAt: createdAt.toISOString(),
+      inviteExpiresAt: isOwner ? inviteExpiresAt : null,
     };
   });
 }

@@ -12,7 +12,11 @@ import { lockOwnedGroup, type OwnerRequest } from './lockGroup';
 import { isActiveMembershipIn } from './queries';
 import { groups, memberships } from './tables';
 
-async function getLatestMemberDate(db: Executor, groupId: string, now: number): Promise<IsoDate> {
+export async function getLatestMemberDate(
+  db: Executor,
+  groupId: string,
+  now: number,
+): Promise<IsoDate> {
   const members = await db
     .select({ calendar: users.calendar })
     .from(memberships)

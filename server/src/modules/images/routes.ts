@@ -39,7 +39,7 @@ export function registerImageRoutes(app: FastifyInstance, context: ServerContext
     async (request, reply) => {
       const viewer = request.getDecorator<Viewer>('viewer');
       const content = await readImage(context, request.params.id, viewer.id);
-      return reply.type('image/jpeg').header('cache-control', 'private, no-store').send(content);
+      return reply.type('image/jpeg').send(content);
     },
   );
 }

@@ -4,7 +4,7 @@ import { and, eq, lt, not, or, sql } from 'drizzle-orm';
 import type { ServerModule } from '../../context';
 import { registerMotivationRoutes } from './routes';
 import { cheers } from './tables';
-import { anonymiseTrailSteps } from './trailChanges';
+import { anonymizeTrailSteps } from './trailChanges';
 
 export const motivationModule: ServerModule = {
   register(app, context) {
@@ -28,7 +28,7 @@ export const motivationModule: ServerModule = {
       .orderBy(cheers.sentAt),
   }),
   async eraseUserData(_context, { tx, userId }) {
-    await anonymiseTrailSteps(tx, userId);
+    await anonymizeTrailSteps(tx, userId);
     await tx.delete(cheers).where(or(eq(cheers.senderId, userId), eq(cheers.recipientId, userId)));
   },
   async sweep({ db, clock }) {

@@ -72,7 +72,7 @@ const getWeekTrailsQuery = definePreparedQuery((db) =>
     .prepare('list_week_trails'),
 );
 
-function summariseViewerWeek(
+function summarizeViewerWeek(
   member: MemberWeek,
   groupDays: readonly GroupDay[],
   weekStart: IsoDate,
@@ -119,6 +119,6 @@ export async function getRecap(
     previousSteps: sumBy(group.days, (day) => (day.date < weekStart ? day.steps : 0)),
     awards: findWeekAwards(members),
     trails: listTrailMovements(weekTrails, weekStart),
-    viewer: wasMember ? summariseViewerWeek(viewerWeek, group.days, weekStart) : null,
+    viewer: wasMember ? summarizeViewerWeek(viewerWeek, group.days, weekStart) : null,
   };
 }

@@ -4,7 +4,7 @@ import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../database';
 import { ApiError, createNotFoundError } from '../../lib/apiError';
-import { lockMember } from '../accounts/lockMember';
+import { lockExistingMembers } from '../accounts/lockMember';
 import { feedPreferences } from '../feed/tables';
 import { isActiveMembershipIn } from '../groups/queries';
 import { memberships } from '../groups/tables';
@@ -25,10 +25,7 @@ export async function sendCheer(
     throw new ApiError(422, 'invalid', 'Cheers are for your friends. Pick one of them.');
   }
   const shouldAnnounce = await runTransaction(db, async (tx) => {
-    // Excludes a concurrent erasure of either account. The fixed order prevents deadlocks.
-    for (const userId of [sender.id, recipientId].sort()) {
-      if (!(await lockMember(tx, userId))) throw createNotFoundError();
-    }
+    await lockExistingMembers(tx, [sender.id, recipientId]);
     const [relation] = await tx
       .select({
         senderBlocksRecipient: buildBlockCondition(sender.id, recipientId),

@@ -41,7 +41,7 @@ export async function startTrail(
 }
 
 /** Adds a member's steps to each trail's anonymous total. Call before their score rows are erased. */
-export async function anonymiseTrailSteps(tx: Executor, userId: string): Promise<void> {
+export async function anonymizeTrailSteps(tx: Executor, userId: string): Promise<void> {
   // Locks the groups, former ones included, in a fixed order that prevents deadlocks.
   const memberGroups = await tx
     .select({ groupId: memberships.groupId })

@@ -1,11 +1,12 @@
 import type { Block } from '@wayfellow/core/contracts/safety';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../database';
+import { runTransaction, type Executor } from '../../database';
 import { createFieldError } from '../../lib/apiError';
 import { lockExistingMembers } from '../accounts/lockMember';
 import { users } from '../accounts/tables';
-import { blocks } from './tables';
+import { messages } from '../feed/tables';
+import { blockedMessages, blocks } from './tables';
 
 export async function blockUser(
   { db, clock, events }: ServerContext,
@@ -42,4 +43,16 @@ export async function listBlocks({ db }: ServerContext, blockerId: string): Prom
     .where(eq(blocks.blockerId, blockerId))
     .orderBy(desc(blocks.createdAt), users.displayName);
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}
+
+/** Must run before the feed module anonymises the user's messages. */
+export async function eraseBlocks(tx: Executor, userId: string): Promise<void> {
+  const messagesByBlocker = tx
+    .select({ blockerId: blocks.blockerId, messageId: messages.id })
+    .from(blocks)
+    .innerJoin(messages, eq(messages.authorId, blocks.blockedId))
+    .where(eq(blocks.blockedId, userId));
+  await tx.insert(blockedMessages).select(messagesByBlocker);
+  await tx.delete(blockedMessages).where(eq(blockedMessages.blockerId, userId));
+  await tx.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
 }

@@ -69,10 +69,10 @@ export async function decideCase(
   await setHiddenBy(context, transaction, reportCase, hiddenBy);
 }
 
-/** Refreshes the owner's inbox. A case about the owner is never announced to the group. */
+/** Refreshes the owner's inbox. A case about the owner is never announced to them. */
 export function publishCaseChange(
   { events }: ServerContext,
   { groupId, escalationCause }: CaseRow,
 ): void {
-  if (escalationCause !== 'about_owner') events.publish('group.changed', { groupId });
+  if (escalationCause !== 'about_owner') events.publish('reports.changed', { groupId });
 }

@@ -1,5 +1,6 @@
-import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, isNull, lte } from 'drizzle-orm';
 import type { ServerModule } from '../../context';
+import { eraseBlocks } from './blocks';
 import { SEND_ESCALATION_MAIL_JOB, sendEscalationMails, sweepEscalations } from './escalation';
 import { registerSafetyRoutes } from './routes';
 import { blocks, consoleSessions, moderationLog, reportCases, reports } from './tables';
@@ -42,13 +43,11 @@ export const safetyModule: ServerModule = {
 
   async eraseUserData(_context, { tx, userId }) {
     const isAboutUser = eq(reportCases.targetUserId, userId);
-    await tx.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
+    await eraseBlocks(tx, userId);
     await tx.delete(reportCases).where(and(isAboutUser, isNull(reportCases.messageId)));
     await tx.update(reportCases).set({ targetUserId: null }).where(isAboutUser);
-    await tx
-      .update(reports)
-      .set({ reporterId: null, note: null })
-      .where(eq(reports.reporterId, userId));
+    // An open case keeps the note, whose disappearance would reveal who wrote it.
+    await tx.update(reports).set({ reporterId: null }).where(eq(reports.reporterId, userId));
     await tx
       .update(moderationLog)
       .set({ targetUserId: null })

@@ -7,6 +7,7 @@ import { messages } from '../feed/tables';
 import { endMembership } from '../groups/endMembership';
 import { publishMembershipEnded } from '../groups/events';
 import { lockOwnedGroup, type OwnerRequest } from '../groups/lockGroup';
+import { groups } from '../groups/tables';
 import { listCases, type CaseDetails } from './caseQueries';
 import { decideCase, lockCase, publishCaseChange } from './decideCase';
 import { escalateCases } from './escalation';
@@ -86,4 +87,14 @@ export async function reviewCaseAsOwner(
     }
     transaction.afterCommit(() => publishCaseChange(context, reportCase));
   });
+}
+
+/** Not the whole room, where the frame would tell the reported member when they were reported. */
+export async function notifyOwner({ db, sockets }: ServerContext, groupId: string): Promise<void> {
+  if (!sockets.hasRoom(groupId)) return;
+  const [group] = await db
+    .select({ ownerId: groups.ownerId })
+    .from(groups)
+    .where(eq(groups.id, groupId));
+  if (group) sockets.sendToUser(group.ownerId, { type: 'group.changed', data: { groupId } });
 }

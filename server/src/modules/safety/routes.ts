@@ -7,9 +7,11 @@ import { addRoute } from '../../lib/addRoute';
 import { blockUser, listBlocks, unblockUser } from './blocks';
 import { findCaseGroupId, readCaseImage } from './caseQueries';
 import { createReport } from './createReport';
-import { getReviewInbox, isReviewableByOwner, reviewCaseAsOwner } from './ownerReview';
+import { getReviewInbox, isReviewableByOwner, notifyOwner, reviewCaseAsOwner } from './ownerReview';
 
 export function registerSafetyRoutes(app: FastifyInstance, context: ServerContext): void {
+  context.events.subscribe('reports.changed', ({ groupId }) => notifyOwner(context, groupId));
+
   addRoute(app, safetyRoutes.listBlocks, async ({ viewer }) => ({
     blocks: await listBlocks(context, viewer.id),
   }));
@@ -55,7 +57,7 @@ export function registerSafetyRoutes(app: FastifyInstance, context: ServerContex
         ownerId: request.getDecorator<Viewer>('viewer').id,
       });
       const content = await readCaseImage(context.db, request.params.id, isReviewable);
-      return reply.type('image/jpeg').header('cache-control', 'private, no-store').send(content);
+      return reply.type('image/jpeg').send(content);
     },
   );
 }

@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
+import { messages } from '../feed/tables';
 
 export const blocks = pgTable(
   'blocks',
@@ -27,6 +28,23 @@ export const blocks = pgTable(
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index().on(table.blockedId),
+  ],
+);
+
+/** Keeps a blocked member's messages from the blocker after deletion has removed their author. */
+export const blockedMessages = pgTable(
+  'blocked_messages',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.messageId] }),
+    index().on(table.messageId),
   ],
 );
 

@@ -36,7 +36,7 @@ export async function getChallenges(
     period: ChallengePeriod,
     firstDate: IsoDate,
     lastDate: IsoDate,
-    completedAt: Date | null | undefined,
+    completedAt: string | null = null,
   ): Challenge {
     const { metric, target } = findChallengeTarget(rules, period, firstDate);
     return {
@@ -50,7 +50,7 @@ export async function getChallenges(
       verifiedValue:
         period === 'daily' ? (day?.dailyValue ?? 0) : getMetricValue(sumSamples(days), metric),
       status: getChallengeStatus(Boolean(completedAt), lastDate < viewer.today),
-      completedAt: completedAt?.toISOString() ?? null,
+      completedAt,
       isWarmUp: joinedDate > firstDate,
     };
   }

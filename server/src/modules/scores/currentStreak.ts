@@ -1,6 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { streaks } from './tables';
 
-/** For a query that left-joins `streaks` and has a `now` placeholder holding a Date. */
-export const currentStreakSql = sql<number>`case when ${streaks.expiresAt} > ${sql.placeholder('now')}
-  then ${streaks.current} else 0 end`;
+/** For a query that left-joins `streaks`. */
+export function selectCurrentStreak(now: SQLWrapper): SQL<number> {
+  return sql`case when ${streaks.expiresAt} > ${now} then ${streaks.current} else 0 end`;
+}

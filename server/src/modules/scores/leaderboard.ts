@@ -3,9 +3,10 @@ import type { IsoDate } from '@wayfellow/core/dates';
 import { rankByPoints } from '@wayfellow/core/ranking';
 import { and, between, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
+import { aggregateArray, selectObject } from '../../lib/jsonQuery';
 import { users } from '../accounts/tables';
 import { memberships } from '../groups/tables';
-import { currentStreakSql } from './currentStreak';
+import { selectCurrentStreak } from './currentStreak';
 import { dayScores, streaks } from './tables';
 
 interface BoardRequest {
@@ -21,11 +22,9 @@ interface BoardScope {
   memberFilter?: SQL;
 }
 
-interface BoardQuery {
-  execute(placeholders: Record<string, unknown>): Promise<Omit<LeaderboardRow, 'rank'>[]>;
-}
+type BoardQuery = (placeholders: Record<string, unknown>) => Promise<LeaderboardRow[]>;
 
-/** Each active member's points and streak. Needs the placeholders `groupId` and `now`. */
+/** Ranks the active members. Needs the placeholders `groupId` and `now`. */
 export function prepareBoardQuery(
   db: Executor,
   name: string,
@@ -42,13 +41,14 @@ export function prepareBoardQuery(
         between(dayScores.date, firstDate, lastDate),
       ),
     );
-  return db
-    .select({
-      userId: users.id,
-      displayName: users.displayName,
-      points: sql<number>`${memberPoints}`,
-      streak: currentStreakSql,
-    })
+  const row = selectObject({
+    userId: users.id,
+    displayName: users.displayName,
+    points: sql<number>`${memberPoints}`,
+    streak: selectCurrentStreak(sql.placeholder('now')),
+  });
+  const query = db
+    .select({ rows: aggregateArray(row, [users.displayName, users.id]) })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(streaks, and(eq(streaks.groupId, memberships.groupId), eq(streaks.userId, users.id)))
@@ -59,8 +59,8 @@ export function prepareBoardQuery(
         memberFilter,
       ),
     )
-    .orderBy(users.displayName, users.id)
     .prepare(name);
+  return async (placeholders) => rankByPoints((await query.execute(placeholders))[0]?.rows ?? []);
 }
 
 const getBoardQuery = definePreparedQuery((db) =>
@@ -71,6 +71,6 @@ const getBoardQuery = definePreparedQuery((db) =>
 );
 
 /** Ranks the group's active members by their activity points from `firstDate` to `lastDate`. */
-export async function rankMembers(db: Executor, request: BoardRequest): Promise<LeaderboardRow[]> {
-  return rankByPoints(await getBoardQuery(db).execute({ ...request, now: new Date(request.now) }));
+export function rankMembers(db: Executor, request: BoardRequest): Promise<LeaderboardRow[]> {
+  return getBoardQuery(db)({ ...request, now: new Date(request.now) });
 }

@@ -1,58 +1,87 @@
 import type { ChallengeRule } from '@wayfellow/core/challenges';
 import type { Streak } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { ActivityTotals } from '@wayfellow/core/evidence/dayTotals';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { definePreparedQuery } from '../../database';
 import { createNotFoundError } from '../../lib/apiError';
+import {
+  aggregateArray,
+  defineBatchedQuery,
+  formatInstant,
+  selectObject,
+} from '../../lib/jsonQuery';
 import { groups } from '../groups/tables';
-import { currentStreakSql } from './currentStreak';
+import { selectCurrentStreak } from './currentStreak';
 import { dayScores, streaks } from './tables';
+
+interface ScoreRange {
+  groupId: string;
+  userId: string;
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+}
+
+interface ScoredDay extends ActivityTotals {
+  date: IsoDate;
+  dailyValue: number;
+  dailyCompletedAt: string | null;
+  weeklyCompletedAt: string | null;
+}
 
 interface MemberScores {
   rules: ChallengeRule[];
   streak: Streak;
-  days: Omit<typeof dayScores.$inferSelect, 'groupId' | 'userId'>[];
+  days: ScoredDay[];
 }
 
-const getMemberScoresQuery = definePreparedQuery((db) => {
-  const { groupId, userId, ...dayColumns } = getTableColumns(dayScores);
-  return db
-    .select({
-      rules: groups.challengeRules,
-      current: currentStreakSql,
+const findMemberScores = defineBatchedQuery<ScoreRange & { now: Date }, MemberScores>(
+  'find_member_scores',
+  (db, readKey) => {
+    const userId = readKey('userId', 'uuid');
+    const day = selectObject({
+      date: dayScores.date,
+      steps: dayScores.steps,
+      distanceM: dayScores.distanceM,
+      dailyValue: dayScores.dailyValue,
+      dailyCompletedAt: formatInstant(dayScores.dailyCompletedAt),
+      weeklyCompletedAt: formatInstant(dayScores.weeklyCompletedAt),
+    });
+    const days = db
+      .select({ days: aggregateArray(day, [dayScores.date]) })
+      .from(dayScores)
+      .where(
+        and(
+          eq(dayScores.groupId, groups.id),
+          eq(dayScores.userId, userId),
+          between(dayScores.date, readKey('firstDate', 'date'), readKey('lastDate', 'date')),
+        ),
+      );
+    const streak = selectObject({
+      current: selectCurrentStreak(readKey('now', 'timestamptz')),
       best: sql<number>`coalesce(${streaks.best}, 0)`,
       lastCompletedDate: streaks.lastCompletedDate,
-      day: dayColumns,
-    })
-    .from(groups)
-    .leftJoin(
-      streaks,
-      and(eq(streaks.groupId, groups.id), eq(streaks.userId, sql.placeholder('userId'))),
-    )
-    .leftJoin(
-      dayScores,
-      and(
-        eq(groupId, groups.id),
-        eq(userId, sql.placeholder('userId')),
-        between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
-      ),
-    )
-    .where(eq(groups.id, sql.placeholder('groupId')))
-    .prepare('get_member_scores');
-});
+    });
+    return db
+      .select({
+        value: selectObject({
+          rules: groups.challengeRules,
+          streak,
+          days: sql<ScoredDay[]>`${days}`,
+        }),
+      })
+      .from(groups)
+      .leftJoin(streaks, and(eq(streaks.groupId, groups.id), eq(streaks.userId, userId)))
+      .where(eq(groups.id, readKey('groupId', 'uuid')));
+  },
+);
 
 /** A group's rules with one member's streak and score rows, in one query. */
 export async function getMemberScores(
   { db, clock }: ServerContext,
-  range: { groupId: string; userId: string; firstDate: IsoDate; lastDate: IsoDate },
+  range: ScoreRange,
 ): Promise<MemberScores> {
-  const rows = await getMemberScoresQuery(db).execute({ ...range, now: new Date(clock.now()) });
-  if (!rows[0]) throw createNotFoundError();
-  const { rules, current, best, lastCompletedDate } = rows[0];
-  return {
-    rules,
-    streak: { current, best, lastCompletedDate },
-    days: rows.flatMap(({ day }) => day ?? []),
-  };
+  const scores = await findMemberScores(db, { ...range, now: new Date(clock.now()) });
+  if (!scores) throw createNotFoundError();
+  return scores;
 }

@@ -27,14 +27,15 @@ export const dayScores = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.groupId, table.date] }),
-    // Covers the boards' sums, so they need no heap reads.
-    index('day_scores_board_index').on(
+    // These cover the sums per member and per date, so that neither reads the heap.
+    index('day_scores_member_totals_index').on(
       table.groupId,
-      table.date,
       table.userId,
+      table.date,
       table.points,
       table.steps,
     ),
+    index('day_scores_date_totals_index').on(table.groupId, table.date, table.userId, table.steps),
   ],
 );
 

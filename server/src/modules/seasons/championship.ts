@@ -1,5 +1,4 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
-import { rankByPoints } from '@wayfellow/core/ranking';
 import { lte, sql, type SQLWrapper } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
 import { memberships } from '../groups/tables';
@@ -23,10 +22,10 @@ const getChampionshipQuery = definePreparedQuery((db) =>
   }),
 );
 
-export async function rankChampionship(
+export function rankChampionship(
   db: Executor,
   season: SeasonRow,
   now: number,
 ): Promise<LeaderboardRow[]> {
-  return rankByPoints(await getChampionshipQuery(db).execute({ ...season, now: new Date(now) }));
+  return getChampionshipQuery(db)({ ...season, now: new Date(now) });
 }

@@ -1,9 +1,9 @@
 import { getLatestFinalEndDate } from '@wayfellow/core/seasons';
-import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransaction, type Executor } from '../../database';
 import { activityEvidence } from '../evidence/tables';
-import { isActiveMembershipIn } from '../groups/queries';
+import { isActiveMembershipIn, isActiveMembershipOf } from '../groups/queries';
 import { memberships } from '../groups/tables';
 import { lockSeason } from './records';
 import { calculateStandings } from './standings';
@@ -45,9 +45,29 @@ async function storeResults(tx: Executor, seasonId: string, now: number): Promis
   return true;
 }
 
-export async function finalizeDueSeasons({ db, clock, events, log }: ServerContext): Promise<void> {
+/**
+ * The sweep finalises all due seasons. A write that could change a score passes its `userId` to
+ * finalise that member's first, so that nothing after the deadline reaches the results.
+ */
+export async function finalizeDueSeasons(
+  { db, clock, events, log }: ServerContext,
+  userId?: string,
+): Promise<void> {
   const now = clock.now();
-  for (const { id, groupId } of await db.select().from(seasons).where(isDueAt(now))) {
+  const isInScope = userId
+    ? inArray(
+        seasons.groupId,
+        db
+          .select({ id: memberships.groupId })
+          .from(memberships)
+          .where(isActiveMembershipOf(userId)),
+      )
+    : undefined;
+  const dueSeasons = await db
+    .select()
+    .from(seasons)
+    .where(and(isDueAt(now), isInScope));
+  for (const { id, groupId } of dueSeasons) {
     try {
       const isStored = await runTransaction(db, (tx) => storeResults(tx, id, now));
       if (isStored) events.publish('group.changed', { groupId });

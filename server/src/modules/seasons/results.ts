@@ -4,7 +4,7 @@ import { definePreparedQuery, type Executor } from '../../database';
 import { users } from '../accounts/tables';
 import { isActiveMembershipIn } from '../groups/queries';
 import { memberships } from '../groups/tables';
-import { currentStreakSql } from '../scores/currentStreak';
+import { selectCurrentStreak } from '../scores/currentStreak';
 import { streaks } from '../scores/tables';
 import { seasonResults, type SeasonRow } from './tables';
 
@@ -17,7 +17,7 @@ const getResultsQuery = definePreparedQuery((db) =>
       userId: sql<string>`coalesce(${seasonResults.userId}, ${seasonResults.id})`,
       displayName: sql<string>`coalesce(${users.displayName}, ${ANONYMOUS_NAME})`,
       points: seasonResults.points,
-      streak: currentStreakSql,
+      streak: selectCurrentStreak(sql.placeholder('now')),
     })
     .from(seasonResults)
     .leftJoin(users, eq(users.id, seasonResults.userId))

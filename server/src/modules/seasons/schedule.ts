@@ -6,11 +6,8 @@ import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
 import { runTransaction, type Executor } from '../../database';
 import { ApiError, createFieldError, createNotFoundError } from '../../lib/apiError';
-import { getMemberDate } from '../../lib/memberCalendar';
-import { users } from '../accounts/tables';
 import { lockOwnedGroup } from '../groups/lockGroup';
-import { isActiveMembershipIn } from '../groups/queries';
-import { memberships } from '../groups/tables';
+import { getLatestMemberDate } from '../groups/targets';
 import { eraseUnusedGoals } from '../weight/erasure';
 import { lockSeason, toSeason } from './records';
 import { seasons } from './tables';
@@ -83,12 +80,7 @@ export async function cancelSeason(
   await runTransaction(db, async (tx) => {
     const season = await lockSeason(tx, seasonId, 'update');
     if (!season) throw createNotFoundError();
-    const members = await tx
-      .select({ calendar: users.calendar })
-      .from(memberships)
-      .innerJoin(users, eq(users.id, memberships.userId))
-      .where(isActiveMembershipIn(groupId));
-    if (members.some(({ calendar }) => getMemberDate(calendar, clock.now()) >= season.startDate)) {
+    if ((await getLatestMemberDate(tx, groupId, clock.now())) >= season.startDate) {
       throw new ApiError(409, 'season_begun', 'This season has already begun for a member.');
     }
     await eraseUnusedGoals(tx, seasonId);

@@ -1,5 +1,4 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
-import { rankByPoints } from '@wayfellow/core/ranking';
 import { and, desc, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../access';
 import type { ServerContext } from '../../context';
@@ -47,8 +46,8 @@ export async function getSeasonBoard(
   groupId: string,
 ): Promise<LeaderboardRow[]> {
   const now = clock.now();
-  const rows = await getProvisionalBoardQuery(db).execute({ groupId, today, now: new Date(now) });
-  if (rows.length > 0) return rankByPoints(rows);
+  const rows = await getProvisionalBoardQuery(db)({ groupId, today, now: new Date(now) });
+  if (rows.length > 0) return rows;
   const [season] = await getLatestChampionshipQuery(db).execute({ groupId, today });
   return season ? listFinalResults(db, season, now) : [];
 }

@@ -10,10 +10,6 @@ import { deleteWeighIn, saveWeighIn } from './weighIns';
 
 export function registerWeightRoutes(app: FastifyInstance, context: ServerContext): void {
   const { db } = context;
-  // Keeps weights out of the phone's HTTP cache, which leaving a journey could not erase.
-  app.addHook('onSend', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
 
   addRoute(app, weightRoutes.listJourneys, async ({ viewer }) => ({
     journeys: await listJourneys(db, viewer.id),

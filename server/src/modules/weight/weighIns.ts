@@ -1,6 +1,5 @@
 import type { WeighIn } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { getWeekEndDate } from '@wayfellow/core/seasons';
 import { isGoalLocked } from '@wayfellow/core/weight/goal';
 import { toGrams } from '@wayfellow/core/weight/grams';
 import { getScoringDeadline, scoreJourney } from '@wayfellow/core/weight/journeyScore';
@@ -10,6 +9,7 @@ import type { ServerContext } from '../../context';
 import { runTransaction, type Executor } from '../../database';
 import { createFieldError } from '../../lib/apiError';
 import { getDayEnd } from '../../lib/memberCalendar';
+import { finalizeDueSeasons } from '../seasons/finalize';
 import { lockJourney } from './journeys';
 import { assertWritable, listWeighInRows, matchJourney, toWeighIn } from './records';
 import { weighIns, weightGoals, type GoalRow, type WeighInRow } from './tables';
@@ -33,13 +33,14 @@ function isWeekClosed({ viewer, goal, now }: JourneySnapshot, date: IsoDate): bo
   return now > getScoringDeadline(goal.startDate, date, (day) => getDayEnd(viewer.calendar, day));
 }
 
-/** Taking an entry out of a closed week moves its average, which must not earn a closed week points. */
-async function forfeitClosedWeeks(tx: Executor, snapshot: JourneySnapshot): Promise<void> {
+/** Taking an entry out of a closed week moves averages, which must not earn a past week points. */
+async function forfeitPastWeeks(tx: Executor, snapshot: JourneySnapshot): Promise<void> {
   const { viewer, goal, rows } = snapshot;
   const forfeitedWeeks = scoreJourney({ ...goal, weighIns: rows }, viewer.today)
-    .weeks.filter((week) => week.progressPoints === 0)
-    .map((week) => week.weekNumber)
-    .filter((weekNumber) => isWeekClosed(snapshot, getWeekEndDate(goal.startDate, weekNumber)));
+    .weeks.filter(
+      (week) => week.progressPoints === 0 && week.outcome !== 'open' && week.outcome !== 'empty',
+    )
+    .map((week) => week.weekNumber);
   await tx.update(weightGoals).set({ forfeitedWeeks }).where(matchJourney(weightGoals, goal));
 }
 
@@ -84,7 +85,7 @@ export function saveWeighIn(
     assertAcceptedDate(goal, date, viewer.today);
     const snapshot = { viewer, goal, rows, now };
     const row = { ...key, date, grams, isScored: !isWeekClosed(snapshot, date) };
-    if (!row.isScored) await forfeitClosedWeeks(tx, snapshot);
+    if (!row.isScored) await forfeitPastWeeks(tx, snapshot);
     await tx
       .insert(weighIns)
       .values(row)
@@ -97,17 +98,19 @@ export function saveWeighIn(
   });
 }
 
-export function deleteWeighIn(
-  { db, clock }: ServerContext,
+export async function deleteWeighIn(
+  context: ServerContext,
   viewer: Viewer,
   { seasonId, date }: WeighInAddress,
 ): Promise<void> {
+  const { db, clock } = context;
   const key = { userId: viewer.id, seasonId };
+  await finalizeDueSeasons(context, viewer.id);
   return runTransaction(db, async (tx) => {
     const { goal } = await lockJourney(tx, key);
     if (!goal) return;
     const snapshot = { viewer, goal, rows: await listWeighInRows(tx, key), now: clock.now() };
-    if (isWeekClosed(snapshot, date)) await forfeitClosedWeeks(tx, snapshot);
+    if (isWeekClosed(snapshot, date)) await forfeitPastWeeks(tx, snapshot);
     await tx.delete(weighIns).where(and(matchJourney(weighIns, key), eq(weighIns.date, date)));
     await updateFirstWeighInDate(tx, snapshot);
   });

@@ -10,6 +10,7 @@ export interface ServerEvents {
   'verdict.ready': { userId: string; evidenceId: string };
   'leaderboard.changed': { groupId: string };
   'group.changed': { groupId: string };
+  'reports.changed': { groupId: string };
   /** Without `userId`, the whole group was deleted. */
   'membership.ended': { groupId: string; userId?: string };
   /** A sign-out, suspension or deletion: the user's sockets must be authorised again. */

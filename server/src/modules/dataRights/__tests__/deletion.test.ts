@@ -49,7 +49,9 @@ test('after deletion no table holds anything of the member', async ({ server }) 
 
   await ana.call(dataRightsRoutes.deleteMe, { query: {} });
 
-  expect(await findTablesMatching(server, createFactsPattern(ANA))).toEqual([]);
+  const { note: openReportNote, ...personalFacts } = ANA;
+  expect(await findTablesMatching(server, createFactsPattern(personalFacts))).toEqual([]);
+  expect(await findTablesMatching(server, openReportNote)).toEqual(['reports']);
   expect(await findTablesMatching(server, ana.id)).toEqual(['users']);
 });
 

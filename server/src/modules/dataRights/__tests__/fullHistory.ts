@@ -4,12 +4,12 @@ import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { createGroup } from '../../../../../test/support/testGroups';
-import { sendReaction } from '../../../../../test/support/testMessages';
+import { sendChat, sendReaction } from '../../../../../test/support/testMessages';
 import { signInModerator } from '../../../../../test/support/testModerator';
 import { sendPhotoPost } from '../../../../../test/support/testPhotoPosts';
 import { createSeason, saveWeighIn, setGoal } from '../../../../../test/support/testSeasons';
 import type { TestServer } from '../../../../../test/support/testServer';
-import { signIn } from '../../../../../test/support/testUsers';
+import { createUser, signIn } from '../../../../../test/support/testUsers';
 import { submitWalk } from '../../../../../test/support/testWalks';
 
 export const ANA = {
@@ -34,9 +34,18 @@ export const BEN = {
 type Facts = typeof ANA;
 
 /** Matches the member's personal values. Word boundaries keep the numbers from matching inside ids. */
-export function createFactsPattern({ email, displayName, birthDate, steps, kg, note }: Facts) {
+export function createFactsPattern({
+  email,
+  displayName,
+  birthDate,
+  steps,
+  kg,
+  note,
+}: Partial<Facts>) {
   const weight = String(kg).replace('.', '\\.?');
-  return new RegExp(`\\b(${[email, displayName, birthDate, steps, weight, note].join('|')})\\b`);
+  return new RegExp(
+    `\\b(${[email, displayName, birthDate, steps, weight, note].filter(Boolean).join('|')})\\b`,
+  );
 }
 
 async function createMember(server: TestServer, facts: Facts) {
@@ -57,7 +66,12 @@ export async function createFullHistory(server: TestServer) {
     [ana, ben],
     [ben, ana],
   ] as const;
-  const { id: groupId } = await createGroup(ana, [ben]);
+  const deletedMember = await createUser(server, 'Cleo');
+  const { id: groupId } = await createGroup(ana, [ben, deletedMember]);
+  await sendChat(deletedMember, groupId, 'Goodbye');
+  await ana.call(safetyRoutes.blockUser, { params: { userId: deletedMember.id } });
+  await deletedMember.request('DELETE', '/me');
+
   await createSeason(ana, groupId, { type: 'championship' });
   const journey = await createSeason(ana, groupId, { type: 'weight_journey' });
   for (const member of [ana, ben]) {

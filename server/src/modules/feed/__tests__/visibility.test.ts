@@ -13,6 +13,7 @@ import { openTestSocket } from '../../../../../test/support/testSocket';
 import type { TestUser } from '../../../../../test/support/testUsers';
 import { runTransaction } from '../../../database';
 import { setMessageHidden } from '../moderation';
+import { toApiError } from '../../../plugins/errors';
 import { sendMessage } from '../sendMessage';
 
 function blockUser(blocker: TestUser, blocked: TestUser) {
@@ -167,6 +168,6 @@ test.for(['account', 'group'])(
     const message = { id: randomUUID(), groupId: group.id, kind: 'chat', body: 'Late' } as const;
     const send = sendMessage(server.context, { id: ana.id, displayName: 'Ana' }, message);
 
-    await expect(send).rejects.toMatchObject({ statusCode: 404 });
+    expect(await send.catch(toApiError)).toMatchObject({ statusCode: 404 });
   },
 );
