@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createClient } from '@/client/createClient';
-import { failRequest, type TestPhone } from '../../test/support/feedPhone';
+import { failRequest, type TestPhone } from '../../test/support/testPhone';
 import { createFakeGroup, renderApp, runAndSettle } from '../../test/support/renderApp';
 import { submitWalk } from '../../test/support/testWalks';
 

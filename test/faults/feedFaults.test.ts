@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { createFeedSync } from '../../src/client/feed/feedSync';
-import { createTestPhone, failRequest, type TestPhone } from '../support/feedPhone';
+import { createTestPhone, failRequest, type TestPhone } from '../support/testPhone';
 import { startServerProcess } from '../support/serverProcess';
 import { startSmtpInbox } from '../support/smtpInbox';
 import { createGroup } from '../support/testGroups';

@@ -12,7 +12,7 @@ import type { PushService } from '@/services/pushService';
 import type { Services } from '@/services/services';
 import { createFakeServer } from '../fake/fakeServer';
 import { createFakePush } from './fakePush';
-import { createTestPhone, type TestPhone } from './feedPhone';
+import { createTestPhone, type TestPhone } from './testPhone';
 import { createGroup } from './testGroups';
 
 // Jest has no layout engine: FlashList gets a phone-sized viewport and the shortest possible rows.

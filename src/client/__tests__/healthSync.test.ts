@@ -4,7 +4,7 @@ import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import { activityEvidence } from '@wayfellow/server/modules/evidence/tables';
 import { expect } from 'vitest';
-import { failRequest } from '../../../test/support/feedPhone';
+import { dropReply } from '../../../test/support/testPhone';
 import { test } from '../../../test/support/serverTest';
 import { openTestAccount } from './openTestAccount';
 
@@ -29,12 +29,12 @@ test('a sync resolves with its steps verified, by polling when no socket is open
 });
 
 test('a day that has not changed sends nothing', async ({ server }) => {
-  const { phone, account, countRequests } = await openTestAccount(server);
+  const { phone, account } = await openTestAccount(server);
   phone.services.health.readRecords = async () => [WALK];
 
   await Promise.all([account.healthSync.sync(), account.healthSync.sync()]);
 
-  expect(countRequests('POST /evidence')).toBe(1);
+  expect(phone.countRequests('/evidence')).toBe(1);
 });
 
 test('a day that returns to an earlier value is sent again', async ({ server }) => {
@@ -49,13 +49,13 @@ test('a day that returns to an earlier value is sent again', async ({ server }) 
 });
 
 test('nothing leaves the phone without a group', async ({ server }) => {
-  const { phone, account, group, countRequests } = await openTestAccount(server);
+  const { phone, account, group } = await openTestAccount(server);
   await phone.call(groupRoutes.deleteGroup, { params: group });
   phone.services.health.readRecords = async () => [WALK];
 
   await account.healthSync.sync();
 
-  expect(countRequests('POST /evidence')).toBe(0);
+  expect(phone.countRequests('/evidence')).toBe(0);
 });
 
 test('a failed read fails the sync', async ({ server }) => {
@@ -90,11 +90,8 @@ test('a day that returns to an earlier value after a lost reply is sent again', 
   phone.services.health.readRecords = async () => [WALK];
   await account.healthSync.sync();
   phone.services.health.readRecords = async () => [{ ...WALK, value: 9000 }];
-  phone.setInterceptor((config, send) =>
-    config.url === '/evidence' ? send(config).then(failRequest) : send(config),
-  );
+  phone.interceptOnce('/evidence', dropReply);
   await account.healthSync.sync();
-  phone.setInterceptor(undefined);
 
   phone.services.health.readRecords = async () => [WALK];
   await account.healthSync.sync();

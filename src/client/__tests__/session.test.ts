@@ -1,17 +1,17 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
 import { expect } from 'vitest';
-import { failRequest } from '../../../test/support/feedPhone';
+import { dropReply } from '../../../test/support/testPhone';
 import { test } from '../../../test/support/serverTest';
 import { openTestAccount } from './openTestAccount';
 
 test('ten calls with an expired token share one refresh', async ({ server }) => {
-  const { account, countRequests } = await openTestAccount(server);
+  const { phone, account } = await openTestAccount(server);
   await server.setTime(server.clock.now() + 2 * HOUR_MS);
 
   await Promise.all(Array.from({ length: 10 }, () => account.api.call(accountRoutes.getMe)));
 
-  expect(countRequests('POST /auth/refresh')).toBe(1);
+  expect(phone.countRequests('/auth/refresh')).toBe(1);
 });
 
 test('a refused refresh signs the member out', async ({ server }) => {
@@ -26,7 +26,7 @@ test('a refused refresh signs the member out', async ({ server }) => {
 test('a refresh whose reply is lost signs nobody out', async ({ server }) => {
   const { phone, account } = await openTestAccount(server);
   await server.setTime(server.clock.now() + 2 * HOUR_MS);
-  phone.setInterceptor((config, send) => send(config).then(failRequest));
+  phone.setInterceptor(dropReply);
   await expect(account.profile.reload()).rejects.toMatchObject({ code: 'network' });
 
   phone.setInterceptor(undefined);

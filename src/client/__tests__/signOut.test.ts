@@ -2,13 +2,12 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { HOUR_MS } from '@wayfellow/core/dates';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { createTestPhone } from '../../../test/support/feedPhone';
+import { createTestPhone } from '../../../test/support/testPhone';
 import { test } from '../../../test/support/serverTest';
 import type { TestServer } from '../../../test/support/testServer';
 import { openNodeSocket } from '../../../test/support/testSocket';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { createPublicApi } from '../api';
-import { createClient } from '../createClient';
 
 const CACHE_KEYS = ['queryCache', 'feedCache.group-1', 'healthSync', 'noticePreferences'];
 const LIVE_SESSION_KEYS = ['liveSession', 'liveSession.chunk.0'];
@@ -17,8 +16,7 @@ const PHOTO = { fileName: 'photo-1.jpg', width: 800, height: 600 };
 /** A signed-in client with a cache, a draft, a live session and a photo post that was refused. */
 async function setUpClient(server: TestServer) {
   const phone = await createTestPhone({ ...server, openSocket: openNodeSocket }, 'Ana');
-  const client = createClient(phone.services);
-  await client.restore();
+  const client = await phone.launchClient();
   const account = client.store.getState().account!;
   onTestFinished(account.stop);
   for (const key of [...CACHE_KEYS, ...LIVE_SESSION_KEYS, 'drafts']) {

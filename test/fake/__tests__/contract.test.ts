@@ -8,7 +8,7 @@ import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
 import type { SocketEvents } from '@wayfellow/core/contracts/socket';
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { createTestPhone, type Backend } from '../../support/feedPhone';
+import { createTestPhone, type Backend } from '../../support/testPhone';
 import { createGroup } from '../../support/testGroups';
 import { listBodies, listMessages, sendChat, sendReaction } from '../../support/testMessages';
 import { startTestServer, TEST_START } from '../../support/testServer';

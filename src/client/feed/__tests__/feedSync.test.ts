@@ -2,7 +2,7 @@ import { FEED_PAGE_SIZE, feedRoutes } from '@wayfellow/core/contracts/feed';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createFakeServer } from '../../../../test/fake/fakeServer';
-import { createTestPhone, failRequest } from '../../../../test/support/feedPhone';
+import { createTestPhone, failRequest } from '../../../../test/support/testPhone';
 import { createGroup } from '../../../../test/support/testGroups';
 import { sendChat, sendReaction } from '../../../../test/support/testMessages';
 import { createFeedSync } from '../feedSync';

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import { activityEvidence } from '@wayfellow/server/modules/evidence/tables';
 import { AxiosError, type AxiosResponse } from 'axios';
+import { onTestFinished } from 'vitest';
 import { createGroup } from '../../../../test/support/testGroups';
+import { createTestPhone } from '../../../../test/support/testPhone';
 import { TEST_START, type TestServer } from '../../../../test/support/testServer';
-import { createUser } from '../../../../test/support/testUsers';
+import { openNodeSocket } from '../../../../test/support/testSocket';
 import { waitUntil } from '../../../../test/support/waitUntil';
-import { createQueuePhone } from './queuePhone';
 
 /** A one-minute walk, told apart from others by its `steps`. */
 export function buildWalk(steps: number, sessionId: string = randomUUID()) {
@@ -23,17 +24,24 @@ export function rejectWith(status: number, data: unknown, headers = {}) {
 export const ERROR_BODY = { error: { code: 'unavailable', message: 'Try again soon.' } };
 
 export async function setUpQueue(server: TestServer) {
-  const ana = await createUser(server, 'Ana');
-  await createGroup(ana);
-  const phone = createQueuePhone(server);
-  await phone.signIn(ana.email);
-  const getWrites = () => phone.account.queue.store.getState().writes;
+  const phone = await createTestPhone({ ...server, openSocket: openNodeSocket }, 'Ana');
+  await createGroup(phone);
+  let client = await phone.launchClient();
+  const getAccount = () => client.store.getState().account!;
+  const getWrites = () => getAccount().queue.store.getState().writes;
+  onTestFinished(() => getAccount()?.stop());
   return {
-    ana,
     phone,
+    getAccount,
+    signIn: (email?: string) => phone.signIn(client, email),
+    signOut: () => client.signOut(),
+    async restartApp() {
+      getAccount().stop();
+      client = await phone.launchClient();
+    },
     getWrites,
     enqueueWalk: (...walk: Parameters<typeof buildWalk>) =>
-      phone.account.queue.enqueue('liveSession', buildWalk(...walk)),
+      getAccount().queue.enqueue('liveSession', buildWalk(...walk)),
     /** Waits until no write is pending, and lists the server's records in order of arrival. */
     async listDeliveredSteps() {
       await waitUntil('no write is pending', () => getWrites().every(({ failure }) => failure));

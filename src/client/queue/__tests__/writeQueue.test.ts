@@ -4,10 +4,10 @@ import { users } from '@wayfellow/server/modules/accounts/tables';
 import { describe, expect, vi } from 'vitest';
 import { test } from '../../../../test/support/serverTest';
 import { createGroup } from '../../../../test/support/testGroups';
+import { dropReply } from '../../../../test/support/testPhone';
 import type { TestServer } from '../../../../test/support/testServer';
 import { createUser } from '../../../../test/support/testUsers';
 import { waitUntil } from '../../../../test/support/waitUntil';
-import { NETWORK_ERROR } from './queuePhone';
 import { buildWalk, ERROR_BODY, rejectWith, setUpQueue } from './testQueue';
 
 describe('durability and order', () => {
@@ -22,19 +22,19 @@ describe('durability and order', () => {
   });
 
   test('writes survive a restart', async ({ server }) => {
-    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    const { phone, restartApp, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     phone.setOnline(false);
     await enqueueWalk(1);
     await enqueueWalk(2);
 
-    await phone.restart();
+    await restartApp();
     phone.setOnline(true);
 
     expect(await listDeliveredSteps()).toEqual([1, 2]);
   });
 
   test('a queue stored in version 1 of the format is sent', async ({ server }) => {
-    const { ana, phone, listDeliveredSteps } = await setUpQueue(server);
+    const { phone, restartApp, listDeliveredSteps } = await setUpQueue(server);
     const write = {
       id: 'a',
       kind: 'liveSession',
@@ -43,11 +43,11 @@ describe('durability and order', () => {
       failure: null,
     };
     await phone.services.storage.setItem(
-      `account.${ana.id}.writeQueue`,
+      `account.${phone.id}.writeQueue`,
       JSON.stringify({ version: 1, value: [write] }),
     );
 
-    await phone.restart();
+    await restartApp();
 
     expect(await listDeliveredSteps()).toEqual([1]);
   });
@@ -62,9 +62,9 @@ describe('durability and order', () => {
   });
 
   test('a sent write stays in the queue until its listeners have run', async ({ server }) => {
-    const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
+    const { getAccount, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
     const queueLengths: number[] = [];
-    phone.account.queue.subscribeToSent('liveSession', () => queueLengths.push(getWrites().length));
+    getAccount().queue.subscribeToSent('liveSession', () => queueLengths.push(getWrites().length));
 
     await enqueueWalk(1);
     await listDeliveredSteps();
@@ -76,22 +76,19 @@ describe('durability and order', () => {
 describe('retries', () => {
   test('a lost reply does not duplicate the write', async ({ server }) => {
     const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
-    phone.submissionInterceptors.push(async (_config, sendToServer) => {
-      await sendToServer();
-      throw NETWORK_ERROR;
-    });
+    phone.interceptOnce('/evidence', dropReply);
 
     await enqueueWalk(1);
 
     expect(await listDeliveredSteps()).toEqual([1]);
-    expect(phone.requests.filter(({ url }) => url === '/evidence')).toHaveLength(2);
+    expect(phone.countRequests('/evidence')).toBe(2);
   });
 
   test('a kill before the reply does not duplicate the write', async ({ server }) => {
-    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
-    phone.submissionInterceptors.push(async (_config, sendToServer) => {
-      const response = await sendToServer();
-      await phone.restart();
+    const { phone, restartApp, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    phone.interceptOnce('/evidence', async (config, send) => {
+      const response = await send(config);
+      await restartApp();
       return response;
     });
 
@@ -109,7 +106,7 @@ describe('retries', () => {
     'a %i is retried, and later writes wait for it',
     async ([status, body], { server }) => {
       const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
-      phone.submissionInterceptors.push(rejectWith(status, body));
+      phone.interceptOnce('/evidence', rejectWith(status, body));
 
       await enqueueWalk(1);
       await enqueueWalk(2);
@@ -119,15 +116,16 @@ describe('retries', () => {
   );
 
   test('nothing is sent before Retry-After has passed', async ({ server }) => {
-    const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
-    phone.submissionInterceptors.push(rejectWith(429, ERROR_BODY, { 'retry-after': '600' }));
+    const { phone, getAccount, enqueueWalk, getWrites, listDeliveredSteps } =
+      await setUpQueue(server);
+    phone.interceptOnce('/evidence', rejectWith(429, ERROR_BODY, { 'retry-after': '600' }));
     await enqueueWalk(1);
     await enqueueWalk(2);
-    await phone.account.queue.flush();
+    await getAccount().queue.flush();
     expect(getWrites()).toHaveLength(2);
 
     await server.setTime(server.clock.now() + 10 * MINUTE_MS);
-    await phone.account.queue.flush();
+    await getAccount().queue.flush();
 
     expect(await listDeliveredSteps()).toEqual([1, 2]);
   });
@@ -139,7 +137,7 @@ describe('retries', () => {
     await enqueueWalk(1);
 
     expect(await listDeliveredSteps()).toEqual([1]);
-    expect(phone.requests.filter(({ url }) => url === '/auth/refresh')).toHaveLength(1);
+    expect(phone.countRequests('/auth/refresh')).toBe(1);
   });
 });
 
@@ -147,38 +145,39 @@ describe('refusals', () => {
   test('a refused write keeps its reason over a restart, and later writes are sent', async ({
     server,
   }) => {
-    const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
+    const { restartApp, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
     await enqueueWalk(1);
     const refusedId = await enqueueWalk(2, 'malformed-session-id');
     await enqueueWalk(3);
 
     expect(await listDeliveredSteps()).toEqual([1, 3]);
-    await phone.restart();
+    await restartApp();
     expect(getWrites()).toMatchObject([
       { id: refusedId, failure: { message: 'That is not a valid id.' } },
     ]);
   });
 
   test('Retry sends a refused write again', async ({ server }) => {
-    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    const { getAccount, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     await server.db.update(users).set({ status: 'suspended' });
     const writeId = await enqueueWalk(1);
     expect(await listDeliveredSteps()).toEqual([]);
     await server.db.update(users).set({ status: 'active' });
 
-    await phone.account.queue.retry(writeId);
+    await getAccount().queue.retry(writeId);
 
     expect(await listDeliveredSteps()).toEqual([1]);
   });
 
   test('a discarded write is not sent after a restart', async ({ server }) => {
-    const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
+    const { phone, getAccount, restartApp, enqueueWalk, listDeliveredSteps } =
+      await setUpQueue(server);
     phone.setOnline(false);
     const writeId = await enqueueWalk(1);
     await enqueueWalk(2);
 
-    await phone.account.queue.discard(writeId);
-    await phone.restart();
+    await getAccount().queue.discard(writeId);
+    await restartApp();
     phone.setOnline(true);
 
     expect(await listDeliveredSteps()).toEqual([2]);
@@ -187,7 +186,7 @@ describe('refusals', () => {
   test('a write that keeps failing on the phone does not block the rest', async ({ server }) => {
     const { phone, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
     const throwLocalError = () => Promise.reject(new Error('File not found'));
-    phone.submissionInterceptors.push(...Array(3).fill(throwLocalError));
+    phone.interceptOnce('/evidence', ...Array(3).fill(throwLocalError));
 
     await enqueueWalk(1);
     await enqueueWalk(2);
@@ -200,30 +199,30 @@ describe('refusals', () => {
 describe('after a refused refresh', () => {
   async function setUpRevokedSession(server: TestServer) {
     const setup = await setUpQueue(server);
-    await setup.ana.call(accountRoutes.deleteSession, { query: { everywhere: 'true' } });
+    await setup.phone.call(accountRoutes.deleteSession, { query: { everywhere: 'true' } });
     await setup.enqueueWalk(1);
-    await waitUntil('the client is signed out', () => !setup.phone.account);
+    await waitUntil('the client is signed out', () => !setup.getAccount());
     return setup;
   }
 
   test('another account neither sees nor sends the queue', async ({ server }) => {
-    const { phone, getWrites, listDeliveredSteps } = await setUpRevokedSession(server);
+    const { getAccount, signIn, getWrites, listDeliveredSteps } = await setUpRevokedSession(server);
     const ben = await createUser(server, 'Ben');
     await createGroup(ben);
 
-    await phone.signIn(ben.email);
-    await phone.account.queue.flush();
+    await signIn(ben.email);
+    await getAccount().queue.flush();
 
     expect(getWrites()).toEqual([]);
     expect(await listDeliveredSteps()).toEqual([]);
   });
 
   test('the queue is sent when the same account signs in again', async ({ server }) => {
-    const { ana, phone, listDeliveredSteps } = await setUpRevokedSession(server);
-    await phone.signIn('ben@example.com');
-    await phone.client.signOut();
+    const { signIn, signOut, listDeliveredSteps } = await setUpRevokedSession(server);
+    await signIn('ben@example.com');
+    await signOut();
 
-    await phone.signIn(ana.email);
+    await signIn();
 
     expect(await listDeliveredSteps()).toEqual([1]);
   });

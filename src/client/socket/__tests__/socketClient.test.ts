@@ -2,7 +2,7 @@ import { HEARTBEAT_INTERVAL_MS } from '@wayfellow/core/contracts/socket';
 import { MINUTE_MS, SECOND_MS } from '@wayfellow/core/dates';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createFakeServer } from '../../../../test/fake/fakeServer';
-import { createTestPhone } from '../../../../test/support/feedPhone';
+import { createTestPhone } from '../../../../test/support/testPhone';
 import { createGroup } from '../../../../test/support/testGroups';
 
 beforeEach(() => void vi.useFakeTimers());

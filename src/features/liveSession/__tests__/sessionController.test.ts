@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import { expect, vi } from 'vitest';
-import { NETWORK_ERROR } from '@/client/queue/__tests__/queuePhone';
 import { test } from '../../../../test/support/serverTest';
+import { dropReply } from '../../../../test/support/testPhone';
 import { launchApp, setUpPhone } from './testController';
 
 test('a three-hour walk keeps memory and writes per minute flat', async ({ server }) => {
@@ -104,10 +104,7 @@ test("an offline walk is split at the member's midnight, despite a lost reply", 
   await app.start();
   await app.simulateWalk(600);
   await app.finish();
-  phone.submissionInterceptors.push(async (_config, sendToServer) => {
-    await sendToServer();
-    throw NETWORK_ERROR;
-  });
+  phone.interceptOnce('/evidence', dropReply);
 
   phone.setOnline(true);
 

@@ -2,15 +2,13 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import type { StepReading } from '@wayfellow/core/live/readings';
 import { vi } from 'vitest';
-import { createQueuePhone } from '@/client/queue/__tests__/queuePhone';
+import { openTestAccount } from '@/client/__tests__/openTestAccount';
 import type { LiveSensors, LocationWatcher } from '@/services/liveSensors';
 import {
   createWalkSimulator,
   type WalkConditions,
 } from '../../../../dev/phone/liveSession/walkSimulator';
-import { createGroup } from '../../../../test/support/testGroups';
 import type { TestServer } from '../../../../test/support/testServer';
-import { createUser } from '../../../../test/support/testUsers';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { createSessionController } from '../sessionController';
 
@@ -44,15 +42,12 @@ function createFakeSensors() {
 }
 
 export async function setUpPhone(server: TestServer, timeZone = 'UTC') {
-  const ana = await createUser(server, 'Ana', { timeZone });
-  await createGroup(ana);
-  const phone = createQueuePhone(server);
-  await phone.signIn(ana.email);
-  return phone;
+  const { phone, account } = await openTestAccount(server, timeZone);
+  return { ...phone, account };
 }
 
 /** Opens a controller on the phone's storage, as a launch of the app does. */
-export async function launchApp(server: TestServer, phone: ReturnType<typeof createQueuePhone>) {
+export async function launchApp(server: TestServer, phone: Awaited<ReturnType<typeof setUpPhone>>) {
   const { watchers, flushSteps, liveSensors } = createFakeSensors();
   const simulator = createWalkSimulator();
   const controller = createSessionController({

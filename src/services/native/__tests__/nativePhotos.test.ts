@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createFakeServer } from '../../../../test/fake/fakeServer';
-import { createTestPhone } from '../../../../test/support/feedPhone';
+import { createTestPhone } from '../../../../test/support/testPhone';
 import { createPhotoFiles, createPhotoPicker, removeOrphanedPhotos } from '../nativePhotos';
 import { createFakeFileSystem } from './fakeFileSystem';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { AxiosError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
-import { createClient } from '../../src/client/createClient';
+import { createClient, type Client } from '../../src/client/createClient';
 import type { ClientServices } from '../../src/client/services';
 import { createMemoryStorage } from './memoryStorage';
 import type { ReachableServer } from './testUsers';
@@ -21,15 +21,20 @@ export function failRequest(): Promise<never> {
   return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
 }
 
+/** The request reaches the server, and its reply is lost. */
+export const dropReply: Interceptor = (config, send) => send(config).then(failRequest);
+
 /** A phone on which an adult has signed up. Its app is closed until `launchApp`. */
-export async function createTestPhone(backend: Backend, displayName: string) {
+export async function createTestPhone(backend: Backend, displayName: string, timeZone = 'UTC') {
   const connectivity = createStore(() => ({ isOnline: true }));
   const sendRequest = backend.httpAdapter ?? getAdapter('http');
-  let interceptor: Interceptor | undefined;
+  const requests: InternalAxiosRequestConfig[] = [];
+  const oneTimeInterceptorsByUrl: Record<string, Interceptor[]> = {};
+  let defaultInterceptor: Interceptor | undefined;
   const services: ClientServices = {
     apiUrl: backend.url,
     clock: backend.clock,
-    getTimeZone: () => 'UTC',
+    getTimeZone: () => timeZone,
     createId: randomUUID,
     storage: createMemoryStorage(),
     secrets: createMemoryStorage(),
@@ -40,6 +45,8 @@ export async function createTestPhone(backend: Backend, displayName: string) {
     openSocket: backend.openSocket,
     httpAdapter(config) {
       if (!services.network.isOnline()) return failRequest();
+      requests.push(config);
+      const interceptor = oneTimeInterceptorsByUrl[config.url!]?.shift() ?? defaultInterceptor;
       return interceptor ? interceptor(config, sendRequest) : sendRequest(config);
     },
     health: {
@@ -51,13 +58,23 @@ export async function createTestPhone(backend: Backend, displayName: string) {
     photoFiles: { getUri: String, readBytes: async () => new ArrayBuffer(0), async remove() {} },
   };
 
-  const setupClient = createClient(services);
-  const email = `${displayName.toLowerCase()}@example.com`;
-  await setupClient.requestCode(email);
-  await setupClient.signIn(email, backend.mailbox.getLatestCode(email));
+  async function signIn(client: Client, email = `${displayName.toLowerCase()}@example.com`) {
+    await client.requestCode(email);
+    await client.signIn(email, backend.mailbox.getLatestCode(email));
+  }
+
+  /** Starts a client from the phone's storage. The caller stops its account. */
+  async function launchClient() {
+    const client = createClient(services);
+    await client.restore();
+    return client;
+  }
+
+  const setupClient = await launchClient();
+  await signIn(setupClient);
   const setupAccount = setupClient.store.getState().account!;
   const { call } = setupAccount.api;
-  await call(accountRoutes.submitBirthDate, { body: { birthDate: '1990-05-17', timeZone: 'UTC' } });
+  await call(accountRoutes.submitBirthDate, { body: { birthDate: '1990-05-17', timeZone } });
   await call(accountRoutes.acceptDisclaimer, { body: { accepted: true } });
   await setupAccount.profile.update({ displayName, healthAccess: 'granted' });
   // Only its session stays in use, for `call`.
@@ -70,14 +87,18 @@ export async function createTestPhone(backend: Backend, displayName: string) {
     /** Calls the API as this member, without the app. */
     call,
     setOnline: (isOnline: boolean) => connectivity.setState({ isOnline }),
-    setInterceptor(newInterceptor: Interceptor | undefined) {
-      interceptor = newInterceptor;
+    /** Every request sent while online. */
+    requests,
+    setInterceptor(interceptor: Interceptor | undefined) {
+      defaultInterceptor = interceptor;
     },
-    /** Starts the app's client from the phone's storage. The caller stops the returned account. */
-    async launchApp() {
-      const client = createClient(services);
-      await client.restore();
-      return client.store.getState().account!;
+    /** Each of `interceptors` handles one request to `url`, in order. */
+    interceptOnce(url: string, ...interceptors: Interceptor[]) {
+      (oneTimeInterceptorsByUrl[url] ??= []).push(...interceptors);
     },
+    countRequests: (url: string) => requests.filter((request) => request.url === url).length,
+    signIn,
+    launchClient,
+    launchApp: async () => (await launchClient()).store.getState().account!,
   };
 }
