@@ -2,19 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
+import type { HealthAccessState } from '@/services/healthSource';
 import { showToast } from '@/store/toastStore';
 import { useHealthAccess, useManageHealthAccess } from './healthAccess';
 import { useLiveOnlyStore } from './liveOnlyStore';
 
 const BUTTON_STYLE = { flexGrow: 1 };
 
+/** The state that the banner reports, or null while it is hidden. */
+function useBannerAccess(): Exclude<HealthAccessState, 'granted'> | null {
+  const access = useHealthAccess();
+  const isLiveOnly = useLiveOnlyStore((state) => state.isLiveOnly);
+  return access === 'granted' || isLiveOnly !== false ? null : access;
+}
+
+export function useIsHealthBannerVisible(): boolean {
+  return useBannerAccess() !== null;
+}
+
 /** Shown on the Groups and Challenges tabs while steps cannot be read. */
 export function HealthAccessBanner(): ReactElement | null {
   const { t } = useTranslation('health');
-  const access = useHealthAccess();
+  const access = useBannerAccess();
   const { manageAccess, isPending } = useManageHealthAccess();
-  const isLiveOnly = useLiveOnlyStore((state) => state.isLiveOnly);
-  if (access === null || access === 'granted' || isLiveOnly !== false) return null;
+  if (access === null) return null;
   const canConnect = access !== 'unavailable';
 
   function chooseLiveOnly(): void {
