@@ -7,7 +7,7 @@ import { eraseAllData, readDevState, writeDevState, type DevState } from './devD
 import { renewFixedSession } from './fixedSession';
 import type { MovableClock } from './movableClock';
 
-/** Owns the clock offset, and keeps the demo data level with the clock. */
+/** Owns the clock offset, and keeps the demo data in sync with the clock. */
 export interface DemoController {
   /** Builds the demo data, or tops it up from where the previous run stopped. */
   loadDemo(): Promise<DevState>;

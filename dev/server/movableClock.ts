@@ -4,7 +4,7 @@ export interface MovableClock extends Clock {
   setTime(epochMs: number): void;
 }
 
-/** Runs at the pace of `baseClock`, at a distance that `setTime` changes. */
+/** Follows `baseClock` with an offset that `setTime` changes. */
 export function createMovableClock(baseClock: Clock): MovableClock {
   let offsetMs = 0;
   return {

@@ -26,7 +26,7 @@ const LOOPBACK_HOST = '127.0.0.1';
 function createSettings({ databaseUrl, port, appOrigins }: DevServerOptions): Settings {
   return parseSettings({
     DATABASE_URL: databaseUrl,
-    // Required, but never dialled: mail goes to the mailbox.
+    // Required, but never connected to: mail goes to the mailbox.
     SMTP_URL: `smtp://${LOOPBACK_HOST}`,
     MAIL_FROM: 'Wayfellow <hello@example.com>',
     PUBLIC_URL: `http://${LOOPBACK_HOST}:${port}`,

@@ -7,7 +7,7 @@ import { space } from '@/theme';
 
 export interface PanelAction {
   label: string;
-  /** Resolves with a line that says what happened. */
+  /** Resolves with a status message. */
   run(): Promise<string>;
 }
 

@@ -23,7 +23,7 @@ export function ControlCard({ icon, title, hint, children }: ControlCardProps): 
           </AppText>
         </Row>
         {hint !== undefined && (
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {hint}
           </AppText>
         )}

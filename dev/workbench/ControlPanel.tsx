@@ -24,7 +24,7 @@ export function ControlPanel({ status }: { status: DevStatus }): ReactElement {
           <AppText variant="heading" role="heading">
             Wayfellow workbench
           </AppText>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             Each browser tab is a phone of its own. Open a second tab to be a second person.
           </AppText>
         </Column>

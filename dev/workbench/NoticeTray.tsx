@@ -7,7 +7,7 @@ import { Tappable } from '@/components/Tappable';
 import { QUIET_END_HOUR, QUIET_START_HOUR } from '@/features/notices/noticeTimes';
 import { formatDate, formatTime, toLocalDate } from '@/lib/format';
 import type { Notice, ScheduledNotice } from '@/services/pushService';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 import { requestBackgroundSync } from '../phone/devBackgroundSync';
 import { scheduledNoticesState, shownNoticesState, tapNotice } from '../phone/devPushService';
 
@@ -19,13 +19,13 @@ function ShownNotice({ notice }: { notice: Notice }): ReactElement {
     <Tappable
       aria-label={`Open notice: ${notice.title}`}
       onPress={() => tapNotice(notice)}
-      style={{ backgroundColor: palette.well, borderRadius: corner.field, padding: space.x3 }}
+      style={{ backgroundColor: palette.fill, borderRadius: radii.field, padding: space.x3 }}
     >
       <Row gap={space.x3}>
         <BrandMark size={34} />
         <Column fills>
           <AppText variant="smallStrong">{notice.title}</AppText>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {notice.body}
           </AppText>
         </Column>
@@ -54,7 +54,7 @@ export function NoticeTray(): ReactElement {
       {shownNotices.slice(0, MAX_LISTED_NOTICES).map((notice) => (
         <ShownNotice key={notice.id} notice={notice} />
       ))}
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         {describeSchedule(scheduledNotices)} Nothing is shown from {QUIET_START_HOUR}:00 to{' '}
         {QUIET_END_HOUR}:00.
       </AppText>

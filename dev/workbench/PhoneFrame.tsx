@@ -29,7 +29,7 @@ export function PhoneFrame(): ReactElement {
   const palette = usePalette();
   return (
     <Column justify="center" style={styles.container}>
-      <GradientFill colors={palette.pageWash} style={styles.bezel}>
+      <GradientFill colors={palette.pageGradient} style={styles.bezel}>
         <StatusBar />
         <iframe
           ref={phoneFrameRef}
@@ -37,7 +37,7 @@ export function PhoneFrame(): ReactElement {
           src={location.pathname + location.search}
           style={{ flex: 1, width: SCREEN_WIDTH, border: 0 }}
         />
-        <View style={[styles.homeIndicator, { backgroundColor: palette.ink }]} />
+        <View style={[styles.homeIndicator, { backgroundColor: palette.textPrimary }]} />
       </GradientFill>
     </Column>
   );

@@ -17,7 +17,7 @@ interface AppTextProps extends TextProps {
 /** All text in the app. Large styles scale less with the system's text size than small ones. */
 export function AppText({
   variant = 'body',
-  tone = 'ink',
+  tone = 'textPrimary',
   isCentered,
   style,
   ...textProps

@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import {
-  corner,
-  getGlow,
-  getTint,
-  MIN_TOUCH_SIZE,
-  space,
-  SPRING_CONFIG,
-  usePalette,
-} from '@/theme';
+import { radii, getGlow, getTint, MIN_TOUCH_SIZE, space, SPRING_CONFIG, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
@@ -26,11 +18,11 @@ interface ButtonProps {
   isBusy?: boolean;
   isDisabled?: boolean;
   /** Replaces `label` for screen readers where the label alone is ambiguous. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A capsule button that sinks when pressed. */
+/** A capsule button that scales down when pressed. */
 export function Button({
   label,
   onPress,
@@ -40,7 +32,7 @@ export function Button({
   isCompact,
   isBusy,
   isDisabled,
-  spokenLabel,
+  accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
@@ -72,7 +64,7 @@ export function Button({
 
   return (
     <Tappable
-      aria-label={spokenLabel ?? label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
@@ -103,10 +95,10 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  rounded: { borderRadius: corner.capsule },
+  rounded: { borderRadius: radii.capsule },
   capsule: {
     minHeight: 56,
-    borderRadius: corner.capsule,
+    borderRadius: radii.capsule,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { getErrorMessage } from '@/lib/errorMessage';
 import { useAnnouncement } from '@/lib/useAnnouncement';
-import { corner, getTint, space, usePalette, type Tone } from '@/theme';
+import { radii, getTint, space, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -32,7 +32,7 @@ export function Callout({
       gap={space.x3}
       style={{
         backgroundColor: getTint(palette[tone]),
-        borderRadius: corner.bubble,
+        borderRadius: radii.bubble,
         padding: space.x4,
       }}
     >
@@ -40,7 +40,7 @@ export function Callout({
         <Icon name={icon} tone={tone} />
         <Column fills gap={2}>
           {title !== undefined && <AppText variant="smallStrong">{title}</AppText>}
-          <AppText variant="small" tone="inkSoft">
+          <AppText variant="small" tone="textMuted">
             {message}
           </AppText>
         </Column>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { corner, space, SPRING_CONFIG, usePalette } from '@/theme';
+import { radii, space, SPRING_CONFIG, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { Tappable } from './Tappable';
@@ -33,12 +33,12 @@ export function CapsuleToggle<Value extends string>({
     left: withSpring(`${selectedIndex * optionPercent}%` as const, SPRING_CONFIG),
   }));
   const thumbColors = {
-    backgroundColor: palette.isDark ? palette.edge : palette.raisedPanel,
+    backgroundColor: palette.isDark ? palette.border : palette.raisedPanel,
     boxShadow: palette.panelShadow,
   };
 
   return (
-    <View style={[styles.track, { backgroundColor: palette.well }]}>
+    <View style={[styles.track, { backgroundColor: palette.fill }]}>
       <Row role={optionRole === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label}>
         <Animated.View
           style={[styles.thumb, thumbColors, { width: `${optionPercent}%` }, thumbPosition]}
@@ -57,7 +57,7 @@ export function CapsuleToggle<Value extends string>({
             >
               <AppText
                 variant={isCompact ? 'noteStrong' : 'smallStrong'}
-                tone={isSelected ? 'ink' : 'inkSoft'}
+                tone={isSelected ? 'textPrimary' : 'textMuted'}
                 isCentered
                 numberOfLines={1}
                 adjustsFontSizeToFit
@@ -73,7 +73,7 @@ export function CapsuleToggle<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: corner.capsule, padding: space.x1 / 2 },
-  thumb: { position: 'absolute', top: 0, bottom: 0, borderRadius: corner.capsule },
-  option: { flex: 1, borderRadius: corner.capsule },
+  track: { borderRadius: radii.capsule, padding: space.x1 / 2 },
+  thumb: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.capsule },
+  option: { flex: 1, borderRadius: radii.capsule },
 });

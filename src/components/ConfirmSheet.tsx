@@ -34,7 +34,7 @@ export function ConfirmSheet({
   });
   return (
     <Sheet title={title} onClose={onClose}>
-      <AppText tone="inkSoft">{message}</AppText>
+      <AppText tone="textMuted">{message}</AppText>
       {children}
       <ErrorCallout error={confirmation.error} />
       <Column>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, corner, usePalette, type Tone } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, radii, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 
 interface CountBadgeProps extends ViewProps {
@@ -25,5 +25,5 @@ export function CountBadge({ text, tone, style, ...viewProps }: CountBadgeProps)
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 3, borderRadius: corner.capsule },
+  badge: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 3, borderRadius: radii.capsule },
 });

@@ -14,7 +14,7 @@ export function DiscardPrompt({ onDiscard, onCancel }: DiscardPromptProps): Reac
   const { t } = useTranslation();
   return (
     <>
-      <AppText tone="inkSoft">{t('discard.message')}</AppText>
+      <AppText tone="textMuted">{t('discard.message')}</AppText>
       <Column>
         <Button label={t('actions.discard')} tone="danger" onPress={onDiscard} />
         <Button label={t('discard.cancel')} variant="plain" onPress={onCancel} />

@@ -37,7 +37,7 @@ export function EmptyState({
         <AppText variant="heading" role="heading" isCentered>
           {title}
         </AppText>
-        <AppText variant="small" tone="inkSoft" isCentered>
+        <AppText variant="small" tone="textMuted" isCentered>
           {message}
         </AppText>
       </Column>

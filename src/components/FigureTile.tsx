@@ -21,7 +21,7 @@ export function FigureTile({ icon, tone, figure, label }: FigureTileProps): Reac
         <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
           {figure}
         </AppText>
-        <AppText variant="note" tone="inkSoft">
+        <AppText variant="note" tone="textMuted">
           {label}
         </AppText>
       </Column>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { corner, fontFamilies, space, usePalette } from '@/theme';
+import { radii, fontFamilies, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Column, Row } from './Flex';
@@ -32,11 +32,11 @@ export function FormField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const errorMessage = fieldState.error?.message;
-  const idleBorderColor = isFocused ? palette.accent : palette.edge;
+  const idleBorderColor = isFocused ? palette.accent : palette.border;
 
   return (
     <Column gap={6}>
-      <AppText variant="noteStrong" tone="inkSoft">
+      <AppText variant="noteStrong" tone="textMuted">
         {label}
       </AppText>
       <Row
@@ -58,27 +58,27 @@ export function FormField<Values extends FieldValues, Output>({
             setIsFocused(false);
             onBlur();
           }}
-          placeholderTextColor={palette.inkFaint}
+          placeholderTextColor={palette.textFaint}
           selectionColor={palette.accent}
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
           style={[
             styles.input,
-            { color: palette.ink },
+            { color: palette.textPrimary },
             inputProps.multiline && styles.multiline,
             style,
           ]}
           {...inputProps}
         />
         {suffix !== undefined && (
-          <AppText variant="smallStrong" tone="inkSoft" style={styles.suffix}>
+          <AppText variant="smallStrong" tone="textMuted" style={styles.suffix}>
             {suffix}
           </AppText>
         )}
       </Row>
       <FieldError message={errorMessage} />
       {errorMessage === undefined && hint !== undefined && (
-        <AppText variant="note" tone="inkSoft">
+        <AppText variant="note" tone="textMuted">
           {hint}
         </AppText>
       )}
@@ -87,7 +87,7 @@ export function FormField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: corner.field, borderWidth: 1.5 },
+  frame: { borderRadius: radii.field, borderWidth: 1.5 },
   input: {
     flex: 1,
     minWidth: 0,

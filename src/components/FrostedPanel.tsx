@@ -7,10 +7,10 @@ import { usePalette } from '@/theme';
 export function FrostedPanel({ style, children, ...viewProps }: ViewProps): ReactElement {
   const palette = usePalette();
   // Android does not blur without a blur target, and text must not show through unblurred.
-  const backgroundColor = Platform.OS === 'android' ? palette.raisedPanel : palette.frost;
+  const backgroundColor = Platform.OS === 'android' ? palette.raisedPanel : palette.blurOverlay;
   return (
     <View
-      style={[styles.panel, { borderColor: palette.edge, boxShadow: palette.panelShadow }, style]}
+      style={[styles.panel, { borderColor: palette.border, boxShadow: palette.panelShadow }, style]}
       {...viewProps}
     >
       <BlurView

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { corner, getGlow, space, usePalette } from '@/theme';
+import { radii, getGlow, space, usePalette } from '@/theme';
 import { GradientFill } from './GradientFill';
 
 interface HeroCardProps {
@@ -18,7 +18,7 @@ export function HeroCard({ tone = 'accent', children }: HeroCardProps): ReactEle
   const palette = usePalette();
   const colors = tone === 'private' ? palette.privateGradient : palette.accentGradient;
   return (
-    <View style={{ borderRadius: corner.hero, boxShadow: getGlow(colors[0]) }}>
+    <View style={{ borderRadius: radii.hero, boxShadow: getGlow(colors[0]) }}>
       <GradientFill colors={colors} style={styles.card}>
         <View style={styles.contours} aria-hidden>
           <Svg width={200} height={150}>
@@ -38,6 +38,6 @@ export function HeroCard({ tone = 'accent', children }: HeroCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.hero, padding: space.x5, gap: space.x4, overflow: 'hidden' },
+  card: { borderRadius: radii.hero, padding: space.x5, gap: space.x4, overflow: 'hidden' },
   contours: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
 });

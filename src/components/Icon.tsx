@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactElement {
+export function Icon({ name, size = 20, tone = 'textPrimary' }: IconProps): ReactElement {
   const palette = usePalette();
   return <Ionicons name={name} size={size} color={palette[tone]} aria-hidden />;
 }
@@ -20,7 +20,7 @@ export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactElement
 /** An icon on a tinted square; `size` is the square's. */
 export function IconTile({ name, size = 40, tone = 'accent' }: IconProps): ReactElement {
   const palette = usePalette();
-  const backgroundColor = tone === 'onAccent' ? palette.onAccentWell : getTint(palette[tone]);
+  const backgroundColor = tone === 'onAccent' ? palette.onAccentFill : getTint(palette[tone]);
   return (
     <Column
       align="center"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { corner, usePalette, type Tone } from '@/theme';
+import { radii, usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -26,7 +26,7 @@ export function IconButton({
   const panelStyle = {
     // Opaque in every palette, because the button also sits on gradients and photos.
     backgroundColor: palette.raisedPanel,
-    borderColor: palette.edge,
+    borderColor: palette.border,
     borderWidth: StyleSheet.hairlineWidth,
   };
   return (
@@ -34,7 +34,7 @@ export function IconButton({
       aria-label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[{ alignItems: 'center', borderRadius: corner.capsule }, !isPlain && panelStyle]}
+      style={[{ alignItems: 'center', borderRadius: radii.capsule }, !isPlain && panelStyle]}
     >
       <Icon name={icon} tone={tone} size={21} />
     </Tappable>

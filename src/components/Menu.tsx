@@ -17,7 +17,7 @@ export interface MenuLabelProps {
 /** A panel of rows with hairlines between them. */
 export function MenuGroup({ children }: { children: ReactNode }): ReactElement {
   const palette = usePalette();
-  const dividerStyle = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.edge };
+  const dividerStyle = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.border };
   return (
     <Panel style={styles.group}>
       {Children.map(Children.toArray(children), (row, index) => (
@@ -39,11 +39,11 @@ export function MenuRow({
     <Row gap={space.x3} style={styles.row}>
       {icon && <IconTile name={icon} tone={tone} size={34} />}
       <Column fills>
-        <AppText variant="smallStrong" tone={tone === 'danger' ? 'danger' : 'ink'}>
+        <AppText variant="smallStrong" tone={tone === 'danger' ? 'danger' : 'textPrimary'}>
           {label}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {detail}
           </AppText>
         )}
@@ -60,7 +60,7 @@ export function MenuLink({
   return (
     <Tappable onPress={onPress}>
       <MenuRow {...labelProps}>
-        <Icon name="chevron-forward" tone="inkFaint" size={18} />
+        <Icon name="chevron-forward" tone="textFaint" size={18} />
       </MenuRow>
     </Tappable>
   );
@@ -79,7 +79,7 @@ export function MenuSwitch({
         value={isOn}
         onValueChange={onChange}
         hitSlop={space.x3}
-        trackColor={{ true: palette.accent, false: palette.inkFaint }}
+        trackColor={{ true: palette.accent, false: palette.textFaint }}
         thumbColor={fixedColors.white}
         {...{ activeThumbColor: fixedColors.white }}
       />

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { corner, usePalette, type Tone } from '@/theme';
+import { radii, usePalette, type Tone } from '@/theme';
 
 interface MeterProps {
   /** 0 to 1; more shows as full. */
@@ -23,7 +23,7 @@ export function Meter({ fraction, tone = 'accent' }: MeterProps): ReactElement {
       aria-hidden
       style={[
         styles.bar,
-        { backgroundColor: tone === 'onAccent' ? palette.onAccentWell : palette.edge },
+        { backgroundColor: tone === 'onAccent' ? palette.onAccentFill : palette.border },
       ]}
     >
       <Animated.View style={[styles.bar, { backgroundColor: palette[tone] }, widthStyle]} />
@@ -32,5 +32,5 @@ export function Meter({ fraction, tone = 'accent' }: MeterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 8, borderRadius: corner.capsule, overflow: 'hidden' },
+  bar: { height: 8, borderRadius: radii.capsule, overflow: 'hidden' },
 });

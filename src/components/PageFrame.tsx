@@ -9,12 +9,12 @@ import { Column, Row } from './Flex';
 import { GradientFill } from './GradientFill';
 import { IconButton } from './IconButton';
 
-/** The washed background, clear of the status bar. For a screen that scrolls its own list. */
+/** The gradient background, clear of the status bar. For a screen that scrolls its own list. */
 export function PageFrame({ children }: { children: ReactNode }): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
-    <GradientFill colors={palette.pageWash} style={{ flex: 1, paddingTop: insets.top }}>
+    <GradientFill colors={palette.pageGradient} style={{ flex: 1, paddingTop: insets.top }}>
       {children}
     </GradientFill>
   );
@@ -54,7 +54,7 @@ export function PageHeader({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="note" tone="inkSoft" numberOfLines={1}>
+          <AppText variant="note" tone="textMuted" numberOfLines={1}>
             {subtitle}
           </AppText>
         )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { corner, usePalette } from '@/theme';
+import { radii, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
@@ -20,7 +20,7 @@ interface PagerProps {
 export function Pager({ title, previous, next }: PagerProps): ReactElement {
   const palette = usePalette();
   return (
-    <Row style={{ backgroundColor: palette.well, borderRadius: corner.capsule }}>
+    <Row style={{ backgroundColor: palette.fill, borderRadius: radii.capsule }}>
       <IconButton icon="arrow-back" isPlain {...previous} />
       <Column fills aria-live="polite">
         <AppText variant="smallStrong" isCentered>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 
 /** The standard card: a hairline edge, with its children 12 apart. */
 export function Panel({ style, ...viewProps }: ViewProps): ReactElement {
   const palette = usePalette();
   const colors = {
     backgroundColor: palette.panel,
-    borderColor: palette.edge,
+    borderColor: palette.border,
     boxShadow: palette.panelShadow,
   };
   return <View style={[styles.panel, colors, style]} {...viewProps} />;
@@ -15,7 +15,7 @@ export function Panel({ style, ...viewProps }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   panel: {
-    borderRadius: corner.panel,
+    borderRadius: radii.panel,
     borderWidth: StyleSheet.hairlineWidth,
     padding: space.x4,
     gap: space.x3,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPoints } from '@/lib/format';
-import { COMPACT_MAX_FONT_SCALE, corner, getTint, space, usePalette } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, radii, getTint, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
@@ -25,7 +25,7 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
     <Column
       accessible
       role="img"
-      aria-label={t('podiumPlace', { rank, name: displayName, points })}
+      aria-label={t('standingLabel', { rank, name: displayName, points })}
       align="center"
       fills
       style={styles.column}
@@ -41,7 +41,7 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
       </AppText>
       <AppText
         variant="note"
-        tone="inkSoft"
+        tone="textMuted"
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: space.x2,
-    borderRadius: corner.field,
+    borderRadius: radii.field,
   },
 });

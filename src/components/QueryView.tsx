@@ -35,8 +35,8 @@ function LastUpdated({ query }: { query: QueryState<unknown> }): ReactElement {
   const isOnline = useIsOnline();
   return (
     <Row gap={space.x2} justify="center" wraps>
-      <Icon name={isOnline ? 'time-outline' : 'cloud-offline-outline'} tone="inkSoft" size={16} />
-      <AppText variant="note" tone="inkSoft">
+      <Icon name={isOnline ? 'time-outline' : 'cloud-offline-outline'} tone="textMuted" size={16} />
+      <AppText variant="note" tone="textMuted">
         {t('lastUpdated', { timeAgo: formatTimeAgo(query.dataUpdatedAt, now) })}
       </AppText>
       {isOnline && Boolean(query.error) && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { corner, getTint, space, usePalette } from '@/theme';
+import { radii, getTint, space, usePalette } from '@/theme';
 import { Icon } from './Icon';
 import { MenuRow, type MenuLabelProps } from './Menu';
 import { Tappable } from './Tappable';
@@ -24,12 +24,12 @@ export function RadioRow({
       role="radio"
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.option, isSelected ? selectedStyle : { borderColor: palette.edge }]}
+      style={[styles.option, isSelected ? selectedStyle : { borderColor: palette.border }]}
     >
       <MenuRow tone={tone} {...labelProps}>
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          tone={isSelected ? tone : 'inkFaint'}
+          tone={isSelected ? tone : 'textFaint'}
           size={24}
         />
       </MenuRow>
@@ -38,5 +38,5 @@ export function RadioRow({
 }
 
 const styles = StyleSheet.create({
-  option: { borderWidth: 1.5, borderRadius: corner.field, paddingHorizontal: space.x3 },
+  option: { borderWidth: 1.5, borderRadius: radii.field, paddingHorizontal: space.x3 },
 });

@@ -64,7 +64,10 @@ export function Ring({
               <Stop offset="1" stopColor={endColor} />
             </LinearGradient>
           </Defs>
-          <Circle {...circle} stroke={tone === 'onAccent' ? palette.onAccentWell : palette.edge} />
+          <Circle
+            {...circle}
+            stroke={tone === 'onAccent' ? palette.onAccentFill : palette.border}
+          />
           {fraction > 0 && (
             <AnimatedCircle
               {...circle}

@@ -4,7 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corner, GUTTER, space, usePalette } from '@/theme';
+import { radii, GUTTER, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { DiscardPrompt } from './DiscardPrompt';
 import { Row } from './Flex';
@@ -83,7 +83,7 @@ export function Sheet({ title, onClose, hasChanges, children }: SheetProps): Rea
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end' },
-  sheet: { flexShrink: 1, borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
+  sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: { paddingLeft: GUTTER, paddingRight: space.x3, paddingTop: space.x4 },
   title: { flex: 1 },
   content: { paddingHorizontal: GUTTER, paddingTop: space.x2, gap: space.x4 },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCount, formatPoints } from '@/lib/format';
-import { COMPACT_MAX_FONT_SCALE, corner, getTint, space, usePalette } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, radii, getTint, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
@@ -21,8 +21,8 @@ export function StandingRow({ row, isViewer, children }: StandingRowProps): Reac
   const { t } = useTranslation(['common', 'leaderboard']);
   const palette = usePalette();
   const { rank, userId, displayName, points, streak = 0 } = row;
-  const spokenParts = [
-    t('podiumPlace', { rank, name: displayName, points: formatPoints(points) }),
+  const labelParts = [
+    t('standingLabel', { rank, name: displayName, points: formatPoints(points) }),
     streak > 0 && t('leaderboard:row.streak', { count: streak }),
     isViewer && t('you'),
   ];
@@ -32,12 +32,12 @@ export function StandingRow({ row, isViewer, children }: StandingRowProps): Reac
       <Row
         accessible
         role="group"
-        aria-label={spokenParts.filter(Boolean).join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         fills
         gap={space.x2}
         style={styles.summary}
       >
-        <AppText variant="smallStrong" tone="inkSoft" isCentered style={styles.rank}>
+        <AppText variant="smallStrong" tone="textMuted" isCentered style={styles.rank}>
           {rank}
         </AppText>
         <Avatar id={userId} name={displayName} />
@@ -54,7 +54,7 @@ export function StandingRow({ row, isViewer, children }: StandingRowProps): Reac
             {streak > 0 && (
               <Row gap={2} fills>
                 <Icon name="flame" tone="accent" size={14} />
-                <AppText variant="note" tone="inkSoft" numberOfLines={1} style={styles.streak}>
+                <AppText variant="note" tone="textMuted" numberOfLines={1} style={styles.streak}>
                   {t('leaderboard:row.days', { count: streak })}
                 </AppText>
               </Row>
@@ -65,7 +65,7 @@ export function StandingRow({ row, isViewer, children }: StandingRowProps): Reac
           <AppText variant="figureSmall" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {formatCount(points)}
           </AppText>
-          <AppText variant="tiny" tone="inkSoft" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <AppText variant="tiny" tone="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {t('leaderboard:row.points', { count: points })}
           </AppText>
         </Column>
@@ -76,7 +76,7 @@ export function StandingRow({ row, isViewer, children }: StandingRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { borderRadius: corner.field },
+  row: { borderRadius: radii.field },
   summary: { minHeight: 60, padding: space.x2 },
   rank: { minWidth: 22 },
   name: { marginLeft: space.x1 },

@@ -53,7 +53,7 @@ export function TabPage({
       >
         <Row gap={space.x2} align="flex-end">
           <Column fills>
-            <AppText variant="smallStrong" tone="inkSoft" numberOfLines={1}>
+            <AppText variant="smallStrong" tone="textMuted" numberOfLines={1}>
               {overline}
             </AppText>
             <AppText variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit>

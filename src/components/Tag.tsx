@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { corner, getTint, space, usePalette, type Tone } from '@/theme';
+import { radii, getTint, space, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   tag: {
     maxWidth: '100%',
-    borderRadius: corner.capsule,
+    borderRadius: radii.capsule,
     paddingHorizontal: 10,
     paddingVertical: space.x1,
   },

@@ -31,7 +31,7 @@ export function ToastHost(): ReactElement | null {
         styles.toast,
         {
           top: insets.top + space.x3,
-          backgroundColor: toast.isError ? palette.danger : palette.ink,
+          backgroundColor: toast.isError ? palette.danger : palette.textPrimary,
         },
       ]}
     >

@@ -35,7 +35,7 @@ export const commonStrings = {
     message: "The link doesn't lead anywhere in Wayfellow.",
     action: 'Go home',
   },
-  podiumPlace: 'Rank {{rank}}: {{name}}, {{points}}',
+  standingLabel: 'Rank {{rank}}: {{name}}, {{points}}',
   units: {
     kilometres: '{{value}} km',
     miles: '{{value}} mi',

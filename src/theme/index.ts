@@ -1,4 +1,4 @@
-export * from './measures';
+export * from './dimensions';
 export * from './palettes';
 export * from './typeStyles';
 export * from './usePalette';

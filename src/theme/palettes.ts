@@ -2,48 +2,47 @@ export type Gradient = readonly [start: string, end: string];
 
 /** Colours that text and icons may take. Each has AA contrast on `page` and `panel`. */
 export type Tone =
-  'ink' | 'inkSoft' | 'inkFaint' | 'accent' | 'done' | 'distance' | 'private' | 'danger';
+  'textPrimary' | 'textMuted' | 'textFaint' | 'accent' | 'done' | 'distance' | 'private' | 'danger';
 
 export interface Palette extends Record<Tone, string> {
   isDark: boolean;
   page: string;
-  pageWash: Gradient;
+  pageGradient: Gradient;
   panel: string;
   /** Opaque in every palette, for sheets and toasts. */
   raisedPanel: string;
-  /** Laid over a blur. */
-  frost: string;
-  edge: string;
+  blurOverlay: string;
+  border: string;
   /** Fields, tracks and other recessed areas. */
-  well: string;
+  fill: string;
   scrim: string;
   accentGradient: Gradient;
   privateGradient: Gradient;
   /** Text and icons on either gradient, or on any solid tone. */
   onAccent: string;
   /** Tracks and dividers on a gradient. */
-  onAccentWell: string;
+  onAccentFill: string;
   panelShadow: string;
 }
 
 const light: Palette = {
   isDark: false,
   page: '#FAFAF9',
-  pageWash: ['#F6EEE6', '#FAFAF9'],
+  pageGradient: ['#F6EEE6', '#FAFAF9'],
   panel: '#FFFFFF',
   raisedPanel: '#FFFFFF',
-  frost: '#FFFFFFB8',
-  edge: '#2925241A',
-  well: '#2925240D',
+  blurOverlay: '#FFFFFFB8',
+  border: '#2925241A',
+  fill: '#2925240D',
   scrim: '#1C191773',
-  ink: '#292524',
-  inkSoft: '#57534E',
-  inkFaint: '#6F6863',
+  textPrimary: '#292524',
+  textMuted: '#57534E',
+  textFaint: '#6F6863',
   accent: '#B93D0B',
   accentGradient: ['#C2410C', '#B45309'],
   privateGradient: ['#6454A4', '#7A5BA6'],
   onAccent: '#FFFFFF',
-  onAccentWell: '#FFFFFF38',
+  onAccentFill: '#FFFFFF38',
   done: '#1F7A45',
   distance: '#1B7562',
   private: '#6454A4',
@@ -54,21 +53,21 @@ const light: Palette = {
 const dark: Palette = {
   isDark: true,
   page: '#120F0D',
-  pageWash: ['#1C1917', '#120F0D'],
+  pageGradient: ['#1C1917', '#120F0D'],
   panel: '#211D1A',
   raisedPanel: '#27221F',
-  frost: '#211D1AB8',
-  edge: '#FFFFFF1F',
-  well: '#FFFFFF0F',
+  blurOverlay: '#211D1AB8',
+  border: '#FFFFFF1F',
+  fill: '#FFFFFF0F',
   scrim: '#000000A6',
-  ink: '#F5F1EC',
-  inkSoft: '#CFC7BE',
-  inkFaint: '#A39990',
+  textPrimary: '#F5F1EC',
+  textMuted: '#CFC7BE',
+  textFaint: '#A39990',
   accent: '#FB923C',
   accentGradient: ['#FB923C', '#FBBF24'],
   privateGradient: ['#AE9FE0', '#D0B8EE'],
   onAccent: '#1C1917',
-  onAccentWell: '#1C191726',
+  onAccentFill: '#1C191726',
   done: '#77D69A',
   distance: '#66C9B2',
   private: '#AE9FE0',
@@ -79,12 +78,12 @@ const dark: Palette = {
 const frosted: Palette = {
   ...dark,
   page: '#1A130F',
-  pageWash: ['#3A2616', '#1A130F'],
+  pageGradient: ['#3A2616', '#1A130F'],
   panel: '#FFFFFF14',
   raisedPanel: '#33281F',
-  frost: '#33281FB8',
-  edge: '#FFFFFF2E',
-  inkFaint: '#C2B8AE',
+  blurOverlay: '#33281FB8',
+  border: '#FFFFFF2E',
+  textFaint: '#C2B8AE',
 };
 
 export const palettes = { light, dark, frosted };

@@ -30,7 +30,7 @@ test("Profile shows each badge's progress, and the details open offline", async 
   await setDeviceState(page, 'airplaneMode', true);
   await page.getByRole('button', { name: 'See all badges' }).click();
 
-  await expect(page.getByText('Complete the daily challenge 30 days in a row')).toBeVisible();
+  await expect(page.getByText('Reach the daily target 30 days in a row')).toBeVisible();
   await expect(page.getByText('Last updated').last()).toBeVisible();
   await checkScreen(page, 'badges-offline', { height: 1400 });
 });

@@ -110,7 +110,7 @@ test('a message queued before a removal keeps its text on the Groups tab', async
   await page.goto('/');
 
   await expect(page.getByRole('alert')).toContainText('See you at the gate');
-  await checkScreen(page, 'groups-stranded');
+  await checkScreen(page, 'groups-orphaned-write');
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('See you at the gate')).toBeHidden();
 });

@@ -38,6 +38,7 @@ test('acceptance 8: a goal above the start weight shows an error and saves nothi
   await expect(page.getByRole('alert')).toHaveText(
     'Your goal needs to be below your start weight: from 60.0 kg to 79.5 kg.',
   );
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   expect((await getJourney(ben, seasonId)).goal).toBeNull();
   await checkScreen(page, 'journey-join', { height: 1400 });
 });

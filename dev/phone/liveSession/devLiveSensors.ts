@@ -10,7 +10,7 @@ export const locationAccessState = defineDeviceState<LocationAccess>('locationAc
 /** The latest seconds of the simulated walk, oldest first. */
 export const sensorSecondsState = defineDeviceState<SimulatedSecond[]>('sensorSeconds', []);
 
-function watchSeconds(listener: (second: SimulatedSecond) => void): Unsubscribe {
+function subscribeToSeconds(listener: (second: SimulatedSecond) => void): Unsubscribe {
   let deliveredUntil = devClock.now();
   return sensorSecondsState.subscribe(() => {
     for (const second of sensorSecondsState.get()) {
@@ -33,11 +33,11 @@ export const devLiveSensors: LiveSensors = {
   },
   watchSteps: (listener) => ({
     flush: async () => undefined,
-    stop: watchSeconds(({ at, steps }) => {
+    stop: subscribeToSeconds(({ at, steps }) => {
       if (steps > 0) listener({ at, steps });
     }),
   }),
-  watchLocation: ({ onFix }) => watchSeconds(({ fix }) => onFix(fix)),
+  watchLocation: ({ onFix }) => subscribeToSeconds(({ fix }) => onFix(fix)),
   watchTicks(listener) {
     const timer = setInterval(listener, SECOND_MS);
     return () => clearInterval(timer);

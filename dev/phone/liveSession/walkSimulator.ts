@@ -31,7 +31,7 @@ const METRES_PER_LATITUDE_DEGREE = 111_195;
 const METRES_PER_LONGITUDE_DEGREE =
   METRES_PER_LATITUDE_DEGREE * Math.cos((ORIGIN.latitude * Math.PI) / 180);
 const GPS_JUMP_M = 30_000;
-const GPS_WOBBLE_M = 3;
+const GPS_JITTER_M = 3;
 
 /** A deterministic walker who heads north. */
 export function createWalkSimulator(): WalkSimulator {
@@ -48,7 +48,7 @@ export function createWalkSimulator(): WalkSimulator {
       const steps = isScreenLocked ? 0 : Math.floor(unreportedStepParts / 60);
       unreportedStepParts -= steps * 60;
 
-      const eastM = GPS_WOBBLE_M * Math.sin(secondCount) + (hasGpsJump ? GPS_JUMP_M : 0);
+      const eastM = GPS_JITTER_M * Math.sin(secondCount) + (hasGpsJump ? GPS_JUMP_M : 0);
       const fix = {
         at,
         latitude: ORIGIN.latitude + northM / METRES_PER_LATITUDE_DEGREE,

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ErrorCallout } from '@/components/Callout';
 import { Row } from '@/components/Flex';
 import { Tappable } from '@/components/Tappable';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 import { NEWCOMERS, WALKERS } from '../../demo/people';
 import { devRoutes } from '../../devRoutes';
 import { devApi } from '../../phone/devApi';
@@ -56,11 +56,11 @@ export function LoginsCard(): ReactElement {
             onPress={() => mutate(login)}
             style={[
               styles.login,
-              { borderColor: login.email === user?.authId ? palette.accent : palette.edge },
+              { borderColor: login.email === user?.authId ? palette.accent : palette.border },
             ]}
           >
             <AppText variant="smallStrong">{login.displayName}</AppText>
-            <AppText variant="note" tone="inkSoft">
+            <AppText variant="note" tone="textMuted">
               {login.detail}
             </AppText>
           </Tappable>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '40%',
     borderWidth: 1.5,
-    borderRadius: corner.field,
+    borderRadius: radii.field,
     paddingHorizontal: space.x3,
     paddingVertical: space.x2,
   },

@@ -16,14 +16,14 @@ function MailRow({ mail }: { mail: DevStatus['mails'][number] }): ReactElement {
         <AppText variant="smallStrong" numberOfLines={1}>
           {mail.to}
         </AppText>
-        <AppText variant="note" tone="inkSoft">
+        <AppText variant="note" tone="textMuted">
           {mail.subject}
         </AppText>
       </Column>
       {code !== undefined && (
         <Button
           label={code}
-          spokenLabel={`Copy code ${code}`}
+          accessibilityLabel={`Copy code ${code}`}
           icon="copy-outline"
           variant="tinted"
           isCompact

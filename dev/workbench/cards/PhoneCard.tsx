@@ -52,7 +52,7 @@ export function PhoneCard(): ReactElement {
       </Column>
       <Button label="Restart the app" variant="tinted" isCompact onPress={restartApp} />
       {sharedText !== null && (
-        <AppText variant="note" tone="inkSoft" selectable>
+        <AppText variant="note" tone="textMuted" selectable>
           Shared, and copied to the clipboard: {sharedText}
         </AppText>
       )}

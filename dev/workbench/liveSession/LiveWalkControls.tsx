@@ -62,7 +62,7 @@ export function LiveWalkControls(): ReactElement {
 
   return (
     <>
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         Start a live session in the app, then play a walk into it. Faster playback moves the clock.
       </AppText>
       <CapsuleToggle

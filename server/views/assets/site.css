@@ -2,10 +2,10 @@
   color-scheme: light dark;
   --page: #f6eee6;
   --panel: #ffffff;
-  --edge: #29252420;
+  --border: #29252420;
   --text: #292524;
-  --text-second: #57534e;
-  --text-third: #6f6863;
+  --text-muted: #57534e;
+  --text-faint: #6f6863;
   --accent: #b93d0b;
   --accent-gradient: linear-gradient(135deg, #c2410c, #b45309);
   --on-accent: #ffffff;
@@ -18,10 +18,10 @@
   :root {
     --page: #161311;
     --panel: #211d1a;
-    --edge: #f5f1ec20;
+    --border: #f5f1ec20;
     --text: #f5f1ec;
-    --text-second: #cfc7be;
-    --text-third: #a39990;
+    --text-muted: #cfc7be;
+    --text-faint: #a39990;
     --accent: #fb923c;
     --accent-gradient: linear-gradient(135deg, #fb923c, #fbbf24);
     --on-accent: #1c1917;
@@ -110,12 +110,12 @@ footer {
   display: flex;
   flex-wrap: wrap;
   gap: 0 20px;
-  border-top: 1px solid var(--edge);
+  border-top: 1px solid var(--border);
   padding-top: 8px;
 }
 footer a {
   padding: 11px 0;
-  color: var(--text-second);
+  color: var(--text-muted);
   font-size: 0.9375rem;
 }
 
@@ -130,15 +130,15 @@ footer a {
   text-decoration: none;
 }
 .lead {
-  color: var(--text-second);
+  color: var(--text-muted);
 }
 .muted {
-  color: var(--text-third);
+  color: var(--text-faint);
   font-size: 0.9375rem;
 }
 .panel {
   padding: 20px;
-  border: 1px solid var(--edge);
+  border: 1px solid var(--border);
   border-radius: 24px;
   background: var(--panel);
 }
@@ -192,7 +192,7 @@ footer a {
   background: var(--danger);
 }
 .button.secondary {
-  border: 1px solid var(--edge);
+  border: 1px solid var(--border);
   background: var(--panel);
   color: var(--text);
 }
@@ -205,7 +205,7 @@ footer a {
 .tag,
 .notice {
   background: color-mix(in srgb, currentcolor 7%, var(--panel));
-  color: var(--tone, var(--text-second));
+  color: var(--tone, var(--text-muted));
   font-weight: 600;
 }
 .tag {
@@ -233,7 +233,7 @@ footer a {
 label {
   display: grid;
   gap: 4px;
-  color: var(--text-second);
+  color: var(--text-muted);
   font-size: 0.9375rem;
   font-weight: 600;
 }
@@ -241,7 +241,7 @@ input {
   width: 100%;
   min-height: 48px;
   padding: 0 16px;
-  border: 1px solid var(--text-third);
+  border: 1px solid var(--text-faint);
   border-radius: 16px;
   background: var(--panel);
   color: var(--text);
@@ -270,13 +270,13 @@ summary {
   display: flex;
   padding: 4px;
   border-radius: 28px;
-  background: var(--edge);
+  background: var(--border);
 }
 .tabs a {
   flex: auto;
   padding: 11px 0;
   border-radius: 24px;
-  color: var(--text-second);
+  color: var(--text-muted);
   font-size: 0.9375rem;
   font-weight: 600;
   text-align: center;
@@ -291,5 +291,5 @@ summary {
 }
 .rows li + li {
   padding-top: 12px;
-  border-top: 1px solid var(--edge);
+  border-top: 1px solid var(--border);
 }

@@ -6,7 +6,7 @@ import { Column } from '@/components/Flex';
 import { FrostedPanel } from '@/components/FrostedPanel';
 import { IconTile } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
-import { corner, space } from '@/theme';
+import { radii, space } from '@/theme';
 
 // The banner floats over the page, so large text must not let it cover the content.
 const MAX_FONT_SCALE = 1.2;
@@ -23,14 +23,14 @@ export function BannerSlot(): ReactElement {
         </AppText>
         <AppText
           variant="note"
-          tone="inkSoft"
+          tone="textMuted"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {t('message')}
         </AppText>
       </Column>
-      <Tag label={t('badge')} tone="inkSoft" />
+      <Tag label={t('badge')} tone="textMuted" />
     </FrostedPanel>
   );
 }
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.x3,
-    borderRadius: corner.bubble,
+    borderRadius: radii.bubble,
     paddingHorizontal: space.x3,
     paddingVertical: space.x2,
   },

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 import { DailySummary } from './DailySummary';
 import { openLiveSession } from './navigation';
 import { useChallengeText } from './useChallengeText';
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.x2,
-    borderRadius: corner.capsule,
+    borderRadius: radii.capsule,
     paddingHorizontal: space.x4,
     paddingVertical: space.x2,
   },

@@ -70,7 +70,7 @@ export function DailyProgress({ challenge, eyebrow }: DailyProgressProps): React
           </AppText>
           {status !== 'missed' && (
             <AppText variant="note" tone="onAccent">
-              {text.outlook}
+              {text.remainderOrReward}
             </AppText>
           )}
         </Column>

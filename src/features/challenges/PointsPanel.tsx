@@ -24,7 +24,7 @@ interface PointsLineProps {
 
 function PointsLine({ icon, label, detail, points }: PointsLineProps): ReactElement {
   const { t } = useTranslation('challenges');
-  const tone = points > 0 ? 'done' : 'inkFaint';
+  const tone = points > 0 ? 'done' : 'textFaint';
   return (
     <View
       accessible

@@ -27,7 +27,7 @@ function StatusLine({ label, children }: { label: string; children: ReactElement
       >
         {children}
       </Column>
-      <AppText variant="note" tone="inkSoft" style={{ flexShrink: 1 }}>
+      <AppText variant="note" tone="textMuted" style={{ flexShrink: 1 }}>
         {label}
       </AppText>
     </Row>
@@ -43,7 +43,8 @@ export function SyncStatus(): ReactElement | null {
   const isOnline = useIsOnline();
   const now = useNow();
 
-  if (!isOnline) return <Callout icon="pause-circle" tone="inkSoft" message={t('sync.offline')} />;
+  if (!isOnline)
+    return <Callout icon="pause-circle" tone="textMuted" message={t('sync.offline')} />;
   if (status === 'failed') {
     return (
       <Callout

@@ -26,7 +26,7 @@ function WeeklyHint({ challenges }: { challenges: Challenges }): ReactElement | 
 
   const dailyPace = Math.ceil((weekly.target - weekly.verifiedValue) / remainingDayCount);
   return (
-    <AppText variant="note" tone="inkSoft">
+    <AppText variant="note" tone="textMuted">
       {weekly.isWarmUp
         ? t('warmUp')
         : t('remainingPerDay', { amount: formatMetricValue(dailyPace, weekly.metric, units) })}
@@ -50,21 +50,21 @@ export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactEle
         style={{ gap: space.x2 }}
       >
         <Row justify="space-between" gap={space.x2} wraps>
-          <AppText variant="eyebrow" tone="inkSoft">
+          <AppText variant="eyebrow" tone="textMuted">
             {text.period}
           </AppText>
           <Tag label={text.status} tone={tone} />
         </Row>
         <Row align="baseline" wraps style={{ columnGap: space.x2 }}>
           <AppText variant="figure">{text.value}</AppText>
-          <AppText variant="smallStrong" tone="inkSoft">
+          <AppText variant="smallStrong" tone="textMuted">
             {text.ofTarget}
           </AppText>
         </Row>
         <Meter fraction={weekly.verifiedValue / weekly.target} tone={tone} />
         <Row justify="space-between" wraps>
-          <AppText variant="noteStrong">{text.outlook}</AppText>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="noteStrong">{text.remainderOrReward}</AppText>
+          <AppText variant="note" tone="textMuted">
             {text.timeLeft}
           </AppText>
         </Row>

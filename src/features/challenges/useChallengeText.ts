@@ -20,7 +20,7 @@ interface ChallengeText {
   value: string;
   ofTarget: string;
   /** The amount still to go, or the points once the target is reached. */
-  outlook: string;
+  remainderOrReward: string;
   timeLeft: string;
   /** The whole challenge in one spoken sentence. */
   summary: string;
@@ -52,7 +52,7 @@ export function useChallengeText(challenge: Challenge): ChallengeText {
     status,
     value,
     ofTarget: t('ofTarget', { target }),
-    outlook: isCompleted
+    remainderOrReward: isCompleted
       ? t('reward', { points: formatPoints(POINTS_BY_PERIOD[challenge.period]) })
       : t('remaining', { amount: formatAmount(progress.remaining) }),
     timeLeft: t(`timeLeft.${timeLeft.unit}`, { count: timeLeft.count }),

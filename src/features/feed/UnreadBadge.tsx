@@ -30,7 +30,7 @@ export function UnreadBadge({ groupId }: { groupId: string }): ReactElement | nu
       accessible
       role="img"
       aria-label={t('unread', { count })}
-      tone={isMuted ? 'inkFaint' : 'accent'}
+      tone={isMuted ? 'textFaint' : 'accent'}
       text={count > MAX_SHOWN_COUNT ? `${formatCount(MAX_SHOWN_COUNT)}+` : formatCount(count)}
     />
   );

@@ -32,7 +32,7 @@ export const feedStrings = {
     photo: 'Your photo',
     reaction: 'Your reaction {{emoji}}',
     reactionRemoval: 'Removing your reaction',
-    strandedTitle: "Not sent, because you're no longer in that group",
+    orphanedTitle: "Not sent, because you're no longer in that group",
   },
   composer: {
     label: 'Message',

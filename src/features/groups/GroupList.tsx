@@ -29,7 +29,7 @@ export function GroupList({ groups }: { groups: Group[] }): ReactElement {
           <Panel>
             <GroupRow group={group}>
               <UnreadBadge groupId={group.id} />
-              <Icon name="chevron-forward" tone="inkFaint" size={18} />
+              <Icon name="chevron-forward" tone="textFaint" size={18} />
             </GroupRow>
           </Panel>
         </Tappable>

@@ -22,7 +22,7 @@ export function GroupRow({ group, children }: GroupRowProps): ReactElement {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {group.name}
         </AppText>
-        <AppText variant="note" tone="inkSoft">
+        <AppText variant="note" tone="textMuted">
           {group.role === 'owner' ? t('ownedGroup', { members }) : members}
         </AppText>
       </Column>

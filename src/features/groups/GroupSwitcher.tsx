@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
 import { selectGroup } from '@/store/selectedGroupStore';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 import { GroupAvatar } from './GroupAvatar';
 import { GroupRow } from './GroupRow';
 import { useGroups, useSelectedGroup } from './queries';
@@ -26,14 +26,14 @@ export function GroupSwitcher(): ReactElement | null {
       <Tappable
         aria-label={t('switcher.label', { name: selectedGroup.name })}
         onPress={() => setIsOpen(true)}
-        style={[styles.capsule, { backgroundColor: palette.panel, borderColor: palette.edge }]}
+        style={[styles.capsule, { backgroundColor: palette.panel, borderColor: palette.border }]}
       >
         <Row gap={space.x2}>
           <GroupAvatar group={selectedGroup} size={26} />
           <AppText variant="smallStrong" numberOfLines={1} style={styles.name}>
             {selectedGroup.name}
           </AppText>
-          <Icon name="chevron-down" tone="inkSoft" size={16} />
+          <Icon name="chevron-down" tone="textMuted" size={16} />
         </Row>
       </Tappable>
       {isOpen && (
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: space.x3,
-    borderRadius: corner.capsule,
+    borderRadius: radii.capsule,
     borderWidth: StyleSheet.hairlineWidth,
   },
   name: { flexShrink: 1 },

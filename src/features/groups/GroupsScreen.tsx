@@ -6,8 +6,8 @@ import { MenuGroup } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { TabPage } from '@/components/TabPage';
 import { TodayHero } from '@/features/challenges/TodayHero';
-import { StrandedMessages } from '@/features/feed/StrandedMessages';
-import { HealthAccessBanner } from '@/features/health/HealthAccessBanner';
+import { OrphanedWrites } from '@/features/feed/OrphanedWrites';
+import { HealthAccessBanner, useIsHealthBannerVisible } from '@/features/health/HealthAccessBanner';
 import { CheersInbox } from '@/features/motivation/CheersInbox';
 import { TogetherCards } from '@/features/motivation/TogetherCards';
 import { useAccount, useUser } from '@/lib/appContext';
@@ -32,6 +32,8 @@ export function GroupsScreen(): ReactElement {
   const groupsQuery = useGroups();
   const selectedGroup = useSelectedGroup();
   const dayPart = getDayPart(useNow(MINUTE_MS));
+  // Below the health banner, the icon would push "Join with code" under the tab bar.
+  const emptyStateIcon = useIsHealthBannerVisible() ? undefined : 'people';
 
   return (
     <TabPage
@@ -40,7 +42,7 @@ export function GroupsScreen(): ReactElement {
       onRefresh={() => Promise.all([healthSync.sync(), queryClient.invalidateQueries()])}
     >
       <HealthAccessBanner />
-      <StrandedMessages />
+      <OrphanedWrites />
       <QueryView query={groupsQuery}>
         {(groups) =>
           selectedGroup ? (
@@ -57,7 +59,11 @@ export function GroupsScreen(): ReactElement {
               <TogetherCards group={selectedGroup} />
             </>
           ) : (
-            <NoGroupState icon="people" title={t('empty.title')} message={t('empty.message')} />
+            <NoGroupState
+              icon={emptyStateIcon}
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
           )
         }
       </QueryView>

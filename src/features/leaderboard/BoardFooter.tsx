@@ -27,7 +27,7 @@ export function BoardFooter({ group }: { group: Group }): ReactElement {
         <MostImprovedLink groupId={group.id} />
         <TrailLink groupId={group.id} />
       </MenuGroup>
-      <AppText variant="note" tone="inkSoft" isCentered>
+      <AppText variant="note" tone="textMuted" isCentered>
         {t('scoring', {
           daily: DAILY_CHALLENGE_POINTS,
           weekly: WEEKLY_CHALLENGE_POINTS,

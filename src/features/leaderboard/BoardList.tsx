@@ -48,7 +48,7 @@ function BoardRow({ group, row }: { group: Group; row: LeaderboardRow }): ReactE
 export function BoardList({ group, period, rows }: BoardListProps): ReactElement {
   const { userId } = useAccount();
   const palette = usePalette();
-  const pinnedRowColors = { backgroundColor: palette.raisedPanel, borderColor: palette.edge };
+  const pinnedRowColors = { backgroundColor: palette.raisedPanel, borderColor: palette.border };
   const bottomInset = Math.max(useSafeAreaInsets().bottom, space.x2);
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
   const viewerIndex = rows.findIndex((row) => row.userId === userId);

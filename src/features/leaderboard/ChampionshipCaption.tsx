@@ -15,7 +15,7 @@ export function ChampionshipCaption({ groupId }: { groupId: string }): ReactElem
   );
   if (!championship) return null;
   return (
-    <AppText variant="note" tone="inkSoft" isCentered>
+    <AppText variant="note" tone="textMuted" isCentered>
       {t('championshipCaption', {
         dates: formatSeasonDates(championship, today),
         phase: formatSeasonPhase(championship, today),

@@ -60,7 +60,7 @@ export function ActiveSession({ session }: { session: LiveSession }): ReactEleme
           <Button
             icon="lock-closed"
             label={t('lock.action')}
-            spokenLabel={t('lock.title')}
+            accessibilityLabel={t('lock.title')}
             variant="tinted"
             isCompact
             onPress={() => setIsLocked(true)}

@@ -16,11 +16,11 @@ function ChallengeMeter({ challenge }: { challenge: Challenge }): ReactElement {
       <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
         <AppText variant="smallStrong">{text.period}</AppText>
         <AppText variant="noteStrong" tone={tone}>
-          {text.outlook}
+          {text.remainderOrReward}
         </AppText>
       </Row>
       <Meter fraction={challenge.verifiedValue / challenge.target} tone={tone} />
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         {text.value} {text.ofTarget}
       </AppText>
     </Column>

@@ -8,7 +8,7 @@ import { GradientFill } from '@/components/GradientFill';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { formatSteps } from '@/lib/format';
-import { corner, space } from '@/theme';
+import { radii, space } from '@/theme';
 import { formatDuration } from './formatDuration';
 import { useLiveSessionState, useQueuedWalks } from './liveSessionContext';
 
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.x2,
-    borderRadius: corner.panel,
+    borderRadius: radii.panel,
     paddingHorizontal: space.x4,
     paddingVertical: space.x2,
   },

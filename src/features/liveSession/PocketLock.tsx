@@ -52,13 +52,13 @@ export function PocketLock({ session, onUnlock }: PocketLockProps): ReactElement
             )}
           </Column>
           <Column align="center" gap={space.x2}>
-            <AppText variant="eyebrow" tone="inkFaint">
+            <AppText variant="eyebrow" tone="textFaint">
               {t(`status.${session.status}`)}
             </AppText>
-            <AppText variant="figureLarge" tone="inkFaint" role="timer">
+            <AppText variant="figureLarge" tone="textFaint" role="timer">
               {formatDuration(session.activeMs)}
             </AppText>
-            <AppText variant="figureSmall" tone="inkFaint">
+            <AppText variant="figureSmall" tone="textFaint">
               {formatSteps(Math.round(session.steps))}
             </AppText>
           </Column>
@@ -72,8 +72,8 @@ export function PocketLock({ session, onUnlock }: PocketLockProps): ReactElement
             onPress={() => setIsConfirming(true)}
             style={styles.unlock}
           >
-            <IconTile name="lock-closed" tone="inkFaint" size={64} />
-            <AppText variant="note" tone="inkFaint" selectable={false}>
+            <IconTile name="lock-closed" tone="textFaint" size={64} />
+            <AppText variant="note" tone="textFaint" selectable={false}>
               {t('lock.hold')}
             </AppText>
           </Tappable>

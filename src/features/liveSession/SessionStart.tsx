@@ -19,7 +19,7 @@ import { QueuedWalkCallout } from './QueuedWalkCallout';
 const EXPLANATIONS = [
   { name: 'motion', icon: 'footsteps', tone: 'accent' },
   { name: 'location', icon: 'navigate', tone: 'distance' },
-  { name: 'lock', icon: 'phone-portrait', tone: 'inkSoft' },
+  { name: 'lock', icon: 'phone-portrait', tone: 'textMuted' },
 ] as const;
 
 /** Says what the system's prompts are for, before Start shows them. */
@@ -71,7 +71,7 @@ export function SessionStart(): ReactElement {
             <IconTile name={icon} tone={tone} />
             <Column fills gap={2}>
               <AppText variant="smallStrong">{t(`ready.${name}Title`)}</AppText>
-              <AppText variant="small" tone="inkSoft">
+              <AppText variant="small" tone="textMuted">
                 {t(`ready.${name}Message`)}
               </AppText>
             </Column>

@@ -30,12 +30,12 @@ function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
   return (
     <>
       {tooFastMinutes > 0 && (
-        <AppText variant="note" tone="inkSoft" isCentered>
+        <AppText variant="note" tone="textMuted" isCentered>
           {t('summary.tooFast', { count: tooFastMinutes })}
         </AppText>
       )}
       {minutesWithoutSteps >= MIN_REPORTED_MINUTES_WITHOUT_STEPS && (
-        <AppText variant="note" tone="inkSoft" isCentered>
+        <AppText variant="note" tone="textMuted" isCentered>
           {t('summary.withoutSteps', { count: minutesWithoutSteps })}
         </AppText>
       )}

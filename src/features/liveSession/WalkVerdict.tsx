@@ -36,7 +36,7 @@ function VerdictCallouts({ verdicts }: { verdicts: WalkVerdicts }): ReactElement
       {reasons.length > 0 && (
         <Callout
           icon="remove-circle"
-          tone={isVerified ? 'inkSoft' : 'danger'}
+          tone={isVerified ? 'textMuted' : 'danger'}
           title={isVerified ? t('verdict.partlyRejected') : verdictTitle}
           message={reasons.map((reason) => t(`common:rejectReasons.${reason}`)).join(' ')}
         />

@@ -31,7 +31,7 @@ export function BadgesSection(): ReactElement {
       title={t('badges.title')}
       accessory={
         badges && (
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {describeEarnedCount(badges)}
           </AppText>
         )

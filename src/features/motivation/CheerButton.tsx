@@ -14,7 +14,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/lib/appContext';
 import { showErrorToast, showToast } from '@/store/toastStore';
-import { corner, getTint, SPRING_CONFIG, usePalette } from '@/theme';
+import { radii, getTint, SPRING_CONFIG, usePalette } from '@/theme';
 import { CHEERS_KEY, useCheers } from './queries';
 
 interface CheerButtonProps {
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   disc: {
     width: 34,
     height: 34,
-    borderRadius: corner.capsule,
+    borderRadius: radii.capsule,
     alignItems: 'center',
     justifyContent: 'center',
   },

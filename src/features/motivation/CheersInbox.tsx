@@ -30,7 +30,7 @@ function CheerSummary({ cheers }: { cheers: readonly ReceivedCheer[] }): ReactEl
       <AppText variant="smallStrong">
         {t('cheers.received', { names: formatNames([...nameBySender.values()]) })}
       </AppText>
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         {t('cheers.detail', {
           count: sumBy(cheers, (cheer) => cheer.count),
           groups: formatNames([...nameByGroup.values()]),
@@ -67,7 +67,7 @@ export function CheersInbox(): ReactElement | null {
           <CheerSummary cheers={cheers} />
           <IconButton
             icon="close"
-            tone="inkSoft"
+            tone="textMuted"
             label={t('cheers.dismiss')}
             isPlain
             isDisabled={dismissal.isPending}

@@ -118,7 +118,7 @@ export const motivationStrings = {
     sent: 'You cheered {{name}} today',
     received: '{{names}} cheered you on',
     detail_one: 'In {{groups}} · {{timeAgo}}',
-    detail_other: '{{count}} cheers in {{groups}} · {{timeAgo}}',
+    detail_other: '{{count}} cheers in {{groups}}',
     dismiss: 'Dismiss cheers',
     showSenders: 'See who cheered',
   },
@@ -142,7 +142,7 @@ export const motivationStrings = {
       comeback: 'Welcome back',
     },
     goals: {
-      streak: 'Complete the daily challenge {{count}} days in a row',
+      streak: 'Reach the daily target {{count}} days in a row',
       distance: 'Walk {{distance}} in total',
       liveDays_one: 'Finish a live session',
       liveDays_other: 'Finish a live session on {{count}} different days',

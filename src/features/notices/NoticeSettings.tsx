@@ -54,7 +54,7 @@ export function NoticeSettings(): ReactElement {
           <NoticeSwitch key={kind} kind={kind} />
         ))}
       </MenuGroup>
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         {t('quietHours', { start: formatHour(QUIET_START_HOUR), end: formatHour(QUIET_END_HOUR) })}
       </AppText>
     </Section>

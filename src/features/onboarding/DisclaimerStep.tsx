@@ -21,7 +21,7 @@ export function DisclaimerStep(): ReactElement {
   const footer = (
     <>
       <ErrorCallout error={consent.error} />
-      <AppText variant="note" tone="inkSoft" isCentered>
+      <AppText variant="note" tone="textMuted" isCentered>
         {t('disclaimer.consent')}
       </AppText>
       <Button

@@ -49,7 +49,7 @@ export function HealthPermissionStep(): ReactElement {
     >
       <Row aria-hidden justify="center" gap={space.x4} style={{ paddingVertical: space.x5 }}>
         <IconTile name="heart" tone="danger" size={TILE_SIZE} />
-        <Icon name="arrow-forward" tone="inkFaint" size={24} />
+        <Icon name="arrow-forward" tone="textFaint" size={24} />
         <BrandMark size={TILE_SIZE} />
       </Row>
       <MenuGroup>

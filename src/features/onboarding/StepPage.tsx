@@ -9,7 +9,7 @@ import { PageBody } from '@/components/Page';
 import { goBack, PageFrame } from '@/components/PageFrame';
 import { Section } from '@/components/Section';
 import { useClient } from '@/lib/appContext';
-import { corner, GUTTER, space, usePalette } from '@/theme';
+import { radii, GUTTER, space, usePalette } from '@/theme';
 
 type StepName = 'email' | 'code' | 'ageGate' | 'disclaimer' | 'name' | 'health';
 
@@ -38,7 +38,7 @@ function StepDots({ steps, step }: { steps: StepName[]; step: StepName }): React
           style={[
             styles.dot,
             index === currentIndex && styles.currentDot,
-            { backgroundColor: index <= currentIndex ? palette.accent : palette.edge },
+            { backgroundColor: index <= currentIndex ? palette.accent : palette.border },
           ]}
         />
       ))}
@@ -85,7 +85,7 @@ export function StepPage({
             <AppText variant="title" role="heading">
               {title}
             </AppText>
-            {intro !== undefined && <AppText tone="inkSoft">{intro}</AppText>}
+            {intro !== undefined && <AppText tone="textMuted">{intro}</AppText>}
           </Column>
         </Section>
         <Section index={1}>{children}</Section>
@@ -96,7 +96,7 @@ export function StepPage({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingVertical: space.x3 },
-  dot: { width: 8, height: 8, borderRadius: corner.capsule },
+  dot: { width: 8, height: 8, borderRadius: radii.capsule },
   currentDot: { width: 26 },
   signOut: { marginRight: -space.x4 },
 });

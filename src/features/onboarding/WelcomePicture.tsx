@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { corner, fixedColors, palettes } from '@/theme';
+import { radii, fixedColors, palettes } from '@/theme';
 
 const [SKY_TOP_COLOR, SKY_BOTTOM_COLOR] = palettes.dark.accentGradient;
 const [HILL_COLOR] = palettes.light.accentGradient;
@@ -79,5 +79,5 @@ export function WelcomePicture(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 190, borderRadius: corner.hero, overflow: 'hidden' },
+  frame: { flexGrow: 1, minHeight: 190, borderRadius: radii.hero, overflow: 'hidden' },
 });

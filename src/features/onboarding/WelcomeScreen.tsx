@@ -30,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
   const footer = (
     <>
       <Button label={t('welcome.signIn')} onPress={() => router.navigate('/welcome/email')} />
-      <AppText variant="note" tone="inkSoft" isCentered style={{ marginTop: space.x1 }}>
+      <AppText variant="note" tone="textMuted" isCentered style={{ marginTop: space.x1 }}>
         {t('welcome.footnote')}
       </AppText>
     </>
@@ -57,7 +57,7 @@ export function WelcomeScreen(): ReactElement {
               message={t('welcome.invited')}
             />
           ) : (
-            <AppText tone="inkSoft">{t('welcome.pitch')}</AppText>
+            <AppText tone="textMuted">{t('welcome.pitch')}</AppText>
           )}
         </Column>
       </PageBody>

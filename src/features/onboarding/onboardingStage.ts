@@ -3,7 +3,7 @@ import type { User } from '@wayfellow/core/contracts/accounts';
 export type OnboardingStage =
   'suspended' | 'underAge' | 'ageGate' | 'disclaimer' | 'name' | 'health';
 
-/** What stands between a signed-in user and Home, or null if nothing does. */
+/** The next onboarding stage of a signed-in user, or null once all are complete. */
 export function getOnboardingStage(
   user: User,
   isHealthPromptPending: boolean,

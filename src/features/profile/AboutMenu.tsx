@@ -15,7 +15,7 @@ export function AboutMenu(): ReactElement {
       <MenuGroup>
         <MenuLink
           icon="medkit"
-          tone="inkSoft"
+          tone="textMuted"
           label={t('about.disclaimer')}
           onPress={() => setIsDisclaimerOpen(true)}
         />

@@ -17,7 +17,7 @@ export function AccountMenu({
       <MenuGroup>
         <MenuLink
           icon="log-out"
-          tone="inkSoft"
+          tone="textMuted"
           label={t('signOut.action')}
           onPress={() => setOpenSheet('signOut')}
         />

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Tag } from '@/components/Tag';
 import { useUser } from '@/lib/appContext';
 import { formatDate, toLocalDate } from '@/lib/format';
-import { corner, usePalette } from '@/theme';
+import { radii, usePalette } from '@/theme';
 import { NameSheet } from './NameSheet';
 
 export function IdentityCard(): ReactElement {
@@ -23,7 +23,7 @@ export function IdentityCard(): ReactElement {
     <HeroCard>
       <Row justify="space-between" align="flex-start">
         <View
-          style={{ borderRadius: corner.capsule, borderWidth: 3, borderColor: palette.onAccent }}
+          style={{ borderRadius: radii.capsule, borderWidth: 3, borderColor: palette.onAccent }}
         >
           <Avatar id={user.id} name={user.displayName} size={56} />
         </View>

@@ -14,7 +14,7 @@ export function WebPageLink({ page }: { page: keyof typeof PAGE_ICONS }): ReactE
   return (
     <MenuLink
       icon={PAGE_ICONS[page]}
-      tone="inkSoft"
+      tone="textMuted"
       label={t(`about.${page}`)}
       onPress={() => openURL(`${apiUrl}/${page}`).catch(showErrorToast)}
     />

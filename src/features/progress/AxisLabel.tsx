@@ -8,7 +8,7 @@ interface AxisLabelProps {
 }
 
 /** Chart text. It has a fixed cell to fit, so it scales little with the system's text size. */
-export function AxisLabel({ tone = 'inkFaint', children }: AxisLabelProps): ReactElement {
+export function AxisLabel({ tone = 'textFaint', children }: AxisLabelProps): ReactElement {
   return (
     <AppText variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
       {children}

@@ -27,7 +27,14 @@ function TargetLine(): ReactElement {
   const palette = usePalette();
   return (
     <Svg width="100%" height={2}>
-      <Line x2="100%" y1={1} y2={1} stroke={palette.ink} strokeWidth={1.5} strokeDasharray="4 4" />
+      <Line
+        x2="100%"
+        y1={1}
+        y2={1}
+        stroke={palette.textPrimary}
+        strokeWidth={1.5}
+        strokeDasharray="4 4"
+      />
     </Svg>
   );
 }
@@ -45,7 +52,7 @@ function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined
     <Column fills align="center">
       <AxisLabel>{formatDate(date, 'weekday')}</AxisLabel>
       {amount > 0 && (
-        <AxisLabel tone="ink">{isSteps ? t('bars.thousands', { value }) : value}</AxisLabel>
+        <AxisLabel tone="textPrimary">{isSteps ? t('bars.thousands', { value }) : value}</AxisLabel>
       )}
     </Column>
   );
@@ -90,7 +97,7 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
             <TargetLine />
           </View>
           {fractions.every((fraction) => fraction === 0) && (
-            <AppText variant="note" tone="inkSoft" isCentered style={styles.emptyNote}>
+            <AppText variant="note" tone="textMuted" isCentered style={styles.emptyNote}>
               {t('bars.empty')}
             </AppText>
           )}
@@ -113,7 +120,7 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
           <View aria-hidden style={styles.legendLine}>
             <TargetLine />
           </View>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {t('bars.target', {
               amount: formatMetricValue(currentDay.target, currentDay.metric, units),
             })}

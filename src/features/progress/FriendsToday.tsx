@@ -41,7 +41,7 @@ function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
           <AppText variant="noteStrong">
             {formatMetricValue(value, challenge.metric, viewer.units)}
           </AppText>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {lastSyncedAt
               ? t('friends.synced', { timeAgo: formatTimeAgo(lastSyncedAt, now) })
               : t('friends.neverSynced')}

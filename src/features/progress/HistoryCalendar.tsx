@@ -27,10 +27,10 @@ export function HistoryCalendar({ progress }: { progress: Progress }): ReactElem
 
   function getCellStyle(date: IsoDate): ViewStyle {
     const day = daysByDate.get(date);
-    if (!day) return { borderWidth: 1, borderColor: palette.edge };
+    if (!day) return { borderWidth: 1, borderColor: palette.border };
     const backgroundColor = levelColors[getDayLevel(day)];
     if (date !== progress.today) return { backgroundColor };
-    return { backgroundColor, borderWidth: 2, borderColor: palette.ink };
+    return { backgroundColor, borderWidth: 2, borderColor: palette.textPrimary };
   }
 
   return (
@@ -62,7 +62,7 @@ export function HistoryCalendar({ progress }: { progress: Progress }): ReactElem
         {DAY_LEVELS.map((level) => (
           <Row key={level} gap={space.x1}>
             <View style={[styles.swatch, { backgroundColor: levelColors[level] }]} />
-            <AppText variant="note" tone="inkSoft">
+            <AppText variant="note" tone="textMuted">
               {t(`calendar.levels.${level}`)}
             </AppText>
           </Row>

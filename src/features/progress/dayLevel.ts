@@ -14,5 +14,5 @@ export function getDayLevel(day: ProgressDay | undefined): DayLevel {
 
 export function getLevelColors(palette: Palette): Record<DayLevel, string> {
   const [accentColor] = palette.accentGradient;
-  return { completed: accentColor, partial: accentColor + PARTIAL_ALPHA_HEX, rest: palette.edge };
+  return { completed: accentColor, partial: accentColor + PARTIAL_ALPHA_HEX, rest: palette.border };
 }

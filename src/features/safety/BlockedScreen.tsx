@@ -32,13 +32,13 @@ function BlockedRow({ block }: { block: Block }): ReactElement {
         <AppText variant="smallStrong" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="note" tone="inkSoft">
+        <AppText variant="note" tone="textMuted">
           {t('blocked.since', { date: formatDate(toLocalDate(block.createdAt), 'short') })}
         </AppText>
       </Column>
       <Button
         label={t('blocked.unblock')}
-        spokenLabel={t('blocked.unblockSpoken', { name })}
+        accessibilityLabel={t('blocked.unblockLabel', { name })}
         variant="tinted"
         isCompact
         isBusy={unblock.isPending}
@@ -63,7 +63,7 @@ export function BlockedScreen(): ReactElement {
             />
           ) : (
             <Section>
-              <AppText variant="small" tone="inkSoft">
+              <AppText variant="small" tone="textMuted">
                 {t('blocked.intro')}
               </AppText>
               <MenuGroup>

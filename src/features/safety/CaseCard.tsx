@@ -10,7 +10,7 @@ import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { formatTimeAgo } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 import { CaseActions, type CaseProps } from './CaseActions';
 
 /** What was reported and why, with the owner's choices. */
@@ -19,7 +19,7 @@ export function CaseCard(props: CaseProps): ReactElement {
   const palette = usePalette();
   const now = useNow();
   const { target, message, reports, isEscalated, createdAt } = props.reportCase;
-  const wellStyle = { backgroundColor: palette.well };
+  const wellStyle = { backgroundColor: palette.fill };
 
   return (
     <Panel>
@@ -27,11 +27,11 @@ export function CaseCard(props: CaseProps): ReactElement {
         {target ? (
           <Avatar id={target.userId} name={target.displayName} />
         ) : (
-          <IconTile name="person" tone="inkSoft" />
+          <IconTile name="person" tone="textMuted" />
         )}
         <Column fills>
           <AppText variant="bodyStrong">{target?.displayName ?? t('common:deletedMember')}</AppText>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {t(message ? 'review.messageReported' : 'review.memberReported', {
               timeAgo: formatTimeAgo(createdAt, now),
             })}
@@ -41,8 +41,8 @@ export function CaseCard(props: CaseProps): ReactElement {
       {(isEscalated || message?.hidden || message?.erased) && (
         <Row gap={space.x2} wraps>
           {message?.hidden && <Tag label={t('review.hiddenTag')} icon="eye-off" tone="danger" />}
-          {message?.erased && <Tag label={t('review.erasedTag')} icon="trash" tone="inkSoft" />}
-          {isEscalated && <Tag label={t('review.escalatedTag')} icon="shield" tone="inkSoft" />}
+          {message?.erased && <Tag label={t('review.erasedTag')} icon="trash" tone="textMuted" />}
+          {isEscalated && <Tag label={t('review.escalatedTag')} icon="shield" tone="textMuted" />}
         </Row>
       )}
       {message?.body ? (
@@ -63,8 +63,8 @@ export function CaseCard(props: CaseProps): ReactElement {
         const reasonLabel = t(`reasons.${reason}.label`);
         return (
           <Row key={index} gap={space.x2} align="flex-start">
-            <Icon name="flag-outline" tone="inkSoft" size={18} />
-            <AppText variant="small" tone="inkSoft" style={styles.report}>
+            <Icon name="flag-outline" tone="textMuted" size={18} />
+            <AppText variant="small" tone="textMuted" style={styles.report}>
               {note ? t('review.reasonWithNote', { reason: reasonLabel, note }) : reasonLabel}
             </AppText>
           </Row>
@@ -76,7 +76,7 @@ export function CaseCard(props: CaseProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  quote: { borderRadius: corner.field, padding: space.x3 },
-  photo: { height: 200, borderRadius: corner.field },
+  quote: { borderRadius: radii.field, padding: space.x3 },
+  photo: { height: 200, borderRadius: radii.field },
   report: { flex: 1 },
 });

@@ -28,7 +28,7 @@ function ReviewInbox({ group }: { group: Group }): ReactElement {
               />
             ) : (
               <Section title={t('review.openTitle')}>
-                <AppText variant="small" tone="inkSoft">
+                <AppText variant="small" tone="textMuted">
                   {t('review.intro')}
                 </AppText>
                 {openCases.map((reportCase) => (

@@ -28,7 +28,7 @@ export const safetyStrings = {
       "You don't see what these members post, and they can't join a group that you own. They aren't told.",
     since: 'Since {{date}}',
     unblock: 'Unblock',
-    unblockSpoken: 'Unblock {{name}}',
+    unblockLabel: 'Unblock {{name}}',
     unblocked: '{{name}} is unblocked',
     emptyTitle: "You haven't blocked anyone",
     emptyMessage: 'If you ever need to, open the menu on their message or their row in Members.',

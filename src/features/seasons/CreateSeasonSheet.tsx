@@ -42,7 +42,7 @@ function LengthPicker({
   return (
     <Row gap={space.x2}>
       <Column fills>
-        <AppText variant="noteStrong" tone="inkSoft">
+        <AppText variant="noteStrong" tone="textMuted">
           {t('create.length')}
         </AppText>
         <AppText variant="figureSmall" aria-live="polite">
@@ -92,7 +92,7 @@ export function CreateSeasonSheet({
       <SeasonTypePicker value={type} onChange={setType} />
       <StartDatePicker dates={freeDates} today={today} value={startDate} onChange={setPickedDate} />
       <LengthPicker weeks={weeks} onChange={setWeeks} />
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         {t('create.summary', {
           start: formatDate(startDate, 'long'),
           end: formatDate(getWeekEndDate(startDate, weeks), 'long'),

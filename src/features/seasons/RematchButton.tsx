@@ -30,12 +30,12 @@ export function RematchButton({ season, today }: RematchButtonProps): ReactEleme
       <ErrorCallout error={creation.error} />
       <Button
         label={t('rematch.action')}
-        spokenLabel={t('rematch.spoken', { type: t(`types.${type}`) })}
+        accessibilityLabel={t('rematch.label', { type: t(`types.${type}`) })}
         icon="refresh"
         isBusy={creation.isPending}
         onPress={() => creation.mutate({ type, weeks, startDate: addDays(today, 1) })}
       />
-      <AppText variant="note" tone="inkSoft" isCentered>
+      <AppText variant="note" tone="textMuted" isCentered>
         {t('rematch.hint', { weeks: t('weeks', { count: weeks }) })}
       </AppText>
     </Column>

@@ -62,7 +62,7 @@ export function SeasonOverview({ seasons }: { seasons: readonly Season[] }): Rea
           accessory={
             <Button
               label={t('standings.seeAll')}
-              spokenLabel={t('standings.seeAllSpoken', { type: t(`types.${season.type}`) })}
+              accessibilityLabel={t('standings.seeAllLabel', { type: t(`types.${season.type}`) })}
               variant="plain"
               isCompact
               onPress={() => openStandings(season)}

@@ -44,7 +44,7 @@ export function SeasonPanel({ season, today, showsDates }: SeasonPanelProps): Re
         <Column gap={space.x2}>
           <Row justify="space-between" wraps>
             <AppText variant="smallStrong">{formatSeasonPhase(season, today)}</AppText>
-            <AppText variant="note" tone="inkSoft">
+            <AppText variant="note" tone="textMuted">
               {formatSeasonDates(season, today)}
             </AppText>
           </Row>

@@ -30,12 +30,12 @@ export function SeasonResult({
       {scoringRows.length > 0 ? (
         <Podium rows={scoringRows} />
       ) : (
-        <AppText variant="small" tone="inkSoft" isCentered>
+        <AppText variant="small" tone="textMuted" isCentered>
           {t('standings.noPoints')}
         </AppText>
       )}
       {!season.isFinal && (
-        <AppText variant="note" tone="inkSoft" isCentered>
+        <AppText variant="note" tone="textMuted" isCentered>
           {t('provisionalNote', {
             date: formatDate(toLocalDate(finalizationTime), 'medium'),
             time: formatTime(finalizationTime),

@@ -31,7 +31,7 @@ export function StandingList({ type, rows }: StandingListProps): ReactElement {
       {type === 'weight_journey' && (
         <Row gap={space.x2}>
           <Icon name="lock-closed" tone="private" size={14} />
-          <AppText variant="note" tone="inkSoft" style={{ flexShrink: 1 }}>
+          <AppText variant="note" tone="textMuted" style={{ flexShrink: 1 }}>
             {t('standings.pointsOnly')}
           </AppText>
         </Row>

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { Tappable } from '@/components/Tappable';
 import { formatDate } from '@/lib/format';
-import { corner, GUTTER, space, usePalette } from '@/theme';
+import { radii, GUTTER, space, usePalette } from '@/theme';
 
 interface StartDatePickerProps {
   dates: readonly IsoDate[];
@@ -26,7 +26,7 @@ export function StartDatePicker({
   const palette = usePalette();
   return (
     <Column gap={6}>
-      <AppText variant="noteStrong" tone="inkSoft">
+      <AppText variant="noteStrong" tone="textMuted">
         {t('create.startDate')}
       </AppText>
       <ScrollView
@@ -46,12 +46,12 @@ export function StartDatePicker({
               aria-checked={isSelected}
               aria-label={formatDate(date, 'long')}
               onPress={() => onChange(date)}
-              style={[styles.day, { backgroundColor: isSelected ? palette.accent : palette.well }]}
+              style={[styles.day, { backgroundColor: isSelected ? palette.accent : palette.fill }]}
             >
-              <AppText variant="note" tone={isSelected ? 'onAccent' : 'inkSoft'}>
+              <AppText variant="note" tone={isSelected ? 'onAccent' : 'textMuted'}>
                 {date === today ? t('create.today') : formatDate(date, 'weekday')}
               </AppText>
-              <AppText variant="smallStrong" tone={isSelected ? 'onAccent' : 'ink'}>
+              <AppText variant="smallStrong" tone={isSelected ? 'onAccent' : 'textPrimary'}>
                 {formatDate(date, 'short')}
               </AppText>
             </Tappable>
@@ -65,5 +65,5 @@ export function StartDatePicker({
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -GUTTER },
   stripContent: { paddingHorizontal: GUTTER, gap: space.x2 },
-  day: { minWidth: 72, alignItems: 'center', borderRadius: corner.field, padding: 10 },
+  day: { minWidth: 72, alignItems: 'center', borderRadius: radii.field, padding: 10 },
 });

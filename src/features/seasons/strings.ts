@@ -37,7 +37,7 @@ export const seasonsStrings = {
   standings: {
     title: 'Standings',
     seeAll: 'See all',
-    seeAllSpoken: 'See all: {{type}}',
+    seeAllLabel: 'See all: {{type}}',
     lineUp: 'Taking part',
     nobody: 'Nobody is in the standings.',
     noPoints: 'The standings have no points.',
@@ -59,7 +59,7 @@ export const seasonsStrings = {
     submit: 'Create season',
     done: '{{type}} starts on {{date}}',
   },
-  rematch: { action: 'Rematch', spoken: 'Rematch: {{type}}', hint: '{{weeks}}, starting tomorrow' },
+  rematch: { action: 'Rematch', label: 'Rematch: {{type}}', hint: '{{weeks}}, starting tomorrow' },
   cancel: {
     action: 'Cancel season',
     title: 'Cancel this season?',

@@ -10,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { BannerSlot } from '@/features/ads/BannerSlot';
 import { LiveSessionBar } from '@/features/liveSession/LiveSessionBar';
-import { corner, getFade, getTint, space, usePalette } from '@/theme';
+import { radii, getFade, getTint, space, usePalette } from '@/theme';
 
 export const HOME_TABS = [
   { name: 'index', icon: 'people', hasBanner: true },
@@ -46,7 +46,7 @@ export function TabOverlay({
       <FrostedPanel role="tablist" style={styles.tabBar}>
         {HOME_TABS.map((tab) => {
           const isSelected = tab === selectedTab;
-          const tone = isSelected ? 'accent' : 'inkSoft';
+          const tone = isSelected ? 'accent' : 'textMuted';
           return (
             <Tappable
               key={tab.name}
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     right: -space.x4,
     pointerEvents: 'none',
   },
-  tabBar: { height: 62, flexDirection: 'row', borderRadius: corner.capsule, padding: space.x1 },
-  tab: { flex: 1, alignItems: 'center', borderRadius: corner.capsule },
+  tabBar: { height: 62, flexDirection: 'row', borderRadius: radii.capsule, padding: space.x1 },
+  tab: { flex: 1, alignItems: 'center', borderRadius: radii.capsule },
   label: { fontSize: 11, letterSpacing: -0.1 },
 });

@@ -70,7 +70,7 @@ export function GoalFields({
           message={t('goal.ambitious', { limit: formatWeeklyLimit(units) })}
         />
       )}
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         {t('goal.lockNote')}
       </AppText>
     </>

@@ -13,7 +13,7 @@ import { Section } from '@/components/Section';
 import { StandingRow } from '@/components/StandingRow';
 import { formatSeasonDates } from '@/features/seasons/seasonLabels';
 import { useUser } from '@/lib/appContext';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 import { FailedWeighIns } from './FailedWeighIns';
 import { GoalFields, useGoalForm } from './GoalFields';
 import { MedicalDisclaimer } from './MedicalDisclaimer';
@@ -50,11 +50,11 @@ export function JoinJourney({ journey }: { journey: Journey }): ReactElement {
       <Section title={t('join.friendsTitle')}>
         <Panel>
           {isRanked && (
-            <Column style={{ backgroundColor: palette.well, borderRadius: corner.field }}>
+            <Column style={{ backgroundColor: palette.fill, borderRadius: radii.field }}>
               <StandingRow row={{ rank: 1, userId, displayName, points: 0 }} isViewer={false} />
             </Column>
           )}
-          <AppText variant="small" tone="inkSoft">
+          <AppText variant="small" tone="textMuted">
             {t(isRanked ? 'join.ranked' : 'join.unranked')}
           </AppText>
           <UnrankedSwitch isRanked={isRanked} onChange={setIsRanked} />
@@ -74,7 +74,7 @@ export function JoinJourney({ journey }: { journey: Journey }): ReactElement {
         />
       </PrivateSection>
       <Section title={t('join.pointsTitle')} index={2}>
-        <AppText variant="small" tone="inkSoft">
+        <AppText variant="small" tone="textMuted">
           {t('rules', { limit: formatWeeklyLimit(units) })}
         </AppText>
       </Section>

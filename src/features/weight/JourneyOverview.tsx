@@ -48,8 +48,8 @@ export function JourneyOverview({ journey, goal }: { journey: Journey; goal: Goa
   const facts = toJourneyFacts(journey, goal);
   const score = scoreJourney(facts, today);
   const entries = listWeighInEntries(journey.weighIns, writes);
-  const keptEntries = entries.filter((entry) => entry.state !== 'deleting');
-  const latestEntry = keptEntries.at(-1);
+  const visibleEntries = entries.filter((entry) => entry.state !== 'deleting');
+  const latestEntry = visibleEntries.at(-1);
   const lastEndedWeek = score.weeks.filter((week) => week.outcome !== 'open').at(-1);
   const hasEntryToday = latestEntry?.date === today;
 
@@ -80,7 +80,7 @@ export function JourneyOverview({ journey, goal }: { journey: Journey; goal: Goa
       )}
       <PrivateSection title={t('chart.title')} index={0}>
         {latestEntry ? (
-          <TrendChart journey={journey} goal={facts} entries={keptEntries} weeks={score.weeks} />
+          <TrendChart journey={journey} goal={facts} entries={visibleEntries} weeks={score.weeks} />
         ) : (
           <Callout
             icon="analytics"
@@ -103,7 +103,7 @@ export function JourneyOverview({ journey, goal }: { journey: Journey; goal: Goa
         <WeighInSheet
           journey={journey}
           date={editedDate}
-          entry={keptEntries.find((entry) => entry.date === editedDate)}
+          entry={visibleEntries.find((entry) => entry.date === editedDate)}
           isFinal={isFinal}
           onClose={() => setEditedDate(null)}
         />

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 export function MedicalDisclaimer(): ReactElement {
   const { t } = useTranslation('weight');
   return (
-    <AppText variant="note" tone="inkSoft" isCentered>
+    <AppText variant="note" tone="textMuted" isCentered>
       {t('disclaimer')}
     </AppText>
   );

@@ -27,10 +27,10 @@ function PointsLine({ label, points }: { label: string; points: number }): React
   const { t } = useTranslation('weight');
   return (
     <Row accessible role="group" aria-label={`${label}: ${formatPoints(points)}`} gap={space.x3}>
-      <AppText variant="small" tone="inkSoft" style={styles.label}>
+      <AppText variant="small" tone="textMuted" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="smallStrong" tone={points > 0 ? 'private' : 'inkFaint'}>
+      <AppText variant="smallStrong" tone={points > 0 ? 'private' : 'textFaint'}>
         {points > 0 ? t('points.earned', { points: formatCount(points) }) : formatCount(points)}
       </AppText>
     </Row>
@@ -47,7 +47,7 @@ function WeekLines({ week }: { week: WeekScore }): ReactElement {
       <Row justify="space-between" wraps>
         <AppText variant="smallStrong">{t('points.week', { week: week.weekNumber })}</AppText>
         {week.averageGrams !== null && (
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {t('points.average', { weight: formatGrams(week.averageGrams, units, 1) })}
           </AppText>
         )}
@@ -80,7 +80,7 @@ export function PointsBreakdown({
         <AppText variant="title" tone="private">
           {formatPoints(score.total)}
         </AppText>
-        <AppText variant="note" tone="inkSoft">
+        <AppText variant="note" tone="textMuted">
           {t('rules', { limit: formatWeeklyLimit(units) })}
         </AppText>
       </Column>

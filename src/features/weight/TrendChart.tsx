@@ -34,7 +34,7 @@ const DOMAIN_MARGIN = 0.3;
 const LEGEND_ITEMS = [
   { name: 'weighIns', icon: 'ellipse', tone: 'private' },
   { name: 'average', icon: 'remove', tone: 'distance' },
-  { name: 'goal', icon: 'ellipsis-horizontal', tone: 'inkSoft' },
+  { name: 'goal', icon: 'ellipsis-horizontal', tone: 'textMuted' },
 ] as const;
 
 function listSeries(
@@ -82,7 +82,7 @@ export function TrendChart({
   const { startDate } = journey;
   const goalValue = fromGrams(goal.goalGrams, units);
   const values = [goalValue, ...entries.map((entry) => fromGrams(entry.grams, units))];
-  const spokenSummary = t('chart.summary', {
+  const accessibilityLabel = t('chart.summary', {
     count: entries.length,
     first: formatGrams(firstEntry.grams, units),
     firstDate: formatDate(firstEntry.date, 'long'),
@@ -99,7 +99,7 @@ export function TrendChart({
       >
         {width > 0 && (
           <LineChart
-            accessibilityLabel={spokenSummary}
+            accessibilityLabel={accessibilityLabel}
             width={width}
             height={CHART_HEIGHT}
             data={listTrendPoints({ startDate, firstEntry, lastEntry, entries, weeks }, units)}
@@ -115,17 +115,17 @@ export function TrendChart({
               Math.ceil(Math.max(...values) + DOMAIN_MARGIN),
             ]}
             referenceLines={[
-              { y: goalValue, color: palette.inkSoft, strokeDasharray: [5, 5], strokeWidth: 1.5 },
+              { y: goalValue, color: palette.textMuted, strokeDasharray: [5, 5], strokeWidth: 1.5 },
             ]}
             formatXLabel={(date) => formatDate(String(date), 'short')}
             formatYLabel={(value) => formatDecimal(value, Number.isInteger(value) ? 0 : 1)}
             theme={{
               background: 'transparent',
               plotBackground: 'transparent',
-              grid: palette.edge,
-              axis: palette.edge,
-              text: palette.ink,
-              mutedText: palette.inkSoft,
+              grid: palette.border,
+              axis: palette.border,
+              text: palette.textPrimary,
+              mutedText: palette.textMuted,
               typography: { fontFamily: fontFamilies.regular, axisLabelSize: 12 },
             }}
           />
@@ -135,7 +135,7 @@ export function TrendChart({
         {LEGEND_ITEMS.map(({ name, icon, tone }) => (
           <Row key={name} gap={space.x1}>
             <Icon name={icon} tone={tone} size={name === 'weighIns' ? 9 : 16} />
-            <AppText variant="tiny" tone="inkSoft">
+            <AppText variant="tiny" tone="textMuted">
               {t(`chart.${name}`)}
             </AppText>
           </Row>

@@ -47,12 +47,12 @@ export function WeighInList({ entries, today, onEdit }: WeighInListProps): React
                 <Tag
                   label={t(`weighIns.states.${state}`)}
                   icon={state === 'unscored' ? undefined : 'time-outline'}
-                  tone="inkSoft"
+                  tone="textMuted"
                 />
               )}
             </Row>
             <AppText variant="bodyStrong">{formatGrams(grams, units)}</AppText>
-            <Icon name="chevron-forward" tone="inkFaint" size={18} />
+            <Icon name="chevron-forward" tone="textFaint" size={18} />
           </Row>
         </Tappable>
       ))}

@@ -45,7 +45,7 @@ export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactEleme
           <MenuRow
             key={kind}
             icon={EXCLUSION_ICONS[kind]}
-            tone="inkSoft"
+            tone="textMuted"
             label={t(`receipt.leftOut.${kind}`, {
               amount: formatMetricValue(amount, metric, units),
             })}

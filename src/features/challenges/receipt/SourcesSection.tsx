@@ -45,7 +45,7 @@ function TotalsLine({ label, totals, ...textProps }: TotalsLineProps): ReactElem
 function SourceRow({ source }: { source: ReceiptSource }): ReactElement {
   const { t } = useTranslation('challenges');
   const countedTotals = { steps: source.countedSteps, distanceM: source.countedDistanceM };
-  const tone = countedTotals.steps > 0 || countedTotals.distanceM > 0 ? 'done' : 'inkFaint';
+  const tone = countedTotals.steps > 0 || countedTotals.distanceM > 0 ? 'done' : 'textFaint';
   return (
     <Column accessible role="group" gap={space.x1} style={{ paddingVertical: space.x3 }}>
       <Row gap={space.x3} style={{ marginBottom: space.x1 }}>
@@ -54,7 +54,7 @@ function SourceRow({ source }: { source: ReceiptSource }): ReactElement {
           <AppText variant="smallStrong">{getSourceName(source)}</AppText>
         </Column>
       </Row>
-      <TotalsLine label={t('receipt.reported')} totals={source} variant="note" tone="inkSoft" />
+      <TotalsLine label={t('receipt.reported')} totals={source} variant="note" tone="textMuted" />
       <TotalsLine
         label={t('receipt.counted')}
         totals={countedTotals}
@@ -73,7 +73,7 @@ export function SourcesSection({ receipt }: { receipt: Receipt }): ReactElement 
       {receipt.sources.length === 0 ? (
         <Callout
           icon="footsteps"
-          tone="inkSoft"
+          tone="textMuted"
           message={t(isDayOpen ? 'receipt.noSourcesToday' : 'receipt.noSources')}
         />
       ) : (
@@ -86,7 +86,7 @@ export function SourcesSection({ receipt }: { receipt: Receipt }): ReactElement 
               label={t('points.total')}
               totals={receipt}
               variant="smallStrong"
-              tone="ink"
+              tone="textPrimary"
             />
           </Column>
         </MenuGroup>

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/lib/appContext';
 import { showErrorToast } from '@/store/toastStore';
-import { corner, fontFamilies, GUTTER, space, usePalette } from '@/theme';
+import { radii, fontFamilies, GUTTER, space, usePalette } from '@/theme';
 import { getDraft, setDraft, useDraftStore } from '../draftStore';
 import { PostSheet } from './PostSheet';
 
@@ -27,7 +27,7 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
   const [isWritingPost, setIsWritingPost] = useState(false);
   const length = countCodePoints(draft.trim());
   const excessLength = length - MAX_MESSAGE_LENGTH;
-  const borderColor = isFocused ? palette.accent : palette.edge;
+  const borderColor = isFocused ? palette.accent : palette.border;
 
   const submission = useMutation({
     async mutationFn(text: string) {
@@ -59,15 +59,15 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
             onChangeText={(text) => setDraft(groupId, 'chat', text)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            placeholderTextColor={palette.inkFaint}
+            placeholderTextColor={palette.textFaint}
             selectionColor={palette.accent}
             keyboardAppearance={palette.isDark ? 'dark' : 'light'}
             maxFontSizeMultiplier={1.6}
-            style={[styles.input, { color: palette.ink }]}
+            style={[styles.input, { color: palette.textPrimary }]}
           />
           <IconButton
             icon="image-outline"
-            tone="inkSoft"
+            tone="textMuted"
             label={t('post.title')}
             isPlain
             onPress={() => setIsWritingPost(true)}
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   sendButton: {
     width: CONTROL_HEIGHT,
     height: CONTROL_HEIGHT,
-    borderRadius: corner.capsule,
+    borderRadius: radii.capsule,
     alignItems: 'center',
     justifyContent: 'center',
   },

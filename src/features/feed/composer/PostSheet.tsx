@@ -13,7 +13,7 @@ import { FormField } from '@/components/FormField';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { useAccount, useServices } from '@/lib/appContext';
-import { corner, space } from '@/theme';
+import { radii, space } from '@/theme';
 import { getDraft, setDraft } from '../draftStore';
 import { LocalPhoto } from '../outbox/LocalPhoto';
 
@@ -99,6 +99,6 @@ export function PostSheet({
 }
 
 const styles = StyleSheet.create({
-  preview: { borderRadius: corner.field, overflow: 'hidden' },
+  preview: { borderRadius: radii.field, overflow: 'hidden' },
   removeButton: { position: 'absolute', top: space.x2, right: space.x2 },
 });

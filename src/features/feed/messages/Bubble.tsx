@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon, type IconName } from '@/components/Icon';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 
 const TIGHT_CORNER_RADIUS = 6;
 const MIN_PHOTO_ASPECT_RATIO = 4 / 5;
@@ -32,7 +32,7 @@ export function Bubble({
   if (variant === 'own') {
     return <GradientFill style={[styles.bubble, styles.own]}>{children}</GradientFill>;
   }
-  const colors = { backgroundColor: palette.panel, borderColor: palette.edge };
+  const colors = { backgroundColor: palette.panel, borderColor: palette.border };
   return <View style={[styles.bubble, styles.panel, styles[variant], colors]}>{children}</View>;
 }
 
@@ -46,10 +46,10 @@ interface BubbleTextProps {
 
 /** The status follows a short body on its line, and goes under a long one. */
 export function BubbleText({ variant, body, status, statusIcon }: BubbleTextProps): ReactElement {
-  const statusTone = variant === 'own' ? 'onAccent' : 'inkFaint';
+  const statusTone = variant === 'own' ? 'onAccent' : 'textFaint';
   return (
     <Row wraps align="flex-end" style={styles.text}>
-      <AppText tone={variant === 'own' ? 'onAccent' : 'ink'} style={styles.body}>
+      <AppText tone={variant === 'own' ? 'onAccent' : 'textPrimary'} style={styles.body}>
         {body}
       </AppText>
       <Row gap={space.x1} style={styles.status}>
@@ -63,7 +63,7 @@ export function BubbleText({ variant, body, status, statusIcon }: BubbleTextProp
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '100%', borderRadius: corner.bubble, overflow: 'hidden' },
+  bubble: { maxWidth: '100%', borderRadius: radii.bubble, overflow: 'hidden' },
   panel: { borderWidth: StyleSheet.hairlineWidth },
   own: { borderBottomRightRadius: TIGHT_CORNER_RADIUS },
   other: { borderTopLeftRadius: TIGHT_CORNER_RADIUS },

@@ -18,11 +18,11 @@ export function Divider({
   const { t } = useTranslation('feed');
   const label = [dayLabel, isUnread && t('unreadDivider')].filter(Boolean).join(' · ');
   const palette = usePalette();
-  const lineStyle = [styles.line, { backgroundColor: isUnread ? palette.accent : palette.edge }];
+  const lineStyle = [styles.line, { backgroundColor: isUnread ? palette.accent : palette.border }];
   return (
     <Row gap={space.x3} style={styles.divider}>
       <View style={lineStyle} />
-      <AppText variant="tiny" tone={isUnread ? 'accent' : 'inkSoft'} role="heading">
+      <AppText variant="tiny" tone={isUnread ? 'accent' : 'textMuted'} role="heading">
         {label}
       </AppText>
       <View style={lineStyle} />

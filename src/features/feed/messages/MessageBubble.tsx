@@ -30,7 +30,7 @@ export function MessageBubble({ message, isOwn, onOpenOverlay }: MessageBubblePr
 
   if (message.offensive && !isOwn && !isRevealed) {
     const notice = (
-      <AppText variant="small" tone="inkSoft">
+      <AppText variant="small" tone="textMuted">
         {t('message.folded')}{' '}
         <AppText variant="smallStrong" tone="accent">
           {t('message.show')}

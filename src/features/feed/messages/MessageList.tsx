@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { showErrorToast } from '@/store/toastStore';
-import { MIN_TOUCH_SIZE, space } from '@/theme';
+import { MIN_TOUCH_SIZE, space, usePalette } from '@/theme';
 import type { FeedRow } from '../feedRows';
 import { useFeedSync } from '../FeedSyncProvider';
 import { WriteRow } from '../outbox/WriteRow';
@@ -64,6 +64,7 @@ export function MessageList({
   const unreadMessages = useUnreadMessages(groupId);
   const [firstUnreadId] = useState(unreadMessages[0]?.id);
   const [isAtBottom, setIsAtBottom] = useState(true);
+  const palette = usePalette();
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const lastRow = rows.at(-1);
   const newestWriteId = lastRow?.type === 'write' ? lastRow.id : undefined;
@@ -130,7 +131,7 @@ export function MessageList({
           icon="arrow-down"
           isCompact
           onPress={() => listRef.current?.scrollToEnd({ animated: false })}
-          style={styles.jumpButton}
+          style={[styles.jumpButton, { borderColor: palette.page }]}
         />
       )}
     </Column>
@@ -141,5 +142,6 @@ const styles = StyleSheet.create({
   content: { paddingBottom: space.x2 },
   // The same height with and without its button, so that reaching the first message moves nothing.
   header: { minHeight: MIN_TOUCH_SIZE },
-  jumpButton: { position: 'absolute', bottom: space.x2, alignSelf: 'center' },
+  // The border separates it from the viewer's bubbles, which have the same gradient.
+  jumpButton: { position: 'absolute', bottom: space.x2, alignSelf: 'center', borderWidth: 3 },
 });

@@ -25,8 +25,8 @@ function HiddenNotice(): ReactElement {
   const { t } = useTranslation('feed');
   return (
     <Row gap={space.x2} justify="center" style={styles.runStart}>
-      <Icon name="eye-off-outline" tone="inkSoft" size={15} />
-      <AppText variant="note" tone="inkSoft" style={styles.notice}>
+      <Icon name="eye-off-outline" tone="textMuted" size={15} />
+      <AppText variant="note" tone="textMuted" style={styles.notice}>
         {t('message.hidden')}
       </AppText>
     </Row>
@@ -41,7 +41,7 @@ function VisibleMessage(props: MessageRowProps): ReactElement {
   const avatar = message.authorId ? (
     <Avatar id={message.authorId} name={authorName} size={AVATAR_SIZE} />
   ) : (
-    <IconTile name="person" tone="inkFaint" size={AVATAR_SIZE} />
+    <IconTile name="person" tone="textFaint" size={AVATAR_SIZE} />
   );
 
   return (
@@ -56,7 +56,7 @@ function VisibleMessage(props: MessageRowProps): ReactElement {
       {!isOwn && <View style={styles.avatar}>{startsRun && avatar}</View>}
       <Column fills align={isOwn ? 'flex-end' : 'flex-start'}>
         {!isOwn && startsRun && (
-          <AppText variant="noteStrong" tone="inkSoft" numberOfLines={1} style={styles.name}>
+          <AppText variant="noteStrong" tone="textMuted" numberOfLines={1} style={styles.name}>
             {authorName}
           </AppText>
         )}

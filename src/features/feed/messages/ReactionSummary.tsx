@@ -8,7 +8,7 @@ import { Row } from '@/components/Flex';
 import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/lib/appContext';
 import { formatCount } from '@/lib/format';
-import { corner, getTint, space, usePalette } from '@/theme';
+import { radii, getTint, space, usePalette } from '@/theme';
 
 interface ReactionSummaryProps {
   reactions: Reaction[];
@@ -21,7 +21,7 @@ export function ReactionSummary({ reactions, onPress }: ReactionSummaryProps): R
   const { userId } = useAccount();
   const palette = usePalette();
   const ownColors = { backgroundColor: getTint(palette.accent), borderColor: palette.accent };
-  const otherColors = { backgroundColor: palette.panel, borderColor: palette.edge };
+  const otherColors = { backgroundColor: palette.panel, borderColor: palette.border };
   const chips = [...groupBy(reactions, ({ emoji }) => emoji)].map(([emoji, matching]) => ({
     label: `${emoji} ${formatCount(matching.length)}`,
     isOwn: matching.some((reaction) => reaction.userId === userId),
@@ -47,5 +47,5 @@ export function ReactionSummary({ reactions, onPress }: ReactionSummaryProps): R
 
 const styles = StyleSheet.create({
   summary: { maxWidth: '100%', justifyContent: 'flex-start', paddingTop: space.x1 },
-  chip: { borderRadius: corner.capsule, borderWidth: 1, paddingHorizontal: 10, paddingVertical: 6 },
+  chip: { borderRadius: radii.capsule, borderWidth: 1, paddingHorizontal: 10, paddingVertical: 6 },
 });

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/lib/appContext';
 import { showErrorToast } from '@/store/toastStore';
-import { corner, getTint, usePalette } from '@/theme';
+import { radii, getTint, usePalette } from '@/theme';
 import { copyText } from '../copyText';
 import { getAuthorName, type OpenOverlay } from '../messages/messageDetails';
 
@@ -55,7 +55,7 @@ export function MessageMenu({
   return (
     <Sheet title={isOwn ? t('menu.ownTitle') : getAuthorName(message)} onClose={onClose}>
       {!message.offensive && (
-        <AppText variant="small" tone="inkSoft" numberOfLines={2}>
+        <AppText variant="small" tone="textMuted" numberOfLines={2}>
           {message.body}
         </AppText>
       )}
@@ -69,7 +69,7 @@ export function MessageMenu({
             onPress={() => toggleReaction(emoji)}
             style={[
               styles.emoji,
-              emoji === ownEmoji ? selectedStyle : { backgroundColor: palette.well },
+              emoji === ownEmoji ? selectedStyle : { backgroundColor: palette.fill },
             ]}
           >
             <AppText variant="heading" allowFontScaling={false}>
@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     maxWidth: 52,
     aspectRatio: 1,
     alignItems: 'center',
-    borderRadius: corner.capsule,
+    borderRadius: radii.capsule,
   },
 });

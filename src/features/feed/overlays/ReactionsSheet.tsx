@@ -20,7 +20,7 @@ export function ReactionsSheet({ reactions, onClose }: ReactionsSheetProps): Rea
   return (
     <Sheet title={t('reactions.title')} onClose={onClose}>
       <Column gap={space.x3} tabIndex={0}>
-        {reactions.length === 0 && <AppText tone="inkSoft">{t('reactions.none')}</AppText>}
+        {reactions.length === 0 && <AppText tone="textMuted">{t('reactions.none')}</AppText>}
         {reactions.map(({ userId, displayName, emoji }) => (
           <Row key={userId} accessible gap={space.x3}>
             <Avatar id={userId} name={userId === viewer.id ? viewer.displayName : displayName} />

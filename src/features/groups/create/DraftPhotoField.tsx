@@ -7,7 +7,7 @@ import { IconTile } from '@/components/Icon';
 import { useServices } from '@/lib/appContext';
 import type { Photo } from '@/services/photos';
 import { showErrorToast } from '@/store/toastStore';
-import { corner } from '@/theme';
+import { radii } from '@/theme';
 import { PICTURE_SIZE, PictureEditor } from '../PictureEditor';
 
 interface DraftPhotoFieldProps {
@@ -53,5 +53,5 @@ export function DraftPhotoField({ photo, onChange }: DraftPhotoFieldProps): Reac
 }
 
 const styles = StyleSheet.create({
-  preview: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: corner.sheet },
+  preview: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.sheet },
 });

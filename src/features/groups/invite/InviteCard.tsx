@@ -2,7 +2,7 @@ import { useId, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
-import { corner, fixedColors, fontFamilies, getGlow, usePalette } from '@/theme';
+import { radii, fixedColors, fontFamilies, getGlow, usePalette } from '@/theme';
 import { createQrPath } from './qrPath';
 
 const CARD = { width: 280, height: 312 };
@@ -35,7 +35,7 @@ export function InviteCard({ code, url, ref }: InviteCardProps): ReactElement {
       accessible
       role="img"
       aria-label={t('invite.cardLabel')}
-      style={{ alignSelf: 'center', borderRadius: corner.hero, boxShadow: getGlow(startColor) }}
+      style={{ alignSelf: 'center', borderRadius: radii.hero, boxShadow: getGlow(startColor) }}
     >
       <Svg ref={ref} {...CARD}>
         <Defs>
@@ -44,11 +44,11 @@ export function InviteCard({ code, url, ref }: InviteCardProps): ReactElement {
             <Stop offset="1" stopColor={endColor} />
           </LinearGradient>
         </Defs>
-        <Rect {...CARD} rx={corner.hero} fill={`url(#${gradientId})`} />
+        <Rect {...CARD} rx={radii.hero} fill={`url(#${gradientId})`} />
         <Text {...textProps} y={39} fontSize={17}>
           {t('invite.cardTitle')}
         </Text>
-        <Rect {...TILE} rx={corner.bubble} fill={fixedColors.white} />
+        <Rect {...TILE} rx={radii.bubble} fill={fixedColors.white} />
         <Path
           d={pathData}
           fill={fixedColors.charcoal}

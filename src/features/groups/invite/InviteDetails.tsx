@@ -55,7 +55,7 @@ export function InviteDetails({ groupId, code, url, expiresAt }: InviteDetailsPr
     <>
       <Column gap={space.x5}>
         <InviteCard ref={cardRef} code={code} url={url} />
-        <AppText variant="note" tone="inkSoft" isCentered>
+        <AppText variant="note" tone="textMuted" isCentered>
           {t('invite.validUntil', { date: formatDate(toLocalDate(expiresAt), 'short') })}
         </AppText>
       </Column>

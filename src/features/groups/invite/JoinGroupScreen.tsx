@@ -50,7 +50,7 @@ export function JoinGroupScreen(): ReactElement {
         <Button label={t('join.submit')} isBusy={joinRequest.isPending} onPress={submitCode} />
       }
     >
-      <AppText tone="inkSoft">{t('join.intro')}</AppText>
+      <AppText tone="textMuted">{t('join.intro')}</AppText>
       <Column gap={space.x3}>
         <CodeField
           control={form.control}

@@ -29,9 +29,9 @@ export function MemberRow({ member, isBlocked, children }: MemberRowProps): Reac
             {isViewer ? t('members.self', { name }) : name}
           </AppText>
           {member.role === 'owner' && <Tag label={t('members.owner')} />}
-          {isBlocked && <Tag label={t('members.blocked')} tone="inkSoft" />}
+          {isBlocked && <Tag label={t('members.blocked')} tone="textMuted" />}
         </Row>
-        <AppText variant="note" tone="inkSoft">
+        <AppText variant="note" tone="textMuted">
           {t('members.joinedOn', {
             date: formatDate(toLocalDate(member.joinedAt), 'shortWithYear'),
           })}

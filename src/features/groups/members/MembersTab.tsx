@@ -41,7 +41,7 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
                 {member.userId !== viewerId && (
                   <IconButton
                     icon="ellipsis-horizontal"
-                    tone="inkSoft"
+                    tone="textMuted"
                     label={t('members.options', { name: member.displayName })}
                     isPlain
                     onPress={() => setSelectedMember(member)}
@@ -53,7 +53,7 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
         )}
       </QueryView>
       {group.role === 'member' && (
-        <AppText variant="note" tone="inkSoft" isCentered>
+        <AppText variant="note" tone="textMuted" isCentered>
           {t('invite.ownerOnlyMessage')}
         </AppText>
       )}

@@ -27,7 +27,7 @@ export function NewOwnerSheet({ group, onClose }: GroupSheetProps): ReactElement
               .map((member) => (
                 <Tappable key={member.userId} onPress={() => setNewOwner(member)}>
                   <MemberRow member={member}>
-                    <Icon name="chevron-forward" tone="inkFaint" size={18} />
+                    <Icon name="chevron-forward" tone="textFaint" size={18} />
                   </MemberRow>
                 </Tappable>
               ))}

@@ -34,11 +34,16 @@ function BadgeTile({ badge }: { badge: Badge }): ReactElement {
         <AppText variant="smallStrong" isCentered aria-hidden>
           {t(`badges.names.${badge.key}`)}
         </AppText>
-        <AppText variant="note" tone="inkSoft" isCentered>
+        <AppText variant="note" tone="textMuted" isCentered>
           {goal}
         </AppText>
       </Column>
-      <AppText variant="noteStrong" tone={badge.isEarned ? 'done' : 'ink'} isCentered aria-hidden>
+      <AppText
+        variant="noteStrong"
+        tone={badge.isEarned ? 'done' : 'textPrimary'}
+        isCentered
+        aria-hidden
+      >
         {describeBadgeProgress(badge, units)}
       </AppText>
     </Panel>
@@ -61,7 +66,7 @@ export function BadgesScreen(): ReactElement {
                 <BadgeTile key={badge.key} badge={badge} />
               ))}
             </Row>
-            <AppText variant="note" tone="inkSoft" isCentered>
+            <AppText variant="note" tone="textMuted" isCentered>
               {t('badges.note')}
             </AppText>
           </Section>

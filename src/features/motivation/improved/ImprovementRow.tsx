@@ -51,7 +51,7 @@ export function ImprovementRow({
               {t('gain', figures)}
             </AppText>
           </Row>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {t('improved.change', figures)}
           </AppText>
         </Column>

@@ -41,7 +41,7 @@ function ImprovementList({
     <Section
       title={t('improved.listTitle')}
       accessory={
-        <Tag tone="inkSoft" label={t('improved.finishedDays', { count: finishedDayCount })} />
+        <Tag tone="textMuted" label={t('improved.finishedDays', { count: finishedDayCount })} />
       }
       index={1}
     >
@@ -64,7 +64,7 @@ function MostImprovedPage({ group }: { group: Group }): ReactElement {
           <>
             <OwnImprovementHero mostImproved={mostImproved} />
             <ImprovementList groupId={group.id} mostImproved={mostImproved} />
-            <AppText variant="note" tone="inkSoft" isCentered>
+            <AppText variant="note" tone="textMuted" isCentered>
               {t('improved.rules', { steps: formatSteps(MIN_BASELINE_STEPS) })}
             </AppText>
           </>

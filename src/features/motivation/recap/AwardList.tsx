@@ -56,7 +56,7 @@ export function AwardList({ awards }: Pick<Recap, 'awards'>): ReactElement[] {
         <Rosette icon={icon} tone={tone} size={44} />
         <Column fills>
           <Row justify="space-between" wraps>
-            <AppText variant="note" tone="inkSoft">
+            <AppText variant="note" tone="textMuted">
               {title}
             </AppText>
             <AppText variant="noteStrong" tone={tone}>

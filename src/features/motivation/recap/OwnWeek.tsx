@@ -21,19 +21,19 @@ function DayBars({ days }: Pick<ViewerWeek, 'days'>): ReactElement {
   const { t } = useTranslation('motivation');
   const palette = usePalette();
   const maxSteps = Math.max(1, ...days.map((day) => day.steps));
-  const spokenSummary = days
+  const accessibilityLabel = days
     .map(({ date, steps }) =>
       t('labelled', { label: formatDate(date, 'long'), value: formatSteps(steps) }),
     )
     .join('. ');
   return (
-    <Row accessible role="img" aria-label={spokenSummary}>
+    <Row accessible role="img" aria-label={accessibilityLabel}>
       {days.map(({ date, steps }) => (
         <Column key={date} fills align="center" gap={space.x1}>
-          <View style={[styles.track, { backgroundColor: palette.well }]}>
+          <View style={[styles.track, { backgroundColor: palette.fill }]}>
             <GradientFill style={[styles.bar, { height: (steps / maxSteps) * BAR_HEIGHT }]} />
           </View>
-          <AppText variant="tiny" tone="inkSoft">
+          <AppText variant="tiny" tone="textMuted">
             {formatDate(date, 'weekdayInitial')}
           </AppText>
         </Column>
@@ -49,7 +49,7 @@ export function OwnWeek({ week }: { week: ViewerWeek }): ReactElement {
       <Panel>
         <Column>
           <AppText variant="heading">{formatSteps(week.steps)}</AppText>
-          <AppText variant="small" tone="inkSoft">
+          <AppText variant="small" tone="textMuted">
             {describeWeekChange(week)}
           </AppText>
         </Column>

@@ -24,16 +24,16 @@ export function RecapCard({ groupId, recap }: { groupId: string; recap: Recap })
               {t('recap.lastWeek')}
             </AppText>
             <AppText variant="heading">{formatSteps(recap.steps)}</AppText>
-            <AppText variant="small" tone="inkSoft">
+            <AppText variant="small" tone="textMuted">
               {describeWeekChange(recap)}
             </AppText>
           </Column>
-          <Icon name="chevron-forward" tone="inkFaint" size={18} />
+          <Icon name="chevron-forward" tone="textFaint" size={18} />
         </Row>
         <AwardList awards={recap.awards} />
         {recap.isProvisional && (
           <Row>
-            <Tag icon="hourglass" tone="inkSoft" label={t('recap.provisionalTag')} />
+            <Tag icon="hourglass" tone="textMuted" label={t('recap.provisionalTag')} />
           </Row>
         )}
       </Panel>

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon } from '@/components/Icon';
-import { corner, fixedColors, usePalette } from '@/theme';
+import { radii, fixedColors, usePalette } from '@/theme';
 import type { Point } from './mapGeometry';
 
 const SIZE = 38;
@@ -44,7 +44,7 @@ export function GroupMarker({
 }
 
 const styles = StyleSheet.create({
-  disc: { position: 'absolute', width: SIZE, height: SIZE, borderRadius: corner.capsule },
+  disc: { position: 'absolute', width: SIZE, height: SIZE, borderRadius: radii.capsule },
   face: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -32,11 +32,11 @@ export function PanoramaCard({
         <Row gap={space.x2}>
           <Column fills gap={2}>
             <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="small" tone="inkSoft">
+            <AppText variant="small" tone="textMuted">
               {detail}
             </AppText>
           </Column>
-          {onPress && <Icon name="chevron-forward" tone="inkFaint" size={18} />}
+          {onPress && <Icon name="chevron-forward" tone="textFaint" size={18} />}
         </Row>
         {children}
       </Column>

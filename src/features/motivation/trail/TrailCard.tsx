@@ -37,7 +37,7 @@ export function TrailCard({ group, trail }: { group: Group; trail: Trail | null 
         fraction={walkedM / getTrailLengthM(trailKey)}
         tone={finishedDate ? 'done' : 'accent'}
       />
-      <AppText variant="note" tone="inkSoft">
+      <AppText variant="note" tone="textMuted">
         {describeTrailProgress(trailKey, walkedM, units)}
       </AppText>
     </PanoramaCard>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Polyline } from 'react-native-svg';
 import { TRAIL_SCENERY } from '@/data/trailScenery';
-import { corner, usePalette } from '@/theme';
+import { radii, usePalette } from '@/theme';
 import { GroupMarker } from './GroupMarker';
 import { layOutSlopes, layOutSprites, layOutWaypoints, tracePath, type Point } from './mapGeometry';
 import { Panorama, SceneryLayer, useSceneryColors } from './Scenery';
@@ -95,4 +95,4 @@ export function TrailMap({
   );
 }
 
-const styles = StyleSheet.create({ map: { borderRadius: corner.hero, overflow: 'hidden' } });
+const styles = StyleSheet.create({ map: { borderRadius: radii.hero, overflow: 'hidden' } });

@@ -51,7 +51,7 @@ export function TrailPicker({
   const activeTrailKey = trail?.finishedDate === null ? trail.trailKey : undefined;
   return (
     <>
-      <AppText tone="inkSoft">{t(isOwner ? 'trail.ownerPrompt' : 'trail.memberPrompt')}</AppText>
+      <AppText tone="textMuted">{t(isOwner ? 'trail.ownerPrompt' : 'trail.memberPrompt')}</AppText>
       {TRAIL_KEYS.filter((trailKey) => trailKey !== activeTrailKey).map((trailKey, index) => {
         const lengthM = getTrailLengthM(trailKey);
         const dayCount = estimateDayCount(lengthM, dailyPaceM);
@@ -71,7 +71,7 @@ export function TrailPicker({
           </Section>
         );
       })}
-      <AppText variant="note" tone="inkSoft" isCentered>
+      <AppText variant="note" tone="textMuted" isCentered>
         {t('picker.rounded')}
       </AppText>
       {pickedTrailKey && (

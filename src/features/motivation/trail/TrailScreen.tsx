@@ -32,7 +32,7 @@ function TrailDetails({ group, trail }: { group: Group; trail: Trail }): ReactEl
       {!isOwner && isFinished && <Callout icon="trail-sign" message={t('trail.awaitingNext')} />}
       <Section index={1}>
         <TrailMap trailKey={trail.trailKey} walkedM={trail.walkedM} />
-        <AppText variant="note" tone="inkSoft" isCentered>
+        <AppText variant="note" tone="textMuted" isCentered>
           {t('trail.rules', {
             date: formatDate(trail.startDate, 'short'),
             stride: formatDecimal(METRES_PER_STEP, 2),

@@ -49,7 +49,7 @@ function ShareRow({ trail, name, steps, picture, tone }: ShareRowProps): ReactEl
               {name}
             </AppText>
           </Column>
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {share}
           </AppText>
         </Row>
@@ -86,8 +86,8 @@ export function TrailShares({ trail }: { trail: Trail }): ReactElement {
             trail={trail}
             name={t('trail.formerMembers')}
             steps={trail.formerMemberSteps}
-            picture={<IconTile name="footsteps" tone="inkFaint" />}
-            tone="inkFaint"
+            picture={<IconTile name="footsteps" tone="textFaint" />}
+            tone="textFaint"
           />
         )}
         {visibleShares.length < shares.length && (
@@ -99,7 +99,7 @@ export function TrailShares({ trail }: { trail: Trail }): ReactElement {
           />
         )}
         {isAlone && (
-          <AppText variant="note" tone="inkSoft">
+          <AppText variant="note" tone="textMuted">
             {t('trail.soloHint')}
           </AppText>
         )}

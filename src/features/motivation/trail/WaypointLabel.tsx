@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { useUser } from '@/lib/appContext';
 import { formatDistance } from '@/lib/format';
-import { corner, space, usePalette } from '@/theme';
+import { radii, space, usePalette } from '@/theme';
 import { isLabelOnRight, type MapWaypoint } from './mapGeometry';
 
 interface WaypointLabelProps {
@@ -48,7 +48,7 @@ export function WaypointLabel({
         style={[styles.label, { backgroundColor: palette.raisedPanel }]}
       >
         <AppText variant="tiny">{name}</AppText>
-        <AppText variant="tiny" tone={isReached ? 'accent' : 'inkFaint'}>
+        <AppText variant="tiny" tone={isReached ? 'accent' : 'textFaint'}>
           {distance}
         </AppText>
       </Row>
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   label: {
     flexShrink: 1,
     columnGap: 6,
-    borderRadius: corner.small,
+    borderRadius: radii.small,
     paddingHorizontal: space.x2,
     paddingVertical: space.x1,
   },

@@ -1,6 +1,6 @@
 export const space = { x1: 4, x2: 8, x3: 12, x4: 16, x5: 20, x6: 24, x8: 32, x12: 48 } as const;
 
-export const corner = {
+export const radii = {
   small: 12,
   field: 16,
   bubble: 20,

@@ -6,7 +6,7 @@ import { describeWrite, FailedWriteActions } from './outbox/FailedWriteActions';
 import { useFeedWrites } from './queries';
 
 /** Refused writes to groups that the member is no longer in, which have no feed to appear in. */
-export function StrandedMessages(): ReactElement[] {
+export function OrphanedWrites(): ReactElement[] {
   const { t } = useTranslation('feed');
   const groups = useGroups().data;
   const writes = useFeedWrites((groupId) => groups?.every(({ id }) => id !== groupId) ?? false);
@@ -17,7 +17,7 @@ export function StrandedMessages(): ReactElement[] {
         key={write.id}
         icon="alert-circle"
         tone="danger"
-        title={t('outbox.strandedTitle')}
+        title={t('outbox.orphanedTitle')}
         message={describeWrite(write)}
       >
         <FailedWriteActions write={write} />
