@@ -243,7 +243,7 @@ CREATE TABLE "streaks" (
 	"best" integer NOT NULL,
 	"last_completed_date" date,
 	"expires_at" timestamp with time zone,
-	CONSTRAINT "streaks_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+	CONSTRAINT "streaks_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
 );
 --> statement-breakpoint
 CREATE TABLE "season_results" (
@@ -354,7 +354,7 @@ CREATE UNIQUE INDEX "reports_case_id_reporter_id_index" ON "reports" USING btree
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "day_scores_member_totals_index" ON "day_scores" USING btree ("group_id","user_id","date","points","steps");--> statement-breakpoint
 CREATE INDEX "day_scores_date_totals_index" ON "day_scores" USING btree ("group_id","date","user_id","steps");--> statement-breakpoint
-CREATE INDEX "streaks_user_id_index" ON "streaks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "streaks_group_id_index" ON "streaks" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "season_results_user_id_index" ON "season_results" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "seasons_group_id_type_start_date_index" ON "seasons" USING btree ("group_id","type","start_date");--> statement-breakpoint
 CREATE INDEX "seasons_provisional_index" ON "seasons" USING btree ("end_date") WHERE "seasons"."finalized_at" is null;--> statement-breakpoint

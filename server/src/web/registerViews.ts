@@ -27,7 +27,14 @@ export async function registerViews(
     engine: { eta: new Eta({ autoEscape: true }) },
     root: VIEWS_DIRECTORY,
     production: true,
-    defaultContext: { supportEmail: settings.SUPPORT_EMAIL },
+    defaultContext: {
+      supportEmail: settings.SUPPORT_EMAIL,
+      timeFormat: new Intl.DateTimeFormat('en-GB', {
+        dateStyle: 'medium',
+        timeStyle: 'short',
+        timeZone: 'UTC',
+      }),
+    },
   });
   registerPageErrorHandler(scope);
 }

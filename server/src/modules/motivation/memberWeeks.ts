@@ -10,19 +10,22 @@ import { dayScores } from '../scores/tables';
 const getMemberWeeksQuery = definePreparedQuery((db) => {
   const { points, steps } = dayScores;
   const isInWeek = gte(dayScores.date, sql.placeholder('weekStart'));
-  return db
+  const totals = db
     .select({
-      userId: users.id,
-      displayName: users.displayName,
-      points: sql<number>`coalesce(sum(${points}) filter (where ${isInWeek}), 0)::int`,
-      dailySteps: sql<number[]>`coalesce(json_agg(${steps}) filter (where ${isInWeek}), '[]')`,
-      earlierSteps: sql<number>`coalesce(sum(${steps}) filter (where not ${isInWeek}), 0)::int`,
-      earlierDayCount: sql<number>`count(*) filter (where ${steps} > 0 and not ${isInWeek})::int`,
+      points: sql<number>`coalesce(sum(${points}) filter (where ${isInWeek}), 0)::int`.as('points'),
+      dailySteps: sql<number[]>`coalesce(json_agg(${steps}) filter (where ${isInWeek}), '[]')`.as(
+        'daily_steps',
+      ),
+      earlierSteps: sql<number>`coalesce(sum(${steps}) filter (where not ${isInWeek}), 0)::int`.as(
+        'earlier_steps',
+      ),
+      earlierDayCount:
+        sql<number>`count(*) filter (where ${steps} > 0 and not ${isInWeek})::int`.as(
+          'earlier_day_count',
+        ),
     })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(
-      dayScores,
+    .from(dayScores)
+    .where(
       and(
         eq(dayScores.groupId, memberships.groupId),
         eq(dayScores.userId, memberships.userId),
@@ -30,8 +33,20 @@ const getMemberWeeksQuery = definePreparedQuery((db) => {
         between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
       ),
     )
+    .as('totals');
+  return db
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      points: totals.points,
+      dailySteps: totals.dailySteps,
+      earlierSteps: totals.earlierSteps,
+      earlierDayCount: totals.earlierDayCount,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .crossJoinLateral(totals)
     .where(isActiveMembershipIn(sql.placeholder('groupId')))
-    .groupBy(users.id)
     .orderBy(users.displayName, users.id)
     .prepare('list_member_week_totals');
 });

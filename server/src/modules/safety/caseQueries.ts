@@ -1,15 +1,13 @@
 import type { ReportCase } from '@wayfellow/core/contracts/safety';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import { definePreparedQuery, type Executor } from '../../database';
 import { createNotFoundError } from '../../lib/apiError';
 import { users } from '../accounts/tables';
 import { messages } from '../feed/tables';
 import { groups, memberships } from '../groups/tables';
 import { images } from '../images/tables';
 import { reportCases, reports, type CaseRow } from './tables';
-
-export const CASE_PAGE_SIZE = 100;
 
 export interface CaseDetails extends CaseRow {
   groupName: string | null;
@@ -26,36 +24,40 @@ const caseReportsSql = sql<CaseDetails['reports']>`(
   from ${reports} where ${reports.caseId} = ${reportCases.id}
 )`;
 
-/** `condition` may refer to `reportCases` and `messages`. */
-export function listCases(
+type CaseReader = (
   db: Executor,
-  condition: SQL | undefined,
-  order: SQL,
-  pageIndex = 0,
-): Promise<CaseDetails[]> {
-  return db
-    .select({
-      ...getTableColumns(reportCases),
-      messageBody: sql<string | null>`coalesce(${reportCases.messageBody}, ${messages.body})`,
-      groupName: groups.name,
-      targetName: users.displayName,
-      isTargetMember: sql<boolean>`${memberships.status} is not distinct from 'active'`,
-      hasImage: sql<boolean>`${messages.imageId} is not null`,
-      isMessageErased: sql<boolean>`coalesce(${messages.erased}, true)`,
-      reports: caseReportsSql,
-    })
-    .from(reportCases)
-    .leftJoin(groups, eq(groups.id, reportCases.groupId))
-    .leftJoin(users, eq(users.id, reportCases.targetUserId))
-    .leftJoin(
-      memberships,
-      and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)),
-    )
-    .leftJoin(messages, eq(messages.id, reportCases.messageId))
-    .where(condition)
-    .orderBy(order)
-    .limit(CASE_PAGE_SIZE)
-    .offset(pageIndex * CASE_PAGE_SIZE);
+  placeholders: { limit: number; offset: number },
+) => Promise<CaseDetails[]>;
+
+/** `condition` may refer to `reportCases` and `messages`, and to further placeholders. */
+export function defineCaseReader(name: string, condition: SQL | undefined, order: SQL): CaseReader {
+  const getQuery = definePreparedQuery((db) =>
+    db
+      .select({
+        ...getTableColumns(reportCases),
+        messageBody: sql<string | null>`coalesce(${reportCases.messageBody}, ${messages.body})`,
+        groupName: groups.name,
+        targetName: users.displayName,
+        isTargetMember: sql<boolean>`${memberships.status} is not distinct from 'active'`,
+        hasImage: sql<boolean>`${messages.imageId} is not null`,
+        isMessageErased: sql<boolean>`coalesce(${messages.erased}, true)`,
+        reports: caseReportsSql,
+      })
+      .from(reportCases)
+      .leftJoin(groups, eq(groups.id, reportCases.groupId))
+      .leftJoin(users, eq(users.id, reportCases.targetUserId))
+      .leftJoin(
+        memberships,
+        and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)),
+      )
+      .leftJoin(messages, eq(messages.id, reportCases.messageId))
+      .where(condition)
+      .orderBy(order)
+      .limit(sql.placeholder('limit'))
+      .offset(sql.placeholder('offset'))
+      .prepare(name),
+  );
+  return (db, placeholders) => getQuery(db).execute(placeholders);
 }
 
 export async function findCaseGroupId(

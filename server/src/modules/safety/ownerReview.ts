@@ -1,6 +1,6 @@
 import type { RouteResponse } from '@wayfellow/core/contracts/route';
 import type { OwnerAction, ReportCase, safetyRoutes } from '@wayfellow/core/contracts/safety';
-import { and, asc, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransactionWithCallbacks, type Transaction } from '../../lib/transaction';
 import { messages } from '../feed/tables';
@@ -8,15 +8,20 @@ import { endMembership } from '../groups/endMembership';
 import { publishMembershipEnded } from '../groups/events';
 import { lockOwnedGroup, type OwnerRequest } from '../groups/lockGroup';
 import { groups } from '../groups/tables';
-import { listCases, type CaseDetails } from './caseQueries';
+import { defineCaseReader, type CaseDetails } from './caseQueries';
 import { decideCase, lockCase, publishCaseChange } from './decideCase';
 import { escalateCases } from './escalation';
 import { reportCases } from './tables';
 
+const MAX_INBOX_CASES = 100;
+
 const isAwaitingOwner = and(eq(reportCases.status, 'open'), isNull(reportCases.ownerAction));
 const isHiddenByOwner = eq(reportCases.hiddenBy, 'owner');
 
-export function isReviewableByOwner({ groupId, ownerId }: OwnerRequest): SQL | undefined {
+export function isReviewableByOwner({
+  groupId,
+  ownerId,
+}: Record<keyof OwnerRequest, string | Placeholder>): SQL | undefined {
   return and(
     eq(reportCases.groupId, groupId),
     sql`${reportCases.targetUserId} is distinct from ${ownerId}`,
@@ -24,6 +29,21 @@ export function isReviewableByOwner({ groupId, ownerId }: OwnerRequest): SQL | u
     or(isAwaitingOwner, isHiddenByOwner),
   );
 }
+
+const isInInbox = isReviewableByOwner({
+  groupId: sql.placeholder('groupId'),
+  ownerId: sql.placeholder('ownerId'),
+});
+const readOpenCases = defineCaseReader(
+  'list_owner_open_cases',
+  and(isInInbox, isAwaitingOwner),
+  asc(reportCases.sequence),
+);
+const readHiddenCases = defineCaseReader(
+  'list_owner_hidden_cases',
+  and(isInInbox, isHiddenByOwner, eq(messages.erased, false)),
+  desc(reportCases.sequence),
+);
 
 function toReportCase(row: CaseDetails): ReportCase {
   const { id, targetUserId, targetName } = row;
@@ -50,11 +70,10 @@ export async function getReviewInbox(
   { db }: ServerContext,
   request: OwnerRequest,
 ): Promise<RouteResponse<typeof safetyRoutes.getReviewInbox>> {
-  const isReviewable = isReviewableByOwner(request);
-  const isRestorable = and(isHiddenByOwner, eq(messages.erased, false));
+  const placeholders = { ...request, limit: MAX_INBOX_CASES, offset: 0 };
   const [openRows, hiddenRows] = await Promise.all([
-    listCases(db, and(isReviewable, isAwaitingOwner), asc(reportCases.sequence)),
-    listCases(db, and(isReviewable, isRestorable), desc(reportCases.sequence)),
+    readOpenCases(db, placeholders),
+    readHiddenCases(db, placeholders),
   ]);
   return { openCases: openRows.map(toReportCase), hiddenCases: hiddenRows.map(toReportCase) };
 }

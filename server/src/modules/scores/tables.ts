@@ -56,5 +56,5 @@ export const streaks = pgTable(
     /** The end of the member's day after `lastCompletedDate`; `current` reads as 0 from then on. */
     expiresAt: timestamp({ withTimezone: true }),
   },
-  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+  (table) => [primaryKey({ columns: [table.userId, table.groupId] }), index().on(table.groupId)],
 );

@@ -1,5 +1,5 @@
 import type { Standing } from '@wayfellow/core/contracts/seasons';
-import { scoreJourney, type JourneyFacts } from '@wayfellow/core/weight/journeyScore';
+import { scoreJourney } from '@wayfellow/core/weight/journeyScore';
 import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
 import { getMemberDate } from '../../lib/memberCalendar';
@@ -12,20 +12,22 @@ import { weighIns, weightGoals } from './tables';
 const getParticipantsQuery = definePreparedQuery((db) => {
   const memberWeighIns = db
     .select({
-      entries: sql`coalesce(json_agg(json_build_object(
-        'date', ${weighIns.date}, 'grams', ${weighIns.grams}, 'isScored', ${weighIns.isScored}
-      )), '[]')`,
+      gramsByDate: sql`coalesce(json_object_agg(${weighIns.date}, ${weighIns.grams}), '{}')`,
     })
     .from(weighIns)
     .where(
-      and(eq(weighIns.userId, weightGoals.userId), eq(weighIns.seasonId, weightGoals.seasonId)),
+      and(
+        eq(weighIns.userId, weightGoals.userId),
+        eq(weighIns.seasonId, weightGoals.seasonId),
+        eq(weighIns.isScored, true),
+      ),
     );
   return db
     .select({
       displayName: users.displayName,
       calendar: users.calendar,
       goal: weightGoals,
-      entries: sql<JourneyFacts['weighIns']>`${memberWeighIns}`,
+      gramsByDate: sql<Record<string, number>>`${memberWeighIns}`,
     })
     .from(weightGoals)
     .innerJoin(users, eq(users.id, weightGoals.userId))
@@ -48,9 +50,13 @@ export async function listJourneyTotals(
   now: number,
 ): Promise<Omit<Standing, 'rank'>[]> {
   const participants = await getParticipantsQuery(db).execute({ seasonId: id, groupId });
-  return participants.map(({ displayName, calendar, goal, entries }) => ({
-    userId: goal.userId,
-    displayName,
-    points: scoreJourney({ ...goal, weighIns: entries }, getMemberDate(calendar, now)).total,
-  }));
+  return participants.map(({ displayName, calendar, goal, gramsByDate }) => {
+    const entries = Object.entries(gramsByDate).map(([date, grams]) => ({
+      date,
+      grams,
+      isScored: true,
+    }));
+    const { total } = scoreJourney({ ...goal, weighIns: entries }, getMemberDate(calendar, now));
+    return { userId: goal.userId, displayName, points: total };
+  });
 }

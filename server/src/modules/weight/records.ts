@@ -1,8 +1,8 @@
 import type { Goal, WeighIn } from '@wayfellow/core/contracts/weight';
 import { getFinalizationTime } from '@wayfellow/core/seasons';
 import { fromGrams } from '@wayfellow/core/weight/grams';
-import { and, eq, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../database';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { definePreparedQuery, type Executor } from '../../database';
 import { ApiError } from '../../lib/apiError';
 import { weighIns, weightGoals, type GoalRow, type WeighInRow } from './tables';
 
@@ -14,18 +14,40 @@ export interface JourneyKey {
 
 export function matchJourney(
   table: typeof weightGoals | typeof weighIns,
-  { userId, seasonId }: JourneyKey,
+  { userId, seasonId }: Record<keyof JourneyKey, string | Placeholder>,
 ): SQL | undefined {
   return and(eq(table.userId, userId), eq(table.seasonId, seasonId));
 }
 
+const KEY_PLACEHOLDERS = {
+  userId: sql.placeholder('userId'),
+  seasonId: sql.placeholder('seasonId'),
+};
+
+const getGoalQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(weightGoals)
+    .where(matchJourney(weightGoals, KEY_PLACEHOLDERS))
+    .prepare('get_weight_goal'),
+);
+
+const getWeighInsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(weighIns)
+    .where(matchJourney(weighIns, KEY_PLACEHOLDERS))
+    .orderBy(weighIns.date)
+    .prepare('list_weigh_ins'),
+);
+
 export async function findGoal(db: Executor, key: JourneyKey): Promise<GoalRow | undefined> {
-  const [goal] = await db.select().from(weightGoals).where(matchJourney(weightGoals, key));
+  const [goal] = await getGoalQuery(db).execute({ ...key });
   return goal;
 }
 
 export function listWeighInRows(db: Executor, key: JourneyKey): Promise<WeighInRow[]> {
-  return db.select().from(weighIns).where(matchJourney(weighIns, key)).orderBy(weighIns.date);
+  return getWeighInsQuery(db).execute({ ...key });
 }
 
 /** Refuses a write without a goal, or after the results have become final. */

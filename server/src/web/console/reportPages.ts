@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { messages } from '../../modules/feed/tables';
-import { CASE_PAGE_SIZE, listCases, readCaseImage } from '../../modules/safety/caseQueries';
+import { defineCaseReader, readCaseImage } from '../../modules/safety/caseQueries';
 import { ESCALATION_LABELS } from '../../modules/safety/escalation';
 import {
   isAwaitingModerator,
@@ -16,6 +16,8 @@ import { reportCases } from '../../modules/safety/tables';
 import { addPage } from '../addPage';
 import { suspensionFormSchema } from './accountPages';
 import { pageQuerySchema } from './pagination';
+
+const CASE_PAGE_SIZE = 25;
 
 const CASE_LISTS = [
   {
@@ -43,6 +45,7 @@ const decisionFormSchema = z.discriminatedUnion(
 
 export function registerReportPages(scope: FastifyInstance, context: ServerContext): void {
   for (const { name, summary, condition, order } of CASE_LISTS) {
+    const readCases = defineCaseReader(`list_console_${name}`, condition, order);
     addPage(
       scope,
       {
@@ -53,7 +56,10 @@ export function registerReportPages(scope: FastifyInstance, context: ServerConte
         query: pageQuerySchema,
       },
       async ({ query: { page } }, reply) => {
-        const cases = await listCases(context.db, condition, order, page - 1);
+        const cases = await readCases(context.db, {
+          limit: CASE_PAGE_SIZE,
+          offset: (page - 1) * CASE_PAGE_SIZE,
+        });
         return reply.viewAsync(`console/${name}`, {
           cases,
           page,
