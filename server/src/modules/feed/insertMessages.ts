@@ -18,12 +18,15 @@ export type CreationTimes = Map<string, string>;
 
 const getInsertQuery = definePreparedQuery((db) => {
   const rowCount = sql`${sql.placeholder('rowCount')}::int`;
+  // Not an array parameter, for which PostgreSQL would plan every execution again.
+  const authorIds = sql`array(
+    select (value->>'authorId')::uuid from json_array_elements(${sql.placeholder('rows')}))`;
   // The lock waits for an erasure of the author's account, after which the row is left out.
   const incoming = db.$with('incoming', {}).as(sql`
     select fields, position
     from json_array_elements(${sql.placeholder('rows')}) with ordinality as input(fields, position)
     join ${users} on ${users.id} = (fields->>'authorId')::uuid
-    where ${users.id} = any(${sql.placeholder('authorIds')}) and ${users.status} <> 'deleted'
+    where ${users.id} = any(${authorIds}) and ${users.status} <> 'deleted'
     order by ${users.id} for share of ${users}`);
   const feed = db.$with('feed', {}).as(sql`
     insert into ${feeds} (group_id, changed_at)
@@ -70,7 +73,6 @@ export async function insertMessages(
     now: new Date(now),
     rows: JSON.stringify(rows),
     rowCount: rows.length,
-    authorIds: rows.map((row) => row.authorId),
   });
   return new Map(insertedRows.map(({ id, createdAt }) => [id, createdAt]));
 }
