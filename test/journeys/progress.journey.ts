@@ -48,7 +48,7 @@ test('progress shows how far each friend is today and when they synced', async (
 
   await expect(page.getByRole('group')).toContainText([
     /Maximiliana.*7,300 steps.*Synced 2 hours ago/,
-    /Ana \(you\).*0 steps.*Not synced yet/,
+    /You.*0 steps.*Not synced yet/,
   ]);
   await checkScreen(page, 'progress-first-day', { height: 1300 });
 });

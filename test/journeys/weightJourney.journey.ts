@@ -64,7 +64,7 @@ test('a member joins unranked with an ambitious goal in pounds', async ({ server
   const { ana, ben, seasonId } = await createJourney(server);
   await ben.call(accountRoutes.updateMe, { body: { units: 'lb' } });
   const page = await openApp({ user: ben, path: `/journey/${seasonId}` });
-  await expect(page.getByText('Points can hint at how it is going')).toBeVisible();
+  await expect(page.getByText('Your total rises as you weigh in')).toBeVisible();
 
   await page.getByRole('switch', { name: 'Take part unranked' }).click();
   await fillGoal(page, '160', '120');
