@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Flex';
+import { Row } from '@/components/Flex';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
