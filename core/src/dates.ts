@@ -50,8 +50,3 @@ export function listDates(first: IsoDate, last: IsoDate): IsoDate[] {
 export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
   return first > second ? first : second;
 }
-
-/** The date in UTC+14, which no member's date can be ahead of. */
-export function getLatestDateOnEarth(epochMs: number): IsoDate {
-  return toUtcDate(epochMs + 14 * HOUR_MS);
-}

@@ -19,7 +19,7 @@ interface SyncSummary {
   exclusionsByDate: Record<IsoDate, DayExclusions>;
 }
 
-export interface HealthSyncState extends SyncSummary {
+interface HealthSyncState extends SyncSummary {
   /** `verifying` means that all records are sent and verdicts are pending. */
   status: 'idle' | 'syncing' | 'verifying' | 'failed';
   /** A RequestError, or whatever the health store threw. */

@@ -11,6 +11,8 @@ interface OpenAppOptions {
   timeZone?: string;
   /** Initial values of the simulated phone's state, by name. */
   deviceState?: Record<string, unknown>;
+  /** What the app has stored before this launch, by key. */
+  phoneStore?: Record<string, unknown>;
 }
 
 export type OpenApp = (options?: OpenAppOptions) => Promise<Page>;
@@ -18,8 +20,12 @@ export type OpenApp = (options?: OpenAppOptions) => Promise<Page>;
 // Chromium itself logs every refused or failed request.
 const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
 
-async function buildTabStorage(server: TestServer, { user, deviceState }: OpenAppOptions) {
+async function buildTabStorage(
+  server: TestServer,
+  { user, deviceState, phoneStore }: OpenAppOptions,
+) {
   const storage: Record<string, unknown> = {
+    ...phoneStore,
     'device.apiUrl': server.url,
     'device.clockOffsetMs': server.clock.now() - Date.now(),
   };

@@ -36,7 +36,7 @@ export function getMiddayTimeZone() {
   return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
 }
 
-export function isHealthy(url: string) {
+function isHealthy(url: string) {
   return fetch(`${url}/health`).then(
     (response) => response.ok,
     () => false,

@@ -21,8 +21,8 @@ export const signInCodeSchema = z
 
 export const displayNameSchema = createNameSchema('Your name', 2, 30);
 export const unitsSchema = z.enum(['kg', 'lb'], 'Choose kg or lb.');
-export const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);
-export const userStatusSchema = z.enum(['active', 'suspended', 'blocked', 'deleted']);
+const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);
+const userStatusSchema = z.enum(['active', 'suspended', 'blocked', 'deleted']);
 const timeZoneSchema = z
   .string('The time zone is missing.')
   .max(64, 'That time zone is not known.');
@@ -44,7 +44,7 @@ const userSchema = z.object({
   createdAt: instantSchema,
 });
 
-export const tokenPairSchema = z.object({ token: z.string(), refreshToken: z.string() });
+const tokenPairSchema = z.object({ token: z.string(), refreshToken: z.string() });
 
 export type User = z.infer<typeof userSchema>;
 export type Units = z.infer<typeof unitsSchema>;

@@ -5,13 +5,13 @@ import { defineRoute } from './route';
 
 // Keeps the total of a full record inside a 32-bit column.
 export const MAX_SAMPLE_VALUE = 1_000_000;
-export const MAX_DEVICE_SOURCE_LENGTH = 200;
+const MAX_DEVICE_SOURCE_LENGTH = 200;
 
 export const evidenceSourceSchema = z.enum(
   ['health_store', 'live_session'],
   'Steps can only come from the health store or a live session.',
 );
-export const verdictSchema = z.enum(['pending', 'verified', 'rejected']);
+const verdictSchema = z.enum(['pending', 'verified', 'rejected']);
 export const rejectReasonSchema = z.enum([
   'overlap',
   'cadence',
@@ -51,7 +51,7 @@ export const evidenceSubmissionSchema = z.object({
     ),
 });
 
-export const evidenceSchema = z.object({
+const evidenceSchema = z.object({
   id: idSchema,
   source: evidenceSourceSchema,
   date: dateSchema,

@@ -1,0 +1,34 @@
+// version1/ holds what the first release stored for made-up members. Never edit or regenerate it.
+import { readFileSync } from 'node:fs';
+import { connectDatabase, migrateDatabase } from '@wayfellow/server/database';
+import pg from 'pg';
+import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
+import { startTestServer, type TestServerOptions } from '../support/testServer';
+
+export const GROUP_ID = '008b0b94-81b3-45c7-aaae-c23134780bf2';
+export const JOURNEY_ID = '0bd27a7a-1b91-4cfc-bb0b-f0b5dc5e699d';
+export const ANA_EMAIL = 'ana.quill@example.com';
+const START_TIME = '2026-04-08T15:20:00Z';
+
+export function readFixture(fileName: 'database.sql' | 'phoneStore.json') {
+  return readFileSync(new URL(`version1/${fileName}`, import.meta.url), 'utf8');
+}
+
+/** Today's server on the first release's database, after today's migrations. */
+export async function startServerOnVersion1(options: TestServerOptions = {}) {
+  const database = await createThrowawayDatabase();
+  const client = new pg.Client(database.url);
+  await client.connect();
+  await client.query(readFixture('database.sql'));
+  await client.end();
+
+  const db = connectDatabase({ DATABASE_URL: database.url, DATABASE_POOL_SIZE: 4 });
+  await migrateDatabase(db);
+  await db.$client.end();
+  const server = await startTestServer({
+    ...options,
+    databaseUrl: database.url,
+    startTime: START_TIME,
+  });
+  return { ...server, stop: () => server.stop().then(database.drop) };
+}
