@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /**
  * A request in flight may predate the event, so another follows it. Cancelling it instead would
@@ -6,6 +6,12 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
  */
 export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   const options = { cancelRefetch: false };
-  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
-  await queryClient.invalidateQueries({ queryKey }, options);
+  const inFlightFilters = { queryKey, fetchStatus: 'fetching' } as const;
+  const inFlightQueries = queryClient.getQueryCache().findAll(inFlightFilters);
+  await queryClient.refetchQueries(inFlightFilters, options);
+
+  // Repeating a first load that has just failed would replace its retry prompt with a spinner.
+  const predicate = (query: Query): boolean =>
+    query.state.data !== undefined || !inFlightQueries.includes(query);
+  await queryClient.invalidateQueries({ queryKey, predicate }, options);
 }

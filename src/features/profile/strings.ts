@@ -50,7 +50,7 @@ export const profileStrings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      "Your name, address, activity, weights, photos and reactions are erased at once, from this phone too. Groups you own pass to their longest-standing member. This can't be undone.",
+      "Your name, e-mail, activity, weights, photos and reactions are erased at once, from this phone too. Groups you own pass to their longest-standing member. This can't be undone.",
     signInOnlyMessage: "Your account and e-mail address are erased at once. This can't be undone.",
     banStays: "Deleting doesn't lift the restriction on this address.",
     eraseMessages: 'Also erase what I wrote',

@@ -82,7 +82,12 @@ export function MemberActionsSheet({
         {isBlocked ? (
           <MenuLink icon="ban" label={t('members.unblock')} onPress={unblockMember} />
         ) : (
-          <MenuLink icon="ban" label={t('members.block')} onPress={() => setAction('block')} />
+          <MenuLink
+            icon="ban"
+            tone="danger"
+            label={t('members.block')}
+            onPress={() => setAction('block')}
+          />
         )}
         {isOwner && (
           <MenuLink
