@@ -1,4 +1,5 @@
 import type { HealthAccess, Units, UserStatus } from '@wayfellow/core/contracts/accounts';
+import type { NotNull } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -10,6 +11,7 @@ import {
   text,
   timestamp,
   uuid,
+  type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
 import type { MemberCalendar } from '../../lib/memberCalendar';
 
@@ -32,14 +34,18 @@ export const users = pgTable('users', {
 
 export type UserRow = typeof users.$inferSelect;
 
+export function referenceUser(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id);
+}
+
 /** One row per issued token pair. A family is one sign-in and all its rotations. */
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: referenceUser(),
     familyId: uuid().notNull(),
     parentId: uuid(),
     tokenHash: text().notNull().unique(),

@@ -1,13 +1,11 @@
 import { index, json, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { referenceUser } from '../accounts/tables';
 
 export const dataExports = pgTable(
   'data_exports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: referenceUser(),
     /** Null while the export is pending. `json`, unlike `jsonb`, keeps the order of keys. */
     data: json().$type<Record<string, unknown>>(),
     createdAt: timestamp({ withTimezone: true }).notNull(),

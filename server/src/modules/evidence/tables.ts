@@ -12,7 +12,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { referenceUser } from '../accounts/tables';
 
 export const activityEvidence = pgTable(
   'activity_evidence',
@@ -20,9 +20,7 @@ export const activityEvidence = pgTable(
     id: uuid().primaryKey(),
     /** The order of arrival, which `submittedAt` cannot give within one millisecond. */
     sequence: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: referenceUser(),
     source: text().$type<EvidenceSource>().notNull(),
     deviceSource: text().notNull(),
     date: date().notNull(),

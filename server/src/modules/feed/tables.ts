@@ -11,8 +11,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { groups } from '../groups/tables';
+import { referenceUser, users } from '../accounts/tables';
+import { referenceGroup, groups } from '../groups/tables';
 
 /**
  * The source of a group's `changedAt` values. A writer locks this row until it commits, so the
@@ -60,9 +60,7 @@ export const reactions = pgTable(
     messageId: uuid()
       .notNull()
       .references(() => messages.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: referenceUser(),
     emoji: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.messageId, table.userId] }), index().on(table.userId)],
@@ -71,12 +69,8 @@ export const reactions = pgTable(
 export const feedPreferences = pgTable(
   'feed_preferences',
   {
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    groupId: referenceGroup(),
+    userId: referenceUser(),
     muted: boolean().notNull().default(false),
     readUpTo: timestamp({ withTimezone: true, precision: 3 }),
   },

@@ -1,5 +1,6 @@
 import type { ChallengeRule } from '@wayfellow/core/challenges';
 import type { Role } from '@wayfellow/core/contracts/groups';
+import type { NotNull } from 'drizzle-orm';
 import {
   date,
   index,
@@ -10,16 +11,15 @@ import {
   text,
   timestamp,
   uuid,
+  type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { referenceUser } from '../accounts/tables';
 
 export const groups = pgTable('groups', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
   imageId: uuid(),
-  ownerId: uuid()
-    .notNull()
-    .references(() => users.id),
+  ownerId: referenceUser(),
   inviteCode: text().notNull().unique(),
   inviteExpiresAt: timestamp({ withTimezone: true }).notNull(),
   /** Rises each time the code is regenerated. */
@@ -32,15 +32,18 @@ export const groups = pgTable('groups', {
 
 export type GroupRow = typeof groups.$inferSelect;
 
+/** A column whose row is deleted with its group. */
+export function referenceGroup(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => groups.id, { onDelete: 'cascade' });
+}
+
 export const memberships = pgTable(
   'memberships',
   {
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    groupId: referenceGroup(),
+    userId: referenceUser(),
     role: text().$type<Role>().notNull(),
     status: text().$type<'active' | 'removed' | 'left'>().notNull(),
     joinedAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,6 +1,6 @@
 import { customType, index, integer, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { groups } from '../groups/tables';
+import { referenceUser } from '../accounts/tables';
+import { referenceGroup } from '../groups/tables';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
@@ -8,12 +8,8 @@ export const images = pgTable(
   'images',
   {
     id: uuid().primaryKey(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    uploaderId: uuid()
-      .notNull()
-      .references(() => users.id),
+    groupId: referenceGroup(),
+    uploaderId: referenceUser(),
     /** JPEG, re-encoded without metadata. */
     content: bytea().notNull(),
     width: integer().notNull(),

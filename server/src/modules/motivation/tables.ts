@@ -8,18 +8,15 @@ import {
   primaryKey,
   text,
   timestamp,
-  uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { groups } from '../groups/tables';
+import { referenceUser } from '../accounts/tables';
+import { referenceGroup } from '../groups/tables';
 
 /** The owner's choices. A group's date ranges never overlap; positions derive from the score rows. */
 export const trails = pgTable(
   'trails',
   {
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
+    groupId: referenceGroup(),
     startDate: date().notNull(),
     /** The date before the next trail's start; null for the current trail. */
     endDate: date(),
@@ -35,17 +32,11 @@ export const trails = pgTable(
 export const cheers = pgTable(
   'cheers',
   {
-    senderId: uuid()
-      .notNull()
-      .references(() => users.id),
+    senderId: referenceUser(),
     /** The sender's own date. */
     date: date().notNull(),
-    recipientId: uuid()
-      .notNull()
-      .references(() => users.id),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
+    recipientId: referenceUser(),
+    groupId: referenceGroup(),
     sentAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
     /** Sent while the recipient blocked the sender, so it never reaches the recipient. */
     hidden: boolean().notNull(),

@@ -11,18 +11,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { referenceUser, users } from '../accounts/tables';
 import { messages } from '../feed/tables';
 
 export const blocks = pgTable(
   'blocks',
   {
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    blockedId: uuid()
-      .notNull()
-      .references(() => users.id),
+    blockerId: referenceUser(),
+    blockedId: referenceUser(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [
@@ -35,9 +31,7 @@ export const blocks = pgTable(
 export const blockedMessages = pgTable(
   'blocked_messages',
   {
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    blockerId: referenceUser(),
     messageId: uuid()
       .notNull()
       .references(() => messages.id, { onDelete: 'cascade' }),

@@ -1,6 +1,6 @@
-import { date, index, integer, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { groups } from '../groups/tables';
+import { date, index, integer, pgTable, primaryKey, timestamp } from 'drizzle-orm/pg-core';
+import { referenceUser } from '../accounts/tables';
+import { referenceGroup } from '../groups/tables';
 
 /**
  * One row per group, member and day with verified activity. A leaver's rows stay, so readers
@@ -9,12 +9,8 @@ import { groups } from '../groups/tables';
 export const dayScores = pgTable(
   'day_scores',
   {
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    groupId: referenceGroup(),
+    userId: referenceUser(),
     date: date().notNull(),
     steps: integer().notNull(),
     distanceM: integer().notNull(),
@@ -43,12 +39,8 @@ export const dayScores = pgTable(
 export const streaks = pgTable(
   'streaks',
   {
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    groupId: referenceGroup(),
+    userId: referenceUser(),
     /** The run that ends on `lastCompletedDate`. */
     current: integer().notNull(),
     best: integer().notNull(),

@@ -2,15 +2,13 @@ import type { SeasonType } from '@wayfellow/core/contracts/seasons';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { groups } from '../groups/tables';
+import { referenceGroup } from '../groups/tables';
 
 export const seasons = pgTable(
   'seasons',
   {
     id: uuid().primaryKey().defaultRandom(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: 'cascade' }),
+    groupId: referenceGroup(),
     type: text().$type<SeasonType>().notNull(),
     startDate: date().notNull(),
     endDate: date().notNull(),

@@ -8,15 +8,13 @@ import {
   primaryKey,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { referenceUser } from '../accounts/tables';
 
 /** A goal outlives its season's row, so it has no foreign key to it and repeats its dates. */
 export const weightGoals = pgTable(
   'weight_goals',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: referenceUser(),
     seasonId: uuid().notNull(),
     startDate: date().notNull(),
     endDate: date().notNull(),
