@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { BoardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StandingRow } from '@/components/StandingRow';
@@ -54,8 +54,9 @@ export function BoardList({ group, period, rows }: BoardListProps): ReactElement
   const viewerIndex = rows.findIndex((row) => row.userId === userId);
   const pinnedRow = visibleIndexes?.includes(viewerIndex) === false ? rows[viewerIndex] : undefined;
 
-  return (
-    <View style={styles.container}>
+  // Memoised, because scrolling changes `visibleIndexes` and must not render every row again.
+  const list = useMemo(
+    () => (
       <FlashList
         data={rows}
         keyExtractor={(row) => row.userId}
@@ -73,6 +74,13 @@ export function BoardList({ group, period, rows }: BoardListProps): ReactElement
           paddingBottom: bottomInset + PINNED_ROW_CLEARANCE,
         }}
       />
+    ),
+    [bottomInset, group, period, rows],
+  );
+
+  return (
+    <View style={styles.container}>
+      {list}
       {pinnedRow && (
         <View style={[styles.pinnedRow, pinnedRowColors, { paddingBottom: bottomInset }]}>
           <BoardRow group={group} row={pinnedRow} />

@@ -12,9 +12,7 @@ import { QueryView } from '@/components/QueryView';
 import { selectGroup } from '@/store/selectedGroupStore';
 import { GUTTER, space } from '@/theme';
 import { BoardList } from './BoardList';
-import { useLeaderboard } from './queries';
-
-const PERIODS: readonly BoardPeriod[] = ['today', 'week', 'season'];
+import { BOARD_PERIODS, useLeaderboard } from './queries';
 
 function NoChampionshipState({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('leaderboard');
@@ -47,7 +45,7 @@ export function LeaderboardTab({ group }: { group: Group }): ReactElement {
       <View style={styles.toggle}>
         <CapsuleToggle<BoardPeriod>
           label={t('periodLabel')}
-          options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+          options={BOARD_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
           value={period}
           onChange={setPeriod}
         />

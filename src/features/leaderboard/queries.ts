@@ -1,20 +1,30 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {
   scoreRoutes,
   type BoardPeriod,
   type LeaderboardRow,
 } from '@wayfellow/core/contracts/scores';
-import { getWeekStart } from '@wayfellow/core/dates';
+import { getWeekStart, type IsoDate } from '@wayfellow/core/dates';
+import { useEffect } from 'react';
+import type { Api } from '@/client/api';
+import { useSelectedGroup } from '@/features/groups/queries';
 import { useAccount } from '@/lib/appContext';
 import { createDatedQueryOptions, useLocalDate } from '@/lib/datedQuery';
 import { getScoresKey } from '@/lib/queryKeys';
 
-export function useLeaderboard(
+export const BOARD_PERIODS: readonly BoardPeriod[] = ['today', 'week', 'season'];
+
+function createBoardOptions(
+  api: Api,
   groupId: string,
   period: BoardPeriod,
-): UseQueryResult<LeaderboardRow[]> {
-  const { api } = useAccount();
-  const localDate = useLocalDate();
+  localDate: IsoDate,
+): UseQueryOptions<LeaderboardRow[]> {
   const queryKey = getScoresKey(groupId, 'leaderboard', period);
   const firstDate = period === 'week' ? getWeekStart(localDate) : localDate;
 
@@ -23,9 +33,29 @@ export function useLeaderboard(
     return (await api.call(scoreRoutes.getLeaderboard, input)).rows;
   }
 
-  return useQuery(
-    period === 'season'
-      ? { queryKey, queryFn: fetchRows }
-      : createDatedQueryOptions(queryKey, firstDate, fetchRows),
-  );
+  return period === 'season'
+    ? { queryKey, queryFn: fetchRows }
+    : createDatedQueryOptions(queryKey, firstDate, fetchRows);
+}
+
+export function useLeaderboard(
+  groupId: string,
+  period: BoardPeriod,
+): UseQueryResult<LeaderboardRow[]> {
+  const { api } = useAccount();
+  return useQuery(createBoardOptions(api, groupId, period, useLocalDate()));
+}
+
+/** Caches the selected group's boards, so that they open without a signal before any visit. */
+export function useLeaderboardPrefetch(): void {
+  const { api } = useAccount();
+  const queryClient = useQueryClient();
+  const groupId = useSelectedGroup()?.id;
+  const localDate = useLocalDate();
+
+  useEffect(() => {
+    if (!groupId) return;
+    for (const period of BOARD_PERIODS)
+      void queryClient.prefetchQuery(createBoardOptions(api, groupId, period, localDate));
+  }, [api, groupId, localDate, queryClient]);
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFeedEffects } from '@/features/feed/useFeedEffects';
 import { useGroupEffects } from '@/features/groups/useGroupEffects';
 import { useHealthEffects } from '@/features/health/useHealthEffects';
+import { useLeaderboardPrefetch } from '@/features/leaderboard/queries';
 import { LiveSessionProvider } from '@/features/liveSession/LiveSessionProvider';
 import { useMotivationEffects } from '@/features/motivation/useMotivationEffects';
 import { useNoticeEffects } from '@/features/notices/useNoticeEffects';
@@ -22,6 +23,7 @@ function AccountEffects(): null {
   useFeedEffects();
   useWeightEffects();
   useMotivationEffects();
+  useLeaderboardPrefetch();
   return null;
 }
 

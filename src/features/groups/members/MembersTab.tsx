@@ -1,13 +1,16 @@
+import { FlashList } from '@shopify/flash-list';
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
+import { Column } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { MenuGroup } from '@/components/Menu';
-import { PageBody } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { useBlocks } from '@/features/safety/queries';
 import { useAccount } from '@/lib/appContext';
+import { GUTTER, space } from '@/theme';
 import { InviteFriendsLink } from '../invite/InviteFriendsLink';
 import { RegenerateInviteRow } from '../invite/RegenerateInviteRow';
 import { useMembers } from '../queries';
@@ -17,6 +20,7 @@ import { MemberRow } from './MemberRow';
 export function MembersTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('groups');
   const { userId: viewerId } = useAccount();
+  const insets = useSafeAreaInsets();
   const membersQuery = useMembers(group.id);
   const blockedUsers = useBlocks().data ?? [];
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
@@ -25,38 +29,52 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
     return blockedUsers.some(({ userId }) => userId === member.userId);
   }
 
+  function renderMember({ item: member }: { item: Member }): ReactElement {
+    return (
+      <MemberRow member={member} isBlocked={isBlocked(member)}>
+        {member.userId !== viewerId && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            tone="textMuted"
+            label={t('members.options', { name: member.displayName })}
+            isPlain
+            onPress={() => setSelectedMember(member)}
+          />
+        )}
+      </MemberRow>
+    );
+  }
+
+  const inviteActions = (
+    <MenuGroup>
+      <InviteFriendsLink group={group} />
+      <RegenerateInviteRow groupId={group.id} />
+    </MenuGroup>
+  );
+  const inviteNote = (
+    <AppText variant="note" tone="textMuted" isCentered>
+      {t('invite.ownerOnlyMessage')}
+    </AppText>
+  );
+
   return (
-    <PageBody>
-      {group.role === 'owner' && (
-        <MenuGroup>
-          <InviteFriendsLink group={group} />
-          <RegenerateInviteRow groupId={group.id} />
-        </MenuGroup>
-      )}
+    <Column fills>
       <QueryView query={membersQuery}>
         {(members) => (
-          <MenuGroup>
-            {members.map((member) => (
-              <MemberRow key={member.userId} member={member} isBlocked={isBlocked(member)}>
-                {member.userId !== viewerId && (
-                  <IconButton
-                    icon="ellipsis-horizontal"
-                    tone="textMuted"
-                    label={t('members.options', { name: member.displayName })}
-                    isPlain
-                    onPress={() => setSelectedMember(member)}
-                  />
-                )}
-              </MemberRow>
-            ))}
-          </MenuGroup>
+          <FlashList
+            data={members}
+            keyExtractor={(member) => member.userId}
+            renderItem={renderMember}
+            ListHeaderComponent={group.role === 'owner' ? inviteActions : inviteNote}
+            ListHeaderComponentStyle={{ paddingVertical: space.x2 }}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{
+              paddingHorizontal: GUTTER,
+              paddingBottom: insets.bottom + space.x6,
+            }}
+          />
         )}
       </QueryView>
-      {group.role === 'member' && (
-        <AppText variant="note" tone="textMuted" isCentered>
-          {t('invite.ownerOnlyMessage')}
-        </AppText>
-      )}
       {selectedMember && (
         <MemberActionsSheet
           group={group}
@@ -65,6 +83,6 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
           onClose={() => setSelectedMember(null)}
         />
       )}
-    </PageBody>
+    </Column>
   );
 }
