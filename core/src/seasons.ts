@@ -17,7 +17,11 @@ export interface SeasonDates {
 
 /** A season's weeks are seven-day blocks from `startDate`, numbered from 1. */
 export function getWeekNumber(startDate: IsoDate, date: IsoDate): number {
-  return Math.floor(countDaysBetween(startDate, date) / 7) + 1;
+  return toWeekNumber(countDaysBetween(startDate, date));
+}
+
+export function toWeekNumber(dayIndex: number): number {
+  return Math.floor(dayIndex / 7) + 1;
 }
 
 export function getWeekEndDate(startDate: IsoDate, weekNumber: number): IsoDate {

@@ -233,7 +233,7 @@ CREATE TABLE "day_scores" (
 	"daily_completed_at" timestamp with time zone,
 	"weekly_completed_at" timestamp with time zone,
 	"points" integer NOT NULL,
-	CONSTRAINT "day_scores_user_id_group_id_date_pk" PRIMARY KEY("user_id","group_id","date")
+	CONSTRAINT "day_scores_date_user_id_group_id_pk" PRIMARY KEY("date","user_id","group_id")
 );
 --> statement-breakpoint
 CREATE TABLE "streaks" (
@@ -352,6 +352,7 @@ CREATE INDEX "report_cases_target_user_id_index" ON "report_cases" USING btree (
 CREATE INDEX "report_cases_open_index" ON "report_cases" USING btree ("sequence") WHERE "report_cases"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_case_id_reporter_id_index" ON "reports" USING btree ("case_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "day_scores_user_id_index" ON "day_scores" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "day_scores_member_totals_index" ON "day_scores" USING btree ("group_id","user_id","date","points","steps");--> statement-breakpoint
 CREATE INDEX "day_scores_date_totals_index" ON "day_scores" USING btree ("group_id","date","user_id","steps");--> statement-breakpoint
 CREATE INDEX "streaks_group_id_index" ON "streaks" USING btree ("group_id");--> statement-breakpoint

@@ -5,8 +5,8 @@ import pg from 'pg';
 import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
 import { startTestServer, type TestServerOptions } from '../support/testServer';
 
-export const GROUP_ID = '008b0b94-81b3-45c7-aaae-c23134780bf2';
-export const JOURNEY_ID = '0bd27a7a-1b91-4cfc-bb0b-f0b5dc5e699d';
+export const GROUP_ID = '138fbf0a-3df3-413d-bd17-d76bcc4a6142';
+export const JOURNEY_ID = '621a1bfd-bae0-4d90-9294-d8a994187ca7 ';
 export const ANA_EMAIL = 'ana.quill@example.com';
 const START_TIME = '2026-04-08T15:20:00Z';
 

@@ -1,6 +1,12 @@
 import { groupBy, sumBy } from '../collections';
-import { HOUR_MS, type IsoDate } from '../dates';
-import { countSeasonWeeks, getWeekEndDate, getWeekNumber, type SeasonDates } from '../seasons';
+import { countDaysBetween, HOUR_MS, type IsoDate } from '../dates';
+import {
+  countSeasonWeeks,
+  getWeekEndDate,
+  getWeekNumber,
+  toWeekNumber,
+  type SeasonDates,
+} from '../seasons';
 import { MAX_WEEKLY_LOSS_GRAMS, type GoalGrams } from './goal';
 
 const WEIGH_IN_POINTS = 5;
@@ -9,8 +15,11 @@ const GOAL_POINTS = 50;
 const WEIGH_IN_GRACE_MS = 48 * HOUR_MS;
 export const MAX_SCORED_WEIGH_INS_PER_WEEK = 3;
 
-export interface JourneyFacts extends SeasonDates, GoalGrams {
+export interface JourneyFacts extends JourneyTerms {
   weighIns: readonly { date: IsoDate; grams: number; isScored: boolean }[];
+}
+
+interface JourneyTerms extends SeasonDates, GoalGrams {
   /** Weeks that had ended without progress points when an old entry was changed or deleted. */
   forfeitedWeeks: readonly number[];
 }
@@ -51,7 +60,7 @@ export function getScoringDeadline(
   return getDayEnd(getWeekEndDate(startDate, getWeekNumber(startDate, date))) + WEIGH_IN_GRACE_MS;
 }
 
-function judgeWeek(week: WeekAverage, baseline: WeekAverage, facts: JourneyFacts): WeekOutcome {
+function judgeWeek(week: WeekAverage, baseline: WeekAverage, facts: JourneyTerms): WeekOutcome {
   if (week.count === 0) return 'empty';
   // The loss and its limit are both multiplied by the two counts.
   const loss = baseline.totalGrams * week.count - week.totalGrams * baseline.count;
@@ -64,10 +73,19 @@ function judgeWeek(week: WeekAverage, baseline: WeekAverage, facts: JourneyFacts
 
 /** Derives a member's points on their own date `today`. */
 export function scoreJourney(facts: JourneyFacts, today: IsoDate): JourneyScore {
-  const scoredWeighIns = facts.weighIns.filter((weighIn) => weighIn.isScored);
-  const weighInsByWeek = groupBy(scoredWeighIns, ({ date }) =>
-    getWeekNumber(facts.startDate, date),
-  );
+  const scoredWeighIns = facts.weighIns
+    .filter((weighIn) => weighIn.isScored)
+    .map(({ date, grams }) => ({ dayIndex: countDaysBetween(facts.startDate, date), grams }));
+  return scoreWeighIns(facts, scoredWeighIns, today);
+}
+
+/** `dayIndex` counts from `startDate`, which spares a whole group's standings from parsing dates. */
+export function scoreWeighIns(
+  facts: JourneyTerms,
+  scoredWeighIns: readonly { dayIndex: number; grams: number }[],
+  today: IsoDate,
+): JourneyScore {
+  const weighInsByWeek = groupBy(scoredWeighIns, ({ dayIndex }) => toWeekNumber(dayIndex));
   const currentWeekNumber = getWeekNumber(facts.startDate, today);
   const lastWeekNumber = Math.min(currentWeekNumber, countSeasonWeeks(facts));
 

@@ -22,7 +22,9 @@ export const dayScores = pgTable(
     points: integer().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.groupId, table.date] }),
+    // Date first, or the planner would choose this key over the covering indexes below.
+    primaryKey({ columns: [table.date, table.userId, table.groupId] }),
+    index().on(table.userId),
     // These cover the sums per member and per date, so that neither reads the heap.
     index('day_scores_member_totals_index').on(
       table.groupId,

@@ -1,7 +1,8 @@
 import type { Standing } from '@wayfellow/core/contracts/seasons';
-import { scoreJourney } from '@wayfellow/core/weight/journeyScore';
+import { scoreWeighIns } from '@wayfellow/core/weight/journeyScore';
 import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database';
+import { selectObject } from '../../lib/jsonQuery';
 import { getMemberDate } from '../../lib/memberCalendar';
 import { users } from '../accounts/tables';
 import { isActiveMembershipIn } from '../groups/queries';
@@ -12,7 +13,8 @@ import { weighIns, weightGoals } from './tables';
 const getParticipantsQuery = definePreparedQuery((db) => {
   const memberWeighIns = db
     .select({
-      gramsByDate: sql`coalesce(json_object_agg(${weighIns.date}, ${weighIns.grams}), '{}')`,
+      entries: sql`coalesce(array_to_json(array_agg(
+        array[${weighIns.date} - ${weightGoals.startDate}, ${weighIns.grams}])), '[]')`,
     })
     .from(weighIns)
     .where(
@@ -22,13 +24,17 @@ const getParticipantsQuery = definePreparedQuery((db) => {
         eq(weighIns.isScored, true),
       ),
     );
+  const participant = selectObject({
+    userId: users.id,
+    displayName: users.displayName,
+    calendar: users.calendar,
+    startGrams: weightGoals.startGrams,
+    goalGrams: weightGoals.goalGrams,
+    forfeitedWeeks: weightGoals.forfeitedWeeks,
+    entries: sql<[dayIndex: number, grams: number][]>`${memberWeighIns}`,
+  });
   return db
-    .select({
-      displayName: users.displayName,
-      calendar: users.calendar,
-      goal: weightGoals,
-      gramsByDate: sql<Record<string, number>>`${memberWeighIns}`,
-    })
+    .select({ participant })
     .from(weightGoals)
     .innerJoin(users, eq(users.id, weightGoals.userId))
     .innerJoin(memberships, eq(memberships.userId, users.id))
@@ -46,17 +52,15 @@ const getParticipantsQuery = definePreparedQuery((db) => {
 /** All that leaves this module about other people: one total for each ranked, active member. */
 export async function listJourneyTotals(
   db: Executor,
-  { id, groupId }: SeasonRow,
+  { id, groupId, startDate, endDate }: SeasonRow,
   now: number,
 ): Promise<Omit<Standing, 'rank'>[]> {
   const participants = await getParticipantsQuery(db).execute({ seasonId: id, groupId });
-  return participants.map(({ displayName, calendar, goal, gramsByDate }) => {
-    const entries = Object.entries(gramsByDate).map(([date, grams]) => ({
-      date,
-      grams,
-      isScored: true,
-    }));
-    const { total } = scoreJourney({ ...goal, weighIns: entries }, getMemberDate(calendar, now));
-    return { userId: goal.userId, displayName, points: total };
+  return participants.map(({ participant }) => {
+    const { userId, displayName, calendar, startGrams, goalGrams, forfeitedWeeks } = participant;
+    const terms = { startDate, endDate, startGrams, goalGrams, forfeitedWeeks };
+    const entries = participant.entries.map(([dayIndex, grams]) => ({ dayIndex, grams }));
+    const { total } = scoreWeighIns(terms, entries, getMemberDate(calendar, now));
+    return { userId, displayName, points: total };
   });
 }
