@@ -5,8 +5,8 @@ import pg from 'pg';
 import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
 import { startTestServer, type TestServerOptions } from '../support/testServer';
 
-export const GROUP_ID = '138fbf0a-3df3-413d-bd17-d76bcc4a6142';
-export const JOURNEY_ID = '621a1bfd-bae0-4d90-9294-d8a994187ca7 ';
+export const GROUP_ID = '3c698b06-6cf6-414e-a9df-f5bf1534c67a';
+export const JOURNEY_ID = '690dd9a1-8538-4a72-9199-d7e70b05cb4e';
 export const ANA_EMAIL = 'ana.quill@example.com';
 const START_TIME = '2026-04-08T15:20:00Z';
 
