@@ -20,6 +20,8 @@ interface BoardListProps {
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
 const PINNED_ROW_CLEARANCE = 80;
+// Off-screen rows are most of the cost of opening a long board.
+const DRAW_DISTANCE = 120;
 
 function BoardRow({ group, row }: { group: Group; row: LeaderboardRow }): ReactElement {
   const isViewer = row.userId === useAccount().userId;
@@ -59,6 +61,7 @@ export function BoardList({ group, period, rows }: BoardListProps): ReactElement
     () => (
       <FlashList
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(row) => row.userId}
         renderItem={({ item }) => <BoardRow group={group} row={item} />}
         ListHeaderComponent={<BoardHeader groupId={group.id} period={period} rows={rows} />}
