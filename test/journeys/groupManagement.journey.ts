@@ -48,10 +48,13 @@ test('the invite says so when all 50 places are taken', async ({ server, openApp
   );
   const group = await createGroup(ana, members);
   const page = await openApp({ user: ana, path: `/group/${group.id}?tab=members` });
-  await page
-    .getByText(/^Walker \d+$/)
-    .first()
-    .waitFor();
+  await page.getByRole('button', { name: '50 of 50 places taken' }).hover();
+  const listedMembers = (await ana.request('GET', `/groups/${group.id}/members`)).body.members;
+  const lastRow = page.getByText(listedMembers[49].displayName, { exact: true });
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(lastRow).toBeInViewport({ timeout: 1000 });
+  }).toPass();
   await checkScreen(page, 'members-fifty');
 
   await page.getByRole('button', { name: '50 of 50 places taken' }).click();
