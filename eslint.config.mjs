@@ -2,6 +2,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 
+import { layerRule } from './lint/layerRule.mjs';
+
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
 
 const toolingImports = {
@@ -16,17 +18,18 @@ const appImports = {
   regex: '^@/|^(\\.\\./)+(src|app)/',
   message: 'The server must not import the app.',
 };
-const featureImports = {
-  regex: '(^@|\\.)/features/',
-  message: 'This layer must not import a feature.',
-};
 const reactImports = {
-  regex: '^(react|expo|@react|@expo|zustand$|@/(components|theme|store))',
-  message: 'src/client must run without React and React Native.',
+  regex: '^(react|expo|@react|@expo|zustand$|@tanstack/react)',
+  message: 'This layer must run without React and React Native.',
 };
 const weightTableImports = {
-  regex: '/weight/tables$',
+  regex: '/schema/weight$',
   message: 'Only the weight module may access the weight tables.',
+};
+const ownWeightImports = {
+  regex: '/weight$',
+  importNames: ['exportOwnWeights'],
+  message: "Only the export workflow may read a member's own weights.",
 };
 const nonCoreImports = {
   regex: '^(?!zod$|\\.)|^(\\.\\./)+(src|server|app)/',
@@ -38,6 +41,32 @@ function restrictImports(files, patterns) {
     files,
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: [toolingImports, ...patterns] }] },
+  };
+}
+
+const systemTime = {
+  selector:
+    "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+  message: 'Read the time from the injected clock.',
+};
+const transactionInternals = {
+  selector: [
+    'CallExpression[callee.property.name=/^(transaction|for)$/]',
+    "MemberExpression[property.name='publish']:matches([object.name='events'], [object.property.name='events'])",
+    'TemplateElement[value.raw=/pg_advisory|for (no key )?update|for (key )?share/]',
+  ].join(),
+  message: 'Only runTransaction starts a transaction, acquires a lock or publishes an event.',
+};
+const directApiAccess = {
+  selector: "Identifier[name='api']",
+  message: 'Components call the API through src/queries or the account.',
+};
+
+function restrictSyntax(files, restrictions) {
+  return {
+    files,
+    ignores: [...TEST_FILES, '**/systemClock.ts'],
+    rules: { 'no-restricted-syntax': ['error', systemTime, ...restrictions] },
   };
 }
 
@@ -80,26 +109,23 @@ export default defineConfig([
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['{src,core/src,server/src}/**'],
-    ignores: [...TEST_FILES, '**/systemClock.ts'],
-    rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
-          message: 'Read the time from the injected clock.',
-        },
-        {
-          selector: "MemberExpression[object.name='db'][property.name='transaction']",
-          message: 'Use runTransaction, which always releases its connection.',
-        },
-      ],
-    },
+    ignores: TEST_FILES,
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
+  {
+    files: ['{src,server/src}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { wayfellow: { rules: { layers: layerRule } } },
+    rules: { 'wayfellow/layers': 'error' },
+  },
+  restrictSyntax(['{src,core/src}/**'], []),
+  restrictSyntax(['server/src/**'], [transactionInternals]),
+  restrictSyntax(['server/src/db/transaction.ts'], []),
+  restrictSyntax(['src/{hooks,components,features,screens}/**'], [directApiAccess]),
   restrictImports(['index.ts', 'app/**', 'src/**'], [serverImports]),
-  restrictImports(['src/{components,theme,lib,services}/**'], [serverImports, featureImports]),
-  restrictImports(['src/client/**'], [serverImports, featureImports, reactImports]),
-  restrictImports(['server/src/**'], [appImports, weightTableImports]),
+  restrictImports(['src/{api,queries,client}/**'], [serverImports, reactImports]),
+  restrictImports(['server/src/**'], [appImports, weightTableImports, ownWeightImports]),
+  restrictImports(['server/src/workflows/buildExport.ts'], [appImports, weightTableImports]),
+  restrictImports(['server/src/modules/weight/**'], [appImports]),
   restrictImports(['core/**'], [nonCoreImports]),
 ]);

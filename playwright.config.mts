@@ -2,10 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findChromium';
 
 export default defineConfig({
-  testDir: 'test/journeys',
-  testMatch: '*.journey.ts',
+  testDir: 'test/e2e',
+  testMatch: '*.e2e.ts',
   globalSetup: './test/support/webExport.ts',
-  outputDir: 'build/journeys',
+  outputDir: 'build/e2e',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,

@@ -1,15 +1,42 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+/** The suites that need PostgreSQL or a build. All others are unit tests. */
+const INTEGRATION_TESTS = [
+  'server/src/{db,modules,plugins,web,workflows}/**/*.test.ts',
+  'src/background/**/*.test.ts',
+  'src/{api,client}/__tests__/{session,socketClient,signOut}.test.ts',
+  'src/client/{health,liveSession,queue}/**/*.test.ts',
+  'src/features/weight/__tests__/queuedWeighIns.test.ts',
+  'dev/server/**/*.test.ts',
+  'test/**/*.test.ts',
+];
+
 // Headless suites end in .test.ts; Jest runs the .test.tsx suites, which need React Native.
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
   cacheDir: 'build/vitest',
   test: {
-    include: ['{core,server,src,dev,test}/**/*.test.ts'],
-    globalSetup: ['test/support/templateDatabase.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     maxWorkers: 3,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{core,server}/src/**/*.test.ts', '{src,dev,lint}/**/*.test.ts'],
+          exclude: INTEGRATION_TESTS,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'integration',
+          include: INTEGRATION_TESTS,
+          globalSetup: ['test/support/templateDatabase.ts'],
+        },
+      },
+    ],
   },
 });

@@ -10,6 +10,8 @@ import { backgroundSyncCountState } from './phone/devBackgroundSync';
 import { interceptImageRequests } from './phone/devNetwork';
 import { Workbench } from './workbench/Workbench';
 
+import './phone/preview.css';
+
 const MIN_WORKBENCH_WIDTH = 820;
 
 // The workbench loads this same entry in a phone-sized frame, which takes the second branch.

@@ -1,8 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import { AppProviders } from '@/features/shell/AppProviders';
-import type { AppRuntime } from '@/lib/appContext';
+import type { AppRuntime } from '@/hooks/appContext';
+import { AppProviders } from '@/screens/layouts/AppProviders';
 
 void preventAutoHideAsync();
 

@@ -1,7 +1,7 @@
 // Starts a built server and runs the main job against it. Usage: tsx test/checkRelease.ts MAIN_JS
 import assert from 'node:assert/strict';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
-import { createThrowawayDatabase } from '../dev/server/postgresAdmin';
+import { createTemporaryDatabase } from '../dev/server/postgresAdmin';
 import { getMiddayTimeZone, startServerProcess, type ServerProcess } from './support/serverProcess';
 import { startSmtpInbox } from './support/smtpInbox';
 import { createGroup } from './support/testGroups';
@@ -26,7 +26,7 @@ async function checkMainJob(server: ServerProcess) {
   assert.equal((await sendRequest(server, 'GET', '/privacy')).status, 200);
 }
 
-const database = await createThrowawayDatabase();
+const database = await createTemporaryDatabase();
 const smtp = await startSmtpInbox();
 let server: ServerProcess | undefined;
 try {

@@ -1,4 +1,4 @@
-export { MainLayout as default } from '@/features/shell/MainLayout';
+export { MainLayout as default } from '@/screens/layouts/MainLayout';
 
 // A screen opened by a link gets Home underneath it.
 export const unstable_settings = { anchor: '(tabs)' };

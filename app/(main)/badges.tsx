@@ -1,1 +1,1 @@
-export { BadgesScreen as default } from '@/features/motivation/badges/BadgesScreen';
+export { BadgesScreen as default } from '@/screens/BadgesScreen';

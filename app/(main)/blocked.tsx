@@ -1,1 +1,1 @@
-export { BlockedScreen as default } from '@/features/safety/BlockedScreen';
+export { BlockedScreen as default } from '@/screens/BlockedScreen';

@@ -1,1 +1,1 @@
-export { CreateGroupScreen as default } from '@/features/groups/create/CreateGroupScreen';
+export { CreateGroupScreen as default } from '@/screens/CreateGroupScreen';

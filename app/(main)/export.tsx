@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '@/features/profile/ExportScreen';
+export { ExportScreen as default } from '@/screens/ExportScreen';

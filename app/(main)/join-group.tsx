@@ -1,1 +1,1 @@
-export { JoinGroupScreen as default } from '@/features/groups/invite/JoinGroupScreen';
+export { JoinGroupScreen as default } from '@/screens/JoinGroupScreen';

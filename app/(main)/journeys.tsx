@@ -1,1 +1,1 @@
-export { JourneyListScreen as default } from '@/features/weight/JourneyListScreen';
+export { JourneyListScreen as default } from '@/screens/JourneyListScreen';

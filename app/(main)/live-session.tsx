@@ -1,1 +1,1 @@
-export { LiveSessionScreen as default } from '@/features/liveSession/LiveSessionScreen';
+export { LiveSessionScreen as default } from '@/screens/LiveSessionScreen';

@@ -1,1 +1,1 @@
-export { InviteLinkScreen as default } from '@/features/groups/invite/InviteLinkScreen';
+export { InviteLinkScreen as default } from '@/screens/InviteLinkScreen';

@@ -1,3 +1,3 @@
-export { OnboardingLayout as default } from '@/features/onboarding/OnboardingLayout';
+export { OnboardingLayout as default } from '@/screens/layouts/OnboardingLayout';
 
 export const unstable_settings = { anchor: 'index' };

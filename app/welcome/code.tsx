@@ -1,1 +1,1 @@
-export { SignInCodeScreen as default } from '@/features/onboarding/SignInCodeScreen';
+export { SignInCodeScreen as default } from '@/screens/SignInCodeScreen';

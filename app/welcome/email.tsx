@@ -1,1 +1,1 @@
-export { EmailScreen as default } from '@/features/onboarding/EmailScreen';
+export { EmailScreen as default } from '@/screens/EmailScreen';

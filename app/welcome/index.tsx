@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/features/onboarding/WelcomeScreen';
+export { WelcomeScreen as default } from '@/screens/WelcomeScreen';

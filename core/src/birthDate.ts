@@ -1,37 +1,40 @@
 import { z } from 'zod';
 import { dateSchema } from './contracts/common';
 import type { IsoDate } from './dates';
+import { createIssue, type ErrorParams, type ErrorReason } from './errors';
 
 export type BirthDateFields = Record<'day' | 'month' | 'year', string>;
 
-const MONTH_FORMAT = new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' });
-
-function createFieldSchema(pattern: RegExp, message: string): z.ZodString {
+function createFieldSchema(pattern: RegExp, reason: ErrorReason): z.ZodString {
   return z
     .string()
     .trim()
-    .regex(pattern, message)
+    .refine(
+      (text) => pattern.test(text),
+      createIssue(`Expected a match for ${pattern}`, { reason }),
+    )
     .overwrite((digits) => digits.padStart(2, '0'));
 }
 
 const fieldsSchema = z.object({
-  day: createFieldSchema(/^(0?[1-9]|[12]\d|3[01])$/, 'Enter a day from 1 to 31.'),
-  month: createFieldSchema(/^(0?[1-9]|1[0-2])$/, 'Enter a month from 1 to 12.'),
-  year: createFieldSchema(/^(19|20|21)\d\d$/, 'Enter the full year, like 1990.'),
+  day: createFieldSchema(/^(0?[1-9]|[12]\d|3[01])$/, 'day_format'),
+  month: createFieldSchema(/^(0?[1-9]|1[0-2])$/, 'month_format'),
+  year: createFieldSchema(/^(19|20|21)\d\d$/, 'year_format'),
 });
 
-/** A problem with the date as a whole is reported on the path `birthDate`. */
+/** An issue with the date as a whole has the path `birthDate`. */
 export function createBirthDateSchema(
   today: IsoDate,
 ): z.ZodType<{ birthDate: IsoDate }, BirthDateFields> {
   return fieldsSchema.transform(({ day, month, year }, context) => {
     const birthDate = `${year}-${month}-${day}`;
-    const issue = { code: 'custom' as const, path: ['birthDate'] };
+    function addIssue(message: string, params: ErrorParams): void {
+      context.addIssue({ code: 'custom', path: ['birthDate'], message, params });
+    }
     if (!dateSchema.safeParse(birthDate).success) {
-      const monthName = MONTH_FORMAT.format(new Date(`${year}-${month}-01`));
-      context.addIssue({ ...issue, message: `There is no ${day} ${monthName} in ${year}.` });
+      addIssue('Expected an existing date', { reason: 'date_nonexistent', day, month, year });
     } else if (birthDate > today) {
-      context.addIssue({ ...issue, message: 'That date is in the future.' });
+      addIssue(`Expected a date up to ${today}`, { reason: 'date_in_future' });
     }
     return { birthDate };
   });

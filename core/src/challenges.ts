@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { IsoDate } from './dates';
 
-export const metricSchema = z.enum(['steps', 'distance_m'], 'Choose steps or distance.');
+export const metricSchema = z.enum(['steps', 'distance_m']);
 
 export type Metric = z.infer<typeof metricSchema>;
 export type ChallengePeriod = 'daily' | 'weekly';

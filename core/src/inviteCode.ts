@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createIssue } from './errors';
 
 /** Leaves out 0, O, 1, I and L, which are easily confused. */
 export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -30,10 +31,20 @@ export function parseInviteCode(text: string): string | undefined {
     .find((candidate) => CODE_PATTERN.test(candidate));
 }
 
+const MAX_INVITE_TEXT_LENGTH = 2000;
+
 export const inviteTextSchema = z
-  .string('Enter the invite code.')
-  .max(2000, 'That is too long for an invite. Enter only the code or the link.');
+  .string()
+  .refine(
+    (text) => text.length <= MAX_INVITE_TEXT_LENGTH,
+    createIssue(`Expected at most ${MAX_INVITE_TEXT_LENGTH} characters`, {
+      reason: 'invite_too_long',
+    }),
+  );
 
 export const inviteCodeSchema = inviteTextSchema
-  .transform(parseInviteCode)
-  .pipe(z.string('An invite code has eight letters and digits, and never 0, O, 1, I or L.'));
+  .transform((text) => parseInviteCode(text) ?? '')
+  .refine(
+    (code) => code !== '',
+    createIssue('Expected an invite code', { reason: 'invite_format' }),
+  );

@@ -12,10 +12,3 @@ export function redactMessage(message: Message): Message {
     offensive: false,
   };
 }
-
-/** The message as a viewer who blocks `blockedIds` sees it; null if they must not see it. */
-export function applyBlocks(message: Message, blockedIds: readonly string[]): Message | null {
-  if (message.authorId !== null && blockedIds.includes(message.authorId)) return null;
-  const reactions = message.reactions.filter(({ userId }) => !blockedIds.includes(userId));
-  return { ...message, reactions };
-}

@@ -7,6 +7,7 @@ import {
 } from './challenges';
 import type { Units } from './contracts/accounts';
 import { getMetresPerDistanceUnit, METRES_PER_MILE } from './distanceUnits';
+import { createIssue } from './errors';
 
 /** Both bounds are inclusive, and apply to steps and to metres alike. */
 const MIN_TARGET = 100;
@@ -14,11 +15,6 @@ const MAX_TARGETS: Record<ChallengePeriod, number> = { daily: 100_000, weekly: 7
 
 const STEP_COUNT_PATTERN = /^(\d+|\d{1,3}(?:[\s.,'’]\d{3})+)(?:\s*steps)?$/i;
 const DISTANCE_PATTERN = /^(\d+(?:[.,]\d*)?|[.,]\d+)\s*(km|mi|miles?)?$/i;
-
-const FORMAT_MESSAGES: Record<Metric, string> = {
-  steps: 'Enter a whole number of steps, like 10,000.',
-  distance_m: 'Enter a distance, like 4.5.',
-};
 
 /** A target as a form holds it. */
 export interface TypedTarget {
@@ -40,24 +36,25 @@ function parseDistance(text: string, units: Units): number | undefined {
   return Math.round(Number(amount.replace(',', '.')) * metresPerUnit);
 }
 
-function describeRange(period: ChallengePeriod, metric: Metric, units: Units): string {
-  const maxTarget = MAX_TARGETS[period];
-  if (metric === 'steps') return `${MIN_TARGET} to ${maxTarget.toLocaleString('en')} steps`;
-  const maxDistance = Math.floor(maxTarget / getMetresPerDistanceUnit(units));
-  return `0.1 to ${maxDistance} ${units === 'kg' ? 'km' : 'miles'}`;
-}
-
-/** A target in steps or metres. `units` affects only the wording of the range. */
+/** A target in steps or metres. `units` only goes into the params of the range issue. */
 export function createTargetSchema(
   period: ChallengePeriod,
   units: Units = 'kg',
 ): z.ZodType<ChallengeTarget, ChallengeTarget> {
+  const max = MAX_TARGETS[period];
   return z
-    .object({ metric: metricSchema, target: z.int('The target must be a whole number.') })
+    .object({ metric: metricSchema, target: z.int() })
     .superRefine(({ metric, target }, context) => {
-      if (target >= MIN_TARGET && target <= MAX_TARGETS[period]) return;
-      const message = `Choose a ${period} target from ${describeRange(period, metric, units)}.`;
-      context.addIssue({ code: 'custom', path: ['target'], message });
+      if (target >= MIN_TARGET && target <= max) return;
+      const issue = createIssue(`Expected a ${period} target from ${MIN_TARGET} to ${max}`, {
+        reason: 'target_range',
+        period,
+        metric,
+        units,
+        min: MIN_TARGET,
+        max,
+      });
+      context.addIssue({ code: 'custom', path: ['target'], ...issue });
     });
 }
 
@@ -70,7 +67,12 @@ export function createTypedTargetSchema(
     .transform(({ metric, target: text }, context) => {
       const target = metric === 'steps' ? parseStepCount(text) : parseDistance(text, units);
       if (target !== undefined) return { metric, target };
-      context.addIssue({ code: 'custom', path: ['target'], message: FORMAT_MESSAGES[metric] });
+      const reason = metric === 'steps' ? 'target_steps_format' : 'target_distance_format';
+      context.addIssue({
+        code: 'custom',
+        path: ['target'],
+        ...createIssue(`Expected a number for metric ${metric}`, { reason }),
+      });
       return z.NEVER;
     })
     .pipe(createTargetSchema(period, units));

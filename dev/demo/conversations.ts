@@ -72,7 +72,7 @@ export const CONVERSATIONS: DemoMessage[][] = [
   [
     {
       author: 'ana',
-      body: 'Fresh board, everyone. Femi, what a week that was!',
+      body: 'Fresh leaderboard, everyone. Femi, what a week that was!',
       reactions: ['👏', '🔥'],
     },
     { author: 'femi', body: "Three stops early now. I'm coming for that podium." },

@@ -5,7 +5,7 @@ import { startSession } from '@wayfellow/server/modules/accounts/sessions';
 import { findOrCreateUser } from '@wayfellow/server/modules/accounts/users';
 import { AxiosHeaders } from 'axios';
 import type { InjectOptions } from 'fastify';
-import { createApi, type Api } from '../../src/client/api';
+import { createApi, type Api } from '@/api/api';
 import type { DemoPerson } from './people';
 import { getSeededId } from './seededValues';
 
@@ -61,7 +61,7 @@ export function createDemoContext({ app, context }: Server, timeline: DemoTimeli
       if (response.statusCode >= 400) {
         throw new DemoRequestError(`${method} ${url} as ${person.email}: ${response.body}`);
       }
-      return response.body ? JSON.parse(response.body) : undefined;
+      return { status: response.statusCode, data: response.body && JSON.parse(response.body) };
     });
   }
 

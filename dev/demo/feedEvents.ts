@@ -1,7 +1,7 @@
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { countDaysBetween, type IsoDate } from '@wayfellow/core/dates';
-import type { Api } from '../../src/client/api';
+import type { Api } from '@/api/api';
 import { CONVERSATIONS, type DemoMessage } from './conversations';
 import { DEMO_GROUP_ID, type DemoContext, type DemoEvent } from './demoContext';
 import { drawLandscapePhoto } from './landscapePhoto';

@@ -43,22 +43,22 @@ function listEvents(demo: DemoContext, { start, end }: Interval): DemoEvent[] {
 
 /**
  * Plays what the demo people do during `interval`, moving `clock` forward to each event. Returns
- * the refused requests, which are expected once a demo member or group has been removed by hand.
+ * the rejected requests, which are expected once a demo member or group has been removed by hand.
  */
 export async function topUpDemo(
   server: Server & { clock: MovableClock },
   timeline: DemoTimeline,
   interval: Interval,
 ): Promise<string[]> {
-  const refusals: string[] = [];
+  const rejections: string[] = [];
   for (const event of listEvents(createDemoContext(server, timeline), interval)) {
     server.clock.setTime(Math.max(event.instant, server.clock.now()));
     try {
       await event.run();
     } catch (error) {
       if (!(error instanceof DemoRequestError)) throw error;
-      refusals.push(error.message);
+      rejections.push(error.message);
     }
   }
-  return refusals;
+  return rejections;
 }

@@ -1,13 +1,15 @@
+import { AppState } from 'react-native';
 import { freeEntitlements } from '@/services/entitlements';
+import { createForegroundMonitor } from '@/services/native/foregroundMonitor';
 import type { Services } from '@/services/services';
 import { devClock } from './devClock';
 import { devHealthSource } from './devHealthSource';
 import { apiUrlState, tabStorage } from './deviceState';
 import { devHttpAdapter, devNetwork, openDevSocket } from './devNetwork';
-import { devLiveSensors } from './liveSession/devLiveSensors';
 import { devPhotoFiles, devPhotoPicker } from './devPhotos';
 import { devPushService } from './devPushService';
 import { devSharing } from './devSharing';
+import { devLiveSensors } from './liveSession/devLiveSensors';
 
 export function createDevServices(): Services {
   return {
@@ -20,6 +22,7 @@ export function createDevServices(): Services {
     network: devNetwork,
     httpAdapter: devHttpAdapter,
     openSocket: openDevSocket,
+    foreground: createForegroundMonitor(AppState),
     health: devHealthSource,
     push: devPushService,
     entitlements: freeEntitlements,

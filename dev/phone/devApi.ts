@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@wayfellow/core/dates';
-import { createApi, createPublicApi } from '@/client/api';
+import { createApi, createPublicApi } from '@/api/api';
 import { apiUrlState } from './deviceState';
 
 // Rebuilding the demo data takes longer than the app's own request timeout.

@@ -5,7 +5,7 @@ import { clockOffsetState, demoIdState } from './deviceState';
 
 export const devClock: Clock = { now: () => Date.now() + clockOffsetState.get() };
 
-/** Never lowers the offset, because replies can arrive out of order. */
+/** Never lowers the offset, because responses can arrive out of order. */
 export function raiseClockOffset(clockOffsetMs: number): void {
   if (clockOffsetMs > clockOffsetState.get()) clockOffsetState.set(clockOffsetMs);
 }

@@ -1,5 +1,5 @@
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
-import type { NetworkMonitor } from '@/client/services';
+import type { NetworkMonitor } from '@/services/clientServices';
 import { apiUrlState, defineDeviceState } from './deviceState';
 
 export const airplaneModeState = defineDeviceState('airplaneMode', false);
@@ -23,7 +23,7 @@ function assertAirplaneModeOff(): void {
   if (airplaneModeState.get()) throw new AxiosError('Airplane mode is on', AxiosError.ERR_NETWORK);
 }
 
-/** In airplane mode no request leaves, and the reply to one in flight is lost. */
+/** In airplane mode no request leaves, and the response to one in flight is lost. */
 export const devHttpAdapter: AxiosAdapter = async (config) => {
   assertAirplaneModeOff();
   const response = await getAdapter('xhr')(config);

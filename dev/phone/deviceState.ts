@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/client/services';
+import type { KeyValueStorage } from '@/services/clientServices';
 
 /**
  * One piece of the simulated phone's state. It lives in sessionStorage, which the app's frame

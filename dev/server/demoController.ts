@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Clock } from '@wayfellow/core/clock';
 import type { Server } from '@wayfellow/server/app';
-import { runSweep } from '@wayfellow/server/plugins/sweep';
+import { runScheduledTasks } from '@wayfellow/server/plugins/scheduledTasks';
 import { createTimeline, topUpDemo } from '../demo/topUpDemo';
 import { eraseAllData, readDevState, writeDevState, type DevState } from './devDatabase';
 import { renewFixedSession } from './fixedSession';
@@ -33,10 +33,11 @@ export function createDemoController(
 
   async function applyClockOffset(state: DevState, clockOffsetMs: number): Promise<DevState> {
     const interval = { start: state.toppedUpAt, end: baseClock.now() + clockOffsetMs };
-    const refusals = await topUpDemo(server, state.timeline, interval);
-    if (refusals.length > 0) printLine(`Skipped ${refusals.length} demo events. ${refusals[0]}`);
+    const rejections = await topUpDemo(server, state.timeline, interval);
+    if (rejections.length > 0)
+      printLine(`Skipped ${rejections.length} demo events. ${rejections[0]}`);
     clock.setTime(baseClock.now() + clockOffsetMs);
-    await runSweep(context);
+    await runScheduledTasks(context);
     await renewFixedSession(context);
     const changedState = { ...state, clockOffsetMs, toppedUpAt: interval.end };
     await writeDevState(context.db, changedState);

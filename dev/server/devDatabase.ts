@@ -1,4 +1,4 @@
-import type { Database } from '@wayfellow/server/database';
+import type { Database } from '@wayfellow/server/db/connection';
 import pg from 'pg';
 import type { DemoTimeline } from '../demo/demoContext';
 import { DEV_DATABASE_URL, runAdminQuery } from './postgresAdmin';
@@ -30,7 +30,7 @@ export async function createDevDatabase(): Promise<void> {
   );
 }
 
-/** Marks an empty database as the dev server's, and refuses one with tables but no mark. */
+/** Marks an empty database as the dev server's, and rejects one with tables but no mark. */
 export async function claimDatabase({ $client }: Database): Promise<void> {
   const { rows: tables } = await $client.query<{ database: string; schemaname: string }>(
     `select current_database() as database, schemaname from pg_tables

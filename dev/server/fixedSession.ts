@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@wayfellow/core/dates';
 import type { ServerContext } from '@wayfellow/server/context';
+import { sessions } from '@wayfellow/server/db/schema/accounts';
 import { generateToken, hashToken } from '@wayfellow/server/lib/secrets';
-import { sessions } from '@wayfellow/server/modules/accounts/tables';
 import { findOrCreateUser } from '@wayfellow/server/modules/accounts/users';
 import { FIXED_SESSION } from '../demo/people';
 

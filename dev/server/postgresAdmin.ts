@@ -24,15 +24,15 @@ export async function runAdminQuery(text: string, values: unknown[] = []): Promi
   }
 }
 
-export interface ThrowawayDatabase {
+export interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-export async function createThrowawayDatabase(
+export async function createTemporaryDatabase(
   templateName = 'template0',
-): Promise<ThrowawayDatabase> {
+): Promise<TemporaryDatabase> {
   const name = `wayfellow_tmp_${randomBytes(6).toString('hex')}`;
   await runAdminQuery(
     `create database ${name} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,

@@ -1,15 +1,15 @@
 import { SECOND_MS } from '@wayfellow/core/dates';
 import type { Interval } from '@wayfellow/core/evidence/sample';
+import { addRoute, type RouteRequest } from '@wayfellow/server/addRoute';
 import type { ServerContext } from '@wayfellow/server/context';
-import { addRoute, type RouteRequest } from '@wayfellow/server/lib/addRoute';
+import { isActiveMembership } from '@wayfellow/server/db/conditions';
+import { users } from '@wayfellow/server/db/schema/accounts';
+import { groups, memberships } from '@wayfellow/server/db/schema/groups';
 import { ApiError, createNotFoundError } from '@wayfellow/server/lib/apiError';
 import { getDayWindow, getMemberDate } from '@wayfellow/server/lib/memberCalendar';
 import { startSession } from '@wayfellow/server/modules/accounts/sessions';
-import { users } from '@wayfellow/server/modules/accounts/tables';
 import { findOrCreateUser } from '@wayfellow/server/modules/accounts/users';
 import { listEvidenceRecords } from '@wayfellow/server/modules/evidence/records';
-import { isActiveMembershipOf } from '@wayfellow/server/modules/groups/queries';
-import { groups, memberships } from '@wayfellow/server/modules/groups/tables';
 import { eq, inArray } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { devRoutes, type DevStatus } from '../devRoutes';
@@ -50,7 +50,7 @@ async function expireInvites(
   const groupIds = db
     .select({ id: memberships.groupId })
     .from(memberships)
-    .where(isActiveMembershipOf(userId));
+    .where(isActiveMembership({ userId }));
   const expiredGroups = await db
     .update(groups)
     .set({ inviteExpiresAt: new Date(clock.now() - SECOND_MS) })

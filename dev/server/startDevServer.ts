@@ -1,5 +1,5 @@
 import { buildServer } from '@wayfellow/server/app';
-import { connectDatabase, migrateDatabase } from '@wayfellow/server/database';
+import { connectDatabase, migrateDatabase } from '@wayfellow/server/db/connection';
 import type { Mailer } from '@wayfellow/server/mailer';
 import { parseSettings, type Settings } from '@wayfellow/server/settings';
 import { MODERATOR_EMAIL } from '../demo/people';
@@ -53,7 +53,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     },
   };
   const clock = createMovableClock(options.baseClock);
-  // The server sweeps as it starts, and must find nothing due until the demo data has caught up.
+  // The server scheduled runs as it starts, and must find nothing due until the demo data has caught up.
   clock.setTime(0);
   const { app, context } = await buildServer({ db, settings, clock, mailer });
 

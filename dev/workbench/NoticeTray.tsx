@@ -1,10 +1,10 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
+import { QUIET_END_HOUR, QUIET_START_HOUR } from '@/client/notifications/noticeTimes';
 import { AppText } from '@/components/AppText';
 import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Flex';
 import { Tappable } from '@/components/Tappable';
-import { QUIET_END_HOUR, QUIET_START_HOUR } from '@/features/notices/noticeTimes';
 import { formatDate, formatTime, toLocalDate } from '@/lib/format';
 import type { Notice, ScheduledNotice } from '@/services/pushService';
 import { radii, space, usePalette } from '@/theme';

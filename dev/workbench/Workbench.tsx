@@ -33,7 +33,7 @@ function WorkbenchLayout(): ReactElement | null {
 
 /** The real app in a phone-sized frame, beside the controls of its simulated phone and server. */
 export function Workbench(): ReactElement | null {
-  const palette = useChosenPalette();
+  const palette = useChosenPalette('system');
   const [areFontsLoaded] = useFonts({ ...fontAssets, ...Ionicons.font });
   if (!areFontsLoaded) return null;
   return (

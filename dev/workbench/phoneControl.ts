@@ -1,6 +1,6 @@
 import type { TokenPair, User } from '@wayfellow/core/contracts/accounts';
 import { createRef } from 'react';
-import { createStoredValue } from '@/client/storedValue';
+import { createStoredValue } from '@/lib/storedValue';
 import { healthAccessState } from '../phone/devHealthSource';
 import { defineTabState, eraseDeviceStorage, tabStorage } from '../phone/deviceState';
 import { useDeviceState } from './useDeviceState';

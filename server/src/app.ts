@@ -3,7 +3,17 @@ import websocket from '@fastify/websocket';
 import { MAX_JSON_BYTES, MAX_SOCKET_FRAME_BYTES } from '@wayfellow/core/limits';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
-import { serverModules } from './modules';
+import { registerAccountRoutes } from './modules/accounts';
+import { registerEvidenceRoutes } from './modules/evidence';
+import { registerExportRoutes } from './modules/exports';
+import { registerFeedRoutes } from './modules/feed';
+import { registerGroupRoutes } from './modules/groups';
+import { registerImageRoutes } from './modules/images';
+import { registerMotivationRoutes } from './modules/motivation';
+import { registerSafetyRoutes } from './modules/safety';
+import { registerScoreRoutes } from './modules/scores';
+import { registerSeasonRoutes } from './modules/seasons';
+import { registerWeightRoutes } from './modules/weight';
 import { registerAuthentication } from './plugins/authentication';
 import { registerErrorHandler, sendError } from './plugins/errors';
 import { registerHeaderHandling } from './plugins/headers';
@@ -13,15 +23,32 @@ import { createLoggingOptions, type LogStream } from './plugins/logging';
 import { registerMetrics } from './plugins/metrics';
 import { registerOpenApi } from './plugins/openApi';
 import { registerOverloadGuard } from './plugins/overload';
-import { connectEventBus } from './plugins/realtime/eventBus';
-import { SocketRegistry } from './plugins/realtime/socketRegistry';
-import { registerSocketRoute } from './plugins/realtime/socketRoute';
 import { registerRequestLimit } from './plugins/requestLimit';
-import { scheduleSweeps } from './plugins/sweep';
+import { startScheduler } from './plugins/scheduledTasks';
+import { registerSocketRoute } from './plugins/sockets/socketRoute';
+import { connectEventBus } from './realtime/eventBus';
+import { SocketRegistry } from './realtime/socketRegistry';
 import { registerWebPages } from './web/registerWebPages';
+import { registerWorkflowRoutes } from './workflows/routes';
 
 // Long enough to upload a photo on a weak signal.
 const REQUEST_TIMEOUT_MS = 120_000;
+
+const ROUTE_PLUGINS = [
+  registerAccountRoutes,
+  registerGroupRoutes,
+  registerImageRoutes,
+  registerEvidenceRoutes,
+  registerScoreRoutes,
+  registerWeightRoutes,
+  registerSeasonRoutes,
+  registerFeedRoutes,
+  registerSafetyRoutes,
+  registerMotivationRoutes,
+  registerExportRoutes,
+  registerWorkflowRoutes,
+  registerWebPages,
+];
 
 type Dependencies = Pick<ServerContext, 'db' | 'clock' | 'mailer' | 'settings'> & {
   logStream?: LogStream;
@@ -46,10 +73,9 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
   const context: ServerContext = {
     ...dependencies,
     log: app.log,
-    events: await connectEventBus(db, app.log),
+    events: await connectEventBus(db.$client, app.log),
     sockets: new SocketRegistry(),
     jobs,
-    modules: serverModules,
   };
 
   registerErrorHandler(app);
@@ -70,15 +96,14 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
   await registerOpenApi(app);
   registerHealth(app, context);
   registerSocketRoute(app, context);
-  for (const serverModule of serverModules) {
-    await app.register(async (scope) => serverModule.register(scope, context));
+  for (const registerRoutes of ROUTE_PLUGINS) {
+    await app.register(async (scope) => registerRoutes(scope, context));
   }
-  await app.register(async (scope) => registerWebPages(scope, context));
 
   await jobs.start(context);
-  const stopSweeps = scheduleSweeps(context);
+  const stopScheduler = startScheduler(context);
   app.addHook('onClose', async () => {
-    await Promise.all([stopSweeps(), jobs.stop()]);
+    await Promise.all([stopScheduler(), jobs.stop()]);
     await context.events.close();
   });
   return { app, context };

@@ -1,6 +1,6 @@
 import { destination } from 'pino';
 import { buildServer } from './app';
-import { connectDatabase, migrateDatabase } from './database';
+import { connectDatabase, migrateDatabase } from './db/connection';
 import { createSmtpMailer } from './mailer';
 import { parseSettings } from './settings';
 import { systemClock } from './systemClock';

@@ -1,9 +1,9 @@
 import { expect, test } from '@jest/globals';
-import { DAY_MS } from '@wayfellow/core/dates';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DAY_MS } from '@wayfellow/core/dates';
 import { createClient } from '@/client/createClient';
-import { failRequest, type TestPhone } from '../../test/support/testPhone';
 import { createFakeGroup, renderApp, runAndSettle } from '../../test/support/renderApp';
+import { createTestPhone, failRequest, type TestPhone } from '../../test/support/testPhone';
 import { submitWalk } from '../../test/support/testWalks';
 
 async function fillCache(phone: TestPhone, path: string, expectedText: string) {
@@ -13,7 +13,7 @@ async function fillCache(phone: TestPhone, path: string, expectedText: string) {
   app.unmount();
 }
 
-test('a restart shows cached groups with "last updated" until the server replies', async () => {
+test('a restart shows cached groups with "last updated" until the server responses', async () => {
   const { ana, group } = await createFakeGroup();
   await fillCache(ana, '/', group.name);
   let releaseRequests = () => {};
@@ -55,7 +55,11 @@ test("yesterday's cached challenge is not shown as today's", async () => {
 test("another account on the same phone sees nothing of the first one's cache", async () => {
   const { server, ana, group } = await createFakeGroup();
   await fillCache(ana, '/', group.name);
-  await createClient(ana.services).signIn('cleo@example.com', server.mailbox.getLatestCode());
+  await createTestPhone(server, 'Cleo');
+  ana.setForeground(false);
+  const otherClient = createClient(ana.services);
+  await ana.signIn(otherClient, 'cleo@example.com');
+  otherClient.store.getState().account!.stop();
   ana.setOnline(false);
 
   await renderApp(ana, '/');

@@ -1,3 +1,4 @@
+import type { Clock } from '@wayfellow/core/clock';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
@@ -5,17 +6,14 @@ import type { Account } from '@/client/account';
 import {
   buildChatAnnouncement,
   buildSeasonAnnouncement,
-} from '@/features/notices/groupAnnouncements';
-import { getNotifier, type NoticeServices } from '@/features/notices/notifier';
+} from '@/client/notifications/groupAnnouncements';
 
 /** Reports unread chat and new seasons in the groups that the member has not muted. */
 export async function announceGroupNews(
-  services: NoticeServices,
-  account: Account,
+  { api, notifier }: Account,
   groups: readonly Group[],
+  clock: Clock,
 ): Promise<void> {
-  const { api } = account;
-  const notifier = getNotifier(services, account);
   const { feeds } = await api.call(feedRoutes.listFeedSummaries);
   const unmutedGroups = groups.flatMap((group) => {
     const feed = feeds.find(({ groupId }) => groupId === group.id);
@@ -26,7 +24,7 @@ export async function announceGroupNews(
   for (const group of unmutedGroups) {
     const { seasons } = await api.call(seasonRoutes.listSeasons, { params: { id: group.id } });
     for (const season of seasons) {
-      await notifier.announce(buildSeasonAnnouncement(group, season, services.clock.now()));
+      await notifier.announce(buildSeasonAnnouncement(group, season, clock.now()));
     }
   }
 }

@@ -1,21 +1,20 @@
-import '@/i18n/setUpTranslations';
-import type { Evidence } from '@wayfellow/core/contracts/evidence';
-import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import '@/locales/setUpTranslations';
 import type { Account } from '@/client/account';
 import type { Client } from '@/client/createClient';
-import { fetchGroupChallenges } from '@/features/notices/groupChallenges';
-import { getNotifier, type NoticeServices } from '@/features/notices/notifier';
-import { updateChallengeNotices } from '@/features/notices/updateChallengeNotices';
-import { buildVerdictAnnouncement } from '@/features/notices/verdictAnnouncements';
+import { updateChallengeNotices } from '@/client/notifications/challengeNotices';
+import { fetchGroupChallenges } from '@/client/notifications/groupChallenges';
+import { hasFullAccess } from '@/client/profile';
+import { createGroupsQuery } from '@/queries/groups';
+import type { ClientServices } from '@/services/clientServices';
 import { announceGroupNews } from './announceGroupNews';
 
 export interface BackgroundRuntime {
-  services: NoticeServices;
+  services: Pick<ClientServices, 'clock'>;
   client: Client;
 }
 
-/** Sends queued writes and health records, and resolves with the verdicts that can raise a notice. */
-async function uploadActivity({ queue, healthSync, verdicts }: Account): Promise<Evidence[]> {
+/** Sends queued writes and health records, and waits for their verdicts. */
+async function uploadActivity({ queue, healthSync, verdicts }: Account): Promise<void> {
   const liveEvidenceIds: string[] = [];
   const unsubscribe = queue.subscribeToSent('liveSession', ({ evidenceIds }) =>
     liveEvidenceIds.push(...evidenceIds),
@@ -23,32 +22,28 @@ async function uploadActivity({ queue, healthSync, verdicts }: Account): Promise
   await queue.flush();
   unsubscribe();
   await healthSync.sync();
-  const liveVerdicts = await Promise.all(liveEvidenceIds.map(verdicts.waitForVerdict));
-  const { rejections } = healthSync.store.getState();
-  return [...liveVerdicts.filter((evidence) => evidence !== undefined), ...rejections];
-}
-
-async function syncAccount(services: NoticeServices, account: Account): Promise<void> {
-  const notifier = getNotifier(services, account);
-  const judgedEvidence = await uploadActivity(account);
-  const { groups } = await account.api.call(groupRoutes.listGroups);
-  for (const evidence of judgedEvidence) {
-    await notifier.announce(buildVerdictAnnouncement(evidence, groups));
-  }
-  await updateChallengeNotices(services, account, await fetchGroupChallenges(account.api, groups));
-  await announceGroupNews(services, account, groups);
+  await Promise.all(liveEvidenceIds.map(verdicts.waitForVerdict));
 }
 
 /** The background task's body, which can run headless. Rejects if a request fails. */
-export async function runBackgroundSync({ services, client }: BackgroundRuntime): Promise<void> {
+export async function runBackgroundSync({
+  services: { clock },
+  client,
+}: BackgroundRuntime): Promise<void> {
   await client.restore();
   const { account, user } = client.store.getState();
-  if (!account || user.status !== 'active' || user.disclaimerAcceptedAt === null) return;
-  try {
-    await syncAccount(services, account);
-  } finally {
-    // A refused token refresh signs the member out.
-    if (client.store.getState().status === 'signedOut')
-      await getNotifier(services, account).close();
-  }
+  if (!account || !hasFullAccess(user)) return;
+
+  await uploadActivity(account);
+  const groups = await account.queryClient.fetchQuery({
+    ...createGroupsQuery(account),
+    staleTime: 0,
+  });
+  await account.saveQueryCache();
+  await updateChallengeNotices(
+    account,
+    await fetchGroupChallenges(account.api, groups),
+    clock.now(),
+  );
+  await announceGroupNews(account, groups, clock);
 }

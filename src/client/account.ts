@@ -1,66 +1,32 @@
-import { createAccountStorage } from './accountStorage';
-import type { Api } from './api';
-import { createHealthSync, type HealthSync } from './healthSync';
+import type { Session } from '@/api/session';
+import type { QueryContext } from '@/queries/queryContext';
+import type { KeyValueStorage } from '@/services/clientServices';
+import type { FeedSync } from './feed/feedSync';
+import type { HealthSync } from './health/healthSync';
+import type { SessionController } from './liveSession/sessionController';
+import type { LocalStores } from './localStores';
+import type { Notifier } from './notifications/notifier';
 import type { Profile } from './profile';
-import { createWriteQueue, type WriteQueue } from './queue/writeQueue';
-import type { ClientServices, KeyValueStorage } from './services';
-import type { Session } from './session';
-import { createSocketClient, type SocketClient } from './socket/socketClient';
-import { createVerdictTracker, type VerdictTracker } from './verdictTracker';
+import type { WriteQueue } from './queue/writeQueue';
+import type { UnsentStorage } from './unsentStorage';
 
-/** Everything that belongs to one signed-in account. Another account shares none of it. */
-export interface Account {
-  userId: string;
-  api: Api;
+/** Everything that belongs to one signed-in account. It works the same with no screen mounted. */
+export interface Account extends QueryContext, LocalStores {
   session: Session;
   profile: Profile;
   storage: KeyValueStorage;
+  unsentStorage: UnsentStorage;
   queue: WriteQueue;
-  socket: SocketClient;
-  verdicts: VerdictTracker;
+  feeds: FeedSync;
   healthSync: HealthSync;
-  /** Ends timers and connections; stored data stays. */
+  liveSession: SessionController;
+  notifier: Notifier;
+  /** Stores the query cache now, instead of after its usual delay. */
+  saveQueryCache(): Promise<void>;
+  /** Ends timers, sensors and connections; stored data stays. */
   stop(): void;
   /** Deletes the account's stored data, except what the server has not received. */
   eraseCache(): Promise<void>;
   /** Deletes the account's cache, queue and files from the phone. */
   erase(): Promise<void>;
-}
-
-export async function openAccount(
-  services: ClientServices,
-  session: Session,
-  profile: Profile,
-): Promise<Account> {
-  const { api } = session;
-  const userId = profile.store.getState().id;
-  const { storage, eraseCache, eraseAll } = createAccountStorage(services.storage, userId);
-
-  const socket = createSocketClient(services, session);
-  const verdicts = createVerdictTracker(api, socket);
-  const queue = await createWriteQueue({ services, api, storage, verdicts });
-  const healthSync = await createHealthSync({ services, api, storage, verdicts, profile });
-
-  return {
-    userId,
-    api,
-    session,
-    profile,
-    storage,
-    queue,
-    socket,
-    verdicts,
-    healthSync,
-    stop() {
-      session.end();
-      queue.stop();
-      socket.disconnect();
-      verdicts.stop();
-    },
-    eraseCache,
-    async erase() {
-      await queue.discardAll();
-      await eraseAll();
-    },
-  };
 }

@@ -1,10 +1,11 @@
-import type { KeyValueStorage } from './services';
+import type { KeyValueStorage } from '@/services/clientServices';
 
 /** The keys of data that the server has not received. Each also covers the keys `KEY.*`. */
 export const UNSENT_DATA_KEYS = {
   writeQueue: 'writeQueue',
   liveSession: 'liveSession',
   drafts: 'drafts',
+  quarantine: 'quarantine',
 };
 
 /** Writes to an erased key are ignored, because a throttled one can arrive after the erasure. */

@@ -1,4 +1,4 @@
-/** Raise this when the shape of a cached reply changes; the caches then start empty. */
+/** Raise this when the shape of a cached response changes; the caches then start empty. */
 export const CACHE_VERSION = '1';
 
 // In characters of JSON. Android's AsyncStorage cannot read a value over 2 MB.

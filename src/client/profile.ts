@@ -1,26 +1,55 @@
 import { accountRoutes, type User } from '@wayfellow/core/contracts/accounts';
 import type { RouteInput } from '@wayfellow/core/contracts/route';
+import type { IsoDate } from '@wayfellow/core/dates';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Api } from './api';
+import type { Api } from '@/api/api';
+import { isRejection } from '@/api/requestError';
+import { createSerialRunner } from '@/lib/serialRunner';
 
 type ProfileChanges = RouteInput<typeof accountRoutes.updateMe>['body'];
 
 export interface Profile {
-  /** Call `setState` with the user record from any reply that carries one. */
   store: StoreApi<User>;
   reload(): Promise<void>;
   update(changes: ProfileChanges): Promise<void>;
+  submitBirthDate(birthDate: IsoDate, timeZone: string): Promise<void>;
+  acceptDisclaimer(): Promise<void>;
+}
+
+/** Whether the server lets `user` call the routes of the `user` access level. */
+export function hasFullAccess(user: User): boolean {
+  return user.status === 'active' && user.disclaimerAcceptedAt !== null;
 }
 
 export function createProfile(api: Api, initialUser: User): Profile {
   const store = createStore(() => initialUser);
+  // Serial, so that a slow reload cannot overwrite the response to a later write.
+  const runSerially = createSerialRunner();
+
+  function storeResponse(sendRequest: () => Promise<User>): Promise<void> {
+    return runSerially(async () => store.setState(await sendRequest()));
+  }
+
+  function reload(): Promise<void> {
+    return storeResponse(() => api.call(accountRoutes.getMe));
+  }
+
   return {
     store,
-    async reload() {
-      store.setState(await api.call(accountRoutes.getMe));
+    reload,
+    update: (body) => storeResponse(() => api.call(accountRoutes.updateMe, { body })),
+    async submitBirthDate(birthDate, timeZone) {
+      try {
+        await storeResponse(() =>
+          api.call(accountRoutes.submitBirthDate, { body: { birthDate, timeZone } }),
+        );
+      } catch (error) {
+        // The account may now be blocked, or may have passed the gate on another phone.
+        if (isRejection(error)) await reload();
+        throw error;
+      }
     },
-    async update(changes) {
-      store.setState(await api.call(accountRoutes.updateMe, { body: changes }));
-    },
+    acceptDisclaimer: () =>
+      storeResponse(() => api.call(accountRoutes.acceptDisclaimer, { body: { accepted: true } })),
   };
 }

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useAccount, useServices } from '@/lib/appContext';
+import { useAccount, useServices } from '@/hooks/appContext';
 
 interface ApiImageProps extends Omit<ImageProps, 'source'> {
   /** An `imageUrl` from the API. */

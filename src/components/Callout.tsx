@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { getErrorMessage } from '@/lib/errorMessage';
-import { useAnnouncement } from '@/lib/useAnnouncement';
-import { radii, getTint, space, usePalette, type Tone } from '@/theme';
+import { getErrorMessage } from '@/api/errorMessage';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { getTint, radii, space, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '@/lib/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {

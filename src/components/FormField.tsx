@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { use, useRef, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { radii, fontFamilies, space, usePalette } from '@/theme';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { fontFamilies, radii, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
-import { Column, Row } from './Flex';
+import { Row } from './Flex';
+import { RevealFieldContext } from './sheet/SheetBody';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends TextInputProps {
   control: Control<Values, unknown, Output>;
@@ -31,11 +32,13 @@ export function FormField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useRef<View>(null);
+  const revealField = use(RevealFieldContext);
   const errorMessage = fieldState.error?.message;
   const idleBorderColor = isFocused ? palette.accent : palette.border;
 
   return (
-    <Column gap={6}>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <AppText variant="noteStrong" tone="textMuted">
         {label}
       </AppText>
@@ -53,7 +56,10 @@ export function FormField<Values extends FieldValues, Output>({
           aria-label={label}
           value={value}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => {
+            setIsFocused(true);
+            revealField?.(containerRef);
+          }}
           onBlur={() => {
             setIsFocused(false);
             onBlur();
@@ -82,11 +88,12 @@ export function FormField<Values extends FieldValues, Output>({
           {hint}
         </AppText>
       )}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: 6 },
   frame: { borderRadius: radii.field, borderWidth: 1.5 },
   input: {
     flex: 1,
@@ -95,8 +102,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.x4,
     fontFamily: fontFamilies.regular,
     fontSize: 17,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 96, paddingVertical: space.x3, textAlignVertical: 'top' },
   suffix: { paddingRight: space.x4 },

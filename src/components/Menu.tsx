@@ -81,7 +81,6 @@ export function MenuSwitch({
         hitSlop={space.x3}
         trackColor={{ true: palette.accent, false: palette.textFaint }}
         thumbColor={fixedColors.white}
-        {...{ activeThumbColor: fixedColors.white }}
       />
     </MenuRow>
   );

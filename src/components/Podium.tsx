@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPoints } from '@/lib/format';
-import { COMPACT_MAX_FONT_SCALE, radii, getTint, space, usePalette } from '@/theme';
+import { getStandingName } from '@/lib/seasonLabels';
+import { COMPACT_MAX_FONT_SCALE, getTint, radii, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
@@ -18,7 +19,8 @@ interface PodiumEntry {
 function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { rank, userId, displayName } = entry;
+  const { rank, userId } = entry;
+  const displayName = getStandingName(entry);
   const points = formatPoints(entry.points);
   const stepStyle = [styles.step, { height: 92 - rank * 16 }];
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { getErrorMessage } from '@/lib/errorMessage';
+import { getErrorMessage } from '@/api/errorMessage';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
 import { formatTimeAgo } from '@/lib/format';
-import { useIsOnline } from '@/lib/useIsOnline';
-import { useNow } from '@/lib/useNow';
 import { space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -15,7 +15,7 @@ import { Icon } from './Icon';
 /** The part of a `useQuery` result that decides what is shown. */
 interface QueryState<Data> {
   data: Data | undefined;
-  /** Zero if no reply has ever arrived. */
+  /** Zero if no response has ever arrived. */
   dataUpdatedAt: number;
   error: unknown;
   /** False for data that was restored from storage, until a request has ended. */
@@ -76,7 +76,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     return (
       <EmptyState
         icon="alert-circle"
-        title={t('errors.loadTitle')}
+        title={t('loadFailed')}
         message={getErrorMessage(query.error)}
       >
         <Button label={t('actions.tryAgain')} variant="tinted" onPress={query.refetch} />

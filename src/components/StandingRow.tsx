@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCount, formatPoints } from '@/lib/format';
-import { COMPACT_MAX_FONT_SCALE, radii, getTint, space, usePalette } from '@/theme';
+import { getStandingName } from '@/lib/seasonLabels';
+import { COMPACT_MAX_FONT_SCALE, getTint, radii, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
@@ -20,7 +21,8 @@ interface StandingRowProps {
 export function StandingRow({ row, isViewer, children }: StandingRowProps): ReactElement {
   const { t } = useTranslation(['common', 'leaderboard']);
   const palette = usePalette();
-  const { rank, userId, displayName, points, streak = 0 } = row;
+  const { rank, userId, points, streak = 0 } = row;
+  const displayName = getStandingName(row);
   const labelParts = [
     t('standingLabel', { rank, name: displayName, points: formatPoints(points) }),
     streak > 0 && t('leaderboard:row.streak', { count: streak }),

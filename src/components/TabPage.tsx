@@ -37,8 +37,6 @@ export function TabPage({
   return (
     <PageFrame>
       <ScrollView
-        // Taps in a sheet bubble up to this view, which would use the first to close the keyboard.
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: overlayHeight + space.x6 }]}
         refreshControl={
           onRefresh && (

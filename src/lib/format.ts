@@ -15,6 +15,7 @@ function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFor
 const dateFormats = {
   weekdayInitial: createDateFormat({ weekday: 'narrow' }),
   weekday: createDateFormat({ weekday: 'short' }),
+  month: createDateFormat({ month: 'long' }),
   short: createDateFormat({ day: 'numeric', month: 'short' }),
   shortWithYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
   medium: createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
@@ -72,4 +73,10 @@ export function formatTimeAgo(instant: number | string, now: number): string {
     return t('timeAgo.minutes', { count: Math.floor(elapsedMs / MINUTE_MS) });
   if (elapsedMs < DAY_MS) return t('timeAgo.hours', { count: Math.floor(elapsedMs / HOUR_MS) });
   return t('timeAgo.days', { count: Math.floor(elapsedMs / DAY_MS) });
+}
+
+/** The instant at which the phone's own clock shows `hour` on `date`. */
+export function getLocalInstant(date: IsoDate, hour: number): number {
+  const day = new Date(date);
+  return new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour).getTime();
 }

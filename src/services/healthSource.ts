@@ -1,7 +1,7 @@
 import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
 
 /**
- * `possiblyDenied`: iOS hides a refusal, so a week without any step record is the only sign.
+ * `possiblyDenied`: iOS hides a rejection, so a week without any step record is the only sign.
  * `unavailable` and `updateRequired`: the health store is missing or too old.
  */
 export type HealthAccessState =

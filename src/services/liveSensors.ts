@@ -1,5 +1,5 @@
 import type { LocationFix, StepReading } from '@wayfellow/core/live/readings';
-import type { Unsubscribe } from '../client/services';
+import type { Unsubscribe } from './clientServices';
 
 /** `unavailable`: the phone has no pedometer. */
 export type MotionAccess = 'granted' | 'denied' | 'unavailable';

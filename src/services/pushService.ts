@@ -37,6 +37,6 @@ export interface PushService {
   replaceSchedule(kind: NoticeKind, notices: readonly ScheduledNotice[]): Promise<void>;
   /** Removes every shown and scheduled notice. */
   cancelAll(): Promise<void>;
-  /** Opens the system's page where notices are allowed or refused. */
+  /** Opens the system's page where notices are allowed or rejected. */
   openSettings(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { getErrorMessage } from '@/lib/errorMessage';
+import { getErrorMessage } from '@/api/errorMessage';
 
 interface Toast {
   message: string;

@@ -3,7 +3,7 @@ import { calculateAge, MINIMUM_AGE } from '@wayfellow/core/age';
 import { accountRoutes, type User } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes, type DataExport } from '@wayfellow/core/contracts/dataRights';
 import { DAY_MS, toIsoInstant } from '@wayfellow/core/dates';
-import { refuseRequest, type AddFakeRoute, type FakeState } from './fakeState';
+import { rejectRequest, type AddFakeRoute, type FakeState } from './fakeState';
 
 export const FAKE_SIGN_IN_CODE = '12345678';
 
@@ -38,7 +38,7 @@ export function addAccountRoutes(addRoute: AddFakeRoute, state: FakeState) {
 
   addRoute(accountRoutes.requestCode, () => ({ expiresInSeconds: 600 }));
   addRoute(accountRoutes.createSession, ({ body }) => {
-    if (body.code !== FAKE_SIGN_IN_CODE) refuseRequest(422, 'invalid');
+    if (body.code !== FAKE_SIGN_IN_CODE) rejectRequest(401, 'code_invalid');
     const user =
       [...state.users.values()].find(({ authId }) => authId === body.email) ??
       createUser(body.email);
@@ -47,13 +47,13 @@ export function addAccountRoutes(addRoute: AddFakeRoute, state: FakeState) {
   });
   addRoute(accountRoutes.refreshSession, ({ body }) => {
     const user = state.users.get(userIdByRefreshToken.get(body.refreshToken) ?? '');
-    return user ? issueTokens(user.id) : refuseRequest(401, 'unauthorized');
+    return user ? issueTokens(user.id) : rejectRequest(401, 'unauthorized');
   });
   addRoute(accountRoutes.getMe, ({ viewer }) => viewer);
   addRoute(accountRoutes.submitBirthDate, ({ viewer, body }) => {
     if (calculateAge(body.birthDate, state.getToday()) < MINIMUM_AGE) {
       viewer.status = 'blocked';
-      refuseRequest(403, 'under_age');
+      rejectRequest(403, 'under_age');
     }
     return Object.assign(viewer, body);
   });
@@ -78,7 +78,7 @@ export function addAccountRoutes(addRoute: AddFakeRoute, state: FakeState) {
   addRoute(
     dataRightsRoutes.getExport,
     ({ viewer, params }) =>
-      exportsByKey.get(viewer.id + params.id) ?? refuseRequest(404, 'not_found'),
+      exportsByKey.get(viewer.id + params.id) ?? rejectRequest(404, 'not_found'),
   );
   addRoute(dataRightsRoutes.deleteMe, ({ viewer }) => {
     state.users.delete(viewer.id);

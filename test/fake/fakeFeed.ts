@@ -3,10 +3,10 @@ import { feedRoutes, type Message } from '@wayfellow/core/contracts/feed';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import type { MessageEventType } from '@wayfellow/core/contracts/socket';
 import { toIsoInstant } from '@wayfellow/core/dates';
-import { applyBlocks, redactMessage } from '@wayfellow/core/messageVisibility';
+import { redactMessage } from '@wayfellow/core/messageVisibility';
 import { AUTO_HIDE_REPORTER_COUNT } from '@wayfellow/core/moderation';
 import type { FakeEmitter } from './fakeEmitter';
-import { refuseRequest, type AddFakeRoute, type FakeState } from './fakeState';
+import { rejectRequest, type AddFakeRoute, type FakeState } from './fakeState';
 
 /** Messages, reactions, blocks and reports. */
 export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter: FakeEmitter) {
@@ -34,7 +34,7 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
   }
 
   function getMessage(messageId: string, viewer: User) {
-    const message = messages.get(messageId) ?? refuseRequest(404, 'not_found');
+    const message = messages.get(messageId) ?? rejectRequest(404, 'not_found');
     state.getGroup(message.groupId, viewer);
     return message;
   }
@@ -91,14 +91,14 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
   });
   addRoute(feedRoutes.deleteMessage, ({ viewer, params }) => {
     const message = getMessage(params.id, viewer);
-    if (message.authorId !== viewer.id) refuseRequest(403, 'author_only');
+    if (message.authorId !== viewer.id) rejectRequest(403, 'author_only');
     return redactMessage(saveMessage('message.changed', { ...message, erased: true }));
   });
   addRoute(feedRoutes.setReaction, ({ viewer, params, body }) => {
     const message = getMessage(params.id, viewer);
     const isBlockedByAuthor = getBlockedIds(message.authorId!).includes(viewer.id);
     if (message.hidden || isBlockedByAuthor || !toVisibleMessage(message, viewer.id)) {
-      refuseRequest(403, 'reaction_refused', "You can't react to this message.");
+      rejectRequest(403, 'reaction_refused');
     }
     return saveReaction(message, viewer, body.emoji);
   });
@@ -122,4 +122,11 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
       saveMessage('message.hidden', { ...message, hidden: true });
     }
   });
+}
+
+/** The message as a viewer who blocks `blockedIds` sees it; null if they must not see it. */
+function applyBlocks(message: Message, blockedIds: readonly string[]): Message | null {
+  if (message.authorId !== null && blockedIds.includes(message.authorId)) return null;
+  const reactions = message.reactions.filter(({ userId }) => !blockedIds.includes(userId));
+  return { ...message, reactions };
 }

@@ -10,7 +10,7 @@ import {
 } from '@wayfellow/core/inviteCode';
 import { MAX_GROUP_MEMBERS } from '@wayfellow/core/limits';
 import type { FakeEmitter } from './fakeEmitter';
-import { refuseRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
+import { rejectRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
 
 function toGroup(group: FakeGroup, viewerId: string): Group {
   const isOwner = group.ownerId === viewerId;
@@ -62,9 +62,9 @@ export function addGroupRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
     const code = parseInviteCode(body.code);
     const group =
       [...state.groups.values()].find(({ inviteCode }) => inviteCode === code) ??
-      refuseRequest(422, 'invite_invalid');
+      rejectRequest(422, 'invite_invalid');
     if (!group.joinedAtByUserId.has(viewer.id)) {
-      if (group.inviteExpiresAt <= state.getNow()) refuseRequest(422, 'invite_expired');
+      if (group.inviteExpiresAt <= state.getNow()) rejectRequest(422, 'invite_expired');
       group.joinedAtByUserId.set(viewer.id, state.getNow());
       emitter.sendToRoom(group.id, () => ({ type: 'group.changed', data: { groupId: group.id } }));
     }

@@ -21,14 +21,14 @@ import { rankByPoints } from '@wayfellow/core/ranking';
 import { calculateStreak } from '@wayfellow/core/streaks';
 import { getNextPeriodStart, getPeriodStart } from '@wayfellow/core/targetSchedule';
 import type { FakeEmitter } from './fakeEmitter';
-import { refuseRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
+import { rejectRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
 
 function toOpenDay(date: string) {
   const start = Date.parse(date);
   return { date, start: toIsoInstant(start), end: toIsoInstant(start + DAY_MS) };
 }
 
-/** Evidence is judged as it arrives, and only the current week is scored. */
+/** Evidence is verified as it arrives, and only the current week is scored. */
 export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter: FakeEmitter) {
   const records = new Map<string, Evidence & VerifiedRecord & { userId: string }>();
 
@@ -143,7 +143,7 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
   });
   addRoute(evidenceRoutes.getEvidence, ({ viewer, params }) => {
     const record = records.get(params.id);
-    return record?.userId === viewer.id ? record : refuseRequest(404, 'not_found');
+    return record?.userId === viewer.id ? record : rejectRequest(404, 'not_found');
   });
 
   addRoute(scoreRoutes.getChallenges, ({ viewer, params }) => {

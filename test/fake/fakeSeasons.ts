@@ -11,7 +11,7 @@ import {
 } from '@wayfellow/core/seasons';
 import { toGrams } from '@wayfellow/core/weight/grams';
 import { scoreJourney } from '@wayfellow/core/weight/journeyScore';
-import { refuseRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
+import { rejectRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
 
 interface FakeJourney {
   seasonId: string;
@@ -28,7 +28,7 @@ export function addSeasonRoutes(
   const journeysByKey = new Map<string, FakeJourney>();
 
   function getSeason(seasonId: string, viewer: User): Season {
-    const season = state.seasons.get(seasonId) ?? refuseRequest(404, 'not_found');
+    const season = state.seasons.get(seasonId) ?? rejectRequest(404, 'not_found');
     state.getGroup(season.groupId, viewer);
     const isFinal = state.clock.now() >= getFinalizationTime(season.endDate);
     return { ...season, status: getSeasonStatus(season, state.getToday()), isFinal };
@@ -62,8 +62,12 @@ export function addSeasonRoutes(
   }));
   addRoute(seasonRoutes.createSeason, ({ viewer, params, body }) => {
     const { id = randomUUID(), startDate, weeks } = body;
+    if (state.seasons.has(id)) return getSeason(id, viewer);
+    if (startDate < state.getToday())
+      rejectRequest(422, 'invalid', { reason: 'season_start_in_past' });
     const sameType = listSeasons(params.id, viewer).filter(({ type }) => type === body.type);
-    if (findFreeStartDate(sameType, startDate, weeks) !== startDate) refuseRequest(409, 'conflict');
+    if (findFreeStartDate(sameType, startDate, weeks) !== startDate)
+      rejectRequest(409, 'season_overlap');
     const endDate = getWeekEndDate(startDate, weeks);
     state.seasons.set(id, { ...body, id, groupId: params.id, endDate, createdAt: state.getNow() });
     return getSeason(id, viewer);
@@ -88,7 +92,10 @@ export function addSeasonRoutes(
     return goal;
   });
   addRoute(weightRoutes.saveWeighIn, ({ viewer, params: { id, date }, body }) => {
-    const journey = journeysByKey.get(viewer.id + id) ?? refuseRequest(404, 'not_found');
+    const journey =
+      journeysByKey.get(viewer.id + getSeason(id, viewer).id) ??
+      rejectRequest(409, 'goal_required');
+    if (date > state.getToday()) rejectRequest(422, 'invalid', { reason: 'day_not_started' });
     const weighIn = { date, kg: body.kg, isScored: true };
     journey.weighIns = [...journey.weighIns.filter((other) => other.date !== date), weighIn];
     return weighIn;

@@ -1,18 +1,18 @@
-import type { RouteContract } from '@wayfellow/core/contracts/route';
+import { getSuccessStatus, type RouteContract } from '@wayfellow/core/contracts/route';
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { RequestError } from '@/api/requestError';
 import { createMovableClock } from '../../dev/server/movableClock';
-import { RequestError } from '../../src/client/requestError';
 import { addAccountRoutes, FAKE_SIGN_IN_CODE } from './fakeAccounts';
 import { createFakeEmitter } from './fakeEmitter';
 import { addFeedRoutes } from './fakeFeed';
 import { addGroupRoutes } from './fakeGroups';
 import { addScoreRoutes } from './fakeScores';
 import { addSeasonRoutes } from './fakeSeasons';
-import { createFakeState, refuseRequest, type AddFakeRoute } from './fakeState';
+import { createFakeState, rejectRequest, type AddFakeRoute } from './fakeState';
 
 function parseInput(schema: RouteContract['body'], input: unknown) {
   const result = schema?.safeParse(input);
-  if (result?.error) refuseRequest(422, 'invalid', result.error.issues[0]!.message);
+  if (result?.error) rejectRequest(422, 'invalid', result.error.issues[0]!.params);
   return result?.data;
 }
 
@@ -25,7 +25,7 @@ export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
 
   const addRoute: AddFakeRoute = (route, handle) => {
     const pattern = new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
-    bindings.push({ route, pattern, handle });
+    bindings.unshift({ route, pattern, handle });
   };
   addAccountRoutes(addRoute, state);
   addGroupRoutes(addRoute, state, emitter);
@@ -37,16 +37,16 @@ export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
     const { route, pattern, handle } =
       bindings.find(
         (binding) => binding.route.method === method!.toUpperCase() && binding.pattern.test(url),
-      ) ?? refuseRequest(404, 'not_found');
+      ) ?? rejectRequest(404, 'not_found');
     const token = String(headers.Authorization).replace('Bearer ', '');
     const viewer = state.users.get(state.userIdByToken.get(token) ?? '');
     const params = { ...pattern.exec(url)!.groups };
-    if (route.access !== 'public' && !viewer) refuseRequest(401, 'unauthorized');
+    if (route.access !== 'public' && !viewer) rejectRequest(401, 'unauthorized');
     if (
       route.access === 'groupOwner' &&
       state.getGroup(params.id!, viewer!).ownerId !== viewer!.id
     ) {
-      refuseRequest(403, 'owner_only');
+      rejectRequest(403, 'owner_only');
     }
     const response = handle({
       viewer,
@@ -54,18 +54,24 @@ export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
       query: parseInput(route.query, config.params ?? {}),
       body: parseInput(route.body, config.data && JSON.parse(config.data)),
     } as never);
-    return route.response?.parse(response);
+    // The copy through JSON stands in for the network, and lets a test send values outside the contract.
+    const data = route.response && JSON.parse(JSON.stringify(response));
+    return { status: getSuccessStatus(route), data };
   }
 
   const httpAdapter: AxiosAdapter = async (config) => {
     const response = { config, headers: {}, statusText: '' };
     try {
-      return { ...response, status: 200, data: handleRequest(config) };
+      return { ...response, ...handleRequest(config) };
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
-      const { status, code, message } = error;
-      const refusal = { ...response, status: status!, data: { error: { code, message } } };
-      throw new AxiosError(message, code, config, null, refusal);
+      const { status, code, params, message } = error;
+      const rejection = {
+        ...response,
+        status: status!,
+        data: { error: { code, params, message } },
+      };
+      throw new AxiosError(message, code, config, null, rejection);
     }
   };
 
@@ -74,6 +80,9 @@ export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
     clock,
     state,
     emitter,
+    /** A later binding of a route replaces the earlier one. */
+    addRoute,
+    hasRoute: (route: RouteContract) => bindings.some((binding) => binding.route === route),
     httpAdapter,
     openSocket: emitter.openSocket,
     mailbox: { getLatestCode: () => FAKE_SIGN_IN_CODE },

@@ -8,7 +8,8 @@ import type {
 } from '@wayfellow/core/contracts/route';
 import type { Season } from '@wayfellow/core/contracts/seasons';
 import { toIsoInstant, toUtcDate } from '@wayfellow/core/dates';
-import { RequestError } from '../../src/client/requestError';
+import type { ErrorCode, ErrorParams } from '@wayfellow/core/errors';
+import { RequestError } from '@/api/requestError';
 
 export interface FakeGroup {
   id: string;
@@ -28,8 +29,8 @@ export type AddFakeRoute = <Route extends RouteContract>(
 
 export type FakeState = ReturnType<typeof createFakeState>;
 
-export function refuseRequest(status: number, code: string, message = code): never {
-  throw new RequestError(status, code, message);
+export function rejectRequest(status: number, code: ErrorCode, params: ErrorParams = {}): never {
+  throw new RequestError(status, code, code, params);
 }
 
 /** What the fake's route files share. Every member's day is the UTC day. */
@@ -45,7 +46,7 @@ export function createFakeState(clock: Clock) {
     getToday: () => toUtcDate(clock.now()),
     getGroup(groupId: string, viewer: User) {
       const group = groups.get(groupId);
-      return group?.joinedAtByUserId.has(viewer.id) ? group : refuseRequest(404, 'not_found');
+      return group?.joinedAtByUserId.has(viewer.id) ? group : rejectRequest(404, 'not_found');
     },
   };
 }

@@ -3,12 +3,11 @@ import type { Message } from '@wayfellow/core/contracts/feed';
 import fc from 'fast-check';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
-import { createFeedSync } from '../../src/client/feed/feedSync';
-import { createTestPhone, failRequest, type TestPhone } from '../support/testPhone';
 import { startServerProcess } from '../support/serverProcess';
 import { startSmtpInbox } from '../support/smtpInbox';
 import { createGroup } from '../support/testGroups';
 import { listMessages } from '../support/testMessages';
+import { createTestPhone, failRequest, type TestPhone } from '../support/testPhone';
 import { createTestDatabase } from '../support/testServer';
 import { openNodeSocket } from '../support/testSocket';
 import { waitUntil } from '../support/waitUntil';
@@ -40,7 +39,7 @@ function sampleValues<Value>(arbitrary: fc.Arbitrary<Value>, seed: number) {
   return fc.sample(fc.noBias(arbitrary), { seed, numRuns: WRITE_COUNT });
 }
 
-/** Drops some of the phone's requests, and some replies after the server has committed. */
+/** Drops some of the phone's requests, and some responses after the server has committed. */
 function injectRequestFaults(phone: TestPhone, seed: number) {
   const percentiles = sampleValues(fc.nat(99), seed);
   let requestCount = 0;
@@ -55,11 +54,9 @@ function injectRequestFaults(phone: TestPhone, seed: number) {
 
 async function launchFeedApp(phone: TestPhone, groupId: string) {
   const account = await phone.launchApp();
-  const feedSync = await createFeedSync({ ...account, clock: phone.services.clock });
-  feedSync.start();
   account.socket.setRooms([groupId]);
   account.socket.connect();
-  return { phone, account, feed: feedSync.getFeed(groupId) };
+  return { phone, account, feed: account.feeds.getFeed(groupId) };
 }
 
 async function fetchWholeFeed(

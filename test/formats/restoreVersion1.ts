@@ -1,8 +1,8 @@
 // version1/ holds what the first release stored for made-up members. Never edit or regenerate it.
 import { readFileSync } from 'node:fs';
-import { connectDatabase, migrateDatabase } from '@wayfellow/server/database';
+import { connectDatabase, migrateDatabase } from '@wayfellow/server/db/connection';
 import pg from 'pg';
-import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
+import { createTemporaryDatabase } from '../../dev/server/postgresAdmin';
 import { startTestServer, type TestServerOptions } from '../support/testServer';
 
 export const GROUP_ID = '3c698b06-6cf6-414e-a9df-f5bf1534c67a';
@@ -16,7 +16,7 @@ export function readFixture(fileName: 'database.sql' | 'phoneStore.json') {
 
 /** Today's server on the first release's database, after today's migrations. */
 export async function startServerOnVersion1(options: TestServerOptions = {}) {
-  const database = await createThrowawayDatabase();
+  const database = await createTemporaryDatabase();
   const client = new pg.Client(database.url);
   await client.connect();
   await client.query(readFixture('database.sql'));

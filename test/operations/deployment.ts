@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { test as baseTest } from 'vitest';
-import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
+import { createTemporaryDatabase } from '../../dev/server/postgresAdmin';
 import {
   getMiddayTimeZone,
   startServerProcess,
@@ -14,7 +14,7 @@ const MEMORY_CAP = '--max-old-space-size=192';
 
 /** An empty database and an SMTP server, on which a test starts real server processes. */
 async function createDeployment() {
-  const database = await createThrowawayDatabase();
+  const database = await createTemporaryDatabase();
   const smtp = await startSmtpInbox();
   const adminClient = new pg.Client(database.url);
   await adminClient.connect();

@@ -11,14 +11,14 @@ test('requests beyond the queue limit get 503 at once, and queued ones still suc
   const blocker = new pg.Client(server.databaseUrl);
   await blocker.connect();
   await blocker.query('begin; lock table blocks');
-  const earlierReplies = Array.from({ length: 40 }, () => ana.request('GET', '/blocks'));
+  const earlierResponses = Array.from({ length: 40 }, () => ana.request('GET', '/blocks'));
   await waitUntil('the queue is full', () => server.db.$client.waitingCount >= 10);
 
-  const refusal = await ana.request('GET', '/me');
+  const rejection = await ana.request('GET', '/me');
   await blocker.end();
 
-  expect([refusal.status, refusal.headers.get('retry-after')]).toEqual([503, '2']);
-  const admittedStatuses = (await Promise.all(earlierReplies))
+  expect([rejection.status, rejection.headers.get('retry-after')]).toEqual([503, '2']);
+  const admittedStatuses = (await Promise.all(earlierResponses))
     .map(({ status }) => status)
     .filter((status) => status !== 503);
   expect(admittedStatuses.length).toBeGreaterThanOrEqual(10);

@@ -49,7 +49,7 @@ async function startWriteLoad(server: ServerProcess) {
   };
 }
 
-test('evidence whose server is killed before the verdict is judged after a restart', async ({
+test('evidence whose server is killed before the verdict is verified after a restart', async ({
   deployment,
 }) => {
   const server = await deployment.startServer();
@@ -112,10 +112,10 @@ test('an SMTP outage is reported and locks nobody out once it is over', async ({
   const server = await deployment.startServer();
   await deployment.smtp.stop();
   for (let attempt = 0; attempt < 6; attempt += 1) {
-    const reply = await sendRequest(server, 'POST', '/auth/code', {
+    const response = await sendRequest(server, 'POST', '/auth/code', {
       body: { email: 'ana@example.com' },
     });
-    expect(reply).toMatchObject({ status: 503, body: { error: { code: 'mail_unavailable' } } });
+    expect(response).toMatchObject({ status: 503, body: { error: { code: 'mail_unavailable' } } });
   }
 
   await deployment.smtp.restart();

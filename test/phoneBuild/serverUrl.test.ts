@@ -5,7 +5,7 @@ import { runExpo, SERVER_URL } from './runExpo';
 test('a release export fails for an http URL', async () => {
   const serverUrl = 'http://walk.example.com';
 
-  const releaseExport = runExpo(['export', '--output-dir', 'build/refused-export'], { serverUrl });
+  const releaseExport = runExpo(['export', '--output-dir', 'build/rejected-export'], { serverUrl });
 
   await expect(releaseExport).rejects.toThrow(
     'A release build needs an https WAYFELLOW_SERVER_URL',
@@ -18,7 +18,7 @@ test('the server URL reaches the config that expo-constants embeds', async () =>
   expect(JSON.parse(stdout).extra.serverUrl).toBe(SERVER_URL);
 });
 
-test('a release build refuses a missing URL', () => {
+test('a release build rejects a missing URL', () => {
   expect(() => parseServerUrl({ NODE_ENV: 'production' })).toThrow('needs an https');
 });
 
@@ -38,7 +38,7 @@ test('spaces, capitals and a trailing slash are normalised', () => {
 });
 
 test.each(['walk.example.com', 'ftp://walk.example.com', 'https://walk.example.com/api'])(
-  '%s is refused as not an origin',
+  '%s is rejected as not an origin',
   (value) => {
     expect(() => parseServerUrl({ WAYFELLOW_SERVER_URL: value })).toThrow('must be an origin');
   },

@@ -8,7 +8,7 @@ import type { TestUser } from '../support/testUsers';
 import { waitUntil } from '../support/waitUntil';
 
 interface ServerOutput {
-  channel: 'reply' | 'socket' | 'event' | 'mail' | 'job' | 'log' | 'table';
+  channel: 'response' | 'socket' | 'event' | 'mail' | 'job' | 'log' | 'table';
   /** Where to look when the output holds a weight. */
   source: string;
   text: string;

@@ -12,20 +12,20 @@ test('no read tells a friend or the owner that a member takes part unranked', as
   const requests = listOperations(server.app)
     .filter(({ method, access }) => method === 'GET' && access !== 'public')
     .flatMap((operation) => buildRequests(operation, examples));
-  async function readAllReplies() {
-    const replies = [];
+  async function readAllResponses() {
+    const responses = [];
     for (const headers of [headersByCaller.friend, headersByCaller.owner]) {
       for (const request of requests) {
-        const reply = await sendApiRequest(server, request, headers);
-        replies.push({ url: request.url, status: reply.status, text: await reply.text() });
+        const response = await sendApiRequest(server, request, headers);
+        responses.push({ url: request.url, status: response.status, text: await response.text() });
       }
     }
-    return replies;
+    return responses;
   }
-  const initialReplies = await readAllReplies();
+  const initialResponses = await readAllResponses();
 
   await setGoal(fixture.subject, journeyId, { isRanked: false });
   await saveWeighIn(fixture.subject, journeyId, 78);
 
-  expect(await readAllReplies()).toEqual(initialReplies);
+  expect(await readAllResponses()).toEqual(initialResponses);
 });

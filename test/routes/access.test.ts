@@ -15,7 +15,7 @@ async function collectAnswers(
   return answers;
 }
 
-/** Resolves with the handshake's refusal, with 404 for a refused join, or with `ok`. */
+/** Resolves with the handshake's rejection, with 404 for a rejected join, or with `ok`. */
 function joinRoom(serverUrl: string, groupId: string, headers: Record<string, string>) {
   const socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/ws`, { headers });
   return new Promise((resolve, reject) => {

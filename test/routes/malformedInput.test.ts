@@ -78,9 +78,9 @@ test('the socket answers each malformed frame with an error or a close for its s
       });
       await once(socket, 'open');
       socket.send(frame);
-      const reply = once(socket, 'message').then(([payload]) => JSON.parse(payload).type);
+      const response = once(socket, 'message').then(([payload]) => JSON.parse(payload).type);
       const close = once(socket, 'close').then(([code]) => code);
-      outcomes.add(await Promise.race([reply, close]));
+      outcomes.add(await Promise.race([response, close]));
       socket.terminate();
     }
   });

@@ -51,7 +51,7 @@ test('no read makes more queries when the group has more members and messages', 
   snapshot,
 }) => {
   await snapshot.runOnCopy(async (server) => {
-    // The first member also gives the sweep that runs at start the time to finish.
+    // The first member also gives the scheduled task that runs at start the time to finish.
     await addActiveMember(server, snapshot.scenario, 0);
     await server.setTime(server.clock.now());
     const expectedCounts = await countQueriesByRoute(server, snapshot.scenario);

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
-import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
+import { createTemporaryDatabase } from '../../dev/server/postgresAdmin';
 import { createExport } from '../support/testExports';
 import { createGroup } from '../support/testGroups';
 import { createImage } from '../support/testImages';
@@ -74,7 +74,7 @@ async function buildScenario(server: TestServer) {
   await moderator.suspendUser(suspended.id);
   await owner.call(groupRoutes.removeMember, { params: { id: groupId, userId: removed.id } });
 
-  // Everyone has a valid CSRF token, so that only the access check can refuse a console request.
+  // Everyone has a valid CSRF token, so that only the access check can reject a console request.
   const visitor = createFormClient(server);
   await visitor.request('GET', '/console');
   async function getHeaders(user: TestUser) {
@@ -120,7 +120,7 @@ export async function createScenarioSnapshot() {
     run: (server: TestServer) => Promise<Result>,
     settings: Record<string, string> = {},
   ) {
-    const copy = await createThrowawayDatabase(database.name);
+    const copy = await createTemporaryDatabase(database.name);
     const server = await startTestServer({ databaseUrl: copy.url, settings });
     try {
       return await run(server);

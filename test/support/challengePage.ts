@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@wayfellow/core/dates';
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import { createWalkRecords } from '../../dev/walkRecords';
-import { setDeviceState } from './journeyTest';
+import { setDeviceState } from './browserTest';
 
 /** Health records for a walk on the morning of TEST_START's date. */
 export function buildHealthRecords(

@@ -5,7 +5,7 @@ import {
   createWalkSimulator,
   type WalkConditions,
 } from '../../dev/phone/liveSession/walkSimulator';
-import { setDeviceState, setJourneyTime, type OpenApp } from './journeyTest';
+import { setDeviceState, setBrowserTime, type OpenApp } from './browserTest';
 import { createGroup } from './testGroups';
 import type { TestServer } from './testServer';
 import { createUser } from './testUsers';
@@ -46,7 +46,7 @@ export async function openLiveSession(
     const sensorSeconds = Array.from({ length: seconds }, (_, index) =>
       simulator.simulateSecond(start + (index + 1) * SECOND_MS, conditions),
     );
-    await setJourneyTime(server, [page], end);
+    await setBrowserTime(server, [page], end);
     await setDeviceState(page, 'sensorSeconds', sensorSeconds);
     return { start, end };
   }

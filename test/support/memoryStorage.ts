@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/client/services';
+import type { KeyValueStorage } from '@/services/clientServices';
 
 export function createMemoryStorage(): KeyValueStorage {
   const valuesByKey = new Map<string, string>();

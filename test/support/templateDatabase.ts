@@ -1,9 +1,9 @@
-import { connectDatabase, migrateDatabase } from '@wayfellow/server/database';
-import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
+import { connectDatabase, migrateDatabase } from '@wayfellow/server/db/connection';
+import { createTemporaryDatabase } from '../../dev/server/postgresAdmin';
 
 /** Global setup: migrates one database, which each test server then clones. */
 export default async function createTemplateDatabase() {
-  const template = await createThrowawayDatabase();
+  const template = await createTemporaryDatabase();
   const db = connectDatabase({ DATABASE_URL: template.url, DATABASE_POOL_SIZE: 4 });
   await migrateDatabase(db);
   await db.$client.end();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { UploadedImage } from '@wayfellow/core/contracts/images';
+import { imageRoutes } from '@wayfellow/core/contracts/images';
 import sharp from 'sharp';
 import type { TestUser } from './testUsers';
 
@@ -13,10 +13,12 @@ export async function uploadImage(
   groupId: string,
   { bytes, imageId = randomUUID() }: { bytes?: Buffer; imageId?: string } = {},
 ) {
-  return user.api.sendRequest<UploadedImage>({
-    method: 'PUT',
-    url: `/groups/${groupId}/images/${imageId}`,
-    headers: { 'Content-Type': 'image/jpeg' },
-    data: bytes ?? (await createImage().jpeg().toBuffer()),
-  });
+  return user.call(
+    imageRoutes.uploadImage,
+    { params: { id: groupId, imageId } },
+    {
+      headers: { 'Content-Type': 'image/jpeg' },
+      data: bytes ?? (await createImage().jpeg().toBuffer()),
+    },
+  );
 }

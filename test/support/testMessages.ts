@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { feedRoutes, type MessagePageQuery } from '@wayfellow/core/contracts/feed';
-import type { Api } from '../../src/client/api';
+import type { Api } from '@/api/api';
 
 type Caller = Pick<Api, 'call'>;
 

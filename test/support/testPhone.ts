@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { AxiosError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
-import { createClient, type Client } from '../../src/client/createClient';
-import type { ClientServices } from '../../src/client/services';
+import { createClient, type Client } from '@/client/createClient';
+import type { ClientServices } from '@/services/clientServices';
+import { createFakePush } from './fakePush';
+import { createFakeSensors } from './fakeSensors';
 import { createMemoryStorage } from './memoryStorage';
 import type { ReachableServer } from './testUsers';
 
@@ -21,12 +23,14 @@ export function failRequest(): Promise<never> {
   return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
 }
 
-/** The request reaches the server, and its reply is lost. */
-export const dropReply: Interceptor = (config, send) => send(config).then(failRequest);
+/** The request reaches the server, and its response is lost. */
+export const dropResponse: Interceptor = (config, send) => send(config).then(failRequest);
 
 /** A phone on which an adult has signed up. Its app is closed until `launchApp`. */
 export async function createTestPhone(backend: Backend, displayName: string, timeZone = 'UTC') {
   const connectivity = createStore(() => ({ isOnline: true }));
+  const isForeground = createStore(() => false);
+  const sensors = createFakeSensors();
   const sendRequest = backend.httpAdapter ?? getAdapter('http');
   const requests: InternalAxiosRequestConfig[] = [];
   const oneTimeInterceptorsByUrl: Record<string, Interceptor[]> = {};
@@ -42,6 +46,9 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
       isOnline: () => connectivity.getState().isOnline,
       subscribe: (listener) => connectivity.subscribe(({ isOnline }) => listener(isOnline)),
     },
+    foreground: { isActive: isForeground.getState, subscribe: isForeground.subscribe },
+    push: createFakePush(),
+    liveSensors: sensors.liveSensors,
     openSocket: backend.openSocket,
     httpAdapter(config) {
       if (!services.network.isOnline()) return failRequest();
@@ -77,8 +84,8 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
   await call(accountRoutes.submitBirthDate, { body: { birthDate: '1990-05-17', timeZone } });
   await call(accountRoutes.acceptDisclaimer, { body: { accepted: true } });
   await setupAccount.profile.update({ displayName, healthAccess: 'granted' });
-  // Only its session stays in use, for `call`.
-  setupAccount.queue.stop();
+  // Only its `call` stays in use.
+  setupAccount.stop();
 
   return {
     id: setupAccount.userId,
@@ -86,6 +93,8 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
     services,
     /** Calls the API as this member, without the app. */
     call,
+    sensors,
+    setForeground: (isActive: boolean) => isForeground.setState(isActive),
     setOnline: (isOnline: boolean) => connectivity.setState({ isOnline }),
     /** Every request sent while online. */
     requests,

@@ -1,12 +1,12 @@
 import type { Clock } from '@wayfellow/core/clock';
 import { buildServer } from '@wayfellow/server/app';
-import { connectDatabase } from '@wayfellow/server/database';
+import { connectDatabase } from '@wayfellow/server/db/connection';
 import type { Mailer } from '@wayfellow/server/mailer';
-import { runSweep } from '@wayfellow/server/plugins/sweep';
+import { runScheduledTasks } from '@wayfellow/server/plugins/scheduledTasks';
 import { parseSettings } from '@wayfellow/server/settings';
 import { createMailbox } from '../../dev/server/mailbox';
 import { createMovableClock } from '../../dev/server/movableClock';
-import { createThrowawayDatabase } from '../../dev/server/postgresAdmin';
+import { createTemporaryDatabase } from '../../dev/server/postgresAdmin';
 
 /** A Wednesday. Every test starts here, so none depends on when it runs. */
 export const TEST_START = '2026-03-04T15:00:00.000Z';
@@ -43,10 +43,10 @@ export interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 export function createTestDatabase() {
-  return createThrowawayDatabase(process.env.TEMPLATE_DATABASE_NAME);
+  return createTemporaryDatabase(process.env.TEMPLATE_DATABASE_NAME);
 }
 
-/** The real server on a throwaway database, listening on a free loopback port. */
+/** The real server on a temporary database, listening on a free loopback port. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const ownDatabase = options.databaseUrl ? undefined : await createTestDatabase();
   const databaseUrl = options.databaseUrl ?? ownDatabase!.url;
@@ -81,7 +81,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** Sets the clock, then does the work that has become due. */
     async setTime(instant: string | number) {
       clock.setTime(new Date(instant).getTime());
-      await runSweep(context);
+      await runScheduledTasks(context);
     },
     async stop() {
       await app.close();

@@ -1,7 +1,7 @@
 import { groupBy } from '@wayfellow/core/collections';
 import { addDays, getWeekStart } from '@wayfellow/core/dates';
 import { scoreWeek } from '@wayfellow/core/points';
-import { dayScores } from '@wayfellow/server/modules/scores/tables';
+import { dayScores } from '@wayfellow/server/db/schema/scores';
 import type { TestServer } from './testServer';
 
 export function repeatSteps(steps: number, dayCount: number) {

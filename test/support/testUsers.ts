@@ -1,6 +1,6 @@
 import { accountRoutes, type TokenPair } from '@wayfellow/core/contracts/accounts';
-import { createApi, createPublicApi } from '../../src/client/api';
-import { isUnauthorized } from '../../src/client/requestError';
+import { createApi, createPublicApi } from '@/api/api';
+import { isUnauthorized } from '@/api/requestError';
 
 /** What the fixtures need of a server, in this process or another. */
 export interface ReachableServer {
@@ -11,7 +11,7 @@ export interface ReachableServer {
 
 export type TestUser = Awaited<ReturnType<typeof signIn>>;
 
-/** Sends JSON and resolves with the reply, whatever its status. */
+/** Sends JSON and resolves with the response, whatever its status. */
 export async function sendRequest(
   server: { url: string },
   method: string,

@@ -32,7 +32,7 @@ export async function serveWebExport() {
 }
 
 /** Playwright's global setup. */
-export default async function setUpJourneys() {
+export default async function setUpBrowserTests() {
   const webExport = await serveWebExport();
   process.env.APP_URL = webExport.url;
   const dropTemplateDatabase = await createTemplateDatabase();

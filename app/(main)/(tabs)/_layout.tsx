@@ -1,1 +1,1 @@
-export { HomeLayout as default } from '@/features/shell/HomeLayout';
+export { HomeLayout as default } from '@/screens/layouts/HomeLayout';

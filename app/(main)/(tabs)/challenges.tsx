@@ -1,1 +1,1 @@
-export { ChallengesScreen as default } from '@/features/challenges/ChallengesScreen';
+export { ChallengesScreen as default } from '@/screens/ChallengesScreen';

@@ -1,1 +1,1 @@
-export { SeasonScreen as default } from '@/features/seasons/SeasonScreen';
+export { SeasonScreen as default } from '@/screens/SeasonScreen';

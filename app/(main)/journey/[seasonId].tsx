@@ -1,1 +1,1 @@
-export { JourneyScreen as default } from '@/features/weight/JourneyScreen';
+export { JourneyScreen as default } from '@/screens/JourneyScreen';

@@ -1,1 +1,1 @@
-export { StandingsScreen as default } from '@/features/seasons/StandingsScreen';
+export { StandingsScreen as default } from '@/screens/StandingsScreen';

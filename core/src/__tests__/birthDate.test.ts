@@ -13,14 +13,14 @@ test.each([
 });
 
 test.each([
-  ['31', '2', '1990', 'birthDate', 'There is no 31 February in 1990.'],
-  ['29', '2', '1999', 'birthDate', 'There is no 29 February in 1999.'],
-  ['5', '3', '2026', 'birthDate', 'That date is in the future.'],
-  ['', '5', '1990', 'day', 'Enter a day from 1 to 31.'],
-  ['5', '17', '1990', 'month', 'Enter a month from 1 to 12.'],
-  ['17', '5', '90', 'year', 'Enter the full year, like 1990.'],
-])('day %j, month %j and year %j fail on %s: %s', (day, month, year, field, message) => {
+  ['31', '2', '1990', 'birthDate', 'date_nonexistent'],
+  ['29', '2', '1999', 'birthDate', 'date_nonexistent'],
+  ['5', '3', '2026', 'birthDate', 'date_in_future'],
+  ['', '5', '1990', 'day', 'day_format'],
+  ['5', '17', '1990', 'month', 'month_format'],
+  ['17', '5', '90', 'year', 'year_format'],
+])('day %j, month %j and year %j fail on %s: %s', (day, month, year, field, reason) => {
   expect(schema.safeParse({ day, month, year }).error?.issues).toMatchObject([
-    { path: [field], message },
+    { path: [field], params: { reason } },
   ]);
 });

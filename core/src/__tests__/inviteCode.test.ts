@@ -28,7 +28,7 @@ test.each(['', 'ABCD234', 'ABCD23456', 'ABCD2340', 'see you saturday', '/invite/
 );
 
 test('the form names the format of a code', () => {
-  expect(inviteCodeSchema.safeParse('ABC').error?.issues[0]?.message).toContain(
-    'eight letters and digits',
-  );
+  expect(inviteCodeSchema.safeParse('ABC').error?.issues).toMatchObject([
+    { params: { reason: 'invite_format' } },
+  ]);
 });

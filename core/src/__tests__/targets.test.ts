@@ -22,15 +22,15 @@ test.each([
 });
 
 test.each([
-  ['', 'steps', 'kg', 'Enter a whole number of steps, like 10,000.'],
-  ['10,5', 'steps', 'kg', 'Enter a whole number of steps, like 10,000.'],
-  ['-500', 'steps', 'kg', 'Enter a whole number of steps, like 10,000.'],
-  ['99', 'steps', 'kg', 'Choose a daily target from 100 to 100,000 steps.'],
-  ['100,001', 'steps', 'kg', 'Choose a daily target from 100 to 100,000 steps.'],
-  ['far', 'distance_m', 'kg', 'Enter a distance, like 4.5.'],
-  ['4500', 'distance_m', 'kg', 'Choose a daily target from 0.1 to 100 km.'],
-  ['63', 'distance_m', 'lb', 'Choose a daily target from 0.1 to 62 miles.'],
-] as const)('%j as %s with units %s is refused: %s', (target, metric, units, message) => {
+  ['', 'steps', 'kg', 'target_steps_format'],
+  ['10,5', 'steps', 'kg', 'target_steps_format'],
+  ['-500', 'steps', 'kg', 'target_steps_format'],
+  ['99', 'steps', 'kg', 'target_range'],
+  ['100,001', 'steps', 'kg', 'target_range'],
+  ['far', 'distance_m', 'kg', 'target_distance_format'],
+  ['4500', 'distance_m', 'kg', 'target_range'],
+  ['63', 'distance_m', 'lb', 'target_range'],
+] as const)('%j as %s with units %s is rejected: %s', (target, metric, units, reason) => {
   const result = createTypedTargetSchema('daily', units).safeParse({ metric, target });
-  expect(result.error?.issues).toMatchObject([{ path: ['target'], message }]);
+  expect(result.error?.issues).toMatchObject([{ path: ['target'], params: { reason } }]);
 });

@@ -1,33 +1,41 @@
 import { z } from 'zod';
+import { createIssue } from '../errors';
 import { createNameSchema, dateSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
-const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
+const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z
-  .string(EMAIL_MESSAGE)
+  .string()
   .trim()
   .toLowerCase()
-  .max(254, { error: 'That e-mail address is too long.', abort: true })
-  .regex(z.regexes.html5Email, { error: EMAIL_MESSAGE, abort: true })
-  .regex(/@.+\./, EMAIL_MESSAGE);
-
-const SIGN_IN_CODE_MESSAGE = 'Enter the eight digits from the e-mail.';
+  .refine(
+    (email) => email.length <= MAX_EMAIL_LENGTH,
+    createIssue(`Expected at most ${MAX_EMAIL_LENGTH} characters`, { reason: 'email_too_long' }),
+  )
+  .refine(
+    (email) => z.regexes.html5Email.test(email) && /@.+\./.test(email),
+    createIssue('Expected an e-mail address like name@example.com', { reason: 'email_format' }),
+  )
+  .meta({ format: 'email' });
 
 export const signInCodeSchema = z
-  .string(SIGN_IN_CODE_MESSAGE)
+  .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{8}$/, SIGN_IN_CODE_MESSAGE);
+  .refine(
+    (code) => /^\d{8}$/.test(code),
+    createIssue('Expected eight digits', { reason: 'sign_in_code_format' }),
+  );
 
-export const displayNameSchema = createNameSchema('Your name', 2, 30);
-export const unitsSchema = z.enum(['kg', 'lb'], 'Choose kg or lb.');
+export const displayNameSchema = createNameSchema('displayName', 2, 30);
+
+export const unitsSchema = z.enum(['kg', 'lb']);
 const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);
 const userStatusSchema = z.enum(['active', 'suspended', 'blocked', 'deleted']);
-const timeZoneSchema = z
-  .string('The time zone is missing.')
-  .max(64, 'That time zone is not known.');
 
-const userSchema = z.object({
+const timeZoneSchema = z.string().max(64);
+
+export const userSchema = z.object({
   id: idSchema,
   /** The sign-in address. */
   authId: z.string(),
@@ -35,16 +43,16 @@ const userSchema = z.object({
   hasChosenName: z.boolean(),
   birthDate: dateSchema.nullable(),
   timeZone: z.string(),
-  units: unitsSchema,
+  units: unitsSchema.catch('kg'),
   disclaimerAcceptedAt: instantSchema.nullable(),
-  healthAccess: healthAccessSchema,
-  status: userStatusSchema,
+  healthAccess: healthAccessSchema.catch('unknown'),
+  status: userStatusSchema.catch('active'),
   suspensionReason: z.string().nullable(),
   supportEmail: z.string(),
   createdAt: instantSchema,
 });
 
-const tokenPairSchema = z.object({ token: z.string(), refreshToken: z.string() });
+export const tokenPairSchema = z.object({ token: z.string(), refreshToken: z.string() });
 
 export type User = z.infer<typeof userSchema>;
 export type Units = z.infer<typeof unitsSchema>;

@@ -7,34 +7,23 @@ import { defineRoute } from './route';
 export const MAX_SAMPLE_VALUE = 1_000_000;
 const MAX_DEVICE_SOURCE_LENGTH = 200;
 
-export const evidenceSourceSchema = z.enum(
-  ['health_store', 'live_session'],
-  'Steps can only come from the health store or a live session.',
-);
+export const evidenceSourceSchema = z.enum(['health_store', 'live_session']);
 const verdictSchema = z.enum(['pending', 'verified', 'rejected']);
-export const rejectReasonSchema = z.enum([
-  'overlap',
-  'cadence',
-  'speed',
-  'stride',
-  'outside_window',
-  'late',
-]);
-
-const STEPS_MESSAGE = "A sample's steps must be a whole number from 0 to 1,000,000.";
-const DISTANCE_MESSAGE = "A sample's distance must be from 0 to 1,000,000 metres.";
+export const rejectReasonSchema = z
+  .enum(['overlap', 'cadence', 'speed', 'stride', 'outside_window', 'late', 'other'])
+  .catch('other');
 
 const sampleSchema = z
   .object({
     start: instantSchema,
     end: instantSchema,
-    steps: z.int(STEPS_MESSAGE).min(0).max(MAX_SAMPLE_VALUE),
-    distanceM: z.number(DISTANCE_MESSAGE).min(0).max(MAX_SAMPLE_VALUE).nullable(),
-    deviceSource: createTextSchema('The device name', 1, MAX_DEVICE_SOURCE_LENGTH),
+    steps: z.int().min(0).max(MAX_SAMPLE_VALUE),
+    distanceM: z.number().min(0).max(MAX_SAMPLE_VALUE).nullable(),
+    deviceSource: createTextSchema('deviceSource', 1, MAX_DEVICE_SOURCE_LENGTH),
   })
   .refine(
     (sample) => Date.parse(sample.end) > Date.parse(sample.start),
-    'A sample must end after it starts.',
+    'Expected end to be after start',
   );
 
 export const evidenceSubmissionSchema = z.object({
@@ -43,15 +32,15 @@ export const evidenceSubmissionSchema = z.object({
   date: dateSchema,
   samples: z
     .array(sampleSchema)
-    .min(1, 'A record needs at least one sample.')
-    .max(MAX_SAMPLES_PER_RECORD, 'A record can have at most 1,500 samples.')
+    .min(1)
+    .max(MAX_SAMPLES_PER_RECORD)
     .refine(
       (samples) => new Set(samples.map((sample) => sample.deviceSource)).size <= 1,
-      'All samples of a record must come from one device.',
+      'Expected the same deviceSource in every sample',
     ),
 });
 
-const evidenceSchema = z.object({
+export const evidenceSchema = z.object({
   id: idSchema,
   source: evidenceSourceSchema,
   date: dateSchema,
@@ -85,7 +74,7 @@ export const evidenceRoutes = {
     access: 'user',
     summary: "Submit one source's samples for one day",
     body: evidenceSubmissionSchema,
-    response: z.object({ id: idSchema, verdict: z.literal('pending') }),
+    response: z.object({ id: idSchema, verdict: z.literal('pending').catch('pending') }),
   }),
   getEvidence: defineRoute({
     method: 'GET',

@@ -7,8 +7,9 @@ export const FEED_PAGE_SIZE = 50;
 export const MAX_FEED_PAGE_SIZE = 200;
 export const MAX_UNREAD_COUNT = 100;
 
-const messageBodySchema = createTextSchema('A message', 1, MAX_MESSAGE_LENGTH);
-const messageKindSchema = z.enum(['chat', 'post'], 'A message is either a chat or a post.');
+const messageBodySchema = createTextSchema('message', 1, MAX_MESSAGE_LENGTH);
+
+const messageKindSchema = z.enum(['chat', 'post']);
 
 const FLAG = String.raw`\p{Regional_Indicator}{2}`;
 const KEYCAP = String.raw`[#*0-9]\uFE0F?\u20E3`;
@@ -17,11 +18,11 @@ const EMOJI_PATTERN = new RegExp(
   String.raw`^(${FLAG}|${KEYCAP}|${PICTOGRAPH}(\u200D${PICTOGRAPH}){0,4})$`,
   'u',
 );
-const EMOJI_MESSAGE = 'A reaction is one emoji.';
+
 const emojiSchema = z
-  .string(EMOJI_MESSAGE)
+  .string()
   .trim()
-  .refine((text) => EMOJI_PATTERN.test(text), EMOJI_MESSAGE);
+  .refine((text) => EMOJI_PATTERN.test(text), 'Expected one emoji');
 
 const reactionSchema = z.object({
   userId: idSchema,
@@ -29,7 +30,7 @@ const reactionSchema = z.object({
   emoji: z.string(),
 });
 
-const messageSchema = z.object({
+export const messageSchema = z.object({
   id: idSchema,
   groupId: idSchema,
   /** Null, like `authorName`, once the author has deleted their account. */
@@ -55,20 +56,13 @@ const messageSchema = z.object({
 
 const messagePageSchema = z.object({ messages: z.array(messageSchema), hasMore: z.boolean() });
 
-const LIMIT_MESSAGE = `The limit is a whole number from 1 to ${MAX_FEED_PAGE_SIZE}.`;
-
 const pageQuerySchema = z
   .object({
-    limit: z.coerce
-      .number<number>(LIMIT_MESSAGE)
-      .int(LIMIT_MESSAGE)
-      .min(1, LIMIT_MESSAGE)
-      .max(MAX_FEED_PAGE_SIZE, LIMIT_MESSAGE)
-      .default(FEED_PAGE_SIZE),
+    limit: z.coerce.number<number>().int().min(1).max(MAX_FEED_PAGE_SIZE).default(FEED_PAGE_SIZE),
     before: instantSchema.optional(),
     since: instantSchema.optional(),
   })
-  .refine(({ before, since }) => !before || !since, 'Use either before or since, not both.');
+  .refine(({ before, since }) => !before || !since, 'Expected either before or since, not both');
 
 const feedSummarySchema = z.object({
   groupId: idSchema,
@@ -104,7 +98,7 @@ export const feedRoutes = {
       })
       .refine(({ kind, imageId }) => kind === 'post' || !imageId, {
         path: ['imageId'],
-        error: 'Only a post can have a photo.',
+        error: 'Expected only with kind "post"',
       }),
     response: messageSchema,
   }),
@@ -156,7 +150,7 @@ export const feedRoutes = {
     summary: 'Mute a group, or mark its messages as read',
     params: idParamsSchema,
     body: z.object({
-      muted: z.boolean('Muted is either true or false.').optional(),
+      muted: z.boolean().optional(),
       readUpTo: instantSchema.optional(),
     }),
   }),

@@ -5,8 +5,8 @@ import { createTargetSchema } from '../targets';
 import { createNameSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
-export const groupNameSchema = createNameSchema('The group name', 3, 40);
-const roleSchema = z.enum(['owner', 'member']);
+export const groupNameSchema = createNameSchema('groupName', 3, 40);
+const roleSchema = z.enum(['owner', 'member']).catch('member');
 
 const targetsInputSchema = z.object({
   daily: createTargetSchema('daily').optional(),

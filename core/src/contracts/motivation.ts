@@ -4,7 +4,7 @@ import { TRAIL_KEYS } from '../motivation/trailCatalog';
 import { dateSchema, idParamsSchema, idSchema } from './common';
 import { defineRoute } from './route';
 
-const trailKeySchema = z.enum(TRAIL_KEYS, 'Choose one of the listed trails.');
+const trailKeySchema = z.enum(TRAIL_KEYS);
 const namedMemberSchema = z.object({ userId: idSchema, displayName: z.string() });
 
 const trailSchema = z.object({
@@ -21,7 +21,7 @@ const trailSchema = z.object({
 });
 
 const trailStateSchema = z.object({
-  trail: trailSchema.nullable(),
+  trail: trailSchema.nullable().catch(null),
   /** The group's metres a day over its last seven finished days. */
   dailyPaceM: z.int().nullable(),
 });

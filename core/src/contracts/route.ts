@@ -27,6 +27,10 @@ export interface RouteContract {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /**
+   * A client skips a list item that has an enum value which it does not know. Where the item must
+   * stay, the enum names its fallback with `catch`.
+   */
   response?: z.ZodType;
   /** Defaults to 200 with a `response` schema and to 204 without one. */
   status?: number;
@@ -50,4 +54,8 @@ export type RouteResponse<Route extends RouteContract> = Route extends { respons
 
 export function defineRoute<const Route extends RouteContract>(route: Route): Route {
   return route;
+}
+
+export function getSuccessStatus({ status, response }: RouteContract): number {
+  return status ?? (response ? 200 : 204);
 }

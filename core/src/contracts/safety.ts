@@ -2,20 +2,14 @@ import { z } from 'zod';
 import { createTextSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
-export const reportReasonSchema = z.enum(
-  ['spam', 'harassment', 'inappropriate', 'other'],
-  'Choose a reason.',
-);
+export const reportReasonSchema = z.enum(['spam', 'harassment', 'inappropriate', 'other']);
 
 export const reportDetailsSchema = z.object({
   reason: reportReasonSchema,
-  note: createTextSchema('The note', 0, 500).nullish(),
+  note: createTextSchema('note', 0, 500).nullish(),
 });
 
-const ownerActionSchema = z.enum(
-  ['hide', 'restore', 'dismiss', 'remove', 'escalate'],
-  'Choose what to do with this report.',
-);
+const ownerActionSchema = z.enum(['hide', 'restore', 'dismiss', 'remove', 'escalate']);
 
 /** All reports about one message, or about one member of a group. It names no reporter. */
 const reportCaseSchema = z.object({
@@ -32,7 +26,9 @@ const reportCaseSchema = z.object({
       erased: z.boolean(),
     })
     .nullable(),
-  reports: z.array(z.object({ reason: reportReasonSchema, note: z.string().nullable() })),
+  reports: z.array(
+    z.object({ reason: reportReasonSchema.catch('other'), note: z.string().nullable() }),
+  ),
   isEscalated: z.boolean(),
   createdAt: instantSchema,
 });

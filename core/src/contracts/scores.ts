@@ -4,8 +4,8 @@ import { dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { evidenceSourceSchema, rejectReasonSchema } from './evidence';
 import { defineRoute } from './route';
 
-const challengeStatusSchema = z.enum(['open', 'completed', 'missed']);
-const boardPeriodSchema = z.enum(['today', 'week', 'season'], 'Choose today, week or season.');
+const challengeStatusSchema = z.enum(['open', 'completed', 'missed']).catch('open');
+const leaderboardPeriodSchema = z.enum(['today', 'week', 'season']);
 
 const challengeSchema = z.object({
   id: idSchema,
@@ -94,7 +94,7 @@ const progressSchema = z.object({
   ),
 });
 
-export type BoardPeriod = z.infer<typeof boardPeriodSchema>;
+export type LeaderboardPeriod = z.infer<typeof leaderboardPeriodSchema>;
 export type ChallengeStatus = z.infer<typeof challengeStatusSchema>;
 export type Challenge = z.infer<typeof challengeSchema>;
 export type Challenges = z.infer<typeof challengesSchema>;
@@ -125,9 +125,9 @@ export const scoreRoutes = {
     method: 'GET',
     path: '/groups/:id/leaderboard',
     access: 'groupMember',
-    summary: 'Rank the members; the season board is empty without a championship',
+    summary: 'Rank the members; the season leaderboard is empty without a championship',
     params: idParamsSchema,
-    query: z.object({ period: boardPeriodSchema.default('today') }),
+    query: z.object({ period: leaderboardPeriodSchema.default('today') }),
     response: z.object({ rows: z.array(leaderboardRowSchema) }),
   }),
   getProgress: defineRoute({

@@ -3,21 +3,13 @@ import { MAX_SEASON_WEEKS, MIN_SEASON_WEEKS } from '../seasons';
 import { dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
-const WEEKS_MESSAGE = `A season lasts ${MIN_SEASON_WEEKS} to ${MAX_SEASON_WEEKS} whole weeks.`;
-
-const seasonTypeSchema = z.enum(
-  ['championship', 'weight_journey'],
-  'Choose a Group Championship or a Weight Journey.',
-);
+const seasonTypeSchema = z.enum(['championship', 'weight_journey']);
 
 const newSeasonSchema = z.object({
   id: idSchema.optional(),
   type: seasonTypeSchema,
   startDate: dateSchema,
-  weeks: z
-    .int(WEEKS_MESSAGE)
-    .min(MIN_SEASON_WEEKS, WEEKS_MESSAGE)
-    .max(MAX_SEASON_WEEKS, WEEKS_MESSAGE),
+  weeks: z.int().min(MIN_SEASON_WEEKS).max(MAX_SEASON_WEEKS),
 });
 
 const seasonSchema = z.object({
@@ -29,7 +21,7 @@ const seasonSchema = z.object({
   endDate: dateSchema,
   weeks: z.int(),
   /** On the viewer's date. */
-  status: z.enum(['scheduled', 'active', 'ended']),
+  status: z.enum(['scheduled', 'active', 'ended']).catch('ended'),
   /** True once the results are stored. */
   isFinal: z.boolean(),
   createdAt: instantSchema,
@@ -39,6 +31,7 @@ const standingSchema = z.object({
   rank: z.int(),
   /** For a member who erased their data, a random id that belongs to nobody. */
   userId: idSchema,
+  /** Empty for a member who erased their data. */
   displayName: z.string(),
   points: z.int(),
 });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { SECOND_MS } from '../dates';
-import { idSchema } from './common';
-import type { Evidence } from './evidence';
-import type { Message } from './feed';
+import { idSchema, instantSchema } from './common';
+import { evidenceSchema } from './evidence';
+import { messageSchema } from './feed';
 
 export const clientFrameSchema = z.object({ type: z.literal('join'), groupId: idSchema });
 
@@ -21,26 +21,38 @@ export const MESSAGE_EVENT_TYPES = [
 
 export type MessageEventType = (typeof MESSAGE_EVENT_TYPES)[number];
 
+const groupEventSchema = z.object({ groupId: idSchema });
+
 /** The `data` of each frame that the server sends, by `type`. */
-export interface SocketEvents extends Record<MessageEventType, Message> {
-  joined: { groupId: string };
-  error: { code: string; message: string; groupId?: string };
+export const socketEventSchemas = {
+  'message.new': messageSchema,
+  'message.hidden': messageSchema,
+  'message.changed': messageSchema,
+  'reaction.set': messageSchema,
+  joined: groupEventSchema,
+  error: z.object({ code: z.string(), message: z.string(), groupId: idSchema.optional() }),
   /** Each joined room with its latest `changedAt`, which is null while it has no message. */
-  heartbeat: { rooms: { groupId: string; changedAt: string | null }[] };
+  heartbeat: z.object({
+    rooms: z.array(groupEventSchema.extend({ changedAt: instantSchema.nullable() })),
+  }),
   /** Events may have been lost, so the client must fetch again whatever it shows. */
-  resync: Record<string, never>;
+  resync: z.object({}),
   /** The socket has lost this room. */
-  'membership.ended': { groupId: string };
+  'membership.ended': groupEventSchema,
   /** Many messages changed at once; the client catches up over HTTP. */
-  'feed.changed': { groupId: string };
+  'feed.changed': groupEventSchema,
   /** The user blocked or unblocked someone, possibly on another phone. */
-  'blocks.changed': Record<string, never>;
-  'verdict.ready': Evidence;
-  'leaderboard.changed': { groupId: string };
+  'blocks.changed': z.object({}),
+  'verdict.ready': evidenceSchema,
+  'leaderboard.changed': groupEventSchema,
   /** The group's details, members, seasons, trail or reports changed. */
-  'group.changed': { groupId: string };
-  'cheer.received': { groupId: string };
-}
+  'group.changed': groupEventSchema,
+  'cheer.received': groupEventSchema,
+};
+
+export type SocketEvents = {
+  [Type in keyof typeof socketEventSchemas]: z.infer<(typeof socketEventSchemas)[Type]>;
+};
 
 export type SocketFrame = {
   [Type in keyof SocketEvents]: { type: Type; data: SocketEvents[Type] };

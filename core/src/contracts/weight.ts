@@ -1,19 +1,23 @@
 import { z } from 'zod';
+import { createIssue } from '../errors';
 import { getGoalRange } from '../weight/goal';
 import { fromGrams, isInRange, toGrams, WEIGHT_RANGE } from '../weight/grams';
 import { dateSchema, idParamsSchema, idSchema } from './common';
 import { defineRoute } from './route';
 
-// No message here quotes the rejected value or a limit derived from it.
-const WEIGHT_MESSAGE = 'Enter a weight from 30 to 300 kg (66.2 to 661.3 lb).';
-const GOAL_MESSAGE = 'Choose a goal from 0.5 kg to 25% below your start weight.';
+// No issue here holds the rejected value or a limit derived from it.
+const MIN_KG = fromGrams(WEIGHT_RANGE.min, 'kg');
+const MAX_KG = fromGrams(WEIGHT_RANGE.max, 'kg');
 
 const kgSchema = z
-  .number(WEIGHT_MESSAGE)
-  .min(fromGrams(WEIGHT_RANGE.min, 'kg'), WEIGHT_MESSAGE)
-  .max(fromGrams(WEIGHT_RANGE.max, 'kg'), WEIGHT_MESSAGE);
+  .number()
+  .refine(
+    (kg) => kg >= MIN_KG && kg <= MAX_KG,
+    createIssue(`Expected a weight from ${MIN_KG} to ${MAX_KG} kg`, { reason: 'weight_range' }),
+  )
+  .meta({ minimum: MIN_KG, maximum: MAX_KG });
 
-const isRankedSchema = z.boolean('Choose ranked or unranked.');
+const isRankedSchema = z.boolean();
 
 const goalInputSchema = z
   .object({
@@ -24,7 +28,10 @@ const goalInputSchema = z
   })
   .refine(
     ({ startKg, goalKg }) => isInRange(toGrams(goalKg, 'kg'), getGoalRange(toGrams(startKg, 'kg'))),
-    { path: ['goalKg'], error: GOAL_MESSAGE },
+    {
+      path: ['goalKg'],
+      ...createIssue('Expected 0.5 kg to 25% below startKg', { reason: 'goal_range' }),
+    },
   );
 
 const goalSchema = z.object({

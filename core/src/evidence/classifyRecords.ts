@@ -17,7 +17,7 @@ const ROUNDING_TOLERANCE = 1e-6;
 export interface ClassifiedSteps {
   timed: Measurement[];
   /** Records longer than two hours, which say nothing about when the steps were taken. */
-  lumps: Measurement[];
+  aggregates: Measurement[];
   /** Records that would take a sample above the cadence limit. */
   bursts: Measurement[];
 }
@@ -76,7 +76,7 @@ export function classifySteps(
 
   return {
     timed: short.filter((measurement) => !isBurst(measurement)),
-    lumps: long.filter((measurement) => !isTooFast(measurement)),
+    aggregates: long.filter((measurement) => !isTooFast(measurement)),
     bursts: [...short.filter(isBurst), ...long.filter(isTooFast)],
   };
 }

@@ -58,10 +58,10 @@ export function prepareSource(
 ): PreparedSource {
   const steps = classifySteps(records, day, now);
   const slotSteps = toWholeSteps(spreadOverSlots(steps.timed, day));
-  const lumpSteps = toWholeSteps(mergeMeasurements(steps.lumps));
+  const aggregateSteps = toWholeSteps(mergeMeasurements(steps.aggregates));
   const sourceSteps = calculateDayTotals([
     slotSteps.map(toStepSample),
-    lumpSteps.map(toStepSample),
+    aggregateSteps.map(toStepSample),
   ]).steps;
 
   const distance = classifyDistance(records, day, now, sourceSteps);
@@ -74,22 +74,23 @@ export function prepareSource(
     if (usesDayTotal) return (distance.dayTotalM * slot.value) / sourceSteps;
     return slotDistances.get(slot.start) ?? 0;
   });
-  // Over a lump's hours the speed check could not catch a ride, so its slots are checked first.
+  // Over an aggregate's hours the speed check could not catch a ride, so its slots are checked first.
   const walkedDistance = distanceSlots.filter(
     (slot) => !exceedsSpeed({ ...slot, steps: 0, distanceM: slot.value }),
   );
-  const lump = attachDistance(lumpSteps, (lumpMeasurement) => {
-    if (usesDayTotal) return (distance.dayTotalM * lumpMeasurement.value) / sourceSteps;
-    const dayTotalShareM = (distance.dayTotalM * lumpMeasurement.value) / sumValues(lumpSteps);
+  const aggregate = attachDistance(aggregateSteps, (aggregateMeasurement) => {
+    if (usesDayTotal) return (distance.dayTotalM * aggregateMeasurement.value) / sourceSteps;
+    const dayTotalShareM =
+      (distance.dayTotalM * aggregateMeasurement.value) / sumValues(aggregateSteps);
     return Math.max(
       dayTotalShareM,
-      sumValues(walkedDistance.filter((slot) => hasOverlap(slot, lumpMeasurement))),
+      sumValues(walkedDistance.filter((slot) => hasOverlap(slot, aggregateMeasurement))),
     );
   });
 
   const measuredM = Math.round(Math.max(distance.dayTotalM, timedTotalM));
   return {
-    samplesByPart: { timed, lump, burst: toBurstSamples(steps.bursts) },
-    excludedDistanceM: Math.max(0, measuredM - calculateDayTotals([timed, lump]).distanceM),
+    samplesByPart: { timed, aggregate, burst: toBurstSamples(steps.bursts) },
+    excludedDistanceM: Math.max(0, measuredM - calculateDayTotals([timed, aggregate]).distanceM),
   };
 }

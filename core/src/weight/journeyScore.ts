@@ -60,7 +60,7 @@ export function getScoringDeadline(
   return getDayEnd(getWeekEndDate(startDate, getWeekNumber(startDate, date))) + WEIGH_IN_GRACE_MS;
 }
 
-function judgeWeek(week: WeekAverage, baseline: WeekAverage, facts: JourneyTerms): WeekOutcome {
+function classifyWeek(week: WeekAverage, baseline: WeekAverage, facts: JourneyTerms): WeekOutcome {
   if (week.count === 0) return 'empty';
   // The loss and its limit are both multiplied by the two counts.
   const loss = baseline.totalGrams * week.count - week.totalGrams * baseline.count;
@@ -95,7 +95,8 @@ export function scoreWeighIns(
     const weighIns = weighInsByWeek.get(weekNumber) ?? [];
     const count = weighIns.length;
     const average = { weekNumber, totalGrams: sumBy(weighIns, ({ grams }) => grams), count };
-    const outcome = weekNumber === currentWeekNumber ? 'open' : judgeWeek(average, baseline, facts);
+    const outcome =
+      weekNumber === currentWeekNumber ? 'open' : classifyWeek(average, baseline, facts);
     weeks.push({
       weekNumber,
       weighInCount: count,

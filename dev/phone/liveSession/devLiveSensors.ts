@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@wayfellow/core/dates';
-import type { Unsubscribe } from '@/client/services';
+import type { Unsubscribe } from '@/services/clientServices';
 import type { LiveSensors, LocationAccess, MotionAccess } from '@/services/liveSensors';
 import { devClock } from '../devClock';
 import { defineDeviceState } from '../deviceState';

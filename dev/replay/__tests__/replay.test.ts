@@ -32,12 +32,12 @@ test.each(['2026-07-01T23:40:00+0200', '2026-07-01 23:40:00 +0200', '2026-07-01 
   },
 );
 
-test('a time without a zone is refused with its position', () => {
+test('a time without a zone is rejected with its position', () => {
   const records = [RECORD, { ...RECORD, start: '2026-07-01T08:00:00' }];
 
   expect(() => replayFile({ timeZone: 'UTC', records })).toThrow('records[1].start');
 });
 
-test('an unknown zone is refused', () => {
+test('an unknown zone is rejected', () => {
   expect(() => replayFile({ timeZone: 'Mars/Olympus', records: [] })).toThrow('IANA time zone');
 });

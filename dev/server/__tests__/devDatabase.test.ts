@@ -1,9 +1,9 @@
-import { connectDatabase } from '@wayfellow/server/database';
+import { connectDatabase } from '@wayfellow/server/db/connection';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../../test/support/testServer';
 import { claimDatabase } from '../devDatabase';
 
-test('a migrated database that the dev server did not set up is refused and not marked', async () => {
+test('a migrated database that the dev server did not set up is rejected and not marked', async () => {
   const database = await createTestDatabase();
   const db = connectDatabase({ DATABASE_URL: database.url, DATABASE_POOL_SIZE: 4 });
   onTestFinished(async () => {

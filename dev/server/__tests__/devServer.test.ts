@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sendRequest } from '../../../test/support/testUsers';
 import { DEMO_GROUP_ID } from '../../demo/demoContext';
 import { FIXED_SESSION, WALKERS } from '../../demo/people';
-import { createThrowawayDatabase, type ThrowawayDatabase } from '../postgresAdmin';
+import { createTemporaryDatabase, type TemporaryDatabase } from '../postgresAdmin';
 import { startDevServer } from '../startDevServer';
 
 const APP_ORIGIN = 'http://localhost:8081';
@@ -12,7 +12,7 @@ const GROUP_PATH = `/groups/${DEMO_GROUP_ID}`;
 // Building the demo data is slow, so the tests share one server. Those that change it come last.
 const printedLines: string[] = [];
 let systemTime = Date.parse('2026-04-01T13:00:00Z');
-let database: ThrowawayDatabase;
+let database: TemporaryDatabase;
 let server: Awaited<ReturnType<typeof startDevServer>>;
 
 async function startServer() {
@@ -39,7 +39,7 @@ async function getAs(email: string, path: string) {
   return (await sendRequest(server, 'GET', path, { token })).body;
 }
 
-function listRefusalLines() {
+function listRejectionLines() {
   return printedLines.filter((line) => line.startsWith('Skipped'));
 }
 
@@ -50,7 +50,7 @@ async function getAnaHistory() {
 }
 
 beforeAll(async () => {
-  database = await createThrowawayDatabase();
+  database = await createTemporaryDatabase();
   await startServer();
 }, 240_000);
 
@@ -60,7 +60,7 @@ afterAll(async () => {
 });
 
 test('the server accepts every request that builds the demo data', () => {
-  expect(listRefusalLines()).toEqual([]);
+  expect(listRejectionLines()).toEqual([]);
 });
 
 test('the demo group has verified steps for every day of six weeks, up to today', async () => {
@@ -92,7 +92,7 @@ test('the fixed token belongs to an adult with no groups', async () => {
 });
 
 test.each([{}, { origin: 'http://localhost:9999' }])(
-  'dev routes refuse a request with headers %o',
+  'dev routes reject a request with headers %o',
   async (headers) => {
     const response = await postDevRoute('/dev/sessions', { email: WALKERS.ana.email }, headers);
 
@@ -112,5 +112,5 @@ test('a restart keeps the clock offset and tops the demo data up to the new date
   await startServer();
 
   expect(await getAnaHistory()).toEqual({ today: '2026-04-05', dayCount: 49, emptyDays: [] });
-  expect(listRefusalLines()).toEqual([]);
+  expect(listRejectionLines()).toEqual([]);
 });

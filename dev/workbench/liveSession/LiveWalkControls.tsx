@@ -23,13 +23,13 @@ const SPEED_OPTIONS = [
 ];
 const MOTION_OPTIONS = [
   { value: 'granted', label: 'Allowed' },
-  { value: 'denied', label: 'Refused' },
+  { value: 'denied', label: 'Rejected' },
   { value: 'unavailable', label: 'Missing' },
 ] as const;
 const LOCATION_OPTIONS = [
   { value: 'granted', label: 'Precise' },
   { value: 'approximate', label: 'Coarse' },
-  { value: 'denied', label: 'Refused' },
+  { value: 'denied', label: 'Rejected' },
 ] as const;
 
 function SensorAccessControls(): ReactElement {

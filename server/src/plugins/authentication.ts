@@ -7,15 +7,14 @@ import {
   type Moderator,
   type Viewer,
   type ViewerMembership,
-} from '../access';
+} from '../access/access';
+import type { Resource } from '../access/resourceGroups';
 import type { ServerContext } from '../context';
 import { createUnauthorizedError } from '../lib/apiError';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: AccessLevel;
-    /** Maps the `:id` parameter to its group, where `:id` is not itself a group id. */
-    findGroupId?: (context: ServerContext, id: string) => Promise<string | undefined>;
   }
   interface FastifyRequest {
     viewer: Viewer | null;
@@ -25,8 +24,6 @@ declare module 'fastify' {
 }
 
 export const CONSOLE_COOKIE_NAME = 'console_session';
-
-const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 /** Browsers cannot set headers on a WebSocket, so they send the subprotocols `bearer, TOKEN`. */
 export function readBearerToken({ headers }: FastifyRequest): string | undefined {
@@ -38,14 +35,9 @@ export function readConsoleToken({ headers }: FastifyRequest): string | undefine
   return fastifyCookie.parse(headers.cookie ?? '')[CONSOLE_COOKIE_NAME];
 }
 
-async function findRequestedGroupId(
-  context: ServerContext,
-  request: FastifyRequest,
-): Promise<string | undefined> {
-  const { id } = request.params as { id?: string };
-  if (!id || !UUID_PATTERN.test(id)) return undefined;
-  const { findGroupId } = request.routeOptions.config;
-  return findGroupId ? findGroupId(context, id) : id;
+function getRequestedResource({ routeOptions, params }: FastifyRequest): Resource {
+  const [, collection = ''] = routeOptions.url?.split('/') ?? [];
+  return { collection, id: (params as { id?: string }).id };
 }
 
 /** Checks each route's declared access level before the body is read. */
@@ -70,8 +62,8 @@ export function registerAuthentication(app: FastifyInstance, context: ServerCont
       request.moderator = moderator;
       return;
     }
-    const groupId = await findRequestedGroupId(context, request);
-    const grant = await authorizeMember(context, readBearerToken(request), access, groupId);
+    const resource = getRequestedResource(request);
+    const grant = await authorizeMember(context, readBearerToken(request), access, resource);
     request.viewer = grant.viewer;
     request.membership = grant.membership;
   });

@@ -1,5 +1,9 @@
 import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
-import type { JobQueue, ServerContext } from '../context';
+import type { ServerContext } from '../context';
+import type { JobName, JobQueue } from '../db/transaction';
+import { sendEscalationMails } from '../modules/safety';
+import { buildExport } from '../workflows/buildExport';
+import { verifyPendingEvidence } from '../workflows/verifyEvidence';
 
 interface JobRunner extends JobQueue {
   start(context: ServerContext): Promise<void>;
@@ -10,19 +14,24 @@ const JOB_CONCURRENCY = 3;
 const COMPLETION_DELAY_MS = 50;
 const RESTART_DELAY_MS = 5000;
 
+/** A payload is one id, so it can hold nothing private. */
+const JOB_HANDLERS: Record<JobName, (context: ServerContext, entityId: string) => Promise<void>> = {
+  judge_evidence: verifyPendingEvidence,
+  build_export: buildExport,
+  send_escalation_mail: sendEscalationMails,
+};
+
 // Errors are caught here because graphile-worker would store their messages in the job row.
 function createTaskList(context: ServerContext): TaskList {
   const taskList: TaskList = {};
-  for (const serverModule of context.modules) {
-    for (const [jobName, runJob] of Object.entries(serverModule.jobs ?? {})) {
-      taskList[jobName] = async (payload): Promise<void> => {
-        try {
-          await runJob(context, (payload as { entityId: string }).entityId);
-        } catch (error) {
-          context.log.error({ err: error, jobName }, 'Job failed; the sweep will retry its work');
-        }
-      };
-    }
+  for (const [jobName, runJob] of Object.entries(JOB_HANDLERS)) {
+    taskList[jobName] = async (payload): Promise<void> => {
+      try {
+        await runJob(context, (payload as { entityId: string }).entityId);
+      } catch (error) {
+        context.log.error({ err: error, jobName }, 'Job failed; a scheduled task will retry it');
+      }
+    };
   }
   return taskList;
 }
@@ -72,7 +81,10 @@ export function createJobRunner(log: ServerContext['log']): JobRunner {
         // The second attempt clears the row of a job whose process was killed.
         await runner?.addJob(jobName, { entityId }, { maxAttempts: 2 });
       } catch (error) {
-        log.error({ err: error, jobName }, 'Could not enqueue job; the sweep will do its work');
+        log.error(
+          { err: error, jobName },
+          'Could not enqueue job; a scheduled task will do its work',
+        );
       }
     },
     async stop() {

@@ -4,15 +4,8 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-/** For rules without a message of their own, since zod's wording is not fit to show. */
-function describeIssue({ path = [] }: z.core.$ZodRawIssue): string {
-  const subject = path.length > 0 ? `"${path.join('.')}"` : "The request's body";
-  return `${subject} is missing or not valid.`;
-}
-
-/** Validates requests, filters replies and documents routes from the same zod contracts. */
+/** Validates requests, filters responses and documents routes from the same zod contracts. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
-  z.config({ customError: describeIssue });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler<z.ZodType>(({ schema }) =>
     buildSerializer(

@@ -16,9 +16,9 @@ export function isDatabaseUnavailable(error: Error): boolean {
   );
 }
 
-/** Excess load piles up in the pool's queue, so new requests are refused while that is long. */
+/** Excess load piles up in the pool's queue, so new requests are rejected while that is long. */
 export function registerOverloadGuard(app: FastifyInstance, { db, settings }: ServerContext): void {
-  app.addHook('onRequest', (_request, _reply, done) => {
+  app.addHook('onRequest', (_request, _response, done) => {
     done(
       db.$client.waitingCount >= settings.MAX_QUEUED_QUERIES ? createUnavailableError() : undefined,
     );

@@ -1,6 +1,6 @@
 import type { ParsedRouteInput, RouteContract } from '@wayfellow/core/contracts/route';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { Moderator } from '../access';
+import type { Moderator } from '../access/access';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -9,7 +9,7 @@ declare module 'fastify' {
 }
 
 interface PageContract extends RouteContract {
-  /** The template of the form that posts here. A refusal renders it again with the error. */
+  /** The template of the form that posts here. A rejection renders it again with the error. */
   formTemplate?: string;
 }
 

@@ -3,8 +3,8 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
-import { consumeSignInCode, sendSignInCode } from '../modules/accounts/signInCodes';
-import { deleteAccountByEmail } from '../modules/dataRights/deleteAccount';
+import { consumeSignInCode, sendSignInCode } from '../modules/accounts';
+import { deleteAccountByEmail } from '../workflows/deleteAccount';
 import { addPage } from './addPage';
 import { registerViews } from './registerViews';
 

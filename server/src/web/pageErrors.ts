@@ -1,22 +1,21 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { describePageError } from '../locales/en/pageErrors';
 import { toApiError } from '../plugins/errors';
 
 const formValuesSchema = z.record(z.string(), z.string()).catch({});
-
-const EXPIRED_FORM_MESSAGE = 'That form had expired. Please try again.';
 
 /** Shows a browser its error as a page. Other clients get the API's JSON error. */
 export function registerPageErrorHandler(scope: FastifyInstance): void {
   scope.setErrorHandler<FastifyError>(async (error, request, reply) => {
     if (!request.headers.accept?.includes('text/html')) throw error;
-    const { statusCode, code, message, details } = toApiError(error);
+    const { statusCode, code, params } = toApiError(error);
     const { access, formTemplate } = request.routeOptions.config;
     if (statusCode === 401 && access === 'moderator') return reply.redirect('/console', 303);
     if (statusCode === 500) request.log.error({ err: error }, 'Request failed');
-    if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+    if (params.retryAfterSeconds) reply.header('retry-after', params.retryAfterSeconds);
     return reply.code(statusCode).viewAsync(formTemplate ?? 'error', {
-      errorMessage: code === 'forbidden' ? EXPIRED_FORM_MESSAGE : message,
+      errorMessage: describePageError(code, params),
       form: formValuesSchema.parse(request.body),
     });
   });

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@wayfellow/core/dates';
 import { expect, vi } from 'vitest';
 import { createClient } from '@/client/createClient';
 import { createFakePush } from '../../../test/support/fakePush';
+import { createFakeSensors } from '../../../test/support/fakeSensors';
 import { test as groupTest } from '../../../test/support/feedTest';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
 import { sendChat } from '../../../test/support/testMessages';
@@ -55,6 +56,8 @@ const test = groupTest.extend({
       secrets: createMemoryStorage(),
       network: { isOnline: () => phone.isOnline, subscribe: () => () => undefined },
       health: { getAccess: async () => 'granted', readRecords: async () => phone.healthRecords },
+      foreground: { isActive: () => false, subscribe: () => () => undefined },
+      liveSensors: createFakeSensors().liveSensors,
       push: phone.push,
     };
 

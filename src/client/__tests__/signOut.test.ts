@@ -2,18 +2,18 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { HOUR_MS } from '@wayfellow/core/dates';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { createTestPhone } from '../../../test/support/testPhone';
+import { createPublicApi } from '@/api/api';
 import { test } from '../../../test/support/serverTest';
+import { createTestPhone } from '../../../test/support/testPhone';
 import type { TestServer } from '../../../test/support/testServer';
 import { openNodeSocket } from '../../../test/support/testSocket';
 import { waitUntil } from '../../../test/support/waitUntil';
-import { createPublicApi } from '../api';
 
 const CACHE_KEYS = ['queryCache', 'feedCache.group-1', 'healthSync', 'noticePreferences'];
 const LIVE_SESSION_KEYS = ['liveSession', 'liveSession.chunk.0'];
 const PHOTO = { fileName: 'photo-1.jpg', width: 800, height: 600 };
 
-/** A signed-in client with a cache, a draft, a live session and a photo post that was refused. */
+/** A signed-in client with a cache, a draft, a live session and a photo post that was rejected. */
 async function setUpClient(server: TestServer) {
   const phone = await createTestPhone({ ...server, openSocket: openNodeSocket }, 'Ana');
   const client = await phone.launchClient();
@@ -68,7 +68,7 @@ describe('signing out', () => {
   });
 });
 
-describe('a refused refresh', () => {
+describe('a rejected refresh', () => {
   async function setUpDeletedAccount(server: TestServer) {
     const setup = await setUpClient(server);
     await setup.account.api.call(dataRightsRoutes.deleteMe, { query: {} });

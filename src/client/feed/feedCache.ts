@@ -1,6 +1,6 @@
 import { FEED_PAGE_SIZE } from '@wayfellow/core/contracts/feed';
+import type { KeyValueStorage } from '@/services/clientServices';
 import { CACHE_VERSION, MAX_FEED_CACHE_LENGTH, takeWithinJsonLength } from '../cacheLimits';
-import type { KeyValueStorage } from '../services';
 import { EMPTY_FEED, type Feed } from './feedState';
 
 const KEY_PREFIX = 'feedCache.';

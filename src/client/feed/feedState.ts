@@ -5,9 +5,9 @@ export interface Feed {
   /** Oldest first. Erased messages stay, so that a late event cannot bring one back. */
   messages: Message[];
   hasOlder: boolean;
-  /** When an HTTP reply last confirmed the feed; null until the first one. */
+  /** When an HTTP response last confirmed the feed; null until the first one. */
   updatedAt: number | null;
-  /** The `changedAt` up to which HTTP replies have covered every change; null before a reload. */
+  /** The `changedAt` up to which HTTP responses have covered every change; null before a reload. */
   cursor: string | null;
   /** Why the latest sync failed; null after a successful one. */
   error: unknown;

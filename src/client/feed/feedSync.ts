@@ -1,8 +1,7 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
 import { MESSAGE_EVENT_TYPES } from '@wayfellow/core/contracts/socket';
+import type { SocketClient } from '@/api/socketClient';
 import type { WriteQueue } from '../queue/writeQueue';
-import type { Unsubscribe } from '../services';
-import type { SocketClient } from '../socket/socketClient';
 import { readSavedFeeds } from './feedCache';
 import { EMPTY_FEED, INITIAL_CURSOR } from './feedState';
 import { createGroupFeed, type FeedDependencies, type GroupFeed } from './groupFeed';
@@ -10,15 +9,13 @@ import { createGroupFeed, type FeedDependencies, type GroupFeed } from './groupF
 /** Keeps one account's feeds equal to the server's. */
 export interface FeedSync {
   getFeed(groupId: string): GroupFeed;
-  /** Follows the socket and the write queue until the returned function is called. */
-  start(): Unsubscribe;
   /** For after a block or an unblock, which changes what is visible and no `changedAt`. */
   reloadAll(): Promise<void>;
   /** Erases the feed of every group that is not in `groupIds`. */
   retainGroups(groupIds: readonly string[]): Promise<void>;
 }
 
-/** Resolves once the stored feeds are restored; it does not use the network. */
+/** Restores the stored feeds without using the network, then follows the socket and the queue. */
 export async function createFeedSync(
   dependencies: FeedDependencies & { socket: SocketClient; queue: WriteQueue },
 ): Promise<FeedSync> {
@@ -42,27 +39,20 @@ export async function createFeedSync(
     await Promise.all([...feedByGroupId.values()].map((feed) => feed.reload()));
   }
 
+  for (const type of MESSAGE_EVENT_TYPES) socket.subscribe(type, applyMessage);
+  socket.subscribe('joined', ({ groupId }) => getFeed(groupId).sync());
+  socket.subscribe('feed.changed', ({ groupId }) => getFeed(groupId).sync());
+  socket.subscribe('blocks.changed', reloadAll);
+  socket.subscribe('heartbeat', ({ rooms }) => {
+    for (const { groupId, changedAt } of rooms)
+      void getFeed(groupId).sync(changedAt ?? INITIAL_CURSOR);
+  });
+  queue.subscribeToSent('message', applyMessage);
+  queue.subscribeToSent('reaction', applyMessage);
+
   return {
     getFeed,
     reloadAll,
-    start() {
-      const subscriptions = [
-        ...MESSAGE_EVENT_TYPES.map((type) => socket.subscribe(type, applyMessage)),
-        socket.subscribe('joined', ({ groupId }) => getFeed(groupId).sync()),
-        socket.subscribe('feed.changed', ({ groupId }) => getFeed(groupId).sync()),
-        socket.subscribe('blocks.changed', reloadAll),
-        socket.subscribe('heartbeat', ({ rooms }) => {
-          for (const { groupId, changedAt } of rooms) {
-            void getFeed(groupId).sync(changedAt ?? INITIAL_CURSOR);
-          }
-        }),
-        queue.subscribeToSent('message', applyMessage),
-        queue.subscribeToSent('reaction', applyMessage),
-      ];
-      return () => {
-        for (const unsubscribe of subscriptions) unsubscribe();
-      };
-    },
     async retainGroups(groupIds) {
       const formerFeeds = [...feedByGroupId].filter(([groupId]) => !groupIds.includes(groupId));
       for (const [groupId] of formerFeeds) feedByGroupId.delete(groupId);

@@ -7,9 +7,9 @@ import {
   type MessagePageQuery,
 } from '@wayfellow/core/contracts/feed';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Api } from '../api';
-import { createSerialRunner } from '../serialRunner';
-import type { KeyValueStorage } from '../services';
+import type { Api } from '@/api/api';
+import { createSerialRunner } from '@/lib/serialRunner';
+import type { KeyValueStorage } from '@/services/clientServices';
 import { removeSavedFeed, saveFeed } from './feedCache';
 import {
   advanceCursor,
@@ -28,7 +28,7 @@ export interface FeedDependencies {
 
 export interface GroupFeed {
   store: StoreApi<Feed>;
-  /** Applies an event or a write's reply. It does not move the cursor: earlier ones may be lost. */
+  /** Applies an event or a write's response. It does not move the cursor: earlier ones may be lost. */
   applyMessage(message: Message): Promise<void>;
   /**
    * Fetches every change after the cursor, unless the cursor has reached a heartbeat's
@@ -38,6 +38,7 @@ export interface GroupFeed {
   /** Replaces the feed with the server's newest page, now or on the next successful sync. */
   reload(): Promise<void>;
   loadOlder(): Promise<void>;
+  deleteMessage(messageId: string): Promise<void>;
   /** Deletes the stored copy, and stores nothing afterwards. */
   erase(): Promise<void>;
 }
@@ -76,7 +77,9 @@ export function createGroupFeed(
     const page = await fetchPage({ since, limit: MAX_FEED_PAGE_SIZE });
     const cursor = advanceCursor(since, page.messages);
     store.setState((feed) => ({ messages: applyChanges(feed, page.messages), cursor }));
-    return page.hasMore ? fetchChanges(cursor) : cursor;
+    if (!page.hasMore) return cursor;
+    // A page that held only skipped items gives no cursor to continue from.
+    return cursor > since ? fetchChanges(cursor) : fetchNewestPage();
   }
 
   async function syncFeed(latestChangedAt?: string): Promise<void> {
@@ -86,7 +89,7 @@ export function createGroupFeed(
     }
     try {
       const fetchedCursor = await (cursor ? fetchChanges(cursor) : fetchNewestPage());
-      // The reply also covers `latestChangedAt` when that change was a blocked member's.
+      // The response also covers `latestChangedAt` when that change was a blocked member's.
       const coveredCursor = getLaterInstant(fetchedCursor, latestChangedAt ?? INITIAL_CURSOR);
       await updateFeed({ cursor: coveredCursor, updatedAt: clock.now(), error: null });
     } catch (error) {
@@ -104,13 +107,17 @@ export function createGroupFeed(
     }));
   }
 
+  async function applyMessage(message: Message): Promise<void> {
+    const feed = store.getState();
+    const messages = applyChanges(feed, [message]);
+    if (messages !== feed.messages) await updateFeed({ messages });
+  }
+
   return {
     store,
-    async applyMessage(message) {
-      const feed = store.getState();
-      const messages = applyChanges(feed, [message]);
-      if (messages !== feed.messages) await updateFeed({ messages });
-    },
+    applyMessage,
+    deleteMessage: async (id) =>
+      applyMessage(await api.call(feedRoutes.deleteMessage, { params: { id } })),
     sync: (latestChangedAt) => runSerially(() => syncFeed(latestChangedAt)),
     reload: () =>
       runSerially(() => {

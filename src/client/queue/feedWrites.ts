@@ -1,6 +1,6 @@
 import { feedRoutes, type MessageKind } from '@wayfellow/core/contracts/feed';
-import type { Photo } from '../../services/photos';
-import { uploadPhoto } from '../uploadPhoto';
+import { uploadPhoto } from '@/api/uploadPhoto';
+import type { Photo } from '@/services/photos';
 import { defineWriteKind } from './writeKind';
 
 interface MessagePayload {

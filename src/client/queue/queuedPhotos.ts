@@ -1,18 +1,16 @@
+import type { KeyValueStorage } from '@/services/clientServices';
 import { UNSENT_DATA_KEYS } from '../accountStorage';
-import type { KeyValueStorage } from '../services';
-import { createStoredValue } from '../storedValue';
-import type { QueuedWrite } from './writeKinds';
 
-/** The photo file names in every stored write queue, those of signed-out accounts included. */
-export async function listQueuedPhotoNames(phoneStorage: KeyValueStorage): Promise<string[]> {
-  const keys = await phoneStorage.getAllKeys();
-  const queues = await Promise.all(
-    keys
-      .filter((key) => key.endsWith(`.${UNSENT_DATA_KEYS.writeQueue}`))
-      .map((key) => createStoredValue<QueuedWrite[]>(phoneStorage, key).read()),
+/**
+ * Returns a test for whether any stored write queue names a photo, those of signed-out accounts and
+ * quarantined ones included. It searches the text, so it also works on an unreadable queue.
+ */
+export async function loadQueuedPhotoFilter(
+  phoneStorage: KeyValueStorage,
+): Promise<(fileName: string) => boolean> {
+  const queueKeys = (await phoneStorage.getAllKeys()).filter((key) =>
+    key.endsWith(`.${UNSENT_DATA_KEYS.writeQueue}`),
   );
-  return queues
-    .flatMap((writes) => writes ?? [])
-    .filter((write) => write.kind === 'message')
-    .flatMap(({ payload }) => payload.photo?.fileName ?? []);
+  const queueTexts = await Promise.all(queueKeys.map((key) => phoneStorage.getItem(key)));
+  return (fileName) => queueTexts.some((text) => text?.includes(JSON.stringify(fileName)));
 }

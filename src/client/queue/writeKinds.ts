@@ -1,3 +1,4 @@
+import type { CodedError } from '@/lib/describeError';
 import { feedWrites } from './feedWrites';
 import { liveSessionWrites } from './liveSessionWrites';
 import { weightWrites } from './weightWrites';
@@ -16,7 +17,7 @@ export type QueuedWrite<Names extends WriteKindName = WriteKindName> = {
     kind: Name;
     payload: WritePayload<Name>;
     queuedAt: number;
-    /** The server's refusal. A failed write waits for Retry or Discard and blocks no other write. */
-    failure: { code: string; message: string } | null;
+    /** The server's rejection. A failed write waits for Retry or Discard and blocks no other write. */
+    failure: CodedError | null;
   };
 }[Names];

@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { UNSENT_DATA_KEYS } from '../accountStorage';
-import { getBackoffDelayMs } from '../backoff';
-import { createListeners } from '../listeners';
-import { isRefusal, RequestError } from '../requestError';
-import { createSerialRunner } from '../serialRunner';
-import type { Unsubscribe } from '../services';
-import { createStoredValue } from '../storedValue';
+import { isRejection, RequestError } from '@/api/requestError';
+import { getBackoffDelayMs } from '@/lib/backoff';
+import { createListeners } from '@/lib/listeners';
+import { createSerialRunner } from '@/lib/serialRunner';
+import type { Unsubscribe } from '@/services/clientServices';
+import type { UnsentStorage } from '../unsentStorage';
 import type { WriteContext, WriteKind } from './writeKind';
 import {
   writeKinds,
@@ -33,21 +32,26 @@ export interface WriteQueue {
 }
 
 const MAX_LOCAL_ERROR_COUNT = 3;
-const LOCAL_FAILURE = { code: 'local_error', message: "This couldn't be sent from your phone." };
+const LOCAL_FAILURE = { code: 'local_error' };
 
 function getWriteKind(write: QueuedWrite): WriteKind<unknown, unknown> {
   return writeKinds[write.kind];
 }
 
-export async function createWriteQueue(context: WriteContext): Promise<WriteQueue> {
-  const { services, storage } = context;
-  const storedWrites = createStoredValue<QueuedWrite[]>(storage, UNSENT_DATA_KEYS.writeQueue);
+/** Sends nothing before the first `flush`, so that the caller can subscribe first. */
+export async function createWriteQueue(
+  context: WriteContext,
+  unsentStorage: UnsentStorage,
+): Promise<WriteQueue> {
+  const { services } = context;
+  const storedWrites = unsentStorage.createValue<QueuedWrite[]>('writeQueue');
   const initialWrites = (await storedWrites.read()) ?? [];
   const store = createStore(() => ({ writes: initialWrites }));
   const sentListeners = createListeners<{ write: QueuedWrite; result: unknown }>();
   const runUpdate = createSerialRunner();
   const runFlush = createSerialRunner();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribeFromNetwork: Unsubscribe | undefined;
   let failureCount = 0;
   let localErrorCount = 0;
   let rateLimitedUntil = 0;
@@ -84,7 +88,7 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
 
   /** Null for a retryable error. */
   function toFailure(error: unknown): QueuedWrite['failure'] {
-    if (isRefusal(error)) return { code: error.code, message: error.message };
+    if (isRejection(error)) return { code: error.code, params: error.params };
     if (error instanceof RequestError) return null;
     // A persistent local error, such as a missing photo, would block every later write.
     localErrorCount += 1;
@@ -135,14 +139,13 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
   }
 
   function flush(): Promise<void> {
+    if (isStopped) return Promise.resolve();
+    unsubscribeFromNetwork ??= services.network.subscribe(() => {
+      failureCount = 0;
+      void flush();
+    });
     return runFlush(sendPendingWrites);
   }
-
-  const unsubscribeFromNetwork = services.network.subscribe(() => {
-    failureCount = 0;
-    void flush();
-  });
-  void flush();
 
   return {
     store,
@@ -169,7 +172,7 @@ export async function createWriteQueue(context: WriteContext): Promise<WriteQueu
     stop() {
       isStopped = true;
       clearTimeout(retryTimer);
-      unsubscribeFromNetwork();
+      unsubscribeFromNetwork?.();
     },
   };
 }

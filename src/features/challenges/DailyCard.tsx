@@ -5,10 +5,10 @@ import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { useChallengeText } from '@/hooks/useChallengeText';
 import { radii, space, usePalette } from '@/theme';
 import { DailySummary } from './DailySummary';
 import { openLiveSession } from './navigation';
-import { useChallengeText } from './useChallengeText';
 import { useLiveButtonLabel } from './useLiveButtonLabel';
 
 export function DailyCard({ challenges }: { challenges: Challenges }): ReactElement {

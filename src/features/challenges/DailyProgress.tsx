@@ -7,8 +7,8 @@ import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { Ring } from '@/components/Ring';
 import { Tag } from '@/components/Tag';
+import { useChallengeText } from '@/hooks/useChallengeText';
 import { COMPACT_MAX_FONT_SCALE, space } from '@/theme';
-import { useChallengeText } from './useChallengeText';
 
 interface DailyProgressProps {
   challenge: Challenge;

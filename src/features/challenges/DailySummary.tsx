@@ -5,10 +5,10 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { useChallengeText } from '@/hooks/useChallengeText';
 import { space } from '@/theme';
 import { DailyProgress } from './DailyProgress';
 import { openReceipt } from './navigation';
-import { useChallengeText } from './useChallengeText';
 
 interface Fact {
   icon: IconName;

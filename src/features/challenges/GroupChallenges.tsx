@@ -1,17 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
-import { ProgressLink } from '@/features/progress/ProgressLink';
+import { useChallenges } from '@/hooks/queries';
 import { DailyCard } from './DailyCard';
 import { openReceipt } from './navigation';
 import { PointsPanel } from './PointsPanel';
-import { useChallenges } from './queries';
 import { RejectionNotice } from './RejectionNotice';
 import { WeeklyCard } from './WeeklyCard';
 
-export function GroupChallenges({ groupId }: { groupId: string }): ReactElement {
+interface GroupChallengesProps {
+  groupId: string;
+  /** Menu rows above the link to the receipt. */
+  links: ReactNode;
+}
+
+export function GroupChallenges({ groupId, links }: GroupChallengesProps): ReactElement {
   const { t } = useTranslation('challenges');
   return (
     <QueryView query={useChallenges(groupId)}>
@@ -29,7 +34,7 @@ export function GroupChallenges({ groupId }: { groupId: string }): ReactElement 
           </Section>
           <Section index={3}>
             <MenuGroup>
-              <ProgressLink groupId={groupId} />
+              {links}
               <MenuLink
                 icon="receipt"
                 tone="distance"

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useReceipt } from '@/hooks/queries';
 import { formatDate, formatSteps } from '@/lib/format';
 import { openReceipt } from './navigation';
-import { useReceipt } from './queries';
 
 interface RejectionNoticeProps {
   groupId: string;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroCard } from '@/components/HeroCard';
 import { QueryView } from '@/components/QueryView';
+import { useChallenges } from '@/hooks/queries';
 import { formatPoints } from '@/lib/format';
 import { DailySummary } from './DailySummary';
-import { useChallenges } from './queries';
 
 /** The Groups tab's hero card: today's ring, points and streak. */
 export function TodayHero({ group }: { group: Group }): ReactElement {

@@ -9,11 +9,11 @@ import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { Tappable } from '@/components/Tappable';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { useChallengeText } from '@/hooks/useChallengeText';
 import { formatMetricValue } from '@/lib/format';
 import { space } from '@/theme';
 import { openLiveSession, openReceipt } from './navigation';
-import { useChallengeText } from './useChallengeText';
 import { useLiveButtonLabel } from './useLiveButtonLabel';
 
 /** The warm-up explanation, or the daily pace that reaches the target. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLiveSessionState } from '@/features/liveSession/liveSessionContext';
+import { useLiveSessionState } from '@/hooks/useLiveSession';
 
 export function useLiveButtonLabel(): string {
   const { t } = useTranslation('challenges');

@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { getDraft, setDraft } from '@/client/localStores';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useAccount } from '@/hooks/appContext';
 import { GUTTER } from '@/theme';
-import { getDraft, setDraft } from './draftStore';
 
 const OPENER_NAMES = ['hello', 'walk', 'route'] as const;
 
 export function EmptyFeed({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('feed');
+  const account = useAccount();
 
   function appendToDraft(opener: string): void {
-    setDraft(groupId, 'chat', `${getDraft(groupId, 'chat').trim()} ${opener}`.trim());
+    setDraft(
+      account,
+      groupId,
+      'chat',
+      `${getDraft(account, groupId, 'chat').trim()} ${opener}`.trim(),
+    );
   }
 
   return (

@@ -16,15 +16,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
-import { useMembers } from '@/features/groups/queries';
+import { useAccount } from '@/hooks/appContext';
+import { useMembers } from '@/hooks/queries';
+import type { SafetyAction } from '@/lib/safetyAction';
 import { Composer } from './composer/Composer';
 import { EmptyFeed } from './EmptyFeed';
+import { useFeedWrites } from './feedHooks';
 import { applyCurrentNames, buildFeedRows } from './feedRows';
-import { useFeedSync } from './FeedSyncProvider';
 import type { OpenOverlay, OverlayName } from './messages/messageDetails';
 import { MessageList } from './messages/MessageList';
 import { MessageOverlay } from './overlays/MessageOverlay';
-import { useFeedWrites } from './queries';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -36,11 +37,16 @@ function useIsScreenVisible(): boolean {
   return useIsFocused() && appState !== 'background';
 }
 
+interface FeedTabProps {
+  group: Group;
+  onSafetyAction(action: SafetyAction): void;
+}
+
 /** A group's Feed tab. It fills the space under the group's header and scrolls itself. */
-export function FeedTab({ group }: { group: Group }): ReactElement {
+export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
-  const feed = useFeedSync().getFeed(group.id);
+  const feed = useAccount().feeds.getFeed(group.id);
   const { messages, updatedAt, cursor, error } = useStore(feed.store);
   const writes = useFeedWrites((groupId) => groupId === group.id);
   const members = useMembers(group.id).data;
@@ -102,6 +108,7 @@ export function FeedTab({ group }: { group: Group }): ReactElement {
           message={messages.find(({ id }) => id === overlay.message.id) ?? overlay.message}
           queuedEmoji={overlayRow?.type === 'message' ? overlayRow.data.queuedEmoji : undefined}
           onOpenOverlay={openOverlay}
+          onSafetyAction={onSafetyAction}
           onClose={() => setOverlay(null)}
         />
       )}

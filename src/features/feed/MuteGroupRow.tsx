@@ -1,19 +1,19 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSwitch } from '@/components/Menu';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useFeedSummary } from '@/hooks/queries';
+import { saveFeedPreferences } from '@/queries/feedSummaries';
 import { showErrorToast } from '@/store/toastStore';
-import { saveFeedPreferences, useFeedSummary } from './queries';
 
 /** The mute switch in a group's settings, inside a MenuGroup. */
 export function MuteGroupRow({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('feed');
-  const { api } = useAccount();
-  const queryClient = useQueryClient();
+  const account = useAccount();
   const isMuted = useFeedSummary(groupId)?.muted ?? false;
   const mutation = useMutation({
-    mutationFn: (muted: boolean) => saveFeedPreferences(api, queryClient, groupId, { muted }),
+    mutationFn: (muted: boolean) => saveFeedPreferences(account, groupId, { muted }),
     onError: showErrorToast,
     // Sends quick toggles in order.
     scope: { id: `mute.${groupId}` },

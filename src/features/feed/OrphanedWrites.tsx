@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/Callout';
-import { useGroups } from '@/features/groups/queries';
+import { useGroups } from '@/hooks/queries';
+import { useFeedWrites } from './feedHooks';
 import { describeWrite, FailedWriteActions } from './outbox/FailedWriteActions';
-import { useFeedWrites } from './queries';
 
-/** Refused writes to groups that the member is no longer in, which have no feed to appear in. */
+/** Rejected writes to groups that the member is no longer in, which have no feed to appear in. */
 export function OrphanedWrites(): ReactElement[] {
   const { t } = useTranslation('feed');
   const groups = useGroups().data;

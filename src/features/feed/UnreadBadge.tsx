@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
+import { useFeedSummary } from '@/hooks/queries';
 import { formatCount } from '@/lib/format';
-import { useFeedSummary, useFeedWrites, useUnreadMessages } from './queries';
+import { useFeedWrites, useUnreadMessages } from './feedHooks';
 
 // Below the page size, because only the newest page is loaded and counted.
 const MAX_SHOWN_COUNT = FEED_PAGE_SIZE - 10;
 
-/** The unread count on a group's card, or a warning while one of its writes was refused. */
+/** The unread count on a group's card, or a warning while one of its writes was rejected. */
 export function UnreadBadge({ groupId }: { groupId: string }): ReactElement | null {
   const { t } = useTranslation('feed');
   const count = useUnreadMessages(groupId).length;

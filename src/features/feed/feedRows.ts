@@ -40,7 +40,7 @@ function continuesRun(previous: Message, message: Message): boolean {
   return previous.authorId === message.authorId && !previous.hidden && gapMs <= MAX_RUN_GAP_MS;
 }
 
-/** The stored messages, then the viewer's unsent messages and refused reactions. */
+/** The stored messages, then the viewer's unsent messages and rejected reactions. */
 export function buildFeedRows(messages: Message[], writes: FeedWrite[]): FeedRow[] {
   const queuedEmojiByMessageId = new Map<string, string | null>();
   const writeRows: FeedRow[] = [];
@@ -48,7 +48,7 @@ export function buildFeedRows(messages: Message[], writes: FeedWrite[]): FeedRow
     if (write.kind === 'reaction' && !write.failure) {
       queuedEmojiByMessageId.set(write.payload.messageId, write.payload.emoji);
     } else if (!messages.some(({ id }) => id === write.id)) {
-      // A message's event can arrive before the reply that takes it off the queue.
+      // A message's event can arrive before the response that takes it off the queue.
       writeRows.push({ type: 'write', id: write.id, write });
     }
   }

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
-import { useGroup, useGroups } from './queries';
+import { useGroup, useGroups } from '@/hooks/queries';
 
 interface GroupGuardProps {
   /** Renders the whole screen. */

@@ -1,34 +1,41 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { selectGroup } from '@/client/localStores';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
-import { UnreadBadge } from '@/features/feed/UnreadBadge';
-import { selectGroup } from '@/store/selectedGroupStore';
+import { useAccount } from '@/hooks/appContext';
 import { space } from '@/theme';
 import { GroupRow } from './GroupRow';
 
-function openGroup(groupId: string): void {
-  selectGroup(groupId);
-  router.navigate(`/group/${groupId}`);
+interface GroupListProps {
+  groups: Group[];
+  renderBadge(group: Group): ReactNode;
 }
 
-export function GroupList({ groups }: { groups: Group[] }): ReactElement {
+export function GroupList({ groups, renderBadge }: GroupListProps): ReactElement {
   const { t } = useTranslation('groups');
   const buttonProps = { variant: 'tinted', isCompact: true, style: styles.button } as const;
+  const account = useAccount();
+
+  function openGroup(groupId: string): void {
+    selectGroup(account, groupId);
+    router.navigate(`/group/${groupId}`);
+  }
+
   return (
     <Section title={t('yourGroups')} index={1}>
       {groups.map((group) => (
         <Tappable key={group.id} onPress={() => openGroup(group.id)}>
           <Panel>
             <GroupRow group={group}>
-              <UnreadBadge groupId={group.id} />
+              {renderBadge(group)}
               <Icon name="chevron-forward" tone="textFaint" size={18} />
             </GroupRow>
           </Panel>

@@ -1,20 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { selectGroup } from '@/client/localStores';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
-import { selectGroup } from '@/store/selectedGroupStore';
+import { useAccount } from '@/hooks/appContext';
+import { useGroups, useSelectedGroup } from '@/hooks/queries';
 import { radii, space, usePalette } from '@/theme';
 import { GroupAvatar } from './GroupAvatar';
 import { GroupRow } from './GroupRow';
-import { useGroups, useSelectedGroup } from './queries';
 
 /** Picks the selected group; renders nothing for someone in one group. */
 export function GroupSwitcher(): ReactElement | null {
   const { t } = useTranslation('groups');
+  const account = useAccount();
   const palette = usePalette();
   const groups = useGroups().data ?? [];
   const selectedGroup = useSelectedGroup();
@@ -45,7 +47,7 @@ export function GroupSwitcher(): ReactElement | null {
                 role="radio"
                 aria-checked={group.id === selectedGroup.id}
                 onPress={() => {
-                  selectGroup(group.id);
+                  selectGroup(account, group.id);
                   setIsOpen(false);
                 }}
               >

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
+import { useAccount } from '@/hooks/appContext';
 import type { HealthAccessState } from '@/services/healthSource';
 import { showToast } from '@/store/toastStore';
 import { useHealthAccess, useManageHealthAccess } from './healthAccess';
-import { useLiveOnlyStore } from './liveOnlyStore';
 
 const BUTTON_STYLE = { flexGrow: 1 };
 
 /** The state that the banner reports, or null while it is hidden. */
 function useBannerAccess(): Exclude<HealthAccessState, 'granted'> | null {
   const access = useHealthAccess();
-  const isLiveOnly = useLiveOnlyStore((state) => state.isLiveOnly);
-  return access === 'granted' || isLiveOnly !== false ? null : access;
+  const { isLiveOnly } = useStore(useAccount().liveOnly);
+  return access === 'granted' || isLiveOnly ? null : access;
 }
 
 export function useIsHealthBannerVisible(): boolean {
@@ -24,12 +25,13 @@ export function useIsHealthBannerVisible(): boolean {
 export function HealthAccessBanner(): ReactElement | null {
   const { t } = useTranslation('health');
   const access = useBannerAccess();
+  const { liveOnly } = useAccount();
   const { manageAccess, isPending } = useManageHealthAccess();
   if (access === null) return null;
   const canConnect = access !== 'unavailable';
 
   function chooseLiveOnly(): void {
-    useLiveOnlyStore.setState({ isLiveOnly: true });
+    liveOnly.setState({ isLiveOnly: true });
     if (canConnect) showToast(t('liveOnlyToast'));
   }
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { useAccount, useServices } from '@/lib/appContext';
+import { useAccount, useServices } from '@/hooks/appContext';
 import type { HealthAccessState } from '@/services/healthSource';
 import { showErrorToast } from '@/store/toastStore';
 

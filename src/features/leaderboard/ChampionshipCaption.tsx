@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { useSeasons } from '@/features/seasons/queries';
-import { formatSeasonDates, formatSeasonPhase } from '@/features/seasons/seasonLabels';
-import { useLocalDate } from '@/lib/datedQuery';
+import { useSeasons } from '@/hooks/queries';
+import { useLocalDate } from '@/hooks/useNow';
+import { formatSeasonDates, formatSeasonPhase } from '@/lib/seasonLabels';
 
-/** Says which championship the Season board ranks: the latest one that has begun. */
+/** Says which championship the Season leaderboard ranks: the latest one that has begun. */
 export function ChampionshipCaption({ groupId }: { groupId: string }): ReactElement | null {
   const { t } = useTranslation('leaderboard');
   const today = useLocalDate();

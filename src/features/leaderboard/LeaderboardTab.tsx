@@ -1,24 +1,28 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
-import type { BoardPeriod } from '@wayfellow/core/contracts/scores';
+import type { LeaderboardPeriod } from '@wayfellow/core/contracts/scores';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { selectGroup } from '@/client/localStores';
 import { Button } from '@/components/Button';
 import { CapsuleToggle } from '@/components/CapsuleToggle';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
-import { selectGroup } from '@/store/selectedGroupStore';
+import { useAccount } from '@/hooks/appContext';
+import { useLeaderboard } from '@/hooks/queries';
+import { LEADERBOARD_PERIODS } from '@/queries/scores';
 import { GUTTER, space } from '@/theme';
-import { BoardList } from './BoardList';
-import { BOARD_PERIODS, useLeaderboard } from './queries';
+import { LeaderboardList, type LeaderboardSlots } from './LeaderboardList';
 
 function NoChampionshipState({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('leaderboard');
 
+  const account = useAccount();
+
   function openSeasonTab(): void {
-    selectGroup(group.id);
+    selectGroup(account, group.id);
     router.dismissTo('/season');
   }
 
@@ -36,16 +40,22 @@ function NoChampionshipState({ group }: { group: Group }): ReactElement {
 }
 
 /** A group's Leaderboard tab. It fills the space under the group's header and scrolls itself. */
-export function LeaderboardTab({ group }: { group: Group }): ReactElement {
+export function LeaderboardTab({
+  group,
+  slots,
+}: {
+  group: Group;
+  slots: LeaderboardSlots;
+}): ReactElement {
   const { t } = useTranslation('leaderboard');
-  const [period, setPeriod] = useState<BoardPeriod>('today');
+  const [period, setPeriod] = useState<LeaderboardPeriod>('today');
   const query = useLeaderboard(group.id, period);
   return (
     <Column fills gap={space.x2}>
       <View style={styles.toggle}>
-        <CapsuleToggle<BoardPeriod>
+        <CapsuleToggle<LeaderboardPeriod>
           label={t('periodLabel')}
-          options={BOARD_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+          options={LEADERBOARD_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
           value={period}
           onChange={setPeriod}
         />
@@ -55,7 +65,7 @@ export function LeaderboardTab({ group }: { group: Group }): ReactElement {
           rows.length === 0 ? (
             <NoChampionshipState group={group} />
           ) : (
-            <BoardList key={period} group={group} period={period} rows={rows} />
+            <LeaderboardList key={period} group={group} slots={slots} period={period} rows={rows} />
           )
         }
       </QueryView>

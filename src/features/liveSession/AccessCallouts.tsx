@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
-import { useServices } from '@/lib/appContext';
+import { useServices } from '@/hooks/appContext';
+import { useLiveSessionState, useSessionController } from '@/hooks/useLiveSession';
 import { showErrorToast } from '@/store/toastStore';
-import { useLiveSessionState, useSessionController } from './liveSessionContext';
 
 function OpenSettingsButton(): ReactElement {
   const { t } = useTranslation('liveSession');

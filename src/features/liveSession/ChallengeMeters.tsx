@@ -4,8 +4,8 @@ import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
-import { useChallenges } from '@/features/challenges/queries';
-import { useChallengeText } from '@/features/challenges/useChallengeText';
+import { useChallenges } from '@/hooks/queries';
+import { useChallengeText } from '@/hooks/useChallengeText';
 import { space } from '@/theme';
 
 function ChallengeMeter({ challenge }: { challenge: Challenge }): ReactElement {

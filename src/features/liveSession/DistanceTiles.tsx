@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureTile } from '@/components/FigureTile';
 import { Row } from '@/components/Flex';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatDistance } from '@/lib/format';
 import { space } from '@/theme';
 import { formatDuration } from './formatDuration';

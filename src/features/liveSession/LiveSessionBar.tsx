@@ -7,10 +7,10 @@ import { Column } from '@/components/Flex';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { useLiveSessionState, useQueuedWalks } from '@/hooks/useLiveSession';
 import { formatSteps } from '@/lib/format';
 import { radii, space } from '@/theme';
 import { formatDuration } from './formatDuration';
-import { useLiveSessionState, useQueuedWalks } from './liveSessionContext';
 
 interface BarProps {
   icon: IconName;
@@ -48,7 +48,7 @@ function Bar({ icon, title, detail, figure }: BarProps): ReactElement {
   );
 }
 
-/** Shows a session in progress, or a walk that the server refused, above the tab bar. */
+/** Shows a session in progress, or a walk that the server rejected, above the tab bar. */
 export function LiveSessionBar(): ReactElement | null {
   const { t } = useTranslation('liveSession');
   const session = useLiveSessionState((state) => state.session);

@@ -5,11 +5,12 @@ import type { QueuedWrite } from '@/client/queue/writeKinds';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSessionController } from '@/hooks/useLiveSession';
+import { describeError } from '@/lib/describeError';
 import { formatDate, formatSteps, toLocalDate } from '@/lib/format';
-import { useIsOnline } from '@/lib/useIsOnline';
 import { showErrorToast } from '@/store/toastStore';
-import { useSessionController } from './liveSessionContext';
 
 interface QueuedWalkCalloutProps {
   write: QueuedWrite<'liveSession'>;
@@ -17,7 +18,7 @@ interface QueuedWalkCalloutProps {
   showsWalk?: boolean;
 }
 
-/** A walk in the write queue: waiting, or refused with Retry and Discard. */
+/** A walk in the write queue: waiting, or rejected with Retry and Discard. */
 export function QueuedWalkCallout({ write, showsWalk }: QueuedWalkCalloutProps): ReactElement {
   const { t } = useTranslation(['liveSession', 'common']);
   const { queue } = useAccount();
@@ -48,7 +49,7 @@ export function QueuedWalkCallout({ write, showsWalk }: QueuedWalkCalloutProps):
     );
   }
   return (
-    <Callout icon="alert-circle" tone="danger" title={title} message={write.failure.message}>
+    <Callout icon="alert-circle" tone="danger" title={title} message={describeError(write.failure)}>
       <Button
         label={t('common:actions.retry')}
         isCompact

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Flex';
+import { useSessionController } from '@/hooks/useLiveSession';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
-import { useSessionController } from './liveSessionContext';
 
 export function SessionControls({ status }: Pick<LiveSession, 'status'>): ReactElement {
   const { t } = useTranslation('liveSession');

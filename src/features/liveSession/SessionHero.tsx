@@ -8,13 +8,12 @@ import { Column, Row } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { Ring } from '@/components/Ring';
 import { Tag } from '@/components/Tag';
-import { useChallenges } from '@/features/challenges/queries';
-import { useSelectedGroup } from '@/features/groups/queries';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { useChallenges, useSelectedGroup } from '@/hooks/queries';
+import { useSessionController } from '@/hooks/useLiveSession';
 import { formatCount, formatDistance, formatMetricValue, formatSteps } from '@/lib/format';
 import { space } from '@/theme';
 import { formatDuration } from './formatDuration';
-import { useSessionController } from './liveSessionContext';
 
 interface HeroProps {
   session: LiveSession;

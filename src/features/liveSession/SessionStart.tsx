@@ -6,14 +6,14 @@ import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/Icon';
+import { NoGroupState } from '@/components/NoGroupState';
 import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
-import { NoGroupState } from '@/features/groups/NoGroupState';
-import { useGroups } from '@/features/groups/queries';
+import { useGroups } from '@/hooks/queries';
+import { useLiveSessionState, useQueuedWalks, useSessionController } from '@/hooks/useLiveSession';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
 import { MotionAccessCallout } from './AccessCallouts';
-import { useLiveSessionState, useQueuedWalks, useSessionController } from './liveSessionContext';
 import { QueuedWalkCallout } from './QueuedWalkCallout';
 
 const EXPLANATIONS = [

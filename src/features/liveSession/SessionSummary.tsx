@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@wayfellow/core/dates';
 import type { WalkSummary } from '@wayfellow/core/live/finishedWalk';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { WalkOutcome } from '@/client/liveSession/liveSessionStore';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,14 +11,13 @@ import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { goBack } from '@/components/PageFrame';
-import { useSelectedGroup } from '@/features/groups/queries';
+import { useSelectedGroup } from '@/hooks/queries';
+import { useSessionController } from '@/hooks/useLiveSession';
 import { formatCount } from '@/lib/format';
 import { space } from '@/theme';
 import { ChallengeMeters } from './ChallengeMeters';
 import { DistanceTiles } from './DistanceTiles';
 import { formatDuration } from './formatDuration';
-import { useSessionController } from './liveSessionContext';
-import type { WalkOutcome } from './liveSessionStore';
 import { WalkVerdict } from './WalkVerdict';
 
 /** Shorter waits, such as at crossings, are part of any walk. */

@@ -2,9 +2,9 @@ import type { RejectReason } from '@wayfellow/core/contracts/evidence';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import type { WalkOutcome, WalkVerdicts } from '@/client/liveSession/liveSessionStore';
 import { Callout } from '@/components/Callout';
-import { useQueuedWalks } from './liveSessionContext';
-import type { WalkOutcome, WalkVerdicts } from './liveSessionStore';
+import { useQueuedWalks } from '@/hooks/useLiveSession';
 import { QueuedWalkCallout } from './QueuedWalkCallout';
 
 function listRejectReasons({ records, hasUnsentSteps }: WalkVerdicts): RejectReason[] {
@@ -45,7 +45,7 @@ function VerdictCallouts({ verdicts }: { verdicts: WalkVerdicts }): ReactElement
   );
 }
 
-/** Pending while the walk is queued or being judged, and then the verdict with its reason. */
+/** Pending while the walk is queued or being verified, and then the verdict with its reason. */
 export function WalkVerdict({ outcome }: { outcome: WalkOutcome }): ReactElement {
   const { t } = useTranslation('liveSession');
   const write = useQueuedWalks().find(({ payload }) => payload.sessionId === outcome.sessionId);

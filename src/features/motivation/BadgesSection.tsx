@@ -8,11 +8,11 @@ import { Column, Row } from '@/components/Flex';
 import { MenuLink } from '@/components/Menu';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { useBadges } from '@/hooks/queries';
 import { space } from '@/theme';
 import { BadgeMedal } from './badges/BadgeMedal';
 import { describeBadgeProgress, describeEarnedCount } from './badges/badgeSummaries';
-import { useBadges } from './queries';
 
 /** Profile's Section of badges. Without data it is a plain link, and its screen explains why. */
 export function BadgesSection(): ReactElement {

@@ -1,5 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,10 +11,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useCheers } from '@/hooks/queries';
+import { sendCheer } from '@/queries/motivation';
 import { showErrorToast, showToast } from '@/store/toastStore';
-import { radii, getTint, SPRING_CONFIG, usePalette } from '@/theme';
-import { CHEERS_KEY, useCheers } from './queries';
+import { getTint, radii, SPRING_CONFIG, usePalette } from '@/theme';
 
 interface CheerButtonProps {
   groupId: string;
@@ -31,25 +31,22 @@ export function CheerButton({
 }: CheerButtonProps): ReactElement | null {
   const { t } = useTranslation('motivation');
   const palette = usePalette();
-  const { api, userId: viewerId } = useAccount();
-  const queryClient = useQueryClient();
+  const account = useAccount();
   const cheeredUserIds = useCheers().data?.cheeredUserIds ?? [];
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const cheer = useMutation({
-    mutationFn: (recipientId: string) =>
-      api.call(cheerRoutes.sendCheer, { params: { id: groupId, userId: recipientId } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: CHEERS_KEY }),
+    mutationFn: (recipientId: string) => sendCheer(account, groupId, recipientId),
     onError: showErrorToast,
   });
-  if (userId === viewerId) return null;
+  if (userId === account.userId) return null;
 
   // A list can recycle this component for another member while the request is pending.
   const isCheered =
     cheeredUserIds.includes(userId) || (cheer.isPending && cheer.variables === userId);
   const label = t(isCheered ? 'cheers.sent' : 'cheers.send', { name: displayName });
 
-  function sendCheer(): void {
+  function handlePress(): void {
     scale.set(withSequence(withTiming(1.3, { duration: 110 }), withSpring(1, SPRING_CONFIG)));
     cheer.mutate(userId);
   }
@@ -57,7 +54,7 @@ export function CheerButton({
   return (
     <Tappable
       aria-label={label}
-      onPress={isCheered ? () => showToast(label) : sendCheer}
+      onPress={isCheered ? () => showToast(label) : handlePress}
       style={styles.button}
     >
       <Animated.View

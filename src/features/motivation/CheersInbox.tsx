@@ -1,6 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { sumBy } from '@wayfellow/core/collections';
-import { cheerRoutes, type ReceivedCheer } from '@wayfellow/core/contracts/cheers';
+import type { ReceivedCheer } from '@wayfellow/core/contracts/cheers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
@@ -10,12 +10,13 @@ import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useCheers } from '@/hooks/queries';
+import { useNow } from '@/hooks/useNow';
 import { formatTimeAgo } from '@/lib/format';
-import { useNow } from '@/lib/useNow';
+import { dismissCheers } from '@/queries/motivation';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
-import { CHEERS_KEY, useCheers } from './queries';
 import { Rosette } from './Rosette';
 import { formatNames } from './summaries';
 
@@ -44,16 +45,12 @@ function CheerSummary({ cheers }: { cheers: readonly ReceivedCheer[] }): ReactEl
 /** Cheers that wait on the Groups tab until they are dismissed. */
 export function CheersInbox(): ReactElement | null {
   const { t } = useTranslation('motivation');
-  const { api } = useAccount();
-  const queryClient = useQueryClient();
+  const account = useAccount();
   const [isExpanded, setIsExpanded] = useState(false);
   const cheers = useCheers().data?.received ?? [];
   const dismissal = useMutation({
-    mutationFn: (upTo: string) => api.call(cheerRoutes.dismissCheers, { body: { upTo } }),
-    async onSuccess() {
-      await queryClient.invalidateQueries({ queryKey: CHEERS_KEY });
-      setIsExpanded(false);
-    },
+    mutationFn: (upTo: string) => dismissCheers(account, upTo),
+    onSuccess: () => setIsExpanded(false),
     onError: showErrorToast,
   });
   const [newestCheer] = cheers;

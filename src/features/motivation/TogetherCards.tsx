@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '@/components/Menu';
 import { Section } from '@/components/Section';
-import { useRecap, useTrailState } from './queries';
+import { useRecap, useTrailState } from '@/hooks/queries';
 import { RecapCard } from './recap/RecapCard';
 import { MostImprovedLink, RecapLink, TrailLink } from './TogetherLinks';
 import { TrailCard } from './trail/TrailCard';

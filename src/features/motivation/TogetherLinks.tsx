@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuLink } from '@/components/Menu';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { useMostImproved, useRecap, useTrailState } from '@/hooks/queries';
 import { formatCount, formatSteps } from '@/lib/format';
-import { useMostImproved, useRecap, useTrailState } from './queries';
 import { describeTrailPosition } from './summaries';
 
 interface LinkProps {

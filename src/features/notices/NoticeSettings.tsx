@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QUIET_END_HOUR, QUIET_START_HOUR } from '@/client/notifications/noticeTimes';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { MenuGroup } from '@/components/Menu';
+import { NoticeSwitch } from '@/components/NoticeSwitch';
 import { Section } from '@/components/Section';
-import { useServices } from '@/lib/appContext';
-import { formatTime, toLocalDate } from '@/lib/format';
+import { useServices } from '@/hooks/appContext';
+import { useAreNoticesAllowed, useNoticePreferences, useNotifier } from '@/hooks/useNotifier';
+import { formatTime, getLocalInstant, toLocalDate } from '@/lib/format';
 import { NOTICE_KINDS } from '@/services/pushService';
 import { showErrorToast } from '@/store/toastStore';
-import { NoticeSwitch } from './NoticeSwitch';
-import { getLocalInstant, QUIET_END_HOUR, QUIET_START_HOUR } from './noticeTimes';
-import { useAreNoticesAllowed, useNoticePreferences, useNotifier } from './useNotifier';
 
 function PermissionCallout(): ReactElement {
   const { t } = useTranslation('notices');
   const { push } = useServices();
   const notifier = useNotifier();
   const { hasRequestedPermission } = useNoticePreferences();
-  // After a refusal the system no longer shows its prompt.
+  // After a rejection the system no longer shows its prompt.
   const allowNotices = hasRequestedPermission ? push.openSettings : notifier.requestPermission;
 
   return (

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createBirthDateSchema } from '@wayfellow/core/birthDate';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +8,8 @@ import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Row } from '@/components/Flex';
 import { FormField } from '@/components/FormField';
-import { useLocalDate } from '@/lib/datedQuery';
+import { useLocalDate } from '@/hooks/useNow';
+import { createFormResolver } from '@/lib/formResolver';
 import { space } from '@/theme';
 import { ConfirmAgeSheet } from './ConfirmAgeSheet';
 import { StepPage } from './StepPage';
@@ -25,7 +25,7 @@ export function AgeGateStep(): ReactElement {
   const today = useLocalDate();
   const [unconfirmedDate, setUnconfirmedDate] = useState<IsoDate | null>(null);
   const form = useForm({
-    resolver: zodResolver(createBirthDateSchema(today)),
+    resolver: createFormResolver(createBirthDateSchema(today)),
     defaultValues: { day: '', month: '', year: '' },
   });
   const dateError: FieldError | undefined = get(form.formState.errors, 'birthDate');

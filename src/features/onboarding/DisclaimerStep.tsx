@@ -1,23 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
+import { DisclaimerPoints } from '@/components/DisclaimerPoints';
 import { MenuGroup } from '@/components/Menu';
-import { WebPageLink } from '@/features/profile/WebPageLink';
-import { useAccount } from '@/lib/appContext';
-import { DisclaimerPoints } from './DisclaimerPoints';
+import { WebPageLink } from '@/components/WebPageLink';
+import { useAccount } from '@/hooks/appContext';
 import { StepPage } from './StepPage';
 
 export function DisclaimerStep(): ReactElement {
   const { t } = useTranslation('onboarding');
-  const { api, profile } = useAccount();
-  const consent = useMutation({
-    mutationFn: () => api.call(accountRoutes.acceptDisclaimer, { body: { accepted: true } }),
-    onSuccess: (user) => profile.store.setState(user),
-  });
+  const consent = useMutation({ mutationFn: useAccount().profile.acceptDisclaimer });
   const footer = (
     <>
       <ErrorCallout error={consent.error} />

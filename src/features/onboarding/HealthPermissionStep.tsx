@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { BrandMark } from '@/components/BrandMark';
+import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { Row } from '@/components/Flex';
 import { Icon, IconTile } from '@/components/Icon';
 import { MenuGroup, MenuRow } from '@/components/Menu';
-import { useServices } from '@/lib/appContext';
+import { useAccount, useServices } from '@/hooks/appContext';
 import { space } from '@/theme';
 import { setHealthPromptPending } from './healthPromptStore';
 import { StepPage } from './StepPage';
@@ -18,9 +18,13 @@ const TILE_SIZE = 80;
 export function HealthPermissionStep(): ReactElement {
   const { t } = useTranslation('onboarding');
   const { health } = useServices();
+  const { healthSync } = useAccount();
   const accessRequest = useMutation({
     mutationFn: () => health.requestAccess(),
-    onSuccess: () => setHealthPromptPending(false),
+    onSuccess() {
+      setHealthPromptPending(false);
+      void healthSync.sync();
+    },
   });
   const footer = (
     <>

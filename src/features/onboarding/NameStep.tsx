@@ -1,14 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { displayNameSchema } from '@wayfellow/core/contracts/accounts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
-import { useAccount } from '@/lib/appContext';
-import { getErrorMessage } from '@/lib/errorMessage';
+import { useAccount } from '@/hooks/appContext';
+import { createFormResolver } from '@/lib/formResolver';
 import { getDefaultUnits } from './defaultUnits';
 import { StepPage } from './StepPage';
 
@@ -18,7 +18,7 @@ export function NameStep(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const { profile } = useAccount();
   const form = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: createFormResolver(nameFormSchema),
     defaultValues: { displayName: '' },
   });
   const update = useMutation({

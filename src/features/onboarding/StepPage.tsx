@@ -8,8 +8,8 @@ import { IconButton } from '@/components/IconButton';
 import { PageBody } from '@/components/Page';
 import { goBack, PageFrame } from '@/components/PageFrame';
 import { Section } from '@/components/Section';
-import { useClient } from '@/lib/appContext';
-import { radii, GUTTER, space, usePalette } from '@/theme';
+import { useClient } from '@/hooks/appContext';
+import { GUTTER, radii, space, usePalette } from '@/theme';
 
 type StepName = 'email' | 'code' | 'ageGate' | 'disclaimer' | 'name' | 'health';
 

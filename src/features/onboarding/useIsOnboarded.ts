@@ -1,4 +1,4 @@
-import { useClientState } from '@/lib/appContext';
+import { useClientState } from '@/hooks/appContext';
 import { useHealthPromptStore } from './healthPromptStore';
 import { getOnboardingStage } from './onboardingStage';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { DisclaimerPoints } from '@/components/DisclaimerPoints';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
-import { DisclaimerPoints } from '@/features/onboarding/DisclaimerPoints';
-import { WebPageLink } from './WebPageLink';
+import { WebPageLink } from '@/components/WebPageLink';
 
 export function AboutMenu(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);

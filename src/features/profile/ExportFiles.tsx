@@ -9,7 +9,7 @@ import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
 import { formatDate, formatTime, toLocalDate } from '@/lib/format';
 import { usePalette, type Tone } from '@/theme';
-import { useShareExport, type ExportFileKind } from './exportQueries';
+import { useShareExport, type ExportFileKind } from './exportMutations';
 
 const FILE_ROWS: { kind: ExportFileKind; icon: IconName; tone: Tone }[] = [
   { kind: 'everything', icon: 'document-text', tone: 'accent' },

@@ -4,8 +4,9 @@ import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
+import { useLatestExport } from '@/hooks/queries';
 import { ExportFiles } from './ExportFiles';
-import { useLatestExport, useRequestExport } from './exportQueries';
+import { useRequestExport } from './exportMutations';
 
 export function ExportView(): ReactElement {
   const { t } = useTranslation('profile');

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { IconButton } from '@/components/IconButton';
 import { Tag } from '@/components/Tag';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatDate, toLocalDate } from '@/lib/format';
 import { radii, usePalette } from '@/theme';
 import { NameSheet } from './NameSheet';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { displayNameSchema } from '@wayfellow/core/contracts/accounts';
 import type { ReactElement } from 'react';
@@ -9,7 +8,8 @@ import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
-import { useAccount, useUser } from '@/lib/appContext';
+import { useAccount, useUser } from '@/hooks/appContext';
+import { createFormResolver } from '@/lib/formResolver';
 import { showToast } from '@/store/toastStore';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
@@ -19,7 +19,7 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
   const { profile } = useAccount();
   const { displayName } = useUser();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: createFormResolver(nameFormSchema),
     defaultValues: { displayName },
   });
   const rename = useMutation({

@@ -3,10 +3,11 @@ import { unitsSchema, type Units } from '@wayfellow/core/contracts/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Appearance } from '@/client/createClient';
 import { CapsuleToggle } from '@/components/CapsuleToggle';
 import { MenuGroup, MenuRow } from '@/components/Menu';
-import { useAccount, useUser } from '@/lib/appContext';
-import { useAppearanceStore, type Appearance } from '@/store/appearanceStore';
+import { useAccount, useClient, useUser } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
 
@@ -16,7 +17,8 @@ export function Preferences(): ReactElement {
   const { t } = useTranslation('profile');
   const { profile } = useAccount();
   const user = useUser();
-  const appearance = useAppearanceStore((state) => state.appearance);
+  const client = useClient();
+  const { appearance } = useStore(client.appearance);
   const unitsChange = useMutation({
     mutationFn: (units: Units) => profile.update({ units }),
     scope: { id: 'units' },
@@ -43,7 +45,7 @@ export function Preferences(): ReactElement {
           label={t('preferences.appearance')}
           options={APPEARANCES.map((value) => ({ value, label: t(`preferences.${value}`) }))}
           value={appearance}
-          onChange={(value) => useAppearanceStore.setState({ appearance: value })}
+          onChange={(value) => client.appearance.setState({ appearance: value })}
         />
       </View>
     </MenuGroup>

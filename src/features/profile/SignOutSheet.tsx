@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Callout } from '@/components/Callout';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuGroup, MenuSwitch } from '@/components/Menu';
-import { useAccount, useClient } from '@/lib/appContext';
+import { useAccount, useClient } from '@/hooks/appContext';
 
 interface SignOutSheetProps {
   hasLiveSession: boolean;

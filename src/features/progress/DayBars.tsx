@@ -9,7 +9,7 @@ import { AppText } from '@/components/AppText';
 import { CapsuleToggle } from '@/components/CapsuleToggle';
 import { Column, Row } from '@/components/Flex';
 import { Panel } from '@/components/Panel';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatCount, formatDate, formatDecimal, formatMetricValue } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 import { AxisLabel } from './AxisLabel';

@@ -9,9 +9,9 @@ import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { MenuGroup } from '@/components/Menu';
 import { Meter } from '@/components/Meter';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { useNow } from '@/hooks/useNow';
 import { formatMetricValue, formatTimeAgo } from '@/lib/format';
-import { useNow } from '@/lib/useNow';
 import { space } from '@/theme';
 
 interface FriendRowProps {

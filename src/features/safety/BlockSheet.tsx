@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useAccount } from '@/hooks/appContext';
+import { setBlocked } from '@/queries/safety';
 import { showToast } from '@/store/toastStore';
-import { useSetBlocked } from './queries';
 
 interface BlockSheetProps {
   userId: string;
@@ -13,10 +14,10 @@ interface BlockSheetProps {
 /** Confirms and makes a block. */
 export function BlockSheet({ userId, displayName: name, onClose }: BlockSheetProps): ReactElement {
   const { t } = useTranslation('safety');
-  const setBlocked = useSetBlocked();
+  const account = useAccount();
 
   async function blockMember(): Promise<void> {
-    await setBlocked(userId, true);
+    await setBlocked(account, userId, true);
     showToast(t('block.done', { name }));
   }
 

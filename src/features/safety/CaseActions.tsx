@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Flex';
+import { useAccount } from '@/hooks/appContext';
+import { reviewCase } from '@/queries/safety';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { space } from '@/theme';
-import { useReviewCase } from './queries';
 
 export interface CaseProps {
   groupId: string;
@@ -28,11 +29,11 @@ const ACTION_VARIANTS = {
 export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactElement {
   const { t } = useTranslation('safety');
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const reviewCase = useReviewCase(groupId, reportCase.id);
+  const account = useAccount();
   const { target, message } = reportCase;
 
   async function applyAction(action: OwnerAction): Promise<void> {
-    await reviewCase(action);
+    await reviewCase(account, { groupId, caseId: reportCase.id }, action);
     showToast(t(`review.results.${action}`));
   }
   const review = useMutation({ mutationFn: applyAction, onError: showErrorToast });

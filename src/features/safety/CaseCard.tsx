@@ -8,8 +8,8 @@ import { Column, Row } from '@/components/Flex';
 import { Icon, IconTile } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
+import { useNow } from '@/hooks/useNow';
 import { formatTimeAgo } from '@/lib/format';
-import { useNow } from '@/lib/useNow';
 import { radii, space, usePalette } from '@/theme';
 import { CaseActions, type CaseProps } from './CaseActions';
 

@@ -1,18 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import {
   reportDetailsSchema,
-  safetyRoutes,
+  reportReasonSchema,
   type ReportDetails,
 } from '@wayfellow/core/contracts/safety';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Callout, ErrorCallout } from '@/components/Callout';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { createFormResolver } from '@/lib/formResolver';
+import { createReport } from '@/queries/safety';
 import { ReasonPicker } from './ReasonPicker';
 
 interface ReportSheetProps {
@@ -31,14 +33,14 @@ export function ReportSheet({
   ...subject
 }: ReportSheetProps): ReactElement {
   const { t } = useTranslation(['safety', 'common']);
-  const { api } = useAccount();
+  const account = useAccount();
+  const reasonSchema = z.enum(reportReasonSchema.options, t('report.reasonMissing'));
   const { control, handleSubmit, formState } = useForm<ReportDetails>({
-    resolver: zodResolver(reportDetailsSchema),
+    resolver: createFormResolver(reportDetailsSchema.extend({ reason: reasonSchema })),
     defaultValues: { note: '' },
   });
   const submission = useMutation({
-    mutationFn: (details: ReportDetails) =>
-      api.call(safetyRoutes.createReport, { body: { ...subject, ...details } }),
+    mutationFn: (details: ReportDetails) => createReport(account, { ...subject, ...details }),
   });
 
   if (submission.isSuccess) {

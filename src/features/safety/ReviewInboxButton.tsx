@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '@/components/CountBadge';
 import { IconButton } from '@/components/IconButton';
+import { useReviewInbox } from '@/hooks/queries';
 import { formatCount } from '@/lib/format';
-import { useReviewInbox } from './queries';
 
 /** An icon button with a count in the group's header, while the owner has anything to review or restore. */
 export function ReviewInboxButton({ group }: { group: Group }): ReactElement | null {

@@ -14,13 +14,13 @@ import { ErrorCallout } from '@/components/Callout';
 import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
-import { useServices } from '@/lib/appContext';
-import { useLocalDate } from '@/lib/datedQuery';
+import { useServices } from '@/hooks/appContext';
+import { useLocalDate } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
 import { space } from '@/theme';
-import { useCreateSeason } from './queries';
 import { SeasonTypePicker } from './SeasonTypePicker';
 import { StartDatePicker } from './StartDatePicker';
+import { useCreateSeason } from './useCreateSeason';
 
 interface CreateSeasonSheetProps {
   groupId: string;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { useJourneyList } from '@/features/weight/queries';
+import { useJourneyList } from '@/hooks/queries';
 
 interface JourneyButtonProps {
   seasonId: string;

@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { Column } from '@/components/Flex';
-import { useGroup } from '@/features/groups/queries';
+import { useGroup, useSeasons } from '@/hooks/queries';
 import { space } from '@/theme';
 import { hasSuccessor } from './partitionSeasons';
-import { useCreateSeason, useSeasons } from './queries';
+import { useCreateSeason } from './useCreateSeason';
 
 interface RematchButtonProps {
   season: Season;

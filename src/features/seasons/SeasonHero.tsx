@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
+import { HeroFigure } from '@/components/HeroFigure';
 import { Icon } from '@/components/Icon';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useStandings } from '@/hooks/queries';
 import { formatCount } from '@/lib/format';
+import { formatSeasonDates, formatSeasonPhase } from '@/lib/seasonLabels';
 import { space } from '@/theme';
-import { HeroFigure } from './HeroFigure';
-import { useStandings } from './queries';
-import { formatSeasonDates, formatSeasonPhase, SEASON_SYMBOLS } from './seasonLabels';
+import { SEASON_SYMBOLS } from './seasonSymbols';
 import { WeekTrack } from './WeekTrack';
 
 export function SeasonHero({ season, today }: { season: Season; today: IsoDate }): ReactElement {

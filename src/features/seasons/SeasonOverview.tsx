@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Section } from '@/components/Section';
-import { useLocalDate } from '@/lib/datedQuery';
+import { useLocalDate } from '@/hooks/useNow';
+import { formatSeasonDates } from '@/lib/seasonLabels';
 import { space } from '@/theme';
 import { partitionSeasons } from './partitionSeasons';
 import { SeasonHero } from './SeasonHero';
-import { formatSeasonDates, SEASON_SYMBOLS } from './seasonLabels';
 import { SeasonPanel } from './SeasonPanel';
+import { SEASON_SYMBOLS } from './seasonSymbols';
 
 interface SeasonLinksProps {
   title: string;

@@ -6,13 +6,14 @@ import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { Panel } from '@/components/Panel';
 import { QueryView } from '@/components/QueryView';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useStandings } from '@/hooks/queries';
+import { formatSeasonDates, formatSeasonPhase } from '@/lib/seasonLabels';
 import { space } from '@/theme';
 import { JourneyButton } from './JourneyButton';
-import { useStandings } from './queries';
 import { RematchButton } from './RematchButton';
-import { formatSeasonDates, formatSeasonPhase, SEASON_SYMBOLS } from './seasonLabels';
 import { SeasonResult } from './SeasonResult';
+import { SEASON_SYMBOLS } from './seasonSymbols';
 import { StandingList } from './StandingList';
 import { WeekTrack } from './WeekTrack';
 

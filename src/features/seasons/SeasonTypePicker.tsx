@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/Flex';
 import { RadioRow } from '@/components/RadioRow';
 import { space } from '@/theme';
-import { SEASON_SYMBOLS } from './seasonLabels';
+import { SEASON_SYMBOLS } from './seasonSymbols';
 
 interface SeasonTypePickerProps {
   value: SeasonType;

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { StandingRow } from '@/components/StandingRow';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
 import { space } from '@/theme';
 
 interface StandingListProps {

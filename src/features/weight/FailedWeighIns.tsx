@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
-import { useAccount, useUser } from '@/lib/appContext';
+import { useAccount, useUser } from '@/hooks/appContext';
+import { describeError } from '@/lib/describeError';
 import { formatDate } from '@/lib/format';
 import { showErrorToast } from '@/store/toastStore';
 import { selectJourneyWrites, type WeighInWrite } from './queuedWeighIns';
@@ -23,7 +24,7 @@ function FailedWeighIn({ write }: { write: WeighInWrite }): ReactElement | null 
       ? t('weighIns.deleteFailed', { date })
       : t('weighIns.saveFailed', { date, weight: formatGrams(toGrams(kg, 'kg'), units) });
   return (
-    <Callout icon="alert-circle" tone="danger" title={title} message={write.failure.message}>
+    <Callout icon="alert-circle" tone="danger" title={title} message={describeError(write.failure)}>
       <Button
         label={t('common:actions.retry')}
         tone="danger"
@@ -41,7 +42,7 @@ function FailedWeighIn({ write }: { write: WeighInWrite }): ReactElement | null 
   );
 }
 
-/** Refused writes with their reason, Retry and Discard: one journey's, or all without `seasonId`. */
+/** Rejected writes with their reason, Retry and Discard: one journey's, or all without `seasonId`. */
 export function FailedWeighIns({ seasonId }: { seasonId?: string }): ReactElement[] {
   const { writes } = useStore(useAccount().queue.store);
   return selectJourneyWrites(writes, seasonId).map((write) => (

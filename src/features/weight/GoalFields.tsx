@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { GoalInput, Journey } from '@wayfellow/core/contracts/weight';
 import {
   getGoalRange,
@@ -13,7 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { FormField } from '@/components/FormField';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { createFormResolver } from '@/lib/formResolver';
 import { formatGrams, formatRange, formatWeeklyLimit, toInputText } from './weightLabels';
 import { createGoalSchema, type GoalFormValues } from './weightSchemas';
 
@@ -22,7 +22,7 @@ type GoalForm = UseFormReturn<GoalFormValues, unknown, GoalInput>;
 export function useGoalForm(currentGoal?: GoalGrams): GoalForm {
   const { units } = useUser();
   return useForm({
-    resolver: zodResolver(createGoalSchema(units)),
+    resolver: createFormResolver(createGoalSchema(units)),
     defaultValues: {
       start: currentGoal ? toInputText(currentGoal.startGrams, units) : '',
       goal: currentGoal ? toInputText(currentGoal.goalGrams, units) : '',

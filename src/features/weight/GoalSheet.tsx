@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { Sheet } from '@/components/Sheet';
 import { GoalFields, useGoalForm } from './GoalFields';
-import { useSetGoal } from './queries';
+import { useSetGoal } from './useSetGoal';
 
 interface GoalSheetProps {
   journey: Journey;

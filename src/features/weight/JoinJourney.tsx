@@ -11,15 +11,15 @@ import { PageBody } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
 import { StandingRow } from '@/components/StandingRow';
-import { formatSeasonDates } from '@/features/seasons/seasonLabels';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { formatSeasonDates } from '@/lib/seasonLabels';
 import { radii, space, usePalette } from '@/theme';
 import { FailedWeighIns } from './FailedWeighIns';
 import { GoalFields, useGoalForm } from './GoalFields';
 import { MedicalDisclaimer } from './MedicalDisclaimer';
 import { PrivateSection } from './PrivateSection';
-import { useSetGoal } from './queries';
 import { UnrankedSwitch } from './UnrankedSwitch';
+import { useSetGoal } from './useSetGoal';
 import { formatWeeklyLimit } from './weightLabels';
 
 /** Shows what friends will see, offers unranked, and takes the goal. */

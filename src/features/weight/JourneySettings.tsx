@@ -1,17 +1,17 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { weightRoutes, type Goal, type Journey } from '@wayfellow/core/contracts/weight';
+import { useMutation } from '@tanstack/react-query';
+import type { Goal, Journey } from '@wayfellow/core/contracts/weight';
 import { isGoalLocked, toGoalGrams } from '@wayfellow/core/weight/goal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
+import { NoticeSwitch } from '@/components/NoticeSwitch';
 import { goBack } from '@/components/PageFrame';
 import { Section } from '@/components/Section';
-import { NoticeSwitch } from '@/features/notices/NoticeSwitch';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { leaveJourney, setRanking } from '@/queries/journeys';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { GoalSheet } from './GoalSheet';
-import { updateCachedJourney, useSetRanking } from './queries';
 import { discardJourneyWrites } from './queuedWeighIns';
 import { UnrankedSwitch } from './UnrankedSwitch';
 
@@ -23,21 +23,21 @@ interface JourneySettingsProps {
 
 export function JourneySettings({ journey, goal, isFinal }: JourneySettingsProps): ReactElement {
   const { t } = useTranslation('weight');
-  const { api, queue } = useAccount();
-  const queryClient = useQueryClient();
+  const account = useAccount();
   const { seasonId, today } = journey;
-  const ranking = useSetRanking(seasonId);
+  const ranking = useMutation({
+    mutationFn: (isRanked: boolean) => setRanking(account, seasonId, isRanked),
+  });
   const [openSheet, setOpenSheet] = useState<'goal' | 'leave' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isMember = journey.group !== null;
   const hasEnded = today > journey.endDate;
   const isLocked = isGoalLocked(goal.firstWeighInDate, today);
 
-  async function leaveJourney(): Promise<void> {
-    await api.call(weightRoutes.leaveJourney, { params: { id: seasonId } });
-    await discardJourneyWrites(queue, seasonId);
+  async function confirmLeaving(): Promise<void> {
+    await leaveJourney(account, seasonId);
     goBack();
-    updateCachedJourney(queryClient, seasonId, () => ({ goal: null, weighIns: [] }));
+    await discardJourneyWrites(account.queue, seasonId);
     showToast(t('settings.left'));
   }
 
@@ -83,7 +83,7 @@ export function JourneySettings({ journey, goal, isFinal }: JourneySettingsProps
           message={t('settings.leaveMessage')}
           confirmLabel={t('settings.leaveConfirm')}
           isDestructive
-          onConfirm={leaveJourney}
+          onConfirm={confirmLeaving}
           onClose={closeSheet}
         />
       )}

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { MenuGroup } from '@/components/Menu';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatCount, formatPoints } from '@/lib/format';
 import { space } from '@/theme';
 import { formatGrams, formatWeeklyLimit } from './weightLabels';

@@ -10,7 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatDate, formatDecimal } from '@/lib/format';
 import { fontFamilies, space, usePalette, type Palette } from '@/theme';
 import type { WeighInEntry } from './queuedWeighIns';

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { MenuGroup } from '@/components/Menu';
 import { Tag } from '@/components/Tag';
 import { Tappable } from '@/components/Tappable';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatDate } from '@/lib/format';
 import { space } from '@/theme';
 import type { WeighInEntry } from './queuedWeighIns';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { Journey } from '@wayfellow/core/contracts/weight';
 import { addDays, type IsoDate } from '@wayfellow/core/dates';
@@ -16,10 +15,10 @@ import { Column, Row } from '@/components/Flex';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
-import { getLocalInstant } from '@/features/notices/noticeTimes';
-import { useAccount, useUser } from '@/lib/appContext';
-import { formatDate } from '@/lib/format';
-import { useNow } from '@/lib/useNow';
+import { useAccount, useUser } from '@/hooks/appContext';
+import { useNow } from '@/hooks/useNow';
+import { formatDate, getLocalInstant } from '@/lib/format';
+import { createFormResolver } from '@/lib/formResolver';
 import { space } from '@/theme';
 import { enqueueWeighInChange, type WeighInEntry } from './queuedWeighIns';
 import { toInputText } from './weightLabels';
@@ -56,7 +55,7 @@ export function WeighInSheet({
     handleSubmit,
     formState: { isDirty },
   } = useForm({
-    resolver: zodResolver(z.object({ weight: createWeightSchema(units) })),
+    resolver: createFormResolver(z.object({ weight: createWeightSchema(units) })),
     defaultValues: { weight: entry ? toInputText(entry.grams, units) : '' },
   });
 

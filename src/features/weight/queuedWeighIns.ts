@@ -4,6 +4,7 @@ import { toGrams } from '@wayfellow/core/weight/grams';
 import type { WeighInChange } from '@/client/queue/weightWrites';
 import type { QueuedWrite } from '@/client/queue/writeKinds';
 import type { WriteQueue } from '@/client/queue/writeQueue';
+import { replaceByDate } from '@/lib/replaceByDate';
 
 export type WeighInWrite = QueuedWrite<'weighIn'>;
 
@@ -38,19 +39,6 @@ export async function discardJourneyWrites(queue: WriteQueue, seasonId: string):
   for (const { id } of selectJourneyWrites(queue.store.getState().writes, seasonId)) {
     await queue.discard(id);
   }
-}
-
-/** Sets the item for `date`, or removes it without a `replacement`. Returns them oldest first. */
-export function replaceByDate<Item extends { date: IsoDate }>(
-  items: readonly Item[],
-  date: IsoDate,
-  replacement: Item | undefined,
-): Item[] {
-  const otherItems = items.filter((item) => item.date !== date);
-  if (!replacement) return otherItems;
-  return [...otherItems, replacement].sort((first, second) =>
-    first.date.localeCompare(second.date),
-  );
 }
 
 /** The server's weigh-ins with the pending writes applied. A failed write changes nothing. */

@@ -2,7 +2,7 @@ import type { Clock } from '@wayfellow/core/clock';
 import { DAY_MS, toIsoInstant } from '@wayfellow/core/dates';
 import { METRES_PER_MILE } from '@wayfellow/core/distanceUnits';
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
-import type { KeyValueStorage } from '@/client/services';
+import type { KeyValueStorage } from '../clientServices';
 import type { HealthAccessState, HealthSource } from '../healthSource';
 import { formatSourceName } from '../healthSourceName';
 import { createPromptFlag, readOverlappingRecords, type QueryRange } from './healthStore';
@@ -47,7 +47,7 @@ interface AppleHealthOptions {
 
 const PERMISSIONS = { read: ['StepCount', 'DistanceWalkingRunning'], write: [] };
 const HEALTH_APP_URL = 'x-apple-health://';
-/** HealthKit answers a refused read with no samples, so this long without any suggests one. */
+/** HealthKit answers a rejected read with no samples, so this long without any suggests one. */
 const NO_DATA_THRESHOLD_MS = 7 * DAY_MS;
 
 function callNative<Result>(call: (callback: NativeCallback<Result>) => void): Promise<Result> {

@@ -21,6 +21,7 @@ import type { HealthSource } from '../healthSource';
 import type { Services } from '../services';
 import { systemClock } from '../systemClock';
 import { createAppleHealthSource } from './appleHealthSource';
+import { createForegroundMonitor } from './foregroundMonitor';
 import { createHealthConnectSource } from './healthConnectSource';
 import { createNativeLiveSensors } from './nativeLiveSensors';
 import { createPhotoFiles, createPhotoPicker, removeOrphanedPhotos } from './nativePhotos';
@@ -76,6 +77,7 @@ export function createNativeServices(): Services {
     secrets: createSecretStorage(SecureStore),
     network: createNetworkMonitor({ netInfo: NetInfo, appState: AppState, apiUrl }),
     openSocket: createSocketOpener(WebSocket),
+    foreground: createForegroundMonitor(AppState),
     health: createHealthSource(),
     push: createNotifeePushService({ library: Notifee, clock, platform, openSettings }),
     entitlements: freeEntitlements,

@@ -1,6 +1,6 @@
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import type * as HealthConnect from 'react-native-health-connect';
-import type { KeyValueStorage } from '@/client/services';
+import type { KeyValueStorage } from '../clientServices';
 import type { HealthAccessState, HealthSource } from '../healthSource';
 import { toHealthRecord, type HealthConnectRecord } from './healthConnectRecords';
 import { createPromptFlag, readOverlappingRecords, type QueryRange } from './healthStore';
@@ -71,7 +71,7 @@ export function createHealthConnectSource(options: HealthConnectOptions): Health
       throw new Error('Health Connect has not granted READ_HEALTH_DATA_IN_BACKGROUND');
     }
     const stepRecords = await readAllPages('Steps', range);
-    // The member can allow steps and refuse distance.
+    // The member can allow steps and reject distance.
     if (!grantedTypes.includes('Distance')) return stepRecords;
     return [...stepRecords, ...(await readAllPages('Distance', range))];
   }

@@ -1,7 +1,7 @@
 import { DAY_MS, toIsoInstant } from '@wayfellow/core/dates';
 import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
-import type { KeyValueStorage } from '@/client/services';
-import { createStoredValue, type StoredValue } from '@/client/storedValue';
+import { createStoredValue, type StoredValue } from '@/lib/storedValue';
+import type { KeyValueStorage } from '../clientServices';
 
 export interface QueryRange {
   start: string;

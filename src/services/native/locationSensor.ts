@@ -2,7 +2,7 @@ import { SECOND_MS } from '@wayfellow/core/dates';
 import type { LocationFix } from '@wayfellow/core/live/readings';
 import type * as Location from 'expo-location';
 import type * as TaskManager from 'expo-task-manager';
-import { createSerialRunner } from '@/client/serialRunner';
+import { createSerialRunner } from '@/lib/serialRunner';
 import type { LiveSensors, LocationAccess, LocationWatcher } from '../liveSensors';
 
 export interface LocationLibraries {

@@ -1,8 +1,8 @@
 import type * as FileSystem from 'expo-file-system';
 import type * as ImageManipulator from 'expo-image-manipulator';
 import type * as ImagePicker from 'expo-image-picker';
-import { listQueuedPhotoNames } from '@/client/queue/queuedPhotos';
-import type { KeyValueStorage } from '@/client/services';
+import { loadQueuedPhotoFilter } from '@/client/queue/queuedPhotos';
+import type { KeyValueStorage } from '../clientServices';
 import type { PhotoFiles, PhotoPicker } from '../photos';
 
 export type FileSystemLibrary = Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>;
@@ -46,9 +46,9 @@ export async function removeOrphanedPhotos(
   if (!directory.exists) return;
   // Listed before the await, so that a photo picked in this launch is never included.
   const files = directory.list();
-  const queuedNames = await listQueuedPhotoNames(storage);
+  const isQueued = await loadQueuedPhotoFilter(storage);
   for (const file of files) {
-    if (file.exists && !queuedNames.includes(file.name)) file.delete();
+    if (file.exists && !isQueued(file.name)) file.delete();
   }
 }
 

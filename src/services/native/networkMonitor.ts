@@ -1,7 +1,7 @@
 import type NetInfo from '@react-native-community/netinfo';
 import type { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import type { NetworkMonitor } from '@/client/services';
+import type { NetworkMonitor } from '../clientServices';
 
 interface NetworkOptions {
   netInfo: Pick<typeof NetInfo, 'configure' | 'addEventListener' | 'refresh'>;

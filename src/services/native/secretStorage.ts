@@ -1,5 +1,5 @@
 import type * as SecureStore from 'expo-secure-store';
-import type { SecretStorage } from '@/client/services';
+import type { SecretStorage } from '../clientServices';
 
 type SecureStoreLibrary = Pick<
   typeof SecureStore,

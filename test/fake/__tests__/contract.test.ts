@@ -8,9 +8,11 @@ import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
 import type { SocketEvents } from '@wayfellow/core/contracts/socket';
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { createTestPhone, type Backend } from '../../support/testPhone';
+import { createPublicApi } from '@/api/api';
 import { createGroup } from '../../support/testGroups';
 import { listBodies, listMessages, sendChat, sendReaction } from '../../support/testMessages';
+import { createTestPhone, type Backend } from '../../support/testPhone';
+import { createSeason, saveWeighIn, setGoal } from '../../support/testSeasons';
 import { startTestServer, TEST_START } from '../../support/testServer';
 import { openNodeSocket } from '../../support/testSocket';
 import { submitWalk } from '../../support/testWalks';
@@ -189,6 +191,49 @@ describe.each(BACKENDS)('$name', ({ start }) => {
       { verdict: 'verified' },
       { groupId },
     ]);
+  });
+
+  test('a wrong sign-in code is code_invalid', async () => {
+    const body = { email: 'nobody@example.com', code: '00000000' };
+
+    const request = createPublicApi({ ...backend, apiUrl: backend.url }).call(
+      accountRoutes.createSession,
+      { body },
+    );
+
+    await expect(request).rejects.toMatchObject({ status: 401, code: 'code_invalid' });
+  });
+
+  test.each([
+    ['2026-03-11', { status: 409, code: 'season_overlap' }],
+    ['2026-01-05', { status: 422, params: { reason: 'season_start_in_past' } }],
+  ])('a second season from %s is rejected', async (startDate, expectedError) => {
+    const { owner, group } = await createPair();
+    await createSeason(owner, group.id, { type: 'championship' });
+
+    const request = createSeason(owner, group.id, { type: 'championship', startDate });
+
+    await expect(request).rejects.toMatchObject(expectedError);
+  });
+
+  test('a weigh-in without a goal is goal_required', async () => {
+    const { owner, group } = await createPair();
+    const season = await createSeason(owner, group.id, { type: 'weight_journey' });
+
+    await expect(saveWeighIn(owner, season.id, 81.4)).rejects.toMatchObject({
+      status: 409,
+      code: 'goal_required',
+    });
+  });
+
+  test('a weigh-in for tomorrow is rejected', async () => {
+    const { owner, group } = await createPair();
+    const season = await createSeason(owner, group.id, { type: 'weight_journey' });
+    await setGoal(owner, season.id);
+
+    await expect(saveWeighIn(owner, season.id, 81.4, '2026-03-05')).rejects.toMatchObject({
+      params: { reason: 'day_not_started' },
+    });
   });
 
   test("an export holds the member's profile", async () => {

@@ -1,1 +1,1 @@
-export { ChooseTrailScreen as default } from '@/features/motivation/trail/ChooseTrailScreen';
+export { ChooseTrailScreen as default } from '@/screens/ChooseTrailScreen';

@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '@/features/groups/invite/InviteScreen';
+export { InviteScreen as default } from '@/screens/InviteScreen';

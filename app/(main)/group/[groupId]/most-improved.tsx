@@ -1,1 +1,1 @@
-export { MostImprovedScreen as default } from '@/features/motivation/improved/MostImprovedScreen';
+export { MostImprovedScreen as default } from '@/screens/MostImprovedScreen';

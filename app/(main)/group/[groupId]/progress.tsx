@@ -1,1 +1,1 @@
-export { ProgressScreen as default } from '@/features/progress/ProgressScreen';
+export { ProgressScreen as default } from '@/screens/ProgressScreen';

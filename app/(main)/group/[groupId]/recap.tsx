@@ -1,1 +1,1 @@
-export { RecapScreen as default } from '@/features/motivation/recap/RecapScreen';
+export { RecapScreen as default } from '@/screens/RecapScreen';

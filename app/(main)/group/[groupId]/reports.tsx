@@ -1,1 +1,1 @@
-export { ReviewInboxScreen as default } from '@/features/safety/ReviewInboxScreen';
+export { ReviewInboxScreen as default } from '@/screens/ReviewInboxScreen';

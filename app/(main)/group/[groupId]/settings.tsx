@@ -1,1 +1,1 @@
-export { GroupSettingsScreen as default } from '@/features/groups/settings/GroupSettingsScreen';
+export { GroupSettingsScreen as default } from '@/screens/GroupSettingsScreen';

@@ -1,1 +1,1 @@
-export { TrailScreen as default } from '@/features/motivation/trail/TrailScreen';
+export { TrailScreen as default } from '@/screens/TrailScreen';

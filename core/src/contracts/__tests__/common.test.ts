@@ -1,28 +1,28 @@
 import { expect, test } from 'vitest';
 import { createNameSchema, createTextSchema, dateSchema } from '../common';
 
-const nameSchema = createTextSchema('The name', 2, 4);
+const nameSchema = createTextSchema('displayName', 2, 4);
 
 test('text is trimmed and counted in code points', () => {
   expect(nameSchema.parse('  🚶🚶🚶🚶\n')).toBe('🚶🚶🚶🚶');
 });
 
 test.each([
-  ['🚶', 'The name needs at least 2 characters.'],
-  ['abcde', 'The name can have at most 4 characters.'],
-  ['a\0b', "The name contains a character that can't be saved."],
-  ['a\ud83d', "The name contains a character that can't be saved."],
-])('%j is refused with its cause', (text, expectedMessage) => {
-  expect(nameSchema.safeParse(text).error?.issues[0].message).toBe(expectedMessage);
+  ['🚶', { reason: 'text_too_short', minLength: 2 }],
+  ['abcde', { reason: 'text_too_long', maxLength: 4 }],
+  ['a\0b', { reason: 'text_unstorable' }],
+  ['a\ud83d', { reason: 'text_unstorable' }],
+])('%j is rejected with its cause', (text, params) => {
+  expect(nameSchema.safeParse(text).error?.issues).toMatchObject([{ params }]);
 });
 
 test.each(['2026-02-31', '2026-02-29', '0000-01-01', '9999-12-31', '3/4/2026'])(
-  'the date %s is refused',
+  'the date %s is rejected',
   (date) => {
     expect(dateSchema.safeParse(date).success).toBe(false);
   },
 );
 
 test('a name is one line without invisible characters', () => {
-  expect(createNameSchema('The name', 2, 30).parse('\u200B Ana\n\n Lee\u202E')).toBe('Ana Lee');
+  expect(createNameSchema('displayName', 2, 30).parse('\u200B Ana\n\n Lee\u202E')).toBe('Ana Lee');
 });

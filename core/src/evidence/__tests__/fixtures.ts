@@ -29,7 +29,7 @@ export function buildSample(range: string, steps: number, distanceM: number | nu
   return { ...parseRange(range), steps, distanceM };
 }
 
-export function judgeDraft(draft: EvidenceDraft, submittedAt = DAY.end, day = DAY) {
+export function verifyDraft(draft: EvidenceDraft, submittedAt = DAY.end, day = DAY) {
   return findRejectReason(
     { ...draft, submittedAt },
     { day, weekEnd: day.end, isCoveredByChallenge: true, verifiedRecords: [] },
@@ -38,13 +38,13 @@ export function judgeDraft(draft: EvidenceDraft, submittedAt = DAY.end, day = DA
 
 export function listVerifiedRecords(records: HealthRecord[], now = DAY.end) {
   return prepareDay(records, DAY, now)
-    .drafts.filter((draft) => !judgeDraft(draft, now))
+    .drafts.filter((draft) => !verifyDraft(draft, now))
     .map((draft) => ({ ...draft, span: getSpan(draft.samples) }));
 }
 
 export function countDay(records: HealthRecord[], now = DAY.end) {
   const rejected = prepareDay(records, DAY, now).drafts.flatMap(
-    (draft) => judgeDraft(draft, now) ?? [],
+    (draft) => verifyDraft(draft, now) ?? [],
   );
   return { ...calculateVerifiedTotals(listVerifiedRecords(records, now)), rejected };
 }

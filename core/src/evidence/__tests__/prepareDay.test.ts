@@ -7,7 +7,7 @@ import {
   buildSteps,
   countDay,
   DAY,
-  judgeDraft,
+  verifyDraft,
   parseTime,
 } from './fixtures';
 
@@ -75,7 +75,7 @@ describe('one source', () => {
 
     const [draft] = prepareDay([buildSteps('phone', '18:00-18:00', 30)], shortDay, DAY.end).drafts;
 
-    expect(judgeDraft(draft, DAY.end, shortDay)).toBeNull();
+    expect(verifyDraft(draft, DAY.end, shortDay)).toBeNull();
   });
 });
 
@@ -103,7 +103,7 @@ describe('bursts', () => {
     ]);
   });
 
-  test('an impossible lump costs no other lump', () => {
+  test('an impossible aggregate costs no other aggregate', () => {
     const records = [
       buildSteps('phone', '06:00-09:00', 12_000),
       buildSteps('phone', '12:00-15:00', 5e9),
@@ -113,7 +113,7 @@ describe('bursts', () => {
   });
 });
 
-describe('lumps', () => {
+describe('aggregates', () => {
   const dailyTotal = buildSteps('vendor', '00:00-23:59', 8000);
 
   test.each(['vendor', 'phone'])(
@@ -137,7 +137,7 @@ describe('lumps', () => {
     ).toBe(24_500);
   });
 
-  test('a lump that ends in the future is cut at the current slot and keeps its steps', () => {
+  test('an aggregate that ends in the future is cut at the current slot and keeps its steps', () => {
     const { drafts } = prepareDay([dailyTotal], DAY, parseTime('14:02'));
 
     expect(drafts).toMatchObject([
@@ -190,7 +190,7 @@ describe('distance', () => {
   test.each([
     ['beside', '15:00-17:00'],
     ['inside', '08:00-10:00'],
-  ])("a day's distance counts once with timed steps %s a lump", (_position, timedRange) => {
+  ])("a day's distance counts once with timed steps %s an aggregate", (_position, timedRange) => {
     const records = [
       buildSteps('band', '08:00-11:00', 15_000),
       buildSteps('band', timedRange, 12_000),
@@ -200,7 +200,7 @@ describe('distance', () => {
     expect(countDay(records).distanceM).toBe(18_000);
   });
 
-  test('a lump does not take the distance of a ride', () => {
+  test('an aggregate does not take the distance of a ride', () => {
     const records = [
       buildSteps('vendor', '00:00-23:59', 8000),
       buildDistance('vendor', '10:00-10:25', 10_000),
@@ -220,7 +220,7 @@ describe('distance', () => {
     expect(countDay([buildSteps('band', '09:00-10:00', 4000), ...readings]).distanceM).toBe(3000);
   });
 
-  test('a lump takes the timed distance inside it', () => {
+  test('an aggregate takes the timed distance inside it', () => {
     const records = [
       buildSteps('vendor', '00:00-23:59', 5000),
       buildDistance('vendor', '07:00-07:45', 3600),

@@ -7,7 +7,7 @@ import { calculateVerifiedTotals, listObsoleteRecords } from '../currentSamples'
 import { parseDeviceSource } from '../deviceSource';
 import { prepareDay } from '../prepareDay';
 import { toSubmission } from '../submission';
-import { countDay, DAY, judgeDraft, listVerifiedRecords } from './fixtures';
+import { countDay, DAY, verifyDraft, listVerifiedRecords } from './fixtures';
 
 fc.configureGlobal({ seed: 20_260_512, numRuns: 300 });
 
@@ -30,7 +30,7 @@ test('only burst records are ever rejected, and always for their cadence', () =>
     fc.property(dayArbitrary, nowArbitrary, (records, now) => {
       for (const draft of prepareDay(records, DAY, now).drafts) {
         const isBurst = parseDeviceSource(draft.deviceSource).part === 'burst';
-        expect(judgeDraft(draft, now)).toBe(isBurst ? 'cadence' : null);
+        expect(verifyDraft(draft, now)).toBe(isBurst ? 'cadence' : null);
       }
     }),
   );

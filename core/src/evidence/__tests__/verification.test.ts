@@ -4,7 +4,7 @@ import type { Sample } from '../sample';
 import { findRejectReason } from '../verification';
 import { buildSample, DAY, parseTime } from './fixtures';
 
-function judgeSamples(samples: Sample[], record = {}, context = {}) {
+function verifySamples(samples: Sample[], record = {}, context = {}) {
   return findRejectReason(
     { source: 'health_store', samples, submittedAt: DAY.end, ...record },
     { day: DAY, weekEnd: DAY.end, isCoveredByChallenge: true, verifiedRecords: [], ...context },
@@ -26,7 +26,7 @@ test.each([
   [0, 10, 'stride'],
   [3000, 9000, 'cadence'],
 ])('five minutes with %i steps and %s m give %s', (steps, distanceM, expectedReason) => {
-  expect(judgeSamples([buildSample('08:00-08:05', steps, distanceM)])).toBe(expectedReason);
+  expect(verifySamples([buildSample('08:00-08:05', steps, distanceM)])).toBe(expectedReason);
 });
 
 test.each([
@@ -34,7 +34,7 @@ test.each([
   ['08:09-08:20', 'overlap'],
   ['07:00-09:00', 'overlap'],
 ])('a second sample at %s gives %s', (range, expectedReason) => {
-  expect(judgeSamples([WALK, buildSample(range, 500)])).toBe(expectedReason);
+  expect(verifySamples([WALK, buildSample(range, 500)])).toBe(expectedReason);
 });
 
 test.each([
@@ -44,15 +44,15 @@ test.each([
 ])('a %s sample over a verified %s sample gives %s', (source, verifiedSource, expectedReason) => {
   const verifiedRecords = [{ source: verifiedSource, deviceSource: 'phone', samples: [WALK] }];
 
-  expect(judgeSamples([WALK], { source }, { verifiedRecords })).toBe(expectedReason);
+  expect(verifySamples([WALK], { source }, { verifiedRecords })).toBe(expectedReason);
 });
 
 test('a date that no challenge covers is outside the window', () => {
-  expect(judgeSamples([WALK], {}, { isCoveredByChallenge: false })).toBe('outside_window');
+  expect(verifySamples([WALK], {}, { isCoveredByChallenge: false })).toBe('outside_window');
 });
 
 test('a sample that starts before its day is outside the window', () => {
-  expect(judgeSamples([{ ...WALK, start: DAY.start - 1 }])).toBe('outside_window');
+  expect(verifySamples([{ ...WALK, start: DAY.start - 1 }])).toBe('outside_window');
 });
 
 test.each([
@@ -61,5 +61,5 @@ test.each([
   [DAY.end + 48 * HOUR_MS, null],
   [DAY.end + 48 * HOUR_MS + 1, 'late'],
 ])('a submission at %i gives %s', (submittedAt, expectedReason) => {
-  expect(judgeSamples([WALK], { submittedAt })).toBe(expectedReason);
+  expect(verifySamples([WALK], { submittedAt })).toBe(expectedReason);
 });

@@ -17,7 +17,7 @@ export const NOON = Date.parse('2026-03-04T12:00:00Z');
 export const MIDNIGHT = Date.parse('2026-03-05T00:00:00Z');
 
 /** Parses a submission's samples and applies the server's checks to them. */
-function judgeSubmission(submission: EvidenceSubmission) {
+function verifySubmission(submission: EvidenceSubmission) {
   const samples = submission.samples.map(({ start, end, steps, distanceM }) => ({
     start: Date.parse(start),
     end: Date.parse(end),
@@ -65,7 +65,7 @@ export function createTestSession(startedAt = NOON, previousSessionEnd = 0) {
     finish() {
       driver.dispatch({ type: 'finish', at: driver.now });
       const walk = toFinishedWalk(driver.state, [], previousSessionEnd);
-      const records = listWalkSubmissions(walk, DAYS).map(judgeSubmission);
+      const records = listWalkSubmissions(walk, DAYS).map(verifySubmission);
       return { walk, records, samples: records.flatMap((record) => record.samples) };
     },
   };

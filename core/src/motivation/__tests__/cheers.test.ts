@@ -12,8 +12,8 @@ test.each([
   [{ recipientMutedGroup: true }, 'silent'],
   [{ recipientBlocksSender: true }, 'hidden'],
   [{ recipientBlocksSender: true, recipientMutedGroup: true }, 'hidden'],
-  [{ senderBlocksRecipient: true }, 'refused'],
-  [{ senderBlocksRecipient: true, recipientBlocksSender: true }, 'refused'],
+  [{ senderBlocksRecipient: true }, 'rejected'],
+  [{ senderBlocksRecipient: true, recipientBlocksSender: true }, 'rejected'],
 ])('with %o a cheer is %s', (restrictions, expected) => {
   expect(decideCheerDelivery({ ...NO_RESTRICTION, ...restrictions })).toBe(expected);
 });

@@ -1,9 +1,9 @@
 import type { UserStatus } from '@wayfellow/core/contracts/accounts';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import type { Executor } from '../../db/connection';
+import { addressBans, users, type BanStatus } from '../../db/schema';
 import { hashWithKey } from '../../lib/secrets';
-import { addressBans, users, type BanStatus } from './tables';
 
 /** All that a moderator may know of an account. A deleted account's ban has no name or reason. */
 interface AccountSummary {

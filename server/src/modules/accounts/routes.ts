@@ -1,17 +1,11 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import type { FastifyInstance } from 'fastify';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
 import { endSessions, refreshSession, startSession } from './sessions';
 import { CODE_LIFETIME_MS, consumeSignInCode, sendSignInCode } from './signInCodes';
-import {
-  acceptDisclaimer,
-  findOrCreateUser,
-  getUser,
-  submitBirthDate,
-  updateProfile,
-} from './users';
+import { acceptDisclaimer, findOrCreateUser, getUser, submitBirthDate } from './users';
 
 export function registerAccountRoutes(app: FastifyInstance, context: ServerContext): void {
   addRoute(app, accountRoutes.requestCode, async ({ body, ip }) => {
@@ -35,8 +29,5 @@ export function registerAccountRoutes(app: FastifyInstance, context: ServerConte
   );
   addRoute(app, accountRoutes.acceptDisclaimer, ({ viewer }) =>
     acceptDisclaimer(context, viewer.id),
-  );
-  addRoute(app, accountRoutes.updateMe, ({ viewer, body }) =>
-    updateProfile(context, viewer.id, body),
   );
 }

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { TokenPair } from '@wayfellow/core/contracts/accounts';
 import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
-import type { Viewer } from '../../access';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { acquireLock, runTransaction, type Executor } from '../../database';
+import type { Executor } from '../../db/connection';
+import { sessions, signInCodes } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
 import { createUnauthorizedError } from '../../lib/apiError';
 import { generateToken, hashToken } from '../../lib/secrets';
-import { lockMember } from './lockMember';
-import { sessions } from './tables';
 
 const TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
@@ -29,34 +29,32 @@ async function issueTokens(
   return tokens;
 }
 
-export function startSession({ db, clock }: ServerContext, userId: string): Promise<TokenPair> {
-  return runTransaction(db, async (tx) => {
-    if (!(await lockMember(tx, userId))) throw createUnauthorizedError();
-    return issueTokens(tx, clock.now(), { userId, familyId: randomUUID() });
-  });
+export function startSession(context: ServerContext, userId: string): Promise<TokenPair> {
+  return runTransaction(context, { actorId: userId }, ({ db, now }) =>
+    issueTokens(db, now, { userId, familyId: randomUUID() }),
+  );
 }
 
 /**
  * A refresh token and all its successors stay valid until one successor is itself refreshed,
- * so a lost reply or a race signs nobody out.
+ * so a lost response or a race signs nobody out.
  */
-export function refreshSession(
-  { db, clock }: ServerContext,
+export async function refreshSession(
+  context: ServerContext,
   refreshToken: string,
 ): Promise<TokenPair> {
-  const now = clock.now();
   const isPresentedSession = and(
     eq(sessions.refreshHash, hashToken(refreshToken)),
-    gt(sessions.refreshExpiresAt, new Date(now)),
+    gt(sessions.refreshExpiresAt, new Date(context.clock.now())),
   );
-  return runTransaction(db, async (tx) => {
-    const [session] = await tx.select().from(sessions).where(isPresentedSession);
-    if (!session) throw createUnauthorizedError();
-    const { id, userId, familyId } = session;
-    await acquireLock(tx, `sessions:${userId}`);
-    // A sign-out or a sibling's refresh may have won the lock.
-    if ((await tx.$count(sessions, isPresentedSession)) === 0) throw createUnauthorizedError();
-    await tx
+  const [session] = await context.db.select().from(sessions).where(isPresentedSession);
+  if (!session) throw createUnauthorizedError();
+  const { id, userId, familyId } = session;
+
+  return runTransaction(context, { actorId: userId }, async ({ db, now }) => {
+    // A sign-out or a sibling's refresh may have acquired the lock first.
+    if ((await db.$count(sessions, isPresentedSession)) === 0) throw createUnauthorizedError();
+    await db
       .delete(sessions)
       .where(
         and(
@@ -65,28 +63,27 @@ export function refreshSession(
           sql`${sessions.parentId} is distinct from ${id}`,
         ),
       );
-    return issueTokens(tx, now, { userId, familyId, parentId: id });
+    return issueTokens(db, now, { userId, familyId, parentId: id });
   });
 }
 
-/** Without `familyId`, deletes all of the user's sessions. */
-export async function deleteSessions(
-  tx: Executor,
-  userId: string,
-  familyId?: string,
-): Promise<void> {
-  await acquireLock(tx, `sessions:${userId}`);
-  await tx
-    .delete(sessions)
-    .where(familyId ? eq(sessions.familyId, familyId) : eq(sessions.userId, userId));
-}
-
-export async function endSessions(
-  { db, events }: ServerContext,
+export function endSessions(
+  context: ServerContext,
   viewer: Viewer,
   { everywhere }: { everywhere?: boolean },
 ): Promise<void> {
-  const familyId = everywhere ? undefined : viewer.sessionFamilyId;
-  await runTransaction(db, (tx) => deleteSessions(tx, viewer.id, familyId));
-  events.publish('account.changed', { userId: viewer.id });
+  return runTransaction(context, { userIds: [viewer.id] }, async ({ db, publish }) => {
+    await db
+      .delete(sessions)
+      .where(
+        everywhere ? eq(sessions.userId, viewer.id) : eq(sessions.familyId, viewer.sessionFamilyId),
+      );
+    publish('account.changed', { userId: viewer.id });
+  });
+}
+
+export async function deleteExpiredCredentials({ db, clock }: ServerContext): Promise<void> {
+  const now = new Date(clock.now());
+  await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
+  await db.delete(sessions).where(lte(sessions.refreshExpiresAt, now));
 }

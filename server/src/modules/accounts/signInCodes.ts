@@ -2,20 +2,15 @@ import { randomInt } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { signInCodes, type CodePurpose } from '../../db/schema';
 import { ApiError } from '../../lib/apiError';
 import { hashWithKey } from '../../lib/secrets';
+import { codeMailFooter, codeMails } from '../../locales/en/mail';
 import type { Mail } from '../../mailer';
-import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits/service';
-import { signInCodes, type CodePurpose } from './tables';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_CODE_ATTEMPTS = 5;
-
-const MAIL_WORDING: Record<CodePurpose, { subject: string; action: string }> = {
-  app: { subject: 'Your Wayfellow sign-in code', action: 'sign in to Wayfellow' },
-  console: { subject: 'Your Wayfellow console code', action: "open the moderators' console" },
-  deletion: { subject: 'Your Wayfellow deletion code', action: 'delete your Wayfellow account' },
-};
 
 interface CodeRequest {
   email: string;
@@ -63,8 +58,8 @@ export async function issueSignInCode(
       set: codeColumns,
     });
 
-  const { subject, action } = MAIL_WORDING[purpose];
-  const text = `Enter this code to ${action}:\n\n${code}\n\nIt works once, for ten minutes. If you didn't ask for it, you can ignore this e-mail.\n`;
+  const { subject, lead } = codeMails[purpose];
+  const text = `${lead}\n\n${code}\n\n${codeMailFooter}\n`;
   return { mail: { to: email, subject, text }, codeHash: codeColumns.codeHash };
 }
 
@@ -78,7 +73,7 @@ export async function sendSignInCode(context: ServerContext, request: CodeReques
     // A mail outage must not lock the address out once it is over.
     for (const limit of listCodeLimits(context, request)) await refundRateLimit(context, limit);
     await db.delete(signInCodes).where(eq(signInCodes.codeHash, codeHash));
-    throw new ApiError(503, 'mail_unavailable', "We couldn't send the e-mail. Try again shortly.", {
+    throw new ApiError(503, 'mail_unavailable', 'The SMTP server did not accept the e-mail', {
       retryAfterSeconds: 30,
     });
   }
@@ -105,9 +100,5 @@ export async function consumeSignInCode(
       .where(and(isRequestedCode, eq(signInCodes.codeHash, codeHash)));
     if (match.rowCount) return;
   }
-  throw new ApiError(
-    401,
-    'code_invalid',
-    'That code is wrong or has expired. Check it, or ask for a new one.',
-  );
+  throw new ApiError(401, 'code_invalid', 'The code is wrong, used or expired');
 }

@@ -1,30 +1,35 @@
 import { calculateAge, MINIMUM_AGE } from '@wayfellow/core/age';
 import type { accountRoutes, User } from '@wayfellow/core/contracts/accounts';
 import type { ParsedRouteInput } from '@wayfellow/core/contracts/route';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
-import { createAgeGateError, createUnderAgeError } from '../../access';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../database';
-import { ApiError, createFieldError, createUnauthorizedError } from '../../lib/apiError';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { addressBans, users, type UserRow } from '../../db/schema';
+import { runTransaction, type Transaction } from '../../db/transaction';
+import {
+  ApiError,
+  createAgeGateError,
+  createFieldError,
+  createNotFoundError,
+  createUnauthorizedError,
+  createUnderAgeError,
+} from '../../lib/apiError';
 import {
   changeTimeZone,
   createCalendar,
   getCurrentTimeZone,
   getMemberDate,
   isKnownTimeZone,
+  type MemberCalendar,
 } from '../../lib/memberCalendar';
 import { hashWithKey } from '../../lib/secrets';
-import { publishMembersChanged } from '../groups/events';
-import { isActiveMembershipOf } from '../groups/queries';
-import { memberships } from '../groups/tables';
-import { rescoreMemberWeek } from '../scores/rescore';
-import { addressBans, users, type UserRow } from './tables';
 
 // Not derived from the address, which friends never see.
 const DEFAULT_DISPLAY_NAME = 'New walker';
 
 type BirthDateInput = ParsedRouteInput<typeof accountRoutes.submitBirthDate>['body'];
-type ProfileChanges = ParsedRouteInput<typeof accountRoutes.updateMe>['body'];
+export type ProfileChanges = ParsedRouteInput<typeof accountRoutes.updateMe>['body'];
 
 function toUser({ settings }: ServerContext, row: UserRow | undefined): User {
   if (!row?.authId) throw createUnauthorizedError();
@@ -41,7 +46,7 @@ function toUser({ settings }: ServerContext, row: UserRow | undefined): User {
 
 function assertKnownTimeZone(timeZone: string): void {
   if (!isKnownTimeZone(timeZone))
-    throw createFieldError('timeZone', 'That time zone is not known.');
+    throw createFieldError('timeZone', 'Expected an IANA time zone', 'time_zone_unknown');
 }
 
 export async function getUser(context: ServerContext, userId: string): Promise<User> {
@@ -50,25 +55,26 @@ export async function getUser(context: ServerContext, userId: string): Promise<U
 }
 
 export function findOrCreateUser(context: ServerContext, email: string): Promise<User> {
-  const { db, clock, settings } = context;
-  return runTransaction(db, async (tx) => {
-    const [row] = await tx
+  const { settings } = context;
+  // The user's id is not known yet; the upsert locks their row, and nothing else is locked.
+  return runTransaction(context, {}, async ({ db, now }) => {
+    const [row] = await db
       .insert(users)
       .values({
         authId: email,
         displayName: DEFAULT_DISPLAY_NAME,
         calendar: createCalendar('UTC'),
-        createdAt: new Date(clock.now()),
+        createdAt: new Date(now),
       })
       .onConflictDoUpdate({ target: users.authId, set: { authId: email } })
       .returning();
     // The insert waits for a concurrent deletion, so any ban that the deletion leaves is seen here.
-    const [ban] = await tx
+    const [ban] = await db
       .delete(addressBans)
       .where(eq(addressBans.addressHash, hashWithKey(settings.SECRET_KEY, email)))
       .returning({ status: addressBans.status });
     if (!ban) return toUser(context, row);
-    const [bannedRow] = await tx.update(users).set(ban).where(eq(users.authId, email)).returning();
+    const [bannedRow] = await db.update(users).set(ban).where(eq(users.authId, email)).returning();
     return toUser(context, bannedRow);
   });
 }
@@ -81,7 +87,8 @@ export async function submitBirthDate(
   assertKnownTimeZone(timeZone);
   const calendar = createCalendar(timeZone);
   const today = getMemberDate(calendar, context.clock.now());
-  if (birthDate > today) throw createFieldError('birthDate', 'That date is in the future.');
+  if (birthDate > today)
+    throw createFieldError('birthDate', `Expected a date up to ${today}`, 'date_in_future');
 
   const isAdult = calculateAge(birthDate, today) >= MINIMUM_AGE;
   await context.db
@@ -92,7 +99,7 @@ export async function submitBirthDate(
   const user = await getUser(context, userId);
   if (user.status === 'blocked') throw createUnderAgeError();
   if (user.birthDate !== birthDate) {
-    throw new ApiError(409, 'birth_date_set', 'Your birth date has already been confirmed.');
+    throw new ApiError(409, 'birth_date_set', 'birthDate is already set to another value');
   }
   return user;
 }
@@ -109,37 +116,33 @@ export async function acceptDisclaimer(context: ServerContext, userId: string): 
   return user;
 }
 
-async function publishRename(context: ServerContext, userId: string): Promise<void> {
-  const rows = await context.db.select().from(memberships).where(isActiveMembershipOf(userId));
-  for (const { groupId } of rows) publishMembersChanged(context, groupId);
+const getCalendarQuery = definePreparedQuery((db) =>
+  db
+    .select({ calendar: users.calendar })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('get_calendar'),
+);
+
+export async function getCalendar(db: Executor, userId: string): Promise<MemberCalendar> {
+  const [user] = await getCalendarQuery(db).execute({ userId });
+  if (!user) throw createNotFoundError();
+  return user.calendar;
 }
 
-export async function updateProfile(
-  context: ServerContext,
+/** The caller holds the user's lock. */
+export async function saveProfile(
+  { db, now }: Transaction,
   userId: string,
   { timeZone, ...changes }: ProfileChanges,
-): Promise<User> {
+): Promise<{ hasCalendarChanged: boolean }> {
   if (timeZone !== undefined) assertKnownTimeZone(timeZone);
-  const user = await runTransaction(context.db, async (tx) => {
-    const [current] = await tx
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-    if (!current?.authId) throw createUnauthorizedError();
-    const now = context.clock.now();
-    const calendar = timeZone ? changeTimeZone(current.calendar, timeZone, now) : current.calendar;
-    const hasChosenName = current.hasChosenName || changes.displayName !== undefined;
-    const [row] = await tx
-      .update(users)
-      .set({ ...changes, calendar, hasChosenName })
-      .where(eq(users.id, userId))
-      .returning();
-    // Streaks expire at the end of a day, which has just moved.
-    if (calendar !== current.calendar)
-      await rescoreMemberWeek(tx, { userId, date: getMemberDate(calendar, now), now });
-    return toUser(context, row);
-  });
-  if (changes.displayName !== undefined) await publishRename(context, userId);
-  return user;
+  const previousCalendar = await getCalendar(db, userId);
+  const calendar = timeZone ? changeTimeZone(previousCalendar, timeZone, now) : previousCalendar;
+  const hasChosenName = changes.displayName === undefined ? undefined : true;
+  await db
+    .update(users)
+    .set({ ...changes, calendar, hasChosenName })
+    .where(eq(users.id, userId));
+  return { hasCalendarChanged: calendar !== previousCalendar };
 }

@@ -7,18 +7,20 @@ import {
   type IsoDate,
 } from '@wayfellow/core/dates';
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
-import { and, eq, min, sql } from 'drizzle-orm';
-import type { Viewer } from '../../access';
+import { min, sql } from 'drizzle-orm';
+import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { definePreparedQuery, type Executor } from '../../database';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { memberships } from '../../db/schema';
 import { getDayWindow, getMemberDate } from '../../lib/memberCalendar';
-import { memberships } from '../groups/tables';
 
 const getFirstCoveredDateQuery = definePreparedQuery((db) =>
   db
     .select({ date: min(memberships.joinedDate) })
     .from(memberships)
-    .where(and(eq(memberships.userId, sql.placeholder('userId')), eq(memberships.status, 'active')))
+    .where(isActiveMembership({ userId: sql.placeholder('userId') }))
     .prepare('get_first_covered_date'),
 );
 

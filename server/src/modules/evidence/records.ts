@@ -1,8 +1,9 @@
 import type { Evidence } from '@wayfellow/core/contracts/evidence';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
-import { activityEvidence } from './tables';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { activityEvidence } from '../../db/schema';
 
 export type EvidenceRecord = Omit<typeof activityEvidence.$inferSelect, 'submittedAt'> & {
   submittedAt: number;

@@ -1,11 +1,10 @@
 import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
 import type { FastifyInstance } from 'fastify';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
 import { createNotFoundError } from '../../lib/apiError';
 import { listOpenDays } from './openDays';
 import { findEvidence } from './records';
-import { submitEvidence } from './submitEvidence';
 
 export function registerEvidenceRoutes(app: FastifyInstance, context: ServerContext): void {
   const { db, events, sockets } = context;
@@ -13,10 +12,6 @@ export function registerEvidenceRoutes(app: FastifyInstance, context: ServerCont
   addRoute(app, evidenceRoutes.listOpenDays, async ({ viewer }) => ({
     days: await listOpenDays(context, viewer),
   }));
-  addRoute(app, evidenceRoutes.submitEvidence, async ({ viewer, body }) => {
-    await submitEvidence(context, viewer.id, body);
-    return { id: body.id, verdict: 'pending' as const };
-  });
   addRoute(app, evidenceRoutes.getEvidence, async ({ viewer, params }) => {
     const evidence = await findEvidence(db, viewer.id, params.id);
     if (!evidence) throw createNotFoundError();

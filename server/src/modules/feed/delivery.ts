@@ -1,70 +1,74 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
 import type { MessageEventType } from '@wayfellow/core/contracts/socket';
-import { applyBlocks, redactMessage } from '@wayfellow/core/messageVisibility';
-import { eq, sql } from 'drizzle-orm';
+import { redactMessage } from '@wayfellow/core/messageVisibility';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { definePreparedQuery } from '../../database';
-import { createBatcher } from '../../plugins/realtime/batcher';
-import { encodeFrame, type Connection } from '../../plugins/realtime/connection';
-import type { ServerEvents } from '../../plugins/realtime/eventBus';
-import { users } from '../accounts/tables';
-import { memberships } from '../groups/tables';
-import { blockedMessages, blocks } from '../safety/tables';
+import { isActiveMembership, isBlocking, isMessageBlocked } from '../../db/conditions';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { memberships, messages, reactions, users } from '../../db/schema';
+import { createBatcher } from '../../realtime/batcher';
+import { encodeFrame, type Connection } from '../../realtime/connection';
+import type { ServerEvents } from '../../realtime/eventBus';
 import { selectMessage } from './messageFields';
-import { messages, reactions } from './tables';
 
 type MessageEvent = ServerEvents['message.written'];
 
-interface Delivery {
-  message: Message;
+interface Delivery extends Message {
   /** Read with the message, so that a room that missed a removal or a suspension leaks nothing. */
-  recipientIds: string[] | null;
-  /** By blocker: which of the message's author and reactors they block. */
-  blockedIdsByUserId: Record<string, string[]> | null;
+  recipientIds: string[];
+  /** The members who block one of the message's reactors, each with that reactor. */
+  reactorBlocks: [blockerId: string, reactorId: string][];
 }
 
-const recipientIds = sql<Delivery['recipientIds']>`(
-  select json_agg(recipient.id)
-  from ${memberships} join ${users} as recipient on recipient.id = ${memberships.userId}
-  where ${memberships.groupId} = ${messages.groupId}
-    and ${memberships.status} = 'active' and recipient.status = 'active'
-    and recipient.id not in (select ${blockedMessages.blockerId} from ${blockedMessages}
-      where ${blockedMessages.messageId} = ${messages.id})
-)`;
-
-const blockedIdsByUserId = sql<Delivery['blockedIdsByUserId']>`(
-  select json_object_agg(blocker_id, blocked_ids) from (
-    select ${blocks.blockerId}, array_agg(${blocks.blockedId}) as blocked_ids from ${blocks}
-    where ${blocks.blockedId} = any(${messages.authorId} || array(
-      select ${reactions.userId} from ${reactions} where ${reactions.messageId} = ${messages.id}
-    ))
-    group by ${blocks.blockerId}
-  ) as blockers
-)`;
-
-const getDeliveriesQuery = definePreparedQuery((db) =>
-  db
-    .select({ message: selectMessage(), recipientIds, blockedIdsByUserId })
+const getDeliveriesQuery = definePreparedQuery((db) => {
+  const isGroupMember = isActiveMembership({ groupId: messages.groupId });
+  const recipientIds = db
+    .select({ id: users.id })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(isGroupMember, eq(users.status, 'active'), not(isMessageBlocked(users.id, messages))),
+    );
+  const reactorBlocks = db
+    .select({ pair: sql`array[${memberships.userId}, ${reactions.userId}]` })
+    .from(reactions)
+    .innerJoin(memberships, isGroupMember)
+    .where(
+      and(eq(reactions.messageId, messages.id), isBlocking(memberships.userId, reactions.userId)),
+    );
+  return db
+    .select({
+      ...selectMessage(),
+      recipientIds: sql<Delivery['recipientIds']>`array${recipientIds}`,
+      reactorBlocks: sql<Delivery['reactorBlocks']>`array${reactorBlocks}`,
+    })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))
     .where(sql`${messages.id} = any(${sql.placeholder('messageIds')})`)
-    .prepare('get_message_deliveries'),
-);
+    .prepare('get_message_deliveries');
+});
 
-function sendDelivery(connections: Connection[], type: MessageEventType, delivery: Delivery): void {
-  const message = redactMessage(delivery.message);
+function sendDelivery(
+  connections: Connection[],
+  type: MessageEventType,
+  { recipientIds, reactorBlocks, ...storedMessage }: Delivery,
+): void {
+  const message = redactMessage(storedMessage);
   const sharedFrame = encodeFrame({ type, data: message });
-  const allowedUserIds = new Set(delivery.recipientIds);
-
+  const allowedUserIds = new Set(recipientIds);
   for (const connection of connections) {
     const { userId } = connection.credentials;
     if (!allowedUserIds.has(userId)) continue;
-    const blockedIds = delivery.blockedIdsByUserId?.[userId];
-    if (blockedIds) {
-      const visibleMessage = applyBlocks(message, blockedIds);
-      if (visibleMessage) connection.sendFrame({ type, data: visibleMessage });
-    } else {
+    const blockedIds = reactorBlocks
+      .filter(([blockerId]) => blockerId === userId)
+      .map(([, reactorId]) => reactorId);
+    if (blockedIds.length === 0) {
       connection.sendEncodedFrame(sharedFrame);
+    } else {
+      const visibleReactions = message.reactions.filter(
+        (reaction) => !blockedIds.includes(reaction.userId),
+      );
+      connection.sendFrame({ type, data: { ...message, reactions: visibleReactions } });
     }
   }
 }
@@ -74,7 +78,7 @@ export function deliverMessages({ db, events, sockets, log }: ServerContext): vo
   async function deliverBatch(batch: MessageEvent[]): Promise<void> {
     const messageIds = batch.map((event) => event.messageId);
     const deliveries = await getDeliveriesQuery(db).execute({ messageIds });
-    const deliveryByMessageId = new Map(deliveries.map((row) => [row.message.id, row]));
+    const deliveryByMessageId = new Map(deliveries.map((row) => [row.id, row]));
     for (const { groupId, messageId, frameType } of batch) {
       const delivery = deliveryByMessageId.get(messageId);
       if (delivery) sendDelivery(sockets.getRoomConnections(groupId), frameType, delivery);

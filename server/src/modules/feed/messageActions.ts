@@ -1,85 +1,89 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction, type Executor } from '../../database';
+import { isBlocking } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { messages, reactions } from '../../db/schema';
+import { runTransaction, type Transaction } from '../../db/transaction';
 import { ApiError, createNotFoundError } from '../../lib/apiError';
-import { lockExistingMembers } from '../accounts/lockMember';
-import { deleteImage } from '../images/attachments';
-import { blocks } from '../safety/tables';
-import { findMessage, type FeedScope } from './readMessages';
-import { messages, reactions } from './tables';
+import { deleteImage } from '../images';
+import { getMessage, type FeedScope } from './readMessages';
 import { ERASED_CONTENT, updateMessages } from './updateMessages';
 
-async function getMessage(db: Executor, scope: FeedScope, messageId: string): Promise<Message> {
-  const message = await findMessage(db, scope, messageId);
-  if (!message) throw createNotFoundError();
-  return message;
-}
-
-async function assertCanReact(tx: Executor, viewerId: string, messageId: string): Promise<void> {
-  const isBlockWithAuthor = or(
-    and(eq(blocks.blockerId, viewerId), eq(blocks.blockedId, messages.authorId)),
-    and(eq(blocks.blockerId, messages.authorId), eq(blocks.blockedId, viewerId)),
+async function assertCanReact(db: Executor, viewerId: string, messageId: string): Promise<void> {
+  const isRejected = or(
+    messages.hidden,
+    isBlocking(viewerId, messages.authorId),
+    isBlocking(messages.authorId, viewerId),
   );
-  const [target] = await tx
-    .select({ hidden: messages.hidden, erased: messages.erased, blockerId: blocks.blockerId })
+  const [target] = await db
+    .select({ erased: messages.erased, isRejected: sql<boolean>`${isRejected}` })
     .from(messages)
-    .leftJoin(blocks, isBlockWithAuthor)
     .where(eq(messages.id, messageId));
   if (!target || target.erased) throw createNotFoundError();
-  // One reply for both causes, so that it does not reveal a block.
-  if (target.hidden || target.blockerId) {
-    throw new ApiError(403, 'reaction_refused', "You can't react to this message.");
+  // One response for a hidden message and for a block, so that it does not reveal the block.
+  if (target.isRejected) {
+    throw new ApiError(403, 'reaction_refused', 'The message does not accept this reaction');
   }
 }
 
 /** A null `emoji` removes the viewer's reaction. */
-export async function setReaction(
-  { db, clock, events }: ServerContext,
+export function setReaction(
+  context: ServerContext,
   scope: FeedScope,
   messageId: string,
   emoji: string | null,
 ): Promise<Message> {
   const { groupId, viewerId: userId } = scope;
-  const message = await runTransaction(db, async (tx) => {
-    await lockExistingMembers(tx, [userId]);
-    // Before the checks, so that the feed's lock keeps the message from being hidden or erased.
-    await updateMessages(tx, { groupId, messageIds: [messageId], now: clock.now() });
-    await tx
+  return runTransaction(context, { actorId: userId, groupIds: [groupId] }, async (tx) => {
+    await updateMessages(tx, { groupId, messageIds: [messageId] });
+    await tx.db
       .delete(reactions)
       .where(and(eq(reactions.messageId, messageId), eq(reactions.userId, userId)));
     if (emoji !== null) {
-      await assertCanReact(tx, userId, messageId);
-      await tx.insert(reactions).values({ messageId, userId, emoji });
+      await assertCanReact(tx.db, userId, messageId);
+      await tx.db.insert(reactions).values({ messageId, userId, emoji });
     }
-    return getMessage(tx, scope, messageId);
+    tx.publish('message.written', { groupId, messageId, frameType: 'reaction.set' });
+    return getMessage(tx.db, scope, messageId);
   });
-  events.publish('message.written', { groupId, messageId, frameType: 'reaction.set' });
-  return message;
 }
 
-export async function eraseMessage(
-  { db, clock, events }: ServerContext,
+export function eraseMessage(
+  context: ServerContext,
   scope: FeedScope,
   messageId: string,
 ): Promise<Message> {
   const { groupId, viewerId } = scope;
-  const message = await getMessage(db, scope, messageId);
-  if (message.authorId !== viewerId) {
-    throw new ApiError(403, 'author_only', 'You can delete only your own messages.');
-  }
-  if (message.erased) return message;
+  return runTransaction(context, { groupIds: [groupId] }, async (tx) => {
+    const { db } = tx;
+    const message = await getMessage(db, scope, messageId);
+    if (message.authorId !== viewerId) {
+      throw new ApiError(403, 'author_only', 'Only the author can delete a message');
+    }
+    if (message.erased) return message;
 
-  await runTransaction(db, async (tx) => {
-    const [row] = await tx
+    const [row] = await db
       .select({ imageId: messages.imageId })
       .from(messages)
       .where(eq(messages.id, messageId));
-    const now = clock.now();
-    await updateMessages(tx, { groupId, messageIds: [messageId], now, changes: ERASED_CONTENT });
-    await tx.delete(reactions).where(eq(reactions.messageId, messageId));
-    if (row?.imageId) await deleteImage(tx, row.imageId);
+    await updateMessages(tx, { groupId, messageIds: [messageId], changes: ERASED_CONTENT });
+    await db.delete(reactions).where(eq(reactions.messageId, messageId));
+    if (row?.imageId) await deleteImage(db, row.imageId);
+    tx.publish('message.written', { groupId, messageId, frameType: 'message.changed' });
+    return getMessage(db, scope, messageId);
   });
-  events.publish('message.written', { groupId, messageId, frameType: 'message.changed' });
-  return getMessage(db, scope, messageId);
+}
+
+/** The caller holds the group's lock. Returns false if the message went with its deleted group. */
+export async function setMessageHidden(
+  tx: Transaction,
+  { groupId, messageId }: { groupId: string; messageId: string },
+  hidden: boolean,
+): Promise<boolean> {
+  if ((await tx.db.$count(messages, eq(messages.id, messageId))) === 0) return false;
+  await updateMessages(tx, { groupId, messageIds: [messageId], changes: { hidden } });
+  const frameType = hidden ? 'message.hidden' : 'message.changed';
+  tx.publish('message.written', { groupId, messageId, frameType });
+  return true;
 }

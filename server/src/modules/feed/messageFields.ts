@@ -1,51 +1,46 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { formatInstant, selectObject } from '../../lib/jsonQuery';
-import { users } from '../accounts/tables';
-import { blockedMessages, blocks } from '../safety/tables';
-import { messages, reactions } from './tables';
+import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { isBlocking } from '../../db/conditions';
+import { formatInstant } from '../../db/formatInstant';
+import { messages, reactions, users } from '../../db/schema';
+const reactors = alias(users, 'reactor');
 
-/** Uses the `viewerId` placeholder. True for a null `userId`, which is a deleted member. */
-export function isNotBlockedByViewer(userId: SQLWrapper): SQL {
-  return sql`(${userId} in (
-    select ${blocks.blockedId} from ${blocks}
-    where ${blocks.blockerId} = ${sql.placeholder('viewerId')}
-  )) is not true`;
-}
-
-/** Uses the `viewerId` placeholder. A block also outlasts the blocked author's account. */
-export function isVisibleToViewer({ id, authorId }: Record<'id' | 'authorId', SQLWrapper>): SQL {
-  return sql`${isNotBlockedByViewer(authorId)} and (${authorId} is not null or ${id} not in (
-    select ${blockedMessages.messageId} from ${blockedMessages}
-    where ${blockedMessages.blockerId} = ${sql.placeholder('viewerId')}
-  ))`;
-}
-
-/** Selects an unredacted Message from `messages` left-joined to its author in `users`. */
-export function selectMessage(reactionFilter: SQL = sql`true`): SQL<Message> {
-  const reactionList = sql<Message['reactions']>`array(
+function selectReactions(viewerId: SQLWrapper | undefined): SQL<Message['reactions']> {
+  const isVisible = viewerId && not(isBlocking(viewerId, reactions.userId));
+  return sql`array(
     select json_build_object(
-      'userId', reactor.id, 'displayName', reactor.display_name, 'emoji', ${reactions.emoji}
+      'userId', ${reactors.id}, 'displayName', ${reactors.displayName}, 'emoji', ${reactions.emoji}
     )
-    from ${reactions} join ${users} as reactor on reactor.id = ${reactions.userId}
-    where ${reactions.messageId} = ${messages.id} and ${reactionFilter}
+    from ${reactions} join ${users} as ${reactors} on ${eq(reactors.id, reactions.userId)}
+    where ${and(eq(reactions.messageId, messages.id), isVisible)}
     order by ${reactions.userId}
   )`;
-  return selectObject({
-    id: messages.id,
-    groupId: messages.groupId,
-    authorId: messages.authorId,
-    authorName: users.displayName,
-    kind: messages.kind,
-    body: messages.body,
-    imageUrl: sql<string | null>`${getImageUrl('')}::text || ${messages.imageId}`,
-    imageAspectRatio: messages.imageAspectRatio,
-    reactions: reactionList,
-    offensive: messages.offensive,
-    hidden: messages.hidden,
-    erased: messages.erased,
-    createdAt: formatInstant(messages.createdAt),
-    changedAt: formatInstant(messages.changedAt),
-  });
+}
+
+const messageColumns = {
+  id: messages.id,
+  groupId: messages.groupId,
+  authorId: messages.authorId,
+  authorName: users.displayName,
+  kind: messages.kind,
+  body: messages.body,
+  imageUrl: sql<string | null>`${getImageUrl('')}::text || ${messages.imageId}`,
+  imageAspectRatio: messages.imageAspectRatio,
+  offensive: messages.offensive,
+  hidden: messages.hidden,
+  erased: messages.erased,
+  createdAt: formatInstant(messages.createdAt),
+  changedAt: formatInstant(messages.changedAt),
+};
+
+/**
+ * Selects an unredacted Message from `messages` left-joined to its author in `users`. With
+ * `viewerId`, it omits the reactions of users whom that viewer blocks.
+ */
+export function selectMessage(
+  viewerId?: SQLWrapper,
+): typeof messageColumns & { reactions: SQL<Message['reactions']> } {
+  return { ...messageColumns, reactions: selectReactions(viewerId) };
 }

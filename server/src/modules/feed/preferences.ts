@@ -1,13 +1,13 @@
 import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, runTransaction, type Database, type Executor } from '../../database';
-import { formatInstant } from '../../lib/jsonQuery';
-import { lockExistingMembers } from '../accounts/lockMember';
-import { lockGroup } from '../groups/lockGroup';
-import { memberships } from '../groups/tables';
-import { isVisibleToViewer } from './messageFields';
+import type { ServerContext } from '../../context';
+import { isActiveMembership, isMessageBlocked } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { formatInstant } from '../../db/formatInstant';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { feedPreferences, feeds, memberships, messages } from '../../db/schema';
+import { getMemberLocks, runTransaction } from '../../db/transaction';
 import type { FeedScope } from './readMessages';
-import { feedPreferences, feeds, messages } from './tables';
 
 /** Only this many of a group's newest messages are examined, however long its history is. */
 const UNREAD_SCAN_LIMIT = 2 * MAX_UNREAD_COUNT;
@@ -22,7 +22,7 @@ const unread = sql`lateral (
     order by ${messages.createdAt} desc limit ${UNREAD_SCAN_LIMIT}
   ) as recent
   where author_id is distinct from ${memberships.userId} and not hidden and not erased
-    and ${isVisibleToViewer({ id: sql`recent.id`, authorId: sql`author_id` })}
+    and not ${isMessageBlocked(sql.placeholder('viewerId'), { id: sql`recent.id`, authorId: sql`author_id` })}
 ) as unread`;
 
 const getSummariesQuery = definePreparedQuery((db) =>
@@ -43,9 +43,7 @@ const getSummariesQuery = definePreparedQuery((db) =>
       ),
     )
     .crossJoin(unread)
-    .where(
-      and(eq(memberships.userId, sql.placeholder('viewerId')), eq(memberships.status, 'active')),
-    )
+    .where(isActiveMembership({ userId: sql.placeholder('viewerId') }))
     .prepare('get_feed_summaries'),
 );
 
@@ -55,7 +53,7 @@ export function listFeedSummaries(db: Executor, viewerId: string): Promise<FeedS
 
 /** The read marker never moves back, and never past the group's latest change. */
 export async function updateFeedPreferences(
-  db: Database,
+  context: ServerContext,
   { groupId, viewerId }: FeedScope,
   changes: { muted?: boolean; readUpTo?: string },
 ): Promise<void> {
@@ -66,10 +64,8 @@ export async function updateFeedPreferences(
           select least(${feeds.changedAt}, ${new Date(changes.readUpTo)}) from ${feeds}
           where ${eq(feeds.groupId, groupId)}
         )`;
-  await runTransaction(db, async (tx) => {
-    await lockExistingMembers(tx, [viewerId]);
-    await lockGroup(tx, groupId);
-    await tx
+  await runTransaction(context, getMemberLocks(viewerId, groupId), async ({ db }) => {
+    await db
       .insert(feedPreferences)
       .values({ groupId, userId: viewerId, muted: changes.muted, readUpTo: clampedReadUpTo })
       .onConflictDoUpdate({

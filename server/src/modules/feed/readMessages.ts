@@ -1,11 +1,13 @@
 import type { Message, MessagePage, MessagePageQuery } from '@wayfellow/core/contracts/feed';
 import { redactMessage } from '@wayfellow/core/messageVisibility';
 import { and, asc, desc, eq, max, not, sql, type SQL } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
-import { formatInstant } from '../../lib/jsonQuery';
-import { users } from '../accounts/tables';
-import { isNotBlockedByViewer, isVisibleToViewer, selectMessage } from './messageFields';
-import { feeds, messages } from './tables';
+import { isMessageBlocked } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { formatInstant } from '../../db/formatInstant';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { feeds, messages, users } from '../../db/schema';
+import { createNotFoundError } from '../../lib/apiError';
+import { selectMessage } from './messageFields';
 
 export interface FeedScope {
   groupId: string;
@@ -24,14 +26,14 @@ const keyPlaceholder = sql.placeholder('key');
 function defineMessageReader(name: string, condition: SQL, order: SQL): MessageReader {
   const getQuery = definePreparedQuery((db) =>
     db
-      .select({ message: selectMessage(isNotBlockedByViewer(sql`reactor.id`)) })
+      .select(selectMessage(sql.placeholder('viewerId')))
       .from(messages)
       .leftJoin(users, eq(users.id, messages.authorId))
       .where(
         and(
           eq(messages.groupId, sql.placeholder('groupId')),
           condition,
-          isVisibleToViewer(messages),
+          not(isMessageBlocked(sql.placeholder('viewerId'), messages)),
         ),
       )
       .orderBy(order)
@@ -40,7 +42,7 @@ function defineMessageReader(name: string, condition: SQL, order: SQL): MessageR
   );
   return async (db, parameters) => {
     const rows = await getQuery(db).execute({ ...parameters });
-    return rows.map((row) => redactMessage(row.message));
+    return rows.map(redactMessage);
   };
 }
 
@@ -60,7 +62,7 @@ const readById = defineMessageReader(
   asc(messages.id),
 );
 
-/** PostgreSQL refuses some offsets that ISO 8601 allows, such as +23:00. */
+/** PostgreSQL rejects some offsets that ISO 8601 allows, such as +23:00. */
 function toUtcInstant(instant: string): string {
   return new Date(instant).toISOString();
 }
@@ -77,24 +79,14 @@ export async function listMessages(
   return { messages: rows.slice(0, limit), hasMore: rows.length > limit };
 }
 
-export async function findMessage(
+export async function getMessage(
   db: Executor,
   scope: FeedScope,
   messageId: string,
-): Promise<Message | undefined> {
+): Promise<Message> {
   const [message] = await readById(db, { ...scope, key: messageId, limit: 1 });
+  if (!message) throw createNotFoundError();
   return message;
-}
-
-export async function findMessageGroupId(
-  { db }: { db: Executor },
-  messageId: string,
-): Promise<string | undefined> {
-  const [message] = await db
-    .select({ groupId: messages.groupId })
-    .from(messages)
-    .where(eq(messages.id, messageId));
-  return message?.groupId;
 }
 
 /** Maps each of `groupIds` that has messages to their latest `changedAt`. */

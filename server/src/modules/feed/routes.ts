@@ -1,12 +1,13 @@
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import type { FastifyInstance } from 'fastify';
-import type { Viewer, ViewerMembership } from '../../access';
+import type { Viewer, ViewerMembership } from '../../access/access';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
 import { createRateLimitError } from '../../lib/apiError';
+import { deliverMessages } from './delivery';
 import { eraseMessage, setReaction } from './messageActions';
 import { listFeedSummaries, updateFeedPreferences } from './preferences';
-import { findMessageGroupId, listMessages, type FeedScope } from './readMessages';
+import { listMessages, type FeedScope } from './readMessages';
 import { sendMessage } from './sendMessage';
 
 function getScope(caller: { viewer: Viewer; membership: ViewerMembership }): FeedScope {
@@ -30,34 +31,25 @@ export async function registerFeedRoutes(
   context: ServerContext,
 ): Promise<void> {
   const { db } = context;
-  const messageRouteConfig = { findGroupId: findMessageGroupId };
+  deliverMessages(context);
 
   await app.register(async (scope) => registerSendRoute(scope, context));
   addRoute(app, feedRoutes.listMessages, (request) =>
     listMessages(db, getScope(request), request.query),
   );
-  addRoute(
-    app,
-    feedRoutes.deleteMessage,
-    (request) => eraseMessage(context, getScope(request), request.params.id),
-    messageRouteConfig,
+  addRoute(app, feedRoutes.deleteMessage, (request) =>
+    eraseMessage(context, getScope(request), request.params.id),
   );
-  addRoute(
-    app,
-    feedRoutes.setReaction,
-    (request) => setReaction(context, getScope(request), request.params.id, request.body.emoji),
-    messageRouteConfig,
+  addRoute(app, feedRoutes.setReaction, (request) =>
+    setReaction(context, getScope(request), request.params.id, request.body.emoji),
   );
-  addRoute(
-    app,
-    feedRoutes.deleteReaction,
-    (request) => setReaction(context, getScope(request), request.params.id, null),
-    messageRouteConfig,
+  addRoute(app, feedRoutes.deleteReaction, (request) =>
+    setReaction(context, getScope(request), request.params.id, null),
   );
   addRoute(app, feedRoutes.listFeedSummaries, async ({ viewer }) => ({
     feeds: await listFeedSummaries(db, viewer.id),
   }));
   addRoute(app, feedRoutes.updateFeedPreferences, (request) =>
-    updateFeedPreferences(db, getScope(request), request.body),
+    updateFeedPreferences(context, getScope(request), request.body),
   );
 }

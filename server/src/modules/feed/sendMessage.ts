@@ -1,16 +1,14 @@
 import type { Message, MessageKind } from '@wayfellow/core/contracts/feed';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../database';
-import { ApiError, createNotFoundError } from '../../lib/apiError';
-import { attachImage } from '../images/attachments';
-import { insertInBatch } from './insertBatches';
-import { insertMessages, type MessageFields } from './insertMessages';
-import { findMessage } from './readMessages';
-import { messages } from './tables';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { messages } from '../../db/schema';
+import { runTransaction } from '../../db/transaction';
+import { createIdTakenError } from '../../lib/apiError';
+import { attachImage } from '../images';
+import { getMessage } from './readMessages';
+import { advanceFeed } from './updateMessages';
 import { isOffensive } from './wordFilter';
-
-type SendContext = Pick<ServerContext, 'db' | 'clock' | 'events'>;
 
 interface NewMessage {
   id: string;
@@ -20,64 +18,67 @@ interface NewMessage {
   imageId?: string;
 }
 
-/** Builds the reply without a second query. Resolves with undefined if nothing was stored. */
-async function storeText(
-  context: SendContext,
-  groupId: string,
-  row: MessageFields,
-  authorName: string,
-): Promise<Message | undefined> {
-  const createdAt = await insertInBatch(context, groupId, row);
-  if (!createdAt) return undefined;
-  return {
-    ...row,
-    groupId,
-    authorName,
-    imageUrl: null,
-    imageAspectRatio: null,
-    reactions: [],
-    hidden: false,
-    erased: false,
-    createdAt,
-    changedAt: createdAt,
-  };
-}
+const getInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(messages)
+    .values({
+      id: sql.placeholder('id'),
+      groupId: sql.placeholder('groupId'),
+      authorId: sql.placeholder('authorId'),
+      kind: sql.placeholder('kind'),
+      body: sql.placeholder('body'),
+      offensive: sql.placeholder('offensive'),
+      createdAt: sql.placeholder('createdAt'),
+      changedAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoNothing({ target: messages.id })
+    .prepare('insert_message'),
+);
 
-function storePhotoPost(
-  { db, clock }: SendContext,
-  groupId: string,
-  row: MessageFields,
-  imageId: string,
-): Promise<Message | undefined> {
-  return runTransaction(db, async (tx) => {
-    const creationTimes = await insertMessages(tx, { groupId, rows: [row], now: clock.now() });
-    if (!creationTimes.has(row.id)) return undefined;
-    const { width, height } = await attachImage(tx, { imageId, groupId, uploaderId: row.authorId });
-    await tx
-      .update(messages)
-      .set({ imageId, imageAspectRatio: width / height })
-      .where(eq(messages.id, row.id));
-    return findMessage(tx, { groupId, viewerId: row.authorId }, row.id);
-  });
-}
+const NEW_MESSAGE_FIELDS = {
+  imageUrl: null,
+  imageAspectRatio: null,
+  reactions: [],
+  hidden: false,
+  erased: false,
+};
 
 /** Repeating an `id` stores nothing and returns the stored message. */
-export async function sendMessage(
-  context: SendContext,
+export function sendMessage(
+  context: ServerContext,
   author: { id: string; displayName: string },
-  { id, groupId, kind, body, imageId }: NewMessage,
+  { imageId, ...input }: NewMessage,
 ): Promise<Message> {
-  const row = { id, kind, body, authorId: author.id, offensive: isOffensive(body) };
-  const message = imageId
-    ? await storePhotoPost(context, groupId, row, imageId)
-    : await storeText(context, groupId, row, author.displayName);
-  if (message) {
-    context.events.publish('message.written', { groupId, messageId: id, frameType: 'message.new' });
-    return message;
-  }
+  const { id, groupId } = input;
+  const scope = { groupId, viewerId: author.id };
+  const row = { ...input, authorId: author.id, offensive: isOffensive(input.body) };
 
-  const storedMessage = await findMessage(context.db, { groupId, viewerId: author.id }, id);
-  if (!storedMessage) throw createNotFoundError();
-  if (storedMessage.authorId === author.id) return storedMessage;
-  throw new ApiError(409, 'id_taken', 'Another message already has that id.');
+  return runTransaction(context, { actorId: author.id, groupIds: [groupId] }, async (tx) => {
+    const { db } = tx;
+    const createdAt = await advanceFeed(tx, groupId, 1);
+    const { rowCount } = await getInsertQuery(db).execute({ ...row, createdAt });
+    if (rowCount === 0) {
+      const storedMessage = await getMessage(db, scope, id);
+      if (storedMessage.authorId !== author.id) throw createIdTakenError(id);
+      return storedMessage;
+    }
+
+    tx.publish('message.written', { groupId, messageId: id, frameType: 'message.new' });
+    if (!imageId) {
+      const instant = createdAt.toISOString();
+      return {
+        ...NEW_MESSAGE_FIELDS,
+        ...row,
+        authorName: author.displayName,
+        createdAt: instant,
+        changedAt: instant,
+      };
+    }
+    const { width, height } = await attachImage(db, { imageId, groupId, uploaderId: author.id });
+    await db
+      .update(messages)
+      .set({ imageId, imageAspectRatio: width / height })
+      .where(eq(messages.id, id));
+    return getMessage(db, scope, id);
+  });
 }

@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import type { Executor } from '../../database';
-import { feeds, messages } from './tables';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { feeds, messages } from '../../db/schema';
+import type { Transaction } from '../../db/transaction';
+import { createNotFoundError } from '../../lib/apiError';
 
 export const WITHOUT_IMAGE = { imageId: null, imageAspectRatio: null };
 export const ERASED_CONTENT = { ...WITHOUT_IMAGE, erased: true, body: '', offensive: false };
@@ -9,28 +11,41 @@ export const ERASED_CONTENT = { ...WITHOUT_IMAGE, erased: true, body: '', offens
 interface MessageUpdate {
   groupId: string;
   messageIds: string[];
-  now: number;
   changes?: PgUpdateSetSource<typeof messages>;
 }
 
-/**
- * The only way to change stored messages. It gives each a new `changedAt` of its own, and holds
- * the lock on the group's feed until `tx` ends.
- */
-export async function updateMessages(
-  tx: Executor,
-  { groupId, messageIds, now, changes }: MessageUpdate,
-): Promise<void> {
-  const earliestEnd = sql`${feeds.changedAt} + ${messageIds.length} * interval '1 ms'`;
-  const [feed] = await tx
-    .update(feeds)
-    .set({ changedAt: sql`greatest(${new Date(now)}, ${earliestEnd})` })
-    .where(eq(feeds.groupId, groupId))
-    .returning();
-  if (!feed) return;
+const getAdvanceQuery = definePreparedQuery((db) => {
+  const earliestEnd = sql`${feeds.changedAt} + ${sql.placeholder('changeCount')} * interval '1 ms'`;
+  return db
+    .insert(feeds)
+    .values({ groupId: sql.placeholder('groupId'), changedAt: sql.placeholder('now') })
+    .onConflictDoUpdate({
+      target: feeds.groupId,
+      set: { changedAt: sql`greatest(excluded.changed_at, ${earliestEnd})` },
+    })
+    .returning({ changedAt: feeds.changedAt })
+    .prepare('advance_feed');
+});
 
-  const changedAt = sql`${feed.changedAt}::timestamptz - (target.ordinal - 1) * interval '1 ms'`;
-  await tx
+/** Reserves `changeCount` consecutive milliseconds of the locked group's feed; returns the last. */
+export async function advanceFeed(
+  { db, now }: Transaction,
+  groupId: string,
+  changeCount: number,
+): Promise<Date> {
+  const [feed] = await getAdvanceQuery(db).execute({ groupId, changeCount, now: new Date(now) });
+  if (!feed) throw createNotFoundError();
+  return feed.changedAt;
+}
+
+/** The only way to change stored messages. It gives each a new `changedAt` of its own. */
+export async function updateMessages(
+  tx: Transaction,
+  { groupId, messageIds, changes }: MessageUpdate,
+): Promise<void> {
+  const lastChangedAt = await advanceFeed(tx, groupId, messageIds.length);
+  const changedAt = sql`${lastChangedAt}::timestamptz - (target.ordinal - 1) * interval '1 ms'`;
+  await tx.db
     .update(messages)
     .set({ ...changes, changedAt })
     .from(sql`unnest(${sql.param(messageIds)}::uuid[]) with ordinality as target(id, ordinal)`)

@@ -1,13 +1,14 @@
 import { groupBy } from '@wayfellow/core/collections';
-import { eq, inArray, sql } from 'drizzle-orm';
-import type { ErasureRequest, ServerContext } from '../../context';
-import { feedPreferences, feeds, messages, reactions } from './tables';
+import { eq, sql } from 'drizzle-orm';
+import type { ExportSections, ServerContext } from '../../context';
+import { feedPreferences, messages, reactions } from '../../db/schema';
+import type { Transaction } from '../../db/transaction';
 import { ERASED_CONTENT, updateMessages, WITHOUT_IMAGE } from './updateMessages';
 
 export async function exportFeedData(
   { db }: ServerContext,
   userId: string,
-): Promise<Record<string, unknown>> {
+): Promise<ExportSections> {
   return {
     messages: await db
       .select()
@@ -24,30 +25,25 @@ export async function exportFeedData(
 
 /** Removes the user's reactions and photos, and anonymises or erases their messages. */
 export async function eraseFeedData(
-  { clock, events }: ServerContext,
-  { tx, userId, eraseMessages, afterCommit }: ErasureRequest,
+  tx: Transaction,
+  userId: string,
+  { eraseMessages }: { eraseMessages: boolean },
 ): Promise<void> {
+  const { db, publish } = tx;
   const messageKey = { id: messages.id, groupId: messages.groupId };
-  const authored = await tx.select(messageKey).from(messages).where(eq(messages.authorId, userId));
-  const reactedTo = await tx
+  const authored = await db.select(messageKey).from(messages).where(eq(messages.authorId, userId));
+  const reactedTo = await db
     .select(messageKey)
     .from(reactions)
     .innerJoin(messages, eq(messages.id, reactions.messageId))
     .where(eq(reactions.userId, userId));
   const groupIds = [...new Set([...authored, ...reactedTo].map(({ groupId }) => groupId))];
-  // In a fixed order, so that two erasures cannot deadlock.
-  await tx
-    .select()
-    .from(feeds)
-    .where(inArray(feeds.groupId, groupIds))
-    .orderBy(feeds.groupId)
-    .for('no key update');
 
-  await tx.delete(feedPreferences).where(eq(feedPreferences.userId, userId));
-  await tx.delete(reactions).where(eq(reactions.userId, userId));
+  await db.delete(feedPreferences).where(eq(feedPreferences.userId, userId));
+  await db.delete(reactions).where(eq(reactions.userId, userId));
   if (eraseMessages) {
     const authoredIds = sql.param(authored.map(({ id }) => id));
-    await tx.delete(reactions).where(sql`${reactions.messageId} = any(${authoredIds})`);
+    await db.delete(reactions).where(sql`${reactions.messageId} = any(${authoredIds})`);
   }
 
   const anonymized = { authorId: null, ...(eraseMessages ? ERASED_CONTENT : WITHOUT_IMAGE) };
@@ -58,10 +54,8 @@ export async function eraseFeedData(
   for (const { targets, changes } of updates) {
     for (const [groupId, groupTargets] of groupBy(targets, (target) => target.groupId)) {
       const messageIds = groupTargets.map(({ id }) => id);
-      await updateMessages(tx, { groupId, messageIds, now: clock.now(), changes });
+      await updateMessages(tx, { groupId, messageIds, changes });
     }
   }
-  afterCommit(() => {
-    for (const groupId of groupIds) events.publish('feed.changed', { groupId });
-  });
+  for (const groupId of groupIds) publish('feed.changed', { groupId });
 }

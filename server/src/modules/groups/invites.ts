@@ -7,9 +7,8 @@ import {
 } from '@wayfellow/core/inviteCode';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../database';
-import { lockOwnedGroup, type OwnerRequest } from './lockGroup';
-import { groups, type GroupRow } from './tables';
+import { groups, type GroupRow } from '../../db/schema';
+import { runOwnerTransaction, type OwnerRequest } from './groupRows';
 
 export function generateInvite(now: number): Pick<GroupRow, 'inviteCode' | 'inviteExpiresAt'> {
   const characters = Array.from({ length: INVITE_CODE_LENGTH }, () =>
@@ -21,16 +20,12 @@ export function generateInvite(now: number): Pick<GroupRow, 'inviteCode' | 'invi
   };
 }
 
-export async function regenerateInvite(
-  { db, clock, events }: ServerContext,
-  request: OwnerRequest,
-): Promise<void> {
-  await runTransaction(db, async (tx) => {
-    const group = await lockOwnedGroup(tx, request);
-    await tx
+export function regenerateInvite(context: ServerContext, request: OwnerRequest): Promise<void> {
+  return runOwnerTransaction(context, request, async ({ db, now, publish }, group) => {
+    await db
       .update(groups)
-      .set({ ...generateInvite(clock.now()), inviteVersion: group.inviteVersion + 1 })
+      .set({ ...generateInvite(now), inviteVersion: group.inviteVersion + 1 })
       .where(eq(groups.id, group.id));
+    publish('group.changed', { groupId: group.id });
   });
-  events.publish('group.changed', { groupId: request.groupId });
 }

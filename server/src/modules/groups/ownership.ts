@@ -1,54 +1,51 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction, type Executor } from '../../database';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { groups, memberships, users } from '../../db/schema';
 import { ApiError } from '../../lib/apiError';
-import { users } from '../accounts/tables';
-import { lockOwnedGroup, type OwnerRequest } from './lockGroup';
-import { isActiveMembershipIn } from './queries';
-import { groups, memberships } from './tables';
+import { runOwnerTransaction, type OwnerRequest } from './groupRows';
 
-async function setOwner(tx: Executor, groupId: string, userId: string): Promise<void> {
-  await tx.update(groups).set({ ownerId: userId }).where(eq(groups.id, groupId));
-  await tx
+async function setOwner(db: Executor, groupId: string, userId: string): Promise<void> {
+  await db.update(groups).set({ ownerId: userId }).where(eq(groups.id, groupId));
+  await db
     .update(memberships)
     .set({ role: sql`case when ${memberships.userId} = ${userId} then 'owner' else 'member' end` })
-    .where(isActiveMembershipIn(groupId));
+    .where(isActiveMembership({ groupId }));
 }
 
 /**
  * Passes a locked group to its longest-standing member, or deletes it if none is left.
  * A suspended member cannot manage a group, so they come last.
  */
-export async function replaceDepartedOwner(tx: Executor, groupId: string): Promise<void> {
-  const [successor] = await tx
+export async function replaceDepartedOwner(db: Executor, groupId: string): Promise<void> {
+  const [successor] = await db
     .select({ id: users.id })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(isActiveMembershipIn(groupId))
+    .where(isActiveMembership({ groupId }))
     .orderBy(desc(eq(users.status, 'active')), memberships.joinedAt)
     .limit(1);
-  if (successor) await setOwner(tx, groupId, successor.id);
-  else await tx.delete(groups).where(eq(groups.id, groupId));
+  if (successor) await setOwner(db, groupId, successor.id);
+  else await db.delete(groups).where(eq(groups.id, groupId));
 }
 
-export async function transferOwnership(
-  { db, events }: ServerContext,
+export function transferOwnership(
+  context: ServerContext,
   request: OwnerRequest,
-  newOwnerId: string,
+  userId: string,
 ): Promise<void> {
   const { groupId } = request;
-  await runTransaction(db, async (tx) => {
-    await lockOwnedGroup(tx, request);
-    const [newOwner] = await tx
+  return runOwnerTransaction(context, request, async ({ db, publish }) => {
+    const [newOwner] = await db
       .select({ status: users.status })
       .from(memberships)
       .innerJoin(users, eq(users.id, memberships.userId))
-      .where(and(isActiveMembershipIn(groupId), eq(users.id, newOwnerId)));
+      .where(isActiveMembership({ groupId, userId }));
     if (newOwner?.status !== 'active') {
-      const message = 'Only an active member of this group can become its owner.';
-      throw new ApiError(409, 'not_a_member', message);
+      throw new ApiError(409, 'not_a_member', `userId ${userId} is not an active member`);
     }
-    await setOwner(tx, groupId, newOwnerId);
+    await setOwner(db, groupId, userId);
+    publish('group.changed', { groupId });
   });
-  events.publish('group.changed', { groupId });
 }

@@ -1,64 +1,34 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
-import { and, desc, eq, sql, type SQLWrapper, type SQL } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { definePreparedQuery, type Executor } from '../../database';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { formatInstant } from '../../db/formatInstant';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { groups, memberships, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
-import {
-  aggregateArray,
-  defineBatchedQuery,
-  formatInstant,
-  selectObject,
-} from '../../lib/jsonQuery';
-import { users } from '../accounts/tables';
-import { groups, memberships } from './tables';
 
-export function isActiveMembershipIn(groupId: string | SQLWrapper): SQL | undefined {
-  return and(eq(memberships.groupId, groupId), eq(memberships.status, 'active'));
-}
-
-export function isActiveMembershipOf(userId: string | SQLWrapper): SQL | undefined {
-  return and(eq(memberships.userId, userId), eq(memberships.status, 'active'));
-}
-
-export async function isActiveMember(
-  db: Executor,
-  groupId: string,
-  userId: string,
-): Promise<boolean> {
-  const condition = and(isActiveMembershipIn(groupId), eq(memberships.userId, userId));
-  return (await db.$count(memberships, condition)) > 0;
-}
-
-interface StoredGroup extends Omit<Group, 'imageUrl' | 'inviteUrl'> {
-  imageId: string | null;
-}
-
-const groupObject = selectObject({
-  id: groups.id,
-  name: groups.name,
-  imageId: groups.imageId,
-  ownerId: groups.ownerId,
-  inviteCode: groups.inviteCode,
-  inviteExpiresAt: formatInstant(groups.inviteExpiresAt),
-  maxMembers: groups.maxMembers,
-  createdAt: formatInstant(groups.createdAt),
-  role: memberships.role,
-  joinedDate: memberships.joinedDate,
-  memberCount: sql<number>`(select count(*) from ${memberships} as peers
-    where peers.group_id = ${groups.id} and peers.status = 'active')`,
-});
-
-const findGroupRows = defineBatchedQuery<{ userId: string }, StoredGroup[]>(
-  'list_groups',
-  (db, readKey) =>
-    db
-      .select({
-        value: aggregateArray(groupObject, [memberships.joinedAt, groups.name, groups.id]),
-      })
-      .from(memberships)
-      .innerJoin(groups, eq(groups.id, memberships.groupId))
-      .where(isActiveMembershipOf(readKey('userId', 'uuid'))),
+const getGroupsQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: groups.id,
+      name: groups.name,
+      imageId: groups.imageId,
+      ownerId: groups.ownerId,
+      inviteCode: groups.inviteCode,
+      inviteExpiresAt: formatInstant(groups.inviteExpiresAt),
+      maxMembers: groups.maxMembers,
+      createdAt: formatInstant(groups.createdAt),
+      role: memberships.role,
+      joinedDate: memberships.joinedDate,
+      memberCount: db.$count(memberships, isActiveMembership({ groupId: groups.id })),
+    })
+    .from(memberships)
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .where(isActiveMembership({ userId: sql.placeholder('userId') }))
+    .orderBy(memberships.joinedAt, groups.name, groups.id)
+    .prepare('list_groups'),
 );
 
 /** The user's groups in the order of joining. Only an owner gets the invite. */
@@ -66,7 +36,7 @@ export async function listGroups(
   { db, settings }: ServerContext,
   userId: string,
 ): Promise<Group[]> {
-  const rows = (await findGroupRows(db, { userId })) ?? [];
+  const rows = await getGroupsQuery(db).execute({ userId });
   return rows.map(({ imageId, inviteCode, inviteExpiresAt, ...columns }) => {
     const isOwner = columns.role === 'owner';
     return {
@@ -99,7 +69,7 @@ const getMembersQuery = definePreparedQuery((db) =>
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(isActiveMembershipIn(sql.placeholder('groupId')))
+    .where(isActiveMembership({ groupId: sql.placeholder('groupId') }))
     .orderBy(desc(eq(memberships.role, 'owner')), memberships.joinedAt)
     .prepare('list_group_members'),
 );

@@ -1,13 +1,9 @@
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import type { FastifyInstance } from 'fastify';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
-import { createNotFoundError } from '../../lib/apiError';
-import { createGroup } from './createGroup';
-import { deleteGroup, updateGroup } from './editGroup';
-import { leaveGroup, removeMember } from './endMembership';
+import { deleteGroup, updateGroup } from './groupChanges';
 import { regenerateInvite } from './invites';
-import { joinGroup } from './joinGroup';
 import { transferOwnership } from './ownership';
 import { getGroup, listGroups, listMembers } from './queries';
 import { getTargets, updateTargets } from './targets';
@@ -16,14 +12,6 @@ export function registerGroupRoutes(app: FastifyInstance, context: ServerContext
   addRoute(app, groupRoutes.listGroups, async ({ viewer }) => ({
     groups: await listGroups(context, viewer.id),
   }));
-  addRoute(app, groupRoutes.createGroup, async ({ viewer, body }) => {
-    const groupId = await createGroup(context, viewer, body);
-    return getGroup(context, groupId, viewer.id);
-  });
-  addRoute(app, groupRoutes.joinGroup, async ({ viewer, body }) => {
-    const groupId = await joinGroup(context, viewer, body.code);
-    return getGroup(context, groupId, viewer.id);
-  });
   addRoute(app, groupRoutes.updateGroup, async ({ viewer, membership: { groupId }, body }) => {
     await updateGroup(context, { groupId, ownerId: viewer.id }, body);
     return getGroup(context, groupId, viewer.id);
@@ -53,9 +41,4 @@ export function registerGroupRoutes(app: FastifyInstance, context: ServerContext
   addRoute(app, groupRoutes.listMembers, async ({ membership: { groupId } }) => ({
     members: await listMembers(context.db, groupId),
   }));
-  addRoute(app, groupRoutes.removeMember, async ({ viewer, params: { id: groupId, userId } }) => {
-    if (userId === viewer.id) return leaveGroup(context, groupId, userId);
-    const wasMember = await removeMember(context, { groupId, ownerId: viewer.id }, userId);
-    if (!wasMember) throw createNotFoundError();
-  });
 }

@@ -4,13 +4,12 @@ import { getLaterDate, type IsoDate } from '@wayfellow/core/dates';
 import { getNextPeriodStart, getPeriodStart, scheduleTarget } from '@wayfellow/core/targetSchedule';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction, type Executor } from '../../database';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { groups, memberships, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 import { getMemberDate } from '../../lib/memberCalendar';
-import { users } from '../accounts/tables';
-import { lockOwnedGroup, type OwnerRequest } from './lockGroup';
-import { isActiveMembershipIn } from './queries';
-import { groups, memberships } from './tables';
+import { runOwnerTransaction, type OwnerRequest } from './groupRows';
 
 export async function getLatestMemberDate(
   db: Executor,
@@ -21,7 +20,7 @@ export async function getLatestMemberDate(
     .select({ calendar: users.calendar })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(isActiveMembershipIn(groupId));
+    .where(isActiveMembership({ groupId }));
   if (members.length === 0) throw createNotFoundError();
   return members.map(({ calendar }) => getMemberDate(calendar, now)).reduce(getLaterDate);
 }
@@ -52,18 +51,18 @@ export async function getTargets(
 }
 
 /** No score changes, because no affected period has begun for any member. */
-export async function updateTargets(
-  { db, clock, events }: ServerContext,
+export function updateTargets(
+  context: ServerContext,
   request: OwnerRequest,
   { daily, weekly }: TargetsInput,
 ): Promise<void> {
   const { groupId } = request;
-  await runTransaction(db, async (tx) => {
-    let { challengeRules } = await lockOwnedGroup(tx, request);
-    const latestDate = await getLatestMemberDate(tx, groupId, clock.now());
+  return runOwnerTransaction(context, request, async ({ db, now, publish }, group) => {
+    let { challengeRules } = group;
+    const latestDate = await getLatestMemberDate(db, groupId, now);
     if (daily) challengeRules = scheduleTarget(challengeRules, 'daily', daily, latestDate);
     if (weekly) challengeRules = scheduleTarget(challengeRules, 'weekly', weekly, latestDate);
-    await tx.update(groups).set({ challengeRules }).where(eq(groups.id, groupId));
+    await db.update(groups).set({ challengeRules }).where(eq(groups.id, groupId));
+    publish('group.changed', { groupId });
   });
-  events.publish('group.changed', { groupId });
 }

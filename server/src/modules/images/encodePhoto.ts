@@ -16,7 +16,7 @@ interface EncodedPhoto {
 }
 
 function throwUnreadablePhotoError(): never {
-  const message = "That file couldn't be read as a photo. Choose a JPEG, PNG or WebP image.";
+  const message = 'The body is not a decodable JPEG, PNG or WebP image';
   throw new ApiError(422, 'image_unreadable', message);
 }
 
@@ -25,13 +25,14 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   if (!PHOTO_SIGNATURE_PATTERN.test(upload.toString('hex', 0, SIGNATURE_BYTES))) {
     throwUnreadablePhotoError();
   }
-  // Reads only the header, so an oversized image is refused before any pixel is decoded.
+  // Reads only the header, so an oversized image is rejected before any pixel is decoded.
   const { width, height } = await sharp(upload, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadablePhotoError);
   if (width * height > MAX_IMAGE_PIXELS) {
-    const message = `That photo is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`;
-    throw new ApiError(413, 'too_large', message);
+    const maxMegapixels = MAX_IMAGE_PIXELS / 1e6;
+    const message = `The image is ${width} by ${height} pixels; the limit is ${maxMegapixels} megapixels`;
+    throw new ApiError(413, 'too_large', message, { reason: 'image_pixel_limit', maxMegapixels });
   }
   const { data, info } = await sharp(upload, { autoOrient: true })
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })

@@ -1,11 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { definePreparedQuery } from '../../database';
+import { isBlocking } from '../../db/conditions';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { groups, images, messages } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
-import { messages } from '../feed/tables';
-import { groups } from '../groups/tables';
-import { blocks } from '../safety/tables';
-import { images } from './tables';
 
 interface ImageUsage {
   uploaderId: string;
@@ -16,22 +14,6 @@ interface ImageUsage {
   message: { hidden: boolean; erased: boolean } | null;
 }
 
-const getGroupIdQuery = definePreparedQuery((db) =>
-  db
-    .select({ groupId: images.groupId })
-    .from(images)
-    .where(eq(images.id, sql.placeholder('imageId')))
-    .prepare('find_image_group'),
-);
-
-export async function findImageGroupId(
-  { db }: ServerContext,
-  imageId: string,
-): Promise<string | undefined> {
-  const [image] = await getGroupIdQuery(db).execute({ imageId });
-  return image?.groupId;
-}
-
 const getImageQuery = definePreparedQuery((db) =>
   db
     .select({
@@ -40,19 +22,12 @@ const getImageQuery = definePreparedQuery((db) =>
       groupOwnerId: groups.ownerId,
       isUnattached: sql<boolean>`${images.expiresAt} is not null`,
       isGroupImage: sql<boolean>`${groups.imageId} is not distinct from ${images.id}`,
-      isUploaderBlocked: sql<boolean>`${blocks.blockerId} is not null`,
+      isUploaderBlocked: isBlocking(sql.placeholder('viewerId'), images.uploaderId),
       message: { hidden: messages.hidden, erased: messages.erased },
     })
     .from(images)
     .innerJoin(groups, eq(groups.id, images.groupId))
     .leftJoin(messages, eq(messages.imageId, images.id))
-    .leftJoin(
-      blocks,
-      and(
-        eq(blocks.blockerId, sql.placeholder('viewerId')),
-        eq(blocks.blockedId, images.uploaderId),
-      ),
-    )
     .where(eq(images.id, sql.placeholder('imageId')))
     .prepare('read_image'),
 );

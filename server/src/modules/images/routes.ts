@@ -2,10 +2,10 @@ import { idParamsSchema } from '@wayfellow/core/contracts/common';
 import { imageRoutes } from '@wayfellow/core/contracts/images';
 import { MAX_IMAGE_BYTES } from '@wayfellow/core/limits';
 import type { FastifyInstance } from 'fastify';
-import type { Viewer } from '../../access';
+import type { Viewer } from '../../access/access';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
-import { findImageGroupId, readImage } from './readImage';
+import { readImage } from './readImage';
 import { uploadImage } from './uploadImage';
 
 /** Within this module's scope a body is raw bytes, whatever its Content-Type claims. */
@@ -29,7 +29,7 @@ export function registerImageRoutes(app: FastifyInstance, context: ServerContext
   app.get<{ Params: { id: string } }>(
     '/images/:id',
     {
-      config: { access: 'groupMember', findGroupId: findImageGroupId },
+      config: { access: 'groupMember' },
       schema: {
         summary: "Download a group's or a message's image as a JPEG",
         security: [{ bearer: [] }],

@@ -1,14 +1,13 @@
 import { getImageUrl, type UploadedImage } from '@wayfellow/core/contracts/images';
 import { DAY_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import type { ServerContext } from '../../context';
-import { runTransaction, type Executor } from '../../database';
-import { ApiError, createUnauthorizedError } from '../../lib/apiError';
-import { lockMember } from '../accounts/lockMember';
-import { lockGroup } from '../groups/lockGroup';
-import { consumeRateLimit } from '../rateLimits/service';
+import type { Executor } from '../../db/connection';
+import { images } from '../../db/schema';
+import { getMemberLocks, runTransaction } from '../../db/transaction';
+import { ApiError } from '../../lib/apiError';
+import { consumeRateLimit } from '../rateLimits';
 import { matchesUpload, type ImageUpload } from './attachments';
 import { encodePhoto } from './encodePhoto';
-import { images } from './tables';
 
 const UNATTACHED_LIFETIME_MS = DAY_MS;
 
@@ -26,9 +25,9 @@ export async function uploadImage(
   upload: ImageUpload,
   bytes: Buffer,
 ): Promise<UploadedImage> {
-  const { db, clock, settings } = context;
+  const { settings } = context;
   const { imageId, groupId, uploaderId } = upload;
-  const existingImage = await findUpload(db, upload);
+  const existingImage = await findUpload(context.db, upload);
   if (existingImage) return existingImage;
 
   await consumeRateLimit(context, {
@@ -38,12 +37,10 @@ export async function uploadImage(
     windowMs: MINUTE_MS,
   });
   const photo = await encodePhoto(bytes);
-  const now = clock.now();
-  const image = await runTransaction(db, async (tx) => {
-    // The account or the group can be deleted while the photo is received and encoded.
-    if (!(await lockMember(tx, uploaderId))) throw createUnauthorizedError();
-    await lockGroup(tx, groupId);
-    await tx
+  // The account or the group can be deleted while the photo is received and encoded.
+  const locks = getMemberLocks(uploaderId, groupId);
+  const image = await runTransaction(context, locks, async ({ db, now }) => {
+    await db
       .insert(images)
       .values({
         id: imageId,
@@ -54,8 +51,11 @@ export async function uploadImage(
         expiresAt: new Date(now + UNATTACHED_LIFETIME_MS),
       })
       .onConflictDoNothing();
-    return findUpload(tx, upload);
+    return findUpload(db, upload);
   });
-  if (!image) throw new ApiError(409, 'conflict', "That photo couldn't be saved. Add it again.");
+  if (!image)
+    throw new ApiError(409, 'conflict', `imageId ${imageId} is already in use`, {
+      reason: 'image_id_taken',
+    });
   return image;
 }

@@ -1,57 +1,59 @@
-import { calculateBadges, type Badge, type BadgeDay } from '@wayfellow/core/motivation/badges';
+import { calculateBadges, type Badge } from '@wayfellow/core/motivation/badges';
 import { and, count, countDistinct, eq, gt, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
-import { users } from '../accounts/tables';
-import { activityEvidence } from '../evidence/tables';
-import { dayScores } from '../scores/tables';
-import { seasonResults, seasons } from '../seasons/tables';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { activityEvidence, dayScores, seasonResults, seasons } from '../../db/schema';
 
-const getBadgeFactsQuery = definePreparedQuery((db) => {
-  // One walk has a row in each of the member's groups, so rows are merged per date.
-  const days = db
+const userIdPlaceholder = sql.placeholder('userId');
+
+// One walk has a row in each of the member's groups, so rows are merged per date.
+const getDaysQuery = definePreparedQuery((db) =>
+  db
     .select({
       date: dayScores.date,
-      steps: sql`max(${dayScores.steps})`.as('steps'),
-      distanceM: sql`max(${dayScores.distanceM})`.as('distanceM'),
-      completedDaily: sql`bool_or(${dayScores.dailyCompletedAt} is not null)`.as('completedDaily'),
+      steps: sql<number>`max(${dayScores.steps})`,
+      distanceM: sql<number>`max(${dayScores.distanceM})`,
+      completedDaily: sql<boolean>`bool_or(${dayScores.dailyCompletedAt} is not null)`,
     })
     .from(dayScores)
-    .where(eq(dayScores.userId, users.id))
-    .groupBy(dayScores.date);
-  const liveDayCount = db
-    .select({ count: countDistinct(activityEvidence.date) })
-    .from(activityEvidence)
-    .where(
-      and(
-        eq(activityEvidence.userId, users.id),
-        eq(activityEvidence.source, 'live_session'),
-        eq(activityEvidence.verdict, 'verified'),
-      ),
-    );
+    .where(eq(dayScores.userId, userIdPlaceholder))
+    .groupBy(dayScores.date)
+    .orderBy(dayScores.date)
+    .prepare('list_badge_days'),
+);
+
+const getCountsQuery = definePreparedQuery((db) => {
   const championshipCount = db
     .select({ count: count() })
     .from(seasonResults)
     .innerJoin(seasons, eq(seasons.id, seasonResults.seasonId))
     .where(
       and(
-        eq(seasonResults.userId, users.id),
+        eq(seasonResults.userId, userIdPlaceholder),
         eq(seasons.type, 'championship'),
         gt(seasonResults.points, 0),
       ),
     );
   return db
     .select({
-      days: sql<BadgeDay[]>`(select coalesce(json_agg(totals order by totals.date), '[]')
-        from ${days} totals)`,
-      liveDayCount: sql<number>`${liveDayCount}::int`,
+      liveDayCount: countDistinct(activityEvidence.date),
       championshipCount: sql<number>`${championshipCount}::int`,
     })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('get_badge_facts');
+    .from(activityEvidence)
+    .where(
+      and(
+        eq(activityEvidence.userId, userIdPlaceholder),
+        eq(activityEvidence.source, 'live_session'),
+        eq(activityEvidence.verdict, 'verified'),
+      ),
+    )
+    .prepare('get_badge_counts');
 });
 
 export async function listBadges(db: Executor, userId: string): Promise<Badge[]> {
-  const [facts] = await getBadgeFactsQuery(db).execute({ userId });
-  return facts ? calculateBadges(facts) : [];
+  const [days, [counts]] = await Promise.all([
+    getDaysQuery(db).execute({ userId }),
+    getCountsQuery(db).execute({ userId }),
+  ]);
+  return counts ? calculateBadges({ days, ...counts }) : [];
 }

@@ -1,26 +1,23 @@
 import type { Cheers } from '@wayfellow/core/contracts/cheers';
-import { and, count, desc, eq, lte, not, notExists, sql } from 'drizzle-orm';
-import type { Viewer } from '../../access';
-import { definePreparedQuery, type Executor } from '../../database';
-import { users } from '../accounts/tables';
-import { groups, memberships } from '../groups/tables';
-import { blocks } from '../safety/tables';
-import { cheers } from './tables';
+import { DAY_MS } from '@wayfellow/core/dates';
+import { CHEER_RETENTION_DAYS } from '@wayfellow/core/motivation/cheers';
+import { and, count, desc, eq, lt, lte, not, sql } from 'drizzle-orm';
+import type { Viewer } from '../../access/access';
+import type { ServerContext } from '../../context';
+import { isActiveMembership, isBlocking } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { cheers, groups, memberships, users } from '../../db/schema';
 
 const getReceivedQuery = definePreparedQuery((db) => {
   const lastSentAt = sql`max(${cheers.sentAt})`.mapWith(cheers.sentAt);
   const activeMemberCount = db.$count(
     memberships,
     and(
-      eq(memberships.groupId, cheers.groupId),
+      isActiveMembership({ groupId: cheers.groupId }),
       sql`${memberships.userId} in (${cheers.senderId}, ${cheers.recipientId})`,
-      eq(memberships.status, 'active'),
     ),
   );
-  const senderBlock = db
-    .select()
-    .from(blocks)
-    .where(and(eq(blocks.blockerId, cheers.recipientId), eq(blocks.blockedId, cheers.senderId)));
   return db
     .select({
       groupId: groups.id,
@@ -38,7 +35,7 @@ const getReceivedQuery = definePreparedQuery((db) => {
         eq(cheers.recipientId, sql.placeholder('userId')),
         not(cheers.dismissed),
         not(cheers.hidden),
-        notExists(senderBlock),
+        not(isBlocking(cheers.recipientId, cheers.senderId)),
         // Both the sender and the recipient are still in the group.
         eq(activeMemberCount, 2),
       ),
@@ -80,4 +77,9 @@ export async function dismissCheers(db: Executor, userId: string, upTo: string):
         lte(cheers.sentAt, new Date(upTo)),
       ),
     );
+}
+
+export async function deleteExpiredCheers({ db, clock }: ServerContext): Promise<void> {
+  const oldestSentAt = new Date(clock.now() - CHEER_RETENTION_DAYS * DAY_MS);
+  await db.delete(cheers).where(lt(cheers.sentAt, oldestSentAt));
 }

@@ -1,11 +1,10 @@
 import { addDays, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
 import { and, between, eq, gte, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
-import { users } from '../accounts/tables';
-import { isActiveMembershipIn } from '../groups/queries';
-import { memberships } from '../groups/tables';
-import { dayScores } from '../scores/tables';
+import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { dayScores, memberships, users } from '../../db/schema';
 
 const getMemberWeeksQuery = definePreparedQuery((db) => {
   const { points, steps } = dayScores;
@@ -27,9 +26,7 @@ const getMemberWeeksQuery = definePreparedQuery((db) => {
     .from(dayScores)
     .where(
       and(
-        eq(dayScores.groupId, memberships.groupId),
-        eq(dayScores.userId, memberships.userId),
-        gte(dayScores.date, memberships.joinedDate),
+        isCountedScore,
         between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
       ),
     )
@@ -46,7 +43,7 @@ const getMemberWeeksQuery = definePreparedQuery((db) => {
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .crossJoinLateral(totals)
-    .where(isActiveMembershipIn(sql.placeholder('groupId')))
+    .where(isActiveMembership({ groupId: sql.placeholder('groupId') }))
     .orderBy(users.displayName, users.id)
     .prepare('list_member_week_totals');
 });

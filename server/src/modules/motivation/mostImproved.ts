@@ -5,8 +5,8 @@ import {
   calculateWeekAverage,
   rankImprovements,
 } from '@wayfellow/core/motivation/improvement';
-import type { Viewer } from '../../access';
-import type { Executor } from '../../database';
+import type { Viewer } from '../../access/access';
+import type { Executor } from '../../db/connection';
 import { createNotFoundError } from '../../lib/apiError';
 import { listMemberWeeks } from './memberWeeks';
 

@@ -9,15 +9,14 @@ import {
   isRecapProvisional,
   listTrailMovements,
 } from '@wayfellow/core/motivation/recap';
-import { and, between, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
-import type { Viewer, ViewerMembership } from '../../access';
+import { and, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
+import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { definePreparedQuery } from '../../database';
-import { groups } from '../groups/tables';
-import { dayScores } from '../scores/tables';
+import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { dayScores, groups, memberships, trails } from '../../db/schema';
 import { listMemberWeeks } from './memberWeeks';
-import { firstScoredDateSql, trailActivityColumns } from './scoreSql';
-import { trails } from './tables';
+import { addTrailDays, firstScoredDateSql, isInGroupDateRange } from './trailActivity';
 
 /** `steps` includes former members', so that a past total does not fall when someone leaves. */
 interface GroupDay {
@@ -26,49 +25,40 @@ interface GroupDay {
   viewerSteps: number;
 }
 
-const getGroupDaysQuery = definePreparedQuery((db) => {
-  const isViewerRow = and(
-    eq(dayScores.userId, sql.placeholder('viewerId')),
-    gte(dayScores.date, sql.placeholder('joinedDate')),
-  );
-  const days = db
+const getGroupDaysQuery = definePreparedQuery((db) =>
+  db
     .select({
       date: dayScores.date,
-      steps: sql`sum(${dayScores.steps})`.as('steps'),
-      viewerSteps: sql`coalesce(sum(${dayScores.steps}) filter (where ${isViewerRow}), 0)`.as(
-        'viewerSteps',
-      ),
+      steps: sql<number>`sum(${dayScores.steps})::int`,
+      viewerSteps: sql<number>`coalesce(sum(${dayScores.steps}) filter (where ${isCountedScore}), 0)::int`,
     })
     .from(dayScores)
-    .where(
-      and(
-        eq(dayScores.groupId, groups.id),
-        between(dayScores.date, sql.placeholder('previousWeekStart'), sql.placeholder('lastDate')),
-      ),
+    .innerJoin(
+      memberships,
+      isActiveMembership({
+        groupId: sql.placeholder('groupId'),
+        userId: sql.placeholder('viewerId'),
+      }),
     )
-    .groupBy(dayScores.date);
-  return db
-    .select({
-      firstScoredDate: firstScoredDateSql,
-      days: sql<GroupDay[]>`(select coalesce(json_agg(totals), '[]') from ${days} totals)`,
-    })
-    .from(groups)
-    .where(eq(groups.id, sql.placeholder('groupId')))
-    .prepare('get_recap_days');
-});
+    .where(isInGroupDateRange)
+    .groupBy(dayScores.date)
+    .prepare('list_recap_days'),
+);
 
+/** One row for each trail of the week, or one row with a null `trail`. */
 const getWeekTrailsQuery = definePreparedQuery((db) =>
   db
-    .select(trailActivityColumns)
-    .from(trails)
-    .where(
+    .select({ trail: trails, firstScoredDate: firstScoredDateSql })
+    .from(groups)
+    .leftJoin(
+      trails,
       and(
-        eq(trails.groupId, sql.placeholder('groupId')),
+        eq(trails.groupId, groups.id),
         lte(trails.startDate, sql.placeholder('lastDate')),
         or(isNull(trails.endDate), gte(trails.endDate, sql.placeholder('weekStart'))),
       ),
     )
-    .orderBy(trails.startDate)
+    .where(eq(groups.id, sql.placeholder('groupId')))
     .prepare('list_week_trails'),
 );
 
@@ -101,24 +91,31 @@ export async function getRecap(
   if (weekStart > latestWeekStart) return null;
 
   const week = { groupId, weekStart, lastDate: getWeekEnd(weekStart) };
-  const previousWeekStart = addDays(weekStart, -7);
-  const [[group], members, weekTrails] = await Promise.all([
-    getGroupDaysQuery(db).execute({ ...week, previousWeekStart, viewerId: viewer.id, joinedDate }),
+  const [groupDays, members, trailRows] = await Promise.all([
+    getGroupDaysQuery(db).execute({
+      ...week,
+      firstDate: addDays(weekStart, -7),
+      viewerId: viewer.id,
+    }),
     listMemberWeeks(db, week),
     getWeekTrailsQuery(db).execute(week),
   ]);
-  if (!group?.firstScoredDate || group.firstScoredDate > week.lastDate) return null;
+  const firstScoredDate = trailRows[0]?.firstScoredDate;
+  if (!firstScoredDate || firstScoredDate > week.lastDate) return null;
+  const weekTrails = await Promise.all(
+    trailRows.flatMap(({ trail }) => (trail ? [addTrailDays(db, trail)] : [])),
+  );
 
   const viewerWeek = members.find((member) => member.userId === viewer.id);
   const wasMember = viewerWeek !== undefined && joinedDate <= week.lastDate;
   return {
     weekStart,
-    hasEarlierWeek: group.firstScoredDate < weekStart,
+    hasEarlierWeek: firstScoredDate < weekStart,
     isProvisional: isRecapProvisional(weekStart, clock.now()),
-    steps: sumBy(group.days, (day) => (day.date >= weekStart ? day.steps : 0)),
-    previousSteps: sumBy(group.days, (day) => (day.date < weekStart ? day.steps : 0)),
+    steps: sumBy(groupDays, (day) => (day.date >= weekStart ? day.steps : 0)),
+    previousSteps: sumBy(groupDays, (day) => (day.date < weekStart ? day.steps : 0)),
     awards: findWeekAwards(members),
     trails: listTrailMovements(weekTrails, weekStart),
-    viewer: wasMember ? summarizeViewerWeek(viewerWeek, group.days, weekStart) : null,
+    viewer: wasMember ? summarizeViewerWeek(viewerWeek, groupDays, weekStart) : null,
   };
 }

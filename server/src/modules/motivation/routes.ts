@@ -1,8 +1,8 @@
 import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import type { FastifyInstance } from 'fastify';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
 import { listBadges } from './badges';
 import { dismissCheers, getCheers } from './cheerInbox';
 import { getMostImproved } from './mostImproved';
@@ -12,7 +12,11 @@ import { startTrail } from './trailChanges';
 import { getTrailState } from './trailState';
 
 export function registerMotivationRoutes(app: FastifyInstance, context: ServerContext): void {
-  const { db } = context;
+  const { db, events, sockets } = context;
+
+  events.subscribe('cheer.received', ({ groupId, userId }) =>
+    sockets.sendToUser(userId, { type: 'cheer.received', data: { groupId } }),
+  );
   addRoute(app, motivationRoutes.getTrail, ({ viewer, membership }) =>
     getTrailState(db, membership.groupId, viewer.today),
   );

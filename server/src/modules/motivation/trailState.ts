@@ -1,5 +1,5 @@
 import { sumBy } from '@wayfellow/core/collections';
-import type { Trail, TrailState } from '@wayfellow/core/contracts/motivation';
+import type { TrailState } from '@wayfellow/core/contracts/motivation';
 import { addDays, type IsoDate } from '@wayfellow/core/dates';
 import { getTrailLengthM } from '@wayfellow/core/motivation/trailCatalog';
 import {
@@ -8,47 +8,24 @@ import {
   estimateArrivalDate,
   PACE_DAY_COUNT,
 } from '@wayfellow/core/motivation/trailProgress';
-import { and, between, eq, isNull, lte, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { dayScores, groups, memberships, trails, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
-import { users } from '../accounts/tables';
-import { groups, memberships } from '../groups/tables';
-import { dayScores } from '../scores/tables';
-import { firstScoredDateSql, isOnTrailSql, trailActivityColumns, trailStepsSql } from './scoreSql';
-import { trails } from './tables';
+import {
+  addTrailDays,
+  firstScoredDateSql,
+  isInGroupDateRange,
+  trailStepsSql,
+} from './trailActivity';
 
 const getTrailQuery = definePreparedQuery((db) => {
-  const recentSteps = db
-    .select({ steps: trailStepsSql })
-    .from(dayScores)
-    .where(
-      and(
-        eq(dayScores.groupId, groups.id),
-        between(dayScores.date, sql.placeholder('firstPaceDate'), sql.placeholder('lastPaceDate')),
-      ),
-    );
-  const memberSteps = db
-    .select({ userId: dayScores.userId, steps: trailStepsSql.as('steps') })
-    .from(dayScores)
-    .where(and(isOnTrailSql, lte(dayScores.date, sql.placeholder('lastShareDate'))))
-    .groupBy(dayScores.userId)
-    .as('member_steps');
-  const shares = db
-    .select({
-      shares: sql`coalesce(json_agg(json_build_object(
-        'userId', ${users.id}, 'displayName', ${users.displayName},
-        'steps', coalesce(${memberSteps.steps}, 0))
-        order by ${memberSteps.steps} desc nulls last, ${users.displayName}, ${users.id}), '[]')`,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(memberSteps, eq(memberSteps.userId, users.id))
-    .where(and(eq(memberships.groupId, trails.groupId), eq(memberships.status, 'active')));
+  const recentSteps = db.select({ steps: trailStepsSql }).from(dayScores).where(isInGroupDateRange);
   return db
     .select({
-      choice: trails,
-      days: trailActivityColumns.days,
-      shares: sql<Trail['shares']>`${shares}`,
+      trail: trails,
       recentSteps: sql<number>`${recentSteps}`,
       firstScoredDate: firstScoredDateSql,
     })
@@ -58,29 +35,43 @@ const getTrailQuery = definePreparedQuery((db) => {
     .prepare('get_trail');
 });
 
+const getSharesQuery = definePreparedQuery((db) => {
+  const memberSteps = db
+    .select({ steps: trailStepsSql })
+    .from(dayScores)
+    .where(and(isInGroupDateRange, eq(dayScores.userId, users.id)));
+  const steps = sql<number>`${memberSteps}`.as('steps');
+  return db
+    .select({ userId: users.id, displayName: users.displayName, steps })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(isActiveMembership({ groupId: sql.placeholder('groupId') }))
+    .orderBy(desc(steps), users.displayName, users.id)
+    .prepare('list_trail_shares');
+});
+
 /** The group's current trail. Shares of a finished trail stop at the date that finished it. */
 export async function getTrailState(
   db: Executor,
   groupId: string,
   today: IsoDate,
 ): Promise<TrailState> {
-  const parameters = {
+  const [row] = await getTrailQuery(db).execute({
     groupId,
-    firstPaceDate: addDays(today, -PACE_DAY_COUNT),
-    lastPaceDate: addDays(today, -1),
-  };
-  const [row] = await getTrailQuery(db).execute({ ...parameters, lastShareDate: 'infinity' });
+    firstDate: addDays(today, -PACE_DAY_COUNT),
+    lastDate: addDays(today, -1),
+  });
   if (!row) throw createNotFoundError();
-  const { choice, days } = row;
   const dailyPaceM = calculateDailyPaceM(row.recentSteps, row.firstScoredDate, today);
-  if (!choice) return { trail: null, dailyPaceM };
+  if (!row.trail) return { trail: null, dailyPaceM };
 
-  const { trailKey, startDate } = choice;
-  const { totalSteps, ...position } = calculateTrailPosition({ ...choice, days });
-  const [finishedRow] = position.finishedDate
-    ? await getTrailQuery(db).execute({ ...parameters, lastShareDate: position.finishedDate })
-    : [];
-  const { shares } = finishedRow ?? row;
+  const { trailKey, startDate } = row.trail;
+  const { totalSteps, ...position } = calculateTrailPosition(await addTrailDays(db, row.trail));
+  const shares = await getSharesQuery(db).execute({
+    groupId,
+    firstDate: startDate,
+    lastDate: position.finishedDate ?? 'infinity',
+  });
   const remainingM = getTrailLengthM(trailKey) - position.walkedM;
   const trail = {
     trailKey,
@@ -88,7 +79,8 @@ export async function getTrailState(
     ...position,
     arrivalDate: estimateArrivalDate(remainingM, dailyPaceM, today),
     shares,
-    formerMemberSteps: totalSteps - sumBy(shares, (share) => share.steps),
+    // A sync that commits between the two queries is in `shares` only.
+    formerMemberSteps: Math.max(0, totalSteps - sumBy(shares, (share) => share.steps)),
   };
   return { trail, dailyPaceM };
 }

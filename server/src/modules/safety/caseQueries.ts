@@ -1,13 +1,19 @@
 import type { ReportCase } from '@wayfellow/core/contracts/safety';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { ServerContext } from '../../context';
-import { definePreparedQuery, type Executor } from '../../database';
+import { and, eq, getTableColumns, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import {
+  groups,
+  images,
+  memberships,
+  messages,
+  reportCases,
+  reports,
+  users,
+  type CaseRow,
+} from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
-import { users } from '../accounts/tables';
-import { messages } from '../feed/tables';
-import { groups, memberships } from '../groups/tables';
-import { images } from '../images/tables';
-import { reportCases, reports, type CaseRow } from './tables';
 
 export interface CaseDetails extends CaseRow {
   groupName: string | null;
@@ -38,7 +44,7 @@ export function defineCaseReader(name: string, condition: SQL | undefined, order
         messageBody: sql<string | null>`coalesce(${reportCases.messageBody}, ${messages.body})`,
         groupName: groups.name,
         targetName: users.displayName,
-        isTargetMember: sql<boolean>`${memberships.status} is not distinct from 'active'`,
+        isTargetMember: sql<boolean>`${memberships.userId} is not null`,
         hasImage: sql<boolean>`${messages.imageId} is not null`,
         isMessageErased: sql<boolean>`coalesce(${messages.erased}, true)`,
         reports: caseReportsSql,
@@ -46,10 +52,7 @@ export function defineCaseReader(name: string, condition: SQL | undefined, order
       .from(reportCases)
       .leftJoin(groups, eq(groups.id, reportCases.groupId))
       .leftJoin(users, eq(users.id, reportCases.targetUserId))
-      .leftJoin(
-        memberships,
-        and(eq(memberships.groupId, groups.id), eq(memberships.userId, users.id)),
-      )
+      .leftJoin(memberships, isActiveMembership({ groupId: groups.id, userId: users.id }))
       .leftJoin(messages, eq(messages.id, reportCases.messageId))
       .where(condition)
       .orderBy(order)
@@ -58,17 +61,6 @@ export function defineCaseReader(name: string, condition: SQL | undefined, order
       .prepare(name),
   );
   return (db, placeholders) => getQuery(db).execute(placeholders);
-}
-
-export async function findCaseGroupId(
-  { db }: ServerContext,
-  caseId: string,
-): Promise<string | undefined> {
-  const [reportCase] = await db
-    .select({ groupId: reportCases.groupId })
-    .from(reportCases)
-    .where(eq(reportCases.id, caseId));
-  return reportCase?.groupId;
 }
 
 /** Returns the reported message's JPEG, provided that the case meets `isReviewable`. */
@@ -86,3 +78,12 @@ export async function readCaseImage(
   if (!image) throw createNotFoundError();
   return image.content;
 }
+
+export const isAwaitingModerator = and(
+  eq(reportCases.status, 'open'),
+  isNotNull(reportCases.escalationCause),
+);
+
+export const isHiddenByModerator = eq(reportCases.hiddenBy, 'moderator');
+
+export const isReviewableByModerator = or(isAwaitingModerator, isHiddenByModerator);

@@ -1,15 +1,15 @@
 import { HOUR_MS } from '@wayfellow/core/dates';
-import { eq } from 'drizzle-orm';
-import type { Moderator } from '../../access';
+import { eq, lte } from 'drizzle-orm';
+import type { Moderator } from '../../access/access';
 import type { ServerContext } from '../../context';
+import { consoleSessions } from '../../db/schema';
 import { createUnauthorizedError } from '../../lib/apiError';
 import { generateToken, hashToken } from '../../lib/secrets';
-import { consumeSignInCode, issueSignInCode } from '../accounts/signInCodes';
-import { consoleSessions } from './tables';
+import { consumeSignInCode, issueSignInCode } from '../accounts';
 
 const CONSOLE_SESSION_LIFETIME_MS = 8 * HOUR_MS;
 
-/** Every address takes the same steps, and the mail is not awaited, so no reply reveals who is staff. */
+/** Every address takes the same steps, and the mail is not awaited, so no response reveals who is staff. */
 export async function requestConsoleCode(
   context: ServerContext,
   email: string,
@@ -44,4 +44,8 @@ export async function endConsoleSession(
   { tokenHash }: Moderator,
 ): Promise<void> {
   await db.delete(consoleSessions).where(eq(consoleSessions.tokenHash, tokenHash));
+}
+
+export async function deleteExpiredConsoleSessions({ db, clock }: ServerContext): Promise<void> {
+  await db.delete(consoleSessions).where(lte(consoleSessions.expiresAt, new Date(clock.now())));
 }

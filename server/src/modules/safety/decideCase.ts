@@ -1,3 +1,4 @@
+import type { OwnerAction } from '@wayfellow/core/contracts/safety';
 import {
   getStateAfterDecision,
   type Decision,
@@ -5,74 +6,74 @@ import {
   type Reviewer,
 } from '@wayfellow/core/moderation';
 import { and, eq, type SQL } from 'drizzle-orm';
-import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import type { Executor } from '../../db/connection';
+import { reportCases, reports, type CaseRow } from '../../db/schema';
+import type { Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
-import type { Transaction } from '../../lib/transaction';
-import { lockMember } from '../accounts/lockMember';
-import { setMessageHidden } from '../feed/moderation';
-import { messages } from '../feed/tables';
-import { reportCases, reports, type CaseRow } from './tables';
+import { setMessageHidden } from '../feed';
 
-/** Locks the reported member and then the case, which is the order that erasure uses. */
-export async function lockCase(
-  tx: Executor,
+export async function getReviewableCase(
+  db: Executor,
   caseId: string,
   isReviewable: SQL | undefined,
 ): Promise<CaseRow> {
-  const isRequestedCase = and(eq(reportCases.id, caseId), isReviewable);
-  const [unlockedCase] = await tx.select().from(reportCases).where(isRequestedCase);
-  if (unlockedCase?.targetUserId) await lockMember(tx, unlockedCase.targetUserId);
-  const [lockedCase] = await tx.select().from(reportCases).where(isRequestedCase).for('update');
-  if (!lockedCase)
-    throw new ApiError(404, 'not_found', 'That report is no longer waiting for review.');
-  return lockedCase;
+  const [reportCase] = await db
+    .select()
+    .from(reportCases)
+    .where(and(eq(reportCases.id, caseId), isReviewable));
+  if (!reportCase) {
+    throw new ApiError(404, 'not_found', 'The case is not awaiting review', {
+      reason: 'case_closed',
+    });
+  }
+  return reportCase;
 }
 
 export async function setHiddenBy(
-  context: ServerContext,
-  { tx, afterCommit }: Transaction,
-  { id, messageId, hiddenBy: currentHiddenBy }: CaseRow,
+  tx: Transaction,
+  { id, groupId, messageId, hiddenBy: currentHiddenBy }: CaseRow,
   hiddenBy: HiddenBy,
 ): Promise<void> {
   if (!messageId || hiddenBy === currentHiddenBy) return;
-  // A deleted group takes its messages with it.
-  if ((await tx.$count(messages, eq(messages.id, messageId))) === 0) return;
-  await tx.update(reportCases).set({ hiddenBy }).where(eq(reportCases.id, id));
-  afterCommit(await setMessageHidden(context, tx, messageId, hiddenBy !== null));
+  if (await setMessageHidden(tx, { groupId, messageId }, hiddenBy !== null)) {
+    await tx.db.update(reportCases).set({ hiddenBy }).where(eq(reportCases.id, id));
+  }
 }
 
-/** The caller has locked `reportCase` with `lockCase`. */
+/** The caller holds the lock on the case's group. */
 export async function decideCase(
-  context: ServerContext,
-  transaction: Transaction,
+  tx: Transaction,
   reportCase: CaseRow,
   { reviewer, decision }: { reviewer: Reviewer; decision: Decision },
 ): Promise<void> {
-  const { tx } = transaction;
+  const { id, messageId, escalationCause } = reportCase;
   const { status, hiddenBy } = getStateAfterDecision(
-    {
-      ...reportCase,
-      hasMessage: reportCase.messageId !== null,
-      isEscalated: reportCase.escalationCause !== null,
-    },
+    { ...reportCase, hasMessage: messageId !== null, isEscalated: escalationCause !== null },
     reviewer,
     decision,
   );
   if (status !== 'open') {
-    await tx
+    await tx.db
       .update(reportCases)
       .set({ status, messageBody: null })
-      .where(eq(reportCases.id, reportCase.id));
-    await tx.update(reports).set({ note: null }).where(eq(reports.caseId, reportCase.id));
+      .where(eq(reportCases.id, id));
+    await tx.db.update(reports).set({ note: null }).where(eq(reports.caseId, id));
   }
-  await setHiddenBy(context, transaction, reportCase, hiddenBy);
+  await setHiddenBy(tx, reportCase, hiddenBy);
+}
+
+export async function recordOwnerAction(
+  db: Executor,
+  caseId: string,
+  ownerAction: OwnerAction,
+): Promise<void> {
+  await db.update(reportCases).set({ ownerAction }).where(eq(reportCases.id, caseId));
 }
 
 /** Refreshes the owner's inbox. A case about the owner is never announced to them. */
 export function publishCaseChange(
-  { events }: ServerContext,
+  { publish }: Transaction,
   { groupId, escalationCause }: CaseRow,
 ): void {
-  if (escalationCause !== 'about_owner') events.publish('reports.changed', { groupId });
+  if (escalationCause !== 'about_owner') publish('reports.changed', { groupId });
 }

@@ -1,19 +1,17 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm';
-import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
-import { users } from '../accounts/tables';
-import { moderationLog } from './tables';
+import type { Executor } from '../../db/connection';
+import { moderationLog, users } from '../../db/schema';
+import type { Transaction } from '../../db/transaction';
 
 export const LOG_PAGE_SIZE = 100;
 
 type LogRow = typeof moderationLog.$inferSelect;
 
 export async function logModeratorAction(
-  { clock }: ServerContext,
-  tx: Executor,
+  { db, now }: Transaction,
   entry: Pick<LogRow, 'moderatorEmail' | 'action' | 'targetUserId'>,
 ): Promise<void> {
-  await tx.insert(moderationLog).values({ ...entry, createdAt: new Date(clock.now()) });
+  await db.insert(moderationLog).values({ ...entry, createdAt: new Date(now) });
 }
 
 export function listLogEntries(

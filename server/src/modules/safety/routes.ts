@@ -1,13 +1,13 @@
 import { idParamsSchema } from '@wayfellow/core/contracts/common';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import type { FastifyInstance } from 'fastify';
-import type { Viewer, ViewerMembership } from '../../access';
+import type { Viewer, ViewerMembership } from '../../access/access';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
 import { blockUser, listBlocks, unblockUser } from './blocks';
-import { findCaseGroupId, readCaseImage } from './caseQueries';
+import { readCaseImage } from './caseQueries';
 import { createReport } from './createReport';
-import { getReviewInbox, isReviewableByOwner, notifyOwner, reviewCaseAsOwner } from './ownerReview';
+import { getReviewInbox, isReviewableByOwner, notifyOwner } from './ownerInbox';
 
 export function registerSafetyRoutes(app: FastifyInstance, context: ServerContext): void {
   context.events.subscribe('reports.changed', ({ groupId }) => notifyOwner(context, groupId));
@@ -27,23 +27,12 @@ export function registerSafetyRoutes(app: FastifyInstance, context: ServerContex
   addRoute(app, safetyRoutes.getReviewInbox, ({ viewer, membership }) =>
     getReviewInbox(context, { groupId: membership.groupId, ownerId: viewer.id }),
   );
-  addRoute(
-    app,
-    safetyRoutes.reviewCase,
-    ({ viewer, membership, params, body }) =>
-      reviewCaseAsOwner(
-        context,
-        { groupId: membership.groupId, ownerId: viewer.id },
-        { caseId: params.id, action: body.action },
-      ),
-    { findGroupId: findCaseGroupId },
-  );
 
   // Apart from the feed's image route, because an owner also reviews members whom they have blocked.
   app.get<{ Params: { id: string } }>(
     '/reports/:id/image',
     {
-      config: { access: 'groupOwner', findGroupId: findCaseGroupId },
+      config: { access: 'groupOwner' },
       schema: {
         summary: "Download a reported message's image as a JPEG",
         description: 'Access: groupOwner',

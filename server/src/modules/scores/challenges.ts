@@ -1,16 +1,10 @@
 import { findChallengeTarget, type ChallengePeriod } from '@wayfellow/core/challenges';
 import type { Challenge, Challenges } from '@wayfellow/core/contracts/scores';
-import {
-  getLaterDate,
-  getWeekEnd,
-  getWeekStart,
-  toIsoInstant,
-  type IsoDate,
-} from '@wayfellow/core/dates';
+import { getWeekEnd, getWeekStart, toIsoInstant, type IsoDate } from '@wayfellow/core/dates';
 import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { calculateDayPoints, getChallengeStatus, getMetricValue } from '@wayfellow/core/points';
 import { v5 as createNameBasedUuid } from 'uuid';
-import type { Viewer, ViewerMembership } from '../../access';
+import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { getDayEnd, getDayWindow } from '../../lib/memberCalendar';
 import { getMemberScores } from './memberScores';
@@ -27,7 +21,7 @@ export async function getChallenges(
   const { rules, streak, days } = await getMemberScores(context, {
     groupId,
     userId: viewer.id,
-    firstDate: getLaterDate(weekStart, joinedDate),
+    firstDate: weekStart,
     lastDate: weekEnd,
   });
   const day = days.find((score) => score.date === date);

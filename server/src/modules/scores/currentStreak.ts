@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { streaks } from './tables';
+import { streaks } from '../../db/schema';
 
 /** For a query that left-joins `streaks`. */
 export function selectCurrentStreak(now: SQLWrapper): SQL<number> {

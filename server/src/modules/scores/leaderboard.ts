@@ -1,76 +1,58 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { rankByPoints } from '@wayfellow/core/ranking';
-import { and, between, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
-import { aggregateArray, selectObject } from '../../lib/jsonQuery';
-import { users } from '../accounts/tables';
-import { memberships } from '../groups/tables';
+import { and, between, eq, lte, sql } from 'drizzle-orm';
+import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { dayScores, memberships, streaks, users } from '../../db/schema';
 import { selectCurrentStreak } from './currentStreak';
-import { dayScores, streaks } from './tables';
 
-interface BoardRequest {
+interface LeaderboardRequest {
   groupId: string;
   firstDate: IsoDate;
   lastDate: IsoDate;
+  /** Omits the members who joined after this date. */
+  joinedBy?: IsoDate;
   now: number;
 }
 
-interface BoardScope {
-  firstDate: SQLWrapper;
-  lastDate: SQLWrapper;
-  memberFilter?: SQL;
-}
-
-type BoardQuery = (placeholders: Record<string, unknown>) => Promise<LeaderboardRow[]>;
-
-/** Ranks the active members. Needs the placeholders `groupId` and `now`. */
-export function prepareBoardQuery(
-  db: Executor,
-  name: string,
-  { firstDate, lastDate, memberFilter }: BoardScope,
-): BoardQuery {
+const getLeaderboardQuery = definePreparedQuery((db) => {
   const memberPoints = db
     .select({ total: sql`coalesce(sum(${dayScores.points}), 0)::int` })
     .from(dayScores)
     .where(
       and(
-        eq(dayScores.groupId, memberships.groupId),
-        eq(dayScores.userId, memberships.userId),
-        gte(dayScores.date, memberships.joinedDate),
-        between(dayScores.date, firstDate, lastDate),
+        isCountedScore,
+        between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
       ),
     );
-  const row = selectObject({
-    userId: users.id,
-    displayName: users.displayName,
-    points: sql<number>`${memberPoints}`,
-    streak: selectCurrentStreak(sql.placeholder('now')),
-  });
-  const query = db
-    .select({ rows: aggregateArray(row, [users.displayName, users.id]) })
+  return db
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      points: sql<number>`${memberPoints}`,
+      streak: selectCurrentStreak(sql.placeholder('now')),
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(streaks, and(eq(streaks.groupId, memberships.groupId), eq(streaks.userId, users.id)))
     .where(
       and(
-        eq(memberships.groupId, sql.placeholder('groupId')),
-        eq(memberships.status, 'active'),
-        memberFilter,
+        isActiveMembership({ groupId: sql.placeholder('groupId') }),
+        lte(memberships.joinedDate, sql.placeholder('joinedBy')),
       ),
     )
-    .prepare(name);
-  return async (placeholders) => rankByPoints((await query.execute(placeholders))[0]?.rows ?? []);
-}
-
-const getBoardQuery = definePreparedQuery((db) =>
-  prepareBoardQuery(db, 'get_leaderboard', {
-    firstDate: sql.placeholder('firstDate'),
-    lastDate: sql.placeholder('lastDate'),
-  }),
-);
+    .orderBy(users.displayName, users.id)
+    .prepare('get_leaderboard');
+});
 
 /** Ranks the group's active members by their activity points from `firstDate` to `lastDate`. */
-export function rankMembers(db: Executor, request: BoardRequest): Promise<LeaderboardRow[]> {
-  return getBoardQuery(db)({ ...request, now: new Date(request.now) });
+export async function rankMembers(
+  db: Executor,
+  { joinedBy = 'infinity', now, ...range }: LeaderboardRequest,
+): Promise<LeaderboardRow[]> {
+  return rankByPoints(
+    await getLeaderboardQuery(db).execute({ ...range, joinedBy, now: new Date(now) }),
+  );
 }

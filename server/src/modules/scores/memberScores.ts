@@ -4,16 +4,12 @@ import type { IsoDate } from '@wayfellow/core/dates';
 import type { ActivityTotals } from '@wayfellow/core/evidence/dayTotals';
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { aggregateArray, defineBatchedQuery, selectObject } from '../../db/batchedQuery';
+import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import { formatInstant } from '../../db/formatInstant';
+import { dayScores, groups, memberships, streaks } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
-import {
-  aggregateArray,
-  defineBatchedQuery,
-  formatInstant,
-  selectObject,
-} from '../../lib/jsonQuery';
-import { groups } from '../groups/tables';
 import { selectCurrentStreak } from './currentStreak';
-import { dayScores, streaks } from './tables';
 
 interface ScoreRange {
   groupId: string;
@@ -38,7 +34,6 @@ interface MemberScores {
 const findMemberScores = defineBatchedQuery<ScoreRange & { now: Date }, MemberScores>(
   'find_member_scores',
   (db, readKey) => {
-    const userId = readKey('userId', 'uuid');
     const day = selectObject({
       date: dayScores.date,
       steps: dayScores.steps,
@@ -52,8 +47,7 @@ const findMemberScores = defineBatchedQuery<ScoreRange & { now: Date }, MemberSc
       .from(dayScores)
       .where(
         and(
-          eq(dayScores.groupId, groups.id),
-          eq(dayScores.userId, userId),
+          isCountedScore,
           between(dayScores.date, readKey('firstDate', 'date'), readKey('lastDate', 'date')),
         ),
       );
@@ -70,13 +64,22 @@ const findMemberScores = defineBatchedQuery<ScoreRange & { now: Date }, MemberSc
           days: sql<ScoredDay[]>`${days}`,
         }),
       })
-      .from(groups)
-      .leftJoin(streaks, and(eq(streaks.groupId, groups.id), eq(streaks.userId, userId)))
-      .where(eq(groups.id, readKey('groupId', 'uuid')));
+      .from(memberships)
+      .innerJoin(groups, eq(groups.id, memberships.groupId))
+      .leftJoin(
+        streaks,
+        and(eq(streaks.groupId, groups.id), eq(streaks.userId, memberships.userId)),
+      )
+      .where(
+        isActiveMembership({
+          groupId: readKey('groupId', 'uuid'),
+          userId: readKey('userId', 'uuid'),
+        }),
+      );
   },
 );
 
-/** A group's rules with one member's streak and score rows, in one query. */
+/** A group's rules with one member's streak and counted score rows, in one query. */
 export async function getMemberScores(
   { db, clock }: ServerContext,
   range: ScoreRange,

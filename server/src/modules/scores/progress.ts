@@ -2,15 +2,13 @@ import { findChallengeTarget } from '@wayfellow/core/challenges';
 import type { Progress } from '@wayfellow/core/contracts/scores';
 import { addDays, getLaterDate, getWeekStart, listDates } from '@wayfellow/core/dates';
 import { getChallengeStatus } from '@wayfellow/core/points';
-import { and, desc, eq, gte, max, sql } from 'drizzle-orm';
-import type { Viewer, ViewerMembership } from '../../access';
+import { and, desc, eq, max, sql } from 'drizzle-orm';
+import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { definePreparedQuery } from '../../database';
-import { users } from '../accounts/tables';
-import { activityEvidence } from '../evidence/tables';
-import { memberships } from '../groups/tables';
+import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { activityEvidence, dayScores, memberships, users } from '../../db/schema';
 import { getMemberScores } from './memberScores';
-import { dayScores } from './tables';
 
 const HISTORY_WEEK_COUNT = 12;
 
@@ -32,18 +30,8 @@ const getFriendsQuery = definePreparedQuery((db) => {
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(
-      dayScores,
-      and(
-        eq(dayScores.groupId, memberships.groupId),
-        eq(dayScores.userId, users.id),
-        eq(dayScores.date, sql.placeholder('today')),
-        gte(dayScores.date, memberships.joinedDate),
-      ),
-    )
-    .where(
-      and(eq(memberships.groupId, sql.placeholder('groupId')), eq(memberships.status, 'active')),
-    )
+    .leftJoin(dayScores, and(isCountedScore, eq(dayScores.date, sql.placeholder('today'))))
+    .where(isActiveMembership({ groupId: sql.placeholder('groupId') }))
     .orderBy(desc(steps), users.displayName)
     .prepare('list_friend_progress');
 });

@@ -3,10 +3,10 @@ import type { IsoDate } from '@wayfellow/core/dates';
 import { listCurrentSamples } from '@wayfellow/core/evidence/currentSamples';
 import { calculateCountedTotals, sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { hasOverlap } from '@wayfellow/core/evidence/sample';
-import type { Viewer, ViewerMembership } from '../../access';
+import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { createNotFoundError } from '../../lib/apiError';
-import { isVerified, listEvidenceRecords, type EvidenceRecord } from '../evidence/records';
+import { isVerified, listEvidenceRecords, type EvidenceRecord } from '../evidence';
 import { getChallenges } from './challenges';
 
 function listVerifiedSources(records: readonly EvidenceRecord[]): Receipt['sources'] {

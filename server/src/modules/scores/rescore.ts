@@ -4,13 +4,15 @@ import { calculateVerifiedTotals } from '@wayfellow/core/evidence/currentSamples
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
 import { scoreWeek, type DayActivity, type DayScore } from '@wayfellow/core/points';
 import { calculateStreak } from '@wayfellow/core/streaks';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import type { Executor } from '../../database';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { dayScores, groups, memberships, streaks } from '../../db/schema';
+import type { Locks, Transaction } from '../../db/transaction';
 import { getDayEnd, type MemberCalendar } from '../../lib/memberCalendar';
-import { lockMember } from '../accounts/lockMember';
-import { isVerified, listEvidenceRecords } from '../evidence/records';
-import { groups, memberships } from '../groups/tables';
-import { dayScores, streaks } from './tables';
+import { getCalendar } from '../accounts';
+import { isVerified, listEvidenceRecords } from '../evidence';
+import { listActiveGroupIds } from '../groups';
 
 interface ScoredMember {
   userId: string;
@@ -18,11 +20,11 @@ interface ScoredMember {
 }
 
 async function listWeekActivity(
-  tx: Executor,
+  db: Executor,
   { userId, calendar }: ScoredMember,
   dateInWeek: IsoDate,
 ): Promise<DayActivity[]> {
-  const records = await listEvidenceRecords(tx, {
+  const records = await listEvidenceRecords(db, {
     userId,
     firstDate: getWeekStart(dateInWeek),
     lastDate: getWeekEnd(dateInWeek),
@@ -42,7 +44,7 @@ async function listWeekActivity(
 }
 
 async function saveDayScores(
-  tx: Executor,
+  db: Executor,
   userId: string,
   scores: readonly (DayScore & { groupId: string })[],
   now: number,
@@ -54,7 +56,7 @@ async function saveDayScores(
     dailyCompletedAt: completesDaily ? new Date(now) : null,
     weeklyCompletedAt: completesWeekly ? new Date(now) : null,
   }));
-  await tx
+  await db
     .insert(dayScores)
     .values(rows)
     .onConflictDoUpdate({
@@ -74,26 +76,30 @@ async function saveDayScores(
 }
 
 async function saveStreaks(
-  tx: Executor,
+  db: Executor,
   { userId, calendar }: ScoredMember,
-  memberGroups: readonly { groupId: string; joinedDate: IsoDate }[],
+  groupIds: readonly string[],
 ): Promise<void> {
-  const completedDays = await tx
-    .select({ groupId: dayScores.groupId, dates: sql<IsoDate[]>`json_agg(${dayScores.date})` })
-    .from(dayScores)
-    .where(and(eq(dayScores.userId, userId), isNotNull(dayScores.dailyCompletedAt)))
+  const completedDays = await db
+    .select({
+      groupId: dayScores.groupId,
+      dates: sql<IsoDate[]>`array_agg(${dayScores.date}::text)`,
+    })
+    .from(memberships)
+    .innerJoin(dayScores, isCountedScore)
+    .where(and(isActiveMembership({ userId }), isNotNull(dayScores.dailyCompletedAt)))
     .groupBy(dayScores.groupId);
-
-  const rows = memberGroups.map(({ groupId, joinedDate }) => {
-    const dates = completedDays.find((days) => days.groupId === groupId)?.dates ?? [];
-    const streak = calculateStreak(dates.filter((date) => date >= joinedDate));
+  const rows = groupIds.map((groupId) => {
+    const streak = calculateStreak(
+      completedDays.find((days) => days.groupId === groupId)?.dates ?? [],
+    );
     const { lastCompletedDate } = streak;
     const expiresAt = lastCompletedDate
       ? new Date(getDayEnd(calendar, addDays(lastCompletedDate, 1)))
       : null;
     return { groupId, userId, ...streak, expiresAt };
   });
-  await tx
+  await db
     .insert(streaks)
     .values(rows)
     .onConflictDoUpdate({
@@ -107,16 +113,25 @@ async function saveStreaks(
     });
 }
 
+/** The locks for rescoring a user in all their groups. */
+export function getRescoreLocks(userId: string): Locks {
+  return {
+    userIds: [userId],
+    groupIds: (db) => listActiveGroupIds(db, userId),
+    groupMode: 'shared',
+  };
+}
+
 /**
- * The only writer of score rows. Derives the week of `date`, and the streaks, from the member's
- * verified evidence in each of their groups. Returns the ids of those groups.
+ * The only writer of score rows. Derives the week of `date`, and the streaks, from the locked user's
+ * verified evidence, in each locked group of which they are a member.
  */
 export async function rescoreMemberWeek(
-  tx: Executor,
-  { userId, date, now }: { userId: string; date: IsoDate; now: number },
-): Promise<string[]> {
-  const calendar = await lockMember(tx, userId);
-  const memberGroups = await tx
+  { db, now, lockedGroupIds }: Transaction,
+  userId: string,
+  date: IsoDate,
+): Promise<void> {
+  const memberGroups = await db
     .select({
       groupId: groups.id,
       rules: groups.challengeRules,
@@ -124,18 +139,19 @@ export async function rescoreMemberWeek(
     })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')))
-    .orderBy(groups.id)
-    // Keeps the groups from being deleted while their rows are written.
-    .for('key share', { of: groups });
-  if (!calendar || memberGroups.length === 0) return [];
+    .where(and(isActiveMembership({ userId }), inArray(groups.id, lockedGroupIds)));
+  if (memberGroups.length === 0) return;
 
-  const days = await listWeekActivity(tx, { userId, calendar }, date);
+  const member = { userId, calendar: await getCalendar(db, userId) };
+  const days = await listWeekActivity(db, member, date);
   const scores = memberGroups.flatMap(({ groupId, rules, joinedDate }) => {
     const coveredDays = days.filter((day) => day.date >= joinedDate);
     return scoreWeek(coveredDays, rules).map((score) => ({ ...score, groupId }));
   });
-  await saveDayScores(tx, userId, scores, now);
-  await saveStreaks(tx, { userId, calendar }, memberGroups);
-  return memberGroups.map(({ groupId }) => groupId);
+  await saveDayScores(db, userId, scores, now);
+  await saveStreaks(
+    db,
+    member,
+    memberGroups.map(({ groupId }) => groupId),
+  );
 }

@@ -1,10 +1,11 @@
 import type { Season } from '@wayfellow/core/contracts/seasons';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { countSeasonWeeks, getSeasonStatus } from '@wayfellow/core/seasons';
-import { eq, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../context';
-import { definePreparedQuery, type Executor } from '../../database';
-import { seasons, type SeasonRow } from './tables';
+import { countSeasonWeeks, getLatestFinalEndDate, getSeasonStatus } from '@wayfellow/core/seasons';
+import { and, eq, exists, isNull, lte, sql } from 'drizzle-orm';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { memberships, seasons, type SeasonRow } from '../../db/schema';
 
 const getSeasonQuery = definePreparedQuery((db) =>
   db
@@ -19,23 +20,6 @@ export async function findSeason(db: Executor, seasonId: string): Promise<Season
   return season;
 }
 
-export async function findSeasonGroupId(
-  { db }: ServerContext,
-  seasonId: string,
-): Promise<string | undefined> {
-  return (await findSeason(db, seasonId))?.groupId;
-}
-
-/** Members' writes take `share`; finalising and cancelling take `update`, which waits for them. */
-export async function lockSeason(
-  tx: Executor,
-  seasonId: string,
-  strength: 'share' | 'update',
-): Promise<SeasonRow | undefined> {
-  const [season] = await tx.select().from(seasons).where(eq(seasons.id, seasonId)).for(strength);
-  return season;
-}
-
 export function toSeason(
   { finalizedAt, createdAt, ...columns }: SeasonRow,
   today: IsoDate,
@@ -47,4 +31,26 @@ export function toSeason(
     isFinal: finalizedAt !== null,
     createdAt: createdAt.toISOString(),
   };
+}
+
+/** The seasons whose results should be stored by `now`; with `userId`, those of that user's groups. */
+export async function listDueSeasons(
+  db: Executor,
+  now: number,
+  userId?: string,
+): Promise<SeasonRow[]> {
+  const isInScope = userId
+    ? exists(
+        db
+          .select()
+          .from(memberships)
+          .where(isActiveMembership({ groupId: seasons.groupId, userId })),
+      )
+    : undefined;
+  return db
+    .select()
+    .from(seasons)
+    .where(
+      and(isNull(seasons.finalizedAt), lte(seasons.endDate, getLatestFinalEndDate(now)), isInScope),
+    );
 }

@@ -1,21 +1,27 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
+import type { Standing } from '@wayfellow/core/contracts/seasons';
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
-import { users } from '../accounts/tables';
-import { isActiveMembershipIn } from '../groups/queries';
-import { memberships } from '../groups/tables';
-import { selectCurrentStreak } from '../scores/currentStreak';
-import { streaks } from '../scores/tables';
-import { seasonResults, type SeasonRow } from './tables';
-
-const ANONYMOUS_NAME = 'Former member';
+import type { ExportSections, ServerContext } from '../../context';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import {
+  memberships,
+  seasonResults,
+  seasons,
+  streaks,
+  users,
+  type SeasonRow,
+} from '../../db/schema';
+import type { Transaction } from '../../db/transaction';
+import { selectCurrentStreak } from '../scores';
 
 const getResultsQuery = definePreparedQuery((db) =>
   db
     .select({
       rank: seasonResults.rank,
       userId: sql<string>`coalesce(${seasonResults.userId}, ${seasonResults.id})`,
-      displayName: sql<string>`coalesce(${users.displayName}, ${ANONYMOUS_NAME})`,
+      displayName: sql<string>`coalesce(${users.displayName}, '')`,
       points: seasonResults.points,
       streak: selectCurrentStreak(sql.placeholder('now')),
     })
@@ -23,7 +29,7 @@ const getResultsQuery = definePreparedQuery((db) =>
     .leftJoin(users, eq(users.id, seasonResults.userId))
     .leftJoin(
       memberships,
-      and(isActiveMembershipIn(sql.placeholder('groupId')), eq(memberships.userId, users.id)),
+      isActiveMembership({ groupId: sql.placeholder('groupId'), userId: users.id }),
     )
     .leftJoin(streaks, and(eq(streaks.groupId, memberships.groupId), eq(streaks.userId, users.id)))
     .where(eq(seasonResults.seasonId, sql.placeholder('seasonId')))
@@ -51,4 +57,32 @@ export async function anonymizeResults(
     .update(seasonResults)
     .set({ userId: null })
     .where(and(eq(seasonResults.userId, userId), isInSeason));
+}
+
+export async function saveFinalResults(
+  { db, now }: Transaction,
+  seasonId: string,
+  standings: Standing[],
+): Promise<void> {
+  const results = standings.map(({ userId, rank, points }) => ({ seasonId, userId, rank, points }));
+  if (results.length > 0) await db.insert(seasonResults).values(results);
+  await db
+    .update(seasons)
+    .set({ finalizedAt: new Date(now) })
+    .where(eq(seasons.id, seasonId));
+}
+
+export async function exportSeasonResults(
+  { db }: ServerContext,
+  userId: string,
+): Promise<ExportSections> {
+  const { groupId, type, startDate, endDate } = seasons;
+  const { seasonId, rank, points } = seasonResults;
+  const rows = await db
+    .select({ seasonId, groupId, type, startDate, endDate, rank, points })
+    .from(seasonResults)
+    .innerJoin(seasons, eq(seasons.id, seasonId))
+    .where(eq(seasonResults.userId, userId))
+    .orderBy(startDate);
+  return { seasonResults: rows };
 }

@@ -1,9 +1,10 @@
+import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
 import type { FastifyInstance } from 'fastify';
+import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { addRoute } from '../../lib/addRoute';
-import { findSeasonGroupId } from './records';
-import { cancelSeason, createSeason, listSeasons } from './schedule';
+import { getLeaderboard } from './leaderboard';
+import { createSeason, listSeasons } from './schedule';
 import { getStandings } from './standings';
 
 export function registerSeasonRoutes(app: FastifyInstance, context: ServerContext): void {
@@ -13,16 +14,10 @@ export function registerSeasonRoutes(app: FastifyInstance, context: ServerContex
   addRoute(app, seasonRoutes.createSeason, ({ viewer, membership, body }) =>
     createSeason(context, viewer, membership.groupId, body),
   );
-  addRoute(
-    app,
-    seasonRoutes.cancelSeason,
-    ({ membership, params }) => cancelSeason(context, membership.groupId, params.id),
-    { findGroupId: findSeasonGroupId },
-  );
-  addRoute(
-    app,
-    seasonRoutes.getStandings,
-    ({ viewer, params }) => getStandings(context, viewer, params.id),
-    { findGroupId: findSeasonGroupId },
+  addRoute(app, scoreRoutes.getLeaderboard, async ({ viewer, membership: { groupId }, query }) => ({
+    rows: await getLeaderboard(context, { groupId, period: query.period, today: viewer.today }),
+  }));
+  addRoute(app, seasonRoutes.getStandings, ({ viewer, params }) =>
+    getStandings(context, viewer, params.id),
   );
 }

@@ -1,16 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import type { NewSeason, Season } from '@wayfellow/core/contracts/seasons';
 import { addDays, type IsoDate } from '@wayfellow/core/dates';
 import { findFreeStartDate, getWeekEndDate, MAX_START_DELAY_DAYS } from '@wayfellow/core/seasons';
 import { desc, eq } from 'drizzle-orm';
-import type { Viewer } from '../../access';
+import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { runTransaction, type Executor } from '../../database';
-import { ApiError, createFieldError, createNotFoundError } from '../../lib/apiError';
-import { lockOwnedGroup } from '../groups/lockGroup';
-import { getLatestMemberDate } from '../groups/targets';
-import { eraseUnusedGoals } from '../weight/erasure';
-import { lockSeason, toSeason } from './records';
-import { seasons } from './tables';
+import type { Executor } from '../../db/connection';
+import { seasons } from '../../db/schema';
+import type { Transaction } from '../../db/transaction';
+import {
+  ApiError,
+  createFieldError,
+  createIdTakenError,
+  createNotFoundError,
+} from '../../lib/apiError';
+import { getLatestMemberDate, runOwnerTransaction } from '../groups';
+import { findSeason, toSeason } from './records';
 
 export async function listSeasons(
   db: Executor,
@@ -30,61 +35,65 @@ function assertSchedulable(
   groupSeasons: readonly Season[],
   today: IsoDate,
 ): void {
-  if (startDate < today) throw createFieldError('startDate', 'A season starts today or later.');
+  if (startDate < today)
+    throw createFieldError('startDate', `Expected ${today} or later`, 'season_start_in_past');
   if (startDate > addDays(today, MAX_START_DELAY_DAYS)) {
-    throw createFieldError('startDate', 'A season can start at most a year from today.');
+    throw createFieldError(
+      'startDate',
+      `Expected at most ${MAX_START_DELAY_DAYS} days after ${today}`,
+      'season_start_too_late',
+    );
   }
   const seasonsOfType = groupSeasons.filter((season) => season.type === type);
   if (findFreeStartDate(seasonsOfType, startDate, weeks) !== startDate) {
     throw new ApiError(
       409,
       'season_overlap',
-      'The group already has a season of this kind on some of those days.',
+      `The ${weeks} weeks from ${startDate} overlap another season of type ${type}`,
     );
   }
 }
 
-export async function createSeason(
-  { db, clock, events }: ServerContext,
+export function createSeason(
+  context: ServerContext,
   viewer: Viewer,
   groupId: string,
   newSeason: NewSeason,
 ): Promise<Season> {
-  const { id, type, startDate, weeks } = newSeason;
-  const season = await runTransaction(db, async (tx) => {
-    // The lock makes the overlap check and the insert atomic.
-    await lockOwnedGroup(tx, { groupId, ownerId: viewer.id });
-    const groupSeasons = await listSeasons(tx, viewer, groupId);
-    const existingSeason = groupSeasons.find((candidate) => candidate.id === id);
-    if (existingSeason) return existingSeason;
+  const { id = randomUUID(), type, startDate, weeks } = newSeason;
+  return runOwnerTransaction(
+    context,
+    { groupId, ownerId: viewer.id },
+    async ({ db, now, publish }) => {
+      const groupSeasons = await listSeasons(db, viewer, groupId);
+      const existingSeason = groupSeasons.find((candidate) => candidate.id === id);
+      if (existingSeason) return existingSeason;
 
-    assertSchedulable(newSeason, groupSeasons, viewer.today);
-    const endDate = getWeekEndDate(startDate, weeks);
-    const [row] = await tx
-      .insert(seasons)
-      .values({ id, groupId, type, startDate, endDate, createdAt: new Date(clock.now()) })
-      .onConflictDoNothing()
-      .returning();
-    if (!row) throw new ApiError(409, 'id_taken', 'That id is already in use.');
-    return toSeason(row, viewer.today);
-  });
-  events.publish('group.changed', { groupId });
-  return season;
+      assertSchedulable(newSeason, groupSeasons, viewer.today);
+      const endDate = getWeekEndDate(startDate, weeks);
+      const [row] = await db
+        .insert(seasons)
+        .values({ id, groupId, type, startDate, endDate, createdAt: new Date(now) })
+        .onConflictDoNothing()
+        .returning();
+      if (!row) throw createIdTakenError(id);
+      publish('group.changed', { groupId });
+      return toSeason(row, viewer.today);
+    },
+  );
 }
 
-export async function cancelSeason(
-  { db, clock, events }: ServerContext,
-  groupId: string,
+/** Throws unless the season has begun for no member. The caller holds the group's lock. */
+export async function deleteScheduledSeason(
+  { db, now, publish }: Transaction,
   seasonId: string,
 ): Promise<void> {
-  await runTransaction(db, async (tx) => {
-    const season = await lockSeason(tx, seasonId, 'update');
-    if (!season) throw createNotFoundError();
-    if ((await getLatestMemberDate(tx, groupId, clock.now())) >= season.startDate) {
-      throw new ApiError(409, 'season_begun', 'This season has already begun for a member.');
-    }
-    await eraseUnusedGoals(tx, seasonId);
-    await tx.delete(seasons).where(eq(seasons.id, seasonId));
-  });
-  events.publish('group.changed', { groupId });
+  const season = await findSeason(db, seasonId);
+  if (!season) throw createNotFoundError();
+  const { groupId, startDate } = season;
+  if ((await getLatestMemberDate(db, groupId, now)) >= startDate) {
+    throw new ApiError(409, 'season_begun', `startDate ${startDate} has begun for a member`);
+  }
+  await db.delete(seasons).where(eq(seasons.id, seasonId));
+  publish('group.changed', { groupId });
 }

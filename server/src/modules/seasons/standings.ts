@@ -1,14 +1,30 @@
+import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { Standing, Standings } from '@wayfellow/core/contracts/seasons';
 import { rankByPoints } from '@wayfellow/core/ranking';
-import type { Viewer } from '../../access';
+import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database';
+import type { Executor } from '../../db/connection';
+import type { SeasonRow } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
-import { listJourneyTotals } from '../weight/journeyTotals';
-import { rankChampionship } from './championship';
+import { rankMembers } from '../scores';
+import { listJourneyTotals } from '../weight';
 import { findSeason, toSeason } from './records';
 import { listFinalResults } from './results';
-import type { SeasonRow } from './tables';
+
+/** A championship lists the active members who had joined by its last day. */
+export function rankChampionship(
+  db: Executor,
+  { groupId, startDate, endDate }: SeasonRow,
+  now: number,
+): Promise<LeaderboardRow[]> {
+  return rankMembers(db, {
+    groupId,
+    firstDate: startDate,
+    lastDate: endDate,
+    joinedBy: endDate,
+    now,
+  });
+}
 
 export async function calculateStandings(
   db: Executor,

@@ -2,43 +2,39 @@ import type { Goal, GoalInput } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { SeasonDates } from '@wayfellow/core/seasons';
 import { isGoalLocked, toGoalGrams } from '@wayfellow/core/weight/goal';
-import type { Viewer } from '../../access';
+import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../database';
+import { weightGoals, type GoalRow } from '../../db/schema/weight';
+import { runTransaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
-import { lockJourney } from './journeys';
+import { authorizeJourney, getJourneyLocks } from './journeys';
 import { assertWritable, toGoal, type JourneyKey } from './records';
-import { weightGoals, type GoalRow } from './tables';
 
-async function upsertGoal(
-  { db, events }: ServerContext,
+function upsertGoal(
+  context: ServerContext,
   key: JourneyKey,
   buildGoal: (currentGoal: GoalRow | undefined, season: SeasonDates) => GoalRow,
 ): Promise<Goal> {
-  const { savedGoal, group, wasRanked } = await runTransaction(db, async (tx) => {
-    const { goal, summary } = await lockJourney(tx, key);
+  return runTransaction(context, getJourneyLocks(key), async ({ db, publish }) => {
+    const { goal, summary } = await authorizeJourney(db, key);
     const row = buildGoal(goal, summary);
-    await tx
+    await db
       .insert(weightGoals)
       .values(row)
       .onConflictDoUpdate({ target: [weightGoals.userId, weightGoals.seasonId], set: row });
-    return { savedGoal: row, group: summary.group, wasRanked: goal?.isRanked ?? false };
+    // Only entering or leaving the standings is announced; any other event would reveal private activity.
+    if (summary.group && row.isRanked !== (goal?.isRanked ?? false)) {
+      publish('group.changed', { groupId: summary.group.id });
+    }
+    return toGoal(row);
   });
-  // Only entering or leaving the standings is announced; any other event would reveal private activity.
-  if (group && savedGoal.isRanked !== wasRanked) {
-    events.publish('group.changed', { groupId: group.id });
-  }
-  return toGoal(savedGoal);
 }
 
 function assertWeightsEditable(goal: GoalRow, today: IsoDate): void {
-  if (today > goal.endDate) throw new ApiError(409, 'season_ended', 'This journey has ended.');
+  if (today > goal.endDate)
+    throw new ApiError(409, 'season_ended', `The season ended on ${goal.endDate}`);
   if (isGoalLocked(goal.firstWeighInDate, today)) {
-    throw new ApiError(
-      409,
-      'goal_locked',
-      'Your goal was locked when the day of your first weigh-in ended.',
-    );
+    throw new ApiError(409, 'goal_locked', 'startKg and goalKg are locked after firstWeighInDate');
   }
 }
 

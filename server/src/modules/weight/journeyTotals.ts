@@ -1,14 +1,12 @@
 import type { Standing } from '@wayfellow/core/contracts/seasons';
 import { scoreWeighIns } from '@wayfellow/core/weight/journeyScore';
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
-import { selectObject } from '../../lib/jsonQuery';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { memberships, users, type SeasonRow } from '../../db/schema';
+import { weighIns, weightGoals } from '../../db/schema/weight';
 import { getMemberDate } from '../../lib/memberCalendar';
-import { users } from '../accounts/tables';
-import { isActiveMembershipIn } from '../groups/queries';
-import { memberships } from '../groups/tables';
-import type { SeasonRow } from '../seasons/tables';
-import { weighIns, weightGoals } from './tables';
 
 const getParticipantsQuery = definePreparedQuery((db) => {
   const memberWeighIns = db
@@ -24,7 +22,7 @@ const getParticipantsQuery = definePreparedQuery((db) => {
         eq(weighIns.isScored, true),
       ),
     );
-  const participant = selectObject({
+  const columns = {
     userId: users.id,
     displayName: users.displayName,
     calendar: users.calendar,
@@ -32,9 +30,9 @@ const getParticipantsQuery = definePreparedQuery((db) => {
     goalGrams: weightGoals.goalGrams,
     forfeitedWeeks: weightGoals.forfeitedWeeks,
     entries: sql<[dayIndex: number, grams: number][]>`${memberWeighIns}`,
-  });
+  };
   return db
-    .select({ participant })
+    .select(columns)
     .from(weightGoals)
     .innerJoin(users, eq(users.id, weightGoals.userId))
     .innerJoin(memberships, eq(memberships.userId, users.id))
@@ -42,7 +40,7 @@ const getParticipantsQuery = definePreparedQuery((db) => {
       and(
         eq(weightGoals.seasonId, sql.placeholder('seasonId')),
         eq(weightGoals.isRanked, true),
-        isActiveMembershipIn(sql.placeholder('groupId')),
+        isActiveMembership({ groupId: sql.placeholder('groupId') }),
       ),
     )
     .orderBy(users.displayName, users.id)
@@ -56,7 +54,7 @@ export async function listJourneyTotals(
   now: number,
 ): Promise<Omit<Standing, 'rank'>[]> {
   const participants = await getParticipantsQuery(db).execute({ seasonId: id, groupId });
-  return participants.map(({ participant }) => {
+  return participants.map((participant) => {
     const { userId, displayName, calendar, startGrams, goalGrams, forfeitedWeeks } = participant;
     const terms = { startDate, endDate, startGrams, goalGrams, forfeitedWeeks };
     const entries = participant.entries.map(([dayIndex, grams]) => ({ dayIndex, grams }));

@@ -1,16 +1,14 @@
 import type { Journey, JourneySummary } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { and, desc, eq, exists, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../database';
-import { createNotFoundError, createUnauthorizedError } from '../../lib/apiError';
-import { lockMember } from '../accounts/lockMember';
-import { users } from '../accounts/tables';
-import { isActiveMembershipOf } from '../groups/queries';
-import { groups, memberships } from '../groups/tables';
-import { lockSeason } from '../seasons/records';
-import { seasons } from '../seasons/tables';
+import { findResourceGroupId } from '../../access/resourceGroups';
+import { isActiveMembership } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
+import { groups, memberships, seasons, users } from '../../db/schema';
+import { weightGoals, type GoalRow } from '../../db/schema/weight';
+import type { Locks } from '../../db/transaction';
+import { createNotFoundError } from '../../lib/apiError';
 import { findGoal, listWeighInRows, toGoal, toWeighIn, type JourneyKey } from './records';
-import { weightGoals, type GoalRow } from './tables';
 
 interface JourneyAccess {
   summary: JourneySummary;
@@ -25,15 +23,11 @@ function matchSeasonMembership(db: Executor, userId: string): SQL | undefined {
     .select({ id: users.id })
     .from(users)
     .where(and(eq(users.id, userId), eq(users.status, 'active')));
-  return and(
-    eq(memberships.groupId, seasons.groupId),
-    isActiveMembershipOf(userId),
-    exists(activeUser),
-  );
+  return and(isActiveMembership({ groupId: seasons.groupId, userId }), exists(activeUser));
 }
 
 /** A journey is open to the group's members and to whoever has a goal in it; others get 404. */
-async function authorizeJourney(db: Executor, key: JourneyKey): Promise<JourneyAccess> {
+export async function authorizeJourney(db: Executor, key: JourneyKey): Promise<JourneyAccess> {
   const { userId, seasonId } = key;
   const goal = await findGoal(db, key);
   const [season] = await db
@@ -49,10 +43,15 @@ async function authorizeJourney(db: Executor, key: JourneyKey): Promise<JourneyA
 }
 
 /** Serialises a write with the member's other writes, and with finalising or cancelling. */
-export async function lockJourney(tx: Executor, key: JourneyKey): Promise<JourneyAccess> {
-  if (!(await lockMember(tx, key.userId))) throw createUnauthorizedError();
-  await lockSeason(tx, key.seasonId, 'share');
-  return authorizeJourney(tx, key);
+export function getJourneyLocks({ userId, seasonId }: JourneyKey): Locks {
+  return {
+    actorId: userId,
+    async groupIds(db) {
+      const groupId = await findResourceGroupId(db, { collection: 'seasons', id: seasonId });
+      return groupId ? [groupId] : [];
+    },
+    groupMode: 'shared',
+  };
 }
 
 export async function getJourney(db: Executor, key: JourneyKey, today: IsoDate): Promise<Journey> {

@@ -2,9 +2,10 @@ import type { Goal, WeighIn } from '@wayfellow/core/contracts/weight';
 import { getFinalizationTime } from '@wayfellow/core/seasons';
 import { fromGrams } from '@wayfellow/core/weight/grams';
 import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { weighIns, weightGoals, type GoalRow, type WeighInRow } from '../../db/schema/weight';
 import { ApiError } from '../../lib/apiError';
-import { weighIns, weightGoals, type GoalRow, type WeighInRow } from './tables';
 
 /** Identifies one member's part in one Weight Journey. */
 export interface JourneyKey {
@@ -50,11 +51,11 @@ export function listWeighInRows(db: Executor, key: JourneyKey): Promise<WeighInR
   return getWeighInsQuery(db).execute({ ...key });
 }
 
-/** Refuses a write without a goal, or after the results have become final. */
+/** Rejects a write without a goal, or after the results have become final. */
 export function assertWritable(goal: GoalRow | undefined, now: number): asserts goal is GoalRow {
-  if (!goal) throw new ApiError(409, 'goal_required', 'Set your goal for this journey first.');
+  if (!goal) throw new ApiError(409, 'goal_required', 'The caller has no goal in this season');
   if (now >= getFinalizationTime(goal.endDate)) {
-    throw new ApiError(409, 'results_final', "This journey's results are final.");
+    throw new ApiError(409, 'results_final', "The season's results are final");
   }
 }
 

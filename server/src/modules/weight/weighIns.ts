@@ -4,15 +4,15 @@ import { isGoalLocked } from '@wayfellow/core/weight/goal';
 import { toGrams } from '@wayfellow/core/weight/grams';
 import { getScoringDeadline, scoreJourney } from '@wayfellow/core/weight/journeyScore';
 import { and, eq } from 'drizzle-orm';
-import type { Viewer } from '../../access';
+import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { runTransaction, type Executor } from '../../database';
+import type { Executor } from '../../db/connection';
+import { weighIns, weightGoals, type GoalRow, type WeighInRow } from '../../db/schema/weight';
+import { runTransaction, type Transaction } from '../../db/transaction';
 import { createFieldError } from '../../lib/apiError';
 import { getDayEnd } from '../../lib/memberCalendar';
-import { finalizeDueSeasons } from '../seasons/finalize';
-import { lockJourney } from './journeys';
+import { authorizeJourney, getJourneyLocks } from './journeys';
 import { assertWritable, listWeighInRows, matchJourney, toWeighIn } from './records';
-import { weighIns, weightGoals, type GoalRow, type WeighInRow } from './tables';
 
 // Nothing in this file publishes an event: its timing would tell friends when somebody weighed in.
 
@@ -34,23 +34,23 @@ function isWeekClosed({ viewer, goal, now }: JourneySnapshot, date: IsoDate): bo
 }
 
 /** Taking an entry out of a closed week moves averages, which must not earn a past week points. */
-async function forfeitPastWeeks(tx: Executor, snapshot: JourneySnapshot): Promise<void> {
+async function forfeitPastWeeks(db: Executor, snapshot: JourneySnapshot): Promise<void> {
   const { viewer, goal, rows } = snapshot;
   const forfeitedWeeks = scoreJourney({ ...goal, weighIns: rows }, viewer.today)
     .weeks.filter(
       (week) => week.progressPoints === 0 && week.outcome !== 'open' && week.outcome !== 'empty',
     )
     .map((week) => week.weekNumber);
-  await tx.update(weightGoals).set({ forfeitedWeeks }).where(matchJourney(weightGoals, goal));
+  await db.update(weightGoals).set({ forfeitedWeeks }).where(matchJourney(weightGoals, goal));
 }
 
 async function updateFirstWeighInDate(
-  tx: Executor,
+  db: Executor,
   { viewer, goal }: JourneySnapshot,
 ): Promise<void> {
   if (isGoalLocked(goal.firstWeighInDate, viewer.today)) return;
-  const [firstRow] = await listWeighInRows(tx, goal);
-  await tx
+  const [firstRow] = await listWeighInRows(db, goal);
+  await db
     .update(weightGoals)
     .set({ firstWeighInDate: firstRow?.date ?? null })
     .where(matchJourney(weightGoals, goal));
@@ -58,60 +58,65 @@ async function updateFirstWeighInDate(
 
 function assertAcceptedDate(goal: GoalRow, date: IsoDate, today: IsoDate): void {
   if (date < goal.startDate || date > goal.endDate) {
-    throw createFieldError('date', 'That day is outside this journey.');
+    throw createFieldError(
+      'date',
+      `Expected ${goal.startDate} to ${goal.endDate}`,
+      'date_outside_season',
+    );
   }
   if (date < goal.joinedDate)
-    throw createFieldError('date', 'That day is before you set your goal.');
-  if (date > today) throw createFieldError('date', "That day hasn't begun yet.");
+    throw createFieldError(
+      'date',
+      `Expected joinedDate ${goal.joinedDate} or later`,
+      'date_before_goal',
+    );
+  if (date > today)
+    throw createFieldError('date', `Expected a date up to ${today}`, 'day_not_started');
 }
 
 export function saveWeighIn(
-  { db, clock }: ServerContext,
+  context: ServerContext,
   viewer: Viewer,
   { seasonId, date }: WeighInAddress,
   kg: number,
 ): Promise<WeighIn> {
   const key = { userId: viewer.id, seasonId };
   const grams = toGrams(kg, 'kg');
-  return runTransaction(db, async (tx) => {
-    const { goal } = await lockJourney(tx, key);
-    const rows = await listWeighInRows(tx, key);
+  return runTransaction(context, getJourneyLocks(key), async ({ db, now }) => {
+    const { goal } = await authorizeJourney(db, key);
+    const rows = await listWeighInRows(db, key);
     const currentRow = rows.find((row) => row.date === date);
     // A retry is not a change, so it stays scored however late it arrives.
     if (currentRow?.grams === grams) return toWeighIn(currentRow);
 
-    const now = clock.now();
     assertWritable(goal, now);
     assertAcceptedDate(goal, date, viewer.today);
     const snapshot = { viewer, goal, rows, now };
     const row = { ...key, date, grams, isScored: !isWeekClosed(snapshot, date) };
-    if (!row.isScored) await forfeitPastWeeks(tx, snapshot);
-    await tx
+    if (!row.isScored) await forfeitPastWeeks(db, snapshot);
+    await db
       .insert(weighIns)
       .values(row)
       .onConflictDoUpdate({
         target: [weighIns.userId, weighIns.seasonId, weighIns.date],
         set: row,
       });
-    await updateFirstWeighInDate(tx, snapshot);
+    await updateFirstWeighInDate(db, snapshot);
     return toWeighIn(row);
   });
 }
 
-export async function deleteWeighIn(
-  context: ServerContext,
+/** The caller holds the locks from `getJourneyLocks`. */
+export async function eraseWeighIn(
+  { db, now }: Transaction,
   viewer: Viewer,
   { seasonId, date }: WeighInAddress,
 ): Promise<void> {
-  const { db, clock } = context;
   const key = { userId: viewer.id, seasonId };
-  await finalizeDueSeasons(context, viewer.id);
-  return runTransaction(db, async (tx) => {
-    const { goal } = await lockJourney(tx, key);
-    if (!goal) return;
-    const snapshot = { viewer, goal, rows: await listWeighInRows(tx, key), now: clock.now() };
-    if (isWeekClosed(snapshot, date)) await forfeitPastWeeks(tx, snapshot);
-    await tx.delete(weighIns).where(and(matchJourney(weighIns, key), eq(weighIns.date, date)));
-    await updateFirstWeighInDate(tx, snapshot);
-  });
+  const { goal } = await authorizeJourney(db, key);
+  if (!goal) return;
+  const snapshot = { viewer, goal, rows: await listWeighInRows(db, key), now };
+  if (isWeekClosed(snapshot, date)) await forfeitPastWeeks(db, snapshot);
+  await db.delete(weighIns).where(and(matchJourney(weighIns, key), eq(weighIns.date, date)));
+  await updateFirstWeighInDate(db, snapshot);
 }

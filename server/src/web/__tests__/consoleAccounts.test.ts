@@ -97,7 +97,7 @@ test('reinstating does not pass a minor through the age gate', async ({ server }
   ).toBe(409);
 });
 
-test('a browser gets a refusal as a page that leads back to the queue', async ({ server }) => {
+test('a browser gets a rejection as a page that leads back to the queue', async ({ server }) => {
   const ana = await createUser(server, 'Ana');
   const headers = { ...(await signInModerator(server)).getHeaders(), accept: 'text/html' };
 

@@ -11,7 +11,7 @@ async function requestCode(server: TestServer, email: string) {
   const { status, text } = await client.request('POST', '/console/code', { email });
   return {
     client,
-    reply: { status, text: text.replaceAll(email, '').replace(/value="[^"]*"/g, '') },
+    response: { status, text: text.replaceAll(email, '').replace(/value="[^"]*"/g, '') },
   };
 }
 
@@ -21,14 +21,14 @@ test('a staff address and any other get the same page, and only staff get mail',
   const staff = await requestCode(server, MODERATOR_EMAIL);
   const other = await requestCode(server, 'ana@example.com');
 
-  expect(other.reply).toEqual({ status: 200, text: staff.reply.text });
+  expect(other.response).toEqual({ status: 200, text: staff.response.text });
   expect(server.mailbox.mails.map((mail) => mail.to)).toEqual([MODERATOR_EMAIL]);
 });
 
 test('a mail outage does not reveal a staff address', async ({ server }) => {
   vi.spyOn(server.mailbox, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
 
-  expect((await requestCode(server, MODERATOR_EMAIL)).reply.status).toBe(200);
+  expect((await requestCode(server, MODERATOR_EMAIL)).response.status).toBe(200);
 });
 
 test('the session cookie is secure, HTTP-only and limited to the console', async ({ server }) => {

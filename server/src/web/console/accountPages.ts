@@ -3,13 +3,15 @@ import { createTextSchema, idParamsSchema } from '@wayfellow/core/contracts/comm
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
-import { findAccountOrBan, listSuspendedUsers } from '../../modules/accounts/bans';
-import { listLogEntries, LOG_PAGE_SIZE } from '../../modules/safety/moderationLog';
-import { liftBan, suspendAccount } from '../../modules/safety/moderatorActions';
+import { findAccountOrBan, listSuspendedUsers } from '../../modules/accounts';
+import { listLogEntries, LOG_PAGE_SIZE } from '../../modules/safety';
+import { liftBan, suspendAccount } from '../../workflows/moderateAccount';
 import { addPage } from '../addPage';
 import { pageQuerySchema } from './pagination';
 
-export const suspensionFormSchema = z.object({ reason: createTextSchema('The reason', 1, 300) });
+export const suspensionFormSchema = z.object({
+  reason: createTextSchema('suspensionReason', 1, 300),
+});
 
 const LIFT_BAN_ROUTES = [
   { status: 'suspended', path: '/console/accounts/:id/reinstate', summary: 'End a suspension' },

@@ -3,16 +3,16 @@ import { and, asc, desc, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
-import { messages } from '../../modules/feed/tables';
-import { defineCaseReader, readCaseImage } from '../../modules/safety/caseQueries';
-import { ESCALATION_LABELS } from '../../modules/safety/escalation';
+import { messages, reportCases } from '../../db/schema';
 import {
+  defineCaseReader,
+  ESCALATION_LABELS,
   isAwaitingModerator,
   isHiddenByModerator,
   isReviewableByModerator,
-  reviewCaseAsModerator,
-} from '../../modules/safety/moderatorActions';
-import { reportCases } from '../../modules/safety/tables';
+  readCaseImage,
+} from '../../modules/safety';
+import { reviewCaseAsModerator } from '../../workflows/reviewReport';
 import { addPage } from '../addPage';
 import { suspensionFormSchema } from './accountPages';
 import { pageQuerySchema } from './pagination';
@@ -34,14 +34,10 @@ const CASE_LISTS = [
   },
 ];
 
-const decisionFormSchema = z.discriminatedUnion(
-  'action',
-  [
-    z.object({ action: z.enum(['hide', 'restore', 'dismiss']) }),
-    suspensionFormSchema.extend({ action: z.literal('suspend') }),
-  ],
-  'Choose what to do with this report.',
-);
+const decisionFormSchema = z.discriminatedUnion('action', [
+  z.object({ action: z.enum(['hide', 'restore', 'dismiss']) }),
+  suspensionFormSchema.extend({ action: z.literal('suspend') }),
+]);
 
 export function registerReportPages(scope: FastifyInstance, context: ServerContext): void {
   for (const { name, summary, condition, order } of CASE_LISTS) {

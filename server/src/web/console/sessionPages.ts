@@ -1,12 +1,8 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import type { FastifyInstance } from 'fastify';
-import { findModerator } from '../../access';
+import { findModerator } from '../../access/access';
 import type { ServerContext } from '../../context';
-import {
-  endConsoleSession,
-  requestConsoleCode,
-  startConsoleSession,
-} from '../../modules/safety/consoleSessions';
+import { endConsoleSession, requestConsoleCode, startConsoleSession } from '../../modules/safety';
 import { CONSOLE_COOKIE_NAME, readConsoleToken } from '../../plugins/authentication';
 import { addPage } from '../addPage';
 import { CONSOLE_COOKIE_OPTIONS } from './cookieOptions';

@@ -19,8 +19,7 @@ async function openFeed(messageCount = 0) {
   const account = await ana.launchApp();
   onTestFinished(account.stop);
   const restoreFeeds = () => createFeedSync({ ...account, clock: server.clock });
-  const feedSync = await restoreFeeds();
-  feedSync.start();
+  const feedSync = account.feeds;
   account.socket.connect();
   const feed = feedSync.getFeed(groupId);
   await feed.sync();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
-import { activityEvidence } from '@wayfellow/server/modules/evidence/tables';
+import { activityEvidence } from '@wayfellow/server/db/schema/evidence';
 import { AxiosError, type AxiosResponse } from 'axios';
 import { onTestFinished } from 'vitest';
 import { createGroup } from '../../../../test/support/testGroups';

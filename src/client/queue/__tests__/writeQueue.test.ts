@@ -1,10 +1,10 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
-import { users } from '@wayfellow/server/modules/accounts/tables';
+import { users } from '@wayfellow/server/db/schema/accounts';
 import { describe, expect, vi } from 'vitest';
 import { test } from '../../../../test/support/serverTest';
 import { createGroup } from '../../../../test/support/testGroups';
-import { dropReply } from '../../../../test/support/testPhone';
+import { dropResponse } from '../../../../test/support/testPhone';
 import type { TestServer } from '../../../../test/support/testServer';
 import { createUser } from '../../../../test/support/testUsers';
 import { waitUntil } from '../../../../test/support/waitUntil';
@@ -74,9 +74,9 @@ describe('durability and order', () => {
 });
 
 describe('retries', () => {
-  test('a lost reply does not duplicate the write', async ({ server }) => {
+  test('a lost response does not duplicate the write', async ({ server }) => {
     const { phone, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
-    phone.interceptOnce('/evidence', dropReply);
+    phone.interceptOnce('/evidence', dropResponse);
 
     await enqueueWalk(1);
 
@@ -84,7 +84,7 @@ describe('retries', () => {
     expect(phone.countRequests('/evidence')).toBe(2);
   });
 
-  test('a kill before the reply does not duplicate the write', async ({ server }) => {
+  test('a kill before the response does not duplicate the write', async ({ server }) => {
     const { phone, restartApp, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     phone.interceptOnce('/evidence', async (config, send) => {
       const response = await send(config);
@@ -141,23 +141,23 @@ describe('retries', () => {
   });
 });
 
-describe('refusals', () => {
-  test('a refused write keeps its reason over a restart, and later writes are sent', async ({
+describe('rejections', () => {
+  test('a rejected write keeps its reason over a restart, and later writes are sent', async ({
     server,
   }) => {
     const { restartApp, enqueueWalk, getWrites, listDeliveredSteps } = await setUpQueue(server);
     await enqueueWalk(1);
-    const refusedId = await enqueueWalk(2, 'malformed-session-id');
+    const rejectedId = await enqueueWalk(2, 'malformed-session-id');
     await enqueueWalk(3);
 
     expect(await listDeliveredSteps()).toEqual([1, 3]);
     await restartApp();
     expect(getWrites()).toMatchObject([
-      { id: refusedId, failure: { message: 'That is not a valid id.' } },
+      { id: rejectedId, failure: { code: 'invalid', params: { field: 'id' } } },
     ]);
   });
 
-  test('Retry sends a refused write again', async ({ server }) => {
+  test('Retry sends a rejected write again', async ({ server }) => {
     const { getAccount, enqueueWalk, listDeliveredSteps } = await setUpQueue(server);
     await server.db.update(users).set({ status: 'suspended' });
     const writeId = await enqueueWalk(1);
@@ -196,7 +196,7 @@ describe('refusals', () => {
   });
 });
 
-describe('after a refused refresh', () => {
+describe('after a rejected refresh', () => {
   async function setUpRevokedSession(server: TestServer) {
     const setup = await setUpQueue(server);
     await setup.phone.call(accountRoutes.deleteSession, { query: { everywhere: 'true' } });

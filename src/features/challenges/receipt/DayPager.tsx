@@ -2,7 +2,7 @@ import { addDays, type IsoDate } from '@wayfellow/core/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pager } from '@/components/Pager';
-import { useLocalDate } from '@/lib/datedQuery';
+import { useLocalDate } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
 
 interface DayPagerProps {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { IconName } from '@/components/Icon';
 import { MenuGroup, MenuRow } from '@/components/Menu';
 import { Section } from '@/components/Section';
-import { useAccount, useUser } from '@/lib/appContext';
+import { useAccount, useUser } from '@/hooks/appContext';
 import { formatMetricValue, formatSteps } from '@/lib/format';
 import { listExclusions, type Exclusion } from './exclusions';
 import { getSourceName } from './sourceName';

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Flex';
 import { IconTile, type IconName } from '@/components/Icon';
 import { MenuGroup } from '@/components/Menu';
 import { Section } from '@/components/Section';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatDistance, formatSteps } from '@/lib/format';
 import { space, type Tone, type TypeStyleName } from '@/theme';
 import { getSourceName } from './sourceName';

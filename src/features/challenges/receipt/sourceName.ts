@@ -7,5 +7,5 @@ export function getSourceName(record: { source: EvidenceSource; deviceSource: st
   if (record.source === 'live_session') return t('receipt.liveSessions', { ns: 'challenges' });
   const { sourceName, part } = parseDeviceSource(record.deviceSource);
   const name = getSourceLabel(sourceName);
-  return part === 'lump' ? t('receipt.lumpSource', { ns: 'challenges', name }) : name;
+  return part === 'aggregate' ? t('receipt.aggregateSource', { ns: 'challenges', name }) : name;
 }

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { DAY_MS } from '@wayfellow/core/dates';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeGroup, renderApp, runAndSettle } from '../../../../test/support/renderApp';
 import { listBodies, listMessages, sendChat } from '../../../../test/support/testMessages';
 
@@ -48,11 +49,11 @@ test('a message that is too long says by how much and is not sent', async () => 
   expect(await listBodies(ben, group.id)).toEqual(['Morning!']);
 });
 
-test('a refused write in the middle of the queue holds up nothing and keeps its text', async () => {
+test('a rejected write in the middle of the queue holds up nothing and keeps its text', async () => {
   const { ana, ben, group } = await openFeed();
   await runAndSettle(() => ana.setOnline(false));
   for (const text of ['First', 'Second', 'Third']) await typeAndSend(text);
-  // The server refuses the emptied body.
+  // The server rejects the emptied body.
   ana.setInterceptor((config, send) =>
     send({ ...config, data: config.data?.replace('Second', '') }),
   );
@@ -91,7 +92,7 @@ test('choosing the current reaction removes it', async () => {
   expect(screen.queryByLabelText(/^Reactions/)).toBeNull();
 });
 
-test('a refused reaction shows its reason until it is discarded', async () => {
+test('a rejected reaction shows its reason until it is discarded', async () => {
   const { ana, ben } = await openFeed();
   await ben.call(safetyRoutes.blockUser, { params: { userId: ana.id } });
 
@@ -127,7 +128,7 @@ test('hiding a message removes its text, also from its open menu', async () => {
 
 test('an offensive message is folded behind Show', async () => {
   const { server, ana, message } = await openFeed();
-  const data = { ...message, id: 'flagged', body: 'Rude words', offensive: true };
+  const data = { ...message, id: randomUUID(), body: 'Rude words', offensive: true };
 
   await runAndSettle(() => server.emitter.sendToUser(ana.id, { type: 'message.new', data }));
   expect(screen.queryByText('Rude words')).toBeNull();

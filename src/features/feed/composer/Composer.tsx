@@ -4,25 +4,26 @@ import { MAX_MESSAGE_LENGTH } from '@wayfellow/core/contracts/feed';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
+import { useStore } from 'zustand';
+import { getDraft, setDraft } from '@/client/localStores';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
-import { radii, fontFamilies, GUTTER, space, usePalette } from '@/theme';
-import { getDraft, setDraft, useDraftStore } from '../draftStore';
+import { fontFamilies, GUTTER, radii, space, usePalette } from '@/theme';
 import { PostSheet } from './PostSheet';
 
 const CONTROL_HEIGHT = 48;
 
 export function Composer({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('feed');
-  const { queue } = useAccount();
+  const account = useAccount();
   const palette = usePalette();
-  const draft = useDraftStore(() => getDraft(groupId, 'chat'));
+  const draft = useStore(account.drafts, () => getDraft(account, groupId, 'chat'));
   const [isFocused, setIsFocused] = useState(false);
   const [isWritingPost, setIsWritingPost] = useState(false);
   const length = countCodePoints(draft.trim());
@@ -31,9 +32,14 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
 
   const submission = useMutation({
     async mutationFn(text: string) {
-      await queue.enqueue('message', { groupId, kind: 'chat', body: text.trim(), photo: null });
+      await account.queue.enqueue('message', {
+        groupId,
+        kind: 'chat',
+        body: text.trim(),
+        photo: null,
+      });
       // Cleared only once the message is stored, and without what was typed meanwhile.
-      setDraft(groupId, 'chat', getDraft(groupId, 'chat').replace(text, ''));
+      setDraft(account, groupId, 'chat', getDraft(account, groupId, 'chat').replace(text, ''));
     },
     onError: showErrorToast,
   });
@@ -56,7 +62,7 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
             aria-label={t('composer.label')}
             placeholder={t('composer.label')}
             value={draft}
-            onChangeText={(text) => setDraft(groupId, 'chat', text)}
+            onChangeText={(text) => setDraft(account, groupId, 'chat', text)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             placeholderTextColor={palette.textFaint}
@@ -101,10 +107,6 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.regular,
     fontSize: 17,
     lineHeight: 22,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    // A phone's multiline field grows with its text by itself; a browser's needs this.
-    ...{ fieldSizing: 'content' },
   },
   sendButton: {
     width: CONTROL_HEIGHT,

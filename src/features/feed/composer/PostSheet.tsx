@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { createTextSchema } from '@wayfellow/core/contracts/common';
 import { MAX_MESSAGE_LENGTH } from '@wayfellow/core/contracts/feed';
@@ -7,17 +6,18 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { getDraft, setDraft } from '@/client/localStores';
 import { Button } from '@/components/Button';
 import { Callout, ErrorCallout } from '@/components/Callout';
 import { FormField } from '@/components/FormField';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
-import { useAccount, useServices } from '@/lib/appContext';
+import { useAccount, useServices } from '@/hooks/appContext';
+import { createFormResolver } from '@/lib/formResolver';
 import { radii, space } from '@/theme';
-import { getDraft, setDraft } from '../draftStore';
 import { LocalPhoto } from '../outbox/LocalPhoto';
 
-const postFormSchema = z.object({ body: createTextSchema('The text', 1, MAX_MESSAGE_LENGTH) });
+const postFormSchema = z.object({ body: createTextSchema('post', 1, MAX_MESSAGE_LENGTH) });
 
 /** Closing the sheet keeps the text as a draft and deletes the app's copy of the photo. */
 export function PostSheet({
@@ -28,11 +28,11 @@ export function PostSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation('feed');
-  const { queue } = useAccount();
+  const account = useAccount();
   const { photoPicker, photoFiles } = useServices();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(postFormSchema),
-    defaultValues: { body: getDraft(groupId, 'post') },
+    resolver: createFormResolver(postFormSchema),
+    defaultValues: { body: getDraft(account, groupId, 'post') },
   });
   const text = useWatch({ control, name: 'body' });
   const photoSelection = useMutation({
@@ -40,14 +40,15 @@ export function PostSheet({
   });
   const photo = photoSelection.data ?? null;
   const submission = useMutation({
-    mutationFn: (body: string) => queue.enqueue('message', { groupId, kind: 'post', body, photo }),
+    mutationFn: (body: string) =>
+      account.queue.enqueue('message', { groupId, kind: 'post', body, photo }),
     onSuccess() {
-      setDraft(groupId, 'post', '');
+      setDraft(account, groupId, 'post', '');
       onClose();
     },
   });
 
-  useEffect(() => setDraft(groupId, 'post', text), [groupId, text]);
+  useEffect(() => setDraft(account, groupId, 'post', text), [account, groupId, text]);
 
   function removePhoto(): void {
     if (photo && !submission.isPending) photoFiles.remove(photo.fileName).catch(() => undefined);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
-import { useLocalDate } from '@/lib/datedQuery';
+import { useLocalDate } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 

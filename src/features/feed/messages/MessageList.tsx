@@ -4,15 +4,15 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
+import { markAsRead } from '@/client/feed/readMarkers';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
+import { useAccount } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
 import { MIN_TOUCH_SIZE, space, usePalette } from '@/theme';
+import { useUnreadMessages } from '../feedHooks';
 import type { FeedRow } from '../feedRows';
-import { useFeedSync } from '../FeedSyncProvider';
 import { WriteRow } from '../outbox/WriteRow';
-import { useUnreadMessages } from '../queries';
-import { markAsRead } from '../readMarkerStore';
 import type { OpenOverlay } from './messageDetails';
 import { MessageRow } from './MessageRow';
 
@@ -57,7 +57,8 @@ export function MessageList({
   onOpenOverlay,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('feed');
-  const feed = useFeedSync().getFeed(groupId);
+  const account = useAccount();
+  const feed = account.feeds.getFeed(groupId);
   const hasOlder = useStore(feed.store, (state) => state.hasOlder);
   const newestCreatedAt = useStore(feed.store, (state) => state.messages.at(-1)?.createdAt);
   const olderPage = useMutation({ mutationFn: feed.loadOlder });
@@ -70,8 +71,8 @@ export function MessageList({
   const newestWriteId = lastRow?.type === 'write' ? lastRow.id : undefined;
 
   useEffect(() => {
-    if (isVisible && isAtBottom && newestCreatedAt) markAsRead(groupId, newestCreatedAt);
-  }, [groupId, isVisible, isAtBottom, newestCreatedAt]);
+    if (isVisible && isAtBottom && newestCreatedAt) markAsRead(account, groupId, newestCreatedAt);
+  }, [account, groupId, isVisible, isAtBottom, newestCreatedAt]);
 
   useEffect(() => {
     if (newestWriteId) listRef.current?.scrollToEnd({ animated: false });

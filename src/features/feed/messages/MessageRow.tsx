@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
 import { Icon, IconTile } from '@/components/Icon';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
 import { toLocalDate } from '@/lib/format';
 import { GUTTER, space } from '@/theme';
 import type { MessageRowData } from '../feedRows';

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { Tappable } from '@/components/Tappable';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
 import { formatCount } from '@/lib/format';
-import { radii, getTint, space, usePalette } from '@/theme';
+import { getTint, radii, space, usePalette } from '@/theme';
 
 interface ReactionSummaryProps {
   reactions: Reaction[];

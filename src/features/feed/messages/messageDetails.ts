@@ -1,9 +1,9 @@
 import type { Message, Reaction } from '@wayfellow/core/contracts/feed';
 import { t } from 'i18next';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
 import type { MessageRowData } from '../feedRows';
 
-export type OverlayName = 'menu' | 'reactions' | 'photo' | 'delete' | 'report' | 'block';
+export type OverlayName = 'menu' | 'reactions' | 'photo' | 'delete';
 export type OpenOverlay = (name: OverlayName, message: Message) => void;
 
 export function getAuthorName(message: Message): string {

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
 import { copyText } from '../copyText';
 import type { FeedWrite } from '../feedRows';

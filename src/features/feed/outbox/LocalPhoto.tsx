@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '@/lib/appContext';
+import { useServices } from '@/hooks/appContext';
 import type { Photo } from '@/services/photos';
 import { getPhotoStyle } from '../messages/Bubble';
 

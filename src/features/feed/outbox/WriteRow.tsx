@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
+import { describeError } from '@/lib/describeError';
 import { GUTTER, space } from '@/theme';
-import { Bubble, BubbleText } from '../messages/Bubble';
 import type { FeedWrite } from '../feedRows';
+import { Bubble, BubbleText } from '../messages/Bubble';
 import { describeWrite, FailedWriteActions } from './FailedWriteActions';
 import { LocalPhoto } from './LocalPhoto';
 
-/** A write that is still in the queue: pending, or refused with its reason. */
+/** A write that is still in the queue: pending, or rejected with its reason. */
 export const WriteRow = memo(function WriteRow({ write }: { write: FeedWrite }): ReactElement {
   const { t } = useTranslation('feed');
   const { failure } = write;
@@ -30,7 +31,7 @@ export const WriteRow = memo(function WriteRow({ write }: { write: FeedWrite }):
       {failure && (
         <>
           <AppText variant="note" tone="danger" role="alert" style={styles.reason}>
-            {failure.message}
+            {describeError(failure)}
           </AppText>
           <Row gap={space.x1} justify="flex-end" wraps>
             <FailedWriteActions write={write} />

@@ -7,9 +7,10 @@ import { Row } from '@/components/Flex';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import type { SafetyAction } from '@/lib/safetyAction';
 import { showErrorToast } from '@/store/toastStore';
-import { radii, getTint, usePalette } from '@/theme';
+import { getTint, radii, usePalette } from '@/theme';
 import { copyText } from '../copyText';
 import { getAuthorName, type OpenOverlay } from '../messages/messageDetails';
 
@@ -19,6 +20,7 @@ interface MessageMenuProps {
   message: Message;
   reactions: Reaction[];
   onOpenOverlay: OpenOverlay;
+  onSafetyAction(action: SafetyAction): void;
   onClose(): void;
 }
 
@@ -26,12 +28,15 @@ export function MessageMenu({
   message,
   reactions,
   onOpenOverlay,
+  onSafetyAction,
   onClose,
 }: MessageMenuProps): ReactElement {
   const { t } = useTranslation('feed');
   const { userId, queue } = useAccount();
   const palette = usePalette();
-  const isOwn = message.authorId === userId;
+  const { authorId } = message;
+  const displayName = getAuthorName(message);
+  const isOwn = authorId === userId;
   const ownEmoji = reactions.find((reaction) => reaction.userId === userId)?.emoji;
   const selectedStyle = {
     backgroundColor: getTint(palette.accent),
@@ -47,13 +52,18 @@ export function MessageMenu({
     onClose();
   }
 
+  function startSafetyAction(action: SafetyAction): void {
+    onClose();
+    onSafetyAction(action);
+  }
+
   function copyBody(): void {
     void copyText(message.body);
     onClose();
   }
 
   return (
-    <Sheet title={isOwn ? t('menu.ownTitle') : getAuthorName(message)} onClose={onClose}>
+    <Sheet title={isOwn ? t('menu.ownTitle') : displayName} onClose={onClose}>
       {!message.offensive && (
         <AppText variant="small" tone="textMuted" numberOfLines={2}>
           {message.body}
@@ -91,15 +101,22 @@ export function MessageMenu({
           <MenuLink
             icon="flag"
             label={t('menu.report')}
-            onPress={() => onOpenOverlay('report', message)}
+            onPress={() =>
+              startSafetyAction({
+                type: 'report',
+                userId: authorId,
+                displayName,
+                messageId: message.id,
+              })
+            }
           />
         )}
-        {!isOwn && message.authorId !== null && (
+        {!isOwn && authorId !== null && (
           <MenuLink
             icon="ban"
             tone="danger"
             label={t('menu.block')}
-            onPress={() => onOpenOverlay('block', message)}
+            onPress={() => startSafetyAction({ type: 'block', userId: authorId, displayName })}
           />
         )}
       </MenuGroup>

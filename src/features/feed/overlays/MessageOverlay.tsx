@@ -1,12 +1,9 @@
-import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { BlockSheet } from '@/features/safety/BlockSheet';
-import { ReportSheet } from '@/features/safety/ReportSheet';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import type { SafetyAction } from '@/lib/safetyAction';
 import type { MessageRowData } from '../feedRows';
-import { useFeedSync } from '../FeedSyncProvider';
 import {
   getAuthorName,
   useReactions,
@@ -20,28 +17,23 @@ import { ReactionsSheet } from './ReactionsSheet';
 interface MessageOverlayProps extends Pick<MessageRowData, 'message' | 'queuedEmoji'> {
   name: OverlayName;
   onOpenOverlay: OpenOverlay;
+  onSafetyAction(action: SafetyAction): void;
   onClose(): void;
 }
 
 /** The sheet or viewer that is open for one message. */
 export function MessageOverlay(props: MessageOverlayProps): ReactElement | null {
-  const { name, message, onOpenOverlay, onClose } = props;
-  const { id, groupId, authorId, imageUrl } = message;
+  const { name, message, onOpenOverlay, onSafetyAction, onClose } = props;
+  const { id, groupId, imageUrl } = message;
   const { t } = useTranslation('feed');
-  const { api } = useAccount();
-  const feed = useFeedSync().getFeed(groupId);
+  const feed = useAccount().feeds.getFeed(groupId);
   const reactions = useReactions(props);
   const authorName = getAuthorName(message);
-  // A report or a block stays open: it may hold a typed note, or be what hid the message.
-  const isObsolete = (message.hidden || message.erased) && name !== 'report' && name !== 'block';
+  const isObsolete = message.hidden || message.erased;
 
   useEffect(() => {
     if (isObsolete) onClose();
   }, [isObsolete, onClose]);
-
-  async function deleteMessage(): Promise<void> {
-    await feed.applyMessage(await api.call(feedRoutes.deleteMessage, { params: { id } }));
-  }
 
   switch (name) {
     case 'menu':
@@ -50,6 +42,7 @@ export function MessageOverlay(props: MessageOverlayProps): ReactElement | null 
           message={message}
           reactions={reactions}
           onOpenOverlay={onOpenOverlay}
+          onSafetyAction={onSafetyAction}
           onClose={onClose}
         />
       );
@@ -70,23 +63,9 @@ export function MessageOverlay(props: MessageOverlayProps): ReactElement | null 
           message={t('menu.deleteMessage')}
           confirmLabel={t('menu.delete')}
           isDestructive
-          onConfirm={deleteMessage}
+          onConfirm={() => feed.deleteMessage(id)}
           onClose={onClose}
         />
-      );
-    case 'report':
-      return (
-        <ReportSheet
-          groupId={groupId}
-          targetUserId={authorId}
-          targetName={authorName}
-          messageId={id}
-          onClose={onClose}
-        />
-      );
-    case 'block':
-      return authorId === null ? null : (
-        <BlockSheet userId={authorId} displayName={authorName} onClose={onClose} />
       );
   }
 }

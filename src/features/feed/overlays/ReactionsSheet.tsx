@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
 import { Sheet } from '@/components/Sheet';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { space } from '@/theme';
 
 interface ReactionsSheetProps {

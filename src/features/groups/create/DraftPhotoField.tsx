@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconTile } from '@/components/Icon';
-import { useServices } from '@/lib/appContext';
+import { useServices } from '@/hooks/appContext';
 import type { Photo } from '@/services/photos';
 import { showErrorToast } from '@/store/toastStore';
 import { radii } from '@/theme';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
-import { useServices } from '@/lib/appContext';
+import { useServices } from '@/hooks/appContext';
 import { formatDate, toLocalDate } from '@/lib/format';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { space } from '@/theme';

@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuLink } from '@/components/Menu';
+import { useAccount } from '@/hooks/appContext';
+import { regenerateInvite } from '@/queries/groupWrites';
 import { showToast } from '@/store/toastStore';
-import { useGroupActions } from '../useGroupActions';
 
 /** A row for a MenuGroup that replaces the invite after a confirmation. */
 export function RegenerateInviteRow({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('groups');
-  const { regenerateInvite } = useGroupActions();
+  const account = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -23,7 +24,7 @@ export function RegenerateInviteRow({ groupId }: { groupId: string }): ReactElem
           message={t('invite.regenerateMessage')}
           confirmLabel={t('invite.regenerateConfirm')}
           onConfirm={async () => {
-            await regenerateInvite(groupId);
+            await regenerateInvite(account, groupId);
             showToast(t('invite.regenerated'));
           }}
           onClose={() => setIsConfirming(false)}

@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '@/client/services';
-import { createStoredValue, type StoredValue } from '@/client/storedValue';
+import { createStoredValue, type StoredValue } from '@/lib/storedValue';
+import type { KeyValueStorage } from '@/services/clientServices';
 
 /** The code of the last opened invite link. Stored, because the app can be killed during sign-up. */
 export function getPendingInvite(storage: KeyValueStorage): StoredValue<string> {

@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
-import { BlockSheet } from '@/features/safety/BlockSheet';
-import { useSetBlocked } from '@/features/safety/queries';
-import { ReportSheet } from '@/features/safety/ReportSheet';
+import { useAccount } from '@/hooks/appContext';
+import type { SafetyAction } from '@/lib/safetyAction';
+import { removeMember } from '@/queries/groupWrites';
+import { setBlocked } from '@/queries/safety';
 import { showErrorToast, showToast } from '@/store/toastStore';
-import { useGroupActions } from '../useGroupActions';
 import { TransferSheet } from './TransferSheet';
 
-type MemberAction = 'transfer' | 'report' | 'block' | 'remove';
+type MemberAction = 'transfer' | 'remove';
 
 interface MemberActionsSheetProps {
   group: Group;
   member: Member;
   isBlocked: boolean;
+  onSafetyAction(action: SafetyAction): void;
   onClose(): void;
 }
 
@@ -25,18 +26,23 @@ export function MemberActionsSheet({
   group,
   member,
   isBlocked,
+  onSafetyAction,
   onClose,
 }: MemberActionsSheetProps): ReactElement {
   const { t } = useTranslation('groups');
-  const { removeMember } = useGroupActions();
-  const setBlocked = useSetBlocked();
+  const account = useAccount();
   const [action, setAction] = useState<MemberAction | null>(null);
   const { userId, displayName: name } = member;
   const isOwner = group.role === 'owner';
 
+  function startSafetyAction(type: SafetyAction['type']): void {
+    onClose();
+    onSafetyAction({ type, userId, displayName: name });
+  }
+
   function unblockMember(): void {
     onClose();
-    setBlocked(userId, false).then(
+    setBlocked(account, userId, false).then(
       () => showToast(t('members.unblocked', { name })),
       showErrorToast,
     );
@@ -44,14 +50,6 @@ export function MemberActionsSheet({
 
   if (action === 'transfer') {
     return <TransferSheet groupId={group.id} member={member} onClose={onClose} />;
-  }
-  if (action === 'report') {
-    return (
-      <ReportSheet groupId={group.id} targetUserId={userId} targetName={name} onClose={onClose} />
-    );
-  }
-  if (action === 'block') {
-    return <BlockSheet userId={userId} displayName={name} onClose={onClose} />;
   }
   if (action === 'remove') {
     return (
@@ -61,7 +59,7 @@ export function MemberActionsSheet({
         confirmLabel={t('members.removeConfirm')}
         isDestructive
         onConfirm={async () => {
-          await removeMember(group.id, userId);
+          await removeMember(account, group.id, userId);
           showToast(t('members.removed', { name }));
         }}
         onClose={onClose}
@@ -78,7 +76,11 @@ export function MemberActionsSheet({
             onPress={() => setAction('transfer')}
           />
         )}
-        <MenuLink icon="flag" label={t('members.report')} onPress={() => setAction('report')} />
+        <MenuLink
+          icon="flag"
+          label={t('members.report')}
+          onPress={() => startSafetyAction('report')}
+        />
         {isBlocked ? (
           <MenuLink icon="ban" label={t('members.unblock')} onPress={unblockMember} />
         ) : (
@@ -86,7 +88,7 @@ export function MemberActionsSheet({
             icon="ban"
             tone="danger"
             label={t('members.block')}
-            onPress={() => setAction('block')}
+            onPress={() => startSafetyAction('block')}
           />
         )}
         {isOwner && (

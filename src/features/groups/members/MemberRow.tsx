@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
 import { Tag } from '@/components/Tag';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
 import { formatDate, toLocalDate } from '@/lib/format';
 import { space } from '@/theme';
 

@@ -8,16 +8,21 @@ import { Column } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { MenuGroup } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
-import { useBlocks } from '@/features/safety/queries';
-import { useAccount } from '@/lib/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { useBlocks, useMembers } from '@/hooks/queries';
+import type { SafetyAction } from '@/lib/safetyAction';
 import { GUTTER, space } from '@/theme';
 import { InviteFriendsLink } from '../invite/InviteFriendsLink';
 import { RegenerateInviteRow } from '../invite/RegenerateInviteRow';
-import { useMembers } from '../queries';
 import { MemberActionsSheet } from './MemberActionsSheet';
 import { MemberRow } from './MemberRow';
 
-export function MembersTab({ group }: { group: Group }): ReactElement {
+interface MembersTabProps {
+  group: Group;
+  onSafetyAction(action: SafetyAction): void;
+}
+
+export function MembersTab({ group, onSafetyAction }: MembersTabProps): ReactElement {
   const { t } = useTranslation('groups');
   const { userId: viewerId } = useAccount();
   const insets = useSafeAreaInsets();
@@ -80,6 +85,7 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
           group={group}
           member={selectedMember}
           isBlocked={isBlocked(selectedMember)}
+          onSafetyAction={onSafetyAction}
           onClose={() => setSelectedMember(null)}
         />
       )}

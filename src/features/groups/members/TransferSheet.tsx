@@ -2,8 +2,9 @@ import type { Member } from '@wayfellow/core/contracts/groups';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useAccount } from '@/hooks/appContext';
+import { transferOwnership } from '@/queries/groupWrites';
 import { showToast } from '@/store/toastStore';
-import { useGroupActions } from '../useGroupActions';
 
 interface TransferSheetProps {
   groupId: string;
@@ -14,7 +15,7 @@ interface TransferSheetProps {
 /** Confirms and makes `member` the group's owner. */
 export function TransferSheet({ groupId, member, onClose }: TransferSheetProps): ReactElement {
   const { t } = useTranslation('groups');
-  const { transferOwnership } = useGroupActions();
+  const account = useAccount();
   const name = member.displayName;
   return (
     <ConfirmSheet
@@ -22,7 +23,7 @@ export function TransferSheet({ groupId, member, onClose }: TransferSheetProps):
       message={t('members.transferMessage')}
       confirmLabel={t('members.transfer')}
       onConfirm={async () => {
-        await transferOwnership(groupId, member.userId);
+        await transferOwnership(account, groupId, member.userId);
         showToast(t('members.transferred', { name }));
       }}
       onClose={onClose}

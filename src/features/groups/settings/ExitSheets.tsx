@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useAccount } from '@/hooks/appContext';
+import { deleteGroup, leaveGroup } from '@/queries/groupWrites';
 import { showToast } from '@/store/toastStore';
-import { useGroupActions } from '../useGroupActions';
 import type { GroupSheetProps } from './groupSheetProps';
 
 function returnHome(toastMessage: string): void {
@@ -13,7 +14,7 @@ function returnHome(toastMessage: string): void {
 
 export function LeaveSheet({ group, onClose }: GroupSheetProps): ReactElement {
   const { t } = useTranslation('groups');
-  const { leaveGroup } = useGroupActions();
+  const account = useAccount();
   const { id, name, role, memberCount } = group;
   return (
     <ConfirmSheet
@@ -21,7 +22,7 @@ export function LeaveSheet({ group, onClose }: GroupSheetProps): ReactElement {
       message={t(`settings.leaveMessage.${memberCount === 1 ? 'lastMember' : role}`)}
       confirmLabel={t('settings.leave')}
       isDestructive
-      onConfirm={() => leaveGroup(id).then(() => returnHome(t('settings.left', { name })))}
+      onConfirm={() => leaveGroup(account, id).then(() => returnHome(t('settings.left', { name })))}
       onClose={onClose}
     />
   );
@@ -29,14 +30,16 @@ export function LeaveSheet({ group, onClose }: GroupSheetProps): ReactElement {
 
 export function DeleteSheet({ group: { id, name }, onClose }: GroupSheetProps): ReactElement {
   const { t } = useTranslation('groups');
-  const { deleteGroup } = useGroupActions();
+  const account = useAccount();
   return (
     <ConfirmSheet
       title={t('settings.deleteTitle', { name })}
       message={t('settings.deleteMessage')}
       confirmLabel={t('settings.delete')}
       isDestructive
-      onConfirm={() => deleteGroup(id).then(() => returnHome(t('settings.deleted', { name })))}
+      onConfirm={() =>
+        deleteGroup(account, id).then(() => returnHome(t('settings.deleted', { name })))
+      }
       onClose={onClose}
     />
   );

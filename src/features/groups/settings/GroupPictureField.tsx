@@ -1,25 +1,29 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { ReactElement } from 'react';
-import { useServices } from '@/lib/appContext';
+import { useAccount, useServices } from '@/hooks/appContext';
+import { setGroupPhoto, updateGroup } from '@/queries/groupWrites';
 import { showErrorToast } from '@/store/toastStore';
 import { GroupAvatar } from '../GroupAvatar';
 import { PICTURE_SIZE, PictureEditor } from '../PictureEditor';
-import { useGroupActions } from '../useGroupActions';
 
 /** Saves each change to the group's picture at once. */
 export function GroupPictureField({ group }: { group: Group }): ReactElement {
-  const { photoPicker, photoFiles } = useServices();
-  const { setPhoto, updateGroup } = useGroupActions();
+  const services = useServices();
+  const { photoPicker, photoFiles } = services;
+  const account = useAccount();
   const replacement = useMutation({
     async mutationFn() {
       const photo = await photoPicker.pickPhoto({ isSquare: true });
-      if (photo) await setPhoto(group.id, photo).finally(() => photoFiles.remove(photo.fileName));
+      if (photo)
+        await setGroupPhoto(account, services, group.id, photo).finally(() =>
+          photoFiles.remove(photo.fileName),
+        );
     },
     onError: showErrorToast,
   });
   const removal = useMutation({
-    mutationFn: () => updateGroup(group.id, { imageId: null }),
+    mutationFn: () => updateGroup(account, group.id, { imageId: null }),
     onError: showErrorToast,
   });
 

@@ -6,9 +6,9 @@ import { MenuGroup } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
+import { useMembers } from '@/hooks/queries';
 import { MemberRow } from '../members/MemberRow';
 import { TransferSheet } from '../members/TransferSheet';
-import { useMembers } from '../queries';
 import type { GroupSheetProps } from './groupSheetProps';
 
 export function NewOwnerSheet({ group, onClose }: GroupSheetProps): ReactElement {

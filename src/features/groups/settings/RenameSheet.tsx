@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { groupNameSchema } from '@wayfellow/core/contracts/groups';
 import type { ReactElement } from 'react';
@@ -9,20 +8,22 @@ import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
-import { useGroupActions } from '../useGroupActions';
+import { useAccount } from '@/hooks/appContext';
+import { createFormResolver } from '@/lib/formResolver';
+import { updateGroup } from '@/queries/groupWrites';
 import type { GroupSheetProps } from './groupSheetProps';
 
 const renameFormSchema = z.object({ name: groupNameSchema });
 
 export function RenameSheet({ group, onClose }: GroupSheetProps): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
-  const { updateGroup } = useGroupActions();
+  const account = useAccount();
   const form = useForm({
-    resolver: zodResolver(renameFormSchema),
+    resolver: createFormResolver(renameFormSchema),
     defaultValues: { name: group.name },
   });
   const renaming = useMutation({
-    mutationFn: (name: string) => updateGroup(group.id, { name }),
+    mutationFn: (name: string) => updateGroup(account, group.id, { name }),
     onSuccess: onClose,
   });
   const submitName = form.handleSubmit(({ name }) => renaming.mutate(name));

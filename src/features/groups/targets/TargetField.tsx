@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CapsuleToggle } from '@/components/CapsuleToggle';
 import { FormField } from '@/components/FormField';
 import { Panel } from '@/components/Panel';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { getDefaultTypedTarget, type TypedTargets } from './targetsForm';
 
 const MAX_TARGET_LENGTH = 14;

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
+import { useTargets } from '@/hooks/queries';
 import { formatDate, formatMetricValue } from '@/lib/format';
-import { useTargets } from '../queries';
 import { TargetsSheet } from './TargetsSheet';
 
 export function TargetsSection({ group }: { group: Group }): ReactElement {

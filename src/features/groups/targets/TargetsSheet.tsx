@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ChallengePeriod } from '@wayfellow/core/challenges';
 import type { GroupTargets, TargetsInput } from '@wayfellow/core/contracts/groups';
@@ -8,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { Sheet } from '@/components/Sheet';
-import { useUser } from '@/lib/appContext';
+import { useAccount, useUser } from '@/hooks/appContext';
 import { formatDate } from '@/lib/format';
+import { createFormResolver } from '@/lib/formResolver';
+import { updateTargets } from '@/queries/groupWrites';
 import { showToast } from '@/store/toastStore';
-import { useGroupActions } from '../useGroupActions';
 import { TargetField } from './TargetField';
 import { createTargetsFormSchema, toTypedTarget } from './targetsForm';
 
@@ -24,12 +24,15 @@ interface TargetsSheetProps {
 export function TargetsSheet({ groupId, targets, onClose }: TargetsSheetProps): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const { units } = useUser();
-  const { updateTargets } = useGroupActions();
+  const account = useAccount();
   const defaultValues = {
     daily: toTypedTarget(targets.daily.upcoming, units),
     weekly: toTypedTarget(targets.weekly.upcoming, units),
   };
-  const form = useForm({ resolver: zodResolver(createTargetsFormSchema(units)), defaultValues });
+  const form = useForm({
+    resolver: createFormResolver(createTargetsFormSchema(units)),
+    defaultValues,
+  });
 
   function isEdited(period: ChallengePeriod): boolean {
     const { metric, target } = form.getValues(period);
@@ -39,7 +42,7 @@ export function TargetsSheet({ groupId, targets, onClose }: TargetsSheetProps): 
   const update = useMutation({
     // A distance is rounded for display, so sending an unedited one back could change it.
     mutationFn: ({ daily, weekly }: TargetsInput) =>
-      updateTargets(groupId, {
+      updateTargets(account, groupId, {
         daily: isEdited('daily') ? daily : undefined,
         weekly: isEdited('weekly') ? weekly : undefined,
       }),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import '@/i18n/setUpTranslations';
+import '@/locales/setUpTranslations';
 import {
   describeTrailPosition,
   describeWeekChange,

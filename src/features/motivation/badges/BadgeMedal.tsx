@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Ring } from '@/components/Ring';
 import { BADGE_ARTWORK } from '@/data/badgeArtwork';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { Rosette } from '../Rosette';
 import { describeBadgeProgress } from './badgeSummaries';
 

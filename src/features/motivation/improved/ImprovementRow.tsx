@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatCount } from '@/lib/format';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, space } from '@/theme';
 import { CheerButton } from '../CheerButton';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { Meter } from '@/components/Meter';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatCount, formatSteps } from '@/lib/format';
 import { space } from '@/theme';
 import { ComparisonBars } from '../ComparisonBars';

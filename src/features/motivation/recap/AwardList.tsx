@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import type { IconName } from '@/components/Icon';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatCount, formatPoints } from '@/lib/format';
 import { space, type Tone } from '@/theme';
 import { moveViewerFirst } from '../moveViewerFirst';

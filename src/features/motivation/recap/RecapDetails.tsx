@@ -11,7 +11,7 @@ import { HeroCard } from '@/components/HeroCard';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
 import { Tag } from '@/components/Tag';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatCount, formatDate, formatDistance, toLocalDate } from '@/lib/format';
 import { space } from '@/theme';
 import { ComparisonBars } from '../ComparisonBars';

@@ -1,5 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import {
   getTrailEndpoints,
   getTrailLengthM,
@@ -9,9 +7,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/Callout';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useAccount, useUser } from '@/lib/appContext';
+import { useAccount, useUser } from '@/hooks/appContext';
+import { useTrailState } from '@/hooks/queries';
 import { formatDistance } from '@/lib/format';
-import { getTrailQueryKey, useTrailState } from '../queries';
+import { startTrail } from '@/queries/motivation';
 
 interface StartTrailSheetProps {
   groupId: string;
@@ -27,15 +26,12 @@ export function StartTrailSheet({
   onClose,
 }: StartTrailSheetProps): ReactElement {
   const { t } = useTranslation('motivation');
-  const { api } = useAccount();
+  const account = useAccount();
   const { units } = useUser();
-  const queryClient = useQueryClient();
   const currentTrail = useTrailState(groupId).data?.trail;
 
-  async function startTrail(): Promise<void> {
-    const input = { params: { id: groupId }, body: { trailKey } };
-    const state = await api.call(motivationRoutes.startTrail, input);
-    queryClient.setQueryData(getTrailQueryKey(groupId), state);
+  async function confirmTrail(): Promise<void> {
+    await startTrail(account, groupId, trailKey);
     onStarted?.();
   }
 
@@ -47,7 +43,7 @@ export function StartTrailSheet({
         distance: formatDistance(getTrailLengthM(trailKey), units, 0),
       })}
       confirmLabel={t('picker.start')}
-      onConfirm={startTrail}
+      onConfirm={confirmTrail}
       onClose={onClose}
     >
       {currentTrail?.finishedDate === null && currentTrail.walkedM > 0 && (

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Meter } from '@/components/Meter';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { describeTrailPosition, describeTrailProgress } from '../summaries';
 import { PanoramaCard } from './PanoramaCard';
 

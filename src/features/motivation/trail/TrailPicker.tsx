@@ -12,7 +12,7 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { Section } from '@/components/Section';
 import { Tag } from '@/components/Tag';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatDistance } from '@/lib/format';
 import { PanoramaCard } from './PanoramaCard';
 import { StartTrailSheet } from './StartTrailSheet';

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/Icon';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatCount, formatDistance } from '@/lib/format';
 import { space, type Tone } from '@/theme';
 import { moveViewerFirst } from '../moveViewerFirst';

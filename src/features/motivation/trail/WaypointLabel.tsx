@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
-import { useUser } from '@/lib/appContext';
+import { useUser } from '@/hooks/appContext';
 import { formatDistance } from '@/lib/format';
 import { radii, space, usePalette } from '@/theme';
 import { isLabelOnRight, type MapWaypoint } from './mapGeometry';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 import type { WriteContext } from '@/client/queue/writeKind';
 import { createWriteQueue } from '@/client/queue/writeQueue';
+import { openUnsentStorage } from '@/client/unsentStorage';
 import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import { test } from '../../../../test/support/serverTest';
 import { createJourney, getJourney } from '../../../../test/support/testSeasons';
@@ -11,8 +12,11 @@ import { enqueueWeighInChange, listWeighInEntries, selectJourneyWrites } from '.
 async function openQueue({ api, server }: TestUser, { isOnline }: { isOnline: boolean }) {
   const network = { isOnline: () => isOnline, subscribe: () => () => undefined };
   const services = { network, clock: server.clock, createId: randomUUID };
-  const context: unknown = { api, services, storage: createMemoryStorage() };
-  const queue = await createWriteQueue(context as WriteContext);
+  const context: unknown = { api, services };
+  const queue = await createWriteQueue(
+    context as WriteContext,
+    await openUnsentStorage(createMemoryStorage(), server.clock),
+  );
   onTestFinished(queue.stop);
   return queue;
 }

@@ -1,6 +1,6 @@
 import { fromGrams, toGrams } from '@wayfellow/core/weight/grams';
 import { expect, test } from 'vitest';
-import '@/i18n/setUpTranslations';
+import '@/locales/setUpTranslations';
 import { toInputText } from '../weightLabels';
 import { createGoalSchema, createWeightSchema } from '../weightSchemas';
 

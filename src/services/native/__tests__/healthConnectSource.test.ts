@@ -149,7 +149,7 @@ test('recording method 3 is marked as manual', async () => {
   expect(await source.readRecords(DAY)).toMatchObject([{ manual: true }]);
 });
 
-test('steps are read when only distance is refused', async () => {
+test('steps are read when only distance is rejected', async () => {
   const { source } = setUpSource({
     grantedTypes: ['Steps'],
     records: { Steps: buildStepRecords(1) },
@@ -211,7 +211,7 @@ test('the prompt asks only to read steps and distance, in the background too', a
   );
 });
 
-test('access is notRequested before the prompt and denied after a refusal', async () => {
+test('access is notRequested before the prompt and denied after a rejection', async () => {
   const { source } = setUpSource({ grantedTypes: [] });
 
   expect(await source.getAccess()).toBe('notRequested');

@@ -110,7 +110,7 @@ describe('steps', () => {
     expect(pedometer.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  test('a refused motion permission is reported', async () => {
+  test('a rejected motion permission is reported', async () => {
     const { sensors, pedometer } = setUpSensors();
     pedometer.requestPermissionsAsync.mockResolvedValue(DENIED);
 

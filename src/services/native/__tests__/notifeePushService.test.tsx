@@ -34,7 +34,7 @@ function setUpPushService(
   };
   Platform.OS = platform;
   NativeModules.NotifeeApiModule = nativeModule;
-  jest.requireActual('@/i18n/setUpTranslations');
+  jest.requireActual('@/locales/setUpTranslations');
   const push = jest.requireActual('../notifeePushService').createNotifeePushService({
     library: jest.requireActual('@notifee/react-native'),
     clock: { now: () => 0 },
@@ -71,7 +71,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     );
   });
 
-  test('register resolves with false after a refusal', async () => {
+  test('register resolves with false after a rejection', async () => {
     expect(await setUpPushService(platform, { authorizationStatus: 0 }).push.register()).toBe(
       false,
     );

@@ -1,1 +1,1 @@
-export { ReceiptScreen as default } from '@/features/challenges/receipt/ReceiptScreen';
+export { ReceiptScreen as default } from '@/screens/ReceiptScreen';

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { test } from '../../../../../test/support/serverTest';
 import type { TestServer } from '../../../../../test/support/testServer';
 import { sendRequest, signIn } from '../../../../../test/support/testUsers';
-import { sessions } from '../tables';
+import { sessions } from '../../../db/schema';
 
 async function startSession(server: TestServer) {
   return (await signIn(server, 'ana@example.com')).getTokens();
@@ -29,7 +29,7 @@ test('a token lasts an hour, and refreshing replaces it', async ({ server }) => 
   expect(await getAccessStatus(server, (await refreshTokens(server, tokens)).body)).toBe(200);
 });
 
-test('a refresh token expires after 90 days and is then swept', async ({ server }) => {
+test('a refresh token expires after 90 days and is then deleted', async ({ server }) => {
   const tokens = await startSession(server);
   server.clock.setTime(server.clock.now() + 90 * DAY_MS);
 
@@ -50,9 +50,9 @@ test('tokens are stored hashed', async ({ server }) => {
 test('concurrent refreshes all give working tokens', async ({ server }) => {
   const tokens = await startSession(server);
 
-  const replies = await Promise.all([1, 2, 3].map(() => refreshTokens(server, tokens)));
+  const responses = await Promise.all([1, 2, 3].map(() => refreshTokens(server, tokens)));
 
-  for (const { body } of replies) expect(await getAccessStatus(server, body)).toBe(200);
+  for (const { body } of responses) expect(await getAccessStatus(server, body)).toBe(200);
 });
 
 test('refreshing a successor ends its predecessor and its siblings', async ({ server }) => {

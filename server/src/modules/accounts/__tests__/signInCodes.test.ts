@@ -8,8 +8,8 @@ import {
   type TestServer,
 } from '../../../../../test/support/testServer';
 import { sendRequest, signIn } from '../../../../../test/support/testUsers';
+import { signInCodes } from '../../../db/schema';
 import { createSmtpMailer } from '../../../mailer';
-import { signInCodes } from '../tables';
 
 const EMAIL = 'ana@example.com';
 
@@ -44,7 +44,7 @@ test('a code sent over SMTP signs the member in', async () => {
   expect((await ana.request('GET', '/me')).body.authId).toBe(EMAIL);
 });
 
-test('known and unknown addresses get the same reply', async ({ server }) => {
+test('known and unknown addresses get the same response', async ({ server }) => {
   await signIn(server, EMAIL);
 
   const known = await requestCode(server);
@@ -71,9 +71,9 @@ test('case and spaces in the address and the code reach the same account', async
 test('a code works once, even in a race', async ({ server }) => {
   const code = await receiveCode(server);
 
-  const replies = await Promise.all([1, 2, 3].map(() => submitCode(server, code)));
+  const responses = await Promise.all([1, 2, 3].map(() => submitCode(server, code)));
 
-  expect(replies.map(({ status }) => status).toSorted()).toEqual([200, 401, 401]);
+  expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 401, 401]);
 });
 
 test.for([
@@ -123,7 +123,7 @@ test('neither the code nor the address is stored in clear', async ({ server }) =
   expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${code}|${EMAIL}`));
 });
 
-test('the sweep deletes expired codes', async ({ server }) => {
+test('the scheduled task deletes expired codes', async ({ server }) => {
   await requestCode(server);
 
   await server.setTime(server.clock.now() + 10 * MINUTE_MS);
@@ -134,11 +134,11 @@ test('the sweep deletes expired codes', async ({ server }) => {
 test('an address gets five codes an hour', async ({ server }) => {
   for (let index = 0; index < 5; index++) expect((await requestCode(server)).status).toBe(202);
 
-  const refusal = await requestCode(server);
+  const rejection = await requestCode(server);
   await server.setTime(server.clock.now() + HOUR_MS);
 
-  expect(refusal.status).toBe(429);
-  expect(refusal.headers.get('retry-after')).toBe('3600');
+  expect(rejection.status).toBe(429);
+  expect(rejection.headers.get('retry-after')).toBe('3600');
   expect((await requestCode(server)).status).toBe(202);
 });
 

@@ -6,7 +6,7 @@ import { createGroup } from '../../../../../test/support/testGroups';
 import type { TestServer } from '../../../../../test/support/testServer';
 import { createUser } from '../../../../../test/support/testUsers';
 import { buildWalk, submitEvidence, submitWalk } from '../../../../../test/support/testWalks';
-import { activityEvidence } from '../tables';
+import { activityEvidence } from '../../../db/schema';
 
 async function createWalker(server: TestServer, timeZone = 'UTC') {
   const walker = await createUser(server, 'Ana', { timeZone });
@@ -107,7 +107,7 @@ describe('verdicts', () => {
     expect(results.map(({ rejectReason }) => rejectReason).sort()).toEqual([null, 'overlap']);
   });
 
-  test('the sweep judges a record whose job was lost', async ({ server }) => {
+  test('the scheduled task verifies a record whose job was lost', async ({ server }) => {
     const ana = await createWalker(server);
     const body = buildWalk(server.clock.now(), { steps: 1000 });
     server.context.jobs.add = async () => undefined;
@@ -155,14 +155,14 @@ describe('submission', () => {
   test('manual entry gets 422 and is not stored', async ({ server }) => {
     const ana = await createWalker(server);
 
-    const reply = await ana.request('POST', '/evidence', {
+    const response = await ana.request('POST', '/evidence', {
       ...buildWalk(server.clock.now(), { steps: 1000 }),
       source: 'manual',
     });
 
-    expect(reply).toMatchObject({
+    expect(response).toMatchObject({
       status: 422,
-      body: { error: { fields: { source: expect.stringContaining('health store') } } },
+      body: { error: { fields: { source: expect.stringContaining('health_store') } } },
     });
     expect(await server.db.$count(activityEvidence)).toBe(0);
   });
@@ -174,11 +174,11 @@ describe('submission', () => {
 
     await expect(submitEvidence(ana, body)).rejects.toMatchObject({
       status: 422,
-      message: expect.stringContaining('one device'),
+      message: expect.stringContaining('the same deviceSource'),
     });
   });
 
-  test('the 21st source of a day is refused and the first 20 still sync', async ({ server }) => {
+  test('the 21st source of a day is rejected and the first 20 still sync', async ({ server }) => {
     const ana = await createWalker(server);
     for (let index = 0; index < 20; index += 1) {
       await ana.call(evidenceRoutes.submitEvidence, {

@@ -18,7 +18,7 @@ function sendPost(user: TestUser, groupId: string, imageId: string, id: string =
   return user.call(feedRoutes.sendMessage, { params: { id: groupId }, body });
 }
 
-test('the reply to a send equals what another member lists', async ({ ana, ben, group }) => {
+test('the response to a send equals what another member lists', async ({ ana, ben, group }) => {
   const message = await sendChat(ana, group.id, '  <b>Hej</b> 👋 ');
 
   expect(message).toMatchObject({ body: '<b>Hej</b> 👋', authorId: ana.id, authorName: 'Ana' });
@@ -28,10 +28,10 @@ test('the reply to a send equals what another member lists', async ({ ana, ben, 
 test('concurrent sends of one id store one message', async ({ ana, group }) => {
   const id = randomUUID();
 
-  const replies = await Promise.all([1, 2, 3].map(() => sendChat(ana, group.id, 'Once', id)));
+  const responses = await Promise.all([1, 2, 3].map(() => sendChat(ana, group.id, 'Once', id)));
 
   const { messages } = await listMessages(ana, group.id);
-  expect(replies).toEqual([...messages, ...messages, ...messages]);
+  expect(responses).toEqual([...messages, ...messages, ...messages]);
 });
 
 test("reusing another member's message id is a conflict", async ({ ana, ben, group }) => {
@@ -161,7 +161,7 @@ test('repeating a photo post returns the first result', async ({ ana, group }) =
   expect(await sendPost(ana, group.id, imageId, post.id)).toEqual(post);
 });
 
-test("a post with another member's upload is refused and not stored", async ({
+test("a post with another member's upload is rejected and not stored", async ({
   ana,
   ben,
   group,

@@ -53,7 +53,7 @@ test("reusing another group's id gives no access to it", async ({ outsider, grou
   expect(await listGroups(outsider)).toEqual([]);
 });
 
-test('a 21st group is refused, also in a race', async ({ owner }) => {
+test('a 21st group is rejected, also in a race', async ({ owner }) => {
   const errorCodes = await listErrorCodes(Array.from({ length: 21 }, () => createGroup(owner)));
 
   expect(errorCodes).toEqual(['too_many_groups']);
@@ -69,8 +69,8 @@ test('a name is trimmed and counted in code points', async ({ owner }) => {
 test.for([
   [' ab ', 'at least 3 characters'],
   ['a'.repeat(41), 'at most 40 characters'],
-  ['Lunch\0Walkers', "can't be saved"],
-])('the name %j is refused: %s', async ([name, expectedMessage], { owner }) => {
+  ['Lunch\0Walkers', 'no NUL character'],
+])('the name %j is rejected: %s', async ([name, expectedMessage], { owner }) => {
   await expect(createGroup(owner, [], name)).rejects.toMatchObject({
     status: 422,
     fields: { name: expect.stringContaining(expectedMessage!) },

@@ -38,7 +38,7 @@ export function leaveGroup(user: TestUser, group: Group) {
   return removeMember(user, group, user);
 }
 
-/** The error codes of the requests that were refused. */
+/** The error codes of the requests that were rejected. */
 export async function listErrorCodes(requests: Promise<unknown>[]) {
   const results = await Promise.allSettled(requests);
   return results.flatMap((result) => (result.status === 'rejected' ? [result.reason.code] : []));

@@ -98,7 +98,7 @@ test('a removed member needs a code made after the removal', async ({ owner, mem
   expect(await joinGroup(member, inviteCode)).toMatchObject({ id: group.id });
 });
 
-test('someone whom the owner blocks is refused without a reason', async ({
+test('someone whom the owner blocks is rejected without a reason', async ({
   owner,
   member,
   group,
@@ -108,11 +108,11 @@ test('someone whom the owner blocks is refused without a reason', async ({
 
   await expect(joinGroup(member, group.inviteCode)).rejects.toMatchObject({
     code: 'join_refused',
-    message: "You can't join this group.",
+    message: 'The user is not allowed to join the group',
   });
 });
 
-test('the 51st member is refused, also in a race', async ({ server, owner, group }) => {
+test('the 51st member is rejected, also in a race', async ({ server, owner, group }) => {
   const users = await Promise.all(
     Array.from({ length: 49 }, (_, index) => createUser(server, `Walker ${index}`)),
   );

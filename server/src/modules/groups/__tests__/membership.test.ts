@@ -5,9 +5,8 @@ import { createGroup } from '../../../../../test/support/testGroups';
 import type { TestUser } from '../../../../../test/support/testUsers';
 import { submitWalk } from '../../../../../test/support/testWalks';
 import { waitUntil } from '../../../../../test/support/waitUntil';
-import { users } from '../../accounts/tables';
-import { groupsModule } from '../module';
-import { groups } from '../tables';
+import { groups, users } from '../../../db/schema';
+import { exportMemberships } from '../userData';
 import {
   joinGroup,
   leaveGroup,
@@ -161,7 +160,7 @@ test("a former member's export omits the group's current name", async ({
 }) => {
   await leaveGroup(member, group);
 
-  expect(await groupsModule.exportUserData(server.context, member.id)).toMatchObject({
+  expect(await exportMemberships(server.context, member.id)).toMatchObject({
     memberships: [{ groupId: group.id, status: 'left', groupName: null }],
   });
 });

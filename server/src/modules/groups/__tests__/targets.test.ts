@@ -75,11 +75,11 @@ test('a second change replaces the pending one of the same period only', async (
   expect(await getTargetValues(owner, group)).toEqual([7000, 25_000]);
 });
 
-test('a target out of range is refused with the range', async ({ owner, group }) => {
+test('a target out of range is rejected with the range', async ({ owner, group }) => {
   const update = updateTargets(owner, group, { weekly: { metric: 'steps', target: 0 } });
 
   await expect(update).rejects.toMatchObject({
     status: 422,
-    fields: { 'weekly.target': 'Choose a weekly target from 100 to 700,000 steps.' },
+    params: { field: 'weekly.target', reason: 'target_range', min: 100, max: 700_000 },
   });
 });

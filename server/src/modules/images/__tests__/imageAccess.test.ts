@@ -4,9 +4,8 @@ import { expect } from 'vitest';
 import { createGroup } from '../../../../../test/support/testGroups';
 import { uploadImage } from '../../../../../test/support/testImages';
 import type { TestUser } from '../../../../../test/support/testUsers';
-import { messages } from '../../feed/tables';
+import { images, messages } from '../../../db/schema';
 import { joinGroup, listGroups, test } from '../../groups/__tests__/groupTest';
-import { images } from '../tables';
 
 function getStatuses(imageUrl: string, users: TestUser[]) {
   return Promise.all(users.map(async (user) => (await user.request('GET', imageUrl)).status));

@@ -5,11 +5,11 @@ import sharp from 'sharp';
 import { expect } from 'vitest';
 import { createImage, uploadImage } from '../../../../../test/support/testImages';
 import type { TestUser } from '../../../../../test/support/testUsers';
+import { images } from '../../../db/schema';
 import { test } from '../../groups/__tests__/groupTest';
-import { images } from '../tables';
 
 async function downloadMetadata(user: TestUser, url: string) {
-  return sharp(await user.api.sendRequest<Buffer>({ url, responseType: 'arraybuffer' })).metadata();
+  return sharp((await user.api.sendRequest({ url, responseType: 'arraybuffer' })).data).metadata();
 }
 
 async function createPaddedJpeg(byteCount: number) {
@@ -57,7 +57,7 @@ test.for([
     'a truncated JPEG',
     async () => (await createImage(800, 800).jpeg().toBuffer()).subarray(0, 900),
   ],
-] as const)('%s is refused', async ([, createBytes], { member, group }) => {
+] as const)('%s is rejected', async ([, createBytes], { member, group }) => {
   await expect(uploadImage(member, group.id, { bytes: await createBytes() })).rejects.toMatchObject(
     {
       status: 422,
@@ -72,7 +72,7 @@ test('a photo of exactly 10 MB is accepted', async ({ member, group }) => {
   expect(await uploadImage(member, group.id, { bytes })).toMatchObject({ width: 64 });
 });
 
-test('a photo above 10 MB is refused', async ({ server, member, group }) => {
+test('a photo above 10 MB is rejected', async ({ server, member, group }) => {
   const response = await server.app.inject({
     method: 'PUT',
     url: `/groups/${group.id}/images/${crypto.randomUUID()}`,
@@ -86,7 +86,7 @@ test('a photo above 10 MB is refused', async ({ server, member, group }) => {
   expect(response.statusCode).toBe(413);
 });
 
-test('a photo above 50 megapixels is refused', async ({ member, group }) => {
+test('a photo above 50 megapixels is rejected', async ({ member, group }) => {
   const bytes = await createImage(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer();
 
   await expect(uploadImage(member, group.id, { bytes })).rejects.toMatchObject({
@@ -102,7 +102,7 @@ test('repeating an id returns the first result', async ({ member, group }) => {
   expect(await uploadImage(member, group.id, { imageId: image.id, bytes })).toEqual(image);
 });
 
-test("another member's image id is refused", async ({ owner, member, group }) => {
+test("another member's image id is rejected", async ({ owner, member, group }) => {
   const image = await uploadImage(member, group.id);
 
   await expect(uploadImage(owner, group.id, { imageId: image.id })).rejects.toMatchObject({
@@ -110,7 +110,7 @@ test("another member's image id is refused", async ({ owner, member, group }) =>
   });
 });
 
-test('the sweep deletes only the uploads that were never attached', async ({
+test('the scheduled task deletes only the uploads that were never attached', async ({
   server,
   owner,
   group,

@@ -24,7 +24,10 @@ test('going from 3,000 to 4,500 beside a steady 15,000 is recognised, and earns 
   }
 
   const mostImproved = await ben.call(getMostImproved, { params });
-  const board = await ben.call(scoreRoutes.getLeaderboard, { params, query: { period: 'week' } });
+  const leaderboard = await ben.call(scoreRoutes.getLeaderboard, {
+    params,
+    query: { period: 'week' },
+  });
   await server.setTime('2026-03-23T08:00:00Z');
   const { recap } = await ben.call(getRecap, { params, query: {} });
 
@@ -33,7 +36,7 @@ test('going from 3,000 to 4,500 beside a steady 15,000 is recognised, and earns 
     mostImproved: { members: [{ displayName: 'Ana' }], value: 50 },
     winner: { members: [{ displayName: 'Ben' }], value: 205 },
   });
-  expect(board.rows).toMatchObject([
+  expect(leaderboard.rows).toMatchObject([
     { rank: 1, displayName: 'Ben', points: 7 * (10 + 15) + 30 },
     { rank: 2, displayName: 'Ana', points: 7 * 4 },
   ]);

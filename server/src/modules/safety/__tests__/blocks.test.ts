@@ -30,7 +30,7 @@ test("unblocking lifts only the caller's side of a mutual block", async ({ serve
   expect((await ben.call(safetyRoutes.listBlocks)).blocks).toHaveLength(1);
 });
 
-test('blocking oneself or an unknown id is refused', async ({ server }) => {
+test('blocking oneself or an unknown id is rejected', async ({ server }) => {
   const ana = await createUser(server, 'Ana');
 
   expect((await ana.request('PUT', `/blocks/${ana.id}`)).status).toBe(422);

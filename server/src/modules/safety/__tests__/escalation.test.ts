@@ -5,7 +5,7 @@ import { signInModerator } from '../../../../../test/support/testModerator';
 import { createReportScenario } from '../../../../../test/support/testReports';
 import { MODERATOR_EMAIL, type TestServer } from '../../../../../test/support/testServer';
 import { waitUntil } from '../../../../../test/support/waitUntil';
-import { runSweep } from '../../../plugins/sweep';
+import { runScheduledTasks } from '../../../plugins/scheduledTasks';
 
 function listModeratorMails(server: TestServer) {
   return server.mailbox.mails.filter((mail) => mail.to === MODERATOR_EMAIL);
@@ -50,7 +50,7 @@ test('a case escalates when the reported member becomes the owner', async ({ ser
   await report(dev, { targetUserId: ben.id, messageId: undefined });
   await owner.request('PUT', `/groups/${groupId}/owner`, { userId: ben.id });
 
-  await runSweep(server.context);
+  await runScheduledTasks(server.context);
 
   expect((await ben.request('GET', `/groups/${groupId}/reports`)).body.openCases).toEqual([]);
   expect(await waitForMailText(server)).toContain('About the owner');
@@ -89,8 +89,8 @@ test('escalation mail survives a mail outage and is sent once', async ({ server 
   );
 
   sendMail.mockRestore();
-  await Promise.all([runSweep(server.context), runSweep(server.context)]);
-  await runSweep(server.context);
+  await Promise.all([runScheduledTasks(server.context), runScheduledTasks(server.context)]);
+  await runScheduledTasks(server.context);
 
   expect(listModeratorMails(server)).toHaveLength(1);
 });

@@ -3,7 +3,7 @@ import { test } from '../../../../../test/support/serverTest';
 import { createGroup } from '../../../../../test/support/testGroups';
 import { createReportScenario, REPORTED_TEXT } from '../../../../../test/support/testReports';
 import { createUser } from '../../../../../test/support/testUsers';
-import { reportCases, reports } from '../tables';
+import { reportCases, reports } from '../../../db/schema';
 
 test('a message is hidden by its third different reporter', async ({ server }) => {
   const { ben, dev, eli, report, isMessageVisible } = await createReportScenario(server);

@@ -1,4 +1,4 @@
-import { scoreRoutes, type BoardPeriod } from '@wayfellow/core/contracts/scores';
+import { scoreRoutes, type LeaderboardPeriod } from '@wayfellow/core/contracts/scores';
 import { createGroup } from '../../../../../test/support/testGroups';
 import type { TestServer } from '../../../../../test/support/testServer';
 import { createUser, type TestUser } from '../../../../../test/support/testUsers';
@@ -13,6 +13,10 @@ export function getChallenges(user: TestUser, { id }: { id: string }) {
   return user.call(scoreRoutes.getChallenges, { params: { id } });
 }
 
-export async function getBoard(user: TestUser, { id }: { id: string }, period: BoardPeriod) {
+export async function getLeaderboard(
+  user: TestUser,
+  { id }: { id: string },
+  period: LeaderboardPeriod,
+) {
   return (await user.call(scoreRoutes.getLeaderboard, { params: { id }, query: { period } })).rows;
 }

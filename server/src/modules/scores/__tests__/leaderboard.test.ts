@@ -4,26 +4,26 @@ import { expect } from 'vitest';
 import { test } from '../../../../../test/support/serverTest';
 import { createGroup } from '../../../../../test/support/testGroups';
 import { submitWalk } from '../../../../../test/support/testWalks';
-import { createPair, getBoard, getChallenges } from './fixtures';
+import { createPair, getLeaderboard, getChallenges } from './fixtures';
 
 test("a friend sees the walker's points and streak, and themselves on 0", async ({ server }) => {
   const { ana, ben, group } = await createPair(server);
 
   await submitWalk(ana, { steps: 6200 });
 
-  expect(await getBoard(ben, group, 'today')).toEqual([
+  expect(await getLeaderboard(ben, group, 'today')).toEqual([
     { rank: 1, userId: ana.id, displayName: 'Ana', points: 16, streak: 1 },
     { rank: 2, userId: ben.id, displayName: 'Ben', points: 0, streak: 0 },
   ]);
 });
 
-test('the week board adds up the days and the weekly 30', async ({ server }) => {
+test('the week leaderboard adds up the days and the weekly 30', async ({ server }) => {
   const { ana, group } = await createPair(server);
   await submitWalk(ana, { steps: 25_000 });
   await server.setTime('2026-03-05T15:00Z');
   await submitWalk(ana, { steps: 15_000 });
 
-  expect((await getBoard(ana, group, 'week'))[0].points).toBe(10 + 20 + (10 + 15 + 30));
+  expect((await getLeaderboard(ana, group, 'week'))[0].points).toBe(10 + 20 + (10 + 15 + 30));
 });
 
 test("a friend's streak follows the friend's day, not the viewer's", async ({ server }) => {
@@ -32,7 +32,7 @@ test("a friend's streak follows the friend's day, not the viewer's", async ({ se
 
   await server.setTime('2026-03-05T15:00Z');
 
-  expect(await getBoard(ben, group, 'today')).toContainEqual(
+  expect(await getLeaderboard(ben, group, 'today')).toContainEqual(
     expect.objectContaining({ userId: ana.id, points: 0, streak: 1 }),
   );
 });
@@ -43,19 +43,19 @@ test("today's earlier walk counts in a group joined later that day", async ({ se
 
   const secondGroup = await createGroup(ben, [ana], 'Evening Walkers');
 
-  expect((await getBoard(ben, secondGroup, 'today'))[0]).toMatchObject({
+  expect((await getLeaderboard(ben, secondGroup, 'today'))[0]).toMatchObject({
     userId: ana.id,
     points: 16,
   });
 });
 
-test('a leaver is off the board', async ({ server }) => {
+test('a leaver is off the leaderboard', async ({ server }) => {
   const { ana, ben, group } = await createPair(server);
   await submitWalk(ben, { steps: 6200 });
 
   await ben.request('DELETE', `/groups/${group.id}/members/${ben.id}`);
 
-  expect(await getBoard(ana, group, 'week')).toMatchObject([{ userId: ana.id }]);
+  expect(await getLeaderboard(ana, group, 'week')).toMatchObject([{ userId: ana.id }]);
 });
 
 test('rejoining starts afresh', async ({ server }) => {
@@ -66,7 +66,7 @@ test('rejoining starts afresh', async ({ server }) => {
 
   await ben.call(groupRoutes.joinGroup, { body: { code: group.inviteCode! } });
 
-  expect(await getBoard(ana, group, 'week')).toContainEqual(
+  expect(await getLeaderboard(ana, group, 'week')).toContainEqual(
     expect.objectContaining({ userId: ben.id, points: 0, streak: 0 }),
   );
 });

@@ -9,10 +9,12 @@ import {
 } from '../../../../../test/support/testSeasons';
 import { submitWalk } from '../../../../../test/support/testWalks';
 
-// Seasons from 4 to 31 March are final at noon on 3 April. No sweep has run since.
+// Seasons from 4 to 31 March are final at noon on 3 April. No scheduled task has run since.
 const JUST_AFTER_DEADLINE = Date.parse('2026-04-03T12:00:20Z');
 
-test('steps sent after the deadline and before the sweep miss the results', async ({ server }) => {
+test('steps sent after the deadline and before the scheduled task miss the results', async ({
+  server,
+}) => {
   const { ana, ben, groupId } = await createJourney(server);
   const championship = await createSeason(ben, groupId, { type: 'championship' });
   server.clock.setTime(JUST_AFTER_DEADLINE);
@@ -22,7 +24,7 @@ test('steps sent after the deadline and before the sweep miss the results', asyn
   expect(await listRanks(ben, championship.id)).toContainEqual([1, 'Ana', 0]);
 });
 
-test('a weigh-in deleted after the deadline and before the sweep stays in the results', async ({
+test('a weigh-in deleted after the deadline and before the scheduled task stays in the results', async ({
   server,
 }) => {
   const { ana, ben, seasonId } = await createJourney(server);

@@ -21,7 +21,7 @@ async function listSeasons(viewer: TestUser, groupId: string) {
   return (await viewer.call(seasonRoutes.listSeasons, { params: { id: groupId } })).seasons;
 }
 
-async function listBoardPoints(viewer: TestUser, groupId: string) {
+async function listLeaderboardPoints(viewer: TestUser, groupId: string) {
   const input = { params: { id: groupId }, query: { period: 'season' } } as const;
   return (await viewer.call(scoreRoutes.getLeaderboard, input)).rows.map((row) => row.points);
 }
@@ -64,13 +64,13 @@ describe('creating a season', () => {
   test('of overlapping seasons created concurrently, exactly one is stored', async ({ server }) => {
     const { ana, groupId } = await createFriends(server);
 
-    const replies = await Promise.all(
+    const responses = await Promise.all(
       ['2026-03-04', '2026-03-04', '2026-03-17', '2026-03-31'].map((startDate) =>
         ana.request('POST', `/groups/${groupId}/seasons`, { type, startDate, weeks: 4 }),
       ),
     );
 
-    expect(replies.map((reply) => reply.status).sort()).toEqual([200, 409, 409, 409]);
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 409, 409, 409]);
     expect(await listSeasons(ana, groupId)).toHaveLength(1);
   });
 
@@ -116,7 +116,7 @@ describe('cancelling a season', () => {
     expect(await sam.call(weightRoutes.listJourneys)).toEqual({ journeys: [] });
   });
 
-  test('is refused once it has begun for any member', async ({ server }) => {
+  test('is rejected once it has begun for any member', async ({ server }) => {
     const { ana, groupId } = await createFriends(server);
     const season = await createSeason(ana, groupId, { type, startDate: '2026-03-05' });
 
@@ -132,7 +132,7 @@ describe('the season leaderboard', () => {
     await createSeason(ana, groupId, { type: 'weight_journey' });
     await createSeason(ana, groupId, { type, startDate: '2026-03-09' });
 
-    expect(await listBoardPoints(ana, groupId)).toEqual([]);
+    expect(await listLeaderboardPoints(ana, groupId)).toEqual([]);
   });
 
   test('shows the last ended championship until the next one begins', async ({ server }) => {
@@ -142,9 +142,9 @@ describe('the season leaderboard', () => {
     await submitWalk(ana, { steps: 6200 });
 
     await server.setTime('2026-04-09T23:59:00Z');
-    expect(await listBoardPoints(ana, groupId)).toEqual([16, 0]);
+    expect(await listLeaderboardPoints(ana, groupId)).toEqual([16, 0]);
 
     await server.setTime('2026-04-10T00:00:00Z');
-    expect(await listBoardPoints(ana, groupId)).toEqual([0, 0]);
+    expect(await listLeaderboardPoints(ana, groupId)).toEqual([0, 0]);
   });
 });

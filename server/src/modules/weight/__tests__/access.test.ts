@@ -10,7 +10,7 @@ import {
   setGoal,
 } from '../../../../../test/support/testSeasons';
 import { createUser, type TestUser } from '../../../../../test/support/testUsers';
-import { weighIns, weightGoals } from '../tables';
+import { weighIns, weightGoals } from '../../../db/schema/weight';
 
 type Fixture = Awaited<ReturnType<typeof createJourney>>;
 
@@ -36,8 +36,8 @@ test('a stranger gets 404 from every route of a journey', async ({ server }) => 
 
   for (const { method, path } of routes) {
     const url = path.replace(':id', seasonId).replace(':date', '2026-03-04');
-    const reply = await stranger.request(method, url, method === 'GET' ? undefined : body);
-    expect(reply.status, `${method} ${path}`).toBe(404);
+    const response = await stranger.request(method, url, method === 'GET' ? undefined : body);
+    expect(response.status, `${method} ${path}`).toBe(404);
   }
 });
 

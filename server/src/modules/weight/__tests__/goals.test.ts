@@ -20,12 +20,12 @@ test('only members with a goal are listed, with a rank and a total', async ({ se
   expect(rows).toEqual([{ rank: 1, userId: ana.id, displayName: 'Ana', points: 5 }]);
 });
 
-test('a goal above the start weight is refused and nothing is saved', async ({ server }) => {
+test('a goal above the start weight is rejected and nothing is saved', async ({ server }) => {
   const { ben, seasonId } = await createJourney(server);
 
   await expect(setGoal(ben, seasonId, { startKg: 80, goalKg: 85 })).rejects.toMatchObject({
     status: 422,
-    fields: { goalKg: 'Choose a goal from 0.5 kg to 25% below your start weight.' },
+    params: { field: 'goalKg', reason: 'goal_range' },
   });
   expect((await getJourney(ben, seasonId)).goal).toBeNull();
 });

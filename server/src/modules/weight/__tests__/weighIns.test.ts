@@ -32,13 +32,13 @@ test('a day has one entry, which a second request corrects', async ({ server }) 
 test('only numbers from 30 to 300 kg are accepted', async ({ server }) => {
   const { ana, seasonId } = await createJourney(server);
 
-  const replies = await Promise.all(
+  const responses = await Promise.all(
     [30, 300, 29.999, 300.001, 1e308, '81.4', null].map((kg) =>
       ana.request('PUT', `/seasons/${seasonId}/weigh-ins/2026-03-04`, { kg }),
     ),
   );
 
-  expect(replies.map((reply) => reply.status)).toEqual([200, 200, 422, 422, 422, 422, 422]);
+  expect(responses.map((response) => response.status)).toEqual([200, 200, 422, 422, 422, 422, 422]);
 });
 
 test('dates from the day the goal was set up to today are accepted', async ({ server }) => {
@@ -47,13 +47,13 @@ test('dates from the day the goal was set up to today are accepted', async ({ se
   await setGoal(ben, seasonId);
   await server.setTime('2026-03-08T12:00:00Z');
 
-  const replies = await Promise.all(
+  const responses = await Promise.all(
     ['03', '05', '06', '08', '09'].map((day) =>
       ben.request('PUT', `/seasons/${seasonId}/weigh-ins/2026-03-${day}`, { kg: 81 }),
     ),
   );
 
-  expect(replies.map((reply) => reply.status)).toEqual([422, 422, 200, 200, 422]);
+  expect(responses.map((response) => response.status)).toEqual([422, 422, 200, 200, 422]);
 });
 
 test('weigh-ins are accepted until the results are final', async ({ server }) => {

@@ -1,0 +1,63 @@
+import DataLoader from 'dataloader';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Executor } from './connection';
+import { definePreparedQuery } from './preparedQuery';
+
+/**
+ * Selects `fields` as one JSON object, the form in which a batched query returns each key's value.
+ * Drizzle maps nothing inside it, so pass a timestamp through `formatInstant`.
+ */
+export function selectObject<Fields extends Record<string, SQLWrapper>>(
+  fields: Fields,
+): SQL<SelectResultFields<Fields>> {
+  const columns = Object.entries(fields).map(
+    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+  );
+  return sql`(select row_to_json(fields) from (select ${sql.join(columns, sql`, `)}) as fields)`;
+}
+
+/** Aggregates `element` over the query's rows into a JSON array. */
+export function aggregateArray<Element>(
+  element: SQL<Element>,
+  order: SQLWrapper[],
+): SQL<Element[]> {
+  return sql`coalesce(json_agg(${element} order by ${sql.join(order, sql`, `)}), '[]')`;
+}
+
+type KeyReader<Key> = (
+  name: keyof Key & string,
+  type: 'text' | 'uuid' | 'date' | 'timestamptz',
+) => SQL;
+
+interface ValueQuery<Value> extends SQLWrapper, PromiseLike<{ value: Value }[]> {}
+
+const MAX_BATCH_SIZE = 32;
+
+/**
+ * A cheap lookup whose concurrent calls share one round trip. `buildQuery` selects at most one row
+ * with a JSON `value`. Nothing is cached: each call is answered by a statement that starts after it.
+ *
+ * Use it only where the benchmark shows 1.5× or more. Its two uses, the caller and the member's
+ * scores, make `GET /groups/:id/challenges` 1.7× as fast as two prepared queries do.
+ */
+export function defineBatchedQuery<Key extends object, Value>(
+  name: string,
+  buildQuery: (db: Executor, readKey: KeyReader<Key>) => ValueQuery<Value>,
+): (db: Executor, key: Key) => Promise<Value | null> {
+  const readKey: KeyReader<Key> = (field, type) => sql.raw(`(batch.key->>'${field}')::${type}`);
+  const getLoader = definePreparedQuery((db) => {
+    const query = db
+      .select({ value: sql<Value | null>`${buildQuery(db, readKey)}` })
+      .from(
+        sql`jsonb_array_elements(${sql.placeholder('keys')}) with ordinality as batch (key, index)`,
+      )
+      .orderBy(sql`batch.index`)
+      .prepare(name);
+    return new DataLoader<Key, Value | null>(
+      async (keys) => (await query.execute({ keys: JSON.stringify(keys) })).map((row) => row.value),
+      { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
+    );
+  });
+  return (db, key) => getLoader(db).load(key);
+}

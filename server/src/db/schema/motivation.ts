@@ -1,0 +1,51 @@
+import type { TrailKey } from '@wayfellow/core/motivation/trailCatalog';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+} from 'drizzle-orm/pg-core';
+import { referenceUser } from './accounts';
+import { referenceGroup } from './groups';
+
+/** The owner's choices. A group's date ranges never overlap; positions derive from the score rows. */
+export const trails = pgTable(
+  'trails',
+  {
+    groupId: referenceGroup(),
+    startDate: date().notNull(),
+    /** The date before the next trail's start; null for the current trail. */
+    endDate: date(),
+    trailKey: text().$type<TrailKey>().notNull(),
+    /** The anonymous total of members whose score rows were erased. */
+    erasedSteps: integer().notNull().default(0),
+    /** The last date that `erasedSteps` covers. It keeps an erasure from moving the finish date. */
+    erasedUpToDate: date().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.startDate] })],
+);
+
+export const cheers = pgTable(
+  'cheers',
+  {
+    senderId: referenceUser(),
+    /** The sender's own date. */
+    date: date().notNull(),
+    recipientId: referenceUser(),
+    groupId: referenceGroup(),
+    sentAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
+    /** Sent while the recipient blocked the sender, so it never reaches the recipient. */
+    hidden: boolean().notNull(),
+    dismissed: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.senderId, table.date, table.recipientId] }),
+    index().on(table.recipientId, table.dismissed),
+    index().on(table.groupId),
+    index().on(table.sentAt),
+  ],
+);

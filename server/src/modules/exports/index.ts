@@ -1,0 +1,7 @@
+export {
+  completeExport,
+  deleteExpiredExports,
+  eraseExports,
+  listPendingExports,
+} from './lifecycle';
+export { registerExportRoutes } from './routes';

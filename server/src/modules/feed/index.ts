@@ -1,0 +1,4 @@
+export { setMessageHidden } from './messageActions';
+export { getLatestChanges } from './readMessages';
+export { registerFeedRoutes } from './routes';
+export { eraseFeedData, exportFeedData } from './userData';

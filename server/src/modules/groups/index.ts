@@ -1,0 +1,14 @@
+export { insertGroup, type NewGroup } from './groupChanges';
+export { getGroupRow, runOwnerTransaction, type OwnerRequest } from './groupRows';
+export { assertCanJoin, findInvite } from './inviteChecks';
+export {
+  addMembership,
+  endMembership,
+  isActiveMember,
+  listActiveGroupIds,
+  publishMembersChanged,
+} from './memberships';
+export { getGroup } from './queries';
+export { registerGroupRoutes } from './routes';
+export { getLatestMemberDate } from './targets';
+export { clearGroupImages, eraseMemberships, exportMemberships, listAllGroupIds } from './userData';

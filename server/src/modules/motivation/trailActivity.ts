@@ -1,0 +1,46 @@
+import type { IsoDate } from '@wayfellow/core/dates';
+import { MAX_TRAIL_STEPS_PER_DAY, type DaySteps } from '@wayfellow/core/motivation/trailProgress';
+import { and, between, eq, sql } from 'drizzle-orm';
+import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import { dayScores, type trails } from '../../db/schema';
+
+type TrailRow = typeof trails.$inferSelect;
+
+/** An aggregate over `dayScores`: the steps that move a trail. */
+export const trailStepsSql = sql<number>`coalesce(
+  sum(least(${dayScores.steps}, ${MAX_TRAIL_STEPS_PER_DAY})), 0)::int`;
+
+/** Matches a group's `dayScores` by the placeholders `groupId`, `firstDate` and `lastDate`. */
+export const isInGroupDateRange = and(
+  eq(dayScores.groupId, sql.placeholder('groupId')),
+  between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
+);
+
+const getDayStepsQuery = definePreparedQuery((db) =>
+  db
+    .select({ date: dayScores.date, steps: trailStepsSql })
+    .from(dayScores)
+    .where(isInGroupDateRange)
+    .groupBy(dayScores.date)
+    .orderBy(dayScores.date)
+    .prepare('list_trail_days'),
+);
+
+/** Adds the group's capped steps on each of the trail's dates, former members' included. */
+export async function addTrailDays(
+  db: Executor,
+  trail: TrailRow,
+): Promise<TrailRow & { days: DaySteps[] }> {
+  const { groupId, startDate, endDate } = trail;
+  const days = await getDayStepsQuery(db).execute({
+    groupId,
+    firstDate: startDate,
+    lastDate: endDate ?? 'infinity',
+  });
+  return { ...trail, days };
+}
+
+/** For a query with a `groupId` placeholder: the group's first date with a score row. */
+export const firstScoredDateSql = sql<IsoDate | null>`(select min(${dayScores.date})::text
+  from ${dayScores} where ${eq(dayScores.groupId, sql.placeholder('groupId'))})`;

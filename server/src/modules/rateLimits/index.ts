@@ -1,0 +1,7 @@
+export {
+  consumeRateLimit,
+  deleteExpiredCounters,
+  eraseCounters,
+  refundRateLimit,
+  type RateLimit,
+} from './counters';

@@ -1,0 +1,26 @@
+export {
+  defineCaseReader,
+  isAwaitingModerator,
+  isHiddenByModerator,
+  isReviewableByModerator,
+  readCaseImage,
+} from './caseQueries';
+export {
+  deleteExpiredConsoleSessions,
+  endConsoleSession,
+  requestConsoleCode,
+  startConsoleSession,
+} from './consoleSessions';
+export { decideCase, getReviewableCase, publishCaseChange, recordOwnerAction } from './decideCase';
+export { escalateCase, escalateDueCases } from './escalation';
+export { ESCALATION_LABELS, sendEscalationMails } from './escalationMail';
+export { listLogEntries, LOG_PAGE_SIZE, logModeratorAction } from './moderationLog';
+export { isReviewableByOwner } from './ownerInbox';
+export { registerSafetyRoutes } from './routes';
+export {
+  eraseBlocks,
+  eraseReports,
+  exportSafetyData,
+  listBlockerIds,
+  listCaseGroupIds,
+} from './userData';

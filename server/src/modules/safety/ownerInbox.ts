@@ -1,0 +1,82 @@
+import type { RouteResponse } from '@wayfellow/core/contracts/route';
+import type { ReportCase, safetyRoutes } from '@wayfellow/core/contracts/safety';
+import { and, asc, desc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { groups, messages, reportCases } from '../../db/schema';
+import type { OwnerRequest } from '../groups';
+import { defineCaseReader, type CaseDetails } from './caseQueries';
+
+const MAX_INBOX_CASES = 100;
+
+const isAwaitingOwner = and(eq(reportCases.status, 'open'), isNull(reportCases.ownerAction));
+const isHiddenByOwner = eq(reportCases.hiddenBy, 'owner');
+
+export function isReviewableByOwner({
+  groupId,
+  ownerId,
+}: Record<keyof OwnerRequest, string | Placeholder>): SQL | undefined {
+  return and(
+    eq(reportCases.groupId, groupId),
+    sql`${reportCases.targetUserId} is distinct from ${ownerId}`,
+    sql`${reportCases.escalationCause} is distinct from 'about_owner'`,
+    or(isAwaitingOwner, isHiddenByOwner),
+  );
+}
+
+const isInInbox = isReviewableByOwner({
+  groupId: sql.placeholder('groupId'),
+  ownerId: sql.placeholder('ownerId'),
+});
+const readOpenCases = defineCaseReader(
+  'list_owner_open_cases',
+  and(isInInbox, isAwaitingOwner),
+  asc(reportCases.sequence),
+);
+const readHiddenCases = defineCaseReader(
+  'list_owner_hidden_cases',
+  and(isInInbox, isHiddenByOwner, eq(messages.erased, false)),
+  desc(reportCases.sequence),
+);
+
+function toReportCase(row: CaseDetails): ReportCase {
+  const { id, targetUserId, targetName } = row;
+  const message = {
+    body: row.messageBody ?? '',
+    imageUrl: row.hasImage ? `/reports/${id}/image` : null,
+    hidden: row.hiddenBy !== null,
+    erased: row.isMessageErased,
+  };
+  return {
+    id,
+    target:
+      targetUserId && targetName
+        ? { userId: targetUserId, displayName: targetName, isMember: row.isTargetMember }
+        : null,
+    message: row.messageId ? message : null,
+    reports: row.reports,
+    isEscalated: row.escalationCause !== null && row.status === 'open',
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function getReviewInbox(
+  { db }: ServerContext,
+  request: OwnerRequest,
+): Promise<RouteResponse<typeof safetyRoutes.getReviewInbox>> {
+  const placeholders = { ...request, limit: MAX_INBOX_CASES, offset: 0 };
+  const [openRows, hiddenRows] = await Promise.all([
+    readOpenCases(db, placeholders),
+    readHiddenCases(db, placeholders),
+  ]);
+  return { openCases: openRows.map(toReportCase), hiddenCases: hiddenRows.map(toReportCase) };
+}
+
+/** Not the whole room, where the frame would tell the reported member when they were reported. */
+export async function notifyOwner({ db, sockets }: ServerContext, groupId: string): Promise<void> {
+  if (!sockets.hasRoom(groupId)) return;
+  const [group] = await db
+    .select({ ownerId: groups.ownerId })
+    .from(groups)
+    .where(eq(groups.id, groupId));
+  if (group) sockets.sendToUser(group.ownerId, { type: 'group.changed', data: { groupId } });
+}

@@ -1,0 +1,5 @@
+export { findSeason, listDueSeasons } from './records';
+export { anonymizeResults, exportSeasonResults, saveFinalResults } from './results';
+export { registerSeasonRoutes } from './routes';
+export { deleteScheduledSeason } from './schedule';
+export { calculateStandings } from './standings';

@@ -1,0 +1,72 @@
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { users } from '../db/schema';
+import { runTransaction, type Locks } from '../db/transaction';
+import { eraseAccount } from '../modules/accounts';
+import { eraseEvidence } from '../modules/evidence';
+import { eraseExports } from '../modules/exports';
+import { eraseFeedData } from '../modules/feed';
+import { clearGroupImages, eraseMemberships, listAllGroupIds } from '../modules/groups';
+import { eraseImages } from '../modules/images';
+import { anonymizeTrailSteps, eraseCheers } from '../modules/motivation';
+import { eraseCounters } from '../modules/rateLimits';
+import { eraseBlocks, eraseReports, listBlockerIds, listCaseGroupIds } from '../modules/safety';
+import { eraseScores } from '../modules/scores';
+import { anonymizeResults } from '../modules/seasons';
+import { eraseWeights } from '../modules/weight';
+
+interface DeletionOptions {
+  eraseMessages?: boolean;
+}
+
+/** Erases the member's part of every module, or nothing if a step fails. */
+export async function deleteAccount(
+  context: ServerContext,
+  userId: string,
+  { eraseMessages = false }: DeletionOptions,
+): Promise<void> {
+  const { settings } = context;
+  const locks: Locks = {
+    userIds: [userId, ...(await listBlockerIds(context.db, userId))],
+    groupIds: async (db) => [
+      ...(await listAllGroupIds(db, userId)),
+      ...(await listCaseGroupIds(db, userId)),
+    ],
+  };
+
+  await runTransaction(context, locks, async (tx) => {
+    const { db } = tx;
+    // These three read the user's scores, messages and images, so they run before those are erased.
+    await anonymizeTrailSteps(tx, userId);
+    await eraseBlocks(db, userId);
+    await clearGroupImages(tx, userId);
+
+    await eraseExports(db, userId);
+    await eraseCheers(db, userId);
+    await eraseReports(db, userId);
+    await eraseFeedData(tx, userId, { eraseMessages });
+    await eraseImages(db, userId);
+    await eraseWeights(db, userId);
+    await anonymizeResults(db, userId);
+    await eraseScores(db, userId);
+    await eraseEvidence(db, userId);
+
+    // Ending a group's last membership deletes the group, so no write to a group follows this.
+    await eraseMemberships(tx, userId);
+    await eraseAccount(tx, settings, userId);
+    await eraseCounters(db, settings, userId);
+  });
+}
+
+/** Does nothing when `email` has no account. */
+export async function deleteAccountByEmail(
+  context: ServerContext,
+  email: string,
+  options: DeletionOptions,
+): Promise<void> {
+  const [user] = await context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.authId, email));
+  if (user) await deleteAccount(context, user.id, options);
+}

@@ -1,0 +1,29 @@
+import type { ServerContext } from '../context';
+import { runTransaction } from '../db/transaction';
+import { createNotFoundError } from '../lib/apiError';
+import {
+  endMembership,
+  getGroupRow,
+  runOwnerTransaction,
+  type OwnerRequest,
+} from '../modules/groups';
+
+export async function leaveGroup(
+  context: ServerContext,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  await runTransaction(context, { groupIds: [groupId] }, async (tx) =>
+    endMembership(tx, await getGroupRow(tx.db, groupId), userId, 'left'),
+  );
+}
+
+export function removeMember(
+  context: ServerContext,
+  request: OwnerRequest,
+  userId: string,
+): Promise<void> {
+  return runOwnerTransaction(context, request, async (tx, group) => {
+    if (!(await endMembership(tx, group, userId, 'removed'))) throw createNotFoundError();
+  });
+}

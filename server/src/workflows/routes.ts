@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@wayfellow/core/contracts/accounts';
+import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
+import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
+import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import { safetyRoutes } from '@wayfellow/core/contracts/safety';
+import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
+import { weightRoutes } from '@wayfellow/core/contracts/weight';
+import type { FastifyInstance } from 'fastify';
+import { addRoute } from '../addRoute';
+import type { ServerContext } from '../context';
+import { cancelSeason } from './cancelSeason';
+import { deleteAccount } from './deleteAccount';
+import { deleteWeighIn, leaveJourney } from './eraseJourneyData';
+import { createGroup, joinGroup } from './joinGroup';
+import { leaveGroup, removeMember } from './leaveGroup';
+import { reviewCaseAsOwner } from './reviewReport';
+import { updateProfile } from './updateProfile';
+import { submitEvidence } from './verifyEvidence';
+
+export function registerWorkflowRoutes(app: FastifyInstance, context: ServerContext): void {
+  addRoute(app, accountRoutes.updateMe, ({ viewer, body }) => updateProfile(context, viewer, body));
+  addRoute(app, dataRightsRoutes.deleteMe, ({ viewer, query }) =>
+    deleteAccount(context, viewer.id, query),
+  );
+
+  addRoute(app, groupRoutes.createGroup, ({ viewer, body }) =>
+    createGroup(context, viewer, { ...body, id: body.id ?? randomUUID() }),
+  );
+  addRoute(app, groupRoutes.joinGroup, ({ viewer, body }) => joinGroup(context, viewer, body.code));
+  addRoute(app, groupRoutes.removeMember, ({ viewer, params: { id: groupId, userId } }) =>
+    userId === viewer.id
+      ? leaveGroup(context, groupId, userId)
+      : removeMember(context, { groupId, ownerId: viewer.id }, userId),
+  );
+
+  addRoute(app, evidenceRoutes.submitEvidence, async ({ viewer, body }) => {
+    await submitEvidence(context, viewer.id, body);
+    return { id: body.id, verdict: 'pending' as const };
+  });
+
+  addRoute(app, seasonRoutes.cancelSeason, ({ viewer, membership: { groupId }, params }) =>
+    cancelSeason(context, { groupId, ownerId: viewer.id }, params.id),
+  );
+  addRoute(app, weightRoutes.leaveJourney, ({ viewer, params }) =>
+    leaveJourney(context, viewer.id, params.id),
+  );
+  addRoute(app, weightRoutes.deleteWeighIn, ({ viewer, params }) =>
+    deleteWeighIn(context, viewer, params.id, params.date),
+  );
+
+  addRoute(app, safetyRoutes.reviewCase, ({ viewer, membership: { groupId }, params, body }) =>
+    reviewCaseAsOwner(
+      context,
+      { groupId, ownerId: viewer.id },
+      { caseId: params.id, action: body.action },
+    ),
+  );
+}

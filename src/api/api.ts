@@ -1,0 +1,73 @@
+import {
+  getSuccessStatus,
+  type RouteContract,
+  type RouteInput,
+  type RouteResponse,
+} from '@wayfellow/core/contracts/route';
+import { SECOND_MS } from '@wayfellow/core/dates';
+import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { ClientServices } from '@/services/clientServices';
+import { parseResponse } from './parseResponse';
+import { createNetworkError, toRequestError } from './requestError';
+
+const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
+
+type SendRequest = (config: AxiosRequestConfig) => Promise<Pick<AxiosResponse, 'status' | 'data'>>;
+
+/** `config` is for a request whose body is not JSON. */
+type InputArguments<Route extends RouteContract> = keyof RouteInput<Route> extends never
+  ? []
+  : [input: RouteInput<Route>, config?: AxiosRequestConfig];
+
+/** Both methods reject with a RequestError. */
+export interface Api {
+  /** Resolves only with a response that matches the route's contract. */
+  call<Route extends RouteContract>(
+    route: Route,
+    ...input: InputArguments<Route>
+  ): Promise<RouteResponse<Route>>;
+  sendRequest: SendRequest;
+}
+
+interface UntypedInput {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+}
+
+function toRequestConfig(route: RouteContract, input: UntypedInput = {}): AxiosRequestConfig {
+  const url = route.path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(input.params?.[name] ?? ''),
+  );
+  // Without this, axios labels an empty body as a form.
+  const headers = input.body === undefined ? { 'Content-Type': false } : {};
+  return { method: route.method, url, params: input.query, data: input.body, headers };
+}
+
+export function createApi(sendRequest: SendRequest): Api {
+  async function call(
+    route: RouteContract,
+    input?: UntypedInput,
+    config?: AxiosRequestConfig,
+  ): Promise<unknown> {
+    const { status, data } = await sendRequest({ ...toRequestConfig(route, input), ...config });
+    if (status !== getSuccessStatus(route)) throw createNetworkError();
+    return route.response && parseResponse(route.response, data);
+  }
+  return { call: call as Api['call'], sendRequest };
+}
+
+export function createPublicApi(services: Pick<ClientServices, 'apiUrl' | 'httpAdapter'>): Api {
+  const http = axios.create({
+    baseURL: services.apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter: services.httpAdapter,
+  });
+  return createApi(async (config) => {
+    try {
+      return await http.request(config);
+    } catch (error) {
+      throw isAxiosError(error) ? toRequestError(error.response) : error;
+    }
+  });
+}

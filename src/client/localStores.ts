@@ -1,0 +1,71 @@
+import type { MessageKind } from '@wayfellow/core/contracts/feed';
+import type { Group } from '@wayfellow/core/contracts/groups';
+import type { StoreApi } from 'zustand/vanilla';
+import { createPersistedStore } from '@/lib/persistedStore';
+import { createStoredValue } from '@/lib/storedValue';
+import type { KeyValueStorage } from '@/services/clientServices';
+import type { UnsentStorage } from './unsentStorage';
+
+interface GroupSelection {
+  groupId: string | null;
+}
+
+/** The account's state that only this phone has. */
+export interface LocalStores {
+  /** The group that the Challenges and Season tabs show. */
+  selectedGroup: StoreApi<GroupSelection>;
+  /** What the member has typed and not sent, by `GROUP_ID.KIND`. */
+  drafts: StoreApi<Record<string, string>>;
+  /** By group id: the `createdAt` of the newest message seen on this phone. The server may trail it. */
+  readMarkers: StoreApi<Record<string, string>>;
+  /** Whether the member chose "Use live sessions only". */
+  liveOnly: StoreApi<{ isLiveOnly: boolean }>;
+}
+
+export async function openLocalStores(
+  storage: KeyValueStorage,
+  unsentStorage: UnsentStorage,
+): Promise<LocalStores> {
+  const stores = {
+    selectedGroup: createPersistedStore<GroupSelection>(
+      createStoredValue(storage, 'selectedGroup'),
+      { groupId: null },
+    ),
+    drafts: createPersistedStore<Record<string, string>>(unsentStorage.createValue('drafts'), {}),
+    readMarkers: createPersistedStore<Record<string, string>>(
+      createStoredValue(storage, 'readMarkers'),
+      {},
+    ),
+    liveOnly: createPersistedStore<{ isLiveOnly: boolean }>(
+      createStoredValue(storage, 'liveOnly'),
+      { isLiveOnly: false },
+    ),
+  };
+  await Promise.all(Object.values(stores).map((store) => store.persist.rehydrate()));
+  return stores;
+}
+
+/** The group picked in the switcher, otherwise the first; undefined without a group. */
+export function findSelectedGroup(
+  groups: Group[] | undefined,
+  { groupId }: GroupSelection,
+): Group | undefined {
+  return groups?.find(({ id }) => id === groupId) ?? groups?.[0];
+}
+
+export function selectGroup({ selectedGroup }: LocalStores, groupId: string): void {
+  selectedGroup.setState({ groupId });
+}
+
+export function getDraft({ drafts }: LocalStores, groupId: string, kind: MessageKind): string {
+  return drafts.getState()[`${groupId}.${kind}`] ?? '';
+}
+
+export function setDraft(
+  { drafts }: LocalStores,
+  groupId: string,
+  kind: MessageKind,
+  text: string,
+): void {
+  drafts.setState({ [`${groupId}.${kind}`]: text });
+}

@@ -1,0 +1,106 @@
+import type { User } from '@wayfellow/core/contracts/accounts';
+import type { Session } from '@/api/session';
+import { createSocketClient } from '@/api/socketClient';
+import { createVerdictTracker } from '@/api/verdictTracker';
+import { subscribeToGroups } from '@/queries/groups';
+import { cacheWeighIn } from '@/queries/journeys';
+import { registerInvalidation } from '@/queries/registerInvalidation';
+import type { ClientServices } from '@/services/clientServices';
+import type { Account } from './account';
+import { createAccountStorage } from './accountStorage';
+import { createFeedSync } from './feed/feedSync';
+import { createHealthSync } from './health/healthSync';
+import { startLifecycle } from './lifecycle';
+import { createSessionController } from './liveSession/sessionController';
+import { openLocalStores } from './localStores';
+import { createNotifier } from './notifications/notifier';
+import { createProfile } from './profile';
+import { openQueryCache } from './queryCache';
+import { createWriteQueue } from './queue/writeQueue';
+import { openUnsentStorage } from './unsentStorage';
+
+/** Connects the account's parts to each other. These subscriptions end with the parts. */
+function connectParts(account: Account): void {
+  const { socket, queue, feeds, profile, healthSync, liveOnly } = account;
+  registerInvalidation(account);
+  subscribeToGroups(account, (groups) => {
+    const groupIds = groups.map(({ id }) => id);
+    socket.setRooms(groupIds);
+    void feeds.retainGroups(groupIds);
+  });
+  // Saved before the write leaves the queue, so that the weigh-in is always in one of the two.
+  queue.subscribeToSent('weighIn', (weighIn, change) => {
+    cacheWeighIn(account, change, weighIn);
+    return account.saveQueryCache();
+  });
+  // The server is reachable again, so the queue need not wait for its backoff.
+  socket.subscribe('resync', queue.flush);
+  socket.subscribe('rejected', (user) => profile.store.setState(user));
+  // Granting access clears the choice, so that a later revocation shows the banner again.
+  healthSync.store.subscribe(({ access }, previous) => {
+    if (access === 'granted' && previous.access !== access)
+      liveOnly.setState({ isLiveOnly: false });
+  });
+}
+
+/** Restores the account's stored state without using the network, then starts its work. */
+export async function openAccount(
+  services: ClientServices,
+  session: Session,
+  user: User,
+): Promise<Account> {
+  const { clock } = services;
+  const { api } = session;
+  const profile = createProfile(api, user);
+  const { storage, eraseCache, eraseAll } = createAccountStorage(services.storage, user.id);
+  const unsentStorage = await openUnsentStorage(storage, clock);
+  const socket = createSocketClient(services, session);
+  const verdicts = createVerdictTracker(api, socket);
+  const queue = await createWriteQueue({ services, api, verdicts }, unsentStorage);
+  const [queryCache, localStores, feeds, healthSync] = await Promise.all([
+    openQueryCache(storage),
+    openLocalStores(storage, unsentStorage),
+    createFeedSync({ api, storage, clock, socket, queue }),
+    createHealthSync({ services, api, storage, verdicts, profile }),
+  ]);
+
+  const account: Account = {
+    ...localStores,
+    userId: user.id,
+    api,
+    session,
+    profile,
+    storage,
+    unsentStorage,
+    socket,
+    verdicts,
+    queue,
+    feeds,
+    healthSync,
+    queryClient: queryCache.queryClient,
+    saveQueryCache: queryCache.save,
+    liveSession: createSessionController({
+      services,
+      account: { storage, unsentStorage, queue, verdicts },
+    }),
+    notifier: createNotifier(services, storage),
+    stop() {
+      stopLifecycle();
+      session.end();
+      queue.stop();
+      socket.disconnect();
+      verdicts.stop();
+      queryCache.stop();
+    },
+    eraseCache,
+    async erase() {
+      await queue.discardAll();
+      await eraseAll();
+    },
+  };
+
+  connectParts(account);
+  const stopLifecycle = startLifecycle(services, account);
+  void queue.flush();
+  return account;
+}

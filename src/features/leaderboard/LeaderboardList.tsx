@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Group } from '@wayfellow/core/contracts/groups';
+import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
+import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StandingRow } from '@/components/StandingRow';
+import { useAccount } from '@/hooks/appContext';
+import { useMembers } from '@/hooks/queries';
+import { GUTTER, MIN_TOUCH_SIZE, space, usePalette } from '@/theme';
+import { LeaderboardFooter } from './LeaderboardFooter';
+import { LeaderboardHeader } from './LeaderboardHeader';
+
+/** Components of other features, which the screen supplies. */
+export interface LeaderboardSlots {
+  /** At the end of a current member's row. */
+  RowAction: ComponentType<{ groupId: string; userId: string; displayName: string }>;
+  /** Under the last row. */
+  Links: ComponentType<{ group: Group }>;
+}
+
+interface ListRowProps {
+  group: Group;
+  slots: LeaderboardSlots;
+  row: LeaderboardRow;
+}
+
+interface LeaderboardListProps {
+  group: Group;
+  slots: LeaderboardSlots;
+  period: LeaderboardPeriod;
+  rows: readonly LeaderboardRow[];
+}
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
+const PINNED_ROW_CLEARANCE = 80;
+// Off-screen rows are most of the cost of opening a long leaderboard.
+const DRAW_DISTANCE = 120;
+
+function ListRow({ group, slots, row }: ListRowProps): ReactElement {
+  const isViewer = row.userId === useAccount().userId;
+  // A finished championship still lists those who have left since.
+  const hasLeft = useMembers(group.id).data?.every((member) => member.userId !== row.userId);
+  return (
+    <StandingRow row={row} isViewer={isViewer}>
+      {group.memberCount > 1 && (
+        <View style={styles.cheerSlot}>
+          {!isViewer && !hasLeft && (
+            // FlashList recycles rows, and the button's state belongs to one member.
+            <slots.RowAction
+              key={row.userId}
+              groupId={group.id}
+              userId={row.userId}
+              displayName={row.displayName}
+            />
+          )}
+        </View>
+      )}
+    </StandingRow>
+  );
+}
+
+/** The ranked list. The viewer's row is pinned to the bottom while it is scrolled out of view. */
+export function LeaderboardList({
+  group,
+  slots,
+  period,
+  rows,
+}: LeaderboardListProps): ReactElement {
+  const { userId } = useAccount();
+  const palette = usePalette();
+  const pinnedRowColors = { backgroundColor: palette.raisedPanel, borderColor: palette.border };
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, space.x2);
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
+  const viewerIndex = rows.findIndex((row) => row.userId === userId);
+  const pinnedRow = visibleIndexes?.includes(viewerIndex) === false ? rows[viewerIndex] : undefined;
+
+  // Memoised, because scrolling changes `visibleIndexes` and must not render every row again.
+  const list = useMemo(
+    () => (
+      <FlashList
+        data={rows}
+        drawDistance={DRAW_DISTANCE}
+        keyExtractor={(row) => row.userId}
+        renderItem={({ item }) => <ListRow group={group} slots={slots} row={item} />}
+        ListHeaderComponent={<LeaderboardHeader groupId={group.id} period={period} rows={rows} />}
+        ListFooterComponent={
+          <LeaderboardFooter>
+            <slots.Links group={group} />
+          </LeaderboardFooter>
+        }
+        // By default the scroll position follows a row whose rank changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleIndexes(viewableItems.map(({ index }) => index))
+        }
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: bottomInset + PINNED_ROW_CLEARANCE,
+        }}
+      />
+    ),
+    [bottomInset, group, slots, period, rows],
+  );
+
+  return (
+    <View style={styles.container}>
+      {list}
+      {pinnedRow && (
+        <View style={[styles.pinnedRow, pinnedRowColors, { paddingBottom: bottomInset }]}>
+          <ListRow group={group} slots={slots} row={pinnedRow} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  cheerSlot: { minWidth: MIN_TOUCH_SIZE },
+  pinnedRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.x2,
+  },
+});

@@ -1,0 +1,19 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { NewSeason, Season } from '@wayfellow/core/contracts/seasons';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/hooks/appContext';
+import { formatDate } from '@/lib/format';
+import { createSeason } from '@/queries/seasons';
+import { showToast } from '@/store/toastStore';
+
+export function useCreateSeason(groupId: string): UseMutationResult<Season, Error, NewSeason> {
+  const { t } = useTranslation('seasons');
+  const account = useAccount();
+  return useMutation({
+    mutationFn: (newSeason) => createSeason(account, groupId, newSeason),
+    onSuccess: ({ type, startDate }) =>
+      showToast(
+        t('create.done', { type: t(`types.${type}`), date: formatDate(startDate, 'short') }),
+      ),
+  });
+}

@@ -1,0 +1,141 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Cheers } from '@wayfellow/core/contracts/cheers';
+import type { ExportSummary } from '@wayfellow/core/contracts/dataRights';
+import type { FeedSummary } from '@wayfellow/core/contracts/feed';
+import type { Group, GroupTargets, Member } from '@wayfellow/core/contracts/groups';
+import type { MostImproved, Recap, TrailState } from '@wayfellow/core/contracts/motivation';
+import type { Block } from '@wayfellow/core/contracts/safety';
+import type {
+  Challenges,
+  LeaderboardPeriod,
+  LeaderboardRow,
+  Progress,
+  Receipt,
+} from '@wayfellow/core/contracts/scores';
+import type { Season, Standings } from '@wayfellow/core/contracts/seasons';
+import type { Journey, JourneySummary } from '@wayfellow/core/contracts/weight';
+import type { IsoDate } from '@wayfellow/core/dates';
+import type { Badge } from '@wayfellow/core/motivation/badges';
+import { useStore } from 'zustand';
+import { findSelectedGroup } from '@/client/localStores';
+import { createLatestExportQuery } from '@/queries/exports';
+import { createFeedSummariesQuery } from '@/queries/feedSummaries';
+import { createGroupsQuery, createMembersQuery, createTargetsQuery } from '@/queries/groups';
+import { createJourneyListQuery, createJourneyQuery } from '@/queries/journeys';
+import {
+  createBadgesQuery,
+  createCheersQuery,
+  createMostImprovedQuery,
+  createRecapQuery,
+  createTrailQuery,
+} from '@/queries/motivation';
+import { createBlocksQuery, createReviewInboxQuery, type ReviewInbox } from '@/queries/safety';
+import {
+  createChallengesQuery,
+  createLeaderboardQuery,
+  createProgressQuery,
+  createReceiptQuery,
+} from '@/queries/scores';
+import {
+  createSeasonGroupIdQuery,
+  createSeasonsQuery,
+  createStandingsQuery,
+} from '@/queries/seasons';
+import { useAccount } from './appContext';
+import { useLocalDate } from './useNow';
+
+export function useGroups(): UseQueryResult<Group[]> {
+  return useQuery(createGroupsQuery(useAccount()));
+}
+
+export function useGroup(groupId: string): Group | undefined {
+  return useGroups().data?.find((group) => group.id === groupId);
+}
+
+export function useSelectedGroup(): Group | undefined {
+  return findSelectedGroup(useGroups().data, useStore(useAccount().selectedGroup));
+}
+
+export function useMembers(groupId: string): UseQueryResult<Member[]> {
+  return useQuery(createMembersQuery(useAccount(), groupId));
+}
+
+export function useTargets(groupId: string): UseQueryResult<GroupTargets> {
+  return useQuery(createTargetsQuery(useAccount(), groupId, useLocalDate()));
+}
+
+export function useChallenges(groupId: string): UseQueryResult<Challenges> {
+  return useQuery(createChallengesQuery(useAccount(), groupId, useLocalDate()));
+}
+
+export function useReceipt(groupId: string, date: IsoDate): UseQueryResult<Receipt> {
+  return useQuery(createReceiptQuery(useAccount(), groupId, date));
+}
+
+export function useProgress(groupId: string): UseQueryResult<Progress> {
+  return useQuery(createProgressQuery(useAccount(), groupId, useLocalDate()));
+}
+
+export function useLeaderboard(
+  groupId: string,
+  period: LeaderboardPeriod,
+): UseQueryResult<LeaderboardRow[]> {
+  return useQuery(createLeaderboardQuery(useAccount(), groupId, period, useLocalDate()));
+}
+
+export function useFeedSummary(groupId: string): FeedSummary | undefined {
+  const summaries = useQuery(createFeedSummariesQuery(useAccount())).data;
+  return summaries?.find((summary) => summary.groupId === groupId);
+}
+
+export function useTrailState(groupId: string): UseQueryResult<TrailState> {
+  return useQuery(createTrailQuery(useAccount(), groupId));
+}
+
+export function useMostImproved(groupId: string): UseQueryResult<MostImproved> {
+  return useQuery(createMostImprovedQuery(useAccount(), groupId));
+}
+
+export function useRecap(groupId: string, week?: IsoDate): UseQueryResult<Recap | null> {
+  return useQuery(createRecapQuery(useAccount(), groupId, week));
+}
+
+export function useCheers(): UseQueryResult<Cheers> {
+  return useQuery(createCheersQuery(useAccount()));
+}
+
+export function useBadges(): UseQueryResult<Badge[]> {
+  return useQuery(createBadgesQuery(useAccount()));
+}
+
+export function useBlocks(): UseQueryResult<Block[]> {
+  return useQuery(createBlocksQuery(useAccount()));
+}
+
+export function useReviewInbox(groupId: string, isOwner = true): UseQueryResult<ReviewInbox> {
+  return useQuery({ ...createReviewInboxQuery(useAccount(), groupId), enabled: isOwner });
+}
+
+export function useSeasons(groupId: string): UseQueryResult<Season[]> {
+  return useQuery(createSeasonsQuery(useAccount(), groupId));
+}
+
+export function useStandings(groupId: string, seasonId: string): UseQueryResult<Standings> {
+  return useQuery(createStandingsQuery(useAccount(), groupId, seasonId));
+}
+
+export function useSeasonGroupId(seasonId: string, knownGroupId?: string): UseQueryResult<string> {
+  return useQuery(createSeasonGroupIdQuery(useAccount(), seasonId, knownGroupId));
+}
+
+export function useJourney(seasonId: string): UseQueryResult<Journey> {
+  return useQuery(createJourneyQuery(useAccount(), seasonId));
+}
+
+export function useJourneyList(): UseQueryResult<JourneySummary[]> {
+  return useQuery(createJourneyListQuery(useAccount()));
+}
+
+export function useLatestExport(): UseQueryResult<ExportSummary | null> {
+  return useQuery(createLatestExportQuery(useAccount()));
+}

@@ -1,0 +1,37 @@
+import { adsStrings } from './ads';
+import { challengesStrings } from './challenges';
+import { commonStrings } from './common';
+import { errorStrings } from './errors';
+import { feedStrings } from './feed';
+import { groupsStrings } from './groups';
+import { healthStrings } from './health';
+import { leaderboardStrings } from './leaderboard';
+import { liveSessionStrings } from './liveSession';
+import { motivationStrings } from './motivation';
+import { noticesStrings } from './notices';
+import { onboardingStrings } from './onboarding';
+import { profileStrings } from './profile';
+import { progressStrings } from './progress';
+import { safetyStrings } from './safety';
+import { seasonsStrings } from './seasons';
+import { weightStrings } from './weight';
+
+export const english = {
+  common: commonStrings,
+  ads: adsStrings,
+  challenges: challengesStrings,
+  errors: errorStrings,
+  feed: feedStrings,
+  groups: groupsStrings,
+  health: healthStrings,
+  leaderboard: leaderboardStrings,
+  liveSession: liveSessionStrings,
+  motivation: motivationStrings,
+  notices: noticesStrings,
+  onboarding: onboardingStrings,
+  profile: profileStrings,
+  progress: progressStrings,
+  safety: safetyStrings,
+  seasons: seasonsStrings,
+  weight: weightStrings,
+};

@@ -1,0 +1,39 @@
+import type { QueryKey } from '@tanstack/query-core';
+import {
+  dataRightsRoutes,
+  type DataExport,
+  type ExportSummary,
+} from '@wayfellow/core/contracts/dataRights';
+import { SECOND_MS } from '@wayfellow/core/dates';
+import type { QueryContext, QueryDefinition } from './queryContext';
+
+const LATEST_EXPORT_KEY: QueryKey = ['latestExport'];
+
+export function createLatestExportQuery({
+  api,
+}: QueryContext): QueryDefinition<ExportSummary | null> {
+  return {
+    queryKey: LATEST_EXPORT_KEY,
+    queryFn: async () => (await api.call(dataRightsRoutes.listExports)).exports[0] ?? null,
+    staleTime: 0,
+    refetchInterval: (query) => query.state.data?.status === 'pending' && SECOND_MS,
+  };
+}
+
+export async function requestExport({ api, queryClient }: QueryContext): Promise<void> {
+  queryClient.setQueryData(LATEST_EXPORT_KEY, await api.call(dataRightsRoutes.requestExport));
+}
+
+/** The export's data goes into no cache. */
+export async function fetchExport(
+  { api, queryClient }: QueryContext,
+  id: string,
+): Promise<DataExport> {
+  try {
+    return await api.call(dataRightsRoutes.getExport, { params: { id } });
+  } catch (error) {
+    // The export may have expired.
+    void queryClient.invalidateQueries({ queryKey: LATEST_EXPORT_KEY });
+    throw error;
+  }
+}

@@ -1,0 +1,17 @@
+import { registerFeedSummaryInvalidation } from './feedSummaries';
+import { registerGroupInvalidation } from './groups';
+import { registerJourneyInvalidation } from './journeys';
+import { registerMotivationInvalidation } from './motivation';
+import type { QueryContext } from './queryContext';
+import { refreshQueries } from './refreshQueries';
+import { registerScoreInvalidation } from './scores';
+
+/** The subscriptions end with the account, which owns every object that they attach to. */
+export function registerInvalidation(context: QueryContext): void {
+  context.socket.subscribe('resync', () => refreshQueries(context.queryClient, []));
+  registerGroupInvalidation(context);
+  registerScoreInvalidation(context);
+  registerFeedSummaryInvalidation(context);
+  registerMotivationInvalidation(context);
+  registerJourneyInvalidation(context);
+}

@@ -1,0 +1,67 @@
+import type { QueryKey } from '@tanstack/query-core';
+import {
+  seasonRoutes,
+  type NewSeason,
+  type Season,
+  type Standings,
+} from '@wayfellow/core/contracts/seasons';
+import { invalidateGroup } from './groupWrites';
+import type { QueryContext, QueryDefinition } from './queryContext';
+import { getGroupKey, getScoresKey } from './queryKeys';
+
+/** Latest start first. A cached `status` can be outdated, so screens derive it from the dates. */
+export function createSeasonsQuery({ api }: QueryContext, id: string): QueryDefinition<Season[]> {
+  return {
+    queryKey: getGroupKey(id, 'seasons'),
+    queryFn: async () => (await api.call(seasonRoutes.listSeasons, { params: { id } })).seasons,
+  };
+}
+
+export function getStandingsKey(groupId: string, seasonId: string): QueryKey {
+  return getScoresKey(groupId, 'standings', seasonId);
+}
+
+export function createStandingsQuery(
+  { api }: QueryContext,
+  groupId: string,
+  id: string,
+): QueryDefinition<Standings> {
+  return {
+    queryKey: getStandingsKey(groupId, id),
+    queryFn: () => api.call(seasonRoutes.getStandings, { params: { id } }),
+  };
+}
+
+/** Asks the server only when the link to the season carried no `knownGroupId`. */
+export function createSeasonGroupIdQuery(
+  { api }: QueryContext,
+  id: string,
+  knownGroupId?: string,
+): QueryDefinition<string> {
+  return {
+    queryKey: ['seasonGroupId', id],
+    queryFn: async () =>
+      (await api.call(seasonRoutes.getStandings, { params: { id } })).season.groupId,
+    initialData: knownGroupId,
+    staleTime: Infinity,
+  };
+}
+
+export async function createSeason(
+  context: QueryContext,
+  groupId: string,
+  body: NewSeason,
+): Promise<Season> {
+  const season = await context.api.call(seasonRoutes.createSeason, {
+    params: { id: groupId },
+    body,
+  });
+  await invalidateGroup(context, groupId);
+  return season;
+}
+
+export async function cancelSeason(context: QueryContext, { id, groupId }: Season): Promise<void> {
+  await context.api.call(seasonRoutes.cancelSeason, { params: { id } });
+  const { queryKey } = createSeasonsQuery(context, groupId);
+  await context.queryClient.invalidateQueries({ queryKey });
+}

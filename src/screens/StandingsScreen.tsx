@@ -1,0 +1,74 @@
+import type { Standings } from '@wayfellow/core/contracts/seasons';
+import { getSeasonStatus } from '@wayfellow/core/seasons';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/Callout';
+import { Page } from '@/components/Page';
+import { Panel } from '@/components/Panel';
+import { QueryView } from '@/components/QueryView';
+import { Section } from '@/components/Section';
+import { CancelSeasonButton } from '@/features/seasons/CancelSeasonButton';
+import { JourneyButton } from '@/features/seasons/JourneyButton';
+import { RematchButton } from '@/features/seasons/RematchButton';
+import { SeasonHero } from '@/features/seasons/SeasonHero';
+import { SeasonResult } from '@/features/seasons/SeasonResult';
+import { SEASON_SYMBOLS } from '@/features/seasons/seasonSymbols';
+import { StandingList } from '@/features/seasons/StandingList';
+import { useGroup, useSeasonGroupId, useStandings } from '@/hooks/queries';
+import { useLocalDate } from '@/hooks/useNow';
+
+function SeasonDetails({ standings }: { standings: Standings }): ReactElement {
+  const { t } = useTranslation('seasons');
+  const { season, rows } = standings;
+  const today = useLocalDate();
+  const status = getSeasonStatus(season, today);
+
+  return (
+    <>
+      <SeasonHero season={season} today={today} />
+      {status === 'scheduled' && (
+        <Callout {...SEASON_SYMBOLS[season.type]} message={t(`typeDetails.${season.type}`)} />
+      )}
+      {status === 'ended' && (
+        <Panel>
+          <SeasonResult standings={standings} />
+          <RematchButton season={season} today={today} />
+        </Panel>
+      )}
+      {season.type === 'weight_journey' && (
+        <JourneyButton seasonId={season.id} hasEnded={status === 'ended'} />
+      )}
+      <Section title={t(status === 'scheduled' ? 'standings.lineUp' : 'standings.title')}>
+        <Panel>
+          <StandingList type={season.type} rows={rows} />
+        </Panel>
+      </Section>
+      {status === 'scheduled' && <CancelSeasonButton season={season} />}
+    </>
+  );
+}
+
+function StandingsPage({ groupId, seasonId }: { groupId: string; seasonId: string }): ReactElement {
+  const { t } = useTranslation('seasons');
+  const group = useGroup(groupId);
+  const query = useStandings(groupId, seasonId);
+  const title = query.data ? t(`types.${query.data.season.type}`) : t('title');
+  return (
+    <Page title={title} subtitle={group?.name}>
+      <QueryView query={query}>{(standings) => <SeasonDetails standings={standings} />}</QueryView>
+    </Page>
+  );
+}
+
+export function StandingsScreen(): ReactElement {
+  const { t } = useTranslation('seasons');
+  const { seasonId, groupId } = useLocalSearchParams<{ seasonId: string; groupId?: string }>();
+  const groupIdQuery = useSeasonGroupId(seasonId, groupId);
+  if (groupIdQuery.data) return <StandingsPage groupId={groupIdQuery.data} seasonId={seasonId} />;
+  return (
+    <Page title={t('title')}>
+      <QueryView query={groupIdQuery}>{() => null}</QueryView>
+    </Page>
+  );
+}

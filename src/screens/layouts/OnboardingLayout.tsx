@@ -1,0 +1,57 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { AgeGateStep } from '@/features/onboarding/AgeGateStep';
+import { DisclaimerStep } from '@/features/onboarding/DisclaimerStep';
+import { HealthPermissionStep } from '@/features/onboarding/HealthPermissionStep';
+import {
+  setHealthPromptPending,
+  useHealthPromptStore,
+} from '@/features/onboarding/healthPromptStore';
+import { NameStep } from '@/features/onboarding/NameStep';
+import { getOnboardingStage, type OnboardingStage } from '@/features/onboarding/onboardingStage';
+import { useClientState, useServices } from '@/hooks/appContext';
+import { usePalette } from '@/theme';
+import { SuspendedScreen } from '../SuspendedScreen';
+import { UnderAgeScreen } from '../UnderAgeScreen';
+import { AccountProvider } from './AccountProvider';
+
+const STAGE_SCREENS: Record<OnboardingStage, ComponentType> = {
+  suspended: SuspendedScreen,
+  underAge: UnderAgeScreen,
+  ageGate: AgeGateStep,
+  disclaimer: DisclaimerStep,
+  name: NameStep,
+  health: HealthPermissionStep,
+};
+
+/**
+ * Everything before Home. The sign-in screens are routes, so that Back works; after sign-in the
+ * screen follows from the user record, so no link can skip a gate.
+ */
+export function OnboardingLayout(): ReactElement | null {
+  const palette = usePalette();
+  const { health } = useServices();
+  const { user, account } = useClientState();
+  const { isPending } = useHealthPromptStore();
+
+  useEffect(() => {
+    health.getAccess().then(
+      (access) => setHealthPromptPending(access === 'notRequested'),
+      // Home reports a health store that cannot be reached.
+      () => setHealthPromptPending(false),
+    );
+  }, [health]);
+
+  if (!account) {
+    const contentStyle = { backgroundColor: palette.page };
+    return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
+  }
+  const stage = getOnboardingStage(user, isPending);
+  if (!stage) return null;
+  const StageScreen = STAGE_SCREENS[stage];
+  return (
+    <AccountProvider>
+      <StageScreen />
+    </AccountProvider>
+  );
+}

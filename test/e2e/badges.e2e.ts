@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import { setDeviceState, test } from '../support/browserTest';
+import { checkScreen } from '../support/checkScreen';
+import { createGroup } from '../support/testGroups';
+import { createEstablishedGroup } from '../support/testMotivation';
+import { createUser } from '../support/testUsers';
+import { submitWalk } from '../support/testWalks';
+
+test('a first live session earns a badge without a reload', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  const page = await openApp({ user: ana, path: '/badges' });
+  await expect(page.getByText('0 of 10 earned')).toBeVisible();
+  await checkScreen(page, 'badges-first-day');
+
+  await submitWalk(ana, { steps: 1500, source: 'live_session' });
+
+  await expect(page.getByRole('img', { name: 'Out the door: Earned' })).toBeVisible();
+});
+
+test("Profile shows each badge's progress, and the details open offline", async ({
+  server,
+  openApp,
+}) => {
+  const { ben } = await createEstablishedGroup(server, 'camino_frances');
+  const page = await openApp({ user: ben, path: '/profile' });
+  await expect(page.getByRole('img', { name: 'Bonfire: 20 of 30' })).toBeVisible();
+  await checkScreen(page, 'badges-in-profile');
+
+  await setDeviceState(page, 'airplaneMode', true);
+  await page.getByRole('button', { name: 'See all badges' }).click();
+
+  await expect(page.getByText('Reach the daily target 30 days in a row')).toBeVisible();
+  await expect(page.getByText('Last updated').last()).toBeVisible();
+  await checkScreen(page, 'badges-offline', { height: 1400 });
+});

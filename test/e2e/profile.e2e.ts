@@ -1,0 +1,127 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
+import { test } from '../support/browserTest';
+import { checkScreen } from '../support/checkScreen';
+import { createChatGroup, getComposer, typeAndSend } from '../support/feedPage';
+import { clickInSheet } from '../support/groupSteps';
+import { listBodies, sendChat } from '../support/testMessages';
+import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
+import { createUser, signIn } from '../support/testUsers';
+
+function readPhoneStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(Object.entries(sessionStorage)));
+}
+
+async function downloadFile(page: Page, name: string) {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name }).click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+test('closing a sheet asks before discarding what was typed', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server, 'Ana'), path: '/profile' });
+  const nameField = page.getByRole('textbox', { name: 'Your name' });
+  await page.getByRole('button', { name: 'Change your name' }).click();
+  await nameField.fill('Anastasia');
+
+  await clickInSheet(page, 'Close');
+  await checkScreen(page, 'discard-prompt');
+  await clickInSheet(page, 'Keep editing');
+  await expect(nameField).toHaveValue('Anastasia');
+  await clickInSheet(page, 'Close');
+  await clickInSheet(page, 'Discard');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Ana', { exact: true })).toBeVisible();
+});
+
+test('name, units and appearance survive a restart', async ({ server, openApp }) => {
+  const displayName = 'Anastasia Featherstonehaugh II';
+  const page = await openApp({ user: await createUser(server, 'Ana'), path: '/profile' });
+  await page.getByRole('button', { name: 'Change your name' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('A');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Your name needs at least 2 characters.')).toBeVisible();
+  await checkScreen(page, 'profile-name');
+  await page.getByRole('textbox', { name: 'Your name' }).fill(` ${displayName} `);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('radio', { name: 'lb' }).click();
+  await expect.poll(() => readPhoneStorage(page)).toContain('\\"units\\":\\"lb\\"');
+  await checkScreen(page, 'profile', { height: 2500 });
+  await page.getByRole('radio', { name: 'Frosted' }).click();
+  await page.getByRole('button', { name: 'Health disclaimer' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/not medical advice/i);
+  await checkScreen(page, 'profile-disclaimer');
+
+  await page.reload();
+
+  await expect(page.getByText(displayName)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'lb' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Frosted' })).toBeChecked();
+});
+
+test('a member exports their data and then deletes their account', async ({ server, openApp }) => {
+  const { ana, ben, group } = await createChatGroup(server);
+  const season = await createSeason(ana, group.id, { type: 'weight_journey' });
+  await setGoal(ana, season.id);
+  await saveWeighIn(ana, season.id, 81.4);
+  await sendChat(ana, group.id, 'See you at noon');
+  const page = await openApp({ user: ana, path: '/profile' });
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await expect(page.getByText('Take a copy with you')).toBeVisible();
+  await checkScreen(page, 'export-empty');
+  await page.getByRole('button', { name: 'Prepare my export' }).click();
+
+  expect(JSON.parse(await downloadFile(page, 'Everything'))).toMatchObject({
+    profile: { authId: ana.email },
+    messages: [{ body: 'See you at noon' }],
+  });
+  expect(await downloadFile(page, 'Weigh-ins')).toContain('2026-03-04,81.4');
+  await checkScreen(page, 'export-ready');
+  expect(await readPhoneStorage(page)).not.toContain('dailyActivity');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('switch', { name: 'Also erase what I wrote' }).click();
+  await checkScreen(page, 'delete-account');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page).toHaveURL(/welcome/);
+  expect(await readPhoneStorage(page)).not.toMatch(
+    new RegExp(`${ana.id}|${ana.email}|81\\.4|${group.name}`),
+  );
+  expect(await listBodies(ben, group.id)).not.toContain('See you at noon');
+});
+
+test('signing out warns before it discards an unsent message', async ({ server, openApp }) => {
+  const { ana, path } = await createChatGroup(server);
+  const page = await openApp({ user: ana, path });
+  await expect(getComposer(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await typeAndSend(page, 'No signal up here');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByText("1 message, weigh-in or walk hasn't been sent yet.")).toBeVisible();
+  await checkScreen(page, 'sign-out');
+  await page.getByRole('button', { name: 'Discard and sign out' }).click();
+  await expect(page).toHaveURL(/welcome/);
+  await expect.poll(() => readPhoneStorage(page)).not.toContain('No signal up here');
+});
+
+test('signing out everywhere also signs out another phone', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  const otherPage = await openApp({ user: await signIn(server, ana.email) });
+  await expect(otherPage.getByRole('tab', { name: 'Groups' })).toBeVisible();
+  const page = await openApp({ user: ana, path: '/profile' });
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('switch', { name: 'Sign out everywhere' }).click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page).toHaveURL(/welcome/);
+  await expect(otherPage).toHaveURL(/welcome/);
+});

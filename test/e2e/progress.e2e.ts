@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+import { DAY_MS } from '@wayfellow/core/dates';
+import { test } from '../support/browserTest';
+import { checkScreen } from '../support/checkScreen';
+import { createGroup } from '../support/testGroups';
+import { createUser } from '../support/testUsers';
+import { submitWalk } from '../support/testWalks';
+
+test('progress shows streaks, consistency and the days against the target', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  const missedDayIndexes = [5, 25];
+  for (let dayIndex = 0; dayIndex < 30; dayIndex += 1) {
+    const steps = missedDayIndexes.includes(dayIndex) ? 3400 : 6500 + 1300 * (dayIndex % 5);
+    await submitWalk(ana, { steps });
+    await server.setTime(server.clock.now() + DAY_MS);
+  }
+  const page = await openApp({ user: ana, path: '/challenges' });
+
+  await page.getByRole('button', { name: 'Your progress' }).click();
+
+  await expect(page.getByText('Completed 26 of the last 28 days')).toBeVisible();
+  await expect(page.getByText('4 days', { exact: true })).toBeVisible();
+  await expect(page.getByText('Best: 19 days')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'target reached on 28 days' })).toBeVisible();
+  await checkScreen(page, 'progress', { height: 1200 });
+  await page.getByRole('radio', { name: '28 days' }).click();
+  await expect(
+    page.getByRole('img', { name: / 9 March: 3,400 steps of 6,000 steps/ }),
+  ).toBeVisible();
+  await checkScreen(page, 'progress-month');
+});
+
+test('progress shows how far each friend is today and when they synced', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana');
+  const friend = await createUser(server, 'Maximiliana Featherstonehaugh!');
+  const group = await createGroup(ana, [friend]);
+  await submitWalk(friend, { steps: 7300 });
+  await server.setTime('2026-03-04T17:30:00Z');
+
+  const page = await openApp({ user: ana, path: `/group/${group.id}/progress` });
+
+  await expect(page.getByRole('group')).toContainText([
+    /Maximiliana.*7,300 steps.*Synced 2 hours ago/,
+    /You.*0 steps.*Not synced yet/,
+  ]);
+  await checkScreen(page, 'progress-first-day', { height: 1300 });
+});

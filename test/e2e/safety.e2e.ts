@@ -1,0 +1,145 @@
+import { expect, type Page } from '@playwright/test';
+import { test } from '../support/browserTest';
+import { checkScreen } from '../support/checkScreen';
+import { getSentMessage } from '../support/feedPage';
+import { signInToConsole } from '../support/sitePages';
+import { sendChat } from '../support/testMessages';
+import { sendPhotoPost } from '../support/testPhotoPosts';
+import { createReportScenario, REPORTED_TEXT } from '../support/testReports';
+
+const LONG_NAME = 'Cleopatra Featherstonehaugh II';
+
+async function chooseFromMessageMenu(page: Page, name: string) {
+  await getSentMessage(page, REPORTED_TEXT).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+test("acceptance 9: a blocked member's messages disappear from the feed", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, author, ben, groupId } = await createReportScenario(server);
+  const page = await openApp({ user: ben, path: `/group/${groupId}` });
+  await chooseFromMessageMenu(page, 'Block');
+  await expect(page.getByRole('heading', { name: 'Block Cleo?' })).toBeVisible();
+  await checkScreen(page, 'block-sheet');
+
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+
+  await expect(page.getByText('Cleo is blocked')).toBeVisible();
+  await expect(page.getByText(REPORTED_TEXT)).toBeHidden();
+  await sendChat(author, groupId, 'Still selling');
+  await sendChat(owner, groupId, 'Walk at noon?');
+  await expect(page.getByText('Walk at noon?')).toBeVisible();
+  await expect(page.getByText('Still selling')).toBeHidden();
+});
+
+test('unblocking in Profile brings the messages back', async ({ server, openApp }) => {
+  const { author, ben } = await createReportScenario(server);
+  await author.request('PATCH', '/me', { displayName: LONG_NAME });
+  await ben.request('PUT', `/blocks/${author.id}`);
+  const page = await openApp({ user: ben, path: '/profile' });
+  await page.getByRole('button', { name: 'Blocked members' }).click();
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await checkScreen(page, 'blocked');
+
+  await page.getByRole('button', { name: `Unblock ${LONG_NAME}` }).click();
+
+  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+  await checkScreen(page, 'blocked-empty');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Groups' }).click();
+  await page.getByRole('button', { name: /^Lunch Walkers/ }).click();
+  await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
+});
+
+test('a third report hides a message until a moderator restores it', async ({
+  server,
+  openApp,
+}) => {
+  const { ben, dev, eli, groupId, report } = await createReportScenario(server);
+  await report(dev);
+  await report(eli, { reason: 'inappropriate' });
+  const page = await openApp({ user: ben, path: `/group/${groupId}` });
+  await chooseFromMessageMenu(page, 'Report');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Choose a reason.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await page.getByLabel('Note (optional)').fill('<b>Third</b> advert this week');
+  await checkScreen(page, 'report-sheet');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByRole('heading', { name: 'Thanks' })).toBeVisible();
+  await checkScreen(page, 'report-thanks');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByText(REPORTED_TEXT)).toBeHidden();
+
+  const consolePage = await openApp({ path: `${server.url}/console` });
+  await checkScreen(consolePage, 'console-sign-in');
+  await signInToConsole(consolePage, server);
+  await expect(consolePage.getByRole('article')).toContainText('<b>Third</b> advert this week');
+  await consolePage.getByRole('button', { name: 'Restore message' }).click();
+
+  await expect(consolePage.getByText('Nothing is waiting.')).toBeVisible();
+  await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
+});
+
+test('a suspended member sees why at once, and returns when reinstated', async ({
+  server,
+  openApp,
+}) => {
+  const { author, groupId, reportUntilHidden } = await createReportScenario(server);
+  const page = await openApp({ user: author, path: `/group/${groupId}` });
+  await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
+  await reportUntilHidden();
+  await expect(page.getByText(REPORTED_TEXT)).toBeHidden();
+  const consolePage = await openApp({ path: `${server.url}/console` });
+  await signInToConsole(consolePage, server);
+  await consolePage.getByText('Suspend Cleo').click();
+  await consolePage.getByLabel('Reason').fill('Repeated adverts for diet pills.');
+  await checkScreen(consolePage, 'console-queue', { height: 1100 });
+
+  await consolePage.getByRole('button', { name: 'Suspend and hide' }).click();
+
+  await expect(page.getByText('Repeated adverts for diet pills.')).toBeVisible();
+  await expect(page.getByText('Write to support@example.com')).toBeVisible();
+  await checkScreen(page, 'suspended');
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await page.getByRole('button', { name: 'Prepare my export' }).click();
+  await expect(page.getByText('Your export is ready')).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await consolePage.getByRole('link', { name: 'Accounts' }).click();
+  await checkScreen(consolePage, 'console-accounts', { height: 1000 });
+  await consolePage.getByRole('button', { name: 'Reinstate' }).click();
+  await expect(consolePage.getByText('Reinstated Cleo')).toBeVisible();
+  await checkScreen(consolePage, 'console-log');
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await expect(page.getByRole('tab', { name: 'Groups' })).toBeVisible();
+});
+
+test('the owner works through the review inbox', async ({ server, openApp }) => {
+  const { owner, author, ben, dev, groupId, report } = await createReportScenario(server);
+  await author.request('PATCH', '/me', { displayName: LONG_NAME });
+  const post = await sendPhotoPost(author, groupId, 'Half price, today only');
+  const page = await openApp({ user: owner, path: `/group/${groupId}?tab=members` });
+  await page.getByRole('button', { name: 'Options for Dev' }).click();
+  await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await report(ben, { messageId: post.id, note: 'This is the third advert this week' });
+  await expect(page.getByRole('button', { name: '2 reports to review' })).toBeVisible();
+  await checkScreen(page, 'review-button');
+  await page.getByRole('button', { name: '2 reports to review' }).click();
+  await expect(page.getByText('This is the third advert this week')).toBeVisible();
+  await checkScreen(page, 'review-inbox', { height: 1100 });
+
+  await page.getByRole('button', { name: 'Hide message' }).click();
+  await expect(page.getByRole('button', { name: 'Restore message' })).toBeVisible();
+  await page.getByRole('button', { name: 'Remove member' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove member' }).click();
+
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  expect((await dev.request('GET', '/groups')).body.groups).toEqual([]);
+  await checkScreen(page, 'review-done');
+});
