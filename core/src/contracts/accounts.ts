@@ -113,7 +113,7 @@ export const accountRoutes = {
     path: '/me/consent',
     access: 'onboarding',
     summary: 'Accept the health disclaimer and the community rules',
-    body: z.object({ accepted: z.literal(true, 'Accept the disclaimer to continue.') }),
+    body: z.object({ accepted: z.literal(true) }),
     response: userSchema,
   }),
   updateMe: defineRoute({
