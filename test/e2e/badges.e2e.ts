@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
-import { setDeviceState, test } from '../support/browserTest';
+import { setDeviceState, test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
 import { createEstablishedGroup } from '../support/testMotivation';
+import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 
@@ -18,14 +19,21 @@ test('a first live session earns a badge without a reload', async ({ server, ope
   await expect(page.getByRole('img', { name: 'Out the door: Earned' })).toBeVisible();
 });
 
-test("Profile shows each badge's progress, and the details open offline", async ({
-  server,
-  openApp,
-}) => {
+async function openEstablishedProfile(server: TestServer, openApp: OpenApp) {
   const { ben } = await createEstablishedGroup(server, 'camino_frances');
-  const page = await openApp({ user: ben, path: '/profile' });
+  return openApp({ user: ben, path: '/profile' });
+}
+
+test("Profile shows each badge's progress", async ({ server, openApp }) => {
+  const page = await openEstablishedProfile(server, openApp);
+
   await expect(page.getByRole('img', { name: 'Bonfire: 20 of 30' })).toBeVisible();
   await checkScreen(page, 'badges-in-profile');
+});
+
+test('the badge details open offline', async ({ server, openApp }) => {
+  const page = await openEstablishedProfile(server, openApp);
+  await expect(page.getByRole('img', { name: 'Bonfire: 20 of 30' })).toBeVisible();
 
   await setDeviceState(page, 'airplaneMode', true);
   await page.getByRole('button', { name: 'See all badges' }).click();

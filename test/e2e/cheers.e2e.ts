@@ -3,10 +3,7 @@ import { bringToForeground, setDeviceState, setBrowserTime, test } from '../supp
 import { checkScreen } from '../support/checkScreen';
 import { createEstablishedGroup, LONG_NAME, sendCheer } from '../support/testMotivation';
 
-test("a cheer arrives live, and waits on the friend's Groups tab until dismissed", async ({
-  server,
-  openApp,
-}) => {
+test("a cheer arrives live on the friend's Groups tab", async ({ server, openApp }) => {
   const { ana, ben, group } = await createEstablishedGroup(server, 'camino_frances');
   const anaPage = await openApp({ user: ana });
   const benPage = await openApp({ user: ben, path: `/group/${group.id}?tab=leaderboard` });
@@ -18,8 +15,17 @@ test("a cheer arrives live, and waits on the friend's Groups tab until dismissed
   await expect(anaPage.getByText('In Lunch Walkers ·')).toBeVisible();
   await checkScreen(anaPage, 'cheer-received');
   await checkScreen(benPage, 'cheer-sent');
-  await anaPage.getByRole('button', { name: 'Dismiss cheers' }).click();
-  await expect(anaPage.getByText('In Lunch Walkers ·')).toBeHidden();
+});
+
+test('a cheer stays on the Groups tab until it is dismissed', async ({ server, openApp }) => {
+  const { ana, ben, group } = await createEstablishedGroup(server, 'camino_frances');
+  await sendCheer(ben, group, ana);
+  const page = await openApp({ user: ana });
+  await expect(page.getByText('In Lunch Walkers ·')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Dismiss cheers' }).click();
+
+  await expect(page.getByText('In Lunch Walkers ·')).toBeHidden();
 });
 
 test('many cheers share one card that expands', async ({ server, openApp }) => {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { DAY_MS } from '@wayfellow/core/dates';
-import { test } from '../support/browserTest';
+import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import {
   composePhotoPost,
@@ -11,19 +11,38 @@ import {
   getSentMessage,
 } from '../support/feedPage';
 import { sendChat, sendReaction } from '../support/testMessages';
+import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 
-test('two members chat, react and delete in real time', async ({ server, openApp }) => {
-  const { ana, ben, path } = await createChatGroup(server);
+const OPENER = "Who's up for a walk today?";
+
+async function openFeedForBothMembers(server: TestServer, openApp: OpenApp) {
+  const { ana, ben, group, path } = await createChatGroup(server);
   const anaPage = await openApp({ user: ana, path });
   const benPage = await openApp({ user: ben, path });
-  const opener = "Who's up for a walk today?";
+  await expect(anaPage.getByText('Start the conversation')).toBeVisible();
+  await expect(benPage.getByText('Start the conversation')).toBeVisible();
+  return { ana, group, anaPage, benPage };
+}
 
-  await anaPage.getByRole('button', { name: opener }).click();
+test('a suggested opener reaches another member in real time', async ({ server, openApp }) => {
+  const { anaPage, benPage } = await openFeedForBothMembers(server, openApp);
+
+  await anaPage.getByRole('button', { name: OPENER }).click();
   await checkScreen(anaPage, 'feed-empty');
   await anaPage.getByRole('button', { name: 'Send' }).click();
 
-  await getSentMessage(benPage, opener).hover();
+  await expect(getSentMessage(benPage, OPENER)).toBeVisible();
+});
+
+test('a reaction from the long-press menu reaches the author in real time', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, group, anaPage, benPage } = await openFeedForBothMembers(server, openApp);
+  await sendChat(ana, group.id, OPENER);
+
+  await getSentMessage(benPage, OPENER).hover();
   await benPage.mouse.down();
   await expect(benPage.getByRole('button', { name: 'Report' })).toBeVisible();
   await benPage.mouse.up();
@@ -34,8 +53,18 @@ test('two members chat, react and delete in real time', async ({ server, openApp
   await expect(anaPage.getByRole('dialog')).toContainText('Ben');
   await checkScreen(anaPage, 'feed-reactions');
   await anaPage.getByRole('button', { name: 'Close' }).click();
+  await expect(anaPage.getByRole('dialog')).toBeHidden();
+});
 
-  await getSentMessage(anaPage, opener).click();
+test('a deleted message disappears for another member in real time', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, group, anaPage, benPage } = await openFeedForBothMembers(server, openApp);
+  await sendChat(ana, group.id, OPENER);
+  await expect(getSentMessage(benPage, OPENER)).toBeVisible();
+
+  await getSentMessage(anaPage, OPENER).click();
   await anaPage.getByRole('button', { name: 'Delete' }).click();
   await anaPage
     .getByRole('dialog', { name: 'Delete this message?' })
@@ -71,10 +100,7 @@ test('a photo post appears in the feed and opens full screen', async ({ server, 
   await checkScreen(page, 'feed-photo');
 });
 
-test('history loads on scrolling up, and a new message does not move it', async ({
-  server,
-  openApp,
-}) => {
+async function scrollToOldestMessage(server: TestServer, openApp: OpenApp) {
   const { ana, ben, group, path } = await createChatGroup(server);
   for (let index = 1; index <= 110; index += 1) await sendChat(ben, group.id, `Lap ${index}`);
   const page = await openApp({ user: ana, path });
@@ -85,6 +111,21 @@ test('history loads on scrolling up, and a new message does not move it', async 
     await page.mouse.wheel(0, -900);
     await expect(getSentMessage(page, 'Lap 1')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
+  return { ben, group, page };
+}
+
+test('history loads on scrolling up', async ({ server, openApp }) => {
+  const { page } = await scrollToOldestMessage(server, openApp);
+
+  await expect(getSentMessage(page, 'Lap 1')).toBeInViewport();
+});
+
+test('a new message keeps the scroll position until its button is pressed', async ({
+  server,
+  openApp,
+}) => {
+  const { ben, group, page } = await scrollToOldestMessage(server, openApp);
+
   await sendChat(ben, group.id, 'Anyone there?');
 
   const jumpButton = page.getByRole('button', { name: '1 new message' });

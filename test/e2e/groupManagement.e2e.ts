@@ -1,10 +1,17 @@
 import { expect } from '@playwright/test';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
-import { test } from '../support/browserTest';
+import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { addPicture, clickInSheet, createGroupOfThree, LONG_NAME } from '../support/groupSteps';
 import { createGroup } from '../support/testGroups';
+import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
+
+async function openGroupSettings(server: TestServer, openApp: OpenApp) {
+  const { ana, ben, group } = await createGroupOfThree(server);
+  const page = await openApp({ user: ana, path: `/group/${group.id}/settings` });
+  return { ben, page };
+}
 
 test('a removed member loses the group while it is on screen', async ({ server, openApp }) => {
   const { ana, ben, group } = await createGroupOfThree(server);
@@ -41,13 +48,19 @@ test('a member is blocked and unblocked from the Members tab', async ({ server, 
   await expect(blockedTag).toBeHidden();
 });
 
-test('the invite says so when all 50 places are taken', async ({ server, openApp }) => {
+async function openMembersOfFullGroup(server: TestServer, openApp: OpenApp) {
   const ana = await createUser(server, 'Ana');
   const members = await Promise.all(
     Array.from({ length: 49 }, (_, index) => createUser(server, `Walker ${index}`)),
   );
   const group = await createGroup(ana, members);
   const page = await openApp({ user: ana, path: `/group/${group.id}?tab=members` });
+  return { ana, group, page };
+}
+
+test('the Members tab scrolls to the last of 50 members', async ({ server, openApp }) => {
+  const { ana, group, page } = await openMembersOfFullGroup(server, openApp);
+
   await page.getByRole('button', { name: '50 of 50 places taken' }).hover();
   const listedMembers = (await ana.request('GET', `/groups/${group.id}/members`)).body.members;
   const lastRow = page.getByText(listedMembers[49].displayName, { exact: true });
@@ -56,17 +69,29 @@ test('the invite says so when all 50 places are taken', async ({ server, openApp
     await expect(lastRow).toBeInViewport({ timeout: 1000 });
   }).toPass();
   await checkScreen(page, 'members-fifty');
+});
+
+test('the invite says so when all 50 places are taken', async ({ server, openApp }) => {
+  const { page } = await openMembersOfFullGroup(server, openApp);
 
   await page.getByRole('button', { name: '50 of 50 places taken' }).click();
 
   await expect(page.getByText('The group is full')).toBeVisible();
 });
 
-test("the owner changes the group's name and picture", async ({ server, openApp }) => {
-  const { ana, ben, group } = await createGroupOfThree(server);
-  const page = await openApp({ user: ana, path: `/group/${group.id}/settings` });
+test("the owner changes the group's picture", async ({ server, openApp }) => {
+  const { ben, page } = await openGroupSettings(server, openApp);
 
   await addPicture(page);
+
+  expect((await ben.call(groupRoutes.listGroups)).groups).toMatchObject([
+    { imageUrl: expect.any(String) },
+  ]);
+});
+
+test('the owner renames the group', async ({ server, openApp }) => {
+  const { page } = await openGroupSettings(server, openApp);
+
   await page.getByRole('button', { name: 'Rename group' }).click();
   await page.getByLabel('Group name').fill('Dinner Walkers');
   await checkScreen(page, 'rename-group');
@@ -74,20 +99,22 @@ test("the owner changes the group's name and picture", async ({ server, openApp 
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('button', { name: /Dinner Walkers.*3 members/ })).toBeVisible();
-  expect((await ben.call(groupRoutes.listGroups)).groups).toMatchObject([
-    { imageUrl: expect.any(String) },
-  ]);
 });
 
-test('a changed target shows the date from which it applies', async ({ server, openApp }) => {
-  const { ana, group } = await createGroupOfThree(server);
-  const page = await openApp({ user: ana, path: `/group/${group.id}/settings` });
+test('a target out of range shows the allowed range', async ({ server, openApp }) => {
+  const { page } = await openGroupSettings(server, openApp);
 
   await page.getByRole('button', { name: 'Change targets' }).click();
   await page.getByRole('textbox', { name: 'Daily target' }).fill('8');
   await clickInSheet(page, 'Save');
   await expect(page.getByText('from 100 to 100,000 steps')).toBeVisible();
   await checkScreen(page, 'change-targets');
+});
+
+test('a changed target shows the date from which it applies', async ({ server, openApp }) => {
+  const { page } = await openGroupSettings(server, openApp);
+
+  await page.getByRole('button', { name: 'Change targets' }).click();
   await page.getByRole('textbox', { name: 'Daily target' }).fill('8 000');
   await clickInSheet(page, 'Save');
 
@@ -117,8 +144,7 @@ test('the owner hands the group over and leaves', async ({ server, openApp }) =>
 });
 
 test('the owner deletes the group', async ({ server, openApp }) => {
-  const { ana, ben, group } = await createGroupOfThree(server);
-  const page = await openApp({ user: ana, path: `/group/${group.id}/settings` });
+  const { ben, page } = await openGroupSettings(server, openApp);
 
   await page.getByRole('button', { name: 'Delete group' }).click();
   await clickInSheet(page, 'Delete group');

@@ -1,14 +1,13 @@
 import { expect } from '@playwright/test';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
-import { setDeviceState, test } from '../support/browserTest';
+import { setDeviceState, test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { expectText, finishWalk, openLiveSession, pressButton } from '../support/liveSessionPage';
+import type { TestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 
-test('a session survives a pause, a reload and midnight, and counts once', async ({
-  server,
-  openApp,
-}) => {
+/** Records 3,240 steps in three parts, separated by a pause and a reload, ending after midnight. */
+async function recordWalkAcrossMidnight(server: TestServer, openApp: OpenApp) {
   await server.setTime('2026-03-04T23:35:00Z');
   const { user, group, page, simulateWalk, startRecording } = await openLiveSession(
     server,
@@ -37,15 +36,28 @@ test('a session survives a pause, a reload and midnight, and counts once', async
   await startRecording('Resume');
   const thirdPart = await simulateWalk(900);
   await finishWalk(page);
-
   await expectText(page, 'Verified');
+  return { page, parts: [firstPart, secondPart, thirdPart], getReceipts };
+}
+
+test('a session keeps every step through a pause, a reload and midnight', async ({
+  server,
+  openApp,
+}) => {
+  const { page, getReceipts } = await recordWalkAcrossMidnight(server, openApp);
+
   await expectText(page, '3,240');
   await checkScreen(page, 'live-verified');
   const stepsByDay = (await getReceipts()).map(({ steps }) => steps);
   expect(stepsByDay[0]! + stepsByDay[1]!).toBe(3240);
   expect(stepsByDay[1]).toBeGreaterThan(700);
+});
 
-  const healthRecords = [firstPart, secondPart, thirdPart].map((part, index) => ({
+test('a session that the health store also recorded counts once', async ({ server, openApp }) => {
+  const { page, parts, getReceipts } = await recordWalkAcrossMidnight(server, openApp);
+  const stepsByDay = (await getReceipts()).map(({ steps }) => steps);
+
+  const healthRecords = parts.map((part, index) => ({
     ...part,
     kind: 'steps',
     source: 'Health · Phone',
@@ -62,10 +74,7 @@ test('a session survives a pause, a reload and midnight, and counts once', async
   expect(receipts.map(({ steps }) => steps)).toEqual(stepsByDay);
 });
 
-test("the ring adds the session to today's steps, and every tab shows it", async ({
-  server,
-  openApp,
-}) => {
+test("the ring adds the session to today's steps", async ({ server, openApp }) => {
   const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp, {
     earlierSteps: 2000,
   });
@@ -80,6 +89,17 @@ test("the ring adds the session to today's steps, and every tab shows it", async
   await expectText(page, '4,268 of 6,000 steps today');
   await expectText(page, /^1\.[67]\d km$/);
   await checkScreen(page, 'live-running');
+});
+
+test('every tab shows a bar that leads back to the running session', async ({
+  server,
+  openApp,
+}) => {
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp, {
+    earlierSteps: 2000,
+  });
+  await startRecording();
+  await simulateWalk(1260);
 
   await pressButton(page, 'Back');
   for (const name of ['Season', 'Profile', 'Groups', 'Challenges']) {
@@ -94,23 +114,28 @@ test("the ring adds the session to today's steps, and every tab shows it", async
   await checkScreen(page, 'live-stop');
 });
 
-test('the pocket lock opens with a long press or with two separate taps', async ({
-  server,
-  openApp,
-}) => {
+async function openPocketLock(server: TestServer, openApp: OpenApp) {
   const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);
   const unlockButton = page.getByRole('button', { name: 'Unlock', exact: true });
   await startRecording();
   await simulateWalk(300);
-
   await pressButton(page, 'Pocket lock');
+  return { page, unlockButton };
+}
+
+test('the pocket lock opens with a long press', async ({ server, openApp }) => {
+  const { page, unlockButton } = await openPocketLock(server, openApp);
   await checkScreen(page, 'live-locked');
+
   await unlockButton.hover();
   await page.mouse.down();
   await expect(unlockButton).toBeHidden();
   await page.mouse.up();
+});
 
-  await pressButton(page, 'Pocket lock');
+test('the pocket lock opens with two separate taps', async ({ server, openApp }) => {
+  const { page, unlockButton } = await openPocketLock(server, openApp);
+
   await unlockButton.click();
   await pressButton(page, 'Unlock now');
   await expect(unlockButton).toBeHidden();

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
-import { setDeviceState, test } from '../support/browserTest';
+import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { expectText, finishWalk, openLiveSession, pressButton } from '../support/liveSessionPage';
+import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 
 test('a bus ride is left out with its reason, and the walk to the stop counts', async ({
@@ -27,29 +28,39 @@ test('a bus ride is left out with its reason, and the walk to the stop counts', 
   await checkScreen(page, 'live-bus');
 });
 
-test('a rejected walk stays, with Retry and Discard', async ({ server, openApp }) => {
-  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);
-  const error = { code: 'invalid', message: 'A record can have at most 1,500 samples.' };
-  async function finishRejectedWalk() {
-    await page.route('**/evidence', (route) => route.fulfill({ status: 422, json: { error } }), {
-      times: 1,
-    });
-    await startRecording();
-    await simulateWalk(300);
-    await finishWalk(page);
-    await expectText(page, error.message);
-  }
+const EVIDENCE_ERROR = { code: 'invalid', message: 'A record can have at most 1,500 samples.' };
 
-  await finishRejectedWalk();
+async function finishRejectedWalk(server: TestServer, openApp: OpenApp) {
+  const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);
+  await page.route(
+    '**/evidence',
+    (route) => route.fulfill({ status: 422, json: { error: EVIDENCE_ERROR } }),
+    {
+      times: 1,
+    },
+  );
+  await startRecording();
+  await simulateWalk(300);
+  await finishWalk(page);
+  await expectText(page, EVIDENCE_ERROR.message);
+  return { page, startRecording };
+}
+
+test('a rejected walk stays until it is discarded', async ({ server, openApp }) => {
+  const { page, startRecording } = await finishRejectedWalk(server, openApp);
   await checkScreen(page, 'live-rejected');
   await page.goto('/');
   await pressButton(page, /A walk wasn't sent/);
   await expectText(page, 'Not sent: 540 steps on 4 Mar');
   await pressButton(page, 'Discard');
   await pressButton(page, 'Discard walk');
-  await expect(page.getByText(error.message)).toBeHidden();
+  await expect(page.getByText(EVIDENCE_ERROR.message)).toBeHidden();
+  await startRecording();
+});
 
-  await finishRejectedWalk();
+test('a rejected walk can be retried', async ({ server, openApp }) => {
+  const { page } = await finishRejectedWalk(server, openApp);
+
   await pressButton(page, 'Retry');
   await expectText(page, 'Verified');
 });
@@ -69,17 +80,21 @@ test('without location, a session counts steps only', async ({ server, openApp }
   await expect(page.getByText(/\d km$/)).toBeHidden();
 });
 
-test('a missing pedometer and a rejected motion permission are explained', async ({
-  server,
-  openApp,
-}) => {
-  const { page, startRecording } = await openLiveSession(server, openApp, {
+test('a missing pedometer is explained', async ({ server, openApp }) => {
+  const { page } = await openLiveSession(server, openApp, {
     deviceState: { motionAccess: 'unavailable' },
   });
   await pressButton(page, 'Start walking');
   await expectText(page, 'This phone has no step counter');
+});
 
-  await setDeviceState(page, 'motionAccess', 'denied');
+test('a denied motion permission leads to the settings that allow it', async ({
+  server,
+  openApp,
+}) => {
+  const { page, startRecording } = await openLiveSession(server, openApp, {
+    deviceState: { motionAccess: 'denied' },
+  });
   await pressButton(page, 'Start walking');
   await expectText(page, 'Motion access is off');
   await checkScreen(page, 'live-motion-rejected');

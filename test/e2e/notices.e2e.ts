@@ -31,6 +31,12 @@ async function tapOnlyNotice(page: Page, title: string) {
   await setDeviceState(page, 'tappedNotice', (await listNotices(page, 'shown'))[0]);
 }
 
+/** Waits for today's reminder to be scheduled, then syncs enough steps. */
+async function completeChallenge(page: Page) {
+  await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
+  await syncHealthRecords(page, buildHealthRecords(6200));
+}
+
 test('the evening reminder fires, and a tap opens Challenges', async ({
   server,
   user,
@@ -47,18 +53,21 @@ test('the evening reminder fires, and a tap opens Challenges', async ({
   await expect(getChallengeCard(page, 'Daily')).toBeVisible();
 });
 
-test("completing the challenge is reported and cancels today's reminder", async ({
-  user,
-  openApp,
-}) => {
+test('completing the challenge shows a notice', async ({ user, openApp }) => {
   const page = await openApp({ user, path: '/challenges' });
-  await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
 
-  await syncHealthRecords(page, buildHealthRecords(6200));
+  await completeChallenge(page);
 
   await expect
     .poll(() => listNotices(page, 'shown'))
     .toMatchObject([{ body: 'You reached 6,000 steps in Lunch Walkers.' }]);
+});
+
+test("completing the challenge cancels only today's reminder", async ({ user, openApp }) => {
+  const page = await openApp({ user, path: '/challenges' });
+
+  await completeChallenge(page);
+
   await expectScheduledIds(page).not.toContain(TODAY_REMINDER_ID);
   await expectScheduledIds(page).toContain('daily.2026-03-05');
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { users } from '@wayfellow/server/db/schema/accounts';
-import { bringToForeground, test } from '../support/browserTest';
+import { bringToForeground, test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import {
   enterBirthDate,
@@ -10,6 +10,7 @@ import {
   signUpThroughApp,
 } from '../support/onboardingSteps';
 import { createGroup } from '../support/testGroups';
+import type { TestServer } from '../support/testServer';
 import { createUser, signIn } from '../support/testUsers';
 
 test('acceptance 1: a birth date 17 years ago blocks the account', async ({ server, openApp }) => {
@@ -84,15 +85,30 @@ test('a wrong sign-in code is rejected, and a new one can be sent', async ({ ser
   await expect(page.getByText('When were you born?')).toBeVisible();
 });
 
-test('a mistyped birth date is named and blocks nobody', async ({ server, openApp }) => {
+async function openAgeGate(server: TestServer, openApp: OpenApp) {
   const page = await openApp();
   await signInThroughApp(page, server, 'ana@example.com');
+  return page;
+}
+
+test('a nonexistent birth date is named in the error', async ({ server, openApp }) => {
+  const page = await openAgeGate(server, openApp);
 
   await enterBirthDate(page, '31', '2', '1990');
   await expect(page.getByText('There is no 31 February in 1990.')).toBeVisible();
   await checkScreen(page, 'age-gate');
+});
+
+test('a birth date in the future is rejected', async ({ server, openApp }) => {
+  const page = await openAgeGate(server, openApp);
+
   await enterBirthDate(page, '3', '2', '2090');
   await expect(page.getByText('That date is in the future.')).toBeVisible();
+});
+
+test('cancelling a mistyped under-age birth date blocks nobody', async ({ server, openApp }) => {
+  const page = await openAgeGate(server, openApp);
+
   await enterBirthDate(page, '3', '2', '2019');
   await expect(page.getByText('Are you 7?')).toBeVisible();
   await page.getByRole('button', { name: 'Cancel' }).click();
@@ -118,8 +134,7 @@ test('a blocked account returns to the age gate once it is reopened', async ({
 });
 
 test('signing out during sign-up returns to Welcome', async ({ server, openApp }) => {
-  const page = await openApp();
-  await signInThroughApp(page, server, 'ana@example.com');
+  const page = await openAgeGate(server, openApp);
 
   await page.getByRole('button', { name: 'Sign out' }).click();
 

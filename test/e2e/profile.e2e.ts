@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
-import { test } from '../support/browserTest';
+import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createChatGroup, getComposer, typeAndSend } from '../support/feedPage';
 import { clickInSheet } from '../support/groupSteps';
 import { listBodies, sendChat } from '../support/testMessages';
 import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
+import type { TestServer } from '../support/testServer';
 import { createUser, signIn } from '../support/testUsers';
 
 function readPhoneStorage(page: Page) {
@@ -18,8 +19,12 @@ async function downloadFile(page: Page, name: string) {
   return readFile(await (await download).path(), 'utf8');
 }
 
+async function openProfile(server: TestServer, openApp: OpenApp) {
+  return openApp({ user: await createUser(server, 'Ana'), path: '/profile' });
+}
+
 test('closing a sheet asks before discarding what was typed', async ({ server, openApp }) => {
-  const page = await openApp({ user: await createUser(server, 'Ana'), path: '/profile' });
+  const page = await openProfile(server, openApp);
   const nameField = page.getByRole('textbox', { name: 'Your name' });
   await page.getByRole('button', { name: 'Change your name' }).click();
   await nameField.fill('Anastasia');
@@ -35,23 +40,26 @@ test('closing a sheet asks before discarding what was typed', async ({ server, o
   await expect(page.getByText('Ana', { exact: true })).toBeVisible();
 });
 
-test('name, units and appearance survive a restart', async ({ server, openApp }) => {
-  const displayName = 'Anastasia Featherstonehaugh II';
-  const page = await openApp({ user: await createUser(server, 'Ana'), path: '/profile' });
+test('a one-character name is rejected', async ({ server, openApp }) => {
+  const page = await openProfile(server, openApp);
   await page.getByRole('button', { name: 'Change your name' }).click();
   await page.getByRole('textbox', { name: 'Your name' }).fill('A');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Your name needs at least 2 characters.')).toBeVisible();
   await checkScreen(page, 'profile-name');
+});
+
+test('profile settings survive a restart', async ({ server, openApp }) => {
+  const displayName = 'Anastasia Featherstonehaugh II';
+  const page = await openProfile(server, openApp);
+  await page.getByRole('button', { name: 'Change your name' }).click();
   await page.getByRole('textbox', { name: 'Your name' }).fill(` ${displayName} `);
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('radio', { name: 'lb' }).click();
   await expect.poll(() => readPhoneStorage(page)).toContain('\\"units\\":\\"lb\\"');
   await checkScreen(page, 'profile', { height: 2500 });
   await page.getByRole('radio', { name: 'Frosted' }).click();
-  await page.getByRole('button', { name: 'Health disclaimer' }).click();
-  await expect(page.getByRole('dialog')).toContainText(/not medical advice/i);
-  await checkScreen(page, 'profile-disclaimer');
+  await expect(page.getByRole('radio', { name: 'Frosted' })).toBeChecked();
 
   await page.reload();
 
@@ -60,13 +68,26 @@ test('name, units and appearance survive a restart', async ({ server, openApp })
   await expect(page.getByRole('radio', { name: 'Frosted' })).toBeChecked();
 });
 
-test('a member exports their data and then deletes their account', async ({ server, openApp }) => {
+test('Profile opens the health disclaimer', async ({ server, openApp }) => {
+  const page = await openProfile(server, openApp);
+
+  await page.getByRole('button', { name: 'Health disclaimer' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/not medical advice/i);
+  await checkScreen(page, 'profile-disclaimer');
+});
+
+async function openProfileWithData(server: TestServer, openApp: OpenApp) {
   const { ana, ben, group } = await createChatGroup(server);
   const season = await createSeason(ana, group.id, { type: 'weight_journey' });
   await setGoal(ana, season.id);
   await saveWeighIn(ana, season.id, 81.4);
   await sendChat(ana, group.id, 'See you at noon');
   const page = await openApp({ user: ana, path: '/profile' });
+  return { ana, ben, group, page };
+}
+
+test('a member exports their data', async ({ server, openApp }) => {
+  const { ana, page } = await openProfileWithData(server, openApp);
   await page.getByRole('button', { name: 'Export my data' }).click();
   await expect(page.getByText('Take a copy with you')).toBeVisible();
   await checkScreen(page, 'export-empty');
@@ -79,8 +100,16 @@ test('a member exports their data and then deletes their account', async ({ serv
   expect(await downloadFile(page, 'Weigh-ins')).toContain('2026-03-04,81.4');
   await checkScreen(page, 'export-ready');
   expect(await readPhoneStorage(page)).not.toContain('dailyActivity');
+});
 
+test("deleting the account erases the member's data", async ({ server, openApp }) => {
+  const { ana, ben, group, page } = await openProfileWithData(server, openApp);
+  // An export must leave nothing behind on the phone either.
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await page.getByRole('button', { name: 'Prepare my export' }).click();
+  await downloadFile(page, 'Weigh-ins');
   await page.getByRole('button', { name: 'Back' }).click();
+
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('switch', { name: 'Also erase what I wrote' }).click();
   await checkScreen(page, 'delete-account');

@@ -1,15 +1,13 @@
 import { expect } from '@playwright/test';
 import { DAY_MS } from '@wayfellow/core/dates';
-import { test } from '../support/browserTest';
+import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
+import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 
-test('progress shows streaks, consistency and the days against the target', async ({
-  server,
-  openApp,
-}) => {
+async function openProgressAfterThirtyDays(server: TestServer, openApp: OpenApp) {
   const ana = await createUser(server, 'Ana');
   await createGroup(ana);
   const missedDayIndexes = [5, 25];
@@ -19,14 +17,23 @@ test('progress shows streaks, consistency and the days against the target', asyn
     await server.setTime(server.clock.now() + DAY_MS);
   }
   const page = await openApp({ user: ana, path: '/challenges' });
-
   await page.getByRole('button', { name: 'Your progress' }).click();
+  return page;
+}
+
+test('progress summarises how often the target was reached', async ({ server, openApp }) => {
+  const page = await openProgressAfterThirtyDays(server, openApp);
 
   await expect(page.getByText('Completed 26 of the last 28 days')).toBeVisible();
   await expect(page.getByText('4 days', { exact: true })).toBeVisible();
   await expect(page.getByText('Best: 19 days')).toBeVisible();
   await expect(page.getByRole('img', { name: 'target reached on 28 days' })).toBeVisible();
   await checkScreen(page, 'progress', { height: 1200 });
+});
+
+test('the 28-day chart shows each day against the target', async ({ server, openApp }) => {
+  const page = await openProgressAfterThirtyDays(server, openApp);
+
   await page.getByRole('radio', { name: '28 days' }).click();
   await expect(
     page.getByRole('img', { name: / 9 March: 3,400 steps of 6,000 steps/ }),

@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import { test } from '../support/browserTest';
+import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { getSentMessage } from '../support/feedPage';
 import { signInToConsole } from '../support/sitePages';
 import { sendChat } from '../support/testMessages';
 import { sendPhotoPost } from '../support/testPhotoPosts';
 import { createReportScenario, REPORTED_TEXT } from '../support/testReports';
+import type { TestServer } from '../support/testServer';
 
 const LONG_NAME = 'Cleopatra Featherstonehaugh II';
 
@@ -53,6 +54,15 @@ test('unblocking in Profile brings the messages back', async ({ server, openApp 
   await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
 });
 
+test('a report without a reason is rejected', async ({ server, openApp }) => {
+  const { ben, groupId } = await createReportScenario(server);
+  const page = await openApp({ user: ben, path: `/group/${groupId}` });
+  await chooseFromMessageMenu(page, 'Report');
+
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Choose a reason.')).toBeVisible();
+});
+
 test('a third report hides a message until a moderator restores it', async ({
   server,
   openApp,
@@ -62,8 +72,6 @@ test('a third report hides a message until a moderator restores it', async ({
   await report(eli, { reason: 'inappropriate' });
   const page = await openApp({ user: ben, path: `/group/${groupId}` });
   await chooseFromMessageMenu(page, 'Report');
-  await page.getByRole('button', { name: 'Send report' }).click();
-  await expect(page.getByText('Choose a reason.')).toBeVisible();
   await page.getByRole('radio', { name: 'Spam' }).click();
   await page.getByLabel('Note (optional)').fill('<b>Third</b> advert this week');
   await checkScreen(page, 'report-sheet');
@@ -83,10 +91,8 @@ test('a third report hides a message until a moderator restores it', async ({
   await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
 });
 
-test('a suspended member sees why at once, and returns when reinstated', async ({
-  server,
-  openApp,
-}) => {
+/** Suspends the author in the console while the author's app is open. */
+async function suspendAuthor(server: TestServer, openApp: OpenApp) {
   const { author, groupId, reportUntilHidden } = await createReportScenario(server);
   const page = await openApp({ user: author, path: `/group/${groupId}` });
   await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
@@ -97,16 +103,31 @@ test('a suspended member sees why at once, and returns when reinstated', async (
   await consolePage.getByText('Suspend Cleo').click();
   await consolePage.getByLabel('Reason').fill('Repeated adverts for diet pills.');
   await checkScreen(consolePage, 'console-queue', { height: 1100 });
-
   await consolePage.getByRole('button', { name: 'Suspend and hide' }).click();
+  return { page, consolePage };
+}
+
+test('a suspended member sees why at once', async ({ server, openApp }) => {
+  const { page } = await suspendAuthor(server, openApp);
 
   await expect(page.getByText('Repeated adverts for diet pills.')).toBeVisible();
   await expect(page.getByText('Write to support@example.com')).toBeVisible();
   await checkScreen(page, 'suspended');
+});
+
+test('a suspended member can export their data', async ({ server, openApp }) => {
+  const { page } = await suspendAuthor(server, openApp);
+
   await page.getByRole('button', { name: 'Export my data' }).click();
   await page.getByRole('button', { name: 'Prepare my export' }).click();
   await expect(page.getByText('Your export is ready')).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a reinstated member returns to Home', async ({ server, openApp }) => {
+  const { page, consolePage } = await suspendAuthor(server, openApp);
+  await expect(page.getByText('Repeated adverts for diet pills.')).toBeVisible();
 
   await consolePage.getByRole('link', { name: 'Accounts' }).click();
   await checkScreen(consolePage, 'console-accounts', { height: 1000 });

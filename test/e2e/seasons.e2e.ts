@@ -76,6 +76,12 @@ test("the tab shows both seasons' leaders and my own row", async ({ server, open
   await expect(page.getByRole('group', { name: 'Rank 5: Ana, 3 points' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Rank 1: Ben, 5 points' })).toBeVisible();
   await checkScreen(page, 'season-active', { height: 1250 });
+});
+
+test("See all opens a season's full standings", async ({ server, openApp }) => {
+  const { ana } = await createChampionship(server);
+  const page = await openApp({ user: ana, path: '/season' });
+
   await page.getByRole('button', { name: 'See all: Group Championship' }).click();
   await expect(page.getByRole('group', { name: 'Rank 4: Dev, 5 points' })).toBeVisible();
 });

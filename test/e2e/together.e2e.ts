@@ -1,25 +1,42 @@
 import { expect } from '@playwright/test';
-import { bringToForeground, setDeviceState, setBrowserTime, test } from '../support/browserTest';
+import {
+  bringToForeground,
+  setDeviceState,
+  setBrowserTime,
+  test,
+  type OpenApp,
+} from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
 import { createEstablishedGroup, LONG_NAME } from '../support/testMotivation';
+import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 
-test('the slower walker leads most improved, which also opens offline', async ({
-  server,
-  openApp,
-}) => {
+const SLOWER_WALKER_ROW = 'Rank 1: You, up 27%, from 3,553 to 4,500 steps a day';
+
+async function openHomeAsSlowerWalker(server: TestServer, openApp: OpenApp) {
   const { ana } = await createEstablishedGroup(server, 'camino_frances');
   const page = await openApp({ user: ana });
   await expect(page.getByText('Ana is up 27% this week')).toBeVisible();
+  return page;
+}
+
+test('the slower walker leads most improved', async ({ server, openApp }) => {
+  const page = await openHomeAsSlowerWalker(server, openApp);
+
+  await page.getByText('Ana is up 27% this week').click();
+
+  await expect(page.getByRole('group', { name: /^Rank/ })).toHaveAccessibleName(SLOWER_WALKER_ROW);
+});
+
+test('most improved opens offline', async ({ server, openApp }) => {
+  const page = await openHomeAsSlowerWalker(server, openApp);
 
   await setDeviceState(page, 'airplaneMode', true);
   await page.getByText('Ana is up 27% this week').click();
 
-  await expect(page.getByRole('group', { name: /^Rank/ })).toHaveAccessibleName(
-    'Rank 1: You, up 27%, from 3,553 to 4,500 steps a day',
-  );
+  await expect(page.getByRole('group', { name: /^Rank/ })).toHaveAccessibleName(SLOWER_WALKER_ROW);
   await expect(page.getByText('Last updated').last()).toBeVisible();
   await checkScreen(page, 'most-improved-offline');
 });
@@ -34,18 +51,24 @@ test('on Monday most improved shows the daily average to beat', async ({ server,
   await checkScreen(page, 'most-improved-monday');
 });
 
-test('on the first day, most improved and the recap say what to expect', async ({
-  server,
-  openApp,
-}) => {
+async function openHomeOnFirstDay(server: TestServer, openApp: OpenApp) {
   const ana = await createUser(server, 'Ana');
   await createGroup(ana);
-  const page = await openApp({ user: ana });
+  return openApp({ user: ana });
+}
+
+test('on the first day, most improved says what to expect', async ({ server, openApp }) => {
+  const page = await openHomeOnFirstDay(server, openApp);
 
   await page.getByRole('button', { name: 'Most improved' }).click();
+
   await expect(page.getByText('Finding your usual day')).toBeVisible();
   await checkScreen(page, 'most-improved-first-day');
-  await page.getByRole('button', { name: 'Back' }).click();
+});
+
+test('on the first day, the recap says what to expect', async ({ server, openApp }) => {
+  const page = await openHomeOnFirstDay(server, openApp);
+
   await page.getByRole('button', { name: 'Weekly recap' }).click();
 
   await expect(page.getByText('Your first recap is on its way')).toBeVisible();
@@ -67,13 +90,23 @@ test('the recap of a group of one appears when Monday begins', async ({ server, 
   await checkScreen(page, 'recap-alone', { height: 1100 });
 });
 
-test('the recap names the slower walker, and leads to past weeks', async ({ server, openApp }) => {
+async function openRecap(server: TestServer, openApp: OpenApp) {
   const { ana, group } = await createEstablishedGroup(server, 'camino_frances');
-  const page = await openApp({ user: ana, path: `/group/${group.id}/recap` });
+  return openApp({ user: ana, path: `/group/${group.id}/recap` });
+}
+
+test('the recap names the slower walker as most improved', async ({ server, openApp }) => {
+  const page = await openRecap(server, openApp);
+
   await expect(page.getByRole('group', { name: 'Most improved: Ana, +50%' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Winner: Ben, 205 points' })).toBeVisible();
   await expect(page.getByText('Late steps can still arrive')).toBeVisible();
   await checkScreen(page, 'recap', { height: 1600 });
+});
+
+test('the recap leads to past weeks', async ({ server, openApp }) => {
+  const page = await openRecap(server, openApp);
+  await expect(page.getByText('Late steps can still arrive')).toBeVisible();
 
   await page.getByRole('button', { name: 'Earlier week' }).click();
 

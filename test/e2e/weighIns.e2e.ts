@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { bringToForeground, setBrowserTime, test } from '../support/browserTest';
+import { bringToForeground, setBrowserTime, test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createJourney, getJourney, saveWeighIn } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
@@ -27,14 +27,22 @@ async function createJourneyInWeekFour(server: TestServer) {
   return journey;
 }
 
-test('the journey charts the weigh-ins and explains every point', async ({ server, openApp }) => {
+async function openJourneyInWeekFour(server: TestServer, openApp: OpenApp) {
   const { ana, seasonId } = await createJourneyInWeekFour(server);
+  return openApp({ user: ana, path: `/journey/${seasonId}` });
+}
 
-  const page = await openApp({ user: ana, path: `/journey/${seasonId}` });
+test('the journey charts the weigh-ins', async ({ server, openApp }) => {
+  const page = await openJourneyInWeekFour(server, openApp);
 
   await expect(
     page.getByRole('img', { name: /Chart of 9 weigh-ins, from 82.0 kg .* to 80.0 kg .* 78.0 kg/ }),
   ).toBeVisible();
+});
+
+test('the journey explains every point', async ({ server, openApp }) => {
+  const page = await openJourneyInWeekFour(server, openApp);
+
   await expect(page.getByText('Be gentle with yourself')).toBeVisible();
   await expect(page.getByText('50 points', { exact: true })).toBeVisible();
   for (const name of [
@@ -47,23 +55,35 @@ test('the journey charts the weigh-ins and explains every point', async ({ serve
   await checkScreen(page, 'journey', { height: 2300 });
 });
 
-test('a mistyped weight names the range, and an entry can be corrected and deleted', async ({
-  server,
-  openApp,
-}) => {
+async function openJourneyWithWeighIn(server: TestServer, openApp: OpenApp) {
   const { ana, seasonId } = await createJourney(server);
   await saveWeighIn(ana, seasonId, 84.1);
   const page = await openApp({ user: ana, path: `/journey/${seasonId}` });
+  return { ana, seasonId, page };
+}
+
+test('a weight out of range shows the allowed range', async ({ server, openApp }) => {
+  const { page } = await openJourneyWithWeighIn(server, openApp);
 
   await page.getByRole('button', { name: "Edit today's weigh-in" }).click();
   await submitWeight(page, '814');
   await expect(page.getByRole('alert')).toHaveText('Enter a weight from 30.0 kg to 300.0 kg.');
   await checkScreen(page, 'weigh-in-error');
+});
+
+test('a weigh-in can be corrected', async ({ server, openApp }) => {
+  const { page } = await openJourneyWithWeighIn(server, openApp);
+
+  await page.getByRole('button', { name: "Edit today's weigh-in" }).click();
   await submitWeight(page, '81.4 kg');
   await expect(getWeighInRow(page, 'Today 81.4 kg')).toBeVisible();
   await checkScreen(page, 'journey-one-weigh-in');
+});
 
-  await getWeighInRow(page, 'Today 81.4 kg').click();
+test('a weigh-in can be deleted', async ({ server, openApp }) => {
+  const { ana, seasonId, page } = await openJourneyWithWeighIn(server, openApp);
+
+  await getWeighInRow(page, 'Today 84.1 kg').click();
   await page.getByRole('button', { name: 'Delete weigh-in' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
@@ -109,22 +129,31 @@ test('a weigh-in made offline after midnight is queued for the new day', async (
   ]);
 });
 
-test('a rejected weigh-in stays with its reason until it is discarded or retried', async ({
-  server,
-  openApp,
-}) => {
+async function openJourneyWithFastClock(server: TestServer, openApp: OpenApp) {
   const { ana, seasonId } = await createJourney(server);
   await server.setTime('2026-03-04T23:45:00Z');
   // The phone's clock is fast, so its date has not begun on the server.
   const clockOffsetMs = Date.parse('2026-03-05T00:05:00Z') - Date.now();
-  const page = await openApp({
+  return openApp({
     user: ana,
     path: `/journey/${seasonId}`,
     deviceState: { clockOffsetMs },
   });
+}
+
+test('a rejected weigh-in can be discarded', async ({ server, openApp }) => {
+  const page = await openJourneyWithFastClock(server, openApp);
   await addWeighIn(page, '84.1');
+
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a rejected weigh-in stays with its reason until it is retried', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openJourneyWithFastClock(server, openApp);
 
   await addWeighIn(page, '81.4');
   await expect(page.getByRole('alert')).toContainText("That day hasn't begun yet.");

@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
-import { test } from '../support/browserTest';
+import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createJourney, getJourney, listRanks, saveWeighIn } from '../support/testSeasons';
+import type { TestServer } from '../support/testServer';
+import { createUser } from '../support/testUsers';
 import { addWeighIn, fillGoal, getWeighInRow } from '../support/weightScreens';
 
 test('acceptance 7: a friend sees only points and rank, and the API returns no weigh-ins', async ({
@@ -60,22 +62,34 @@ test('acceptance 11: Home shows a banner and the Weight Journey shows none', asy
   await checkScreen(page, 'journey-new', { height: 1300 });
 });
 
-test('a member joins unranked with an ambitious goal in pounds', async ({ server, openApp }) => {
+test('a member who joins unranked stays out of the standings', async ({ server, openApp }) => {
   const { ana, ben, seasonId } = await createJourney(server);
-  await ben.call(accountRoutes.updateMe, { body: { units: 'lb' } });
   const page = await openApp({ user: ben, path: `/journey/${seasonId}` });
   await expect(page.getByText('Your total rises as you weigh in')).toBeVisible();
 
   await page.getByRole('switch', { name: 'Take part unranked' }).click();
+  await fillGoal(page, '80', '78');
+  await checkScreen(page, 'journey-join-unranked', { height: 1300 });
+  await page.getByRole('button', { name: 'Start my journey' }).click();
+  await addWeighIn(page, '79.5');
+
+  await expect(getWeighInRow(page, 'Today 79.5 kg')).toBeVisible();
+  expect(await listRanks(ana, seasonId)).toEqual([[1, 'Ana', 0]]);
+});
+
+test('a member joins with an ambitious goal in pounds', async ({ server, openApp }) => {
+  const { ben, seasonId } = await createJourney(server);
+  await ben.call(accountRoutes.updateMe, { body: { units: 'lb' } });
+  const page = await openApp({ user: ben, path: `/journey/${seasonId}` });
+
   await fillGoal(page, '160', '120');
   await expect(page.getByText('Choose a goal from 120.0 lb to 158.9 lb.')).toBeVisible();
   await expect(page.getByText('That would take more than 2.2 lb a week.')).toBeVisible();
-  await checkScreen(page, 'journey-join-unranked', { height: 1300 });
+  await checkScreen(page, 'journey-join-pounds', { height: 1300 });
   await page.getByRole('button', { name: 'Start my journey' }).click();
   await addWeighIn(page, '151.0');
 
   await expect(getWeighInRow(page, 'Today 151.0 lb')).toBeVisible();
-  expect(await listRanks(ana, seasonId)).toEqual([[1, 'Ana', 0]]);
 });
 
 test('the goal can be changed before it locks', async ({ server, openApp }) => {
@@ -118,17 +132,26 @@ test('the optional reminder never mentions weight', async ({ server, openApp }) 
   expect((await listReminderTexts()).join()).not.toMatch(/weigh|scale|kg|lb/i);
 });
 
-test('a journey outlives its group, and leaving erases it from the phone', async ({
-  server,
-  openApp,
-}) => {
+async function openJourneysAfterGroupDeletion(server: TestServer, openApp: OpenApp) {
   const { ana, ben, groupId, seasonId } = await createJourney(server);
   await saveWeighIn(ana, seasonId, 81.37);
   await ben.request('DELETE', `/groups/${groupId}`);
   const page = await openApp({ user: ana, path: '/journeys' });
   const journeyLink = page.getByRole('button', { name: /A former group/ });
+  return { page, journeyLink };
+}
+
+test('a journey outlives its group', async ({ server, openApp }) => {
+  const { page, journeyLink } = await openJourneysAfterGroupDeletion(server, openApp);
+
   await expect(journeyLink).toBeVisible();
   await checkScreen(page, 'journeys');
+  await journeyLink.click();
+  await expect(getWeighInRow(page, 'Today 81.37 kg')).toBeVisible();
+});
+
+test('leaving a journey erases it from the phone', async ({ server, openApp }) => {
+  const { page, journeyLink } = await openJourneysAfterGroupDeletion(server, openApp);
   await journeyLink.click();
   await expect(getWeighInRow(page, 'Today 81.37 kg')).toBeVisible();
 
@@ -140,6 +163,11 @@ test('a journey outlives its group, and leaving erases it from the phone', async
     .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
     .not.toContain('81.37');
   await checkScreen(page, 'journeys-empty');
+});
+
+test('without a journey, the list leads to the Season tab', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server, 'Ana'), path: '/journeys' });
+
   await page.getByRole('button', { name: 'Go to Season' }).click();
   await expect(page.getByText('Seasons start with a group')).toBeVisible();
 });
