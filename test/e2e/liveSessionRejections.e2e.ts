@@ -28,7 +28,7 @@ test('a bus ride is left out with its reason, and the walk to the stop counts', 
   await checkScreen(page, 'live-bus');
 });
 
-const EVIDENCE_ERROR = { code: 'invalid', message: 'A record can have at most 1,500 samples.' };
+const EVIDENCE_ERROR = { code: 'too_many_sources', message: 'At most 20 device sources' };
 
 async function finishRejectedWalk(server: TestServer, openApp: OpenApp) {
   const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);

@@ -21,7 +21,7 @@ const trailSchema = z.object({
 });
 
 const trailStateSchema = z.object({
-  trail: trailSchema.nullable().catch(null),
+  trail: trailSchema.nullable(),
   /** The group's metres a day over its last seven finished days. */
   dailyPaceM: z.int().nullable(),
 });

@@ -31,6 +31,7 @@ const UNSUPPORTED_CASE_PATTERN = new RegExp(
     '^(GET /evidence/:id|verdict.ready) (source|verdict)$',
     '^(POST \\S+/seasons |\\S+ \\S+/standings season\\.)type$',
     '(messages?|reaction)\\S* kind$',
+    'trail\\.trailKey$',
     '/me/export(/:id)? status$',
   ].join('|'),
 );

@@ -18,7 +18,7 @@ export const errorStrings = {
     id_taken: NOT_SAVED,
     image_unreadable: "That file couldn't be read as a photo. Choose a JPEG, PNG or WebP image.",
     internal: 'Something went wrong on our side. Please try again.',
-    invalid: "That wasn't accepted. Check it and try again.",
+    invalid: "That wasn't accepted. Please try again.",
     invite_expired: "Invite expired. Ask the group's owner for a new one.",
     invite_invalid:
       "That invite code isn't valid. Check it, or ask the group's owner for a new one.",
