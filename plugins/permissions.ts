@@ -1,7 +1,7 @@
 /** What iOS shows in each permission prompt. */
 export const PURPOSES = {
   readHealth:
-    "Wayfellow reads your steps and walking distance to count them toward your groups' challenges. It reads nothing else.",
+    "Wayfellow reads your steps and walking distance to count them toward your groups' challenges. It reads nothing else, except wheelchair pushes if you ask for them.",
   // The App Store requires this string of every app that links HealthKit's write calls.
   writeHealth:
     'Wayfellow only reads steps and distance. It never adds to or changes your health data.',
@@ -17,6 +17,7 @@ export const PURPOSES = {
 export const ANDROID_PERMISSIONS = [
   'android.permission.health.READ_STEPS',
   'android.permission.health.READ_DISTANCE',
+  'android.permission.health.READ_WHEELCHAIR_PUSHES',
   'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
   'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.POST_NOTIFICATIONS',

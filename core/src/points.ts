@@ -61,7 +61,8 @@ export function scoreWeek(
     const wasWeeklyOpen = weekValue < weekly.target;
     weekValue += getMetricValue(totals, weekly.metric);
     const outcome = {
-      ...totals,
+      steps: totals.steps,
+      distanceM: totals.distanceM,
       completesDaily: dailyValue >= daily.target,
       completesWeekly: wasWeeklyOpen && weekValue >= weekly.target,
     };

@@ -1,5 +1,5 @@
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
-import type { HealthAccessState, HealthSource } from '@/services/healthSource';
+import type { HealthAccessState, HealthSource, OptionalPermission } from '@/services/healthSource';
 import { defineDeviceState } from './deviceState';
 
 export const healthAccessState = defineDeviceState<HealthAccessState>(
@@ -12,6 +12,12 @@ export const healthPromptAnswerState = defineDeviceState<HealthAccessState>(
   'granted',
 );
 export const healthRecordsState = defineDeviceState<HealthRecord[]>('healthRecords', []);
+/** Returned only to a read that asks for wheelchair pushes. */
+export const pushRecordsState = defineDeviceState<HealthRecord[]>('pushRecords', []);
+export const missingPermissionsState = defineDeviceState<OptionalPermission[]>(
+  'missingHealthPermissions',
+  [],
+);
 export const healthReadFailsState = defineDeviceState('healthReadFails', false);
 
 export const devHealthSource: HealthSource = {
@@ -21,9 +27,17 @@ export const devHealthSource: HealthSource = {
       healthAccessState.set(healthPromptAnswerState.get());
     return healthAccessState.get();
   },
-  async readRecords({ start, end }) {
+  async readRecords({ start, end }, { includesPushes }) {
     if (healthReadFailsState.get()) throw new Error('Simulated health store read failure');
-    return healthRecordsState.get().filter((record) => record.end >= start && record.start < end);
+    const records = [
+      ...healthRecordsState.get(),
+      ...(includesPushes ? pushRecordsState.get() : []),
+    ];
+    return {
+      records: records.filter((record) => record.end >= start && record.start < end),
+      isComplete: true,
+      missingPermissions: missingPermissionsState.get(),
+    };
   },
   async openSettings() {
     healthAccessState.set('granted');

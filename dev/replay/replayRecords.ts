@@ -1,13 +1,13 @@
+import { groupBy } from '@wayfellow/core/collections';
 import type { RejectReason } from '@wayfellow/core/contracts/evidence';
 import { getWeekEnd, listDates, type IsoDate } from '@wayfellow/core/dates';
 import {
   calculateVerifiedTotals,
-  getSpan,
   type VerifiedRecord,
 } from '@wayfellow/core/evidence/currentSamples';
-import type { ActivityTotals } from '@wayfellow/core/evidence/dayTotals';
+import type { DayTotals } from '@wayfellow/core/evidence/dayTotals';
 import { prepareDay } from '@wayfellow/core/evidence/prepareDay';
-import type { HealthRecord } from '@wayfellow/core/evidence/sample';
+import { getSpan, type HealthRecord } from '@wayfellow/core/evidence/sample';
 import { findRejectReason } from '@wayfellow/core/evidence/verification';
 import {
   createCalendar,
@@ -16,9 +16,8 @@ import {
   getMemberDate,
   type MemberCalendar,
 } from '@wayfellow/server/lib/memberCalendar';
-import { groupBy } from '@wayfellow/core/collections';
 
-interface ReplayedDay extends ActivityTotals {
+interface ReplayedDay extends DayTotals {
   date: IsoDate;
   rejected: RejectReason[];
 }

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@wayfellow/core/dates';
-import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
+import { shiftInterval, type HealthRecord, type Interval } from '@wayfellow/core/evidence/sample';
+import { getLocalDay } from '@/lib/format';
 import { formatSourceName } from '@/services/healthSourceName';
 import { devRoutes } from '../devRoutes';
 import { devApi } from '../phone/devApi';
 import { advanceDevClock, devClock } from '../phone/devClock';
-import { healthRecordsState } from '../phone/devHealthSource';
+import { healthRecordsState, pushRecordsState } from '../phone/devHealthSource';
 import { defineDeviceState } from '../phone/deviceState';
 import { createWalkRecords } from '../walkRecords';
 import { bringAppToForeground } from './phoneControl';
@@ -13,15 +14,26 @@ export interface WalkPreset {
   label: string;
   description: string;
   minutes: number;
+  isPushes?: boolean;
   createRecords(interval: Interval): HealthRecord[];
 }
+
+type DeviceName = 'Phone' | 'Watch' | 'Band';
 
 const serialNumberState = defineDeviceState('serialNumber', '');
 
 /** Unique to this tab, because a source's newer record replaces what another tab has sent. */
-function getSourceName(deviceName: 'Phone' | 'Watch'): string {
+function getSourceName(deviceName: DeviceName): string {
   if (!serialNumberState.get()) serialNumberState.set(crypto.randomUUID());
   return formatSourceName({ appName: 'Health', deviceName, identity: [serialNumberState.get()] });
+}
+
+function createStepRecord(
+  deviceName: DeviceName,
+  { start, end }: Interval,
+  value: number,
+): HealthRecord {
+  return { kind: 'steps', source: getSourceName(deviceName), start, end, value, manual: false };
 }
 
 export const WALK_PRESETS: WalkPreset[] = [
@@ -34,18 +46,22 @@ export const WALK_PRESETS: WalkPreset[] = [
   {
     label: 'Impossible walk',
     description: '3,000 steps',
-    minutes: 5,
-    createRecords: (interval) => [
-      { ...interval, kind: 'steps', source: getSourceName('Phone'), value: 3000, manual: false },
-    ],
+    minutes: 10,
+    // Five one-minute records that start three minutes off the five-minute grid.
+    createRecords: ({ start }) =>
+      [3, 4, 5, 6, 7].map((minute) =>
+        createStepRecord(
+          'Phone',
+          shiftInterval({ start, end: start + MINUTE_MS }, minute * MINUTE_MS),
+          600,
+        ),
+      ),
   },
   {
     label: 'Typed by hand',
     description: '5,000 typed steps',
     minutes: 45,
-    createRecords: (interval) => [
-      { ...interval, kind: 'steps', source: getSourceName('Phone'), value: 5000, manual: true },
-    ],
+    createRecords: (interval) => [{ ...createStepRecord('Phone', interval, 5000), manual: true }],
   },
   {
     label: 'Phone plus watch',
@@ -56,18 +72,40 @@ export const WALK_PRESETS: WalkPreset[] = [
       ...createWalkRecords(getSourceName('Watch'), interval, 4150),
     ],
   },
+  {
+    label: 'Steps only',
+    description: '8,000 steps without a distance',
+    minutes: 75,
+    createRecords: (interval) => [createStepRecord('Phone', interval, 8000)],
+  },
+  {
+    label: 'Whole-day total',
+    description: "a band's total of 9,000 steps since midnight",
+    minutes: 125,
+    createRecords: ({ start, end }) => [
+      createStepRecord('Band', { start: getLocalDay(start).start, end }, 9000),
+    ],
+  },
+  {
+    label: 'Wheelchair pushes',
+    description: '2,400 pushes, which count once Profile asks for them',
+    minutes: 50,
+    isPushes: true,
+    createRecords: (interval) => [createStepRecord('Watch', interval, 2400)],
+  },
 ];
 
 /** Writes a walk to the health store, moves the clock to its end if needed, and starts a sync. */
 export async function addWalk(userId: string, preset: WalkPreset): Promise<Interval> {
   const durationMs = preset.minutes * MINUTE_MS;
-  const busyIntervals = healthRecordsState.get();
+  const busyIntervals = [...healthRecordsState.get(), ...pushRecordsState.get()];
   const interval = await devApi.call(devRoutes.placeWalk, {
     body: { userId, durationMs, busyIntervals },
   });
   const timeUntilEndMs = interval.end - devClock.now();
   if (timeUntilEndMs > 0) await advanceDevClock(timeUntilEndMs);
-  healthRecordsState.set([...healthRecordsState.get(), ...preset.createRecords(interval)]);
+  const recordsState = preset.isPushes ? pushRecordsState : healthRecordsState;
+  recordsState.set([...recordsState.get(), ...preset.createRecords(interval)]);
   bringAppToForeground();
   return interval;
 }

@@ -12,6 +12,7 @@ const EXPECTED_TEXTS: Record<string, string | RegExp> = {
   '/': 'Your groups',
   '/+not-found': 'This path ends here',
   '/badges': '1 of 1 earned',
+  '/step-sources': 'What do you carry or wear?',
   '/blocked': 'Unblock',
   '/challenges': 'Start live session',
   '/create-group': 'Create group',

@@ -10,6 +10,8 @@ import type { SocketClient } from './socketClient';
 export interface VerdictTracker {
   /** Resolves with the verdict, or with undefined if the account closes or the record is gone. */
   waitForVerdict(evidenceId: string): Promise<Evidence | undefined>;
+  /** For a verdict that came in a response. */
+  recordVerdict(evidence: Evidence): void;
   subscribe(listener: (evidence: Evidence) => unknown): Unsubscribe;
   stop(): void;
 }
@@ -52,6 +54,7 @@ export function createVerdictTracker(api: Api, socket: SocketClient): VerdictTra
       }
       return knownVerdicts.get(evidenceId);
     },
+    recordVerdict,
     subscribe: verdictListeners.add,
     stop() {
       isStopped = true;

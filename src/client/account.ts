@@ -28,5 +28,5 @@ export interface Account extends QueryContext, LocalStores {
   /** Deletes the account's stored data, except what the server has not received. */
   eraseCache(): Promise<void>;
   /** Deletes the account's cache, queue and files from the phone. */
-  erase(): Promise<void>;
+  erase(options: { keepsSettings: boolean }): Promise<void>;
 }

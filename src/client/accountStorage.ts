@@ -8,20 +8,31 @@ export const UNSENT_DATA_KEYS = {
   quarantine: 'quarantine',
 };
 
+/** The keys of the account's choices on this phone, which outlast a sign-out. */
+export const SETTINGS_KEYS = { health: 'healthSettings', notices: 'noticePreferences' };
+
 /** Writes to an erased key are ignored, because a throttled one can arrive after the erasure. */
 interface AccountStorage {
   /** A view that holds only this account's keys. */
   storage: KeyValueStorage;
-  /** Erases every key except those of unsent data. */
+  /** Erases every key except those of unsent data and settings. */
   eraseCache(): Promise<void>;
+  /** Erases every key except those of settings. */
+  eraseData(): Promise<void>;
   eraseAll(): Promise<void>;
 }
 
 type KeyFilter = (key: string) => boolean;
 
+function isDataKey(key: string): boolean {
+  return !Object.values(SETTINGS_KEYS).includes(key);
+}
+
 function isCacheKey(key: string): boolean {
   const [rootKey] = key.split('.');
-  return Object.values(UNSENT_DATA_KEYS).every((unsentKey) => unsentKey !== rootKey);
+  return (
+    isDataKey(key) && Object.values(UNSENT_DATA_KEYS).every((unsentKey) => unsentKey !== rootKey)
+  );
 }
 
 export function createAccountStorage(
@@ -53,6 +64,7 @@ export function createAccountStorage(
   return {
     storage,
     eraseCache: () => eraseKeys(isCacheKey),
+    eraseData: () => eraseKeys(isDataKey),
     eraseAll: () => eraseKeys(() => true),
   };
 }

@@ -13,7 +13,7 @@ import { createPersistedStore } from '@/lib/persistedStore';
 import { createStoredValue } from '@/lib/storedValue';
 import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
-import { openAccount } from './openAccount';
+import { openAccount, type SessionOrigin } from './openAccount';
 
 export type ClientState =
   | { status: 'loading' | 'signedOut'; user: null; account: null }
@@ -55,7 +55,11 @@ export function createClient(services: ClientServices): Client {
     await Promise.all([storedTokens.remove(), storedUser.remove(), account.notifier.close()]);
   }
 
-  async function activateAccount(user: User, initialTokens: TokenPair): Promise<void> {
+  async function activateAccount(
+    user: User,
+    initialTokens: TokenPair,
+    origin: SessionOrigin,
+  ): Promise<void> {
     const session = createSession({
       publicApi,
       initialTokens,
@@ -67,7 +71,7 @@ export function createClient(services: ClientServices): Client {
         await Promise.all([closeAccount(rejectedAccount), rejectedAccount.eraseCache()]);
       },
     });
-    const pendingAccount = openAccount(services, session, user);
+    const pendingAccount = openAccount(services, session, user, origin);
     const account = await pendingAccount;
     store.setState({ status: 'signedIn', user, account });
     account.profile.store.subscribe((changedUser) => {
@@ -83,7 +87,7 @@ export function createClient(services: ClientServices): Client {
       storedTokens.read(),
       appearance.persist.rehydrate(),
     ]);
-    if (user && tokens) await activateAccount(user, tokens);
+    if (user && tokens) await activateAccount(user, tokens, 'restored');
     else store.setState(SIGNED_OUT);
   }
 
@@ -106,8 +110,9 @@ export function createClient(services: ClientServices): Client {
         body: { email, code },
       });
       await storedTokens.write(tokens);
-      await storedUser.write(user);
-      await activateAccount(user, tokens);
+      await activateAccount(user, tokens, 'signIn');
+      // Last, so that a session is never restored without the settings that opening it stores.
+      await storedUser.write(store.getState().user ?? user);
     },
     async signOut(options) {
       const { account } = store.getState();
@@ -117,7 +122,7 @@ export function createClient(services: ClientServices): Client {
       // Signing out of this phone alone must also work offline.
       if (options?.everywhere) await revocation;
       else revocation.catch(() => undefined);
-      await Promise.all([closeAccount(account), account.erase()]);
+      await Promise.all([closeAccount(account), account.erase({ keepsSettings: true })]);
     },
     async deleteAccount({ eraseMessages }) {
       const { account } = store.getState();
@@ -125,7 +130,7 @@ export function createClient(services: ClientServices): Client {
       await account.api.call(dataRightsRoutes.deleteMe, {
         query: { eraseMessages: String(eraseMessages) },
       });
-      await Promise.all([closeAccount(account), account.erase()]);
+      await Promise.all([closeAccount(account), account.erase({ keepsSettings: false })]);
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { User } from '@wayfellow/core/contracts/accounts';
 import { RequestError } from '@/api/requestError';
 import { combineSubscriptions } from '@/lib/listeners';
+import { setPushWording } from '@/locales/setUpTranslations';
 import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import type { Account } from './account';
 import { startReadMarkerUpload } from './feed/readMarkers';
@@ -55,6 +56,14 @@ function startForegroundWork(services: ClientServices, account: Account): Unsubs
   ]);
 }
 
+function startWording({ healthSync: { settings } }: Account): Unsubscribe {
+  setPushWording(settings.getState().includesPushes);
+  return combineSubscriptions([
+    settings.subscribe(({ includesPushes }) => setPushWording(includesPushes)),
+    () => setPushWording(false),
+  ]);
+}
+
 /** Runs the account's work for as long as the user is past the gates and not suspended. */
 export function startLifecycle(services: ClientServices, account: Account): Unsubscribe {
   let stopMemberWork: Unsubscribe | undefined;
@@ -74,8 +83,10 @@ export function startLifecycle(services: ClientServices, account: Account): Unsu
     }
   }
 
+  const stopWording = startWording(account);
   applyUser(account.profile.store.getState());
   return combineSubscriptions([
+    stopWording,
     account.profile.store.subscribe(applyUser),
     startProfileRefresh(services, account),
     () => stopMemberWork?.(),

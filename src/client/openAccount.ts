@@ -9,6 +9,7 @@ import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
 import { createAccountStorage } from './accountStorage';
 import { createFeedSync } from './feed/feedSync';
+import { openHealthSettings } from './health/healthSettings';
 import { createHealthSync } from './health/healthSync';
 import { startLifecycle } from './lifecycle';
 import { createSessionController } from './liveSession/sessionController';
@@ -17,7 +18,10 @@ import { createNotifier } from './notifications/notifier';
 import { createProfile } from './profile';
 import { openQueryCache } from './queryCache';
 import { createWriteQueue } from './queue/writeQueue';
+import { createTimeZoneReporter } from './timeZoneReporter';
 import { openUnsentStorage } from './unsentStorage';
+
+export type SessionOrigin = 'signIn' | 'restored';
 
 /** Connects the account's parts to each other. These subscriptions end with the parts. */
 function connectParts(account: Account): void {
@@ -48,20 +52,36 @@ export async function openAccount(
   services: ClientServices,
   session: Session,
   user: User,
+  origin: SessionOrigin,
 ): Promise<Account> {
   const { clock } = services;
   const { api } = session;
   const profile = createProfile(api, user);
-  const { storage, eraseCache, eraseAll } = createAccountStorage(services.storage, user.id);
+  const { storage, eraseCache, eraseData, eraseAll } = createAccountStorage(
+    services.storage,
+    user.id,
+  );
   const unsentStorage = await openUnsentStorage(storage, clock);
   const socket = createSocketClient(services, session);
   const verdicts = createVerdictTracker(api, socket);
-  const queue = await createWriteQueue({ services, api, verdicts }, unsentStorage);
+  const writeContext = {
+    services,
+    api,
+    verdicts,
+    reportTimeZone: createTimeZoneReporter(services, storage, profile),
+  };
+  const queue = await createWriteQueue(writeContext, unsentStorage);
+  // A restored session without settings is from phone store 1, where it was already syncing.
+  const settings = await openHealthSettings(
+    storage,
+    services.createId,
+    origin === 'signIn' ? 'pending' : 'granted',
+  );
   const [queryCache, localStores, feeds, healthSync] = await Promise.all([
     openQueryCache(storage),
     openLocalStores(storage, unsentStorage),
     createFeedSync({ api, storage, clock, socket, queue }),
-    createHealthSync({ services, api, storage, verdicts, profile }),
+    createHealthSync({ ...writeContext, storage, profile, settings }),
   ]);
 
   const account: Account = {
@@ -93,9 +113,9 @@ export async function openAccount(
       queryCache.stop();
     },
     eraseCache,
-    async erase() {
+    async erase({ keepsSettings }) {
       await queue.discardAll();
-      await eraseAll();
+      await (keepsSettings ? eraseData() : eraseAll());
     },
   };
 

@@ -12,6 +12,11 @@ export interface Profile {
   store: StoreApi<User>;
   reload(): Promise<void>;
   update(changes: ProfileChanges): Promise<void>;
+  /** Sends a request only if the value differs once earlier reloads have finished. */
+  updateField<Field extends keyof ProfileChanges & keyof User>(
+    field: Field,
+    value: User[Field],
+  ): Promise<void>;
   submitBirthDate(birthDate: IsoDate, timeZone: string): Promise<void>;
   acceptDisclaimer(): Promise<void>;
 }
@@ -38,6 +43,12 @@ export function createProfile(api: Api, initialUser: User): Profile {
     store,
     reload,
     update: (body) => storeResponse(() => api.call(accountRoutes.updateMe, { body })),
+    updateField: (field, value) =>
+      runSerially(async () => {
+        if (store.getState()[field] === value) return;
+        store.setState(await api.call(accountRoutes.updateMe, { body: { [field]: value } }));
+      }),
+
     async submitBirthDate(birthDate, timeZone) {
       try {
         await storeResponse(() =>

@@ -3,6 +3,7 @@ import { SECOND_MS } from '@wayfellow/core/dates';
 import { createQueryClient } from '@/queries/createQueryClient';
 import type { KeyValueStorage } from '@/services/clientServices';
 import { CACHE_VERSION, MAX_QUERY_CACHE_LENGTH, takeWithinJsonLength } from './cacheLimits';
+import { migrateQueryData } from './cacheMigration';
 
 const STORAGE_KEY = 'queryCache';
 
@@ -51,7 +52,10 @@ function serializeCache(queryClient: QueryClient): string {
 async function restoreCache(storage: KeyValueStorage, queryClient: QueryClient): Promise<void> {
   try {
     const cache = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? 'null') as StoredCache | null;
-    if (cache?.buster === CACHE_VERSION) hydrate(queryClient, cache.clientState);
+    if (cache?.buster !== CACHE_VERSION) return;
+    for (const { queryKey, state } of cache.clientState.queries)
+      state.data = migrateQueryData(queryKey, state.data);
+    hydrate(queryClient, cache.clientState);
   } catch {
     console.warn(`Resetting the unreadable stored value "${STORAGE_KEY}"`);
     await storage.removeItem(STORAGE_KEY);

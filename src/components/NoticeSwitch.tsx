@@ -10,6 +10,7 @@ import { MenuSwitch } from './Menu';
 const KIND_ICONS: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
   verdict: { icon: 'checkmark-circle', tone: 'done' },
   challengeReminder: { icon: 'alarm', tone: 'accent' },
+  syncReminder: { icon: 'sync', tone: 'accent' },
   chat: { icon: 'chatbubbles', tone: 'distance' },
   newSeason: { icon: 'trophy', tone: 'accent' },
   weighInReminder: { icon: 'lock-closed', tone: 'private' },

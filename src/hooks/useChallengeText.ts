@@ -2,13 +2,13 @@ import type { Challenge } from '@wayfellow/core/contracts/scores';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { DAILY_CHALLENGE_POINTS, WEEKLY_CHALLENGE_POINTS } from '@wayfellow/core/points';
 import { useTranslation } from 'react-i18next';
-import { DISTANCE_FRACTION_DIGITS, getTimeLeft, roundProgress } from '@/lib/challengeFigures';
+import { getTimeLeft, roundProgress } from '@/lib/challengeFigures';
 import {
+  DISTANCE_FRACTION_DIGITS,
   formatCount,
   formatDecimal,
-  formatDistance,
+  formatOwnValue,
   formatPoints,
-  formatSteps,
 } from '@/lib/format';
 import { useUser } from './appContext';
 import { useNow } from './useNow';
@@ -37,7 +37,7 @@ export function useChallengeText(challenge: Challenge): ChallengeText {
   const isCompleted = challenge.status === 'completed';
 
   function formatAmount(amount: number): string {
-    return isSteps ? formatSteps(amount) : formatDistance(amount, units, DISTANCE_FRACTION_DIGITS);
+    return formatOwnValue(amount, challenge.metric, units);
   }
 
   const period = t(`periods.${challenge.period}`);

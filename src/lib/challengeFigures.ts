@@ -2,8 +2,7 @@ import type { Units } from '@wayfellow/core/contracts/accounts';
 import type { Challenge } from '@wayfellow/core/contracts/scores';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
-
-export const DISTANCE_FRACTION_DIGITS = 2;
+import { DISTANCE_FRACTION_DIGITS } from './format';
 
 /** In steps or metres, as the challenge's metric says. */
 interface RoundedProgress {

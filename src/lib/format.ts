@@ -1,6 +1,13 @@
 import type { Metric } from '@wayfellow/core/challenges';
 import type { Units } from '@wayfellow/core/contracts/accounts';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type IsoDate } from '@wayfellow/core/dates';
+import {
+  addDays,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type DayWindow,
+  type IsoDate,
+} from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { t } from 'i18next';
 
@@ -48,8 +55,25 @@ export function formatPoints(points: number): string {
   return t('units.points', { count: points, value: formatCount(points) });
 }
 
+/** A shorter distance is not worth a line of its own. */
+export const MIN_DISPLAYED_DISTANCE_M = 10;
+
+/** For every distance that is compared with a target, and for the target itself. */
+export const DISTANCE_FRACTION_DIGITS = 2;
+
 export function formatMetricValue(value: number, metric: Metric, units: Units): string {
-  return metric === 'steps' ? formatSteps(value) : formatDistance(value, units);
+  return metric === 'steps'
+    ? formatSteps(value)
+    : formatDistance(value, units, DISTANCE_FRACTION_DIGITS);
+}
+
+/** The viewer's own steps, which read as pushes for a member who counts those. */
+export function formatOwnSteps(steps: number): string {
+  return t('ownSteps', { ns: 'challenges', count: steps, value: formatCount(steps) });
+}
+
+export function formatOwnValue(value: number, metric: Metric, units: Units): string {
+  return metric === 'steps' ? formatOwnSteps(value) : formatMetricValue(value, metric, units);
 }
 
 export function formatDate(date: IsoDate, style: keyof typeof dateFormats): string {
@@ -79,4 +103,9 @@ export function formatTimeAgo(instant: number | string, now: number): string {
 export function getLocalInstant(date: IsoDate, hour: number): number {
   const day = new Date(date);
   return new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour).getTime();
+}
+
+export function getLocalDay(instant: number): DayWindow {
+  const date = toLocalDate(instant);
+  return { date, start: getLocalInstant(date, 0), end: getLocalInstant(addDays(date, 1), 0) };
 }

@@ -9,9 +9,12 @@ import { GroupChallenges } from '@/features/challenges/GroupChallenges';
 import { SyncStatus } from '@/features/challenges/SyncStatus';
 import { GroupSwitcher } from '@/features/groups/GroupSwitcher';
 import { HealthAccessBanner } from '@/features/health/HealthAccessBanner';
+import { HealthIssueLink } from '@/features/health/HealthIssueLink';
+import { QueuedWalkCallout } from '@/features/liveSession/QueuedWalkCallout';
 import { ProgressLink } from '@/features/progress/ProgressLink';
 import { useAccount } from '@/hooks/appContext';
 import { useGroups, useSelectedGroup } from '@/hooks/queries';
+import { useQueuedWalks } from '@/hooks/useLiveSession';
 import { useLocalDate } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
 import { getScoresKey, GROUP_LIST_KEY } from '@/queries/queryKeys';
@@ -23,6 +26,7 @@ export function ChallengesScreen(): ReactElement {
   const groupsQuery = useGroups();
   const group = useSelectedGroup();
   const localDate = useLocalDate();
+  const queuedWalks = useQueuedWalks().filter(({ failure }) => !failure);
 
   async function syncAndRefetch(): Promise<void> {
     // Not awaited: a verdict can take long, and SyncStatus reports on it.
@@ -45,6 +49,10 @@ export function ChallengesScreen(): ReactElement {
           <GroupSwitcher />
           <SyncStatus />
           <HealthAccessBanner />
+          <HealthIssueLink includesBackground />
+          {queuedWalks.map((write) => (
+            <QueuedWalkCallout key={write.id} write={write} showsWalk />
+          ))}
           <GroupChallenges groupId={group.id} links={<ProgressLink groupId={group.id} />} />
         </>
       ) : (

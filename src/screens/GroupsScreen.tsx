@@ -14,6 +14,7 @@ import { GroupList } from '@/features/groups/GroupList';
 import { GroupSwitcher } from '@/features/groups/GroupSwitcher';
 import { InviteFriendsLink } from '@/features/groups/invite/InviteFriendsLink';
 import { HealthAccessBanner, useIsHealthBannerVisible } from '@/features/health/HealthAccessBanner';
+import { HealthIssueLink } from '@/features/health/HealthIssueLink';
 import { CheersInbox } from '@/features/motivation/CheersInbox';
 import { TogetherCards } from '@/features/motivation/TogetherCards';
 import { useAccount, useUser } from '@/hooks/appContext';
@@ -52,6 +53,7 @@ export function GroupsScreen(): ReactElement {
             <>
               <GroupSwitcher />
               <TodayHero group={selectedGroup} />
+              <HealthIssueLink />
               <CheersInbox />
               {selectedGroup.memberCount === 1 && (
                 <MenuGroup>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Section } from '@/components/Section';
 import { TabPage } from '@/components/TabPage';
-import { HealthAccessRow } from '@/features/health/HealthAccessRow';
+import { HealthSettingsMenu } from '@/features/health/HealthSettingsMenu';
 import { BadgesSection } from '@/features/motivation/BadgesSection';
 import { NoticeSettings } from '@/features/notices/NoticeSettings';
 import { AboutMenu } from '@/features/profile/AboutMenu';
@@ -25,8 +25,8 @@ export function ProfileScreen(): ReactElement {
       </Section>
       <NoticeSettings />
       <Section title={t('data.title')} index={3}>
+        <HealthSettingsMenu />
         <MenuGroup>
-          <HealthAccessRow />
           <MenuLink
             icon="lock-closed"
             tone="private"

@@ -13,6 +13,7 @@ import { PointsPanel } from '@/features/challenges/PointsPanel';
 import { DayPager } from '@/features/challenges/receipt/DayPager';
 import { ExclusionsSection } from '@/features/challenges/receipt/ExclusionsSection';
 import { SourcesSection } from '@/features/challenges/receipt/SourcesSection';
+import { TimelineSection } from '@/features/challenges/receipt/TimelineSection';
 import { GroupGuard } from '@/features/groups/GroupGuard';
 import { useReceipt } from '@/hooks/queries';
 import { NotFoundScreen } from './NotFoundScreen';
@@ -23,6 +24,7 @@ function DayReceipt({ groupId, date }: { groupId: string; date: IsoDate }): Reac
     <QueryView query={useReceipt(groupId, date)}>
       {(receipt) => (
         <>
+          <TimelineSection receipt={receipt} />
           <HeroCard>
             <DailyProgress challenge={receipt.daily} />
           </HeroCard>

@@ -1,6 +1,7 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { Trail } from '@wayfellow/core/contracts/motivation';
-import { MAX_TRAIL_STEPS_PER_DAY, METRES_PER_STEP } from '@wayfellow/core/motivation/trailProgress';
+import { METRES_PER_STEP } from '@wayfellow/core/evidence/sample';
+import { MAX_TRAIL_STEPS_PER_DAY } from '@wayfellow/core/motivation/trailProgress';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -7,12 +7,27 @@ import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
 export type HealthAccessState =
   'notRequested' | 'granted' | 'denied' | 'possiblyDenied' | 'unavailable' | 'updateRequired';
 
+/** A member can allow steps and refuse any of these. Only Android reports that. */
+export type OptionalPermission = 'distance' | 'background' | 'pushes';
+
+export interface HealthReadOptions {
+  /** Wheelchair pushes are returned as step records. */
+  includesPushes: boolean;
+}
+
+export interface HealthRead {
+  records: HealthRecord[];
+  /** False if steps or pushes may be missing, so that an absent record proves no deletion. */
+  isComplete: boolean;
+  missingPermissions: OptionalPermission[];
+}
+
 export interface HealthSource {
   /** Never prompts. */
   getAccess(): Promise<HealthAccessState>;
   /** Shows the system's prompt for reading steps and distance. */
-  requestAccess(): Promise<HealthAccessState>;
-  /** Every step and distance record that overlaps the interval. Rejects rather than return part. */
-  readRecords(interval: Interval): Promise<HealthRecord[]>;
+  requestAccess(options: HealthReadOptions): Promise<HealthAccessState>;
+  /** The records that overlap `interval`. Rejects if steps fail; a failed distance is left out whole. */
+  readRecords(interval: Interval, options: HealthReadOptions): Promise<HealthRead>;
   openSettings(): Promise<void>;
 }

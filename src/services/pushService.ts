@@ -1,6 +1,7 @@
 export const NOTICE_KINDS = [
   'verdict',
   'challengeReminder',
+  'syncReminder',
   'chat',
   'newSeason',
   'weighInReminder',

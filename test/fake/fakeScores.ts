@@ -5,10 +5,11 @@ import { scoreRoutes, type Challenge } from '@wayfellow/core/contracts/scores';
 import { DAY_MS, getWeekEnd, getWeekStart, listDates, toIsoInstant } from '@wayfellow/core/dates';
 import {
   calculateVerifiedTotals,
-  getSpan,
   type VerifiedRecord,
 } from '@wayfellow/core/evidence/currentSamples';
 import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
+import { getSpan } from '@wayfellow/core/evidence/sample';
+import { calculateChecksum, listStoredSources } from '@wayfellow/core/evidence/storedCopy';
 import { toDayWindow } from '@wayfellow/core/evidence/submission';
 import { findRejectReason } from '@wayfellow/core/evidence/verification';
 import {
@@ -30,7 +31,10 @@ function toOpenDay(date: string) {
 
 /** Evidence is verified as it arrives, and only the current week is scored. */
 export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter: FakeEmitter) {
-  const records = new Map<string, Evidence & VerifiedRecord & { userId: string }>();
+  const records = new Map<
+    string,
+    Evidence & VerifiedRecord & { userId: string; installationId: string | null }
+  >();
 
   function listVerifiedRecords(userId: string, date: string) {
     return [...records.values()].filter(
@@ -96,23 +100,26 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
     return rankByPoints(rows);
   }
 
-  addRoute(evidenceRoutes.listOpenDays, ({ viewer }) => ({
-    days: listOpenDates(viewer.id).map(toOpenDay),
-  }));
-  addRoute(evidenceRoutes.submitEvidence, ({ viewer, body }) => {
-    const { id, source, date } = body;
-    const samples = body.samples.map((sample) => ({
-      ...sample,
-      start: Date.parse(sample.start),
-      end: Date.parse(sample.end),
-    }));
+  function listSources(userId: string, date: string, installationId?: string) {
+    return listStoredSources(
+      [...records.values()].filter((record) => record.userId === userId && record.date === date),
+      installationId,
+    );
+  }
+
+  function storeRecord(
+    userId: string,
+    record: VerifiedRecord & { id: string; date: string },
+    installationId: string | null,
+  ) {
+    const { id, source, date, samples } = record;
     const rejectReason = findRejectReason(
-      { source, samples, submittedAt: state.clock.now() },
+      { ...record, submittedAt: state.clock.now() },
       {
         day: toDayWindow(toOpenDay(date)),
         weekEnd: Date.parse(getWeekEnd(date)) + DAY_MS,
-        isCoveredByChallenge: listOpenDates(viewer.id).includes(date),
-        verifiedRecords: listVerifiedRecords(viewer.id, date).filter((record) => record.id !== id),
+        isCoveredByChallenge: listOpenDates(userId).includes(date),
+        verifiedRecords: listVerifiedRecords(userId, date).filter((other) => other.id !== id),
       },
     );
     const verdict = rejectReason ? 'rejected' : 'verified';
@@ -125,22 +132,52 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
       verdict,
       rejectReason,
     };
-    const { deviceSource } = samples[0]!;
-    records.set(id, {
-      ...evidence,
-      userId: viewer.id,
-      deviceSource,
-      samples,
-      span: getSpan(samples),
-    });
-
-    emitter.sendToUser(viewer.id, { type: 'verdict.ready', data: evidence });
+    records.set(id, { ...record, ...evidence, userId, installationId });
     for (const { id: groupId, joinedAtByUserId } of state.groups.values()) {
-      if (rejectReason || !joinedAtByUserId.has(viewer.id)) continue;
+      if (rejectReason || !joinedAtByUserId.has(userId)) continue;
       emitter.sendToRoom(groupId, () => ({ type: 'leaderboard.changed', data: { groupId } }));
     }
-    return { id, verdict: 'pending' };
+    return evidence;
+  }
+
+  addRoute(evidenceRoutes.listOpenDays, ({ viewer }) => ({
+    now: state.getNow(),
+    days: listOpenDates(viewer.id).map((date) => ({
+      ...toOpenDay(date),
+      checksum: calculateChecksum(listSources(viewer.id, date)),
+    })),
+    closedDays: [],
+  }));
+
+  addRoute(evidenceRoutes.listStoredSamples, ({ viewer, query }) => ({
+    sources: listSources(viewer.id, query.date, query.installationId),
+  }));
+
+  addRoute(evidenceRoutes.syncHealth, ({ viewer, body }) => ({
+    evidence: body.records.map((record) =>
+      storeRecord(viewer.id, { ...record, source: 'health_store' }, body.installationId),
+    ),
+  }));
+
+  addRoute(evidenceRoutes.submitEvidence, ({ viewer, body }) => {
+    const samples = body.samples.map((sample) => ({
+      ...sample,
+      start: Date.parse(sample.start),
+      end: Date.parse(sample.end),
+    }));
+    const record = {
+      ...body,
+      deviceSource: samples[0]!.deviceSource,
+      samples,
+      span: getSpan(samples),
+    };
+    emitter.sendToUser(viewer.id, {
+      type: 'verdict.ready',
+      data: storeRecord(viewer.id, record, null),
+    });
+    return { id: body.id, verdict: 'pending' };
   });
+
   addRoute(evidenceRoutes.getEvidence, ({ viewer, params }) => {
     const record = records.get(params.id);
     return record?.userId === viewer.id ? record : rejectRequest(404, 'not_found');

@@ -34,10 +34,13 @@ export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
   addFeedRoutes(addRoute, state, emitter);
 
   function handleRequest({ method, url = '', headers, ...config }: InternalAxiosRequestConfig) {
+    const matches = bindings.filter(
+      (binding) => binding.route.method === method!.toUpperCase() && binding.pattern.test(url),
+    );
     const { route, pattern, handle } =
-      bindings.find(
-        (binding) => binding.route.method === method!.toUpperCase() && binding.pattern.test(url),
-      ) ?? rejectRequest(404, 'not_found');
+      matches.find((binding) => binding.route.path === url) ??
+      matches[0] ??
+      rejectRequest(404, 'not_found');
     const token = String(headers.Authorization).replace('Bearer ', '');
     const viewer = state.users.get(state.userIdByToken.get(token) ?? '');
     const params = { ...pattern.exec(url)!.groups };

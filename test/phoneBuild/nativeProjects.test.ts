@@ -73,6 +73,7 @@ describe('Android', () => {
       'health.READ_DISTANCE',
       'health.READ_HEALTH_DATA_IN_BACKGROUND',
       'health.READ_STEPS',
+      'health.READ_WHEELCHAIR_PUSHES',
     ]);
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
+import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import { AxiosError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import { createClient, type Client } from '@/client/createClient';
@@ -34,6 +35,7 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
   const sendRequest = backend.httpAdapter ?? getAdapter('http');
   const requests: InternalAxiosRequestConfig[] = [];
   const oneTimeInterceptorsByUrl: Record<string, Interceptor[]> = {};
+  let healthRecords: HealthRecord[] = [];
   let defaultInterceptor: Interceptor | undefined;
   const services: ClientServices = {
     apiUrl: backend.url,
@@ -59,7 +61,11 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
     health: {
       getAccess: async () => 'granted',
       requestAccess: async () => 'granted',
-      readRecords: async () => [],
+      readRecords: async () => ({
+        records: healthRecords,
+        isComplete: true,
+        missingPermissions: [],
+      }),
       async openSettings() {},
     },
     photoFiles: { getUri: String, readBytes: async () => new ArrayBuffer(0), async remove() {} },
@@ -84,6 +90,7 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
   await call(accountRoutes.submitBirthDate, { body: { birthDate: '1990-05-17', timeZone } });
   await call(accountRoutes.acceptDisclaimer, { body: { accepted: true } });
   await setupAccount.profile.update({ displayName, healthAccess: 'granted' });
+  await setupAccount.healthSync.requestAccess();
   // Only its `call` stays in use.
   setupAccount.stop();
 
@@ -94,6 +101,9 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
     /** Calls the API as this member, without the app. */
     call,
     sensors,
+    setHealthRecords(records: HealthRecord[]) {
+      healthRecords = records;
+    },
     setForeground: (isActive: boolean) => isForeground.setState(isActive),
     setOnline: (isOnline: boolean) => connectivity.setState({ isOnline }),
     /** Every request sent while online. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from '../dates';
 import { MAX_SAMPLES_PER_RECORD } from '../limits';
 import { createTextSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
@@ -13,32 +14,56 @@ export const rejectReasonSchema = z
   .enum(['overlap', 'cadence', 'speed', 'stride', 'outside_window', 'late', 'other'])
   .catch('other');
 
-const sampleSchema = z
-  .object({
-    start: instantSchema,
-    end: instantSchema,
-    steps: z.int().min(0).max(MAX_SAMPLE_VALUE),
-    distanceM: z.number().min(0).max(MAX_SAMPLE_VALUE).nullable(),
-    deviceSource: createTextSchema('deviceSource', 1, MAX_DEVICE_SOURCE_LENGTH),
-  })
-  .refine(
-    (sample) => Date.parse(sample.end) > Date.parse(sample.start),
-    'Expected end to be after start',
-  );
+export const MAX_RECORDS_PER_SYNC = 200;
 
-export const evidenceSubmissionSchema = z.object({
-  id: idSchema,
-  source: evidenceSourceSchema,
-  date: dateSchema,
-  samples: z
-    .array(sampleSchema)
-    .min(1)
-    .max(MAX_SAMPLES_PER_RECORD)
-    .refine(
-      (samples) => new Set(samples.map((sample) => sample.deviceSource)).size <= 1,
-      'Expected the same deviceSource in every sample',
-    ),
-});
+const END_MESSAGE = 'Expected end to be after start';
+
+const deviceSourceSchema = createTextSchema('deviceSource', 1, MAX_DEVICE_SOURCE_LENGTH);
+
+const sampleValuesShape = {
+  steps: z.int().min(0).max(MAX_SAMPLE_VALUE),
+  distanceM: z.number().min(0).max(MAX_SAMPLE_VALUE).nullable(),
+};
+
+const isoIntervalSchema = z
+  .object({ start: instantSchema, end: instantSchema })
+  .refine(({ start, end }) => Date.parse(end) > Date.parse(start), END_MESSAGE);
+
+const epochMsSchema = z.int().min(0).max(Date.UTC(2200, 0));
+
+const intervalSchema = z
+  .object({ start: epochMsSchema, end: epochMsSchema })
+  .refine(({ start, end }) => end > start, END_MESSAGE);
+
+export const evidenceSubmissionSchema = z
+  .object({
+    id: idSchema,
+    source: evidenceSourceSchema,
+    date: dateSchema,
+    /** For `health_store`: the record replaces its source's samples that overlap this interval. */
+    span: isoIntervalSchema.optional(),
+    /** The source of a record without samples. If omitted, `span` applies to every health source. */
+    deviceSource: deviceSourceSchema.optional(),
+    /** For `live_session`: how far the phone's clock is ahead of the times in `samples`. */
+    clockOffsetMs: z.int().min(-DAY_MS).max(DAY_MS).optional(),
+    samples: z
+      .array(
+        isoIntervalSchema.safeExtend({ ...sampleValuesShape, deviceSource: deviceSourceSchema }),
+      )
+      .max(MAX_SAMPLES_PER_RECORD)
+      .refine(
+        (samples) => new Set(samples.map((sample) => sample.deviceSource)).size <= 1,
+        'Expected the same deviceSource in every sample',
+      ),
+  })
+  .refine(({ source, span }) => source === 'health_store' || !span, {
+    path: ['span'],
+    error: 'Expected only with source "health_store"',
+  })
+  .refine(({ samples, span }) => samples.length > 0 || span, {
+    path: ['samples'],
+    error: 'Expected at least one sample, or a span',
+  });
 
 export const evidenceSchema = z.object({
   id: idSchema,
@@ -51,8 +76,50 @@ export const evidenceSchema = z.object({
   rejectReason: rejectReasonSchema.nullable(),
 });
 
+const healthSyncSchema = z.object({
+  /** A random id that one account keeps on one phone. */
+  installationId: idSchema,
+  /** Times are epoch milliseconds. Each record replaces its source's samples that overlap `span`. */
+  records: z
+    .array(
+      z.object({
+        id: idSchema,
+        date: dateSchema,
+        deviceSource: deviceSourceSchema,
+        span: intervalSchema,
+        samples: z.array(intervalSchema.safeExtend(sampleValuesShape)).max(MAX_SAMPLES_PER_RECORD),
+      }),
+    )
+    .max(MAX_RECORDS_PER_SYNC),
+  /** False while further requests of the same sync follow. */
+  isLast: z.boolean(),
+});
+
+const storedSourceSchema = z.object({
+  deviceSource: z.string(),
+  /** `isOwn` is true for a sample that the requesting installation sent. */
+  samples: z.array(
+    z.object({ start: z.int(), end: z.int(), ...sampleValuesShape, isOwn: z.boolean() }),
+  ),
+});
+
 const openDaySchema = z.object({ date: dateSchema, start: instantSchema, end: instantSchema });
 
+/** `checksum` covers the day's stored health samples; see `calculateChecksum`. */
+const syncDaySchema = openDaySchema.extend({ checksum: z.int() });
+
+const syncStateSchema = z.object({
+  /** The server's time. */
+  now: instantSchema,
+  days: z.array(syncDaySchema),
+  /** Days that have closed since the last sync. Their steps are stored as late, and do not count. */
+  closedDays: z.array(syncDaySchema),
+});
+
+export type SyncState = z.infer<typeof syncStateSchema>;
+export type HealthSyncInput = z.infer<typeof healthSyncSchema>;
+export type StoredSource = z.infer<typeof storedSourceSchema>;
+export type StoredSample = StoredSource['samples'][number];
 export type EvidenceSource = z.infer<typeof evidenceSourceSchema>;
 export type Verdict = z.infer<typeof verdictSchema>;
 export type RejectReason = z.infer<typeof rejectReasonSchema>;
@@ -66,7 +133,23 @@ export const evidenceRoutes = {
     path: '/evidence/days',
     access: 'user',
     summary: 'List the days that still accept evidence, oldest first',
-    response: z.object({ days: z.array(openDaySchema) }),
+    response: syncStateSchema,
+  }),
+  listStoredSamples: defineRoute({
+    method: 'GET',
+    path: '/evidence/samples',
+    access: 'user',
+    summary: "List the health samples that the server holds for one of the viewer's days",
+    query: z.object({ date: dateSchema, installationId: idSchema.optional() }),
+    response: z.object({ sources: z.array(storedSourceSchema) }),
+  }),
+  syncHealth: defineRoute({
+    method: 'POST',
+    path: '/evidence/sync',
+    access: 'user',
+    summary: 'Submit and verify the changes that a read of the health store found, if any',
+    body: healthSyncSchema,
+    response: z.object({ evidence: z.array(evidenceSchema) }),
   }),
   submitEvidence: defineRoute({
     method: 'POST',

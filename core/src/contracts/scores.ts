@@ -59,6 +59,18 @@ const receiptSchema = challengesSchema.extend({
   ),
   rejected: z.array(receiptSourceSchema.extend({ id: idSchema, rejectReason: rejectReasonSchema })),
   pendingCount: z.int(),
+  /** The part of `distanceM` that stands for steps without a measured distance. */
+  estimatedDistanceM: z.int(),
+  /** For each device, its steps by outcome in each half hour that has any, counted from 0. */
+  timeline: z.array(
+    z.object({
+      source: evidenceSourceSchema,
+      deviceSource: z.string(),
+      bars: z.array(
+        z.object({ index: z.int(), counted: z.int(), duplicate: z.int(), rejected: z.int() }),
+      ),
+    }),
+  ),
 });
 
 const leaderboardRowSchema = z.object({
@@ -79,6 +91,8 @@ const progressSchema = z.object({
       metric: metricSchema,
       target: z.int(),
       verifiedValue: z.int(),
+      /** What arrived too late for the daily challenge, on top of `verifiedValue`. */
+      lateValue: z.int(),
       status: challengeStatusSchema,
     }),
   ),

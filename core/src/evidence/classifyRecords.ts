@@ -1,18 +1,17 @@
 import { sumBy } from '../collections';
 import { HOUR_MS, SECOND_MS } from '../dates';
-import { clipMeasurements, removeOverlaps, sumValues, type Measurement } from './measurements';
+import { findBursts, isAboveCadenceLimit } from './bursts';
 import {
-  exceedsCadence,
-  hasImplausibleStride,
-  hasOverlap,
-  type HealthRecord,
-  type Interval,
-} from './sample';
-import { getSlotEnd, spreadOverSlots } from './slots';
+  clipMeasurements,
+  mergeMeasurements,
+  removeOverlaps,
+  sumValues,
+  type Measurement,
+} from './measurements';
+import { hasImplausibleStride, type HealthRecord, type Interval } from './sample';
+import { getSlotEnd } from './slots';
 
 const MAX_TIMED_RECORD_MS = 2 * HOUR_MS;
-// Splitting a record at exactly the cadence limit leaves a floating-point error.
-const ROUNDING_TOLERANCE = 1e-6;
 
 export interface ClassifiedSteps {
   timed: Measurement[];
@@ -24,21 +23,18 @@ export interface ClassifiedSteps {
 
 export interface ClassifiedDistance {
   timed: Measurement[];
-  /** From records with no duration or longer than two hours. */
-  dayTotalM: number;
+  /** From records longer than two hours, or, for the whole day, from records with no duration. */
+  totals: Measurement[];
 }
 
 function isLong({ start, end }: Interval): boolean {
   return end - start > MAX_TIMED_RECORD_MS;
 }
 
-function isTooFast({ start, end, value }: Measurement): boolean {
-  return exceedsCadence({ start, end, steps: value - ROUNDING_TOLERANCE });
-}
-
 /**
- * The parts of `records` that belong to `day`. A record that ends in the future is cut at the end
- * of the current slot and keeps its whole value; one that has not begun waits for a later sync.
+ * The parts of `records` that belong to `day`, up to the end of the current slot. A record that ends
+ * later keeps its whole value, as a total that is still growing does. If that would exceed the
+ * cadence limit, the phone's clock is ahead, and the record's future part waits for a later sync.
  */
 export function fitToDay(
   records: readonly HealthRecord[],
@@ -46,14 +42,17 @@ export function fitToDay(
   now: number,
 ): Measurement[] {
   const currentSlotEnd = getSlotEnd(day, now);
-  const startedRecords = records
+  const measurements = records
     .filter(({ start }) => start < currentSlotEnd)
-    .map(({ start, end, value }) => ({
-      start,
-      end: Math.min(end > start ? end : start + SECOND_MS, currentSlotEnd),
-      value,
-    }));
-  return clipMeasurements(startedRecords, day);
+    .map(({ kind, start, end, value }) => {
+      const whole = { start, end: end > start ? end : start + SECOND_MS, value };
+      const shortened = { ...whole, end: Math.min(whole.end, currentSlotEnd) };
+      return kind === 'steps' && isAboveCadenceLimit(shortened) ? whole : shortened;
+    });
+  return clipMeasurements(measurements, {
+    start: day.start,
+    end: Math.min(day.end, currentSlotEnd),
+  });
 }
 
 export function classifySteps(
@@ -68,16 +67,11 @@ export function classifySteps(
     day,
     now,
   );
-  const tooFastSlots = spreadOverSlots(short, day).filter(isTooFast);
-
-  function isBurst(measurement: Measurement): boolean {
-    return isTooFast(measurement) && tooFastSlots.some((slot) => hasOverlap(slot, measurement));
-  }
-
+  const shortBursts = new Set(findBursts(short, day));
   return {
-    timed: short.filter((measurement) => !isBurst(measurement)),
-    aggregates: long.filter((measurement) => !isTooFast(measurement)),
-    bursts: [...short.filter(isBurst), ...long.filter(isTooFast)],
+    timed: short.filter((measurement) => !shortBursts.has(measurement)),
+    aggregates: long.filter((measurement) => !isAboveCadenceLimit(measurement)),
+    bursts: [...shortBursts, ...long.filter(isAboveCadenceLimit)],
   };
 }
 
@@ -101,10 +95,13 @@ export function classifyDistance(
   const timedRecords = distanceRecords.filter(
     (record) => record.end > record.start && !isLong(record),
   );
-  const longTotalM = sumValues(removeOverlaps(fitToDay(distanceRecords.filter(isLong), day, now)));
+  const longTotals = mergeMeasurements(fitToDay(distanceRecords.filter(isLong), day, now));
   const readings = distanceRecords.filter(
     ({ start, end }) => start === end && start >= day.start && start < day.end,
   );
-  const dayTotalM = Math.max(longTotalM, combineReadings(readings, sourceSteps));
-  return { timed: removeOverlaps(fitToDay(timedRecords, day, now)), dayTotalM };
+  const readingTotal = { ...day, value: combineReadings(readings, sourceSteps) };
+  return {
+    timed: removeOverlaps(fitToDay(timedRecords, day, now)),
+    totals: readingTotal.value > sumValues(longTotals) ? [readingTotal] : longTotals,
+  };
 }

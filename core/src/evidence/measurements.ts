@@ -1,5 +1,5 @@
-import { groupBy, sumBy } from '../collections';
-import type { Interval } from './sample';
+import { sumBy } from '../collections';
+import { getDuration, hasOverlap, type Interval } from './sample';
 
 /** A quantity, steps or metres, spread evenly over an interval of positive length. */
 export interface Measurement extends Interval {
@@ -27,25 +27,41 @@ export function clipMeasurements(
   });
 }
 
-/** Returns sorted segments without overlaps. Time covered twice counts once, at the higher rate. */
+function compareByDuration(first: Measurement, second: Measurement): number {
+  return (
+    getDuration(first) - getDuration(second) ||
+    first.start - second.start ||
+    first.value - second.value
+  );
+}
+
+/**
+ * Returns sorted segments without overlaps. Taken shortest first, each measurement adds only what it
+ * holds beyond what its interval already has, and raises no segment above its own rate. So a summary
+ * beside its parts is worth the larger of the two.
+ */
 export function removeOverlaps(measurements: readonly Measurement[]): Measurement[] {
   const boundaries = [...new Set(measurements.flatMap(({ start, end }) => [start, end]))].sort(
     (first, second) => first - second,
   );
-  const measurementsByStart = groupBy(measurements, (measurement) => measurement.start);
-  const segments: Measurement[] = [];
-  let active: Measurement[] = [];
+  const indexByBoundary = new Map(boundaries.map((boundary, index) => [boundary, index]));
+  const segments = boundaries
+    .slice(1)
+    .map((end, index) => ({ start: boundaries[index] ?? end, end, value: 0 }));
 
-  for (const [index, start] of boundaries.entries()) {
-    const end = boundaries[index + 1];
-    active = active
-      .filter((measurement) => measurement.end > start)
-      .concat(measurementsByStart.get(start) ?? []);
-    if (end === undefined || active.length === 0) continue;
-    const fastest = active.reduce((best, other) => (getRate(other) > getRate(best) ? other : best));
-    segments.push(...clipMeasurements([fastest], { start, end }));
+  for (const measurement of [...measurements].sort(compareByDuration)) {
+    const covered = segments.slice(
+      indexByBoundary.get(measurement.start),
+      indexByBoundary.get(measurement.end),
+    );
+    const getCapacity = (segment: Measurement): number =>
+      Math.max(0, getRate(measurement) * getDuration(segment) - segment.value);
+    const excess = measurement.value - sumValues(covered);
+    const totalCapacity = sumBy(covered, getCapacity);
+    if (excess <= 0 || totalCapacity === 0) continue;
+    for (const segment of covered) segment.value += excess * (getCapacity(segment) / totalCapacity);
   }
-  return segments;
+  return segments.filter(({ value }) => value > 0);
 }
 
 /** Joins overlapping and touching measurements into one each. */
@@ -63,16 +79,29 @@ export function mergeMeasurements(measurements: readonly Measurement[]): Measure
   return merged;
 }
 
-/** Rounds by largest remainder: the total is kept, and no value moves by 1 or more. */
+/** Splitting a measurement leaves a floating-point error below this. */
+export const ROUNDING_TOLERANCE = 1e-6;
+
+/**
+ * Carries each remainder forward: the total is kept, no value exceeds its own ceiling, and appending
+ * a measurement changes no earlier one, which keeps a sync's difference small.
+ */
 export function roundKeepingTotal(measurements: readonly Measurement[]): Measurement[] {
-  const floorTotal = sumBy(measurements, ({ value }) => Math.floor(value));
-  const roundedUpCount = Math.round(sumValues(measurements)) - floorTotal;
-  const byRemainder = [...measurements].sort(
-    (first, second) => (second.value % 1) - (first.value % 1),
+  let remainder = 0;
+  return measurements.map((measurement) => {
+    const ceiling = Math.ceil(measurement.value - ROUNDING_TOLERANCE);
+    const value = Math.max(0, Math.min(ceiling, Math.round(measurement.value + remainder)));
+    remainder += measurement.value - value;
+    return { ...measurement, value };
+  });
+}
+
+/** The total of the parts that lie inside `bounds`. */
+export function sumWithin(measurements: readonly Measurement[], bounds: Interval): number {
+  return sumValues(
+    clipMeasurements(
+      measurements.filter((measurement) => hasOverlap(measurement, bounds)),
+      bounds,
+    ),
   );
-  const roundedUp = new Set(byRemainder.slice(0, roundedUpCount));
-  return measurements.map((measurement) => ({
-    ...measurement,
-    value: Math.floor(measurement.value) + (roundedUp.has(measurement) ? 1 : 0),
-  }));
 }

@@ -1,9 +1,16 @@
+import { sumBy } from '../collections';
 import { MAX_SAMPLE_VALUE } from '../contracts/evidence';
 import { MAX_SAMPLES_PER_RECORD } from '../limits';
 import { classifyDistance, classifySteps } from './classifyRecords';
 import { calculateDayTotals } from './dayTotals';
 import type { RecordPart } from './deviceSource';
-import { mergeMeasurements, roundKeepingTotal, sumValues, type Measurement } from './measurements';
+import {
+  mergeMeasurements,
+  roundKeepingTotal,
+  sumValues,
+  sumWithin,
+  type Measurement,
+} from './measurements';
 import {
   exceedsSpeed,
   hasImplausibleStride,
@@ -59,38 +66,44 @@ export function prepareSource(
   const steps = classifySteps(records, day, now);
   const slotSteps = toWholeSteps(spreadOverSlots(steps.timed, day));
   const aggregateSteps = toWholeSteps(mergeMeasurements(steps.aggregates));
-  const sourceSteps = calculateDayTotals([
-    slotSteps.map(toStepSample),
-    aggregateSteps.map(toStepSample),
-  ]).steps;
+  const countSteps = (bounds: Interval): number =>
+    calculateDayTotals(
+      [slotSteps, aggregateSteps].map((part) =>
+        part.filter((measurement) => hasOverlap(measurement, bounds)).map(toStepSample),
+      ),
+    ).steps;
 
-  const distance = classifyDistance(records, day, now, sourceSteps);
-  const timedTotalM = sumValues(distance.timed);
-  const usesDayTotal = distance.dayTotalM > timedTotalM;
-  const distanceSlots = spreadOverSlots(distance.timed, day);
-  const slotDistances = new Map(distanceSlots.map((slot) => [slot.start, slot.value]));
-
-  const timed = attachDistance(slotSteps, (slot) => {
-    if (usesDayTotal) return (distance.dayTotalM * slot.value) / sourceSteps;
-    return slotDistances.get(slot.start) ?? 0;
-  });
+  const distance = classifyDistance(records, day, now, countSteps(day));
+  // A burst's distance goes with the burst, and is not reported as excluded on its own.
+  const timedDistance = distance.timed.filter(
+    (segment) =>
+      !steps.bursts.some((burst) => hasOverlap(burst, segment)) ||
+      steps.timed.some((measurement) => hasOverlap(measurement, segment)),
+  );
+  // A total replaces the timed distance in its interval only if it is larger.
+  const totals = distance.totals
+    .filter((total) => total.value > sumWithin(timedDistance, total))
+    .map((total) => ({ ...total, steps: countSteps(total) }));
+  const distanceSlots = spreadOverSlots(timedDistance, day).filter(
+    (slot) => !totals.some((total) => hasOverlap(total, slot)),
+  );
   // Over an aggregate's hours the speed check could not catch a ride, so its slots are checked first.
-  const walkedDistance = distanceSlots.filter(
+  const walkedSlots = distanceSlots.filter(
     (slot) => !exceedsSpeed({ ...slot, steps: 0, distanceM: slot.value }),
   );
-  const aggregate = attachDistance(aggregateSteps, (aggregateMeasurement) => {
-    if (usesDayTotal) return (distance.dayTotalM * aggregateMeasurement.value) / sourceSteps;
-    const dayTotalShareM =
-      (distance.dayTotalM * aggregateMeasurement.value) / sumValues(aggregateSteps);
-    return Math.max(
-      dayTotalShareM,
-      sumValues(walkedDistance.filter((slot) => hasOverlap(slot, aggregateMeasurement))),
+  const getDistanceM = (measurement: Measurement): number =>
+    sumValues(walkedSlots.filter((slot) => hasOverlap(slot, measurement))) +
+    sumBy(
+      totals.filter((total) => hasOverlap(total, measurement)),
+      (total) => (total.value * measurement.value) / total.steps,
     );
-  });
+  const timed = attachDistance(slotSteps, getDistanceM);
+  const aggregate = attachDistance(aggregateSteps, getDistanceM);
 
-  const measuredM = Math.round(Math.max(distance.dayTotalM, timedTotalM));
+  const measuredM = Math.round(sumValues(totals) + sumValues(distanceSlots));
+  const { distanceM, estimatedDistanceM } = calculateDayTotals([timed, aggregate]);
   return {
     samplesByPart: { timed, aggregate, burst: toBurstSamples(steps.bursts) },
-    excludedDistanceM: Math.max(0, measuredM - calculateDayTotals([timed, aggregate]).distanceM),
+    excludedDistanceM: Math.max(0, measuredM - (distanceM - estimatedDistanceM)),
   };
 }

@@ -21,10 +21,43 @@ export interface HealthRecord extends Interval {
   manual: boolean;
 }
 
+export function isMeasuredStepRecord({ kind, value, manual }: HealthRecord): boolean {
+  return kind === 'steps' && value > 0 && !manual;
+}
+
 const MAX_STEPS_PER_MINUTE = 250;
 const MAX_METRES_PER_HOUR = 15_000;
 const MIN_STRIDE_MM = 300;
 const MAX_STRIDE_MM = 1500;
+
+/** The stride that stands in for a missing distance. */
+export const METRES_PER_STEP = 0.75;
+
+export function convertStepsToMetres(steps: number): number {
+  return Math.round(steps * METRES_PER_STEP);
+}
+
+export function getDuration({ start, end }: Interval): number {
+  return end - start;
+}
+
+export function shiftInterval<Shifted extends Interval>(
+  interval: Shifted,
+  offsetMs: number,
+): Shifted {
+  return { ...interval, start: interval.start + offsetMs, end: interval.end + offsetMs };
+}
+
+export function compareStarts(first: Interval, second: Interval): number {
+  return first.start - second.start;
+}
+
+export function getSpan(intervals: readonly Interval[]): Interval {
+  return {
+    start: Math.min(...intervals.map(({ start }) => start)),
+    end: Math.max(...intervals.map(({ end }) => end)),
+  };
+}
 
 /** Intervals that only touch do not overlap. */
 export function hasOverlap(first: Interval, second: Interval): boolean {

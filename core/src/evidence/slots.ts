@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../dates';
 import { clipMeasurements, removeOverlaps, sumValues, type Measurement } from './measurements';
 import type { Interval } from './sample';
 
-const SLOT_MS = 5 * MINUTE_MS;
+export const SLOT_MS = 5 * MINUTE_MS;
 
 /** The end of the five-minute slot, counted from the day's start, that contains `epochMs`. */
 export function getSlotEnd(day: Interval, epochMs: number): number {

@@ -16,6 +16,8 @@ const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 interface SubmittedRecord {
   source: EvidenceSource;
   samples: readonly Sample[];
+  /** The interval that a health record replaces, where it is wider than its samples. */
+  span?: Interval;
   submittedAt: number;
 }
 
@@ -36,7 +38,7 @@ function containsOverlap(intervals: readonly Interval[]): boolean {
 
 /** The first check that a sample fails, or null when the record is verified. */
 export function findRejectReason(
-  { source, samples, submittedAt }: SubmittedRecord,
+  { source, samples, span, submittedAt }: SubmittedRecord,
   { day, weekEnd, isCoveredByChallenge, verifiedRecords }: VerificationContext,
 ): RejectReason | null {
   const otherLiveSamples = verifiedRecords
@@ -49,7 +51,8 @@ export function findRejectReason(
 
   const latestEnd = Math.min(day.end, submittedAt + MAX_CLOCK_SKEW_MS);
   const isInsideDay = samples.every(({ start, end }) => start >= day.start && end <= latestEnd);
-  if (!isCoveredByChallenge || !isInsideDay) return 'outside_window';
+  const isSpanInsideDay = !span || (span.start >= day.start && span.end <= day.end);
+  if (!isCoveredByChallenge || !isInsideDay || !isSpanInsideDay) return 'outside_window';
   if (submittedAt > weekEnd + SUBMISSION_GRACE_MS) return 'late';
   return null;
 }

@@ -1,9 +1,8 @@
-import { sumBy } from '../collections';
 import { SECOND_MS } from '../dates';
 import type { Measurement } from '../evidence/measurements';
+import { getDuration } from '../evidence/sample';
+import { averagePositions, measureDistanceM, type Position } from './positions';
 import type { LocationFix } from './readings';
-
-type Position = Pick<LocationFix, 'at' | 'latitude' | 'longitude'> & { accuracyM: number };
 
 /**
  * Turns fixes into legs: straight lines between averaged positions, each long enough to stand out
@@ -12,20 +11,27 @@ type Position = Pick<LocationFix, 'at' | 'latitude' | 'longitude'> & { accuracyM
 export interface GpsTrack {
   lastFix: Position;
   hasDroppedFix: boolean;
+  /** The pedometer is counting, so a short first leg is not drift. */
+  hasRecentSteps: boolean;
   /** The fixes that the next position is averaged from. */
   window: Position[];
+  /** The fixes of the last `MIN_WINDOW_MS`, whose moving average locates a turn. */
+  recentFixes: Position[];
+  /** The moving average that has been farthest from `previousAnchor`. */
+  apex: Position | null;
   /** Where the next leg starts. */
   anchor: Position | null;
+  /** Where `lastLeg` started, or `anchor` after a turn. */
+  previousAnchor: Position | null;
   /** Null while the member stands still. `value` is in metres. */
   lastLeg: Measurement | null;
 }
 
-interface TrackUpdate {
-  track: GpsTrack | null;
+interface TrackUpdate<Track = GpsTrack | null> {
+  track: Track;
   legs: Measurement[];
 }
 
-const METRES_PER_DEGREE = 111_195;
 const MAX_ACCURACY_M = 30;
 const MIN_WINDOW_MS = 10 * SECOND_MS;
 const MIN_WINDOW_FIXES = 5;
@@ -33,36 +39,15 @@ const MIN_LEG_M = 20;
 /** The first leg after a standstill must be longer, because a resting position drifts. */
 const STANDSTILL_LEG_FACTOR = 1.75;
 const STANDSTILL_AFTER_MS = 45 * SECOND_MS;
+/** A member has turned back after retracing this share of the shortest leg. */
+const TURN_LEG_FACTOR = 0.6;
 const MAX_FIX_GAP_MS = 15 * SECOND_MS;
 const JUMP_TOLERANCE_M = 40;
 const BRISK_METRES_PER_SECOND = 2.5;
 const MAX_SPEED_GAIN_METRES_PER_SECOND = 15;
 
-/** Wraps at the antimeridian. */
-function getLongitudeDifference(from: Position, to: Position): number {
-  return ((to.longitude - from.longitude + 540) % 360) - 180;
-}
-
-/** A flat projection, which is exact enough at the length of a leg. */
-function measureDistanceM(from: Position, to: Position): number {
-  const eastDegrees = getLongitudeDifference(from, to) * Math.cos((from.latitude * Math.PI) / 180);
-  return Math.hypot(eastDegrees, to.latitude - from.latitude) * METRES_PER_DEGREE;
-}
-
 function createLeg(from: Position, to: Position): Measurement {
   return { start: from.at, end: to.at, value: measureDistanceM(from, to) };
-}
-
-function averageWindow({ window, lastFix }: GpsTrack): Position {
-  function getMean(getValue: (fix: Position) => number): number {
-    return sumBy(window, getValue) / window.length;
-  }
-  return {
-    at: Math.round(getMean((fix) => fix.at)),
-    latitude: getMean((fix) => fix.latitude),
-    longitude: lastFix.longitude + getMean((fix) => getLongitudeDifference(lastFix, fix)),
-    accuracyM: getMean((fix) => fix.accuracyM),
-  };
 }
 
 /** Speeding up is believed only between consecutive fixes, never across a gap or a dropped fix. */
@@ -76,15 +61,61 @@ function isReachable({ lastFix, lastLeg, hasDroppedFix }: GpsTrack, fix: Positio
   return measureDistanceM(lastFix, fix) <= JUMP_TOLERANCE_M + (maxSpeed * gapMs) / SECOND_MS;
 }
 
+function getMinLegM({ lastLeg, hasRecentSteps }: GpsTrack, from: Position, to: Position): number {
+  const noiseM = Math.max(MIN_LEG_M, from.accuracyM + to.accuracyM);
+  return noiseM * (lastLeg || hasRecentSteps ? 1 : STANDSTILL_LEG_FACTOR);
+}
+
+/** Ends a leg where the member turned back. A straight leg would cut most of a lap on a short path. */
+function detectTurn(track: GpsTrack): TrackUpdate<GpsTrack> {
+  const { anchor, previousAnchor: origin, apex } = track;
+  if (!anchor || !origin || track.recentFixes.length < MIN_WINDOW_FIXES) return { track, legs: [] };
+  const position = averagePositions(track.recentFixes, track.lastFix);
+  const distanceM = measureDistanceM(origin, position);
+  if (!apex || distanceM >= measureDistanceM(origin, apex)) {
+    return { track: { ...track, apex: position }, legs: [] };
+  }
+
+  const outward = createLeg(origin, apex);
+  const minLegM = getMinLegM(track, origin, apex);
+  const isMoving = track.hasRecentSteps || outward.value >= minLegM;
+  if (!isMoving || outward.value - distanceM < minLegM * TURN_LEG_FACTOR) {
+    return { track, legs: [] };
+  }
+  // A moving average falls short of a turn by a quarter of its window, on the way out and back.
+  const shortfallM = (outward.value / getDuration(outward)) * (MIN_WINDOW_MS / 2);
+  const turn = { ...apex, at: Math.max(apex.at, anchor.at + MIN_WINDOW_MS / 2) };
+  const leg = { ...createLeg(anchor, turn), value: measureDistanceM(anchor, turn) + shortfallM };
+  return {
+    track: {
+      ...track,
+      window: [],
+      anchor: turn,
+      previousAnchor: turn,
+      apex: position,
+      lastLeg: leg,
+    },
+    legs: [leg],
+  };
+}
+
 function closeWindow(track: GpsTrack): TrackUpdate {
-  const position = averageWindow(track);
-  const { anchor, lastLeg } = track;
-  if (!anchor) return { track: { ...track, window: [], anchor: position }, legs: [] };
+  const { anchor, apex } = track;
+  const position = averagePositions(track.window, track.lastFix);
+  const advancedTrack = {
+    ...track,
+    window: [],
+    anchor: position,
+    previousAnchor: anchor ?? position,
+  };
+  if (!anchor) return { track: advancedTrack, legs: [] };
 
   const leg = createLeg(anchor, position);
-  const noiseM = Math.max(MIN_LEG_M, anchor.accuracyM + position.accuracyM);
-  if (leg.value >= noiseM * (lastLeg ? 1 : STANDSTILL_LEG_FACTOR)) {
-    return { track: { ...track, window: [], anchor: position, lastLeg: leg }, legs: [leg] };
+  // A leg that may have passed a turn stays open for `detectTurn`, up to twice the usual length.
+  const isPastApex =
+    apex !== null && apex.at < position.at && track.recentFixes.length >= MIN_WINDOW_FIXES;
+  if (leg.value >= getMinLegM(track, anchor, position) * (isPastApex ? 2 : 1)) {
+    return { track: { ...advancedTrack, apex: null, lastLeg: leg }, legs: [leg] };
   }
 
   const standstillLimit = position.at - STANDSTILL_AFTER_MS;
@@ -95,7 +126,17 @@ function closeWindow(track: GpsTrack): TrackUpdate {
 }
 
 function startTrack(fix: Position): GpsTrack {
-  return { lastFix: fix, hasDroppedFix: false, window: [fix], anchor: null, lastLeg: null };
+  return {
+    lastFix: fix,
+    hasDroppedFix: false,
+    hasRecentSteps: false,
+    window: [fix],
+    recentFixes: [fix],
+    apex: null,
+    anchor: null,
+    previousAnchor: null,
+    lastLeg: null,
+  };
 }
 
 /** The part leg since the anchor, which counts only if the member was moving. */
@@ -103,7 +144,11 @@ export function endTrack(track: GpsTrack | null): Measurement[] {
   return track?.anchor && track.lastLeg ? [createLeg(track.anchor, track.lastFix)] : [];
 }
 
-export function addFix(track: GpsTrack | null, locationFix: LocationFix): TrackUpdate {
+export function addFix(
+  track: GpsTrack | null,
+  locationFix: LocationFix,
+  hasRecentSteps: boolean,
+): TrackUpdate {
   const { at, latitude, longitude, accuracyM, isMocked } = locationFix;
   if (isMocked || accuracyM === null || accuracyM > MAX_ACCURACY_M) return { track, legs: [] };
   const fix = { at, latitude, longitude, accuracyM };
@@ -118,9 +163,21 @@ export function addFix(track: GpsTrack | null, locationFix: LocationFix): TrackU
   }
 
   const window = [...track.window, fix];
-  const extendedTrack = { ...track, lastFix: fix, hasDroppedFix: false, window };
+  const recentFixes = [
+    ...track.recentFixes.filter((recent) => recent.at >= at - MIN_WINDOW_MS),
+    fix,
+  ];
+  const update = detectTurn({
+    ...track,
+    lastFix: fix,
+    hasDroppedFix: false,
+    hasRecentSteps,
+    window,
+    recentFixes,
+  });
+  if (update.legs.length > 0) return update;
   const windowMs = at - (track.window[0]?.at ?? at);
   return window.length >= MIN_WINDOW_FIXES && windowMs >= MIN_WINDOW_MS
-    ? closeWindow(extendedTrack)
-    : { track: extendedTrack, legs: [] };
+    ? closeWindow(update.track)
+    : update;
 }

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../dates';
-import { clipMeasurements, sumValues, type Measurement } from '../evidence/measurements';
-import { hasOverlap, type Interval } from '../evidence/sample';
+import { sumWithin, type Measurement } from '../evidence/measurements';
+import type { Interval } from '../evidence/sample';
+import { isBacklog, spreadBacklog } from './backlog';
 
 /**
  * What was learnt during some minutes. A measurement keeps its own interval and can reach back into
@@ -63,11 +64,6 @@ export function releaseStoredChunk(recording: Recording): Recording {
   return { ...recording, storedChunkCount: storedChunkCount + 1, fullChunks: fullChunks.slice(1) };
 }
 
-function sumWithin(measurements: readonly Measurement[], bounds: Interval): number {
-  const overlapping = measurements.filter((measurement) => hasOverlap(measurement, bounds));
-  return sumValues(clipMeasurements(overlapping, bounds));
-}
-
 /** Spreads every measurement over the minutes that it overlaps. */
 export function listWalkMinutes(
   recording: Recording,
@@ -75,12 +71,15 @@ export function listWalkMinutes(
 ): WalkMinute[] {
   const chunks = [...storedChunks, ...recording.fullChunks, recording.openChunk];
   const steps = chunks.flatMap((chunk) => chunk.steps);
+  const timedSteps = steps.filter((measurement) => !isBacklog(measurement));
   const distances = chunks.flatMap((chunk) => chunk.distances);
-  return chunks
+  const minutes = chunks
     .flatMap((chunk) => chunk.minutes)
     .map((minute) => ({
       ...minute,
-      steps: sumWithin(steps, minute),
+      steps: sumWithin(timedSteps, minute),
       distanceM: sumWithin(distances, minute),
     }));
+  for (const backlog of steps.filter(isBacklog)) spreadBacklog(backlog, minutes);
+  return minutes;
 }

@@ -1,6 +1,6 @@
-import { HOUR_MS, MINUTE_MS, type IsoDate } from '../dates';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type IsoDate } from '../dates';
 import type { ActivityTotals } from '../evidence/dayTotals';
-import { clipMeasurements, sumValues, type Measurement } from '../evidence/measurements';
+import { clipMeasurements, sumValues, sumWithin, type Measurement } from '../evidence/measurements';
 import type { Interval } from '../evidence/sample';
 import { addFix, endTrack, type GpsTrack } from './gpsTrack';
 import type { LocationFix, StepReading } from './readings';
@@ -15,6 +15,8 @@ import { createStepTiming, spreadReading, type StepTiming } from './stepTiming';
 
 export interface DatedTotals extends ActivityTotals {
   date: IsoDate;
+  /** When `date` ends. Absent, like `nextDayTotals`, in a session that phone store 1 holds. */
+  dayEnd?: number;
 }
 
 export interface LiveSession extends ActivityTotals {
@@ -35,6 +37,8 @@ export interface LiveSession extends ActivityTotals {
   recording: Recording;
   /** The day's verified totals less this session's own. */
   dayBaseline: DatedTotals | null;
+  /** This session's totals after `dayBaseline.dayEnd`. */
+  nextDayTotals?: ActivityTotals;
 }
 
 export type SessionEvent =
@@ -46,6 +50,10 @@ export type SessionEvent =
 
 /** Spreading steps over a longer gap could move an evening's steps into the next day. */
 const MAX_STEP_GAP_MS = 6 * HOUR_MS;
+
+const RECENT_STEPS_MS = 10 * SECOND_MS;
+
+const NO_ACTIVITY: ActivityTotals = { steps: 0, distanceM: 0 };
 
 export function startSession(id: string, at: number): LiveSession {
   return {
@@ -66,10 +74,20 @@ export function startSession(id: string, at: number): LiveSession {
   };
 }
 
+function addToNextDay(
+  { dayBaseline, nextDayTotals = NO_ACTIVITY }: LiveSession,
+  field: keyof ActivityTotals,
+  measurements: readonly Measurement[],
+): ActivityTotals {
+  const value = sumWithin(measurements, { start: dayBaseline?.dayEnd ?? Infinity, end: Infinity });
+  return { ...nextDayTotals, [field]: nextDayTotals[field] + value };
+}
+
 function addLegs(session: LiveSession, legs: readonly Measurement[]): LiveSession {
   let { recording } = session;
   for (const leg of legs) recording = recordMeasurement(recording, 'distances', leg);
-  return { ...session, recording, distanceM: session.distanceM + sumValues(legs) };
+  const nextDayTotals = addToNextDay(session, 'distanceM', legs);
+  return { ...session, recording, nextDayTotals, distanceM: session.distanceM + sumValues(legs) };
 }
 
 function endSegment(session: LiveSession, status: LiveSession['status']): LiveSession {
@@ -110,13 +128,19 @@ function addSteps(session: LiveSession, reading: StepReading): LiveSession {
   let { recording } = session;
   for (const part of parts) recording = recordMeasurement(recording, 'steps', part);
   const steps = session.steps + sumValues(parts);
-  return advanceTime({ ...session, recording, steps, stepTiming: timing }, measurement.end);
+  const nextDayTotals = addToNextDay(session, 'steps', parts);
+  return advanceTime(
+    { ...session, recording, steps, nextDayTotals, stepTiming: timing },
+    measurement.end,
+  );
 }
 
 function addLocation(session: LiveSession, fix: LocationFix): LiveSession {
   // The first fix is often a cached one from before the segment.
   if (session.status !== 'running' || fix.at < session.segmentStart) return session;
-  const { track, legs } = addFix(session.track, fix);
+  const hasRecentSteps =
+    session.steps > 0 && fix.at - session.stepTiming.lastReadingAt <= RECENT_STEPS_MS;
+  const { track, legs } = addFix(session.track, fix, hasRecentSteps);
   return addLegs({ ...session, track }, legs);
 }
 
@@ -131,12 +155,24 @@ function startSegment(session: LiveSession): LiveSession {
 
 /** A sync during the walk verifies part of the session too, so the highest difference is kept. */
 function updateDayBaseline(session: LiveSession, verified: DatedTotals): LiveSession {
-  const baseline = session.dayBaseline?.date === verified.date ? session.dayBaseline : null;
+  const { dayBaseline, nextDayTotals = NO_ACTIVITY } = session;
+  const isSameDay = dayBaseline?.date === verified.date;
+
   function getBaseline(field: keyof ActivityTotals): number {
-    return Math.max(verified[field] - session[field], baseline?.[field] ?? -Infinity);
+    if (!dayBaseline) return verified[field] - session[field];
+    // A new day starts with what the session has counted since midnight.
+    return Math.max(
+      verified[field] - session[field],
+      isSameDay ? dayBaseline[field] : nextDayTotals[field] - session[field],
+    );
   }
-  const totals = { steps: getBaseline('steps'), distanceM: getBaseline('distanceM') };
-  return { ...session, dayBaseline: { date: verified.date, ...totals } };
+
+  const { date, dayEnd } = verified;
+  return {
+    ...session,
+    dayBaseline: { date, dayEnd, steps: getBaseline('steps'), distanceM: getBaseline('distanceM') },
+    nextDayTotals: isSameDay ? nextDayTotals : NO_ACTIVITY,
+  };
 }
 
 /** The live session's state machine. */

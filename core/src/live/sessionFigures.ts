@@ -1,5 +1,5 @@
 import type { ActivityTotals } from '../evidence/dayTotals';
-import { exceedsSpeed } from '../evidence/sample';
+import { convertStepsToMetres, exceedsSpeed, hasImplausibleStride } from '../evidence/sample';
 import type { DatedTotals, LiveSession } from './session';
 
 const MIN_PACE_DISTANCE_M = 100;
@@ -8,9 +8,12 @@ const MIN_PACE_DISTANCE_M = 100;
 export function estimateDayTotals(session: LiveSession, verified: DatedTotals): ActivityTotals {
   const baseline = session.dayBaseline;
   if (baseline?.date !== verified.date) return verified;
+  // Without a usable track, as on a treadmill, the server will estimate the distance from the steps.
+  const estimatedM = hasImplausibleStride(session) ? convertStepsToMetres(session.steps) : 0;
+  const distanceM = Math.max(session.distanceM, estimatedM);
   return {
     steps: Math.max(verified.steps, Math.round(baseline.steps + session.steps)),
-    distanceM: Math.max(verified.distanceM, Math.round(baseline.distanceM + session.distanceM)),
+    distanceM: Math.max(verified.distanceM, Math.round(baseline.distanceM + distanceM)),
   };
 }
 

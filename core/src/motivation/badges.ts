@@ -1,8 +1,9 @@
 import { sumBy } from '../collections';
 import { countDaysBetween, type IsoDate } from '../dates';
+import { convertStepsToMetres } from '../evidence/sample';
 import { calculateStreak } from '../streaks';
 import { ACTIVE_DAY_STEPS } from './recap';
-import { convertStepsToMetres, type DaySteps } from './trailProgress';
+import type { DaySteps } from './trailProgress';
 
 export const MIN_BREAK_DAYS = 5;
 
@@ -69,7 +70,7 @@ export function calculateBadges({ days, liveDayCount, championshipCount }: Badge
   const activeDates = days.filter((day) => day.steps >= ACTIVE_DAY_STEPS).map((day) => day.date);
   const valueByMetric: Record<BadgeMetric, number> = {
     streak: calculateStreak(completedDates).best,
-    // Some phones record steps without any distance.
+    // A day that release 1.0.0 scored has no estimated distance stored.
     distance: sumBy(days, (day) => day.distanceM || convertStepsToMetres(day.steps)),
     liveDays: liveDayCount,
     seasons: championshipCount,

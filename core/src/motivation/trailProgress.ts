@@ -1,8 +1,7 @@
 import { sumBy } from '../collections';
 import { addDays, countDaysBetween, getLaterDate, type IsoDate } from '../dates';
+import { convertStepsToMetres } from '../evidence/sample';
 import { getTrailLengthM, listWaypoints, type TrailKey, type Waypoint } from './trailCatalog';
-
-export const METRES_PER_STEP = 0.75;
 export const MAX_TRAIL_STEPS_PER_DAY = 30_000;
 export const PACE_DAY_COUNT = 7;
 
@@ -26,10 +25,6 @@ interface TrailPosition {
   totalSteps: number;
   walkedM: number;
   finishedDate: IsoDate | null;
-}
-
-export function convertStepsToMetres(steps: number): number {
-  return Math.floor(steps * METRES_PER_STEP);
 }
 
 export function calculateTrailPosition(activity: TrailActivity): TrailPosition {

@@ -18,8 +18,8 @@ function replayFile(content: object) {
 
 test("a walk across the zone's midnight is shared by both days", () => {
   expect(replayFile({ timeZone: 'Europe/Berlin', records: [RECORD] })).toEqual([
-    { date: '2026-07-01', steps: 2200, distanceM: 0, rejected: [] },
-    { date: '2026-07-02', steps: 2200, distanceM: 0, rejected: [] },
+    { date: '2026-07-01', steps: 2200, distanceM: 1650, estimatedDistanceM: 1650, rejected: [] },
+    { date: '2026-07-02', steps: 2200, distanceM: 1650, estimatedDistanceM: 1650, rejected: [] },
   ]);
 });
 

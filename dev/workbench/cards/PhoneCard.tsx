@@ -7,6 +7,7 @@ import {
   healthAccessState,
   healthPromptAnswerState,
   healthReadFailsState,
+  missingPermissionsState,
 } from '../../phone/devHealthSource';
 import { airplaneModeState } from '../../phone/devNetwork';
 import { sharedTextState } from '../../phone/devSharing';
@@ -43,6 +44,15 @@ export function PhoneCard(): ReactElement {
           onChange={airplaneModeState.set}
         />
         <DenyHealthAccessSwitch />
+        <MenuSwitch
+          icon="moon"
+          label="Deny background reads"
+          isOn={useDeviceState(missingPermissionsState).includes('background')}
+          onChange={(isDenied) => {
+            missingPermissionsState.set(isDenied ? ['background'] : []);
+            bringAppToForeground();
+          }}
+        />
         <MenuSwitch
           icon="warning"
           label="Fail health reads"

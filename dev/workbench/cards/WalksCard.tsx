@@ -4,6 +4,7 @@ import { ActionButtons, type PanelAction } from '../ActionButtons';
 import { addWalk, WALK_PRESETS, type WalkPreset } from '../addWalk';
 import { ControlCard } from '../ControlCard';
 import { useSignedInUser } from '../phoneControl';
+import { clearHealthStore, deleteLastWalk } from '../removeWalks';
 
 function createWalkAction(userId: string, preset: WalkPreset): PanelAction {
   return {
@@ -14,6 +15,24 @@ function createWalkAction(userId: string, preset: WalkPreset): PanelAction {
     },
   };
 }
+
+const REMOVAL_ACTIONS: PanelAction[] = [
+  {
+    label: 'Delete last walk',
+    async run() {
+      const walk = deleteLastWalk();
+      if (!walk) return 'The health store has no walk.';
+      return `Deleted ${formatTime(walk.start)} to ${formatTime(walk.end)}. It stops counting if the open days have other steps.`;
+    },
+  },
+  {
+    label: 'Empty store',
+    async run() {
+      clearHealthStore();
+      return 'The health store is empty. What has counted stays.';
+    },
+  },
+];
 
 export function WalksCard(): ReactElement {
   const user = useSignedInUser();
@@ -26,7 +45,10 @@ export function WalksCard(): ReactElement {
       {user && (
         <ActionButtons
           key={user.id}
-          actions={WALK_PRESETS.map((preset) => createWalkAction(user.id, preset))}
+          actions={[
+            ...WALK_PRESETS.map((preset) => createWalkAction(user.id, preset)),
+            ...REMOVAL_ACTIONS,
+          ]}
         />
       )}
     </ControlCard>

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@wayfellow/core/dates';
 import type { ServerContext } from '../context';
 import { deleteExpiredCredentials } from '../modules/accounts';
+import { compactClosedEvidence } from '../modules/evidence';
 import { deleteExpiredExports } from '../modules/exports';
 import { deleteUnattachedImages } from '../modules/images';
 import { deleteExpiredCheers } from '../modules/motivation';
@@ -26,6 +27,7 @@ const SCHEDULED_TASKS: Record<string, (context: ServerContext) => Promise<void> 
   // A season waits for its pending evidence, so verification runs first.
   verifyAllPendingEvidence,
   finalizeDueSeasons,
+  compactClosedEvidence,
   closeExpiredSockets,
   deleteExpiredConsoleSessions,
   escalateDueCases,

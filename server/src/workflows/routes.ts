@@ -16,7 +16,7 @@ import { createGroup, joinGroup } from './joinGroup';
 import { leaveGroup, removeMember } from './leaveGroup';
 import { reviewCaseAsOwner } from './reviewReport';
 import { updateProfile } from './updateProfile';
-import { submitEvidence } from './verifyEvidence';
+import { submitEvidence, syncHealth } from './verifyEvidence';
 
 export function registerWorkflowRoutes(app: FastifyInstance, context: ServerContext): void {
   addRoute(app, accountRoutes.updateMe, ({ viewer, body }) => updateProfile(context, viewer, body));
@@ -38,6 +38,10 @@ export function registerWorkflowRoutes(app: FastifyInstance, context: ServerCont
     await submitEvidence(context, viewer.id, body);
     return { id: body.id, verdict: 'pending' as const };
   });
+
+  addRoute(app, evidenceRoutes.syncHealth, async ({ viewer, body }) => ({
+    evidence: await syncHealth(context, viewer.id, body),
+  }));
 
   addRoute(app, seasonRoutes.cancelSeason, ({ viewer, membership: { groupId }, params }) =>
     cancelSeason(context, { groupId, ownerId: viewer.id }, params.id),

@@ -55,7 +55,14 @@ const test = groupTest.extend({
       storage: createMemoryStorage(),
       secrets: createMemoryStorage(),
       network: { isOnline: () => phone.isOnline, subscribe: () => () => undefined },
-      health: { getAccess: async () => 'granted', readRecords: async () => phone.healthRecords },
+      health: {
+        getAccess: async () => 'granted',
+        readRecords: async () => ({
+          records: phone.healthRecords,
+          isComplete: true,
+          missingPermissions: [],
+        }),
+      },
       foreground: { isActive: () => false, subscribe: () => () => undefined },
       liveSensors: createFakeSensors().liveSensors,
       push: phone.push,
@@ -73,6 +80,7 @@ const test = groupTest.extend({
     await runClient(async (client) => {
       await client.requestCode(ben.email);
       await client.signIn(ben.email, server.mailbox.getLatestCode(ben.email));
+      client.store.getState().account.healthSync.settings.setState({ consent: 'granted' });
     });
     await provide(phone);
   },

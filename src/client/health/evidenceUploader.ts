@@ -1,73 +1,90 @@
-import hashText from '@emotion/hash';
-import { evidenceRoutes, type Evidence } from '@wayfellow/core/contracts/evidence';
-import { toSubmission, type EvidenceDraft } from '@wayfellow/core/evidence/submission';
+import {
+  evidenceRoutes,
+  MAX_RECORDS_PER_SYNC,
+  type Evidence,
+  type HealthSyncInput,
+} from '@wayfellow/core/contracts/evidence';
+import type { IsoDate } from '@wayfellow/core/dates';
+import { copyStoredDistances, diffDay } from '@wayfellow/core/evidence/diffDay';
+import { calculateChecksum } from '@wayfellow/core/evidence/storedCopy';
+import type { EvidenceDraft } from '@wayfellow/core/evidence/submission';
 import { isRejection } from '@/api/requestError';
-import { createStoredValue } from '@/lib/storedValue';
-import type { KeyValueStorage } from '@/services/clientServices';
+import { takeWithinJsonLength } from '../cacheLimits';
 import type { WriteContext } from '../queue/writeKind';
 
-interface SentRecord {
-  evidenceId: string;
-  draftHash: string;
+type SyncRecord = HealthSyncInput['records'][number];
+
+export interface DayUpload {
+  date: IsoDate;
+  /** Of the server's copy. */
+  checksum: number;
+  drafts: EvidenceDraft[];
+  canRetract: boolean;
+  /** Whether the read that `drafts` came from had any distance record. */
+  hasDistance: boolean;
 }
 
 interface EvidenceUploader {
-  /** Sends the drafts that differ from what was last sent, and returns their evidence ids. */
-  uploadChanged(drafts: readonly EvidenceDraft[]): Promise<string[]>;
-  waitForRejections(evidenceIds: readonly string[]): Promise<Evidence[]>;
+  /** The records that make the server's copy of the day follow the phone's. */
+  listChanges(day: DayUpload): Promise<SyncRecord[]>;
+  /** Also without records, since the server notes the time of each sync. Resolves with the verdicts. */
+  sendChanges(records: readonly SyncRecord[]): Promise<Evidence[]>;
 }
 
-export function createEvidenceUploader({
-  services,
-  api,
-  storage,
-  verdicts,
-}: WriteContext & { storage: KeyValueStorage }): EvidenceUploader {
-  const storedRecords = createStoredValue<SentRecord[]>(storage, 'sentEvidence');
+const MAX_REQUEST_JSON_LENGTH = 200_000;
 
-  async function removeSentRecord(evidenceId: string): Promise<void> {
-    const sentRecords = (await storedRecords.read()) ?? [];
-    await storedRecords.write(sentRecords.filter((record) => record.evidenceId !== evidenceId));
-  }
+export function createEvidenceUploader(
+  { services, api, verdicts }: Pick<WriteContext, 'services' | 'api' | 'verdicts'>,
+  installationId: string,
+): EvidenceUploader {
+  /** Days whose checksum differs only by another phone's samples, to save asking for them again. */
+  const unchangedKeysByDate = new Map<IsoDate, string>();
 
   return {
-    async uploadChanged(drafts) {
-      const draftsByHash = new Map(drafts.map((draft) => [hashText(JSON.stringify(draft)), draft]));
-      const earlierRecords = (await storedRecords.read()) ?? [];
-      const sentRecords = earlierRecords.filter((record) => draftsByHash.has(record.draftHash));
-      // Stored before sending: a draft whose response is lost has still replaced the earlier record.
-      if (sentRecords.length < earlierRecords.length) await storedRecords.write(sentRecords);
-      const evidenceIds: string[] = [];
-      let rejection: unknown;
+    async listChanges({ date, checksum, drafts, canRetract, hasDistance }) {
+      const localChecksum = calculateChecksum(drafts);
+      const key = `${checksum} ${localChecksum} ${canRetract} ${hasDistance}`;
+      if (localChecksum === checksum || unchangedKeysByDate.get(date) === key) return [];
 
-      for (const [draftHash, draft] of draftsByHash) {
-        if (sentRecords.some((record) => record.draftHash === draftHash)) continue;
-        const evidenceId = services.createId();
-        try {
-          await api.call(evidenceRoutes.submitEvidence, { body: toSubmission(evidenceId, draft) });
-        } catch (error) {
-          // One rejected record must not keep the other sources and days from counting.
-          if (!isRejection(error)) throw error;
-          rejection = error;
-          continue;
-        }
-        evidenceIds.push(evidenceId);
-        sentRecords.push({ evidenceId, draftHash });
-        await storedRecords.write(sentRecords);
-      }
-      if (rejection) throw rejection;
-      return evidenceIds;
+      const { sources } =
+        checksum === calculateChecksum([])
+          ? { sources: [] }
+          : await api.call(evidenceRoutes.listStoredSamples, { query: { date, installationId } });
+      const changes = diffDay(
+        hasDistance ? drafts : copyStoredDistances(drafts, sources),
+        sources,
+        canRetract,
+      );
+      if (changes.length === 0) unchangedKeysByDate.set(date, key);
+      return changes.map((change) => ({ ...change, id: services.createId(), date }));
     },
 
-    async waitForRejections(evidenceIds) {
-      const rejections: Evidence[] = [];
-      for (const evidence of await Promise.all(evidenceIds.map(verdicts.waitForVerdict))) {
-        if (evidence?.verdict !== 'rejected') continue;
-        rejections.push(evidence);
-        // Samples from a phone whose clock runs fast pass later, so the next sync resends them.
-        if (evidence.rejectReason === 'outside_window') await removeSentRecord(evidence.id);
-      }
-      return rejections;
+    async sendChanges(records) {
+      const unsentRecords = [...records];
+      const results: Evidence[] = [];
+      let rejection: unknown;
+      do {
+        const { length } = takeWithinJsonLength(
+          unsentRecords.slice(0, MAX_RECORDS_PER_SYNC),
+          MAX_REQUEST_JSON_LENGTH,
+        );
+        const body = {
+          installationId,
+          records: unsentRecords.splice(0, length),
+          isLast: unsentRecords.length === 0,
+        };
+        try {
+          const { evidence } = await api.call(evidenceRoutes.syncHealth, { body });
+          evidence.forEach(verdicts.recordVerdict);
+          results.push(...evidence);
+        } catch (error) {
+          // One rejected request must not keep the other days from counting.
+          if (!isRejection(error)) throw error;
+          rejection = error;
+        }
+      } while (unsentRecords.length > 0);
+      if (rejection) throw rejection;
+      return results;
     },
   };
 }

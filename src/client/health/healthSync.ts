@@ -1,16 +1,31 @@
 import type { HealthAccess } from '@wayfellow/core/contracts/accounts';
-import { evidenceRoutes, type Evidence } from '@wayfellow/core/contracts/evidence';
-import { addDays, type DayWindow, type IsoDate } from '@wayfellow/core/dates';
-import { prepareDay, type DayExclusions } from '@wayfellow/core/evidence/prepareDay';
+import { evidenceRoutes, type Evidence, type SyncState } from '@wayfellow/core/contracts/evidence';
+import { addDays, SECOND_MS, type DayWindow, type IsoDate } from '@wayfellow/core/dates';
+import type { DayExclusions } from '@wayfellow/core/evidence/prepareDay';
+import { getSpan } from '@wayfellow/core/evidence/sample';
+import {
+  ACTIVITY_HISTORY_MS,
+  summarizeSourceActivity,
+  type SourceActivity,
+} from '@wayfellow/core/evidence/sourceActivity';
 import { toDayWindow } from '@wayfellow/core/evidence/submission';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getLocalDay, toLocalDate } from '@/lib/format';
 import { createSerialRunner } from '@/lib/serialRunner';
 import { createStoredValue } from '@/lib/storedValue';
+import { addTimeout } from '@/lib/timeout';
 import type { KeyValueStorage } from '@/services/clientServices';
-import type { HealthAccessState } from '@/services/healthSource';
+import type {
+  HealthAccessState,
+  HealthRead,
+  HealthReadOptions,
+  OptionalPermission,
+} from '@/services/healthSource';
 import type { Profile } from '../profile';
 import type { WriteContext } from '../queue/writeKind';
 import { createEvidenceUploader } from './evidenceUploader';
+import type { HealthSettings } from './healthSettings';
+import { prepareUpload } from './prepareUpload';
 
 interface SyncSummary {
   lastSyncedAt: number | null;
@@ -20,24 +35,32 @@ interface SyncSummary {
   exclusionsByDate: Record<IsoDate, DayExclusions>;
 }
 
-interface HealthSyncState extends SyncSummary {
-  /** `verifying` means that all records are sent and verdicts are pending. */
+export interface HealthSyncState extends SyncSummary {
+  /** `verifying` means that records are on their way, and their verdicts are pending. */
   status: 'idle' | 'syncing' | 'verifying' | 'failed';
   /** A RequestError, or whatever the health store threw. */
   error: unknown;
   access: HealthAccessState | null;
   /** Records of the latest sync that the server rejected. */
   rejections: Evidence[];
+  /** What the latest read found; null until there has been one, and without access. */
+  activity: SourceActivity | null;
+  missingPermissions: OptionalPermission[];
 }
 
 export interface HealthSync {
   store: StoreApi<HealthSyncState>;
+  settings: StoreApi<HealthSettings>;
+  /** Shows the system's prompt, if it has one left, and records the account's consent. */
+  requestAccess(options?: HealthReadOptions): Promise<void>;
   /** Resolves once the verdicts are in. Never rejects: a failure goes to the store. */
   sync(): Promise<void>;
 }
 
 // The range of dates for which the progress calendar opens receipts.
 const EXCLUSION_HISTORY_DAYS = 84;
+
+const HEALTH_STORE_TIMEOUT_MS = 30 * SECOND_MS;
 
 const REPORTED_ACCESS: Record<HealthAccessState, HealthAccess> = {
   granted: 'granted',
@@ -49,10 +72,15 @@ const REPORTED_ACCESS: Record<HealthAccessState, HealthAccess> = {
 };
 
 export async function createHealthSync(
-  context: WriteContext & { profile: Profile; storage: KeyValueStorage },
+  context: WriteContext & {
+    profile: Profile;
+    storage: KeyValueStorage;
+    settings: StoreApi<HealthSettings>;
+  },
 ): Promise<HealthSync> {
-  const { services, api, storage, profile } = context;
-  const uploader = createEvidenceUploader(context);
+  const { services, api, storage, profile, settings } = context;
+  const { clock } = services;
+  const uploader = createEvidenceUploader(context, settings.getState().installationId);
   const storedSummary = createStoredValue<SyncSummary>(storage, 'healthSync');
   const summary = (await storedSummary.read()) ?? {
     lastSyncedAt: null,
@@ -65,6 +93,8 @@ export async function createHealthSync(
     error: null,
     access: null,
     rejections: [],
+    activity: null,
+    missingPermissions: [],
   }));
   const runSerially = createSerialRunner();
   let latestSyncNumber = 0;
@@ -75,39 +105,59 @@ export async function createHealthSync(
     await storedSummary.write({ lastSyncedAt, days, exclusionsByDate });
   }
 
-  async function reportDeviceState(access: HealthAccessState): Promise<void> {
-    const user = profile.store.getState();
-    const timeZone = services.getTimeZone();
-    const healthAccess = REPORTED_ACCESS[access];
-    if (user.timeZone !== timeZone || user.healthAccess !== healthAccess) {
-      await profile.update({ timeZone, healthAccess });
-    }
+  async function readAccess(): Promise<HealthAccessState> {
+    const systemAccess = await addTimeout(services.health.getAccess(), HEALTH_STORE_TIMEOUT_MS);
+    const hasHealthStore = systemAccess !== 'unavailable' && systemAccess !== 'updateRequired';
+    const access =
+      hasHealthStore && settings.getState().consent !== 'granted' ? 'notRequested' : systemAccess;
+    store.setState(
+      access === 'granted' ? { access } : { access, activity: null, missingPermissions: [] },
+    );
+    return access;
   }
 
-  /** Returns the ids of the records that it sent. */
-  async function uploadOpenDays(): Promise<string[]> {
-    const access = await services.health.getAccess();
-    store.setState({ access });
-    await reportDeviceState(access);
-    const days = (await api.call(evidenceRoutes.listOpenDays)).days.map(toDayWindow);
-    await saveSummary({ days });
+  /** Also reads without a group, to tell the member whether steps arrive. */
+  async function readHealthStore(syncState: SyncState): Promise<HealthRead> {
+    const now = Date.parse(syncState.now);
+    const days = [...syncState.closedDays, ...syncState.days].map(toDayWindow);
+    const today = days.at(-1) ?? getLocalDay(now);
+    const interval = getSpan([...days, { start: now - ACTIVITY_HISTORY_MS, end: today.end }]);
+    const { includesPushes } = settings.getState();
+    const read = await addTimeout(
+      services.health.readRecords(interval, { includesPushes }),
+      HEALTH_STORE_TIMEOUT_MS,
+    );
+    store.setState({
+      activity: summarizeSourceActivity(read.records, today, now),
+      missingPermissions: read.missingPermissions,
+    });
+    return read;
+  }
 
-    const [firstDay] = days;
-    const lastDay = days.at(-1);
-    if (access !== 'granted' || !firstDay || !lastDay) return [];
-    const records = await services.health.readRecords({ start: firstDay.start, end: lastDay.end });
-    const now = services.clock.now();
-    const preparedDays = days.map((day) => prepareDay(records, day, now));
-    const evidenceIds = await uploader.uploadChanged(preparedDays.flatMap((day) => day.drafts));
-    const oldestKeptDate = addDays(lastDay.date, -EXCLUSION_HISTORY_DAYS);
+  async function syncDays(onUpload: () => void): Promise<Evidence[]> {
+    // Neither waits for the other to succeed: the store can be locked, or the phone offline.
+    const [access] = await Promise.all([readAccess(), context.reportTimeZone()]);
+    await profile.updateField('healthAccess', REPORTED_ACCESS[access]);
+
+    const syncState = await api.call(evidenceRoutes.listOpenDays);
+    await saveSummary({ days: syncState.days.map(toDayWindow) });
+    if (access !== 'granted') return [];
+    const days = prepareUpload(syncState, await readHealthStore(syncState));
+    if (days.length === 0) return [];
+
+    const records = (await Promise.all(days.map(uploader.listChanges))).flat();
+    if (records.length > 0) onUpload();
+    const evidence = await uploader.sendChanges(records);
+
+    const oldestKeptDate = addDays(toLocalDate(syncState.now), -EXCLUSION_HISTORY_DAYS);
     const exclusionsByDate = Object.fromEntries([
       ...Object.entries(store.getState().exclusionsByDate).filter(
         ([date]) => date >= oldestKeptDate,
       ),
-      ...preparedDays.map((day) => [day.date, day.exclusions] as const),
+      ...days.map((day) => [day.date, day.exclusions] as const),
     ]);
-    await saveSummary({ lastSyncedAt: now, exclusionsByDate });
-    return evidenceIds;
+    await saveSummary({ lastSyncedAt: clock.now(), exclusionsByDate });
+    return evidence;
   }
 
   async function sync(): Promise<void> {
@@ -120,9 +170,10 @@ export async function createHealthSync(
     store.setState({ status: 'syncing', error: null, rejections: [] });
     try {
       // Serial, so that an older reading never overwrites a newer one.
-      const evidenceIds = await runSerially(uploadOpenDays);
-      if (evidenceIds.length > 0) setStatus('verifying');
-      const rejections = await uploader.waitForRejections(evidenceIds);
+      const evidence = await runSerially(() => syncDays(() => setStatus('verifying')));
+      const rejections = evidence.filter(
+        ({ verdict, steps }) => verdict === 'rejected' && steps > 0,
+      );
       if (rejections.length > 0) store.setState({ rejections });
       setStatus('idle');
     } catch (error) {
@@ -130,5 +181,12 @@ export async function createHealthSync(
     }
   }
 
-  return { store, sync };
+  async function requestAccess(
+    { includesPushes }: HealthReadOptions = settings.getState(),
+  ): Promise<void> {
+    await services.health.requestAccess({ includesPushes });
+    settings.setState({ consent: 'granted', includesPushes });
+  }
+
+  return { store, settings, requestAccess, sync };
 }

@@ -8,6 +8,7 @@ import {
   type SessionEvent,
 } from '@wayfellow/core/live/session';
 import type { VerdictTracker } from '@/api/verdictTracker';
+import { addTimeout } from '@/lib/timeout';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { LiveSensors } from '@/services/liveSensors';
 import type { SentWalk } from '../queue/liveSessionWrites';
@@ -40,6 +41,10 @@ export interface SessionController {
 const SAVE_INTERVAL_MS = 15 * SECOND_MS;
 /** A backlog from a locked screen is saved at once. */
 const MAX_UNSAVED_STEPS = 100;
+
+/** After this long without a reading, the pedometer may hold a backlog from a locked screen. */
+const BACKLOG_SILENCE_MS = 30 * SECOND_MS;
+const BACKLOG_TIMEOUT_MS = 3 * SECOND_MS;
 
 function isSaveDue(session: LiveSession, savedSession: LiveSession | null): boolean {
   return (
@@ -86,6 +91,24 @@ export function createSessionController({
   async function changeStatus(type: 'pause' | 'resume' | 'finish'): Promise<void> {
     await sensors.flushSteps();
     dispatch({ type, at: clock.now() });
+  }
+
+  /** Android delivers a backlog shortly after the screen wakes, and it cannot be queried. */
+  async function waitForBacklog(): Promise<void> {
+    await sensors.flushSteps();
+    const { session } = store.getState();
+    const isWatchingSteps = session?.status === 'running' || session?.status === 'paused';
+    if (!isWatchingSteps || clock.now() - session.stepTiming.lastReadingAt < BACKLOG_SILENCE_MS)
+      return;
+
+    let unsubscribe: Unsubscribe | undefined;
+    const backlog = new Promise<void>((resolve) => {
+      unsubscribe = store.subscribe((state) => {
+        if ((state.session?.steps ?? 0) - session.steps > MAX_UNSAVED_STEPS) resolve();
+      });
+    });
+    await addTimeout(backlog, BACKLOG_TIMEOUT_MS).catch(() => undefined);
+    unsubscribe?.();
   }
 
   /** Resolves with whether steps can be counted. Location is optional. */
@@ -143,6 +166,7 @@ export function createSessionController({
       if (!isInterrupted || (await requestAccess())) await changeStatus('resume');
     },
     async finish() {
+      await waitForBacklog();
       await changeStatus('finish');
       await persistence.enqueueFinishedSession();
     },

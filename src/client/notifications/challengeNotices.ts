@@ -1,27 +1,44 @@
 import type { Clock } from '@wayfellow/core/clock';
+import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
 import { getCachedGroups, subscribeToGroups } from '@/queries/groups';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
-import { buildChallengeReminders } from './challengeReminders';
+import type { QueuedWrite } from '../queue/writeKinds';
+import { buildChallengeReminders, buildUpcomingReminders } from './challengeReminders';
 import { fetchGroupChallenges, type GroupChallenges } from './groupChallenges';
 import { buildCompletionAnnouncement } from './verdictAnnouncements';
 
+function hasQueuedWalk({ writes }: { writes: QueuedWrite[] }): boolean {
+  return writes.some(({ kind, failure }) => kind === 'liveSession' && !failure);
+}
+
+/** Today's reminders would leave out a walk that the server has not received. */
+function cancelCurrentReminders({ notifier }: Account, now: number): Promise<void> {
+  return notifier.replaceSchedule('challengeReminder', buildUpcomingReminders(toLocalDate(now)));
+}
+
 /** Reschedules the reminders, which cancels those of completed challenges, and reports completions. */
 export async function updateChallengeNotices(
-  { notifier, profile }: Account,
+  account: Account,
   groups: readonly GroupChallenges[],
   now: number,
 ): Promise<void> {
+  const { notifier, profile, queue } = account;
   const { units } = profile.store.getState();
-  await notifier.replaceSchedule('challengeReminder', buildChallengeReminders(groups, units, now));
+  if (hasQueuedWalk(queue.store.getState())) await cancelCurrentReminders(account, now);
+  else
+    await notifier.replaceSchedule(
+      'challengeReminder',
+      buildChallengeReminders(groups, units, now),
+    );
   await notifier.announce(buildCompletionAnnouncement('daily', groups, units, now));
   await notifier.announce(buildCompletionAnnouncement('weekly', groups, units, now));
 }
 
 /** Updates the challenge notices after each health sync and each live session's verdict. */
 export function startChallengeNotices(account: Account, clock: Clock): Unsubscribe {
-  const { api, notifier, healthSync, verdicts } = account;
+  const { api, notifier, healthSync, verdicts, queue } = account;
   let latestUpdateNumber = 0;
 
   async function refreshNotices(): Promise<void> {
@@ -46,6 +63,10 @@ export function startChallengeNotices(account: Account, clock: Clock): Unsubscri
     }),
     healthSync.store.subscribe(({ status }, previous) => {
       if (status !== previous.status) void refreshNotices();
+    }),
+    queue.store.subscribe((state, previous) => {
+      if (hasQueuedWalk(state) === hasQueuedWalk(previous)) return;
+      void (hasQueuedWalk(state) ? cancelCurrentReminders(account, clock.now()) : refreshNotices());
     }),
     verdicts.subscribe(({ source }) => source === 'live_session' && refreshNotices()),
   ]);

@@ -3,7 +3,8 @@ import type { Units } from '@wayfellow/core/contracts/accounts';
 import type { Challenge } from '@wayfellow/core/contracts/scores';
 import { addDays, getWeekEnd, listDates, type IsoDate } from '@wayfellow/core/dates';
 import { t } from 'i18next';
-import { formatMetricValue, getLocalInstant } from '@/lib/format';
+import { roundProgress } from '@/lib/challengeFigures';
+import { formatOwnValue, getLocalInstant } from '@/lib/format';
 import type { ScheduledNotice } from '@/services/pushService';
 import type { GroupChallenges } from './groupChallenges';
 import { isSchedulable } from './noticeTimes';
@@ -35,15 +36,25 @@ function buildCurrentReminder(
   units: Units,
 ): ScheduledNotice | undefined {
   const [closestGroup] = groups
-    .filter((group) => group[period].status === 'open' && !group[period].isWarmUp)
+    .filter((group) => group[period].status === 'open')
     .sort((first, second) => getProgressRatio(second[period]) - getProgressRatio(first[period]));
   if (!closestGroup) return undefined;
 
   const { date, groupName } = closestGroup;
-  const { groupId, metric, target, verifiedValue } = closestGroup[period];
-  const remaining = formatMetricValue(target - verifiedValue, metric, units);
+  const { groupId, metric } = closestGroup[period];
+  const remaining = formatOwnValue(
+    roundProgress(closestGroup[period], units).remaining,
+    metric,
+    units,
+  );
   const body = t('reminder.remaining', { ns: 'notices', remaining, groupName });
   return { ...buildReminder(period, period === 'daily' ? date : getWeekEnd(date), body), groupId };
+}
+
+export function buildUpcomingReminders(today: IsoDate): ScheduledNotice[] {
+  return listDates(addDays(today, 1), addDays(today, UPCOMING_DAY_COUNT)).map((date) =>
+    buildReminder('daily', date, t('reminder.upcoming', { ns: 'notices' })),
+  );
 }
 
 export function buildChallengeReminders(
@@ -53,13 +64,10 @@ export function buildChallengeReminders(
 ): ScheduledNotice[] {
   const today = groups[0]?.date;
   if (today === undefined) return [];
-  const upcomingReminders = listDates(addDays(today, 1), addDays(today, UPCOMING_DAY_COUNT)).map(
-    (date) => buildReminder('daily', date, t('reminder.upcoming', { ns: 'notices' })),
-  );
   return [
     buildCurrentReminder('daily', groups, units),
     buildCurrentReminder('weekly', groups, units),
-    ...upcomingReminders,
+    ...buildUpcomingReminders(today),
   ]
     .filter((reminder) => reminder !== undefined)
     .filter((reminder) => isSchedulable(reminder, now));

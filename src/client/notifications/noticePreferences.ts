@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createStoredValue } from '@/lib/storedValue';
 import type { KeyValueStorage } from '@/services/clientServices';
 import type { NoticeKind } from '@/services/pushService';
+import { SETTINGS_KEYS } from '../accountStorage';
 
 export interface NoticePreferences extends Record<NoticeKind, boolean> {
   /** Stored because Android reports the same status for denied and never requested. */
@@ -11,6 +12,7 @@ export interface NoticePreferences extends Record<NoticeKind, boolean> {
 const DEFAULT_PREFERENCES: NoticePreferences = {
   verdict: true,
   challengeReminder: true,
+  syncReminder: true,
   chat: true,
   newSeason: true,
   weighInReminder: false,
@@ -25,7 +27,7 @@ export interface NoticePreferenceStore {
 }
 
 export function createNoticePreferenceStore(storage: KeyValueStorage): NoticePreferenceStore {
-  const storedPreferences = createStoredValue<NoticePreferences>(storage, 'noticePreferences');
+  const storedPreferences = createStoredValue<NoticePreferences>(storage, SETTINGS_KEYS.notices);
   const store = createStore(() => DEFAULT_PREFERENCES);
   const initialLoad = storedPreferences.read().then((preferences) => {
     if (preferences) store.setState(preferences);

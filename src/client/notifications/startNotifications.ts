@@ -13,6 +13,7 @@ import { subscribeToQueryData } from '@/queries/queryContext';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
 import { startChallengeNotices } from './challengeNotices';
+import { startSyncReminders } from './syncReminders';
 import { buildVerdictAnnouncement } from './verdictAnnouncements';
 import { buildWeighInReminders } from './weighInReminders';
 
@@ -57,6 +58,7 @@ export function startNotifications(account: Account, clock: Clock): Unsubscribe 
       notifier.announce(buildVerdictAnnouncement(evidence, getCachedGroups(account) ?? [])),
     ),
     startChallengeNotices(account, clock),
+    startSyncReminders(account, clock),
     startWeighInReminders(account, clock),
   ]);
 }

@@ -2,9 +2,9 @@ import type { ChallengePeriod } from '@wayfellow/core/challenges';
 import type { Units } from '@wayfellow/core/contracts/accounts';
 import type { Evidence } from '@wayfellow/core/contracts/evidence';
 import type { Group } from '@wayfellow/core/contracts/groups';
-import { HOUR_MS } from '@wayfellow/core/dates';
+import { getWeekStart, HOUR_MS } from '@wayfellow/core/dates';
 import { t } from 'i18next';
-import { formatMetricValue, formatSteps } from '@/lib/format';
+import { formatOwnValue, formatSteps } from '@/lib/format';
 import type { GroupChallenges } from './groupChallenges';
 import type { Announcement } from './notifier';
 
@@ -17,15 +17,20 @@ export function buildVerdictAnnouncement(
   groups: readonly Pick<Group, 'id' | 'joinedDate'>[],
 ): Announcement | undefined {
   const isLiveSession = source === 'live_session';
-  if (!isLiveSession && !rejectReason) return undefined;
+  if (!isLiveSession && (!rejectReason || steps === 0)) return undefined;
 
   const group = groups.find(({ joinedDate }) => joinedDate <= date);
   const path = group ? `/group/${group.id}/receipt/${date}` : '/challenges';
   // A rejected health record is sent again, under a new id, each time it grows.
-  const eventKey = isLiveSession ? `live.${id}` : `rejected.${date}.${rejectReason}`;
+  const eventDate = rejectReason === 'late' ? getWeekStart(date) : date;
+  const eventKey = isLiveSession ? `live.${id}` : `rejected.${eventDate}.${rejectReason}`;
   const text = rejectReason
     ? {
-        title: t(isLiveSession ? 'liveRejected' : 'syncRejected', { ns: 'notices' }),
+        title: t(isLiveSession ? 'liveRejected' : 'syncRejected', {
+          ns: 'notices',
+          count: steps,
+          steps: formatSteps(steps),
+        }),
         body: t(`rejectReasons.${rejectReason}`),
       }
     : {
@@ -60,7 +65,7 @@ export function buildCompletionAnnouncement(
         ns: 'notices',
         count: completedGroups.length,
         groupName: firstGroup.groupName,
-        target: formatMetricValue(target, metric, units),
+        target: formatOwnValue(target, metric, units),
       }),
       path: '/challenges',
       groupId,

@@ -1,7 +1,12 @@
 import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
 import { addDays, DAY_MS, type DayWindow } from '@wayfellow/core/dates';
+import { shiftInterval } from '@wayfellow/core/evidence/sample';
 import { toDayWindow } from '@wayfellow/core/evidence/submission';
-import { listWalkSubmissions, type FinishedWalk } from '@wayfellow/core/live/finishedWalk';
+import {
+  calculateClockOffsetMs,
+  listWalkSubmissions,
+  type FinishedWalk,
+} from '@wayfellow/core/live/finishedWalk';
 import type { WalkMinute } from '@wayfellow/core/live/recording';
 import { defineWriteKind } from './writeKind';
 
@@ -25,10 +30,15 @@ function isUnsent({ start, steps }: WalkMinute, days: readonly DayWindow[]): boo
 export const liveSessionWrites = {
   liveSession: defineWriteKind({
     // Day boundaries are fetched at send time: the cached days may not include today.
-    async send({ api, verdicts }, walk: FinishedWalk): Promise<SentWalk> {
-      const openDays = (await api.call(evidenceRoutes.listOpenDays)).days.map(toDayWindow);
-      const days = addFollowingDay(openDays);
-      const submissions = listWalkSubmissions(walk, days);
+    async send({ services, api, verdicts }, walk: FinishedWalk): Promise<SentWalk> {
+      const syncState = await api.call(evidenceRoutes.listOpenDays);
+      const clockOffsetMs = calculateClockOffsetMs(
+        walk,
+        services.clock.now(),
+        Date.parse(syncState.now),
+      );
+      const days = addFollowingDay([...syncState.closedDays, ...syncState.days].map(toDayWindow));
+      const submissions = listWalkSubmissions(walk, days, clockOffsetMs);
       for (const body of submissions) {
         await api.call(evidenceRoutes.submitEvidence, { body });
         // Polls, so that the verdict's subscribers are notified without a socket too.
@@ -36,7 +46,9 @@ export const liveSessionWrites = {
       }
       return {
         evidenceIds: submissions.map(({ id }) => id),
-        hasUnsentSteps: walk.minutes.some((minute) => isUnsent(minute, days)),
+        hasUnsentSteps: walk.minutes.some((minute) =>
+          isUnsent(shiftInterval(minute, -clockOffsetMs), days),
+        ),
       };
     },
   }),

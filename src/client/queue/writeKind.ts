@@ -6,6 +6,8 @@ export interface WriteContext {
   services: ClientServices;
   api: Api;
   verdicts: VerdictTracker;
+  /** Comes before a write, whose date the server reads in the member's zone. */
+  reportTimeZone(): Promise<void>;
 }
 
 /** `Payload` is stored as JSON, so changing it changes the phone store's format. */

@@ -98,6 +98,7 @@ export async function createWriteQueue(
   async function sendWrite(write: QueuedWrite): Promise<void> {
     let result: unknown;
     try {
+      await context.reportTimeZone();
       result = await getWriteKind(write).send(context, write.payload, write.id);
     } catch (error) {
       const failure = toFailure(error);

@@ -5,6 +5,7 @@ import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { useChallenges } from '@/hooks/queries';
 import { DailyCard } from './DailyCard';
+import { EstimateNote } from './EstimateNote';
 import { openReceipt } from './navigation';
 import { PointsPanel } from './PointsPanel';
 import { RejectionNotice } from './RejectionNotice';
@@ -24,6 +25,7 @@ export function GroupChallenges({ groupId, links }: GroupChallengesProps): React
         <>
           <Section>
             <DailyCard challenges={challenges} />
+            <EstimateNote challenges={challenges} />
           </Section>
           <RejectionNotice groupId={groupId} today={challenges.date} />
           <Section index={1}>

@@ -1,12 +1,11 @@
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
-import { useAccount } from '@/hooks/appContext';
 import { useReceipt } from '@/hooks/queries';
-import { formatDate, formatSteps } from '@/lib/format';
+import { useHealthState } from '@/hooks/useHealthSync';
+import { formatDate, formatOwnSteps } from '@/lib/format';
 import { openReceipt } from './navigation';
 
 interface RejectionNoticeProps {
@@ -17,19 +16,23 @@ interface RejectionNoticeProps {
 /** The last sync's newest rejection, otherwise today's from the receipt, which outlasts a restart. */
 export function RejectionNotice({ groupId, today }: RejectionNoticeProps): ReactElement | null {
   const { t } = useTranslation(['challenges', 'common']);
-  const syncRejection = useStore(useAccount().healthSync.store, (state) => state.rejections.at(-1));
+  const syncRejection = useHealthState((state) => state.rejections.at(-1));
   const receiptRejection = useReceipt(groupId, today).data?.rejected.at(-1);
   const rejection = syncRejection ?? receiptRejection;
   if (!rejection?.rejectReason) return null;
 
   const date = syncRejection?.date ?? today;
   const title = t(date === today ? 'rejection.title' : 'rejection.titleOnDate', {
-    steps: formatSteps(rejection.steps),
+    steps: formatOwnSteps(rejection.steps),
     date: formatDate(date, 'medium'),
   });
   const reason = t(`common:rejectReasons.${rejection.rejectReason}`);
+  const text =
+    rejection.rejectReason === 'late'
+      ? { title: t('rejection.lateTitle'), message: t('rejection.lateMessage') }
+      : { title, message: t('rejection.message', { reason }) };
   return (
-    <Callout icon="information-circle" title={title} message={t('rejection.message', { reason })}>
+    <Callout icon="information-circle" {...text}>
       <Button
         label={t('rejection.action')}
         variant="tinted"

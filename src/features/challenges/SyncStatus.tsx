@@ -39,7 +39,7 @@ export function SyncStatus(): ReactElement | null {
   const { t } = useTranslation(['challenges', 'common']);
   const palette = usePalette();
   const { healthSync } = useAccount();
-  const { status, error, access, lastSyncedAt } = useStore(healthSync.store);
+  const { status, error, access, lastSyncedAt, activity } = useStore(healthSync.store);
   const isOnline = useIsOnline();
   const now = useNow();
 
@@ -64,7 +64,14 @@ export function SyncStatus(): ReactElement | null {
       </StatusLine>
     );
   }
-  if (lastSyncedAt === null || access !== 'granted') return null;
+  if (lastSyncedAt === null || access !== 'granted' || activity?.isEmpty) return null;
+  if (activity?.todaySteps === 0) {
+    return (
+      <StatusLine label={t('sync.noneToday', { timeAgo: formatTimeAgo(lastSyncedAt, now) })}>
+        <Icon name="time" tone="textFaint" size={17} />
+      </StatusLine>
+    );
+  }
   return (
     <StatusLine label={t('sync.synced', { timeAgo: formatTimeAgo(lastSyncedAt, now) })}>
       <Icon name="checkmark-circle" tone="done" size={17} />

@@ -6,7 +6,7 @@ import { Callout } from '@/components/Callout';
 import { useAccount } from '@/hooks/appContext';
 import type { HealthAccessState } from '@/services/healthSource';
 import { showToast } from '@/store/toastStore';
-import { useHealthAccess, useManageHealthAccess } from './healthAccess';
+import { openStepSources, useHealthAccess, useManageHealthAccess } from './healthAccess';
 
 const BUTTON_STYLE = { flexGrow: 1 };
 
@@ -46,6 +46,15 @@ export function HealthAccessBanner(): ReactElement | null {
           label={t(`banner.${access}.action`)}
           onPress={manageAccess}
           isBusy={isPending}
+          style={BUTTON_STYLE}
+          isCompact
+        />
+      )}
+      {access === 'possiblyDenied' && (
+        <Button
+          label={t('sources.title')}
+          variant="tinted"
+          onPress={openStepSources}
           style={BUTTON_STYLE}
           isCompact
         />

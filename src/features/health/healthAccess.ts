@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { useStore } from 'zustand';
+import { router } from 'expo-router';
 import { useAccount, useServices } from '@/hooks/appContext';
+import { connectHealthStore, useHealthState } from '@/hooks/useHealthSync';
 import type { HealthAccessState } from '@/services/healthSource';
 import { showErrorToast } from '@/store/toastStore';
 
 /** Null until the first sync has asked the health store. */
 export function useHealthAccess(): HealthAccessState | null {
-  return useStore(useAccount().healthSync.store, ({ access }) => access);
+  return useHealthState(({ access }) => access);
 }
 
 /** Shows the system's prompt while it can still appear, and its settings after that. */
@@ -15,12 +16,13 @@ export function useManageHealthAccess(): { manageAccess(): void; isPending: bool
   const { healthSync } = useAccount();
   const access = useHealthAccess();
   const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      if (access !== 'notRequested') return health.openSettings();
-      await health.requestAccess();
-      void healthSync.sync();
-    },
+    mutationFn: () =>
+      access === 'notRequested' ? connectHealthStore(healthSync) : health.openSettings(),
     onError: showErrorToast,
   });
   return { manageAccess: () => mutate(), isPending };
+}
+
+export function openStepSources(): void {
+  router.navigate('/step-sources');
 }

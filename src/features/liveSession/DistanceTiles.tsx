@@ -11,14 +11,20 @@ import { formatDuration } from './formatDuration';
 
 interface DistanceTilesProps {
   distanceM: number;
+  /** The part of `distanceM` that the pace leaves out. */
+  estimatedDistanceM?: number;
   durationMs: number;
 }
 
 /** Distance and average pace, in the member's units. */
-export function DistanceTiles({ distanceM, durationMs }: DistanceTilesProps): ReactElement {
+export function DistanceTiles({
+  distanceM,
+  estimatedDistanceM = 0,
+  durationMs,
+}: DistanceTilesProps): ReactElement {
   const { t } = useTranslation('liveSession');
   const { units } = useUser();
-  const paceMsPerMetre = getPaceMsPerMetre(durationMs, distanceM);
+  const paceMsPerMetre = getPaceMsPerMetre(durationMs, distanceM - estimatedDistanceM);
   return (
     <Row gap={space.x3} align="stretch">
       <FigureTile

@@ -1,5 +1,5 @@
 import type { Challenges } from '@wayfellow/core/contracts/scores';
-import type { LiveSession } from '@wayfellow/core/live/session';
+import type { DatedTotals, LiveSession } from '@wayfellow/core/live/session';
 import { estimateDayTotals } from '@wayfellow/core/live/sessionFigures';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Tag } from '@/components/Tag';
 import { useUser } from '@/hooks/appContext';
 import { useChallenges, useSelectedGroup } from '@/hooks/queries';
 import { useSessionController } from '@/hooks/useLiveSession';
-import { formatCount, formatDistance, formatMetricValue, formatSteps } from '@/lib/format';
+import { formatCount, formatMetricValue, formatSteps } from '@/lib/format';
 import { space } from '@/theme';
 import { formatDuration } from './formatDuration';
 
@@ -65,6 +65,10 @@ function Hero({ session, progress }: HeroProps & { progress?: TargetProgress }):
   );
 }
 
+function toDatedTotals({ date, steps, distanceM, daily }: Challenges): DatedTotals {
+  return { date, steps, distanceM, dayEnd: Date.parse(daily.endsAt) };
+}
+
 function TargetHero({ session, groupId }: HeroProps & { groupId: string }): ReactElement {
   const { t } = useTranslation('liveSession');
   const { units } = useUser();
@@ -72,15 +76,15 @@ function TargetHero({ session, groupId }: HeroProps & { groupId: string }): Reac
   const challenges = useChallenges(groupId).data;
 
   useEffect(() => {
-    if (challenges) controller.reportVerifiedTotals(challenges);
+    if (challenges) controller.reportVerifiedTotals(toDatedTotals(challenges));
   }, [controller, challenges]);
 
   function describeProgress(verified: Challenges): TargetProgress {
-    const { steps, distanceM } = estimateDayTotals(session, verified);
+    const { steps, distanceM } = estimateDayTotals(session, toDatedTotals(verified));
     const { metric, target } = verified.daily;
     const fraction = (metric === 'steps' ? steps : distanceM) / target;
     const caption = t(fraction >= 1 ? 'target.reached' : 'target.progress', {
-      value: metric === 'steps' ? formatCount(steps) : formatDistance(distanceM, units),
+      value: metric === 'steps' ? formatCount(steps) : formatMetricValue(distanceM, metric, units),
       target: formatMetricValue(target, metric, units),
     });
     return { fraction, caption };

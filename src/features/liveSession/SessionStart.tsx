@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
 import { Column, Row } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/Icon';
@@ -10,6 +11,7 @@ import { NoGroupState } from '@/components/NoGroupState';
 import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { useGroups } from '@/hooks/queries';
+import { useIncludesPushes } from '@/hooks/useHealthSync';
 import { useLiveSessionState, useQueuedWalks, useSessionController } from '@/hooks/useLiveSession';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
@@ -24,7 +26,8 @@ const EXPLANATIONS = [
 
 /** Says what the system's prompts are for, before Start shows them. */
 export function SessionStart(): ReactElement {
-  const { t } = useTranslation('liveSession');
+  const { t } = useTranslation(['liveSession', 'trackers']);
+  const includesPushes = useIncludesPushes();
   const controller = useSessionController();
   const isRestored = useLiveSessionState((state) => state.isRestored);
   const queuedWalks = useQueuedWalks();
@@ -55,6 +58,13 @@ export function SessionStart(): ReactElement {
       }
     >
       <MotionAccessCallout />
+      {includesPushes && (
+        <Callout
+          icon="accessibility"
+          title={t('trackers:pushes.liveTitle')}
+          message={t('trackers:pushes.liveMessage')}
+        />
+      )}
       {queuedCallouts}
       <HeroCard>
         <IconTile name="walk" tone="onAccent" size={64} />

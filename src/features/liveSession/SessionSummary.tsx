@@ -11,9 +11,10 @@ import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { goBack } from '@/components/PageFrame';
+import { useUser } from '@/hooks/appContext';
 import { useSelectedGroup } from '@/hooks/queries';
 import { useSessionController } from '@/hooks/useLiveSession';
-import { formatCount } from '@/lib/format';
+import { formatCount, formatMetricValue, MIN_DISPLAYED_DISTANCE_M } from '@/lib/format';
 import { space } from '@/theme';
 import { ChallengeMeters } from './ChallengeMeters';
 import { DistanceTiles } from './DistanceTiles';
@@ -25,10 +26,18 @@ const MIN_REPORTED_MINUTES_WITHOUT_STEPS = 3;
 
 function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
   const { t } = useTranslation('liveSession');
+  const { units } = useUser();
   const tooFastMinutes = Math.round(summary.tooFastMs / MINUTE_MS);
   const minutesWithoutSteps = Math.round(summary.withoutStepsMs / MINUTE_MS);
   return (
     <>
+      {summary.estimatedDistanceM >= MIN_DISPLAYED_DISTANCE_M && (
+        <AppText variant="note" tone="textMuted" isCentered>
+          {t('summary.estimated', {
+            distance: formatMetricValue(summary.estimatedDistanceM, 'distance_m', units),
+          })}
+        </AppText>
+      )}
       {tooFastMinutes > 0 && (
         <AppText variant="note" tone="textMuted" isCentered>
           {t('summary.tooFast', { count: tooFastMinutes })}
@@ -93,7 +102,11 @@ export function SessionSummary({ outcome }: { outcome: WalkOutcome }): ReactElem
         </HeroCard>
         <WalkVerdict outcome={outcome} />
         {summary.distanceM > 0 && (
-          <DistanceTiles distanceM={summary.distanceM} durationMs={summary.measuredMs} />
+          <DistanceTiles
+            distanceM={summary.distanceM}
+            estimatedDistanceM={summary.estimatedDistanceM}
+            durationMs={summary.measuredMs}
+          />
         )}
         {group && <ChallengeMeters groupId={group.id} />}
         <SummaryNotes summary={summary} />

@@ -7,9 +7,9 @@ import { ErrorCallout } from '@/components/Callout';
 import { Row } from '@/components/Flex';
 import { Icon, IconTile } from '@/components/Icon';
 import { MenuGroup, MenuRow } from '@/components/Menu';
-import { useAccount, useServices } from '@/hooks/appContext';
+import { useAccount } from '@/hooks/appContext';
+import { connectHealthStore } from '@/hooks/useHealthSync';
 import { space } from '@/theme';
-import { setHealthPromptPending } from './healthPromptStore';
 import { StepPage } from './StepPage';
 
 const TILE_SIZE = 80;
@@ -17,15 +17,9 @@ const TILE_SIZE = 80;
 /** Any answer leads on to Home, where a banner explains missing access. */
 export function HealthPermissionStep(): ReactElement {
   const { t } = useTranslation('onboarding');
-  const { health } = useServices();
   const { healthSync } = useAccount();
-  const accessRequest = useMutation({
-    mutationFn: () => health.requestAccess(),
-    onSuccess() {
-      setHealthPromptPending(false);
-      void healthSync.sync();
-    },
-  });
+  const accessRequest = useMutation({ mutationFn: () => connectHealthStore(healthSync) });
+
   const footer = (
     <>
       <ErrorCallout error={accessRequest.error} />
@@ -38,7 +32,7 @@ export function HealthPermissionStep(): ReactElement {
         label={t('health.skip')}
         variant="plain"
         isCompact
-        onPress={() => setHealthPromptPending(false)}
+        onPress={() => healthSync.settings.setState({ consent: 'declined' })}
       />
     </>
   );

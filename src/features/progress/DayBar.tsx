@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { GradientFill } from '@/components/GradientFill';
 import { space, usePalette } from '@/theme';
 import { getDayLevel, getLevelColors } from './dayLevel';
-import type { ProgressDay } from './history';
+import { getWalkedValue, type ProgressDay } from './history';
 
 interface DayBarProps {
   /** Undefined for a date before the member joined. */
@@ -19,7 +19,7 @@ const MIN_BAR_HEIGHT = 4;
 export function DayBar({ day, targetHeight }: DayBarProps): ReactElement {
   const palette = usePalette();
   const level = getDayLevel(day);
-  const fraction = day ? day.verifiedValue / day.target : 0;
+  const fraction = day ? getWalkedValue(day) / day.target : 0;
   const height = useSharedValue(MIN_BAR_HEIGHT);
   useEffect(() => {
     height.set(withTiming(Math.max(MIN_BAR_HEIGHT, fraction * targetHeight), { duration: 600 }));

@@ -6,15 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
+import { AxisLabel } from '@/components/AxisLabel';
 import { CapsuleToggle } from '@/components/CapsuleToggle';
+import { ChartLegend } from '@/components/ChartLegend';
 import { Column, Row } from '@/components/Flex';
 import { Panel } from '@/components/Panel';
 import { useUser } from '@/hooks/appContext';
-import { formatCount, formatDate, formatDecimal, formatMetricValue } from '@/lib/format';
+import { formatCount, formatDate, formatDecimal, formatOwnValue } from '@/lib/format';
 import { space, usePalette } from '@/theme';
-import { AxisLabel } from './AxisLabel';
 import { DayBar } from './DayBar';
-import type { ProgressDay } from './history';
+import { getDayLevel, getLevelColors } from './dayLevel';
+import { getWalkedValue, type ProgressDay } from './history';
 
 type ChartRange = 'week' | 'month';
 
@@ -44,7 +46,7 @@ function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined
   const { t } = useTranslation('progress');
   const { units } = useUser();
   const isSteps = day?.metric === 'steps';
-  const amount = (day?.verifiedValue ?? 0) / (isSteps ? 1000 : getMetresPerDistanceUnit(units));
+  const amount = getWalkedValue(day) / (isSteps ? 1000 : getMetresPerDistanceUnit(units));
   // Rounded down, so that a day just short of its target does not read as reaching it.
   const value =
     amount < 10 ? formatDecimal(Math.floor(amount * 10) / 10, 1) : formatCount(Math.floor(amount));
@@ -62,6 +64,7 @@ function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined
 export function DayBars({ progress }: { progress: Progress }): ReactElement {
   const { t } = useTranslation('progress');
   const { units } = useUser();
+  const levelColors = getLevelColors(usePalette());
   const [range, setRange] = useState<ChartRange>('week');
   const { dayCount, gap } = RANGE_LAYOUTS[range];
   const firstDate = addDays(progress.today, 1 - dayCount);
@@ -69,15 +72,17 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
   const days = progress.days.slice(-dayCount);
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   const currentDay = days.at(-1);
-  const fractions = days.map((day) => day.verifiedValue / day.target);
+  const fractions = days.map((day) => getWalkedValue(day) / day.target);
   const targetHeight = CHART_HEIGHT / Math.max(MIN_TOP_FRACTION, ...fractions);
 
-  function describeDay({ date, metric, target, verifiedValue }: ProgressDay): string {
-    return t('bars.daySummary', {
+  function describeDay({ date, metric, target, verifiedValue, lateValue }: ProgressDay): string {
+    const summary = t('bars.daySummary', {
       date: formatDate(date, 'long'),
-      value: formatMetricValue(verifiedValue, metric, units),
-      target: formatMetricValue(target, metric, units),
+      value: formatOwnValue(verifiedValue, metric, units),
+      target: formatOwnValue(target, metric, units),
     });
+    if (lateValue === 0) return summary;
+    return `${summary} ${t('bars.lateSummary', { value: formatOwnValue(lateValue, metric, units) })}`;
   }
 
   return (
@@ -122,10 +127,15 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
           </View>
           <AppText variant="note" tone="textMuted">
             {t('bars.target', {
-              amount: formatMetricValue(currentDay.target, currentDay.metric, units),
+              amount: formatOwnValue(currentDay.target, currentDay.metric, units),
             })}
           </AppText>
         </Row>
+      )}
+      {days.some((day) => getDayLevel(day) === 'late') && (
+        <ChartLegend
+          entries={[{ label: t('bars.late'), style: { backgroundColor: levelColors.late } }]}
+        />
       )}
     </Panel>
   );

@@ -11,7 +11,7 @@ import { MenuGroup } from '@/components/Menu';
 import { Meter } from '@/components/Meter';
 import { useUser } from '@/hooks/appContext';
 import { useNow } from '@/hooks/useNow';
-import { formatMetricValue, formatTimeAgo } from '@/lib/format';
+import { formatMetricValue, formatOwnValue, formatTimeAgo } from '@/lib/format';
 import { space } from '@/theme';
 
 interface FriendRowProps {
@@ -25,6 +25,7 @@ function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
   const viewer = useUser();
   const { userId, displayName, lastSyncedAt } = friend;
   const value = getMetricValue(friend, challenge.metric);
+  const formatValue = userId === viewer.id ? formatOwnValue : formatMetricValue;
   const isCompleted = value >= challenge.target;
   return (
     <Row accessible role="group" gap={space.x3} style={{ paddingVertical: space.x3 }}>
@@ -39,7 +40,7 @@ function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
         <Meter fraction={value / challenge.target} tone={isCompleted ? 'done' : 'accent'} />
         <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
           <AppText variant="noteStrong">
-            {formatMetricValue(value, challenge.metric, viewer.units)}
+            {formatValue(value, challenge.metric, viewer.units)}
           </AppText>
           <AppText variant="note" tone="textMuted">
             {lastSyncedAt

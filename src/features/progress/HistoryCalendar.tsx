@@ -3,12 +3,12 @@ import type { IsoDate } from '@wayfellow/core/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AxisLabel } from '@/components/AxisLabel';
+import { ChartLegend } from '@/components/ChartLegend';
 import { Column, Row } from '@/components/Flex';
 import { Panel } from '@/components/Panel';
 import { formatDate } from '@/lib/format';
 import { space, usePalette } from '@/theme';
-import { AxisLabel } from './AxisLabel';
 import { DAY_LEVELS, getDayLevel, getLevelColors } from './dayLevel';
 import { countCompletedDays, listCalendarWeeks } from './history';
 
@@ -23,6 +23,8 @@ export function HistoryCalendar({ progress }: { progress: Progress }): ReactElem
   const weeks = listCalendarWeeks(progress.today);
   const labelledWeeks = weeks.filter((_, index) => index % WEEKS_PER_LABEL === 0);
   const daysByDate = new Map(progress.days.map((day) => [day.date, day]));
+  const hasLateDay = progress.days.some((day) => getDayLevel(day) === 'late');
+  const legendLevels = DAY_LEVELS.filter((level) => level !== 'late' || hasLateDay);
   const summary = t('calendar.summary', { count: countCompletedDays(progress.days) });
 
   function getCellStyle(date: IsoDate): ViewStyle {
@@ -58,16 +60,12 @@ export function HistoryCalendar({ progress }: { progress: Progress }): ReactElem
           ))}
         </Row>
       </Column>
-      <Row aria-hidden wraps style={styles.legend}>
-        {DAY_LEVELS.map((level) => (
-          <Row key={level} gap={space.x1}>
-            <View style={[styles.swatch, { backgroundColor: levelColors[level] }]} />
-            <AppText variant="note" tone="textMuted">
-              {t(`calendar.levels.${level}`)}
-            </AppText>
-          </Row>
-        ))}
-      </Row>
+      <ChartLegend
+        entries={legendLevels.map((level) => ({
+          label: t(`calendar.levels.${level}`),
+          style: { backgroundColor: levelColors[level] },
+        }))}
+      />
     </Panel>
   );
 }
@@ -76,6 +74,4 @@ const styles = StyleSheet.create({
   weekLabels: { marginLeft: WEEKDAY_COLUMN_WIDTH + space.x1 },
   weekdays: { width: WEEKDAY_COLUMN_WIDTH },
   cell: { width: '100%', aspectRatio: 1, borderRadius: 5 },
-  legend: { columnGap: space.x3 },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
 });

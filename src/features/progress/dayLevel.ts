@@ -1,7 +1,7 @@
 import type { Palette } from '@/theme';
 import type { ProgressDay } from './history';
 
-export const DAY_LEVELS = ['completed', 'partial', 'rest'] as const;
+export const DAY_LEVELS = ['completed', 'partial', 'late', 'rest'] as const;
 
 type DayLevel = (typeof DAY_LEVELS)[number];
 
@@ -9,10 +9,16 @@ const PARTIAL_ALPHA_HEX = '59';
 
 export function getDayLevel(day: ProgressDay | undefined): DayLevel {
   if (day?.status === 'completed') return 'completed';
+  if (day?.lateValue) return 'late';
   return day?.verifiedValue ? 'partial' : 'rest';
 }
 
 export function getLevelColors(palette: Palette): Record<DayLevel, string> {
   const [accentColor] = palette.accentGradient;
-  return { completed: accentColor, partial: accentColor + PARTIAL_ALPHA_HEX, rest: palette.border };
+  return {
+    completed: accentColor,
+    partial: accentColor + PARTIAL_ALPHA_HEX,
+    late: palette.textFaint,
+    rest: palette.border,
+  };
 }

@@ -26,3 +26,8 @@ export function listCalendarWeeks(today: IsoDate): { start: IsoDate; dates: IsoD
     return { start, dates: listDates(start, addDays(start, 6)) };
   });
 }
+
+/** What the member walked, in the day's metric, whether or not it arrived in time. */
+export function getWalkedValue(day: ProgressDay | undefined): number {
+  return day ? day.verifiedValue + day.lateValue : 0;
+}

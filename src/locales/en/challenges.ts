@@ -6,7 +6,10 @@ export const challengesStrings = {
   },
   periods: { daily: 'Daily challenge', weekly: 'Weekly challenge' },
   status: { open: 'In progress', completed: 'Completed', missed: 'Missed', warmUp: 'Warm-up' },
+  ownSteps_one: '{{value}} step',
+  ownSteps_other: '{{value}} steps',
   ofTarget: 'of {{target}}',
+  estimated: '{{distance}} of today is estimated from your steps.',
   percent: '{{percent}}%',
   progressSummary: '{{period}}: {{value}} of {{target}}. {{status}}.',
   remaining: '{{amount}} to go',
@@ -47,6 +50,7 @@ export const challengesStrings = {
     syncing: 'Syncing your steps…',
     verifying: 'Pending: checking your steps…',
     synced: 'Synced {{timeAgo}}',
+    noneToday: 'Checked {{timeAgo}}. No steps from your health app yet today.',
     offline: "Your steps will sync when you're back online.",
     failedTitle: "Your steps didn't sync",
     readFailed: "Your phone's health data couldn't be read just now. Nothing is lost.",
@@ -55,6 +59,9 @@ export const challengesStrings = {
     title: "{{steps}} couldn't be verified",
     titleOnDate: "{{steps}} on {{date}} couldn't be verified",
     message: 'This record was rejected. {{reason}} The rest of your day still counts.',
+    lateTitle: 'Some steps arrived too late',
+    lateMessage:
+      'Their week closed before this phone synced. They show in your progress, without points.',
     action: 'See receipt',
   },
   receipt: {
@@ -68,6 +75,16 @@ export const challengesStrings = {
     sourcesTitle: 'What counted',
     noSourcesToday: 'Nothing has counted yet today. Take a walk, then sync.',
     noSources: 'No steps counted on this day.',
+    onlyLate:
+      'These steps arrived more than 48 hours after their week ended, so they earn no points.',
+    estimated: 'Estimated from steps',
+    estimatedDetail: 'Steps without a measured distance count as {{stride}} m each.',
+    timeline: {
+      title: 'Your day',
+      outcomes: { counted: 'Counted', duplicate: 'Seen twice', rejected: 'Rejected' },
+      rowSummary:
+        '{{source}}: {{counted}} counted, {{duplicate}} seen twice, {{rejected}} rejected.',
+    },
     liveSessions: 'Live sessions',
     aggregateSource: '{{name}} (day total)',
     reported: 'Reported',
@@ -81,7 +98,7 @@ export const challengesStrings = {
       manualDetail: 'Only steps that a device measured can count.',
       distance: '{{amount}} of distance',
       distanceDetail:
-        "It didn't match a walking speed or stride, as on a bus or a treadmill. The steps still count.",
+        "It didn't match a walking speed or stride, as on a bus or a treadmill. Steps taken meanwhile count, with an estimated distance.",
       late: '{{amount}} arrived late',
       lateDetail:
         'That was over 48 hours after the day ended: too late for the daily challenge, but it counts for the week and for step points.',

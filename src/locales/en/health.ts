@@ -2,6 +2,27 @@ export const healthStrings = {
   rowLabel: 'Health access',
   liveOnly: 'Use live sessions only',
   liveOnlyToast: 'Live sessions it is. You can connect your steps in Profile at any time.',
+  sources: {
+    title: 'What counts your steps?',
+    detail: 'Link a watch or tracker',
+    found: '{{steps}} today from {{sources}}',
+    foundNone: 'Connected. No steps have arrived today.',
+    today: 'Found today',
+    none: 'Nothing has arrived in the last two weeks.',
+    sourceToday: '{{steps}} today',
+    lastSeen: 'Last steps {{timeAgo}}',
+  },
+  issues: {
+    empty: 'No steps have arrived for days',
+    inactive: '{{source}} has gone quiet',
+    background: 'Steps sync only while the app is open',
+  },
+  missingPermissions: {
+    background:
+      'Steps sync only while Wayfellow is open. In Health Connect, open App permissions, then Wayfellow, then Additional access, and allow access in the background. If your phone has no such switch, open Wayfellow every day or two.',
+    distance: "Distance isn't allowed in Health Connect, so it is estimated from your steps.",
+    pushes: "Wheelchair pushes aren't allowed in Health Connect, so they don't count yet.",
+  },
   status: {
     granted: 'Reading steps and distance',
     notRequested: 'Not connected',

@@ -14,6 +14,7 @@ import { profileStrings } from './profile';
 import { progressStrings } from './progress';
 import { safetyStrings } from './safety';
 import { seasonsStrings } from './seasons';
+import { trackersStrings } from './trackers';
 import { weightStrings } from './weight';
 
 export const english = {
@@ -33,5 +34,6 @@ export const english = {
   progress: progressStrings,
   safety: safetyStrings,
   seasons: seasonsStrings,
+  trackers: trackersStrings,
   weight: weightStrings,
 };

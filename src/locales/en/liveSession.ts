@@ -94,6 +94,7 @@ export const liveSessionStrings = {
     tooFast_other: "{{count}} minutes were faster than walking and don't count.",
     withoutSteps:
       'No steps were counted for {{count}} minutes. If you were walking with the screen off, try the pocket lock next time.',
+    estimated: "{{distance}} is estimated from your steps, where location didn't measure it.",
     emptyTitle: 'No steps this time',
     emptyMessage:
       'There was nothing to send. Carry your phone in a hand or pocket so that it can feel your steps.',

@@ -3,6 +3,7 @@ export const noticesStrings = {
   kinds: {
     verdict: { label: 'Results', detail: 'Walks checked, targets reached' },
     challengeReminder: { label: 'Challenge reminders', detail: 'While there is time to finish' },
+    syncReminder: { label: 'Unsynced steps', detail: 'Before they are too late to count' },
     chat: { label: 'Messages', detail: 'Unread chat, unless muted' },
     newSeason: { label: 'New seasons', detail: 'When a group sets one up' },
     weighInReminder: {
@@ -17,7 +18,14 @@ export const noticesStrings = {
     allow: 'Allow notifications',
   },
   liveVerified: { title: 'Your walk is verified', body: '{{steps}} from your live session.' },
-  liveRejected: "Part of your live session didn't count",
+  liveRejected_zero: "Your live session didn't count",
+  liveRejected_one: "{{steps}} from your live session didn't count",
+  liveRejected_other: "{{steps}} from your live session didn't count",
+  syncReminder: {
+    title: "Your steps haven't synced",
+    day: 'Open Wayfellow today, so that {{date}} counts for its daily challenge.',
+    week: "Open Wayfellow today, or last week's steps won't count.",
+  },
   syncRejected: "Some steps didn't count",
   completed: {
     daily: "Today's challenge is done",

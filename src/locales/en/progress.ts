@@ -18,13 +18,15 @@ export const progressStrings = {
     empty: 'Your next walk will show here.',
     target: 'Target: {{amount}}',
     daySummary: '{{date}}: {{value}} of {{target}}.',
+    lateSummary: '{{value}} more arrived late.',
+    late: 'Arrived too late for the daily challenge',
     thousands: '{{value}}k',
   },
   calendar: {
     title: 'Twelve weeks',
     summary_one: 'Calendar of the last twelve weeks: target reached on {{count}} day.',
     summary_other: 'Calendar of the last twelve weeks: target reached on {{count}} days.',
-    levels: { completed: 'Target reached', partial: 'Part-way', rest: 'Rest' },
+    levels: { completed: 'Target reached', partial: 'Part-way', late: 'Late', rest: 'Rest' },
   },
   friends: {
     title: 'Everyone today',

@@ -1,15 +1,11 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { AgeGateStep } from '@/features/onboarding/AgeGateStep';
 import { DisclaimerStep } from '@/features/onboarding/DisclaimerStep';
 import { HealthPermissionStep } from '@/features/onboarding/HealthPermissionStep';
-import {
-  setHealthPromptPending,
-  useHealthPromptStore,
-} from '@/features/onboarding/healthPromptStore';
 import { NameStep } from '@/features/onboarding/NameStep';
-import { getOnboardingStage, type OnboardingStage } from '@/features/onboarding/onboardingStage';
-import { useClientState, useServices } from '@/hooks/appContext';
+import type { OnboardingStage } from '@/features/onboarding/onboardingStage';
+import { useOnboardingStage } from '@/features/onboarding/useIsOnboarded';
 import { usePalette } from '@/theme';
 import { SuspendedScreen } from '../SuspendedScreen';
 import { UnderAgeScreen } from '../UnderAgeScreen';
@@ -30,23 +26,12 @@ const STAGE_SCREENS: Record<OnboardingStage, ComponentType> = {
  */
 export function OnboardingLayout(): ReactElement | null {
   const palette = usePalette();
-  const { health } = useServices();
-  const { user, account } = useClientState();
-  const { isPending } = useHealthPromptStore();
+  const stage = useOnboardingStage();
 
-  useEffect(() => {
-    health.getAccess().then(
-      (access) => setHealthPromptPending(access === 'notRequested'),
-      // Home reports a health store that cannot be reached.
-      () => setHealthPromptPending(false),
-    );
-  }, [health]);
-
-  if (!account) {
+  if (stage === undefined) {
     const contentStyle = { backgroundColor: palette.page };
     return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
   }
-  const stage = getOnboardingStage(user, isPending);
   if (!stage) return null;
   const StageScreen = STAGE_SCREENS[stage];
   return (

@@ -3,7 +3,12 @@ import { DAY_MS, toIsoInstant } from '@wayfellow/core/dates';
 import { METRES_PER_MILE } from '@wayfellow/core/distanceUnits';
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import type { KeyValueStorage } from '../clientServices';
-import type { HealthAccessState, HealthSource } from '../healthSource';
+import type {
+  HealthAccessState,
+  HealthRead,
+  HealthReadOptions,
+  HealthSource,
+} from '../healthSource';
 import { formatSourceName } from '../healthSourceName';
 import { createPromptFlag, readOverlappingRecords, type QueryRange } from './healthStore';
 
@@ -11,8 +16,8 @@ import { createPromptFlag, readOverlappingRecords, type QueryRange } from './hea
 
 type NativeCallback<Result> = (error: { message: string } | null, result: Result) => void;
 
-/** `Running` is walking and running distance, in miles. */
-type SampleType = 'StepCount' | 'Running';
+/** `Running` is walking and running distance, in miles. Our patch of the library adds `PushCount`. */
+type SampleType = 'StepCount' | 'PushCount' | 'Running';
 
 type HealthKitSample = ({ quantity: number } | { distance: number }) & {
   start: string;
@@ -45,7 +50,7 @@ interface AppleHealthOptions {
   openUrl(url: string): Promise<void>;
 }
 
-const PERMISSIONS = { read: ['StepCount', 'DistanceWalkingRunning'], write: [] };
+const READ_PERMISSIONS = ['StepCount', 'DistanceWalkingRunning'];
 const HEALTH_APP_URL = 'x-apple-health://';
 /** HealthKit answers a rejected read with no samples, so this long without any suggests one. */
 const NO_DATA_THRESHOLD_MS = 7 * DAY_MS;
@@ -108,32 +113,48 @@ export function createAppleHealthSource(options: AppleHealthOptions): HealthSour
     if (!(await promptFlag.read())) return 'notRequested';
     const now = clock.now();
     const recentRange = { start: toIsoInstant(now - NO_DATA_THRESHOLD_MS), end: toIsoInstant(now) };
-    const recentSamples = await querySamples('StepCount', recentRange, { limit: 1 });
-    return recentSamples.length > 0 ? 'granted' : 'possiblyDenied';
+    const hasRecentSample = async (type: SampleType): Promise<boolean> =>
+      (await querySamples(type, recentRange, { limit: 1 })).length > 0;
+    // A query for a type that was never requested fails.
+    const hasRecentActivity =
+      (await hasRecentSample('StepCount')) ||
+      (await hasRecentSample('PushCount').catch(() => false));
+    return hasRecentActivity ? 'granted' : 'possiblyDenied';
   }
 
-  async function queryRecords(range: QueryRange): Promise<HealthRecord[]> {
-    const [stepSamples, distanceSamples] = await Promise.all([
+  async function queryRecords(
+    range: QueryRange,
+    { includesPushes }: HealthReadOptions,
+  ): Promise<HealthRead> {
+    const [stepSamples, pushSamples, distanceSamples] = await Promise.all([
       querySamples('StepCount', range),
-      querySamples('Running', range),
+      includesPushes ? querySamples('PushCount', range) : [],
+      querySamples('Running', range).catch(() => []),
     ]);
-    return [
-      ...stepSamples.map((sample) => toHealthRecord('steps', sample)),
+    const records = [
+      ...[...stepSamples, ...pushSamples].map((sample) => toHealthRecord('steps', sample)),
       ...distanceSamples.map((sample) => toHealthRecord('distance', sample)),
     ];
+    return {
+      records,
+      isComplete: !includesPushes || pushSamples.length > 0,
+      missingPermissions: [],
+    };
   }
 
   return {
     getAccess,
-    async requestAccess() {
+    async requestAccess({ includesPushes }) {
       if (!(await isAvailable())) return 'unavailable';
+      const read = includesPushes ? [...READ_PERMISSIONS, 'PushCount'] : READ_PERMISSIONS;
       await callNative<boolean>((callback) =>
-        healthKit.initHealthKit({ permissions: PERMISSIONS }, callback),
+        healthKit.initHealthKit({ permissions: { read, write: [] } }, callback),
       );
       await promptFlag.write(true);
       return getAccess();
     },
-    readRecords: (interval) => readOverlappingRecords(interval, queryRecords),
+    readRecords: (interval, readOptions) =>
+      readOverlappingRecords(interval, (range) => queryRecords(range, readOptions)),
     openSettings: () => openUrl(HEALTH_APP_URL),
   };
 }

@@ -2,7 +2,8 @@ import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import type { RecordResult } from 'react-native-health-connect';
 import { formatSourceName } from '../healthSourceName';
 
-export type HealthConnectRecord = RecordResult<'Steps'> | RecordResult<'Distance'>;
+export type HealthConnectRecord =
+  RecordResult<'Steps'> | RecordResult<'WheelchairPushes'> | RecordResult<'Distance'>;
 
 const RECORDING_METHOD_MANUAL_ENTRY = 3;
 

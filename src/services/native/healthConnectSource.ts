@@ -1,8 +1,13 @@
-import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import type * as HealthConnect from 'react-native-health-connect';
 import type { KeyValueStorage } from '../clientServices';
-import type { HealthAccessState, HealthSource } from '../healthSource';
-import { toHealthRecord, type HealthConnectRecord } from './healthConnectRecords';
+import type {
+  HealthAccessState,
+  HealthRead,
+  HealthReadOptions,
+  HealthSource,
+  OptionalPermission,
+} from '../healthSource';
+import { createRecordReader } from './healthConnectReader';
 import { createPromptFlag, readOverlappingRecords, type QueryRange } from './healthStore';
 
 interface HealthConnectOptions {
@@ -24,9 +29,20 @@ interface HealthConnectOptions {
 const STORE_LISTING_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
+const OPTIONAL_RECORD_TYPES = {
+  distance: 'Distance',
+  background: 'BackgroundAccessPermission',
+  pushes: 'WheelchairPushes',
+} as const;
+
+function listOptionalPermissions({ includesPushes }: HealthReadOptions): OptionalPermission[] {
+  return includesPushes ? ['distance', 'background', 'pushes'] : ['distance', 'background'];
+}
+
 export function createHealthConnectSource(options: HealthConnectOptions): HealthSource {
   const { healthConnect, storage, isInBackground, openUrl } = options;
   const promptFlag = createPromptFlag(storage);
+  const readRecords = createRecordReader(healthConnect, storage);
 
   /** Android reports a missing Health Connect and an outdated one with the same status. */
   async function getAvailability(): Promise<'available' | 'unavailable' | 'updateRequired'> {
@@ -49,48 +65,49 @@ export function createHealthConnectSource(options: HealthConnectOptions): Health
     return (await promptFlag.read()) ? 'denied' : 'notRequested';
   }
 
-  async function readAllPages(
-    recordType: 'Steps' | 'Distance',
-    { start, end }: QueryRange,
-  ): Promise<HealthRecord[]> {
-    const timeRangeFilter = { operator: 'between', startTime: start, endTime: end } as const;
-    const records: HealthRecord[] = [];
-    let pageToken: string | undefined;
-    do {
-      const page = await healthConnect.readRecords(recordType, { timeRangeFilter, pageToken });
-      records.push(...(page.records as HealthConnectRecord[]).map(toHealthRecord));
-      pageToken = page.pageToken;
-    } while (pageToken);
-    return records;
-  }
-
-  async function queryRecords(range: QueryRange): Promise<HealthRecord[]> {
+  async function queryRecords(
+    range: QueryRange,
+    readOptions: HealthReadOptions,
+  ): Promise<HealthRead> {
     const grantedTypes = await listGrantedRecordTypes();
+    const missingPermissions = listOptionalPermissions(readOptions).filter(
+      (permission) => !grantedTypes.includes(OPTIONAL_RECORD_TYPES[permission]),
+    );
     // Without the permission, a background read can succeed with other apps' records left out.
-    if (isInBackground() && !grantedTypes.includes('BackgroundAccessPermission')) {
+    if (isInBackground() && missingPermissions.includes('background')) {
       throw new Error('Health Connect has not granted READ_HEALTH_DATA_IN_BACKGROUND');
     }
-    const stepRecords = await readAllPages('Steps', range);
-    // The member can allow steps and reject distance.
-    if (!grantedTypes.includes('Distance')) return stepRecords;
-    return [...stepRecords, ...(await readAllPages('Distance', range))];
+
+    const isComplete = !missingPermissions.includes('pushes');
+    const steps = await readRecords('Steps', range);
+    const pushes =
+      readOptions.includesPushes && isComplete ? await readRecords('WheelchairPushes', range) : [];
+    const distances = missingPermissions.includes('distance')
+      ? []
+      : await readRecords('Distance', range).catch(() => []);
+    return { records: [...steps, ...pushes, ...distances], isComplete, missingPermissions };
   }
 
   return {
     getAccess,
-    async requestAccess() {
+    async requestAccess(readOptions) {
       const availability = await getAvailability();
       if (availability !== 'available') return availability;
       await healthConnect.initialize();
-      await healthConnect.requestPermission([
-        { accessType: 'read', recordType: 'Steps' },
-        { accessType: 'read', recordType: 'Distance' },
-        { accessType: 'read', recordType: 'BackgroundAccessPermission' },
-      ]);
+      const optionalTypes = listOptionalPermissions(readOptions).map(
+        (permission) => OPTIONAL_RECORD_TYPES[permission],
+      );
+      await healthConnect.requestPermission(
+        (['Steps', ...optionalTypes] as const).map((recordType) => ({
+          accessType: 'read',
+          recordType,
+        })),
+      );
       await promptFlag.write(true);
       return getAccess();
     },
-    readRecords: (interval) => readOverlappingRecords(interval, queryRecords),
+    readRecords: (interval, readOptions) =>
+      readOverlappingRecords(interval, (range) => queryRecords(range, readOptions)),
     async openSettings() {
       // Opening the settings of a missing Health Connect would crash the app.
       if ((await getAvailability()) === 'available') healthConnect.openHealthConnectSettings();

@@ -1,7 +1,8 @@
 import { DAY_MS, toIsoInstant } from '@wayfellow/core/dates';
-import type { HealthRecord, Interval } from '@wayfellow/core/evidence/sample';
+import type { Interval } from '@wayfellow/core/evidence/sample';
 import { createStoredValue, type StoredValue } from '@/lib/storedValue';
 import type { KeyValueStorage } from '../clientServices';
+import type { HealthRead } from '../healthSource';
 
 export interface QueryRange {
   start: string;
@@ -16,14 +17,17 @@ export function createPromptFlag(storage: KeyValueStorage): StoredValue<boolean>
 /** Both stores match on a record's start, so the query begins a day before `interval`. */
 export async function readOverlappingRecords(
   interval: Interval,
-  queryRecords: (range: QueryRange) => Promise<HealthRecord[]>,
-): Promise<HealthRecord[]> {
-  const records = await queryRecords({
+  queryRecords: (range: QueryRange) => Promise<HealthRead>,
+): Promise<HealthRead> {
+  const { records, ...status } = await queryRecords({
     start: toIsoInstant(interval.start - DAY_MS),
     end: toIsoInstant(interval.end),
   });
   if (records.some(({ start, end, value }) => !Number.isFinite(start + end + value))) {
     throw new Error('The health store returned a record with an invalid start, end or value');
   }
-  return records.filter(({ start, end }) => end >= interval.start && start < interval.end);
+  return {
+    ...status,
+    records: records.filter(({ start, end }) => end >= interval.start && start < interval.end),
+  };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { calculateVerifiedTotals, getSpan, listObsoleteRecords } from '../currentSamples';
-import type { Sample } from '../sample';
+import { calculateVerifiedTotals, listObsoleteRecords } from '../currentSamples';
+import { getSpan, type Sample } from '../sample';
 import { buildSample } from './fixtures';
 
 const DAILY_DEADLINE = 100;

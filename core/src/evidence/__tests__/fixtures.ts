@@ -1,6 +1,6 @@
-import { calculateVerifiedTotals, getSpan } from '../currentSamples';
+import { calculateVerifiedTotals } from '../currentSamples';
 import { prepareDay } from '../prepareDay';
-import type { HealthRecord, Sample } from '../sample';
+import { getSpan, type HealthRecord, type Sample } from '../sample';
 import type { EvidenceDraft } from '../submission';
 import { findRejectReason } from '../verification';
 

@@ -89,7 +89,8 @@ describe('bursts', () => {
 
       expect(countDay([honestWalk, burst])).toEqual({
         steps: 4100,
-        distanceM: 0,
+        distanceM: 3075,
+        estimatedDistanceM: 3075,
         rejected: ['cadence'],
       });
     },
@@ -162,7 +163,12 @@ describe('distance', () => {
   ];
 
   test('a bus ride keeps its steps and loses its distance', () => {
-    expect(countDay(busRide)).toEqual({ steps: 60, distanceM: 0, rejected: [] });
+    expect(countDay(busRide)).toEqual({
+      steps: 60,
+      distanceM: 45,
+      estimatedDistanceM: 45,
+      rejected: [],
+    });
   });
 
   test('the distance left out is reported', () => {
@@ -206,7 +212,7 @@ describe('distance', () => {
       buildDistance('vendor', '10:00-10:25', 10_000),
     ];
 
-    expect(countDay(records).distanceM).toBe(0);
+    expect(countDay(records)).toMatchObject({ distanceM: 6000, estimatedDistanceM: 6000 });
   });
 
   test.each([
@@ -253,6 +259,10 @@ describe('two devices', () => {
       buildDistance('watch', '16:00-16:20', 1600),
     ];
 
-    expect(countDay(records)).toMatchObject({ steps: 2100, distanceM: 1600 });
+    expect(countDay(records)).toMatchObject({
+      steps: 2100,
+      distanceM: 1675,
+      estimatedDistanceM: 75,
+    });
   });
 });

@@ -16,7 +16,7 @@ function createGaussianGenerator(seed: number) {
   return () => Math.sqrt(-2 * Math.log(getUniform())) * Math.cos(2 * Math.PI * getUniform());
 }
 
-/** Fixes along a line to the east. `noiseM` is the standard deviation on each axis. */
+/** Fixes along a line to the east, turning back every `lapM`. `noiseM` is the standard deviation on each axis. */
 function buildFixes({
   seconds = 600,
   metresPerSecond = 1.4,
@@ -24,6 +24,8 @@ function buildFixes({
   noiseM = 0,
   noiseCorrelation = 0,
   seed = 1,
+  lapM = Infinity,
+  startM = 0,
   origin = { latitude: 59.3, longitude: 18 },
   getNorthM = (second: number): number => second * 0,
 }) {
@@ -36,7 +38,8 @@ function buildFixes({
 
   for (let second = 0; second <= seconds; second += intervalSeconds) {
     noise = { east: getNextNoise(noise.east), north: getNextNoise(noise.north) };
-    const eastM = second * metresPerSecond + noise.east;
+    const walkedM = (startM + second * metresPerSecond) % (2 * lapM);
+    const eastM = Math.min(walkedM, 2 * lapM - walkedM) + noise.east;
     const longitude =
       origin.longitude + toDegrees(eastM) / Math.cos((origin.latitude * Math.PI) / 180);
     fixes.push({
@@ -50,11 +53,11 @@ function buildFixes({
   return fixes;
 }
 
-function measureTrack(fixes: LocationFix[]) {
+function measureTrack(fixes: LocationFix[], hasRecentSteps = false) {
   let track: GpsTrack | null = null;
   let distanceM = 0;
   for (const fix of fixes) {
-    const update = addFix(track, fix);
+    const update = addFix(track, fix, hasRecentSteps);
     track = update.track;
     distanceM += sumValues(update.legs);
   }
@@ -93,6 +96,46 @@ describe.each([1, 2, 5])(
     });
   },
 );
+
+describe.each([50, 80])('up and down a %i m path with 3 m of noise, while steps arrive', (lapM) => {
+  test.each([1.0, 1.37, 1.8])(
+    'at %f m/s comes to nine tenths of the distance or more',
+    (metresPerSecond) => {
+      const shares = SEEDS.slice(0, 50).map((seed) => {
+        const options = { seed, lapM, metresPerSecond, seconds: 1800, noiseM: 3, startM: seed * 7 };
+        return (
+          measureTrack(
+            buildFixes({
+              ...options,
+              noiseCorrelation: seed % 2 ? 0.9 : 0,
+              intervalSeconds: seed % 3 ? 2 : 1,
+            }),
+            true,
+          ) /
+          (1800 * metresPerSecond)
+        );
+      });
+
+      expect(Math.min(...shares)).toBeGreaterThanOrEqual(0.9);
+      expect(Math.max(...shares)).toBeLessThan(1.08);
+    },
+  );
+});
+
+test('a straight 1 km with 5 m of noise comes to within 50 m while steps arrive', () => {
+  const errors = SEEDS.map((seed) => {
+    const fixes = buildFixes({
+      seed,
+      noiseM: 5,
+      metresPerSecond: 1.25,
+      seconds: 800,
+      noiseCorrelation: seed % 2 ? 0.95 : 0,
+    });
+    return Math.abs(measureTrack(fixes, true) - 1000);
+  });
+
+  expect(Math.max(...errors)).toBeLessThan(50);
+});
 
 describe.each([30_000, 300])('a jump of %i m', (jumpM) => {
   const jumps = [

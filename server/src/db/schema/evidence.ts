@@ -3,6 +3,7 @@ import type { Interval, Sample } from '@wayfellow/core/evidence/sample';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   date,
   index,
   integer,
@@ -28,17 +29,35 @@ export const activityEvidence = pgTable(
     distanceM: integer().notNull(),
     /** Emptied once newer records have replaced every sample. */
     samples: jsonb().$type<Sample[]>().notNull(),
-    /** First sample's start to last sample's end: what this record replaced, kept for rescoring. */
+    /** The interval in which this record replaced its source's earlier samples. */
     span: jsonb().$type<Interval>().notNull(),
     submittedAt: timestamp({ withTimezone: true }).notNull(),
     verdict: text().$type<Verdict>().notNull().default('pending'),
     rejectReason: text().$type<RejectReason>(),
+    /** Only the installation that sent a sample can retract it. */
+    installationId: uuid(),
+    /** How far the phone's clock was ahead of the times in a live session's samples. */
+    clockOffsetMs: integer().notNull().default(0),
+    isCompacted: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.userId, table.date),
-    index().on(table.userId, table.submittedAt),
+    index('activity_evidence_uncompacted_index')
+      .on(table.date)
+      .where(sql`not ${table.isCompacted}`),
+    index('activity_evidence_late_index')
+      .on(table.userId, table.date)
+      .where(sql`${table.rejectReason} = 'late'`),
     index('activity_evidence_pending_index')
       .on(table.userId, table.sequence)
       .where(sql`${table.verdict} = 'pending'`),
   ],
 );
+
+export const syncTimes = pgTable('sync_times', {
+  userId: referenceUser().primaryKey(),
+  /** The latest sync or upload of any kind. Friends see it. */
+  syncedAt: timestamp({ withTimezone: true }).notNull(),
+  /** The latest complete sync of the health store. */
+  healthSyncedAt: timestamp({ withTimezone: true }),
+});

@@ -1,33 +1,15 @@
 import type { EvidenceSubmission } from '@wayfellow/core/contracts/evidence';
-import { getSpan } from '@wayfellow/core/evidence/currentSamples';
+import { ALL_DEVICE_SOURCES } from '@wayfellow/core/evidence/currentSamples';
 import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
-import { MAX_SOURCES_PER_DAY } from '@wayfellow/core/limits';
-import { and, countDistinct, eq } from 'drizzle-orm';
-import type { Executor } from '../../db/connection';
+import { getSpan, type Interval } from '@wayfellow/core/evidence/sample';
 import { activityEvidence } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
-import { ApiError, createIdTakenError } from '../../lib/apiError';
+import { createIdTakenError } from '../../lib/apiError';
 import { findEvidence } from './records';
+import { createSourceLimitError, listExcessRecords } from './sourceLimit';
 
-async function assertSourceLimit(db: Executor, userId: string, date: string): Promise<void> {
-  const [sources] = await db
-    .select({ count: countDistinct(activityEvidence.deviceSource) })
-    .from(activityEvidence)
-    .where(
-      and(
-        eq(activityEvidence.userId, userId),
-        eq(activityEvidence.date, date),
-        eq(activityEvidence.source, 'health_store'),
-      ),
-    );
-  if (sources && sources.count > MAX_SOURCES_PER_DAY) {
-    throw new ApiError(
-      422,
-      'too_many_sources',
-      `The date ${date} can have at most ${MAX_SOURCES_PER_DAY} device sources`,
-      { maxSources: MAX_SOURCES_PER_DAY },
-    );
-  }
+function parseInterval({ start, end }: { start: string; end: string }): Interval {
+  return { start: Date.parse(start), end: Date.parse(end) };
 }
 
 /** Stores a record as pending. Sending the same id again changes nothing. */
@@ -36,14 +18,19 @@ export async function insertRecord(
   userId: string,
   submission: EvidenceSubmission,
 ): Promise<void> {
-  const { id, source, date } = submission;
-  const deviceSource = submission.samples[0]?.deviceSource ?? '';
-  const samples = submission.samples.map(({ start, end, steps, distanceM }) => ({
-    start: Date.parse(start),
-    end: Date.parse(end),
-    steps,
-    distanceM,
+  const { id, source, date, span, clockOffsetMs } = submission;
+  const deviceSource =
+    submission.samples[0]?.deviceSource ?? submission.deviceSource ?? ALL_DEVICE_SOURCES;
+  const samples = submission.samples.map((sample) => ({
+    ...parseInterval(sample),
+    steps: sample.steps,
+    distanceM: sample.distanceM,
   }));
+  if (source === 'health_store') {
+    const [excessRecord] = await listExcessRecords(db, userId, [{ date, deviceSource }]);
+    if (excessRecord) throw createSourceLimitError(date);
+  }
+
   const insertion = await db
     .insert(activityEvidence)
     .values({
@@ -54,10 +41,10 @@ export async function insertRecord(
       date,
       samples,
       ...sumSamples(samples),
-      span: getSpan(samples),
+      span: getSpan(span ? [parseInterval(span), ...samples] : samples),
+      clockOffsetMs,
       submittedAt: new Date(now),
     })
     .onConflictDoNothing();
-  if (insertion.rowCount) await assertSourceLimit(db, userId, date);
-  else if (!(await findEvidence(db, userId, id))) throw createIdTakenError(id);
+  if (!insertion.rowCount && !(await findEvidence(db, userId, id))) throw createIdTakenError(id);
 }

@@ -1,6 +1,6 @@
 import type { Evidence } from '@wayfellow/core/contracts/evidence';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { activityEvidence } from '../../db/schema';
@@ -26,13 +26,14 @@ const getRecordsQuery = definePreparedQuery((db) =>
 );
 
 const getEvidenceQuery = definePreparedQuery((db) => {
-  const { samples, span, sequence, userId, deviceSource, ...columns } =
-    getTableColumns(activityEvidence);
+  const { id, source, date, steps, distanceM, submittedAt, verdict, rejectReason } =
+    activityEvidence;
   return db
-    .select(columns)
+    .select({ id, source, date, steps, distanceM, submittedAt, verdict, rejectReason })
     .from(activityEvidence)
-    .where(and(isOwnRecord, eq(activityEvidence.id, sql.placeholder('evidenceId'))))
-    .prepare('get_evidence');
+    .where(and(isOwnRecord, sql`${id} = any(${sql.placeholder('evidenceIds')})`))
+    .orderBy(activityEvidence.sequence)
+    .prepare('list_evidence');
 });
 
 /** A member's records in order of arrival. Both dates are inclusive. */
@@ -44,13 +45,21 @@ export async function listEvidenceRecords(
   return rows.map((row) => ({ ...row, submittedAt: row.submittedAt.getTime() }));
 }
 
+export async function listEvidence(
+  db: Executor,
+  userId: string,
+  evidenceIds: string[],
+): Promise<Evidence[]> {
+  const rows = await getEvidenceQuery(db).execute({ userId, evidenceIds });
+  return rows.map((row) => ({ ...row, submittedAt: row.submittedAt.toISOString() }));
+}
+
 export async function findEvidence(
   db: Executor,
   userId: string,
   evidenceId: string,
 ): Promise<Evidence | undefined> {
-  const [row] = await getEvidenceQuery(db).execute({ userId, evidenceId });
-  return row && { ...row, submittedAt: row.submittedAt.toISOString() };
+  return (await listEvidence(db, userId, [evidenceId]))[0];
 }
 
 export function isVerified(record: EvidenceRecord): boolean {

@@ -8,8 +8,8 @@ import { activityEvidence, memberships } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { getDayEnd, getDayWindow, type MemberCalendar } from '../../lib/memberCalendar';
 import { getCalendar } from '../accounts';
-import { findFirstCoveredDate } from './openDays';
-import { isVerified, listEvidenceRecords } from './records';
+import { isVerified, listEvidenceRecords, type EvidenceRecord } from './records';
+import { findFirstCoveredDate } from './syncState';
 
 interface EvidenceOwner {
   userId: string;
@@ -19,67 +19,83 @@ interface EvidenceOwner {
 
 const isPending = eq(activityEvidence.verdict, 'pending');
 
-/** Verifies one day's pending records in order of arrival, and returns their ids. */
-async function verifyDay(
-  db: Executor,
-  { userId, calendar, firstCoveredDate }: EvidenceOwner,
-  date: IsoDate,
-): Promise<string[]> {
-  const records = await listEvidenceRecords(db, { userId, firstDate: date, lastDate: date });
-  const pendingRecords = records.filter((record) => record.verdict === 'pending');
-  const verifiedRecords = records.filter(isVerified);
-  const day = getDayWindow(calendar, date);
-  const weekEnd = getDayEnd(calendar, getWeekEnd(date));
-  const isCoveredByChallenge = firstCoveredDate !== null && date >= firstCoveredDate;
-
-  for (const record of pendingRecords) {
-    const rejectReason = findRejectReason(record, {
-      day,
-      weekEnd,
-      isCoveredByChallenge,
-      verifiedRecords,
-    });
-    const verdict = rejectReason ? 'rejected' : 'verified';
-    await db
-      .update(activityEvidence)
-      .set({ verdict, rejectReason })
-      .where(eq(activityEvidence.id, record.id));
-    if (!rejectReason) verifiedRecords.push(record);
-  }
-
-  const obsoleteIds = listObsoleteRecords(verifiedRecords, day.end + SUBMISSION_GRACE_MS).map(
-    ({ id }) => id,
-  );
-  if (obsoleteIds.length > 0) {
-    await db
-      .update(activityEvidence)
-      .set({ samples: [] })
-      .where(inArray(activityEvidence.id, obsoleteIds));
-  }
-  return pendingRecords.map(({ id }) => id);
+export async function getEvidenceOwner(db: Executor, userId: string): Promise<EvidenceOwner> {
+  return {
+    userId,
+    calendar: await getCalendar(db, userId),
+    firstCoveredDate: await findFirstCoveredDate(db, userId),
+  };
 }
 
-/** Stores a verdict for each of the locked user's pending records. Returns the dates they cover. */
+/** `verifiedRecords` are the owner's other records of that day. */
+export function verifyRecord(
+  { calendar, firstCoveredDate }: EvidenceOwner,
+  record: Pick<EvidenceRecord, 'source' | 'date' | 'samples' | 'span' | 'submittedAt'>,
+  verifiedRecords: readonly EvidenceRecord[],
+): Pick<EvidenceRecord, 'verdict' | 'rejectReason'> {
+  const rejectReason = findRejectReason(record, {
+    day: getDayWindow(calendar, record.date),
+    weekEnd: getDayEnd(calendar, getWeekEnd(record.date)),
+    isCoveredByChallenge: firstCoveredDate !== null && record.date >= firstCoveredDate,
+    verifiedRecords,
+  });
+  return { verdict: rejectReason ? 'rejected' : 'verified', rejectReason };
+}
+
+export async function clearObsoleteSamples(
+  db: Executor,
+  dayEnd: number,
+  verifiedRecords: readonly EvidenceRecord[],
+): Promise<void> {
+  const obsoleteIds = listObsoleteRecords(verifiedRecords, dayEnd + SUBMISSION_GRACE_MS).map(
+    ({ id }) => id,
+  );
+  if (obsoleteIds.length === 0) return;
+  await db
+    .update(activityEvidence)
+    .set({ samples: [] })
+    .where(inArray(activityEvidence.id, obsoleteIds));
+}
+
+/** Verifies one day's pending records in order of arrival, and returns them with their verdicts. */
+async function verifyDay(
+  db: Executor,
+  owner: EvidenceOwner,
+  date: IsoDate,
+): Promise<EvidenceRecord[]> {
+  const records = await listEvidenceRecords(db, {
+    userId: owner.userId,
+    firstDate: date,
+    lastDate: date,
+  });
+  const verifiedRecords = records.filter(isVerified);
+  const results: EvidenceRecord[] = [];
+  for (const record of records.filter(({ verdict }) => verdict === 'pending')) {
+    const result = verifyRecord(owner, record, verifiedRecords);
+    await db.update(activityEvidence).set(result).where(eq(activityEvidence.id, record.id));
+    if (!result.rejectReason) verifiedRecords.push(record);
+    results.push({ ...record, ...result });
+  }
+  await clearObsoleteSamples(db, getDayEnd(owner.calendar, date), verifiedRecords);
+  return results;
+}
+
+/** Stores a verdict for each of the locked user's pending records, and returns those records. */
 export async function verifyPendingRecords(
   { db, publish }: Transaction,
   userId: string,
-): Promise<IsoDate[]> {
+): Promise<EvidenceRecord[]> {
   const pendingDays = await db
     .selectDistinct({ date: activityEvidence.date })
     .from(activityEvidence)
     .where(and(eq(activityEvidence.userId, userId), isPending));
   if (pendingDays.length === 0) return [];
 
-  const owner = {
-    userId,
-    calendar: await getCalendar(db, userId),
-    firstCoveredDate: await findFirstCoveredDate(db, userId),
-  };
-  for (const { date } of pendingDays) {
-    for (const evidenceId of await verifyDay(db, owner, date))
-      publish('verdict.ready', { userId, evidenceId });
-  }
-  return pendingDays.map(({ date }) => date);
+  const owner = await getEvidenceOwner(db, userId);
+  const records: EvidenceRecord[] = [];
+  for (const { date } of pendingDays) records.push(...(await verifyDay(db, owner, date)));
+  for (const { id } of records) publish('verdict.ready', { userId, evidenceId: id });
+  return records;
 }
 
 export async function listUserIdsWithPendingRecords(db: Executor): Promise<string[]> {

@@ -1,22 +1,21 @@
 import { findChallengeTarget } from '@wayfellow/core/challenges';
 import type { Progress } from '@wayfellow/core/contracts/scores';
 import { addDays, getLaterDate, getWeekStart, listDates } from '@wayfellow/core/dates';
-import { getChallengeStatus } from '@wayfellow/core/points';
-import { and, desc, eq, max, sql } from 'drizzle-orm';
+import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
+import { getChallengeStatus, getMetricValue } from '@wayfellow/core/points';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import { formatInstant } from '../../db/formatInstant';
 import { definePreparedQuery } from '../../db/preparedQuery';
-import { activityEvidence, dayScores, memberships, users } from '../../db/schema';
+import { dayScores, memberships, syncTimes, users } from '../../db/schema';
+import { getLateTotalsByDate } from '../evidence';
 import { getMemberScores } from './memberScores';
 
 const HISTORY_WEEK_COUNT = 12;
 
 const getFriendsQuery = definePreparedQuery((db) => {
-  const latestSubmission = db
-    .select({ submittedAt: max(activityEvidence.submittedAt) })
-    .from(activityEvidence)
-    .where(eq(activityEvidence.userId, users.id));
   const steps = sql<number>`coalesce(${dayScores.steps}, 0)`;
   return db
     .select({
@@ -24,12 +23,11 @@ const getFriendsQuery = definePreparedQuery((db) => {
       displayName: users.displayName,
       steps,
       distanceM: sql<number>`coalesce(${dayScores.distanceM}, 0)`,
-      lastSyncedAt: sql`${latestSubmission}`.mapWith((value: string): string | null =>
-        new Date(value).toISOString(),
-      ),
+      lastSyncedAt: formatInstant(syncTimes.syncedAt),
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(syncTimes, eq(syncTimes.userId, users.id))
     .leftJoin(dayScores, and(isCountedScore, eq(dayScores.date, sql.placeholder('today'))))
     .where(isActiveMembership({ groupId: sql.placeholder('groupId') }))
     .orderBy(desc(steps), users.displayName)
@@ -43,7 +41,8 @@ export async function getProgress(
 ): Promise<Progress> {
   const historyStart = addDays(getWeekStart(today), -7 * (HISTORY_WEEK_COUNT - 1));
   const firstDate = getLaterDate(historyStart, joinedDate);
-  const [scores, friends] = await Promise.all([
+  const [lateTotalsByDate, scores, friends] = await Promise.all([
+    getLateTotalsByDate(context.db, { userId, firstDate }),
     getMemberScores(context, { groupId, userId, firstDate, lastDate: today }),
     getFriendsQuery(context.db).execute({ groupId, today }),
   ]);
@@ -51,10 +50,17 @@ export async function getProgress(
   const scoresByDate = new Map(scores.days.map((score) => [score.date, score]));
   const days = listDates(firstDate, today).map((date) => {
     const score = scoresByDate.get(date);
+    const { metric, target } = findChallengeTarget(scores.rules, 'daily', date);
+    const verifiedValue = score?.dailyValue ?? 0;
+    const walkedTotals = sumSamples(
+      [score, lateTotalsByDate.get(date)].filter((totals) => totals !== undefined),
+    );
     return {
       date,
-      ...findChallengeTarget(scores.rules, 'daily', date),
-      verifiedValue: score?.dailyValue ?? 0,
+      metric,
+      target,
+      verifiedValue,
+      lateValue: getMetricValue(walkedTotals, metric) - verifiedValue,
       status: getChallengeStatus(Boolean(score?.dailyCompletedAt), date < today),
     };
   });

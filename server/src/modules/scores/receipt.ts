@@ -1,42 +1,27 @@
+import { sumBy } from '@wayfellow/core/collections';
 import type { Receipt } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { listCurrentSamples } from '@wayfellow/core/evidence/currentSamples';
-import { calculateCountedTotals, sumSamples } from '@wayfellow/core/evidence/dayTotals';
-import { hasOverlap } from '@wayfellow/core/evidence/sample';
+import { listCurrentRejections, listCurrentSamples } from '@wayfellow/core/evidence/currentSamples';
+import { listCountedSamples, sumSamples } from '@wayfellow/core/evidence/dayTotals';
+import { buildTimeline } from '@wayfellow/core/evidence/timeline';
 import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { createNotFoundError } from '../../lib/apiError';
+import { getDayWindow } from '../../lib/memberCalendar';
 import { isVerified, listEvidenceRecords, type EvidenceRecord } from '../evidence';
 import { getChallenges } from './challenges';
 
 function listVerifiedSources(records: readonly EvidenceRecord[]): Receipt['sources'] {
   const sources = listCurrentSamples(records.filter(isVerified));
-  const countedTotals = calculateCountedTotals(sources.map(({ samples }) => samples));
-  return sources.map(({ source, deviceSource, samples }, index) => ({
+  const counted = listCountedSamples(sources.map(({ samples }) => samples));
+  const [stepSamples, distanceSamples] = [new Set(counted.steps), new Set(counted.distanceM)];
+  return sources.map(({ source, deviceSource, samples }) => ({
     source,
     deviceSource,
     ...sumSamples(samples),
-    countedSteps: countedTotals[index]?.steps ?? 0,
-    countedDistanceM: Math.round(countedTotals[index]?.distanceM ?? 0),
+    countedSteps: sumSamples(samples.filter((sample) => stepSamples.has(sample))).steps,
+    countedDistanceM: sumSamples(samples.filter((sample) => distanceSamples.has(sample))).distanceM,
   }));
-}
-
-/** Each sync resends a source's whole day, so only its latest record for a period is shown. */
-function isSuperseded(record: EvidenceRecord, laterRecords: readonly EvidenceRecord[]): boolean {
-  return (
-    record.source === 'health_store' &&
-    laterRecords.some(
-      (later) => later.deviceSource === record.deviceSource && hasOverlap(later.span, record.span),
-    )
-  );
-}
-
-function listRejections(records: readonly EvidenceRecord[]): Receipt['rejected'] {
-  return records.flatMap((record, index) => {
-    const { id, source, deviceSource, steps, distanceM, rejectReason } = record;
-    if (!rejectReason || isSuperseded(record, records.slice(index + 1))) return [];
-    return [{ id, source, deviceSource, steps, distanceM, rejectReason }];
-  });
 }
 
 export async function getReceipt(
@@ -50,10 +35,17 @@ export async function getReceipt(
     getChallenges(context, viewer, membership, date),
     listEvidenceRecords(context.db, { userId: viewer.id, firstDate: date, lastDate: date }),
   ]);
+  const sources = listVerifiedSources(records);
+  const measuredDistanceM = sumBy(sources, (source) => source.countedDistanceM);
   return {
     ...challenges,
-    sources: listVerifiedSources(records),
-    rejected: listRejections(records),
+    sources,
+    // From the stored score, which in a week scored without estimates has none.
+    estimatedDistanceM: Math.max(0, challenges.distanceM - measuredDistanceM),
+    timeline: buildTimeline(records, getDayWindow(viewer.calendar, date)),
+    rejected: listCurrentRejections(records).filter(
+      ({ steps, distanceM }) => steps + distanceM > 0,
+    ),
     pendingCount: records.filter((record) => record.verdict === 'pending').length,
   };
 }

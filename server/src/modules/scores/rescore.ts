@@ -1,6 +1,9 @@
 import { groupBy } from '@wayfellow/core/collections';
 import { addDays, getWeekEnd, getWeekStart, type IsoDate } from '@wayfellow/core/dates';
-import { calculateVerifiedTotals } from '@wayfellow/core/evidence/currentSamples';
+import {
+  calculateOnTimeTotals,
+  calculateVerifiedTotals,
+} from '@wayfellow/core/evidence/currentSamples';
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
 import { scoreWeek, type DayActivity, type DayScore } from '@wayfellow/core/points';
 import { calculateStreak } from '@wayfellow/core/streaks';
@@ -32,11 +35,10 @@ async function listWeekActivity(
   const days = [...groupBy(records.filter(isVerified), (record) => record.date)].map(
     ([date, dayRecords]) => {
       const dailyDeadline = getDayEnd(calendar, date) + SUBMISSION_GRACE_MS;
-      const onTimeRecords = dayRecords.filter((record) => record.submittedAt <= dailyDeadline);
       return {
         date,
         totals: calculateVerifiedTotals(dayRecords),
-        onTimeTotals: calculateVerifiedTotals(onTimeRecords),
+        onTimeTotals: calculateOnTimeTotals(dayRecords, dailyDeadline),
       };
     },
   );
@@ -72,6 +74,9 @@ async function saveDayScores(
         weeklyCompletedAt: sql`case when excluded.weekly_completed_at is not null
           then least(${dayScores.weeklyCompletedAt}, excluded.weekly_completed_at) end`,
       },
+      // Either completion changes `points`.
+      setWhere: sql`(${dayScores.steps}, ${dayScores.distanceM}, ${dayScores.dailyValue}, ${dayScores.points})
+        <> (excluded.steps, excluded.distance_m, excluded.daily_value, excluded.points)`,
     });
 }
 
@@ -110,6 +115,7 @@ async function saveStreaks(
         lastCompletedDate: sql`excluded.last_completed_date`,
         expiresAt: sql`excluded.expires_at`,
       },
+      setWhere: sql`${streaks} is distinct from excluded`,
     });
 }
 

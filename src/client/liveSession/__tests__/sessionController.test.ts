@@ -114,7 +114,7 @@ test("an offline walk is split at the member's midnight, despite a lost response
   ]);
 });
 
-test("steps after midnight count when the phone's clock runs a little fast", async ({ server }) => {
+test("a walk timed by a fast clock is corrected to the server's day", async ({ server }) => {
   await server.setTime('2026-03-04T23:58:00Z');
   const phone = await setUpPhone(server);
   phone.setOnline(false);
@@ -126,12 +126,12 @@ test("steps after midnight count when the phone's clock runs a little fast", asy
   await server.setTime('2026-03-04T23:59:00Z');
   phone.setOnline(true);
 
-  expect((await app.waitForVerdicts()).records).toMatchObject(
-    Array(2).fill({ verdict: 'verified', steps: 216 }),
-  );
+  expect((await app.waitForVerdicts()).records).toMatchObject([
+    { verdict: 'verified', date: '2026-03-04', steps: 432 },
+  ]);
 });
 
-test('a walk whose day has closed is reported as unsent', async ({ server }) => {
+test('a walk whose day has closed is stored as late', async ({ server }) => {
   const phone = await setUpPhone(server);
   phone.setOnline(false);
   const app = await launchApp(server, phone);
@@ -142,7 +142,9 @@ test('a walk whose day has closed is reported as unsent', async ({ server }) => 
   await server.setTime(server.clock.now() + 14 * DAY_MS);
   phone.setOnline(true);
 
-  expect(await app.waitForVerdicts()).toEqual({ records: [], hasUnsentSteps: true });
+  expect(await app.waitForVerdicts()).toMatchObject({
+    records: [{ steps: 216, rejectReason: 'late' }],
+  });
 });
 
 test('short sessions in a row are all verified', async ({ server }) => {

@@ -59,7 +59,7 @@ describe('challenge reminders', () => {
     const groups = [buildGroup({ daily: { metric: 'distance_m', target: 3219 } })];
 
     expect(findReminder('daily.2026-03-04', groups, { units: 'lb' }).body).toMatch(
-      /2[.,]0 mi to go/,
+      /2[.,]00 mi to go/,
     );
   });
 
@@ -88,10 +88,18 @@ describe('challenge reminders', () => {
     );
   });
 
-  test('a warm-up week has none', () => {
+  test('a warm-up week has one too', () => {
     expect(
       findReminder('weekly.2026-03-08', [buildGroup({ weekly: { isWarmUp: true } })]),
-    ).toBeUndefined();
+    ).toBeDefined();
+  });
+
+  test('a remainder of a few metres is not rounded to nothing', () => {
+    const group = buildGroup({
+      daily: { metric: 'distance_m', target: 4250, verifiedValue: 4247 },
+    });
+
+    expect(findReminder('daily.2026-03-04', [group]).body).toMatch(/0[.,]01 km to go/);
   });
 
   test('a member without a group has none', () => {

@@ -1,12 +1,12 @@
 import type { Receipt } from '@wayfellow/core/contracts/scores';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { IconName } from '@/components/Icon';
 import { MenuGroup, MenuRow } from '@/components/Menu';
 import { Section } from '@/components/Section';
-import { useAccount, useUser } from '@/hooks/appContext';
-import { formatMetricValue, formatSteps } from '@/lib/format';
+import { useUser } from '@/hooks/appContext';
+import { useHealthState } from '@/hooks/useHealthSync';
+import { formatOwnSteps, formatOwnValue } from '@/lib/format';
 import { listExclusions, type Exclusion } from './exclusions';
 import { getSourceName } from './sourceName';
 
@@ -20,10 +20,7 @@ const EXCLUSION_ICONS: Record<Exclusion['kind'], IconName> = {
 export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactElement | null {
   const { t } = useTranslation(['challenges', 'common']);
   const { units } = useUser();
-  const phoneExclusions = useStore(
-    useAccount().healthSync.store,
-    (state) => state.exclusionsByDate[receipt.date],
-  );
+  const phoneExclusions = useHealthState((state) => state.exclusionsByDate[receipt.date]);
   const exclusions = listExclusions(receipt, phoneExclusions);
   if (exclusions.length === 0 && receipt.rejected.length === 0) return null;
 
@@ -33,8 +30,11 @@ export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactEleme
         {receipt.rejected.map((record) => (
           <MenuRow
             key={record.id}
-            icon="close-circle"
-            label={t('receipt.leftOut.rejected', { amount: formatSteps(record.steps) })}
+            icon={record.rejectReason === 'late' ? 'time' : 'close-circle'}
+            label={t(
+              record.rejectReason === 'late' ? 'receipt.leftOut.late' : 'receipt.leftOut.rejected',
+              { amount: formatOwnSteps(record.steps) },
+            )}
             detail={t('receipt.leftOut.rejectedDetail', {
               source: getSourceName(record),
               reason: t(`common:rejectReasons.${record.rejectReason}`),
@@ -47,7 +47,7 @@ export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactEleme
             icon={EXCLUSION_ICONS[kind]}
             tone="textMuted"
             label={t(`receipt.leftOut.${kind}`, {
-              amount: formatMetricValue(amount, metric, units),
+              amount: formatOwnValue(amount, metric, units),
             })}
             detail={t(`receipt.leftOut.${kind}Detail`)}
           />

@@ -1,15 +1,21 @@
 import type { Receipt } from '@wayfellow/core/contracts/scores';
 import type { ActivityTotals } from '@wayfellow/core/evidence/dayTotals';
+import { METRES_PER_STEP } from '@wayfellow/core/evidence/sample';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
 import { Column, Row } from '@/components/Flex';
 import { IconTile, type IconName } from '@/components/Icon';
-import { MenuGroup } from '@/components/Menu';
+import { MenuGroup, MenuRow } from '@/components/Menu';
 import { Section } from '@/components/Section';
 import { useUser } from '@/hooks/appContext';
-import { formatDistance, formatSteps } from '@/lib/format';
+import {
+  formatDecimal,
+  formatMetricValue,
+  formatOwnSteps,
+  MIN_DISPLAYED_DISTANCE_M,
+} from '@/lib/format';
 import { space, type Tone, type TypeStyleName } from '@/theme';
 import { getSourceName } from './sourceName';
 
@@ -30,8 +36,8 @@ function getSourceIcon({ source, deviceSource }: ReceiptSource): IconName {
 function TotalsLine({ label, totals, ...textProps }: TotalsLineProps): ReactElement {
   const { t } = useTranslation('challenges');
   const { units } = useUser();
-  const steps = formatSteps(totals.steps);
-  const distance = formatDistance(totals.distanceM, units);
+  const steps = formatOwnSteps(totals.steps);
+  const distance = formatMetricValue(totals.distanceM, 'distance_m', units);
   return (
     <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
       <AppText {...textProps}>{label}</AppText>
@@ -67,20 +73,32 @@ function SourceRow({ source }: { source: ReceiptSource }): ReactElement {
 
 export function SourcesSection({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation('challenges');
-  const isDayOpen = receipt.daily.status === 'open';
+  const { units } = useUser();
+
+  function describeEmptyDay(): string {
+    if (receipt.rejected.some(({ rejectReason }) => rejectReason === 'late'))
+      return t('receipt.onlyLate');
+    return t(receipt.daily.status === 'open' ? 'receipt.noSourcesToday' : 'receipt.noSources');
+  }
   return (
     <Section index={1} title={t('receipt.sourcesTitle')}>
       {receipt.sources.length === 0 ? (
-        <Callout
-          icon="footsteps"
-          tone="textMuted"
-          message={t(isDayOpen ? 'receipt.noSourcesToday' : 'receipt.noSources')}
-        />
+        <Callout icon="footsteps" tone="textMuted" message={describeEmptyDay()} />
       ) : (
         <MenuGroup>
           {receipt.sources.map((source) => (
             <SourceRow key={`${source.source} ${source.deviceSource}`} source={source} />
           ))}
+          {receipt.estimatedDistanceM >= MIN_DISPLAYED_DISTANCE_M && (
+            <MenuRow
+              label={t('receipt.estimated')}
+              detail={t('receipt.estimatedDetail', { stride: formatDecimal(METRES_PER_STEP, 2) })}
+            >
+              <AppText variant="noteStrong" tone="distance">
+                {formatMetricValue(receipt.estimatedDistanceM, 'distance_m', units)}
+              </AppText>
+            </MenuRow>
+          )}
           <Column accessible style={{ paddingVertical: space.x3 }}>
             <TotalsLine
               label={t('points.total')}

@@ -12,7 +12,7 @@ import { enqueueWeighInChange, listWeighInEntries, selectJourneyWrites } from '.
 async function openQueue({ api, server }: TestUser, { isOnline }: { isOnline: boolean }) {
   const network = { isOnline: () => isOnline, subscribe: () => () => undefined };
   const services = { network, clock: server.clock, createId: randomUUID };
-  const context: unknown = { api, services };
+  const context: unknown = { api, services, async reportTimeZone() {} };
   const queue = await createWriteQueue(
     context as WriteContext,
     await openUnsentStorage(createMemoryStorage(), server.clock),

@@ -31,6 +31,10 @@ function buildRecord(fields, metadata = {}) {
   };
 }
 
+async function readDay(source, includesPushes = false) {
+  return (await source.readRecords(DAY, { includesPushes })).records;
+}
+
 function setUpSource(initialState = {}) {
   const phone = {
     sdkStatus: 3,
@@ -61,10 +65,15 @@ function setUpSource(initialState = {}) {
       phone.grantedTypes = phone.promptAnswer;
       return getGrantedPermissions();
     }),
-    readRecords: vi.fn(async (recordType, { pageToken = '0' }) => {
+    readRecords: vi.fn(async (recordType, { pageToken = '0', timeRangeFilter }) => {
       if (!phone.grantedTypes.includes(recordType) || pageToken === phone.failingPageToken)
         throw PERMISSION_ERROR;
-      const records = phone.records[recordType] ?? [];
+      const [start, end] = [timeRangeFilter.startTime, timeRangeFilter.endTime].map(Date.parse);
+      const records = (phone.records[recordType] ?? []).filter(
+        ({ startTime }) => Date.parse(startTime) >= start && Date.parse(startTime) < end,
+      );
+      if (records.some(({ startTime, endTime }) => startTime === endTime))
+        throw new Error('startTime must be before endTime.');
       const endIndex = Number(pageToken) + PAGE_SIZE;
       return {
         records: records.slice(Number(pageToken), endIndex),
@@ -88,7 +97,7 @@ function buildStepRecords(length) {
 
 async function listSources(...metadataList) {
   const Steps = metadataList.map((metadata) => buildRecord({ count: 900 }, metadata));
-  const records = await setUpSource({ records: { Steps } }).source.readRecords(DAY);
+  const records = await readDay(setUpSource({ records: { Steps } }).source);
   return records.map(({ source }) => source);
 }
 
@@ -108,7 +117,7 @@ test('steps and distance become records in steps and metres', async () => {
     end: Date.parse('2026-03-04T08:10:00.250Z'),
   };
 
-  expect(await source.readRecords(DAY)).toMatchObject([
+  expect(await readDay(source)).toMatchObject([
     { ...interval, kind: 'steps', value: 900, manual: false },
     { ...interval, kind: 'distance', value: 700, manual: false },
   ]);
@@ -117,7 +126,7 @@ test('steps and distance become records in steps and metres', async () => {
 test('2,500 records in three pages are each read once', async () => {
   const Steps = buildStepRecords(2500);
 
-  const records = await setUpSource({ records: { Steps } }).source.readRecords(DAY);
+  const records = await readDay(setUpSource({ records: { Steps } }).source);
 
   expect(records.map(({ value }) => value)).toEqual(Steps.map(({ count }) => count));
 });
@@ -128,13 +137,74 @@ test('a permission error on the last page fails the whole read', async () => {
     failingPageToken: '2000',
   });
 
-  await expect(source.readRecords(DAY)).rejects.toMatchObject({ code: 'PERMISSION_ERROR' });
+  await expect(readDay(source)).rejects.toMatchObject({ code: 'PERMISSION_ERROR' });
+});
+
+const RECORDS_WITH_INSTANT = [
+  buildRecord({ count: 900 }),
+  buildRecord({
+    count: 5,
+    startTime: '2026-03-04T08:00:07.321Z',
+    endTime: '2026-03-04T08:00:07.321Z',
+  }),
+  buildRecord({ count: 70, startTime: '2026-03-04T08:00:09Z', endTime: '2026-03-04T08:01:00Z' }),
+];
+
+test('a record without a duration is skipped, and its neighbours are read', async () => {
+  const { source } = setUpSource({ records: { Steps: RECORDS_WITH_INSTANT } });
+
+  expect(await readDay(source)).toMatchObject([{ value: 900 }, { value: 70 }]);
+});
+
+test('an unreadable record is searched for only once', async () => {
+  const { source, healthConnect } = setUpSource({ records: { Steps: RECORDS_WITH_INSTANT } });
+  await readDay(source);
+  healthConnect.readRecords.mockClear();
+
+  await readDay(source);
+
+  expect(healthConnect.readRecords.mock.calls.map(([type]) => type)).toEqual([
+    'Steps',
+    'Steps',
+    'Distance',
+  ]);
+});
+
+test('a failed distance read keeps the steps', async () => {
+  const Distance = Array(1500).fill(buildRecord({ distance: { inMeters: 7 } }));
+  const { source } = setUpSource({
+    records: { Steps: buildStepRecords(1), Distance },
+    failingPageToken: '1000',
+  });
+
+  expect(await readDay(source)).toMatchObject([{ kind: 'steps' }]);
+});
+
+test.each([
+  [true, [{ kind: 'steps', value: 320 }]],
+  [false, []],
+])('with includesPushes %s, pushes are read as %j', async (includesPushes, expected) => {
+  const { source } = setUpSource({
+    grantedTypes: ['Steps', 'WheelchairPushes'],
+    records: { WheelchairPushes: [buildRecord({ count: 320 })] },
+  });
+
+  expect(await readDay(source, includesPushes)).toMatchObject(expected);
+});
+
+test('a read names the optional permissions that were refused', async () => {
+  const { source } = setUpSource({ grantedTypes: ['Steps'] });
+
+  expect(await source.readRecords(DAY, { includesPushes: true })).toMatchObject({
+    isComplete: false,
+    missingPermissions: ['distance', 'background', 'pushes'],
+  });
 });
 
 test('the query runs to the end of the day, which a whole-day record needs', async () => {
   const { source, healthConnect } = setUpSource();
 
-  await source.readRecords(DAY);
+  await readDay(source);
 
   expect(healthConnect.readRecords.mock.calls[0][1].timeRangeFilter.endTime).toBe(
     '2026-03-04T22:00:00.000Z',
@@ -146,7 +216,7 @@ test('recording method 3 is marked as manual', async () => {
     records: { Steps: [buildRecord({ count: 900 }, { recordingMethod: 3 })] },
   });
 
-  expect(await source.readRecords(DAY)).toMatchObject([{ manual: true }]);
+  expect(await readDay(source)).toMatchObject([{ manual: true }]);
 });
 
 test('steps are read when only distance is rejected', async () => {
@@ -155,19 +225,19 @@ test('steps are read when only distance is rejected', async () => {
     records: { Steps: buildStepRecords(1) },
   });
 
-  expect(await source.readRecords(DAY)).toMatchObject([{ kind: 'steps' }]);
+  expect(await readDay(source)).toMatchObject([{ kind: 'steps' }]);
 });
 
 test('a background read without its permission fails', async () => {
   const { source } = setUpSource({ grantedTypes: ['Steps', 'Distance'], isInBackground: true });
 
-  await expect(source.readRecords(DAY)).rejects.toThrow('READ_HEALTH_DATA_IN_BACKGROUND');
+  await expect(readDay(source)).rejects.toThrow('READ_HEALTH_DATA_IN_BACKGROUND');
 });
 
 test('a background read with its permission succeeds', async () => {
   const { source } = setUpSource({ isInBackground: true, records: { Steps: buildStepRecords(1) } });
 
-  expect(await source.readRecords(DAY)).toHaveLength(1);
+  expect(await readDay(source)).toHaveLength(1);
 });
 
 test('sources are labelled by app and device', async () => {
@@ -205,7 +275,7 @@ test('a null device and an unknown device are the same source', async () => {
 test('the prompt asks only to read steps and distance, in the background too', async () => {
   const { source, healthConnect } = setUpSource({ grantedTypes: [], promptAnswer: ALL_TYPES });
 
-  expect(await source.requestAccess()).toBe('granted');
+  expect(await source.requestAccess({ includesPushes: false })).toBe('granted');
   expect(healthConnect.requestPermission).toHaveBeenCalledWith(
     ALL_TYPES.map((recordType) => ({ accessType: 'read', recordType })),
   );
@@ -215,12 +285,12 @@ test('access is notRequested before the prompt and denied after a rejection', as
   const { source } = setUpSource({ grantedTypes: [] });
 
   expect(await source.getAccess()).toBe('notRequested');
-  expect(await source.requestAccess()).toBe('denied');
+  expect(await source.requestAccess({ includesPushes: false })).toBe('denied');
 });
 
 test('revoked access is denied', async () => {
   const { source, phone } = setUpSource({ promptAnswer: ALL_TYPES });
-  await source.requestAccess();
+  await source.requestAccess({ includesPushes: false });
 
   phone.grantedTypes = [];
 
@@ -233,7 +303,7 @@ test.each([
 ])('SDK status %i is %s, and shows no prompt', async (sdkStatus, expectedAccess) => {
   const { source, healthConnect } = setUpSource({ sdkStatus });
 
-  expect(await source.requestAccess()).toBe(expectedAccess);
+  expect(await source.requestAccess({ includesPushes: false })).toBe(expectedAccess);
   expect(healthConnect.requestPermission).not.toHaveBeenCalled();
 });
 

@@ -124,7 +124,7 @@ describe("evidence after the daily challenge's 48 hours", () => {
     });
   });
 
-  test('does not undo a completed day', async ({ server }) => {
+  test('can still lower the day', async ({ server }) => {
     const { ana, group } = await createPair(server);
     await submitWalk(ana, { ...wednesdayWalk, steps: 8000 });
     await server.setTime('2026-03-07T00:01Z');
@@ -135,8 +135,8 @@ describe("evidence after the daily challenge's 48 hours", () => {
     expect(
       await ana.call(scoreRoutes.getReceipt, { params: { id: group.id, date: '2026-03-04' } }),
     ).toMatchObject({
-      daily: { status: 'completed' },
-      points: { dailyChallenge: 10, steps: 2 },
+      daily: { status: 'missed', verifiedValue: 2000 },
+      points: { dailyChallenge: 0, steps: 2 },
     });
   });
 });

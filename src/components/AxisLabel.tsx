@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
 import type { Tone } from '@/theme';
+import { AppText } from './AppText';
 
 interface AxisLabelProps {
   tone?: Tone;

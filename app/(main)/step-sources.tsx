@@ -1,0 +1,1 @@
+export { StepSourcesScreen as default } from '@/screens/StepSourcesScreen';

@@ -1,0 +1,44 @@
+import type { IsoDate } from '@wayfellow/core/dates';
+import { MAX_SOURCES_PER_DAY } from '@wayfellow/core/limits';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Executor } from '../../db/connection';
+import { activityEvidence } from '../../db/schema';
+import { ApiError } from '../../lib/apiError';
+
+export function createSourceLimitError(date: IsoDate): ApiError {
+  return new ApiError(
+    422,
+    'too_many_sources',
+    `The date ${date} can have at most ${MAX_SOURCES_PER_DAY} device sources`,
+    { maxSources: MAX_SOURCES_PER_DAY },
+  );
+}
+
+/** The health records that would take one of the locked user's days over `MAX_SOURCES_PER_DAY`. */
+export async function listExcessRecords<NewRecord extends { date: IsoDate; deviceSource: string }>(
+  db: Executor,
+  userId: string,
+  records: readonly NewRecord[],
+): Promise<NewRecord[]> {
+  const sources = await db
+    .selectDistinct({ date: activityEvidence.date, deviceSource: activityEvidence.deviceSource })
+    .from(activityEvidence)
+    .where(
+      and(
+        eq(activityEvidence.userId, userId),
+        inArray(
+          activityEvidence.date,
+          records.map(({ date }) => date),
+        ),
+        eq(activityEvidence.source, 'health_store'),
+      ),
+    );
+  const excessRecords: NewRecord[] = [];
+  for (const record of records) {
+    const daySources = sources.filter(({ date }) => date === record.date);
+    if (daySources.some(({ deviceSource }) => deviceSource === record.deviceSource)) continue;
+    if (daySources.length < MAX_SOURCES_PER_DAY) sources.push(record);
+    else excessRecords.push(record);
+  }
+  return excessRecords;
+}

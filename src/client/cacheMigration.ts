@@ -1,0 +1,12 @@
+import type { QueryKey } from '@tanstack/query-core';
+
+/** Adds the fields that a response cached by an earlier release lacks. Current data is unchanged. */
+export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
+  if (queryKey.includes('receipt'))
+    return { estimatedDistanceM: 0, timeline: [], ...(data as object) };
+  if (queryKey.includes('progress')) {
+    const progress = data as { days: object[] };
+    return { ...progress, days: progress.days.map((day) => ({ lateValue: 0, ...day })) };
+  }
+  return data;
+}

@@ -1,0 +1,44 @@
+import type { Clock } from '@wayfellow/core/clock';
+import { addDays, DAY_MS, getWeekEnd } from '@wayfellow/core/dates';
+import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
+import { t } from 'i18next';
+import { formatDate, getLocalInstant, toLocalDate } from '@/lib/format';
+import type { Unsubscribe } from '@/services/clientServices';
+import type { ScheduledNotice } from '@/services/pushService';
+import type { Account } from '../account';
+import { isSchedulable } from './noticeTimes';
+
+const GRACE_DAY_COUNT = SUBMISSION_GRACE_MS / DAY_MS;
+const REMINDER_HOUR = 12;
+
+/** At noon on the last day for the unsynced part of `lastSyncedAt`'s day, and of its week. */
+export function buildSyncReminders(lastSyncedAt: number, now: number): ScheduledNotice[] {
+  const syncDate = toLocalDate(lastSyncedAt);
+  return [...new Set([syncDate, getWeekEnd(syncDate)])]
+    .map((date): ScheduledNotice => ({
+      id: `sync.${date}`,
+      kind: 'syncReminder',
+      title: t('syncReminder.title', { ns: 'notices' }),
+      body: t(date === syncDate ? 'syncReminder.day' : 'syncReminder.week', {
+        ns: 'notices',
+        date: formatDate(date, 'long'),
+      }),
+      path: '/challenges',
+      showAt: getLocalInstant(addDays(date, GRACE_DAY_COUNT), REMINDER_HOUR),
+    }))
+    .filter((reminder) => isSchedulable(reminder, now));
+}
+
+/** Each sync moves the reminders on, so they show only on a phone that has stopped syncing. */
+export function startSyncReminders({ healthSync, notifier }: Account, clock: Clock): Unsubscribe {
+  return healthSync.store.subscribe(({ status, access, days, lastSyncedAt }, previous) => {
+    if (status !== 'idle' || previous.status === 'idle') return;
+    const isSyncExpected = access === 'granted' && days.length > 0 && lastSyncedAt !== null;
+    notifier
+      .replaceSchedule(
+        'syncReminder',
+        isSyncExpected ? buildSyncReminders(lastSyncedAt, clock.now()) : [],
+      )
+      .catch((error: unknown) => console.warn('Could not schedule syncReminder', error));
+  });
+}

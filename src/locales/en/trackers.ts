@@ -1,0 +1,82 @@
+export const trackersStrings = {
+  chooseTitle: 'What do you carry or wear?',
+  names: {
+    phone: 'This phone',
+    appleWatch: 'Apple Watch',
+    samsung: 'Samsung',
+    fitbit: 'Fitbit or Pixel Watch',
+    garmin: 'Garmin',
+    other: 'Another tracker',
+  },
+  openStore: { ios: 'Open Health', android: 'Open Health Connect' },
+  lastInstruction: 'Take a short walk, then tap Check again.',
+  checkAgain: 'Check again',
+  guides: {
+    ios: {
+      phone: [
+        'Open Settings, then Privacy & Security, then Motion & Fitness.',
+        'Turn on Fitness Tracking and Health.',
+        'In the Health app, tap your picture, then Apps, then Wayfellow, and turn everything on.',
+      ],
+      appleWatch: [
+        'Open the Watch app, then My Watch, then Privacy, and turn on Fitness Tracking.',
+        'Keep the watch near this phone, with Bluetooth on. It fills the Health app by itself.',
+        'In the Health app, tap your picture, then Apps, then Wayfellow, and turn everything on.',
+      ],
+      samsung: [
+        'Recent Galaxy watches and rings pair only with Android phones, so carry this iPhone and let it count.',
+        'Open Settings, then Privacy & Security, then Motion & Fitness, and turn on Fitness Tracking.',
+      ],
+      fitbit: [
+        'Open the Fitbit app, now also called Google Health, and look for Apple Health among its connections.',
+        'If it can share with Apple Health, allow steps and distance. Not every version can.',
+        'If it cannot, carry this iPhone on your walks and let it count.',
+      ],
+      garmin: [
+        'In Garmin Connect, open More, then Settings, then Connected Apps.',
+        'Choose Apple Health, and allow steps and distance.',
+        'Keep Garmin Connect open while your watch syncs.',
+      ],
+      other: [
+        "Open your tracker's app and look for Apple Health in its settings.",
+        'Allow it to write steps and distance, then sync the tracker.',
+      ],
+    },
+    android: {
+      phone: [
+        'Install any Google Play system update. From Android 14, the phone then counts by itself.',
+        'On an older phone, use a step-counting app, and turn on Health Connect in its settings.',
+        'In Health Connect, open App permissions, then Wayfellow, and allow everything.',
+      ],
+      appleWatch: [
+        'An Apple Watch shares only with its iPhone. Sign in to Wayfellow there with the same email address.',
+        'Both phones then count for you, and a walk that both see counts once.',
+      ],
+      samsung: [
+        'In Samsung Health, open Settings, then Health Connect.',
+        'Allow Samsung Health to write steps and distance.',
+        "Pull down on Samsung Health's home screen to sync.",
+      ],
+      fitbit: [
+        'In the Fitbit app, now also called Google Health, open your devices, then Health Connect.',
+        'Turn on syncing, and allow steps and distance.',
+        'Pull down on the Today tab to sync.',
+      ],
+      garmin: [
+        'In Garmin Connect, open More, then Settings, and find Health Connect.',
+        'Allow steps and distance, then sync your watch.',
+      ],
+      other: [
+        "Open your tracker's app and look for Health Connect in its settings.",
+        'Allow it to write steps and distance, then sync the tracker.',
+      ],
+    },
+  },
+  pushes: {
+    label: 'Count wheelchair pushes',
+    detail: "A push counts as a step. Friends aren't told.",
+    liveTitle: 'Live sessions need a pedometer',
+    liveMessage:
+      "This phone's sensor can't feel pushes. Those that your watch records count without a session.",
+  },
+} as const;
