@@ -6,3 +6,4 @@ export const MAX_SAMPLES_PER_RECORD = 1500;
 export const MAX_SOURCES_PER_DAY = 20;
 export const MAX_GROUPS_PER_MEMBER = 20;
 export const MAX_GROUP_MEMBERS = 50;
+export const MAX_SOCKETS_PER_MEMBER = 20;

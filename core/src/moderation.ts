@@ -3,6 +3,7 @@ import { DAY_MS } from './dates';
 
 export const AUTO_HIDE_REPORTER_COUNT = 3;
 export const OWNER_REVIEW_TIMEOUT_MS = DAY_MS;
+export const CASE_LIFETIME_MS = 90 * DAY_MS;
 
 export type Reviewer = 'owner' | 'moderator';
 export type Decision = Exclude<OwnerAction, 'escalate'> | 'suspend';
@@ -12,7 +13,7 @@ export type EscalationCause = 'owner_request' | 'auto_hidden' | 'overdue' | 'abo
 /** Who hid a reported message; null while it is visible. */
 export type HiddenBy = Reviewer | 'reports' | null;
 
-interface CaseState {
+export interface CaseState {
   status: CaseStatus;
   hiddenBy: HiddenBy;
 }
@@ -35,6 +36,12 @@ export function getStateAfterDecision(
     status: reviewer === 'owner' && current.isEscalated ? current.status : closedStatus,
     hiddenBy: current.hasMessage ? getHiddenBy(current.hiddenBy, reviewer, decision) : null,
   };
+}
+
+/** Expiry changes nothing in the feed. What reports hid passes to the moderators, who can restore it. */
+export function getStateAfterExpiry(hiddenBy: HiddenBy): CaseState {
+  if (hiddenBy === null) return { status: 'dismissed', hiddenBy };
+  return { status: 'actioned', hiddenBy: hiddenBy === 'reports' ? 'moderator' : hiddenBy };
 }
 
 export function listOwnerActions(

@@ -11,6 +11,14 @@ function toBlob({ content, encoding, mimeType }: SharedFile): Blob {
   return new Blob([part], { type: mimeType });
 }
 
+function saveBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
 /** Copies text to the clipboard and downloads files. */
 export const devSharing: Sharing = {
   async shareText(text) {
@@ -18,10 +26,11 @@ export const devSharing: Sharing = {
     await setStringAsync(text);
   },
   async shareFile(file) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(toBlob(file));
-    link.download = file.fileName;
-    link.click();
-    URL.revokeObjectURL(link.href);
+    saveBlob(toBlob(file), file.fileName);
+  },
+  async shareDownload({ url, headers, fileName }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`GET ${url} returned ${response.status}`);
+    saveBlob(await response.blob(), fileName);
   },
 };

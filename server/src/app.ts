@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
 import { MAX_JSON_BYTES, MAX_SOCKET_FRAME_BYTES } from '@wayfellow/core/limits';
 import fastify, { type FastifyInstance } from 'fastify';
+import PQueue from 'p-queue';
 import type { ServerContext } from './context';
 import { registerAccountRoutes } from './modules/accounts';
 import { registerEvidenceRoutes } from './modules/evidence';
@@ -19,20 +20,26 @@ import { registerErrorHandler, sendError } from './plugins/errors';
 import { registerHeaderHandling } from './plugins/headers';
 import { registerHealth } from './plugins/health';
 import { createJobRunner } from './plugins/jobs';
+import { registerConcurrencyLimits } from './plugins/limits/concurrencyLimits';
+import { registerDailyQuotas } from './plugins/limits/dailyQuotas';
 import { createLoggingOptions, type LogStream } from './plugins/logging';
 import { registerMetrics } from './plugins/metrics';
 import { registerOpenApi } from './plugins/openApi';
 import { registerOverloadGuard } from './plugins/overload';
 import { registerRequestLimit } from './plugins/requestLimit';
 import { startScheduler } from './plugins/scheduledTasks';
+import { registerShutdown } from './plugins/shutdown';
 import { registerSocketRoute } from './plugins/sockets/socketRoute';
 import { connectEventBus } from './realtime/eventBus';
 import { SocketRegistry } from './realtime/socketRegistry';
 import { registerWebPages } from './web/registerWebPages';
+import { registerArchiveRoute } from './workflows/downloadExport';
 import { registerWorkflowRoutes } from './workflows/routes';
 
 // Long enough to upload a photo on a weak signal.
 const REQUEST_TIMEOUT_MS = 120_000;
+// Ends a stalled upload or download, which holds a concurrency slot.
+const SOCKET_IDLE_TIMEOUT_MS = 60_000;
 
 const ROUTE_PLUGINS = [
   registerAccountRoutes,
@@ -47,6 +54,7 @@ const ROUTE_PLUGINS = [
   registerMotivationRoutes,
   registerExportRoutes,
   registerWorkflowRoutes,
+  registerArchiveRoute,
   registerWebPages,
 ];
 
@@ -66,6 +74,7 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
     ...createLoggingOptions(settings, logStream),
     frameworkErrors: sendError,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
   });
@@ -75,6 +84,8 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
     log: app.log,
     events: await connectEventBus(db.$client, app.log),
     sockets: new SocketRegistry(),
+    exportQueue: new PQueue({ concurrency: 1 }),
+    shutdownSignal: registerShutdown(app),
     jobs,
   };
 
@@ -91,8 +102,10 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
   }
   await registerMetrics(app, context);
   registerOverloadGuard(app, context);
-  registerAuthentication(app, context);
   await registerRequestLimit(app, settings);
+  registerAuthentication(app, context);
+  registerConcurrencyLimits(app);
+  registerDailyQuotas(app, context);
   await registerOpenApi(app);
   registerHealth(app, context);
   registerSocketRoute(app, context);
@@ -104,6 +117,7 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
   const stopScheduler = startScheduler(context);
   app.addHook('onClose', async () => {
     await Promise.all([stopScheduler(), jobs.stop()]);
+    await context.exportQueue.onIdle();
     await context.events.close();
   });
   return { app, context };

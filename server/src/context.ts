@@ -1,3 +1,4 @@
+import type PQueue from 'p-queue';
 import type { FastifyBaseLogger } from 'fastify';
 import type { TransactionContext } from './db/transaction';
 import type { Mailer } from './mailer';
@@ -9,7 +10,11 @@ export interface ServerContext extends TransactionContext {
   settings: Settings;
   log: FastifyBaseLogger;
   sockets: SocketRegistry;
+  /** Runs this process's export builds, one at a time. */
+  exportQueue: PQueue;
+  /** Aborted when the server begins to close. */
+  shutdownSignal: AbortSignal;
 }
 
-/** One module's part of a member's data export, by section name. */
+/** One module's part of a member's data export, by section name. A long list is an async iterable. */
 export type ExportSections = Record<string, unknown>;

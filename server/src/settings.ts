@@ -16,6 +16,14 @@ function requireSmtpTls(smtpUrl: string): string {
   return url.href;
 }
 
+/** The address in `name@example.com` or `Name <name@example.com>`. */
+function parseMailboxAddress(mailbox: string): string {
+  return (mailbox.match(/<(.+)>/)?.[1] ?? mailbox).trim().toLowerCase();
+}
+
+// A quota is counted in kilobytes, in a 32-bit column.
+const MAX_QUOTA_MB = 1_000_000;
+
 const commaListSchema = z
   .string()
   .default('')
@@ -59,15 +67,22 @@ const settingsSchema = z.object({
   WRONG_INVITES_PER_HOUR: positiveIntegerSchema.default(10),
   MESSAGES_PER_MINUTE: positiveIntegerSchema.default(120),
   REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
+  EVIDENCE_MB_PER_DAY: positiveIntegerSchema.max(MAX_QUOTA_MB).default(10),
+  PHOTO_MB_PER_DAY: positiveIntegerSchema.max(MAX_QUOTA_MB).default(200),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+function addDefaultModerator(settings: Settings): Settings {
+  if (settings.MODERATOR_EMAILS.length > 0) return settings;
+  return { ...settings, MODERATOR_EMAILS: [parseMailboxAddress(settings.SUPPORT_EMAIL)] };
+}
 
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   // `PORT=` in an environment file means unset.
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = settingsSchema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (result.success) return result.data;
+  if (result.success) return addDefaultModerator(result.data);
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new Error(`Invalid settings:\n${lines.join('\n')}`);
 }

@@ -1,9 +1,5 @@
 import type { QueryKey } from '@tanstack/query-core';
-import {
-  dataRightsRoutes,
-  type DataExport,
-  type ExportSummary,
-} from '@wayfellow/core/contracts/dataRights';
+import { dataRightsRoutes, type ExportSummary } from '@wayfellow/core/contracts/dataRights';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import type { QueryContext, QueryDefinition } from './queryContext';
 
@@ -24,13 +20,13 @@ export async function requestExport({ api, queryClient }: QueryContext): Promise
   queryClient.setQueryData(LATEST_EXPORT_KEY, await api.call(dataRightsRoutes.requestExport));
 }
 
-/** The export's data goes into no cache. */
-export async function fetchExport(
+/** Rejects if the export is gone. The request also refreshes an expired token. */
+export async function assertExportExists(
   { api, queryClient }: QueryContext,
   id: string,
-): Promise<DataExport> {
+): Promise<void> {
   try {
-    return await api.call(dataRightsRoutes.getExport, { params: { id } });
+    await api.call(dataRightsRoutes.getExport, { params: { id } });
   } catch (error) {
     // The export may have expired.
     void queryClient.invalidateQueries({ queryKey: LATEST_EXPORT_KEY });

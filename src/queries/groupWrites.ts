@@ -86,14 +86,21 @@ export async function transferOwnership(
   await invalidateGroup(context, id);
 }
 
+/** A removal also replaces the invite, which comes with the group list. */
+export async function invalidateAfterRemoval(context: QueryContext, id: string): Promise<void> {
+  await Promise.all([
+    context.queryClient.invalidateQueries({ queryKey: GROUP_LIST_KEY }),
+    invalidateGroup(context, id),
+  ]);
+}
+
 export async function removeMember(
   context: QueryContext,
   id: string,
   userId: string,
 ): Promise<void> {
   await context.api.call(groupRoutes.removeMember, { params: { id, userId } });
-  void context.queryClient.invalidateQueries({ queryKey: GROUP_LIST_KEY });
-  await invalidateGroup(context, id);
+  await invalidateAfterRemoval(context, id);
 }
 
 export async function leaveGroup(context: QueryContext, id: string): Promise<void> {

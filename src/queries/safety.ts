@@ -1,6 +1,6 @@
 import type { RouteInput, RouteResponse } from '@wayfellow/core/contracts/route';
 import { safetyRoutes, type Block, type OwnerAction } from '@wayfellow/core/contracts/safety';
-import { invalidateGroup } from './groupWrites';
+import { invalidateAfterRemoval, invalidateGroup } from './groupWrites';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getGroupKey } from './queryKeys';
 
@@ -51,6 +51,7 @@ export async function reviewCase(
     await context.api.call(safetyRoutes.reviewCase, { params: { id: caseId }, body: { action } });
   } finally {
     // A rejection means that a moderator decided first, so the inbox is outdated either way.
-    await invalidateGroup(context, groupId);
+    if (action === 'remove') await invalidateAfterRemoval(context, groupId);
+    else await invalidateGroup(context, groupId);
   }
 }

@@ -5,8 +5,15 @@ export interface SharedFile {
   encoding: 'utf8' | 'base64';
 }
 
+export interface SharedDownload extends Pick<SharedFile, 'fileName' | 'mimeType'> {
+  url: string;
+  headers: Record<string, string>;
+}
+
 /** The system's share sheet. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Downloads straight to a file, so its size is not limited by the app's memory. */
+  shareDownload(download: SharedDownload): Promise<void>;
 }

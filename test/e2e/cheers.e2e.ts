@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
-import { bringToForeground, setDeviceState, setBrowserTime, test } from '../support/browserTest';
+import { bringToForeground, setBrowserTime, setDeviceState, test } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
+import { createGroupOfThree } from '../support/groupSteps';
 import { createEstablishedGroup, LONG_NAME, sendCheer } from '../support/testMotivation';
 
 test("a cheer arrives live on the friend's Groups tab", async ({ server, openApp }) => {
@@ -67,4 +68,15 @@ test('offline, a cheer says that it needs a connection and stays unsent', async 
 
   await expect(page.getByText('This needs a connection.')).toBeVisible();
   await expect(cheerButton).toBeVisible();
+});
+
+test('no cheer is offered for a blocked member', async ({ server, openApp }) => {
+  const { ana, ben, group } = await createGroupOfThree(server);
+  await ben.request('PUT', `/blocks/${ana.id}`);
+
+  const page = await openApp({ user: ben, path: `/group/${group.id}?tab=leaderboard` });
+
+  await expect(page.getByRole('button', { name: /^Cheer / })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Cheer Ana' })).toBeHidden();
+  await checkScreen(page, 'cheer-blocked');
 });

@@ -4,6 +4,8 @@ import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { addPicture, clickInSheet, createGroupOfThree, LONG_NAME } from '../support/groupSteps';
 import { createGroup } from '../support/testGroups';
+import { signInModerator } from '../support/testModerator';
+import { createReportScenario } from '../support/testReports';
 import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 
@@ -26,11 +28,39 @@ test('a removed member loses the group while it is on screen', async ({ server, 
   await checkScreen(anaPage, 'member-actions');
   await clickInSheet(anaPage, 'Remove from group');
   await clickInSheet(anaPage, 'Remove');
+  await expect(anaPage.getByText('Invite code')).toBeVisible();
+  await anaPage.getByRole('button', { name: 'Back' }).click();
 
   await expect(anaPage.getByText('2 of 50 places taken')).toBeVisible();
   await expect(anaPage.getByRole('button', { name: 'Options for Ben' })).toBeHidden();
   await expect(benPage.getByText("You're no longer in this group")).toBeVisible();
   await checkScreen(benPage, 'group-gone');
+});
+
+test('the owner is shown the new invite after a removal', async ({ server, openApp }) => {
+  const { ana, group } = await createGroupOfThree(server);
+  const page = await openApp({ user: ana, path: `/group/${group.id}?tab=members` });
+
+  await page.getByRole('button', { name: 'Options for Ben' }).click();
+  await clickInSheet(page, 'Remove from group');
+  await checkScreen(page, 'remove-member');
+  await clickInSheet(page, 'Remove');
+
+  await expect(page.getByText('This is your new invite.')).toBeVisible();
+  const [{ inviteCode }] = (await ana.call(groupRoutes.listGroups)).groups;
+  await expect(page.getByText(`/invite/${inviteCode}`)).toBeVisible();
+  await checkScreen(page, 'invite-replaced');
+});
+
+test('the group is told who takes over from a suspended owner', async ({ server, openApp }) => {
+  const { owner, dev } = await createReportScenario(server);
+  const page = await openApp({ user: dev });
+  await expect(page.getByText('5 members')).toBeVisible();
+
+  await (await signInModerator(server)).suspendUser(owner.id);
+
+  await expect(page.getByText('Ben is the new owner')).toBeVisible();
+  await checkScreen(page, 'new-owner');
 });
 
 test('a member is blocked and unblocked from the Members tab', async ({ server, openApp }) => {
@@ -87,6 +117,19 @@ test("the owner changes the group's picture", async ({ server, openApp }) => {
   expect((await ben.call(groupRoutes.listGroups)).groups).toMatchObject([
     { imageUrl: expect.any(String) },
   ]);
+});
+
+test("removing the group's picture asks first", async ({ server, openApp }) => {
+  const { ben, page } = await openGroupSettings(server, openApp);
+  await addPicture(page);
+
+  await page.getByRole('button', { name: 'Remove picture' }).click();
+  await expect(page.getByText("Remove the group's picture?")).toBeVisible();
+  await checkScreen(page, 'remove-picture');
+  expect((await ben.call(groupRoutes.listGroups)).groups[0].imageUrl).not.toBeNull();
+
+  await clickInSheet(page, 'Remove picture');
+  await expect(page.getByRole('button', { name: 'Add a picture' })).toBeVisible();
 });
 
 test('the owner renames the group', async ({ server, openApp }) => {

@@ -21,6 +21,7 @@ test('acceptance 1: a birth date 17 years ago blocks the account', async ({ serv
   await page.getByRole('button', { name: "Yes, I'm 17" }).click();
 
   await expect(page.getByText('this account is blocked')).toBeVisible();
+  await expect(page.getByText('Write to support@example.com when you turn 18')).toBeVisible();
   await checkScreen(page, 'under-age');
   await page.goto('/');
   await expect(page.getByText('this account is blocked')).toBeVisible();

@@ -4,6 +4,8 @@ import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createChatGroup, getComposer, typeAndSend } from '../support/feedPage';
 import { clickInSheet } from '../support/groupSteps';
+import { createExport, parseArchive } from '../support/testExports';
+import { uploadImage } from '../support/testImages';
 import { listBodies, sendChat } from '../support/testMessages';
 import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
@@ -13,10 +15,10 @@ function readPhoneStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(Object.entries(sessionStorage)));
 }
 
-async function downloadFile(page: Page, name: string) {
+async function saveArchive(page: Page) {
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name }).click();
-  return readFile(await (await download).path(), 'utf8');
+  await page.getByRole('button', { name: 'Save or share the ZIP' }).click();
+  return parseArchive(await readFile(await (await download).path()));
 }
 
 async function openProfile(server: TestServer, openApp: OpenApp) {
@@ -87,19 +89,35 @@ async function openProfileWithData(server: TestServer, openApp: OpenApp) {
 }
 
 test('a member exports their data', async ({ server, openApp }) => {
-  const { ana, page } = await openProfileWithData(server, openApp);
+  const { ana, group, page } = await openProfileWithData(server, openApp);
+  const image = await uploadImage(ana, group.id);
   await page.getByRole('button', { name: 'Export my data' }).click();
   await expect(page.getByText('Take a copy with you')).toBeVisible();
   await checkScreen(page, 'export-empty');
   await page.getByRole('button', { name: 'Prepare my export' }).click();
 
-  expect(JSON.parse(await downloadFile(page, 'Everything'))).toMatchObject({
+  const { files, data } = await saveArchive(page);
+  expect(data).toMatchObject({
     profile: { authId: ana.email },
     messages: [{ body: 'See you at noon' }],
   });
-  expect(await downloadFile(page, 'Weigh-ins')).toContain('2026-03-04,81.4');
+  expect(String(files['wayfellow-weigh-ins.csv'])).toContain('2026-03-04,81.4');
+  expect(Object.keys(files)).toContain(`photos/${image.id}.jpg`);
   await checkScreen(page, 'export-ready');
   expect(await readPhoneStorage(page)).not.toContain('dailyActivity');
+});
+
+test('a failed export says so and can be requested again', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await createExport(ana);
+  await server.db.$client.query("update data_exports set status = 'failed'");
+  const page = await openApp({ user: ana, path: '/export' });
+
+  await expect(page.getByText("We couldn't finish your export.")).toBeVisible();
+  await checkScreen(page, 'export-failed');
+
+  await page.getByRole('button', { name: 'Prepare my export' }).click();
+  await expect(page.getByText('Your export is ready')).toBeVisible();
 });
 
 test("deleting the account erases the member's data", async ({ server, openApp }) => {
@@ -107,7 +125,7 @@ test("deleting the account erases the member's data", async ({ server, openApp }
   // An export must leave nothing behind on the phone either.
   await page.getByRole('button', { name: 'Export my data' }).click();
   await page.getByRole('button', { name: 'Prepare my export' }).click();
-  await downloadFile(page, 'Weigh-ins');
+  await saveArchive(page);
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Delete account' }).click();

@@ -4,6 +4,7 @@ import { checkScreen } from '../support/checkScreen';
 import { getSentMessage } from '../support/feedPage';
 import { signInToConsole } from '../support/sitePages';
 import { sendChat } from '../support/testMessages';
+import { signInModerator } from '../support/testModerator';
 import { sendPhotoPost } from '../support/testPhotoPosts';
 import { createReportScenario, REPORTED_TEXT } from '../support/testReports';
 import type { TestServer } from '../support/testServer';
@@ -115,6 +116,21 @@ test('a suspended member sees why at once', async ({ server, openApp }) => {
   await checkScreen(page, 'suspended');
 });
 
+test('the console shows that a reported member is already suspended', async ({
+  server,
+  openApp,
+}) => {
+  const { author, reportUntilHidden } = await createReportScenario(server);
+  await (await signInModerator(server)).suspendUser(author.id);
+  await reportUntilHidden();
+
+  const consolePage = await openApp({ path: `${server.url}/console` });
+  await signInToConsole(consolePage, server);
+
+  await expect(consolePage.getByText('Already suspended')).toBeVisible();
+  await checkScreen(consolePage, 'console-already-suspended');
+});
+
 test('a suspended member can export their data', async ({ server, openApp }) => {
   const { page } = await suspendAuthor(server, openApp);
 
@@ -159,6 +175,8 @@ test('the owner works through the review inbox', async ({ server, openApp }) => 
   await expect(page.getByRole('button', { name: 'Restore message' })).toBeVisible();
   await page.getByRole('button', { name: 'Remove member' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove member' }).click();
+  await expect(page.getByText('Invite code')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByText('Nothing to review')).toBeVisible();
   expect((await dev.request('GET', '/groups')).body.groups).toEqual([]);

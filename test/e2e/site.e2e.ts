@@ -40,3 +40,12 @@ test('an account is deleted from the public page by e-mailed code', async ({ ser
   expect((await ana.request('GET', '/me')).status).toBe(401);
   expect(await listBodies(ben, group.id)).not.toContain('See you at noon');
 });
+
+test('an unknown address leads back to the start', async ({ server, openApp }) => {
+  const page = await openApp({ path: `${server.url}/no/such/page` });
+  await checkScreen(page, 'site-not-found');
+
+  await page.getByRole('link', { name: 'Go to the start' }).click();
+
+  await expect(page.getByRole('heading', { level: 1 })).toContainText('Walk together');
+});

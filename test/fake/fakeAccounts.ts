@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { calculateAge, MINIMUM_AGE } from '@wayfellow/core/age';
 import { accountRoutes, type User } from '@wayfellow/core/contracts/accounts';
-import { dataRightsRoutes, type DataExport } from '@wayfellow/core/contracts/dataRights';
+import { dataRightsRoutes, type ExportSummary } from '@wayfellow/core/contracts/dataRights';
 import { DAY_MS, toIsoInstant } from '@wayfellow/core/dates';
 import { rejectRequest, type AddFakeRoute, type FakeState } from './fakeState';
 
@@ -9,7 +9,7 @@ export const FAKE_SIGN_IN_CODE = '12345678';
 
 export function addAccountRoutes(addRoute: AddFakeRoute, state: FakeState) {
   const userIdByRefreshToken = new Map<string, string>();
-  const exportsByKey = new Map<string, DataExport>();
+  const exportsByKey = new Map<string, ExportSummary>();
 
   function issueTokens(userId: string) {
     const tokens = { token: randomUUID(), refreshToken: randomUUID() };
@@ -65,12 +65,11 @@ export function addAccountRoutes(addRoute: AddFakeRoute, state: FakeState) {
   );
 
   addRoute(dataRightsRoutes.requestExport, ({ viewer }) => {
-    const dataExport: DataExport = {
+    const dataExport: ExportSummary = {
       id: randomUUID(),
       status: 'ready',
       createdAt: state.getNow(),
       expiresAt: toIsoInstant(state.clock.now() + 7 * DAY_MS),
-      data: { profile: { ...viewer } },
     };
     exportsByKey.set(viewer.id + dataExport.id, dataExport);
     return dataExport;

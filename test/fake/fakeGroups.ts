@@ -28,6 +28,8 @@ function toGroup(group: FakeGroup, viewerId: string): Group {
 }
 
 export function addGroupRoutes(addRoute: AddFakeRoute, state: FakeState, emitter: FakeEmitter) {
+  const replacedCodes = new Set<string | undefined>();
+
   function createInvite() {
     const pickCharacter = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
     return {
@@ -62,7 +64,7 @@ export function addGroupRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
     const code = parseInviteCode(body.code);
     const group =
       [...state.groups.values()].find(({ inviteCode }) => inviteCode === code) ??
-      rejectRequest(422, 'invite_invalid');
+      rejectRequest(422, replacedCodes.has(code) ? 'invite_replaced' : 'invite_invalid');
     if (!group.joinedAtByUserId.has(viewer.id)) {
       if (group.inviteExpiresAt <= state.getNow()) rejectRequest(422, 'invite_expired');
       group.joinedAtByUserId.set(viewer.id, state.getNow());
@@ -70,9 +72,11 @@ export function addGroupRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
     }
     return toGroup(group, viewer.id);
   });
-  addRoute(groupRoutes.regenerateInvite, ({ viewer, params }) =>
-    toGroup(Object.assign(state.getGroup(params.id, viewer), createInvite()), viewer.id),
-  );
+  addRoute(groupRoutes.regenerateInvite, ({ viewer, params }) => {
+    const group = state.getGroup(params.id, viewer);
+    replacedCodes.add(group.inviteCode);
+    return toGroup(Object.assign(group, createInvite()), viewer.id);
+  });
   addRoute(groupRoutes.listMembers, ({ viewer, params }) => {
     const group = state.getGroup(params.id, viewer);
     const members = [...group.joinedAtByUserId].map(([userId, joinedAt]) => ({

@@ -1,11 +1,13 @@
+import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
-import { test as baseTest, expect } from 'vitest';
-import { createExport } from '../support/testExports';
+import { expect, test as baseTest } from 'vitest';
+import { createArchive, downloadArchive, parseArchive } from '../support/testExports';
 import { listMessages } from '../support/testMessages';
 import { signIn, type TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
-import { ANA_EMAIL, GROUP_ID, startServerOnVersion1 } from './restoreVersion1';
+import { ANA_EMAIL, GROUP_ID, readFixture, startServerOnVersion1 } from './restoreVersion1';
 
 const test = baseTest.extend<{ ana: TestUser }>({
   ana: async ({}, provide) => {
@@ -44,7 +46,7 @@ test('a version 1 feed keeps its posts, reactions, photos and blocks', async ({ 
 });
 
 test("a version 1 database keeps a member's private history", async ({ ana }) => {
-  const { data } = await createExport(ana);
+  const { data } = await createArchive(ana);
 
   expect(data).toMatchObject({
     profile: { displayName: 'Ana Quillfeather', birthDate: '1987-11-23' },
@@ -59,4 +61,32 @@ test("a version 1 database keeps a member's private history", async ({ ana }) =>
     ]),
     reports: [{ note: 'Sells pills', status: 'open' }],
   });
+});
+
+test('a version 1 export downloads whole, with the photos', async ({ ana }) => {
+  const storedJson = readFixture('database.sql').match(
+    /INTO public.data_exports .*?'(\{.*\})'/,
+  )![1];
+  const [{ id }] = (await ana.call(dataRightsRoutes.listExports)).exports;
+
+  const { files, data } = parseArchive(await downloadArchive(ana, id));
+
+  expect(files).toEqual({
+    'wayfellow-export.json': Buffer.from(storedJson),
+    'wayfellow-daily-activity.csv': Buffer.from(
+      'date,steps,distanceM\n2026-03-04,13579,0\n2026-04-08,6200,0\n',
+    ),
+    'wayfellow-weigh-ins.csv': Buffer.from(
+      `date,kg,seasonId,isScored\n2026-03-04,83.217,${data.weighIns[0].seasonId},1\n`,
+    ),
+    [`photos/${data.images[0].id}.jpg`]: expect.any(Buffer),
+  });
+});
+
+test('a version 1 case keeps its photo when the author deletes their account', async ({ ana }) => {
+  await (await signIn(ana.server, 'ben.marsh@example.com')).request('DELETE', '/me');
+
+  const { openCases } = await ana.call(safetyRoutes.getReviewInbox, { params: { id: GROUP_ID } });
+
+  expect((await ana.request('GET', openCases[0].message!.imageUrl!)).status).toBe(200);
 });

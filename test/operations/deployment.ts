@@ -21,16 +21,19 @@ async function createDeployment() {
   const servers: ServerProcess[] = [];
 
   return {
+    databaseUrl: database.url,
     smtp,
     adminClient,
     async startServer({
       port,
       settings,
-    }: { port?: number; settings?: Record<string, string> } = {}) {
+      nodeArguments,
+    }: { port?: number; settings?: Record<string, string>; nodeArguments?: string[] } = {}) {
       const server = await startServerProcess({
         databaseUrl: database.url,
         smtp,
         port,
+        nodeArguments,
         settings: { NODE_OPTIONS: MEMORY_CAP, ...settings },
       });
       servers.push(server);

@@ -57,7 +57,10 @@ export async function createOutputRecorder(server: TestServer, fixture: GroupFix
       return (await pool.query('select from graphile_worker.jobs')).rowCount === 0;
     });
     const selections = tableNames.map((name) => {
-      const filter = name === 'data_exports' ? 'where user_id <> $1' : '';
+      const filter =
+        name === 'data_export_chunks'
+          ? 'where export_id in (select id from data_exports where user_id <> $1)'
+          : '';
       return `select '${name}' as name, jsonb_agg(${name})::text as text from ${name} ${filter}`;
     });
     const { rows } = await pool.query(selections.join(' union all '), [fixture.subject.id]);

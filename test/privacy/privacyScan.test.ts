@@ -7,7 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { test } from '../support/serverTest';
-import { createExport } from '../support/testExports';
+import { createArchive } from '../support/testExports';
 import { startTestServer } from '../support/testServer';
 import { preparePrivacyScan } from './privacyScan';
 import { findSecretWeight, SECRET_GOAL, SECRET_WEIGH_INS } from './secretWeights';
@@ -58,7 +58,9 @@ describe('the privacy scan', { timeout: 300_000 }, () => {
     server,
   }) => {
     const scan = await preparePrivacyScan(server);
-    expect(findSecretWeight(JSON.stringify(await createExport(scan.subject)))).toBeDefined();
+    expect(
+      findSecretWeight(JSON.stringify((await createArchive(scan.subject)).data)),
+    ).toBeDefined();
 
     const rejectedOperations = await scan.callEveryOperation();
 

@@ -1,7 +1,9 @@
+import { ARCHIVE_FILE } from '@wayfellow/core/contracts/dataRights';
 import { addDays, DAY_MS, toUtcDate } from '@wayfellow/core/dates';
 import { buildRequests, listOperations, sendApiRequest } from '../support/apiOperations';
 import { createSnapshot } from '../support/databaseSnapshot';
 import { createGroupFixture, populateGroup } from '../support/populatedGroup';
+import { parseArchive } from '../support/testExports';
 import { sendChat } from '../support/testMessages';
 import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
@@ -9,6 +11,11 @@ import type { TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 import { createOutputRecorder } from './outputRecorder';
 import { findSecretWeight, SECRET_GOAL, SECRET_WEIGH_INS } from './secretWeights';
+
+async function readBodyText(response: Response) {
+  if (response.headers.get('content-type') !== ARCHIVE_FILE.mimeType) return response.text();
+  return Object.values(parseArchive(new Uint8Array(await response.arrayBuffer())).files).join('\n');
+}
 
 /** Plays a journey with the secret weights until its results are final. */
 async function createFinishedJourney(
@@ -62,7 +69,7 @@ export async function preparePrivacyScan(server: TestServer) {
 
     for (const { operation, request, caller, headers } of calls) {
       const response = await sendApiRequest(server, request, headers);
-      const text = `${[...response.headers].join('\n')}\n${await response.text()}`;
+      const text = `${[...response.headers].join('\n')}\n${await readBodyText(response)}`;
       recorder.recordOutput('response', `${operation.name} as ${caller}`, text);
       if (response.status >= 400) continue;
       rejectedOperations.delete(operation.name);

@@ -105,6 +105,11 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     ({ memberExportId }) => ({ params: [memberExportId] }),
   ],
 
+  'GET /me/export/{id}/archive': [
+    { ...OWN_DATA, suspended: 404, stranger: 404, removed: 404, owner: 404 },
+    ({ memberExportId }) => ({ params: [memberExportId] }),
+  ],
+
   'GET /groups': [ACTIVE_USER],
   'POST /groups': [
     ACTIVE_USER,

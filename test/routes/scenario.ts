@@ -47,12 +47,7 @@ async function buildScenario(server: TestServer) {
     ),
   );
   const { underAge, notConsented } = await createGatedUsers(server);
-  const { id: groupId, inviteCode } = await createGroup(owner, [
-    member,
-    author,
-    removed,
-    suspended,
-  ]);
+  const { id: groupId } = await createGroup(owner, [member, author, removed, suspended]);
   const journey = await createSeason(owner, groupId, { type: 'weight_journey' });
   for (const user of [owner, member, removed, suspended]) {
     await setGoal(user, journey.id);
@@ -73,6 +68,9 @@ async function buildScenario(server: TestServer) {
   const moderator = await signInModerator(server);
   await moderator.suspendUser(suspended.id);
   await owner.call(groupRoutes.removeMember, { params: { id: groupId, userId: removed.id } });
+  // The removal has replaced the code, and only a block keeps the member from using the new one.
+  await owner.call(safetyRoutes.blockUser, { params: { userId: removed.id } });
+  const [{ inviteCode }] = (await owner.call(groupRoutes.listGroups)).groups;
 
   // Everyone has a valid CSRF token, so that only the access check can reject a console request.
   const visitor = createFormClient(server);

@@ -107,7 +107,9 @@ export async function populateGroup(fixture: GroupFixture) {
     body: { action: 'escalate' },
   });
   const image = await uploadImage(owner, groupId);
-  const dataExports = await Promise.all([friend, subject, owner, stranger].map(createExport));
+  const dataExports = await Promise.all(
+    [friend, subject, owner, stranger].map((user) => createExport(user)),
+  );
   const moderator = await signInModerator(server);
   const { body: invite } = await owner.request('POST', `/groups/${groupId}/invite`);
 

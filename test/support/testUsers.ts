@@ -16,7 +16,11 @@ export async function sendRequest(
   server: { url: string },
   method: string,
   path: string,
-  { token, body }: { token?: string; body?: unknown } = {},
+  {
+    token,
+    body,
+    headers,
+  }: { token?: string; body?: unknown; headers?: Record<string, string> } = {},
 ) {
   const response = await fetch(server.url + path, {
     method,
@@ -24,6 +28,7 @@ export async function sendRequest(
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...headers,
     },
     body: body === undefined ? undefined : JSON.stringify(body),
   });

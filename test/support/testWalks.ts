@@ -6,6 +6,7 @@ import {
 } from '@wayfellow/core/contracts/evidence';
 import { MINUTE_MS, toUtcDate } from '@wayfellow/core/dates';
 import { toSubmission } from '@wayfellow/core/evidence/submission';
+import { MAX_SAMPLES_PER_RECORD } from '@wayfellow/core/limits';
 import type { TestUser } from './testUsers';
 import { waitUntil } from './waitUntil';
 
@@ -51,4 +52,15 @@ export async function submitEvidence(user: TestUser, body: EvidenceSubmission) {
 /** Submits a walk and resolves with its verdict, by which time the scores are written. */
 export function submitWalk(user: TestUser, walk: Walk) {
   return submitEvidence(user, buildWalk(user.server.clock.now(), walk));
+}
+
+/** A record of the largest size, about 200 KB, whose samples overlap. */
+export function buildLargeRejectedRecord(now: number, date?: string) {
+  const record = buildWalk(now, {
+    steps: 100,
+    distanceM: 70,
+    date,
+    deviceSource: 'com.example.pedometer',
+  });
+  return { ...record, samples: Array(MAX_SAMPLES_PER_RECORD).fill(record.samples[0]) };
 }

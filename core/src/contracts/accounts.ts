@@ -27,7 +27,20 @@ export const signInCodeSchema = z
     createIssue('Expected eight digits', { reason: 'sign_in_code_format' }),
   );
 
-export const displayNameSchema = createNameSchema('displayName', 2, 30);
+export const DELETED_MEMBER_NAME = 'Deleted member';
+
+/** Drops case, accents, spacing, punctuation and invisible characters. */
+function normalizeName(name: string): string {
+  return name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+export const displayNameSchema = createNameSchema('displayName', 2, 30).refine(
+  (name) => normalizeName(name) !== normalizeName(DELETED_MEMBER_NAME),
+  createIssue(`Expected a name other than "${DELETED_MEMBER_NAME}"`, { reason: 'name_reserved' }),
+);
 
 export const unitsSchema = z.enum(['kg', 'lb']);
 const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);

@@ -4,19 +4,19 @@ import { defineRoute } from './route';
 
 const exportSummarySchema = z.object({
   id: idSchema,
-  status: z.enum(['pending', 'ready']),
+  status: z.enum(['pending', 'ready', 'failed']),
   createdAt: instantSchema,
   expiresAt: instantSchema,
 });
 
-/** `data` and `csv` are present once the export is ready. */
-const dataExportSchema = exportSummarySchema.extend({
-  data: z.record(z.string(), z.unknown()).optional(),
-  csv: z.object({ dailyActivity: z.string(), weighIns: z.string() }).optional(),
-});
-
 export type ExportSummary = z.infer<typeof exportSummarySchema>;
-export type DataExport = z.infer<typeof dataExportSchema>;
+
+/** The path of a ready export's ZIP file on the API; fetching it needs the bearer token. */
+export function getArchiveUrl(exportId: string): string {
+  return `/me/export/${exportId}/archive`;
+}
+
+export const ARCHIVE_FILE = { fileName: 'wayfellow-export.zip', mimeType: 'application/zip' };
 
 export const dataRightsRoutes = {
   requestExport: defineRoute({
@@ -37,9 +37,9 @@ export const dataRightsRoutes = {
     method: 'GET',
     path: '/me/export/:id',
     access: 'ownData',
-    summary: "Read one of the viewer's exports",
+    summary: "Read the status of one of the viewer's exports",
     params: idParamsSchema,
-    response: dataExportSchema,
+    response: exportSummarySchema,
   }),
   deleteMe: defineRoute({
     method: 'DELETE',

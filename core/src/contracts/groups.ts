@@ -31,6 +31,8 @@ const groupSchema = z.object({
   /** A path on the API; fetching it needs the bearer token. */
   imageUrl: z.string().nullable(),
   ownerId: idSchema,
+  /** The owner's name for a week after the group has passed to them; otherwise null. */
+  newOwnerName: z.string().nullish(),
   /** Null for everyone but the owner. */
   inviteCode: z.string().nullable(),
   inviteUrl: z.string().nullable(),

@@ -38,3 +38,16 @@ test('moderator addresses are split and normalised', () => {
 test('an empty optional setting takes its default', () => {
   expect(parseSettings({ ...VALID_SETTINGS, PORT: '' }).PORT).toBe(3000);
 });
+
+test.each(['Help@example.com', 'Wayfellow <help@example.com>'])(
+  'without MODERATOR_EMAILS the moderator is the address in SUPPORT_EMAIL %s',
+  (SUPPORT_EMAIL) => {
+    const settings = parseSettings({
+      ...VALID_SETTINGS,
+      SUPPORT_EMAIL,
+      MODERATOR_EMAILS: undefined,
+    });
+
+    expect(settings.MODERATOR_EMAILS).toEqual(['help@example.com']);
+  },
+);

@@ -4,7 +4,8 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import { createUnauthorizedError } from '../lib/apiError';
 import type { EventBus } from '../realtime/eventBus';
-import { DRIZZLE_OPTIONS, type Database, type Executor } from './connection';
+import { createBulkExecutor, DRIZZLE_OPTIONS, type Database, type Executor } from './connection';
+import { isDatabaseUnavailable } from './isDatabaseUnavailable';
 import { definePreparedQuery } from './preparedQuery';
 import { users } from './schema';
 
@@ -28,6 +29,8 @@ export interface Locks {
   groupIds?: string[] | ((db: Executor) => Promise<string[]>);
   /** `shared` is for a locked user's own rows in a group, such as scores. Default: `exclusive`. */
   groupMode?: 'exclusive' | 'shared';
+  /** Gives statements longer once the locks are held, for deleting a whole history. */
+  isBulk?: boolean;
 }
 
 /** The locks for a write to the actor's own rows in one group. */
@@ -97,6 +100,15 @@ async function acquireLocks(
 // One executor per connection lets transactions reuse their prepared queries.
 const executorByConnection = new WeakMap<pg.PoolClient, Executor>();
 
+/** Destroying an unresponsive connection also rolls back, without waiting for a second timeout. */
+async function rollBackAndRelease(connection: pg.PoolClient, cause: unknown): Promise<void> {
+  if (isDatabaseUnavailable(cause)) return connection.release(true);
+  await connection.query('rollback').then(
+    () => connection.release(),
+    () => connection.release(true),
+  );
+}
+
 /**
  * Acquires all of `locks` before `runStatements`, so transactions cannot deadlock. It manages the
  * connection itself, because Drizzle's pooled `transaction` leaks it when BEGIN fails.
@@ -112,18 +124,23 @@ export async function runTransaction<Result>(
   const db = executorByConnection.get(connection) ?? drizzle(connection, DRIZZLE_OPTIONS);
   executorByConnection.set(connection, db);
 
-  const result = await db
-    .transaction(async () => {
-      const lockedGroupIds = await acquireLocks(connection, db, locks);
-      return runStatements({
-        db,
-        now: clock.now(),
-        lockedGroupIds,
-        publish: (type, data) => commitCallbacks.push(() => events.publish(type, data)),
-        addJob: (jobName, entityId) => commitCallbacks.push(() => jobs.add(jobName, entityId)),
-      });
-    })
-    .finally(() => connection.release());
+  let result: Result;
+  try {
+    await connection.query('begin');
+    const lockedGroupIds = await acquireLocks(connection, db, locks);
+    result = await runStatements({
+      db: locks.isBulk ? await createBulkExecutor(connection) : db,
+      now: clock.now(),
+      lockedGroupIds,
+      publish: (type, data) => commitCallbacks.push(() => events.publish(type, data)),
+      addJob: (jobName, entityId) => commitCallbacks.push(() => jobs.add(jobName, entityId)),
+    });
+    await connection.query('commit');
+  } catch (error) {
+    await rollBackAndRelease(connection, error);
+    throw error;
+  }
+  connection.release();
   for (const callback of commitCallbacks) await callback();
   return result;
 }

@@ -62,12 +62,12 @@ export function createUnavailableError(): ApiError {
   );
 }
 
-export function createRateLimitError(retryAfterMs: number): ApiError {
+export function createRateLimitError(retryAfterMs: number, reason?: ErrorReason): ApiError {
   const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / SECOND_MS));
   return new ApiError(
     429,
     'rate_limited',
     `Rate limit exceeded; retry after ${retryAfterSeconds} seconds`,
-    { retryAfterSeconds },
+    { retryAfterSeconds, reason },
   );
 }

@@ -1,8 +1,8 @@
 import type { ErrorResponse } from '@wayfellow/core/contracts/common';
 import type { ErrorParams } from '@wayfellow/core/errors';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable';
 import { ApiError, createNotFoundError, createUnavailableError } from '../lib/apiError';
-import { isDatabaseUnavailable } from './overload';
 
 const MAX_REPORTED_FIELDS = 20;
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -49,8 +49,5 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
 }
 
 export function registerErrorHandler(app: FastifyInstance): void {
-  app.setNotFoundHandler(() => {
-    throw createNotFoundError();
-  });
   app.setErrorHandler(sendError);
 }

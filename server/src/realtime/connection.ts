@@ -69,6 +69,12 @@ export class Connection {
     if (this.credentials.tokenExpiresAt <= this.clock.now()) this.closeAsUnauthorized();
   }
 
+  /** Does not wait for the closing handshake, which the client could withhold. */
+  closeAsExcess(): void {
+    this.socket.close(CLOSE_POLICY_VIOLATION, 'Too many sockets');
+    this.socket.terminate();
+  }
+
   closeAsUnauthorized(): void {
     this.socket.close(SOCKET_CLOSE_UNAUTHORIZED, 'Unauthorized');
   }

@@ -1,4 +1,5 @@
 import type { SocketFrame } from '@wayfellow/core/contracts/socket';
+import { MAX_SOCKETS_PER_MEMBER } from '@wayfellow/core/limits';
 import { encodeFrame, type Connection } from './connection';
 
 class ConnectionIndex {
@@ -37,9 +38,15 @@ export class SocketRegistry {
   private readonly userIndex = new ConnectionIndex();
   private readonly roomIndex = new ConnectionIndex();
 
+  /** Above the member's limit, their oldest socket is dropped, as the most likely to be dead. */
   addConnection(connection: Connection): void {
+    const { userId } = connection.credentials;
     this.connections.add(connection);
-    this.userIndex.add(connection.credentials.userId, connection);
+    this.userIndex.add(userId, connection);
+    for (const excessConnection of this.userIndex.get(userId).slice(0, -MAX_SOCKETS_PER_MEMBER)) {
+      this.removeConnection(excessConnection);
+      excessConnection.closeAsExcess();
+    }
   }
 
   removeConnection(connection: Connection): void {

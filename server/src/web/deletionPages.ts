@@ -50,8 +50,8 @@ export async function registerDeletionPages(
       }),
       formTemplate: 'deletion/confirm',
     },
-    async ({ body: { email, code, eraseMessages } }, reply) => {
-      await consumeSignInCode(context, { email, code, purpose: 'deletion' });
+    async ({ body: { email, code, eraseMessages }, ip }, reply) => {
+      await consumeSignInCode(context, { email, code, ip, purpose: 'deletion', submissionKey: ip });
       await deleteAccountByEmail(context, email, { eraseMessages: eraseMessages === 'true' });
       return reply.viewAsync('deletion/done', { email });
     },

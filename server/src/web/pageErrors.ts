@@ -1,14 +1,18 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { describePageError } from '../locales/en/pageErrors';
 import { toApiError } from '../plugins/errors';
 
 const formValuesSchema = z.record(z.string(), z.string()).catch({});
 
+export function acceptsHtml({ headers }: FastifyRequest): boolean {
+  return headers.accept?.includes('text/html') ?? false;
+}
+
 /** Shows a browser its error as a page. Other clients get the API's JSON error. */
 export function registerPageErrorHandler(scope: FastifyInstance): void {
   scope.setErrorHandler<FastifyError>(async (error, request, reply) => {
-    if (!request.headers.accept?.includes('text/html')) throw error;
+    if (!acceptsHtml(request)) throw error;
     const { statusCode, code, params } = toApiError(error);
     const { access, formTemplate } = request.routeOptions.config;
     if (statusCode === 401 && access === 'moderator') return reply.redirect('/console', 303);

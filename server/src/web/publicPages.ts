@@ -1,6 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { createNotFoundError } from '../lib/apiError';
+import { privacyNotice } from '../locales/en/privacy';
 import { addPage } from './addPage';
+import { acceptsHtml } from './pageErrors';
 import { registerViews } from './registerViews';
 
 const PUBLIC_PAGES = [
@@ -15,10 +18,16 @@ export async function registerPublicPages(
   context: ServerContext,
 ): Promise<void> {
   await registerViews(scope, context);
+  // Applies to the whole server. Clients other than browsers get the API's JSON error.
+  scope.setNotFoundHandler(async (request, reply) => {
+    if (!acceptsHtml(request)) throw createNotFoundError();
+    return reply.code(404).viewAsync('notFound');
+  });
+
   const { APP_STORE_URL: appStoreUrl, PLAY_STORE_URL: playStoreUrl } = context.settings;
   for (const { template, ...page } of PUBLIC_PAGES) {
     addPage(scope, { method: 'GET', access: 'public', ...page }, (_request, reply) =>
-      reply.viewAsync(template, { appStoreUrl, playStoreUrl }),
+      reply.viewAsync(template, { appStoreUrl, playStoreUrl, privacyNotice }),
     );
   }
 }

@@ -1,7 +1,7 @@
 import type { ExportSections, ServerContext } from '../context';
 import { exportAccount } from '../modules/accounts';
 import { exportEvidence } from '../modules/evidence';
-import { completeExport, listPendingExports } from '../modules/exports';
+import { abortBuild, completeBuild, listPendingExportIds, startBuild } from '../modules/exports';
 import { exportFeedData } from '../modules/feed';
 import { exportMemberships } from '../modules/groups';
 import { exportImages } from '../modules/images';
@@ -24,20 +24,38 @@ const SECTION_READERS = [
   exportCheers,
 ];
 
-export async function buildExport(context: ServerContext, exportId: string): Promise<void> {
-  const [pendingExport] = await listPendingExports(context.db, exportId);
-  if (!pendingExport) return;
-  const data: ExportSections = {};
-  for (const readSections of SECTION_READERS) {
-    Object.assign(data, await readSections(context, pendingExport.userId));
+async function runBuild(context: ServerContext, exportId: string): Promise<void> {
+  if (context.shutdownSignal.aborted) return;
+  const build = await startBuild(context, exportId);
+  if (!build) return;
+
+  try {
+    const sections: ExportSections = {};
+    for (const readSections of SECTION_READERS) {
+      Object.assign(sections, await readSections(context, build.userId));
+    }
+    await completeBuild(context, build, sections);
+  } catch (error) {
+    await abortBuild(context, build);
+    if (!context.shutdownSignal.aborted) throw error;
   }
-  await completeExport(context.db, exportId, data);
+}
+
+function enqueueBuild(context: ServerContext, exportId: string): Promise<void> {
+  return context.exportQueue
+    .add(() => runBuild(context, exportId))
+    .catch((error: unknown) =>
+      context.log.error({ err: error, exportId }, 'Could not build export'),
+    );
+}
+
+/** Does not wait behind another build, so that exports occupy at most one job worker. */
+export async function buildExport(context: ServerContext, exportId: string): Promise<void> {
+  const isQueueIdle = context.exportQueue.pending === 0;
+  const completion = enqueueBuild(context, exportId);
+  if (isQueueIdle) await completion;
 }
 
 export async function buildPendingExports(context: ServerContext): Promise<void> {
-  for (const { id } of await listPendingExports(context.db)) {
-    await buildExport(context, id).catch((error: unknown) =>
-      context.log.error({ err: error, exportId: id }, 'Could not build export'),
-    );
-  }
+  for (const exportId of await listPendingExportIds(context)) await enqueueBuild(context, exportId);
 }

@@ -27,6 +27,7 @@ export async function deleteAccount(
 ): Promise<void> {
   const { settings } = context;
   const locks: Locks = {
+    isBulk: true,
     userIds: [userId, ...(await listBlockerIds(context.db, userId))],
     groupIds: async (db) => [
       ...(await listAllGroupIds(db, userId)),

@@ -13,7 +13,8 @@ export async function leaveGroup(
   groupId: string,
   userId: string,
 ): Promise<void> {
-  await runTransaction(context, { groupIds: [groupId] }, async (tx) =>
+  // The last member's departure deletes the group.
+  await runTransaction(context, { groupIds: [groupId], isBulk: true }, async (tx) =>
     endMembership(tx, await getGroupRow(tx.db, groupId), userId, 'left'),
   );
 }

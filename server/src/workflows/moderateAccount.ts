@@ -1,10 +1,12 @@
 import type { UserStatus } from '@wayfellow/core/contracts/accounts';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import type { BanStatus } from '../db/schema';
-import { runTransaction, type Transaction } from '../db/transaction';
+import { users, type BanStatus } from '../db/schema';
+import { runTransaction, type Locks, type Transaction } from '../db/transaction';
 import { ApiError } from '../lib/apiError';
 import { liftAddressBan, liftUserBan, suspendUser } from '../modules/accounts';
-import { logModeratorAction } from '../modules/safety';
+import { listActiveGroupIds, replaceSuspendedOwners } from '../modules/groups';
+import { isRepeatedAction, logModeratorAction } from '../modules/safety';
 
 interface Suspension {
   moderatorEmail: string;
@@ -16,20 +18,26 @@ function createStatusChangedError(expectedStatus: UserStatus): ApiError {
   return new ApiError(409, 'status_changed', `The account's status is not ${expectedStatus}`);
 }
 
-/** Returns false unless the account was active. The caller holds the user's lock. */
+/** Returns false unless the account was active. The caller holds the locks on the user and their groups. */
 export async function applySuspension(
   tx: Transaction,
   { moderatorEmail, userId, reason }: Suspension,
 ): Promise<boolean> {
   if (!(await suspendUser(tx.db, userId, reason))) return false;
   await logModeratorAction(tx, { moderatorEmail, action: 'suspend', targetUserId: userId });
+  await replaceSuspendedOwners(tx);
   tx.publish('account.changed', { userId });
   return true;
 }
 
 export function suspendAccount(context: ServerContext, suspension: Suspension): Promise<void> {
-  return runTransaction(context, { userIds: [suspension.userId] }, async (tx) => {
-    if (!(await applySuspension(tx, suspension))) throw createStatusChangedError('active');
+  const { moderatorEmail, userId } = suspension;
+  const locks: Locks = { userIds: [userId], groupIds: (db) => listActiveGroupIds(db, userId) };
+  return runTransaction(context, locks, async (tx) => {
+    if (await applySuspension(tx, suspension)) return;
+    if (await isRepeatedAction(tx, { moderatorEmail, action: 'suspend', targetUserId: userId }))
+      return;
+    throw createStatusChangedError('active');
   });
 }
 
@@ -39,13 +47,14 @@ export function liftBan(
   { moderatorEmail, id, status }: { moderatorEmail: string; id: string; status: BanStatus },
 ): Promise<void> {
   return runTransaction(context, { userIds: [id] }, async (tx) => {
-    const isUserBan = await liftUserBan(tx.db, id, status);
-    if (!isUserBan && !(await liftAddressBan(tx.db, id, status)))
-      throw createStatusChangedError(status);
-    await logModeratorAction(tx, {
+    const isUser = (await tx.db.$count(users, eq(users.id, id))) > 0;
+    const entry = {
       moderatorEmail,
       action: status === 'suspended' ? 'reinstate' : 'reopen_age_gate',
-      targetUserId: isUserBan ? id : null,
-    });
+      targetUserId: isUser ? id : null,
+    } as const;
+    const isLifted = await (isUser ? liftUserBan : liftAddressBan)(tx.db, id, status);
+    if (isLifted) await logModeratorAction(tx, entry);
+    else if (!(await isRepeatedAction(tx, entry))) throw createStatusChangedError(status);
   });
 }

@@ -1,11 +1,20 @@
 import type { OwnerAction } from '@wayfellow/core/contracts/safety';
+import { getStateAfterDecision } from '@wayfellow/core/moderation';
 import type { ServerContext } from '../context';
-import { runTransaction } from '../db/transaction';
-import { endMembership, runOwnerTransaction, type OwnerRequest } from '../modules/groups';
+import type { CaseRow } from '../db/schema';
+import { runTransaction, type Locks, type Transaction } from '../db/transaction';
+import {
+  endMembership,
+  listActiveGroupIds,
+  runOwnerTransaction,
+  type OwnerRequest,
+} from '../modules/groups';
 import {
   decideCase,
   escalateCase,
   getReviewableCase,
+  isEscalatedCase,
+  isRepeatedAction,
   isReviewableByModerator,
   isReviewableByOwner,
   logModeratorAction,
@@ -34,19 +43,47 @@ export function reviewCaseAsOwner(
   });
 }
 
+/** Whether this moderator has just closed the case in the same way. */
+async function isRepeatedDecision(
+  tx: Transaction,
+  reportCase: CaseRow,
+  moderatorEmail: string,
+  { action }: ModeratorDecision,
+): Promise<boolean> {
+  const { status, hiddenBy, messageId, targetUserId } = reportCase;
+  const state = getStateAfterDecision(
+    { status, hiddenBy, hasMessage: messageId !== null, isEscalated: true },
+    'moderator',
+    action,
+  );
+  if (state.status !== status || state.hiddenBy !== hiddenBy) return false;
+  return isRepeatedAction(tx, { moderatorEmail, action, targetUserId });
+}
+
 /** Suspending also hides the reported message. */
 export async function reviewCaseAsModerator(
   context: ServerContext,
   { moderatorEmail, caseId }: { moderatorEmail: string; caseId: string },
   decision: ModeratorDecision,
 ): Promise<void> {
-  const unlockedCase = await getReviewableCase(context.db, caseId, isReviewableByModerator);
-  const locks = {
-    userIds: unlockedCase.targetUserId ? [unlockedCase.targetUserId] : [],
-    groupIds: [unlockedCase.groupId],
+  const { targetUserId: userId, groupId } = await getReviewableCase(
+    context.db,
+    caseId,
+    isEscalatedCase,
+  );
+  const locks: Locks = {
+    userIds: userId ? [userId] : [],
+    // A suspension passes on each group that the user owns.
+    groupIds: async (db) =>
+      userId && decision.action === 'suspend'
+        ? [groupId, ...(await listActiveGroupIds(db, userId))]
+        : [groupId],
   };
 
   await runTransaction(context, locks, async (tx) => {
+    const storedCase = await getReviewableCase(tx.db, caseId, isEscalatedCase);
+    if (await isRepeatedDecision(tx, storedCase, moderatorEmail, decision)) return;
+
     const reportCase = await getReviewableCase(tx.db, caseId, isReviewableByModerator);
     const { targetUserId, messageId } = reportCase;
     await decideCase(tx, reportCase, { reviewer: 'moderator', decision: decision.action });

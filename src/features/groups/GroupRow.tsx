@@ -25,6 +25,13 @@ export function GroupRow({ group, children }: GroupRowProps): ReactElement {
         <AppText variant="note" tone="textMuted">
           {group.role === 'owner' ? t('ownedGroup', { members }) : members}
         </AppText>
+        {group.newOwnerName ? (
+          <AppText variant="note" tone="accent">
+            {t(group.role === 'owner' ? 'newOwner.self' : 'newOwner.other', {
+              name: group.newOwnerName,
+            })}
+          </AppText>
+        ) : null}
       </Column>
       {children}
     </Row>

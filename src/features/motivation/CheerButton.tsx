@@ -12,7 +12,7 @@ import Animated, {
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/hooks/appContext';
-import { useCheers } from '@/hooks/queries';
+import { useBlocks, useCheers } from '@/hooks/queries';
 import { sendCheer } from '@/queries/motivation';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { getTint, radii, SPRING_CONFIG, usePalette } from '@/theme';
@@ -23,7 +23,7 @@ interface CheerButtonProps {
   displayName: string;
 }
 
-/** The 44-point cheer button at the end of a friend's row. The viewer's own row has none. */
+/** The 44-point cheer button at the end of a friend's row. The viewer and blocked members have none. */
 export function CheerButton({
   groupId,
   userId,
@@ -33,13 +33,14 @@ export function CheerButton({
   const palette = usePalette();
   const account = useAccount();
   const cheeredUserIds = useCheers().data?.cheeredUserIds ?? [];
+  const isBlocked = useBlocks().data?.some((block) => block.userId === userId);
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const cheer = useMutation({
     mutationFn: (recipientId: string) => sendCheer(account, groupId, recipientId),
     onError: showErrorToast,
   });
-  if (userId === account.userId) return null;
+  if (userId === account.userId || isBlocked) return null;
 
   // A list can recycle this component for another member while the request is pending.
   const isCheered =

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { OwnerAction, ReportCase } from '@wayfellow/core/contracts/safety';
 import { listOwnerActions } from '@wayfellow/core/moderation';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -35,6 +36,7 @@ export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactEl
   async function applyAction(action: OwnerAction): Promise<void> {
     await reviewCase(account, { groupId, caseId: reportCase.id }, action);
     showToast(t(`review.results.${action}`));
+    if (action === 'remove') router.navigate(`/group/${groupId}/invite`);
   }
   const review = useMutation({ mutationFn: applyAction, onError: showErrorToast });
 

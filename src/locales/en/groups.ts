@@ -16,6 +16,7 @@ export const groupsStrings = {
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
   ownedGroup: 'Owner · {{members}}',
+  newOwner: { other: '{{name}} is the new owner', self: "You're the new owner" },
   alone: "It's just you here so far",
   switcher: { label: 'Switch group. Showing {{name}}', title: 'Switch group' },
   gone: {
@@ -34,6 +35,8 @@ export const groupsStrings = {
     add: 'Add a picture',
     change: 'Change picture',
     remove: 'Remove picture',
+    removeTitle: "Remove the group's picture?",
+    removeMessage: "It's deleted for everyone. You can add another at any time.",
     preview: 'Group picture',
   },
   targets: {
@@ -102,9 +105,10 @@ export const groupsStrings = {
     unblocked: '{{name}} is unblocked',
     remove: 'Remove from group',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They lose access at once, and can come back only with a new invite.',
+    removeMessage:
+      "They lose access at once. The invite is replaced too, so they can't come back with it.",
     removeConfirm: 'Remove',
-    removed: '{{name}} was removed',
+    removed: '{{name}} was removed. This is your new invite.',
     transfer: 'Make owner',
     transferTitle: 'Make {{name}} the owner?',
     transferMessage:

@@ -43,7 +43,7 @@ export const onboardingStrings = {
   underAge: {
     title: 'Wayfellow is for adults',
     message:
-      "You need to be 18 or over, so this account is blocked. We haven't kept your birth date. If it was a typo, write to {{email}}.",
+      "You need to be 18 or over, so this account is blocked. We haven't kept your birth date. Write to {{email}} when you turn 18, or now if it was a typo, and we'll reopen it.",
     contact: 'Contact us',
     noMailApp: 'This phone has no mail app set up.',
     deleteAccount: 'Delete account',

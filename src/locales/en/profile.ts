@@ -62,20 +62,24 @@ export const profileStrings = {
     title: 'Export my data',
     emptyTitle: 'Take a copy with you',
     emptyMessage:
-      'Everything we hold on you as one file, with your weigh-ins and daily activity as spreadsheets too.',
+      'Your data and your photos in one ZIP file, with your weigh-ins and daily activity as spreadsheets too.',
     request: 'Prepare my export',
     requestAgain: 'Prepare a fresh export',
+    share: 'Save or share the ZIP',
+    failedMessage:
+      "We couldn't finish your export. Try again, and if it fails again, write to {{email}}.",
     pendingTitle: 'Gathering your data',
     pendingMessage: 'This usually takes a few seconds. You can leave and come back.',
     readyTitle: 'Your export is ready',
     readyMessage:
       'Made on {{createdDate}} at {{createdTime}}. We remove it from our server on {{expiryDate}}.',
     privateMessage:
-      'These files can hold your weights. Share them only where you want those to be seen.',
+      'This file can hold your weights. Share it only where you want those to be seen.',
     files: {
-      everything: { label: 'Everything', detail: 'JSON file. Photos are listed, not attached.' },
+      everything: { label: 'All your data', detail: 'JSON file' },
       dailyActivity: { label: 'Daily activity', detail: 'CSV spreadsheet' },
       weighIns: { label: 'Weigh-ins', detail: 'CSV spreadsheet' },
+      photos: { label: 'Your photos', detail: 'JPEG files' },
     },
   },
   suspended: {

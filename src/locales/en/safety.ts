@@ -63,13 +63,13 @@ export const safetyStrings = {
       hide: 'The message is hidden',
       restore: 'The message is back in the feed',
       dismiss: 'Report dismissed',
-      remove: 'Member removed',
+      remove: 'Member removed. This is your new invite.',
       escalate: 'Sent to the moderators',
     },
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      'They lose access to the group at once, and need a new invite code to come back.',
+      "They lose access at once. The invite is replaced too, so they can't come back with it.",
     removeAndHideMessage:
-      'They lose access to the group at once, and need a new invite code to come back. The reported message is hidden too.',
+      "They lose access at once, and the reported message is hidden. The invite is replaced too, so they can't come back with it.",
   },
 } as const;

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@wayfellow/core/dates';
 import type * as ExpoSharing from 'expo-sharing';
 import type { Share } from 'react-native';
-import type { Sharing } from '../sharing';
+import type { SharedDownload, SharedFile, Sharing } from '../sharing';
 import type { FileSystemLibrary } from './nativePhotos';
 
 interface SharingOptions {
@@ -25,6 +25,23 @@ export function createNativeSharing(options: SharingOptions): Sharing {
     if (shareDirectory.exists) shareDirectory.delete();
   }
 
+  async function shareTemporaryFile(
+    { fileName, mimeType }: SharedFile | SharedDownload,
+    writeFile: (file: InstanceType<FileSystemLibrary['File']>) => unknown,
+  ): Promise<void> {
+    deleteSharedFiles();
+    shareDirectory.create();
+    try {
+      const file = new fileSystem.File(shareDirectory, fileName);
+      await writeFile(file);
+      await fileSharing.shareAsync(file.uri, { mimeType });
+    } finally {
+      if (platform === 'android')
+        cleanupTimer = setTimeout(deleteSharedFiles, ANDROID_CLEANUP_DELAY_MS);
+      else deleteSharedFiles();
+    }
+  }
+
   // The app may have been killed during the last share.
   deleteSharedFiles();
 
@@ -32,19 +49,14 @@ export function createNativeSharing(options: SharingOptions): Sharing {
     async shareText(text) {
       await textSharing.share({ message: text });
     },
-    async shareFile({ fileName, mimeType, content, encoding }) {
-      deleteSharedFiles();
-      shareDirectory.create();
-      try {
-        const file = new fileSystem.File(shareDirectory, fileName);
+    shareFile: (sharedFile) =>
+      shareTemporaryFile(sharedFile, (file) => {
         file.create();
-        file.write(content, { encoding });
-        await fileSharing.shareAsync(file.uri, { mimeType });
-      } finally {
-        if (platform === 'android')
-          cleanupTimer = setTimeout(deleteSharedFiles, ANDROID_CLEANUP_DELAY_MS);
-        else deleteSharedFiles();
-      }
-    },
+        file.write(sharedFile.content, { encoding: sharedFile.encoding });
+      }),
+    shareDownload: (download) =>
+      shareTemporaryFile(download, (file) =>
+        fileSystem.File.downloadFileAsync(download.url, file, { headers: download.headers }),
+      ),
   };
 }

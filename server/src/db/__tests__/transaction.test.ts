@@ -50,3 +50,17 @@ test('locks that are requested in opposite orders do not deadlock', async ({ ser
 
   expect(results.filter(({ status }) => status === 'rejected')).toEqual([]);
 });
+
+test.for([
+  { isBulk: false, expected: '10s' },
+  { isBulk: true, expected: '50s' },
+])(
+  'the statement timeout is $expected when isBulk is $isBulk',
+  async ({ isBulk, expected }, { server }) => {
+    const { rows } = await runTransaction(server.context, { isBulk }, ({ db }) =>
+      db.execute('show statement_timeout'),
+    );
+
+    expect(rows).toEqual([{ statement_timeout: expected }]);
+  },
+);

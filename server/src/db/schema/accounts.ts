@@ -68,10 +68,17 @@ export const signInCodes = pgTable(
     addressHash: text().notNull(),
     purpose: text().$type<CodePurpose>().notNull(),
     codeHash: text().notNull(),
+    /** A keyed hash of the IP address that requested the code. */
+    ipHash: text(),
+    /** Tries from that IP address. */
     attemptCount: integer().notNull(),
+    /** Tries from all other IP addresses together. */
+    otherAttemptCount: integer().notNull().default(0),
+    /** Set once a web form has used the code: a keyed hash that identifies the submission. */
+    submissionHash: text(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.addressHash, table.purpose] })],
+  (table) => [primaryKey({ columns: [table.addressHash, table.purpose, table.codeHash] })],
 );
 
 export type BanStatus = Extract<UserStatus, 'blocked' | 'suspended'>;
@@ -81,4 +88,6 @@ export const addressBans = pgTable('address_bans', {
   id: uuid().primaryKey().defaultRandom(),
   addressHash: text().notNull().unique(),
   status: text().$type<BanStatus>().notNull(),
+  /** The suspension's reason, which only someone who knows the address can decrypt. */
+  encryptedReason: text(),
 });

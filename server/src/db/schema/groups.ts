@@ -20,9 +20,11 @@ export const groups = pgTable('groups', {
   name: text().notNull(),
   imageId: uuid(),
   ownerId: referenceUser(),
+  /** Null while the group has its first owner. */
+  ownerChangedAt: timestamp({ withTimezone: true }),
   inviteCode: text().notNull().unique(),
   inviteExpiresAt: timestamp({ withTimezone: true }).notNull(),
-  /** Rises each time the code is regenerated. */
+  /** Rises each time the code is replaced. */
   inviteVersion: integer().notNull().default(1),
   maxMembers: integer().notNull(),
   /** Every challenge of the group is derived from these. */
@@ -38,6 +40,20 @@ export function referenceGroup(): NotNull<PgUUIDBuilderInitial<''>> {
     .notNull()
     .references(() => groups.id, { onDelete: 'cascade' });
 }
+
+/** A group's earlier codes, so that someone who holds one can be told that it was replaced. */
+export const replacedInvites = pgTable(
+  'replaced_invites',
+  {
+    groupId: referenceGroup(),
+    inviteVersion: integer().notNull(),
+    inviteCode: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.inviteVersion] }),
+    index().on(table.inviteCode),
+  ],
+);
 
 export const memberships = pgTable(
   'memberships',

@@ -2,7 +2,7 @@ import { customType, index, integer, pgTable, timestamp, uuid } from 'drizzle-or
 import { referenceUser } from './accounts';
 import { referenceGroup } from './groups';
 
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const images = pgTable(
   'images',

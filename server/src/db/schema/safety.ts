@@ -3,6 +3,7 @@ import type { CaseStatus, EscalationCause, HiddenBy } from '@wayfellow/core/mode
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   index,
   pgTable,
   primaryKey,
@@ -13,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { referenceUser, users } from './accounts';
 import { messages } from './feed';
+import { bytea } from './images';
 
 export const blocks = pgTable(
   'blocks',
@@ -58,6 +60,8 @@ export const reportCases = pgTable(
     status: text().$type<CaseStatus>().notNull().default('open'),
     hiddenBy: text().$type<HiddenBy>(),
     ownerAction: text().$type<OwnerAction>(),
+    /** A further member has reported since `ownerAction`. */
+    hasNewReports: boolean().notNull().default(false),
     /** Null until the case goes to the moderators. */
     escalationCause: text().$type<EscalationCause>(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
@@ -72,6 +76,14 @@ export const reportCases = pgTable(
 );
 
 export type CaseRow = typeof reportCases.$inferSelect;
+
+/** A copy of the reported photo, kept while the case is open. */
+export const reportCaseImages = pgTable('report_case_images', {
+  caseId: uuid()
+    .primaryKey()
+    .references(() => reportCases.id, { onDelete: 'cascade' }),
+  content: bytea().notNull(),
+});
 
 export const reports = pgTable(
   'reports',

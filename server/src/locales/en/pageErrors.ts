@@ -7,11 +7,13 @@ const UNEXPECTED_ERROR_TEXT = 'Something went wrong on our side. Please try agai
 /** The errors that a web page or its form can cause. */
 const ERROR_TEXTS: Partial<Record<ErrorCode | ErrorReason, ErrorText>> = {
   case_closed: 'That report is no longer waiting for review.',
+  code_attempts_exhausted: 'That code has had too many wrong tries. Ask for a new one.',
   code_invalid: 'That code is wrong or has expired. Check it, or ask for a new one.',
   email_format: 'Enter an e-mail address like name@example.com.',
   email_too_long: 'That e-mail address is too long.',
   forbidden: 'That form had expired. Please try again.',
   invalid: ({ field }) => `"${field}" is missing or not valid.`,
+  mail_rejected: "That address doesn't take mail. Check it for typos.",
   mail_unavailable: "We couldn't send the e-mail. Try again shortly.",
   not_found: "We couldn't find that. It may have been removed.",
   rate_limited({ retryAfterSeconds }) {

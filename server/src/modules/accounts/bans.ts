@@ -2,10 +2,11 @@ import type { UserStatus } from '@wayfellow/core/contracts/accounts';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
-import { addressBans, users, type BanStatus } from '../../db/schema';
-import { hashWithKey } from '../../lib/secrets';
+import { addressBans, users, type BanStatus, type UserRow } from '../../db/schema';
+import { decryptText, hashWithKey } from '../../lib/secrets';
+import type { Settings } from '../../settings';
 
-/** All that a moderator may know of an account. A deleted account's ban has no name or reason. */
+/** All that a moderator may know of an account. A deleted account's ban has no name. */
 interface AccountSummary {
   id: string;
   status: UserStatus;
@@ -62,6 +63,17 @@ export function listSuspendedUsers(db: Executor): Promise<AccountSummary[]> {
     .orderBy(users.displayName);
 }
 
+export function decryptBan(
+  { SECRET_KEY }: Settings,
+  email: string,
+  { status, encryptedReason }: typeof addressBans.$inferSelect,
+): Pick<UserRow, 'status' | 'suspensionReason'> {
+  return {
+    status,
+    suspensionReason: encryptedReason && decryptText(SECRET_KEY, email, encryptedReason),
+  };
+}
+
 export async function findAccountOrBan(
   { db, settings }: ServerContext,
   email: string,
@@ -69,8 +81,8 @@ export async function findAccountOrBan(
   const [user] = await db.select(summaryColumns).from(users).where(eq(users.authId, email));
   if (user) return user;
   const [ban] = await db
-    .select({ id: addressBans.id, status: addressBans.status })
+    .select()
     .from(addressBans)
     .where(eq(addressBans.addressHash, hashWithKey(settings.SECRET_KEY, email)));
-  return ban;
+  return ban && { id: ban.id, ...decryptBan(settings, email, ban) };
 }

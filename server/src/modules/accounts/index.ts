@@ -5,8 +5,9 @@ export {
   listSuspendedUsers,
   suspendUser,
 } from './bans';
+export { consumeSignInCode, type CodeSubmission } from './consumeSignInCode';
 export { registerAccountRoutes } from './routes';
 export { deleteExpiredCredentials } from './sessions';
-export { consumeSignInCode, issueSignInCode, sendSignInCode } from './signInCodes';
+export { issueSignInCode, sendSignInCode } from './signInCodes';
 export { eraseAccount, exportAccount } from './userData';
 export { getCalendar, getUser, saveProfile, type ProfileChanges } from './users';

@@ -3,8 +3,9 @@ import { SECOND_MS } from '@wayfellow/core/dates';
 import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
+import { consumeSignInCode } from './consumeSignInCode';
 import { endSessions, refreshSession, startSession } from './sessions';
-import { CODE_LIFETIME_MS, consumeSignInCode, sendSignInCode } from './signInCodes';
+import { CODE_LIFETIME_MS, sendSignInCode } from './signInCodes';
 import { acceptDisclaimer, findOrCreateUser, getUser, submitBirthDate } from './users';
 
 export function registerAccountRoutes(app: FastifyInstance, context: ServerContext): void {
@@ -12,8 +13,8 @@ export function registerAccountRoutes(app: FastifyInstance, context: ServerConte
     await sendSignInCode(context, { email: body.email, ip, purpose: 'app' });
     return { expiresInSeconds: CODE_LIFETIME_MS / SECOND_MS };
   });
-  addRoute(app, accountRoutes.createSession, async ({ body }) => {
-    await consumeSignInCode(context, { ...body, purpose: 'app' });
+  addRoute(app, accountRoutes.createSession, async ({ body, ip }) => {
+    await consumeSignInCode(context, { ...body, ip, purpose: 'app' });
     const user = await findOrCreateUser(context, body.email);
     return { ...(await startSession(context, user.id)), user };
   });

@@ -4,21 +4,24 @@ import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../db/connection';
 import { sessions, signInCodes } from '../../db/schema';
-import { runTransaction } from '../../db/transaction';
+import { runTransaction, type Transaction } from '../../db/transaction';
 import { createUnauthorizedError } from '../../lib/apiError';
-import { generateToken, hashToken } from '../../lib/secrets';
+import { generateSignedToken, generateToken, hashToken } from '../../lib/secrets';
+import type { Settings } from '../../settings';
 
 const TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 
 async function issueTokens(
-  db: Executor,
-  now: number,
+  { db, now }: Transaction,
+  { SECRET_KEY }: Settings,
   lineage: { userId: string; familyId: string; parentId?: string },
 ): Promise<TokenPair> {
-  const tokens = { token: generateToken(), refreshToken: generateToken() };
+  const tokens = {
+    token: generateSignedToken(SECRET_KEY, lineage.familyId),
+    refreshToken: generateToken(),
+  };
   await db.insert(sessions).values({
     ...lineage,
     tokenHash: hashToken(tokens.token),
@@ -30,8 +33,8 @@ async function issueTokens(
 }
 
 export function startSession(context: ServerContext, userId: string): Promise<TokenPair> {
-  return runTransaction(context, { actorId: userId }, ({ db, now }) =>
-    issueTokens(db, now, { userId, familyId: randomUUID() }),
+  return runTransaction(context, { actorId: userId }, (tx) =>
+    issueTokens(tx, context.settings, { userId, familyId: randomUUID() }),
   );
 }
 
@@ -51,7 +54,8 @@ export async function refreshSession(
   if (!session) throw createUnauthorizedError();
   const { id, userId, familyId } = session;
 
-  return runTransaction(context, { actorId: userId }, async ({ db, now }) => {
+  return runTransaction(context, { actorId: userId }, async (tx) => {
+    const { db } = tx;
     // A sign-out or a sibling's refresh may have acquired the lock first.
     if ((await db.$count(sessions, isPresentedSession)) === 0) throw createUnauthorizedError();
     await db
@@ -63,7 +67,7 @@ export async function refreshSession(
           sql`${sessions.parentId} is distinct from ${id}`,
         ),
       );
-    return issueTokens(db, now, { userId, familyId, parentId: id });
+    return issueTokens(tx, context.settings, { userId, familyId, parentId: id });
   });
 }
 

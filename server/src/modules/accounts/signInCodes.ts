@@ -1,104 +1,96 @@
 import { randomInt } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@wayfellow/core/dates';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { signInCodes, type CodePurpose } from '../../db/schema';
 import { ApiError } from '../../lib/apiError';
+import { normalizeIp } from '../../lib/normalizeIp';
 import { hashWithKey } from '../../lib/secrets';
 import { codeMailFooter, codeMails } from '../../locales/en/mail';
-import type { Mail } from '../../mailer';
+import { MailError, type Mail } from '../../mailer';
+import type { Settings } from '../../settings';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const MAX_CODE_ATTEMPTS = 5;
+/** An address's hourly ceiling, as a multiple of what one IP address may request for it. */
+const ADDRESS_CEILING_FACTOR = 6;
+// Below the app's request timeout, so that the member reaches the code form behind a slow relay.
+const MAX_MAIL_WAIT_MS = 10 * SECOND_MS;
 
-interface CodeRequest {
+export interface CodeRequest {
   email: string;
   ip: string;
   purpose: CodePurpose;
 }
 
-function listCodeLimits({ settings }: ServerContext, { email, ip }: CodeRequest): RateLimit[] {
+/** The ceiling is last, so that requests which an earlier limit rejects do not count toward it. */
+function listCodeLimits({ settings }: ServerContext, request: CodeRequest): RateLimit[] {
+  const { email } = request;
+  const ip = normalizeIp(request.ip);
+  const maxCount = settings.SIGN_IN_CODES_PER_ADDRESS_HOUR;
   return [
-    {
-      name: 'code_ip',
-      subject: ip,
-      maxCount: settings.SIGN_IN_CODES_PER_IP_HOUR,
-      windowMs: HOUR_MS,
-    },
-    {
-      name: 'code_address',
-      subject: email,
-      maxCount: settings.SIGN_IN_CODES_PER_ADDRESS_HOUR,
-      windowMs: HOUR_MS,
-    },
-  ];
+    { name: 'code_ip', subject: ip, maxCount: settings.SIGN_IN_CODES_PER_IP_HOUR },
+    { name: 'code_address_ip', subject: `${email} ${ip}`, maxCount },
+    { name: 'code_address', subject: email, maxCount: maxCount * ADDRESS_CEILING_FACTOR },
+  ].map((limit) => ({ ...limit, windowMs: HOUR_MS }));
 }
 
-/** Replaces any earlier code for the same address and purpose, and returns the mail to send. */
+export function hashSignInCode({ SECRET_KEY }: Settings, email: string, code: string): string {
+  return hashWithKey(SECRET_KEY, `${email} ${code}`);
+}
+
+/** Returns the mail to send. Earlier codes stay valid, since their mail may arrive later. */
 export async function issueSignInCode(
   context: ServerContext,
   request: CodeRequest,
 ): Promise<{ mail: Mail; codeHash: string }> {
   const { db, clock, settings } = context;
-  const { email, purpose } = request;
+  const { email, ip, purpose } = request;
   for (const limit of listCodeLimits(context, request)) await consumeRateLimit(context, limit);
 
   const code = String(randomInt(100_000_000)).padStart(8, '0');
-  const codeColumns = {
-    codeHash: hashWithKey(settings.SECRET_KEY, `${email} ${code}`),
-    attemptCount: 0,
-    expiresAt: new Date(clock.now() + CODE_LIFETIME_MS),
-  };
+  const codeHash = hashSignInCode(settings, email, code);
   await db
     .insert(signInCodes)
-    .values({ addressHash: hashWithKey(settings.SECRET_KEY, email), purpose, ...codeColumns })
-    .onConflictDoUpdate({
-      target: [signInCodes.addressHash, signInCodes.purpose],
-      set: codeColumns,
-    });
+    .values({
+      addressHash: hashWithKey(settings.SECRET_KEY, email),
+      purpose,
+      codeHash,
+      ipHash: hashWithKey(settings.SECRET_KEY, normalizeIp(ip)),
+      attemptCount: 0,
+      expiresAt: new Date(clock.now() + CODE_LIFETIME_MS),
+    })
+    .onConflictDoNothing();
 
   const { subject, lead } = codeMails[purpose];
-  const text = `${lead}\n\n${code}\n\n${codeMailFooter}\n`;
-  return { mail: { to: email, subject, text }, codeHash: codeColumns.codeHash };
+  return {
+    mail: { to: email, subject, text: `${lead}\n\n${code}\n\n${codeMailFooter}\n` },
+    codeHash,
+  };
 }
 
 export async function sendSignInCode(context: ServerContext, request: CodeRequest): Promise<void> {
   const { db, mailer, log } = context;
   const { mail, codeHash } = await issueSignInCode(context, request);
-  try {
-    await mailer.send(mail);
-  } catch (error) {
+
+  async function handleMailError(error: unknown): Promise<void> {
     log.error({ err: error }, 'Could not send a sign-in code');
+    const failure = error instanceof MailError ? error.code : 'unavailable';
+    if (failure === 'unconfirmed') return;
+
+    await db.delete(signInCodes).where(eq(signInCodes.codeHash, codeHash));
+    if (failure === 'rejected')
+      throw new ApiError(422, 'mail_rejected', 'The SMTP server rejected the recipient address');
     // A mail outage must not lock the address out once it is over.
     for (const limit of listCodeLimits(context, request)) await refundRateLimit(context, limit);
-    await db.delete(signInCodes).where(eq(signInCodes.codeHash, codeHash));
     throw new ApiError(503, 'mail_unavailable', 'The SMTP server did not accept the e-mail', {
       retryAfterSeconds: 30,
     });
   }
-}
 
-/** Uses up the code, or throws. Each step is one statement, so races gain no extra attempts. */
-export async function consumeSignInCode(
-  { db, clock, settings }: ServerContext,
-  { email, code, purpose }: { email: string; code: string; purpose: CodePurpose },
-): Promise<void> {
-  const isRequestedCode = and(
-    eq(signInCodes.addressHash, hashWithKey(settings.SECRET_KEY, email)),
-    eq(signInCodes.purpose, purpose),
-    gt(signInCodes.expiresAt, new Date(clock.now())),
-  );
-  const attempt = await db
-    .update(signInCodes)
-    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-    .where(and(isRequestedCode, lt(signInCodes.attemptCount, MAX_CODE_ATTEMPTS)));
-  if (attempt.rowCount) {
-    const codeHash = hashWithKey(settings.SECRET_KEY, `${email} ${code}`);
-    const match = await db
-      .delete(signInCodes)
-      .where(and(isRequestedCode, eq(signInCodes.codeHash, codeHash)));
-    if (match.rowCount) return;
-  }
-  throw new ApiError(401, 'code_invalid', 'The code is wrong, used or expired');
+  await Promise.race([
+    mailer.send(mail).catch(handleMailError),
+    sleep(MAX_MAIL_WAIT_MS, undefined, { ref: false }),
+  ]);
 }

@@ -24,6 +24,7 @@ import {
   type MemberCalendar,
 } from '../../lib/memberCalendar';
 import { hashWithKey } from '../../lib/secrets';
+import { decryptBan } from './bans';
 
 // Not derived from the address, which friends never see.
 const DEFAULT_DISPLAY_NAME = 'New walker';
@@ -72,9 +73,13 @@ export function findOrCreateUser(context: ServerContext, email: string): Promise
     const [ban] = await db
       .delete(addressBans)
       .where(eq(addressBans.addressHash, hashWithKey(settings.SECRET_KEY, email)))
-      .returning({ status: addressBans.status });
+      .returning();
     if (!ban) return toUser(context, row);
-    const [bannedRow] = await db.update(users).set(ban).where(eq(users.authId, email)).returning();
+    const [bannedRow] = await db
+      .update(users)
+      .set(decryptBan(settings, email, ban))
+      .where(eq(users.authId, email))
+      .returning();
     return toUser(context, bannedRow);
   });
 }

@@ -1,33 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import type { DataExport, ExportSummary } from '@wayfellow/core/contracts/dataRights';
+import type { ExportSummary } from '@wayfellow/core/contracts/dataRights';
 import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
-import { and, desc, eq, gt, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, notInArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { dataExports } from '../../db/schema';
 import { runTransaction } from '../../db/transaction';
 import { createNotFoundError } from '../../lib/apiError';
 import { consumeRateLimit } from '../rateLimits';
-import { convertSectionToCsv } from './csv';
 const EXPORT_LIFETIME_MS = 7 * DAY_MS;
 const MAX_STORED_EXPORTS = 3;
 const EXPORT_RATE_LIMIT = { name: 'export', maxCount: 10, windowMs: HOUR_MS };
 
-const summaryColumns = {
-  id: dataExports.id,
-  isReady: sql<boolean>`${dataExports.data} is not null`,
-  createdAt: dataExports.createdAt,
-  expiresAt: dataExports.expiresAt,
-};
+type ExportRow = typeof dataExports.$inferSelect;
 
-function toSummary(row: {
-  id: string;
-  isReady: boolean;
-  createdAt: Date;
-  expiresAt: Date;
-}): ExportSummary {
+function toSummary(row: Pick<ExportRow, keyof ExportSummary>): ExportSummary {
   return {
     id: row.id,
-    status: row.isReady ? 'ready' : 'pending',
+    status: row.status,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
   };
@@ -55,7 +44,7 @@ export async function requestExport(
     };
     await db.insert(dataExports).values(row);
     addJob('build_export', row.id);
-    return toSummary({ ...row, isReady: false });
+    return toSummary({ ...row, status: 'pending' });
   });
 }
 
@@ -64,7 +53,7 @@ export async function listExports(
   userId: string,
 ): Promise<ExportSummary[]> {
   const rows = await db
-    .select(summaryColumns)
+    .select()
     .from(dataExports)
     .where(and(eq(dataExports.userId, userId), gt(dataExports.expiresAt, new Date(clock.now()))))
     .orderBy(desc(dataExports.createdAt));
@@ -75,9 +64,9 @@ export async function getExport(
   { db, clock }: ServerContext,
   userId: string,
   exportId: string,
-): Promise<DataExport> {
+): Promise<ExportSummary> {
   const [row] = await db
-    .select({ ...summaryColumns, data: dataExports.data })
+    .select()
     .from(dataExports)
     .where(
       and(
@@ -87,11 +76,5 @@ export async function getExport(
       ),
     );
   if (!row) throw createNotFoundError();
-  const { data } = row;
-  if (!data) return toSummary(row);
-  const csv = {
-    dailyActivity: convertSectionToCsv(data.dailyActivity, ['date', 'steps', 'distanceM']),
-    weighIns: convertSectionToCsv(data.weighIns, ['date', 'kg']),
-  };
-  return { ...toSummary(row), data, csv };
+  return toSummary(row);
 }

@@ -1,7 +1,11 @@
+export { readExportFiles, type ExportFile } from './exportFiles';
+export { getExport } from './exports';
 export {
-  completeExport,
+  abortBuild,
+  completeBuild,
   deleteExpiredExports,
   eraseExports,
-  listPendingExports,
+  listPendingExportIds,
+  startBuild,
 } from './lifecycle';
 export { registerExportRoutes } from './routes';

@@ -1,21 +1,42 @@
 import { groupBy } from '@wayfellow/core/collections';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
+import { readInPages } from '../../db/readInPages';
 import { feedPreferences, messages, reactions } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { ERASED_CONTENT, updateMessages, WITHOUT_IMAGE } from './updateMessages';
+
+const PAGE_SIZE = 1000;
 
 export async function exportFeedData(
   { db }: ServerContext,
   userId: string,
 ): Promise<ExportSections> {
   return {
-    messages: await db
-      .select()
-      .from(messages)
-      .where(eq(messages.authorId, userId))
-      .orderBy(messages.createdAt),
-    reactions: await db.select().from(reactions).where(eq(reactions.userId, userId)),
+    messages: readInPages<typeof messages.$inferSelect>((lastRow) =>
+      db
+        .select()
+        .from(messages)
+        .where(
+          and(
+            eq(messages.authorId, userId),
+            lastRow &&
+              sql`(${messages.createdAt}, ${messages.id}) > (${lastRow.createdAt}, ${lastRow.id})`,
+          ),
+        )
+        .orderBy(messages.createdAt, messages.id)
+        .limit(PAGE_SIZE),
+    ),
+    reactions: readInPages<typeof reactions.$inferSelect>((lastRow) =>
+      db
+        .select()
+        .from(reactions)
+        .where(
+          and(eq(reactions.userId, userId), lastRow && gt(reactions.messageId, lastRow.messageId)),
+        )
+        .orderBy(reactions.messageId)
+        .limit(PAGE_SIZE),
+    ),
     feedPreferences: await db
       .select()
       .from(feedPreferences)

@@ -63,8 +63,13 @@ export function updateGroup(
 
 export function deleteGroup(context: ServerContext, request: OwnerRequest): Promise<void> {
   const { groupId } = request;
-  return runOwnerTransaction(context, request, async ({ db, publish }) => {
-    await db.delete(groups).where(eq(groups.id, groupId));
-    publish('membership.ended', { groupId });
-  });
+  return runOwnerTransaction(
+    context,
+    request,
+    async ({ db, publish }) => {
+      await db.delete(groups).where(eq(groups.id, groupId));
+      publish('membership.ended', { groupId });
+    },
+    { isBulk: true },
+  );
 }

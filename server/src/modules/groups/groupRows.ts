@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import { groups, type GroupRow } from '../../db/schema';
-import { runTransaction, type Transaction } from '../../db/transaction';
+import { runTransaction, type Locks, type Transaction } from '../../db/transaction';
 import { createNotFoundError, createOwnerOnlyError } from '../../lib/apiError';
 
 /** A request that only the group's owner may make. */
@@ -22,8 +22,9 @@ export function runOwnerTransaction<Result>(
   context: ServerContext,
   { groupId, ownerId }: OwnerRequest,
   runStatements: (tx: Transaction, group: GroupRow) => Promise<Result>,
+  { isBulk }: Pick<Locks, 'isBulk'> = {},
 ): Promise<Result> {
-  return runTransaction(context, { groupIds: [groupId] }, async (tx) => {
+  return runTransaction(context, { groupIds: [groupId], isBulk }, async (tx) => {
     const group = await getGroupRow(tx.db, groupId);
     if (group.ownerId !== ownerId) throw createOwnerOnlyError();
     return runStatements(tx, group);

@@ -8,6 +8,7 @@ export {
   listActiveGroupIds,
   publishMembersChanged,
 } from './memberships';
+export { replaceAllSuspendedOwners, replaceSuspendedOwners } from './ownership';
 export { getGroup } from './queries';
 export { registerGroupRoutes } from './routes';
 export { getLatestMemberDate } from './targets';

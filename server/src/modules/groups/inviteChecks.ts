@@ -4,7 +4,7 @@ import { and, eq, exists, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isActiveMembership, isBlocking } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { groups, memberships, users, type GroupRow } from '../../db/schema';
+import { groups, memberships, replacedInvites, users, type GroupRow } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits';
@@ -37,14 +37,25 @@ export async function findInvite(
   const [invite] = await context.db
     .select({ groupId: groups.id, inviteVersion: groups.inviteVersion })
     .from(groups)
-    .where(eq(groups.inviteCode, code));
+    .where(eq(groups.inviteCode, code))
+    .unionAll(
+      context.db
+        .select({ groupId: replacedInvites.groupId, inviteVersion: replacedInvites.inviteVersion })
+        .from(replacedInvites)
+        .where(eq(replacedInvites.inviteCode, code)),
+    );
   if (!invite) throw createInvalidInviteError();
   await refundRateLimit(context, wrongInviteLimit);
   return invite;
 }
 
-/** True if the owner blocks the user, or removed them while the current code was in use. */
-async function isUserExcluded(db: Executor, group: GroupRow, userId: string): Promise<boolean> {
+/** True if the owner blocks the user, or removed them while the code of `inviteVersion` was in use. */
+async function isUserExcluded(
+  db: Executor,
+  group: GroupRow,
+  inviteVersion: number,
+  userId: string,
+): Promise<boolean> {
   const removal = db
     .select()
     .from(memberships)
@@ -52,7 +63,7 @@ async function isUserExcluded(db: Executor, group: GroupRow, userId: string): Pr
       and(
         eq(memberships.groupId, group.id),
         eq(memberships.userId, userId),
-        eq(memberships.removedAtInviteVersion, group.inviteVersion),
+        eq(memberships.removedAtInviteVersion, inviteVersion),
       ),
     );
   const isExcluded = or(isBlocking(group.ownerId, userId), exists(removal));
@@ -67,13 +78,16 @@ export async function assertCanJoin(
 ): Promise<void> {
   const group = await getGroupRow(db, groupId);
   const { inviteExpiresAt, maxMembers } = group;
-  if (group.inviteVersion !== inviteVersion) throw createInvalidInviteError();
+  if (await isUserExcluded(db, group, inviteVersion, userId)) {
+    throw new ApiError(403, 'join_refused', 'The user is not allowed to join the group');
+  }
+  if (group.inviteVersion !== inviteVersion) {
+    throw new ApiError(422, 'invite_replaced', 'The invite code has been replaced');
+  }
   if (inviteExpiresAt.getTime() <= now) {
     throw new ApiError(422, 'invite_expired', `Invite expired at ${inviteExpiresAt.toISOString()}`);
   }
-  if (await isUserExcluded(db, group, userId)) {
-    throw new ApiError(403, 'join_refused', 'The user is not allowed to join the group');
-  }
+
   if ((await db.$count(memberships, isActiveMembership({ groupId }))) >= maxMembers) {
     throw new ApiError(409, 'group_full', `The group is full at ${maxMembers} members`, {
       maxMembers,

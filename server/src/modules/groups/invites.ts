@@ -5,10 +5,13 @@ import {
   INVITE_CODE_LENGTH,
   INVITE_LIFETIME_DAYS,
 } from '@wayfellow/core/inviteCode';
-import { eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { groups, type GroupRow } from '../../db/schema';
+import { groups, replacedInvites, type GroupRow } from '../../db/schema';
+import type { Transaction } from '../../db/transaction';
 import { runOwnerTransaction, type OwnerRequest } from './groupRows';
+
+const MAX_REPLACED_INVITES = 100;
 
 export function generateInvite(now: number): Pick<GroupRow, 'inviteCode' | 'inviteExpiresAt'> {
   const characters = Array.from({ length: INVITE_CODE_LENGTH }, () =>
@@ -20,12 +23,27 @@ export function generateInvite(now: number): Pick<GroupRow, 'inviteCode' | 'invi
   };
 }
 
+/** The caller holds the lock on `group`. */
+export async function replaceInvite(
+  { db, now, publish }: Transaction,
+  { id: groupId, inviteCode, inviteVersion }: GroupRow,
+): Promise<void> {
+  await db.insert(replacedInvites).values({ groupId, inviteCode, inviteVersion });
+  await db
+    .delete(replacedInvites)
+    .where(
+      and(
+        eq(replacedInvites.groupId, groupId),
+        lte(replacedInvites.inviteVersion, inviteVersion - MAX_REPLACED_INVITES),
+      ),
+    );
+  await db
+    .update(groups)
+    .set({ ...generateInvite(now), inviteVersion: inviteVersion + 1 })
+    .where(eq(groups.id, groupId));
+  publish('group.changed', { groupId });
+}
+
 export function regenerateInvite(context: ServerContext, request: OwnerRequest): Promise<void> {
-  return runOwnerTransaction(context, request, async ({ db, now, publish }, group) => {
-    await db
-      .update(groups)
-      .set({ ...generateInvite(now), inviteVersion: group.inviteVersion + 1 })
-      .where(eq(groups.id, group.id));
-    publish('group.changed', { groupId: group.id });
-  });
+  return runOwnerTransaction(context, request, replaceInvite);
 }

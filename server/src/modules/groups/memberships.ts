@@ -8,6 +8,7 @@ import { definePreparedQuery } from '../../db/preparedQuery';
 import { memberships, type GroupRow } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
+import { replaceInvite } from './invites';
 import { replaceDepartedOwner } from './ownership';
 
 interface NewMembership {
@@ -89,7 +90,9 @@ export async function endMembership(
     .set({ status, role: 'member', removedAtInviteVersion })
     .where(isActiveMembership({ groupId, userId }));
   if (rowCount === 0) return false;
-  if (group.ownerId === userId) await replaceDepartedOwner(tx.db, groupId);
+  // The removed member knows the code, and could use it from a new account.
+  if (status === 'removed') await replaceInvite(tx, group);
+  if (group.ownerId === userId) await replaceDepartedOwner(tx, groupId);
   tx.publish('membership.ended', { groupId, userId });
   publishMembersChanged(tx, groupId);
   return true;

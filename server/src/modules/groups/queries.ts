@@ -1,5 +1,6 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
+import { DAY_MS } from '@wayfellow/core/dates';
 import { desc, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isActiveMembership } from '../../db/conditions';
@@ -9,6 +10,13 @@ import { definePreparedQuery } from '../../db/preparedQuery';
 import { groups, memberships, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 
+const NEW_OWNER_NOTICE_MS = 7 * DAY_MS;
+
+const newOwnerName = sql<
+  string | null
+>`case when ${groups.ownerChangedAt} > ${sql.placeholder('noticeStart')}
+  then (select ${users.displayName} from ${users} where ${eq(users.id, groups.ownerId)}) end`;
+
 const getGroupsQuery = definePreparedQuery((db) =>
   db
     .select({
@@ -16,6 +24,7 @@ const getGroupsQuery = definePreparedQuery((db) =>
       name: groups.name,
       imageId: groups.imageId,
       ownerId: groups.ownerId,
+      newOwnerName,
       inviteCode: groups.inviteCode,
       inviteExpiresAt: formatInstant(groups.inviteExpiresAt),
       maxMembers: groups.maxMembers,
@@ -33,10 +42,11 @@ const getGroupsQuery = definePreparedQuery((db) =>
 
 /** The user's groups in the order of joining. Only an owner gets the invite. */
 export async function listGroups(
-  { db, settings }: ServerContext,
+  { db, clock, settings }: ServerContext,
   userId: string,
 ): Promise<Group[]> {
-  const rows = await getGroupsQuery(db).execute({ userId });
+  const noticeStart = new Date(clock.now() - NEW_OWNER_NOTICE_MS);
+  const rows = await getGroupsQuery(db).execute({ userId, noticeStart });
   return rows.map(({ imageId, inviteCode, inviteExpiresAt, ...columns }) => {
     const isOwner = columns.role === 'owner';
     return {

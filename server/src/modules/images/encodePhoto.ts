@@ -1,5 +1,6 @@
 import { MAX_IMAGE_PIXELS } from '@wayfellow/core/limits';
-import sharp from 'sharp';
+import PQueue from 'p-queue';
+import sharp, { type Metadata } from 'sharp';
 import { ApiError } from '../../lib/apiError';
 
 const MAX_EDGE_PIXELS = 1600;
@@ -8,6 +9,16 @@ const JPEG_QUALITY = 80;
 /** JPEG, PNG or WebP, in hexadecimal. Checked first, so that no other decoder sees an upload. */
 const PHOTO_SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_BYTES = 12;
+const MAX_DECODER_BYTES = 200_000_000;
+/** A decoder buffers whole rows, so its memory also grows with the width. */
+const MAX_INPUT_EDGE_PIXELS = 20_000;
+/** The app's own uploads are smaller, and never wait behind a larger one. */
+const SMALL_PHOTO_PIXELS = 3_000_000;
+
+// These bound the memory of the whole process. No image is read twice, so the cache is off.
+const smallPhotoQueue = new PQueue({ concurrency: 2 });
+const largePhotoQueue = new PQueue({ concurrency: 1 });
+sharp.cache(false);
 
 interface EncodedPhoto {
   content: Buffer;
@@ -20,20 +31,55 @@ function throwUnreadablePhotoError(): never {
   throw new ApiError(422, 'image_unreadable', message);
 }
 
+/** An upper bound on the decoder's memory for each pixel. */
+function estimateBytesPerPixel({
+  format,
+  channels,
+  depth,
+  isProgressive,
+  chromaSubsampling,
+}: Metadata): number {
+  if (format === 'webp') return 4;
+  if (format === 'png') return channels * (depth === 'ushort' ? 2 : 1);
+  if (!isProgressive) return 1;
+  // A progressive JPEG keeps every 16-bit coefficient until its last scan.
+  return 2 * (chromaSubsampling === '4:2:0' ? 1.5 : channels);
+}
+
+function assertDecodableSize(metadata: Metadata): void {
+  const { width, height } = metadata;
+  const maxPixels = Math.min(MAX_IMAGE_PIXELS, MAX_DECODER_BYTES / estimateBytesPerPixel(metadata));
+  if (width * height > maxPixels) {
+    const maxMegapixels = Math.floor(maxPixels / 1e6);
+    const message = `The image is ${width} by ${height} pixels; the limit is ${maxMegapixels} megapixels`;
+    throw new ApiError(413, 'too_large', message, { reason: 'image_pixel_limit', maxMegapixels });
+  }
+  if (Math.max(width, height) > MAX_INPUT_EDGE_PIXELS) {
+    throw new ApiError(
+      413,
+      'too_large',
+      `The image is ${width} by ${height} pixels; the limit is ${MAX_INPUT_EDGE_PIXELS} a side`,
+    );
+  }
+}
+
 /** Re-encodes an upload as an upright JPEG. sharp drops all metadata, the location included. */
 export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   if (!PHOTO_SIGNATURE_PATTERN.test(upload.toString('hex', 0, SIGNATURE_BYTES))) {
     throwUnreadablePhotoError();
   }
   // Reads only the header, so an oversized image is rejected before any pixel is decoded.
-  const { width, height } = await sharp(upload, { limitInputPixels: false })
+  const metadata = await sharp(upload, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadablePhotoError);
-  if (width * height > MAX_IMAGE_PIXELS) {
-    const maxMegapixels = MAX_IMAGE_PIXELS / 1e6;
-    const message = `The image is ${width} by ${height} pixels; the limit is ${maxMegapixels} megapixels`;
-    throw new ApiError(413, 'too_large', message, { reason: 'image_pixel_limit', maxMegapixels });
-  }
+  assertDecodableSize(metadata);
+
+  const queue =
+    metadata.width * metadata.height > SMALL_PHOTO_PIXELS ? largePhotoQueue : smallPhotoQueue;
+  return queue.add(() => convertToJpeg(upload), { throwOnTimeout: true });
+}
+
+async function convertToJpeg(upload: Buffer): Promise<EncodedPhoto> {
   const { data, info } = await sharp(upload, { autoOrient: true })
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })

@@ -1,3 +1,3 @@
 export { attachImage, deleteImage, deleteUnattachedImages } from './attachments';
 export { registerImageRoutes } from './routes';
-export { eraseImages, exportImages } from './userData';
+export { eraseImages, exportImages, readOwnImages } from './userData';

@@ -14,6 +14,21 @@ export async function exportImages({ db }: ServerContext, userId: string): Promi
   };
 }
 
+/** The user's JPEGs, one in memory at a time. */
+export async function* readOwnImages(
+  db: Executor,
+  userId: string,
+): AsyncGenerator<{ id: string; content: Buffer }> {
+  const { id, content } = images;
+  const rows = await db
+    .select({ id })
+    .from(images)
+    .where(eq(images.uploaderId, userId))
+    .orderBy(images.createdAt);
+  for (const row of rows)
+    yield* await db.select({ id, content }).from(images).where(eq(id, row.id));
+}
+
 export async function eraseImages(db: Executor, userId: string): Promise<void> {
   await db.delete(images).where(eq(images.uploaderId, userId));
 }

@@ -1,3 +1,4 @@
+import type { ErrorReason } from '@wayfellow/core/errors';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
@@ -11,34 +12,37 @@ export interface RateLimit {
   subject: string;
   maxCount: number;
   windowMs: number;
+  reason?: ErrorReason;
 }
 
-/** Counts one attempt across all server processes, and throws a 429 above `maxCount`. */
+/** Counts `amount` across all server processes. Throws a 429, uncounted, if that exceeds `maxCount`. */
 export async function consumeRateLimit(
   { db, clock, settings }: ServerContext,
-  { name, subject, maxCount, windowMs }: RateLimit,
+  { name, subject, maxCount, windowMs, reason }: RateLimit,
+  amount = 1,
 ): Promise<void> {
+  if (amount > maxCount) throw createRateLimitError(windowMs, reason);
   const now = clock.now();
+  const subjectHash = hashWithKey(settings.SECRET_KEY, subject);
   const isExpired = sql`${counters.expiresAt} <= ${new Date(now)}`;
-  const [counter] = await db
+  const { rowCount } = await db
     .insert(counters)
-    .values({
-      subjectHash: hashWithKey(settings.SECRET_KEY, subject),
-      name,
-      count: 1,
-      expiresAt: new Date(now + windowMs),
-    })
+    .values({ subjectHash, name, count: amount, expiresAt: new Date(now + windowMs) })
     .onConflictDoUpdate({
       target: [counters.subjectHash, counters.name],
       set: {
-        count: sql`case when ${isExpired} then 1 else ${counters.count} + 1 end`,
+        count: sql`excluded.count + case when ${isExpired} then 0 else ${counters.count} end`,
         expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${counters.expiresAt} end`,
       },
-    })
-    .returning();
-  if (counter && counter.count > maxCount) {
-    throw createRateLimitError(counter.expiresAt.getTime() - now);
-  }
+      setWhere: sql`${isExpired} or ${counters.count} + excluded.count <= ${maxCount}::bigint`,
+    });
+  if (rowCount) return;
+
+  const [counter] = await db
+    .select({ expiresAt: counters.expiresAt })
+    .from(counters)
+    .where(and(eq(counters.subjectHash, subjectHash), eq(counters.name, name)));
+  throw createRateLimitError((counter?.expiresAt.getTime() ?? now) - now, reason);
 }
 
 /** For limits on failures only: consuming first and refunding on success is safe in a race. */

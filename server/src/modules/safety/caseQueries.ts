@@ -8,6 +8,7 @@ import {
   images,
   memberships,
   messages,
+  reportCaseImages,
   reportCases,
   reports,
   users,
@@ -19,6 +20,8 @@ export interface CaseDetails extends CaseRow {
   groupName: string | null;
   targetName: string | null;
   isTargetMember: boolean;
+  isTargetSuspended: boolean;
+  targetSuspensionReason: string | null;
   hasImage: boolean;
   isMessageErased: boolean;
   reports: ReportCase['reports'];
@@ -45,7 +48,9 @@ export function defineCaseReader(name: string, condition: SQL | undefined, order
         groupName: groups.name,
         targetName: users.displayName,
         isTargetMember: sql<boolean>`${memberships.userId} is not null`,
-        hasImage: sql<boolean>`${messages.imageId} is not null`,
+        isTargetSuspended: sql<boolean>`${users.status} is not distinct from 'suspended'`,
+        targetSuspensionReason: users.suspensionReason,
+        hasImage: sql<boolean>`coalesce(${reportCaseImages.caseId}, ${messages.imageId}) is not null`,
         isMessageErased: sql<boolean>`coalesce(${messages.erased}, true)`,
         reports: caseReportsSql,
       })
@@ -54,6 +59,7 @@ export function defineCaseReader(name: string, condition: SQL | undefined, order
       .leftJoin(users, eq(users.id, reportCases.targetUserId))
       .leftJoin(memberships, isActiveMembership({ groupId: groups.id, userId: users.id }))
       .leftJoin(messages, eq(messages.id, reportCases.messageId))
+      .leftJoin(reportCaseImages, eq(reportCaseImages.caseId, reportCases.id))
       .where(condition)
       .orderBy(order)
       .limit(sql.placeholder('limit'))
@@ -70,19 +76,20 @@ export async function readCaseImage(
   isReviewable: SQL | undefined,
 ): Promise<Buffer> {
   const [image] = await db
-    .select({ content: images.content })
+    .select({
+      content: sql<Buffer | null>`coalesce(${reportCaseImages.content}, ${images.content})`,
+    })
     .from(reportCases)
-    .innerJoin(messages, eq(messages.id, reportCases.messageId))
-    .innerJoin(images, eq(images.id, messages.imageId))
+    .leftJoin(reportCaseImages, eq(reportCaseImages.caseId, reportCases.id))
+    .leftJoin(messages, eq(messages.id, reportCases.messageId))
+    .leftJoin(images, eq(images.id, messages.imageId))
     .where(and(eq(reportCases.id, caseId), isReviewable));
-  if (!image) throw createNotFoundError();
+  if (!image?.content) throw createNotFoundError();
   return image.content;
 }
 
-export const isAwaitingModerator = and(
-  eq(reportCases.status, 'open'),
-  isNotNull(reportCases.escalationCause),
-);
+export const isEscalatedCase = isNotNull(reportCases.escalationCause);
+export const isAwaitingModerator = and(eq(reportCases.status, 'open'), isEscalatedCase);
 
 export const isHiddenByModerator = eq(reportCases.hiddenBy, 'moderator');
 

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import { consoleSessions } from '../../db/schema';
 import { createUnauthorizedError } from '../../lib/apiError';
 import { generateToken, hashToken } from '../../lib/secrets';
-import { consumeSignInCode, issueSignInCode } from '../accounts';
+import { consumeSignInCode, issueSignInCode, type CodeSubmission } from '../accounts';
 
 const CONSOLE_SESSION_LIFETIME_MS = 8 * HOUR_MS;
 
@@ -26,9 +26,10 @@ export async function requestConsoleCode(
 /** Returns the token for the session cookie. */
 export async function startConsoleSession(
   context: ServerContext,
-  { email, code }: { email: string; code: string },
+  submission: Omit<CodeSubmission, 'purpose'>,
 ): Promise<string> {
-  await consumeSignInCode(context, { email, code, purpose: 'console' });
+  const { email } = submission;
+  await consumeSignInCode(context, { ...submission, purpose: 'console' });
   if (!context.settings.MODERATOR_EMAILS.includes(email)) throw createUnauthorizedError();
   const token = generateToken();
   await context.db.insert(consoleSessions).values({

@@ -2,10 +2,18 @@ import type { ParsedRouteInput } from '@wayfellow/core/contracts/route';
 import type { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { HOUR_MS } from '@wayfellow/core/dates';
 import { AUTO_HIDE_REPORTER_COUNT } from '@wayfellow/core/moderation';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, notInArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
-import { memberships, messages, reportCases, reports, type CaseRow } from '../../db/schema';
+import {
+  images,
+  memberships,
+  messages,
+  reportCaseImages,
+  reportCases,
+  reports,
+  type CaseRow,
+} from '../../db/schema';
 import { runTransaction } from '../../db/transaction';
 import { createFieldError, createNotFoundError } from '../../lib/apiError';
 import { isActiveMember } from '../groups';
@@ -65,11 +73,49 @@ async function findOrOpenCase(
     .insert(reportCases)
     .values({ groupId, targetUserId, messageId, messageBody: message?.body, createdAt })
     .returning();
+  if (newCase && message?.imageId) {
+    await db.insert(reportCaseImages).select(
+      db
+        .select({ caseId: sql`${newCase.id}::uuid`.as('case_id'), content: images.content })
+        .from(images)
+        .where(eq(images.id, message.imageId)),
+    );
+  }
   return newCase;
 }
 
-function countReporters(db: Executor, caseId: string): Promise<number> {
-  return db.$count(reports, and(eq(reports.caseId, caseId), isNotNull(reports.reporterId)));
+/** Omits those whose earlier report of the same message a moderator has dismissed. */
+function countReporters(db: Executor, { id, groupId, messageId }: CaseRow): Promise<number> {
+  const hasReporter = isNotNull(reports.reporterId);
+  const overruledReporterIds = db
+    .select({ id: reports.reporterId })
+    .from(reports)
+    .innerJoin(reportCases, eq(reportCases.id, reports.caseId))
+    .where(
+      and(
+        hasReporter,
+        eq(reportCases.groupId, groupId),
+        sql`${reportCases.messageId} = ${messageId}`,
+        eq(reportCases.status, 'dismissed'),
+        isNotNull(reportCases.escalationCause),
+      ),
+    );
+  return db.$count(
+    reports,
+    and(eq(reports.caseId, id), hasReporter, notInArray(reports.reporterId, overruledReporterIds)),
+  );
+}
+
+/** A further reporter returns an escalated case to the inbox of an owner who had left it visible. */
+async function flagNewReport(
+  db: Executor,
+  { id, ownerAction, hiddenBy }: CaseRow,
+  reporterId: string,
+): Promise<void> {
+  if (ownerAction === null || hiddenBy === 'owner') return;
+  if (await db.$count(reports, and(eq(reports.caseId, id), eq(reports.reporterId, reporterId))))
+    return;
+  await db.update(reportCases).set({ hasNewReports: true }).where(eq(reportCases.id, id));
 }
 
 /** Reporting the same subject again updates the reporter's report instead of adding one. */
@@ -96,7 +142,8 @@ export async function createReport(
     const reportCase = await findOrOpenCase(db, input, createdAt);
     if (!reportCase) return;
 
-    const wasBelowThreshold = (await countReporters(db, reportCase.id)) < AUTO_HIDE_REPORTER_COUNT;
+    await flagNewReport(db, reportCase, reporterId);
+    const wasBelowThreshold = (await countReporters(db, reportCase)) < AUTO_HIDE_REPORTER_COUNT;
     const details = { reason: input.reason, note: input.note || undefined };
     await db
       .insert(reports)
@@ -107,7 +154,7 @@ export async function createReport(
     else publishCaseChange(tx, reportCase);
 
     // Only the report that crosses the threshold hides, so a later one cannot undo a restore.
-    const isAtThreshold = (await countReporters(db, reportCase.id)) >= AUTO_HIDE_REPORTER_COUNT;
+    const isAtThreshold = (await countReporters(db, reportCase)) >= AUTO_HIDE_REPORTER_COUNT;
     if (messageId && wasBelowThreshold && isAtThreshold) {
       await escalateCase(tx, context.settings, reportCase.id, 'auto_hidden');
       await setHiddenBy(tx, reportCase, reportCase.hiddenBy ?? 'reports');

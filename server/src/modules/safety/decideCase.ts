@@ -1,14 +1,18 @@
 import type { OwnerAction } from '@wayfellow/core/contracts/safety';
 import {
+  CASE_LIFETIME_MS,
   getStateAfterDecision,
+  getStateAfterExpiry,
+  type CaseState,
   type Decision,
   type HiddenBy,
   type Reviewer,
 } from '@wayfellow/core/moderation';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
-import { reportCases, reports, type CaseRow } from '../../db/schema';
-import type { Transaction } from '../../db/transaction';
+import { reportCaseImages, reportCases, reports, type CaseRow } from '../../db/schema';
+import { runTransaction, type Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
 import { setMessageHidden } from '../feed';
 
@@ -46,20 +50,55 @@ export async function decideCase(
   reportCase: CaseRow,
   { reviewer, decision }: { reviewer: Reviewer; decision: Decision },
 ): Promise<void> {
-  const { id, messageId, escalationCause } = reportCase;
-  const { status, hiddenBy } = getStateAfterDecision(
+  const { messageId, escalationCause } = reportCase;
+  const state = getStateAfterDecision(
     { ...reportCase, hasMessage: messageId !== null, isEscalated: escalationCause !== null },
     reviewer,
     decision,
   );
+  await saveCaseState(tx, reportCase, state);
+}
+
+/** Closing a case erases its notes and its copies of the text and the photo. */
+async function saveCaseState(
+  tx: Transaction,
+  reportCase: CaseRow,
+  { status, hiddenBy }: CaseState,
+): Promise<void> {
+  const { id } = reportCase;
   if (status !== 'open') {
     await tx.db
       .update(reportCases)
       .set({ status, messageBody: null })
       .where(eq(reportCases.id, id));
     await tx.db.update(reports).set({ note: null }).where(eq(reports.caseId, id));
+    await tx.db.delete(reportCaseImages).where(eq(reportCaseImages.caseId, id));
   }
   await setHiddenBy(tx, reportCase, hiddenBy);
+}
+
+export async function closeExpiredCases(context: ServerContext): Promise<void> {
+  const isExpired = and(
+    eq(reportCases.status, 'open'),
+    lte(reportCases.createdAt, new Date(context.clock.now() - CASE_LIFETIME_MS)),
+  );
+  const dueGroups = await context.db
+    .selectDistinct({ groupId: reportCases.groupId })
+    .from(reportCases)
+    .where(isExpired);
+
+  for (const { groupId } of dueGroups) {
+    await runTransaction(context, { groupIds: [groupId] }, async (tx) => {
+      const expiredCases = await tx.db
+        .select()
+        .from(reportCases)
+        .where(and(eq(reportCases.groupId, groupId), isExpired));
+      for (const reportCase of expiredCases) {
+        await saveCaseState(tx, reportCase, getStateAfterExpiry(reportCase.hiddenBy));
+        publishCaseChange(tx, reportCase);
+      }
+    });
+  }
 }
 
 export async function recordOwnerAction(
@@ -67,7 +106,10 @@ export async function recordOwnerAction(
   caseId: string,
   ownerAction: OwnerAction,
 ): Promise<void> {
-  await db.update(reportCases).set({ ownerAction }).where(eq(reportCases.id, caseId));
+  await db
+    .update(reportCases)
+    .set({ ownerAction, hasNewReports: false })
+    .where(eq(reportCases.id, caseId));
 }
 
 /** Refreshes the owner's inbox. A case about the owner is never announced to them. */

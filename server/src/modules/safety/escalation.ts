@@ -4,7 +4,8 @@ import type { ServerContext } from '../../context';
 import { escalationMails, groups, reportCases } from '../../db/schema';
 import { runTransaction, type Transaction } from '../../db/transaction';
 import type { Settings } from '../../settings';
-import { publishCaseChange } from './decideCase';
+import { replaceAllSuspendedOwners } from '../groups';
+import { closeExpiredCases, publishCaseChange } from './decideCase';
 
 const isUnescalated = and(eq(reportCases.status, 'open'), isNull(reportCases.escalationCause));
 
@@ -28,7 +29,7 @@ export async function escalateCase(
   tx.addJob('send_escalation_mail', caseId);
 }
 
-export async function escalateDueCases(context: ServerContext): Promise<void> {
+async function escalateUnreviewedCases(context: ServerContext): Promise<void> {
   const { db, clock, settings } = context;
   // Ownership can pass to a member who has already been reported.
   const isAboutOwner = eq(groups.ownerId, reportCases.targetUserId);
@@ -43,4 +44,11 @@ export async function escalateDueCases(context: ServerContext): Promise<void> {
       escalateCase(tx, settings, dueCase.id, dueCase.isAboutOwner ? 'about_owner' : 'overdue'),
     );
   }
+}
+
+/** The scheduled task for all that lacks a reviewer: groups, overdue cases and expired cases. */
+export async function escalateDueCases(context: ServerContext): Promise<void> {
+  await replaceAllSuspendedOwners(context);
+  await closeExpiredCases(context);
+  await escalateUnreviewedCases(context);
 }

@@ -1,6 +1,7 @@
 export {
   defineCaseReader,
   isAwaitingModerator,
+  isEscalatedCase,
   isHiddenByModerator,
   isReviewableByModerator,
   readCaseImage,
@@ -14,7 +15,12 @@ export {
 export { decideCase, getReviewableCase, publishCaseChange, recordOwnerAction } from './decideCase';
 export { escalateCase, escalateDueCases } from './escalation';
 export { ESCALATION_LABELS, sendEscalationMails } from './escalationMail';
-export { listLogEntries, LOG_PAGE_SIZE, logModeratorAction } from './moderationLog';
+export {
+  isRepeatedAction,
+  listLogEntries,
+  LOG_PAGE_SIZE,
+  logModeratorAction,
+} from './moderationLog';
 export { isReviewableByOwner } from './ownerInbox';
 export { registerSafetyRoutes } from './routes';
 export {

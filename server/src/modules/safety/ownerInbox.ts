@@ -8,7 +8,14 @@ import { defineCaseReader, type CaseDetails } from './caseQueries';
 
 const MAX_INBOX_CASES = 100;
 
-const isAwaitingOwner = and(eq(reportCases.status, 'open'), isNull(reportCases.ownerAction));
+const isAwaitingOwner = and(
+  eq(reportCases.status, 'open'),
+  or(
+    isNull(reportCases.ownerAction),
+    eq(reportCases.ownerAction, 'escalate'),
+    reportCases.hasNewReports,
+  ),
+);
 const isHiddenByOwner = eq(reportCases.hiddenBy, 'owner');
 
 export function isReviewableByOwner({

@@ -1,4 +1,4 @@
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import {
@@ -65,7 +65,9 @@ export async function listCaseGroupIds(db: Executor, userId: string): Promise<st
 
 export async function eraseReports(db: Executor, userId: string): Promise<void> {
   const isAboutUser = eq(reportCases.targetUserId, userId);
-  await db.delete(reportCases).where(and(isAboutUser, isNull(reportCases.messageId)));
+  await db
+    .delete(reportCases)
+    .where(and(isAboutUser, isNull(reportCases.messageId), ne(reportCases.status, 'open')));
   await db.update(reportCases).set({ targetUserId: null }).where(isAboutUser);
   // An open case keeps the note, whose disappearance would reveal who wrote it.
   await db.update(reports).set({ reporterId: null }).where(eq(reports.reporterId, userId));

@@ -5,6 +5,7 @@ import { signInModerator, type TestModerator } from '../../../../test/support/te
 import type { TestServer } from '../../../../test/support/testServer';
 import { openTestSocket } from '../../../../test/support/testSocket';
 import { createUser, signIn } from '../../../../test/support/testUsers';
+import { moderationLog } from '../../db/schema';
 
 const EMAIL = 'ana@example.com';
 
@@ -109,4 +110,27 @@ test('a browser gets a rejection as a page that leads back to the queue', async 
 
   expect(statusCode).toBe(409);
   expect(body).toMatch(/status has changed.*Back to the queue/s);
+});
+
+test('a suspension keeps its reason through a deletion and a new sign-up', async ({ server }) => {
+  const ana = await createUser(server, 'Ana');
+  const moderator = await signInModerator(server);
+  await moderator.suspendUser(ana.id, 'Advertising');
+
+  await ana.request('DELETE', '/me');
+  const lookup = await moderator.request('POST', '/console/accounts', { email: EMAIL });
+  await signIn(server, EMAIL);
+
+  expect(lookup.text).toContain('Advertising');
+  expect((await moderator.request('GET', '/console/accounts')).text).toContain('Advertising');
+});
+
+test('double submissions of the account forms succeed and are logged once', async ({ server }) => {
+  const ana = await createUser(server, 'Ana');
+  const moderator = await signInModerator(server);
+
+  for (const action of ['suspend', 'suspend', 'reinstate', 'reinstate'])
+    await moderator.submitForm(`/console/accounts/${ana.id}/${action}`, { reason: 'Spam' });
+
+  expect(await server.db.$count(moderationLog)).toBe(2);
 });

@@ -1,10 +1,14 @@
+import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { DAY_MS } from '@wayfellow/core/dates';
+import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { test } from '../../../../test/support/serverTest';
 import { signInModerator } from '../../../../test/support/testModerator';
 import { sendPhotoPost } from '../../../../test/support/testPhotoPosts';
 import { createReportScenario, REPORTED_TEXT } from '../../../../test/support/testReports';
 import type { TestServer } from '../../../../test/support/testServer';
+import { createUser } from '../../../../test/support/testUsers';
+import { moderationLog } from '../../db/schema';
 
 async function createEscalatedCase(server: TestServer) {
   const scenario = await createReportScenario(server);
@@ -133,4 +137,60 @@ test('markup in names, messages, notes and reasons stays text', async ({ server 
     expect(text).not.toContain('<img src=x');
     expect(text.match(/&quot;&gt;&lt;img src=x/g)).toHaveLength(expectedCount);
   }
+});
+
+test('the same three reporters cannot hide a message that a moderator restored', async ({
+  server,
+}) => {
+  const { decideCase, reportUntilHidden, isMessageVisible } = await createEscalatedCase(server);
+  await decideCase({ action: 'restore' });
+
+  await reportUntilHidden();
+
+  expect(await isMessageVisible()).toBe(true);
+});
+
+test('three other reporters can hide a message that a moderator restored', async ({ server }) => {
+  const { owner, decideCase, report, isMessageVisible } = await createEscalatedCase(server);
+  await decideCase({ action: 'restore' });
+  const [{ inviteCode }] = (await owner.call(groupRoutes.listGroups)).groups;
+
+  for (const name of ['Fay', 'Gus', 'Hal']) {
+    const reporter = await createUser(server, name);
+    await reporter.call(groupRoutes.joinGroup, { body: { code: inviteCode! } });
+    await report(reporter);
+  }
+
+  expect(await isMessageVisible()).toBe(false);
+});
+
+test('a case about a suspended member says so instead of offering a suspension', async ({
+  server,
+}) => {
+  const { author, moderator } = await createEscalatedCase(server);
+  await moderator.suspendUser(author.id, 'Advertising');
+
+  const { text } = await moderator.request('GET', '/console/queue');
+
+  expect(text).toMatch(/Already suspended.*Advertising/s);
+  expect(text).not.toContain('value="suspend"');
+});
+
+test.for(['hide', 'restore', 'dismiss', 'suspend'])(
+  'a double submission of %s succeeds twice and is logged once',
+  async (action, { server }) => {
+    const { decideCase } = await createEscalatedCase(server);
+
+    const responses = await Promise.all([1, 2].map(() => decideCase({ action, reason: 'Spam' })));
+
+    expect(responses.map(({ status }) => status)).toEqual([303, 303]);
+    expect(await server.db.$count(moderationLog, eq(moderationLog.action, action))).toBe(1);
+  },
+);
+
+test('a different decision on a closed case is rejected', async ({ server }) => {
+  const { decideCase } = await createEscalatedCase(server);
+  await decideCase({ action: 'restore' });
+
+  expect((await decideCase({ action: 'hide' })).status).toBe(404);
 });

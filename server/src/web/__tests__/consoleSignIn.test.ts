@@ -120,3 +120,30 @@ test('removing an address from the settings ends its session', async ({ server }
 
   expect((await moderator.request('GET', '/console/queue')).status).toBe(401);
 });
+
+test('a double submission of the code signs in', async ({ server }) => {
+  const { client } = await requestCode(server, MODERATOR_EMAIL);
+  const form = { email: MODERATOR_EMAIL, code: server.mailbox.getLatestCode(MODERATOR_EMAIL) };
+
+  const responses = await Promise.all(
+    [1, 2].map(() => client.request('POST', '/console/session', form)),
+  );
+
+  expect(responses.map(({ headers }) => headers.get('location'))).toEqual([
+    '/console/queue',
+    '/console/queue',
+  ]);
+});
+
+test('a used code does not sign in another browser', async ({ server }) => {
+  await signInModerator(server);
+  const otherClient = createFormClient(server);
+  await otherClient.request('GET', '/console');
+
+  const { status } = await otherClient.request('POST', '/console/session', {
+    email: MODERATOR_EMAIL,
+    code: server.mailbox.getLatestCode(MODERATOR_EMAIL),
+  });
+
+  expect(status).toBe(401);
+});

@@ -43,8 +43,10 @@ export function registerSessionPages(scope: FastifyInstance, context: ServerCont
       body: accountRoutes.createSession.body,
       formTemplate: 'console/code',
     },
-    async ({ body }, reply) => {
-      const token = await startConsoleSession(context, body);
+    async ({ body, ip }, reply) => {
+      // The CSRF secret is this browser's alone.
+      const submissionKey = reply.request.cookies._csrf;
+      const token = await startConsoleSession(context, { ...body, ip, submissionKey });
       return reply
         .setCookie(CONSOLE_COOKIE_NAME, token, CONSOLE_COOKIE_OPTIONS)
         .redirect('/console/queue', 303);

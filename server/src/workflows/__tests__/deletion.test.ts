@@ -42,7 +42,13 @@ test('after deletion no table holds anything of the member', async ({ server }) 
   // A new table with a user column fails here until createFullHistory fills it.
   expect(await findTablesMatching(server, ana.id)).toEqual(expect.arrayContaining(userTables));
   expect(await findTablesMatching(server, createFactsPattern(ANA))).toEqual(
-    expect.arrayContaining(['activity_evidence', 'data_exports', 'reports', 'users', 'weigh_ins']),
+    expect.arrayContaining([
+      'activity_evidence',
+      'data_export_chunks',
+      'reports',
+      'users',
+      'weigh_ins',
+    ]),
   );
 
   await ana.call(dataRightsRoutes.deleteMe, { query: {} });

@@ -1,6 +1,7 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
+import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { createGroup } from '../../../../test/support/testGroups';
@@ -105,5 +106,9 @@ export async function createFullHistory(server: TestServer) {
   const moderator = await signInModerator(server);
   await moderator.suspendUser(ana.id);
   await moderator.submitForm(`/console/accounts/${ana.id}/reinstate`);
+  await ben.call(groupRoutes.transferOwnership, {
+    params: { id: groupId },
+    body: { userId: ana.id },
+  });
   return { ana, ben, groupId };
 }

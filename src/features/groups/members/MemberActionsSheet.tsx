@@ -1,4 +1,5 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -61,6 +62,7 @@ export function MemberActionsSheet({
         onConfirm={async () => {
           await removeMember(account, group.id, userId);
           showToast(t('members.removed', { name }));
+          router.navigate(`/group/${group.id}/invite`);
         }}
         onClose={onClose}
       />

@@ -1,3 +1,4 @@
+import { ARCHIVE_FILE } from '@wayfellow/core/contracts/dataRights';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createNativeSharing } from '../nativeSharing';
 import { createFakeFileSystem } from './fakeFileSystem';
@@ -58,5 +59,34 @@ test('a file left by a killed app is deleted at the next launch', async () => {
 
   const { contentsByUri } = setUpSharing('android', firstLaunch);
 
+  expect(contentsByUri.size).toBe(0);
+});
+
+const ARCHIVE_DOWNLOAD = {
+  ...ARCHIVE_FILE,
+  url: 'https://walk.example.com/archive',
+  headers: { Authorization: 'Bearer token' },
+};
+
+test('a download is fetched with its headers and shared from its file', async () => {
+  const { sharing, shareAsync, fileSystem } = setUpSharing('ios');
+  fileSystem.File.downloadFileAsync = async (url, file, { headers }) =>
+    file.write(`${url} ${headers.Authorization}`);
+
+  await sharing.shareDownload(ARCHIVE_DOWNLOAD);
+
+  expect(shareAsync).toHaveResolvedWith('https://walk.example.com/archive Bearer token');
+});
+
+test('an interrupted download is deleted and not shared', async () => {
+  const { sharing, shareAsync, fileSystem, contentsByUri } = setUpSharing('ios');
+  fileSystem.File.downloadFileAsync = async (_url, file) => {
+    file.write('partial');
+    throw new Error('Connection lost');
+  };
+
+  await expect(sharing.shareDownload(ARCHIVE_DOWNLOAD)).rejects.toThrow('Connection lost');
+
+  expect(shareAsync).not.toHaveBeenCalled();
   expect(contentsByUri.size).toBe(0);
 });

@@ -21,3 +21,14 @@ test("a new name is announced to the member's groups", async ({ server }) => {
 
   expect(publish).toHaveBeenCalledWith('group.changed', { groupId: group.id });
 });
+
+test.for(['Deleted member', ' deleted  MEMBER.', 'Deleted\u200D member', 'Ｄeleted member'])(
+  'the name %j is reserved',
+  async (displayName, { server }) => {
+    const ana = await createUser(server, 'Ana');
+
+    const { body } = await ana.request('PATCH', '/me', { displayName });
+
+    expect(body.error.params.reason).toBe('name_reserved');
+  },
+);

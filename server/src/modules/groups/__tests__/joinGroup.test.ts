@@ -83,7 +83,7 @@ test('regenerating ends the old code', async ({ owner, outsider, group }) => {
   await owner.call(groupRoutes.regenerateInvite, { params: { id: group.id } });
 
   await expect(joinGroup(outsider, group.inviteCode)).rejects.toMatchObject({
-    code: 'invite_invalid',
+    code: 'invite_replaced',
   });
 });
 
@@ -149,4 +149,32 @@ test('a correct code does not count against the limit', async ({ member, group }
   for (let attempt = 0; attempt < 10; attempt += 1) await joinGroup(member, group.inviteCode);
 
   expect(await joinGroup(member, group.inviteCode)).toMatchObject({ id: group.id });
+});
+
+test("a removed member's new account cannot use the same code", async ({
+  server,
+  owner,
+  member,
+  group,
+}) => {
+  await removeMember(owner, group, member);
+  await member.request('DELETE', '/me');
+
+  await expect(joinGroup(await createUser(server, 'Ben'), group.inviteCode)).rejects.toMatchObject({
+    status: 422,
+    code: 'invite_replaced',
+  });
+});
+
+test('after a removal the owner has a new code that works', async ({
+  owner,
+  member,
+  outsider,
+  group,
+}) => {
+  await removeMember(owner, group, member);
+
+  const [{ inviteCode }] = await listGroups(owner);
+
+  expect(await joinGroup(outsider, inviteCode)).toMatchObject({ id: group.id });
 });

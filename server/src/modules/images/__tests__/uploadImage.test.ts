@@ -123,3 +123,23 @@ test('the scheduled task deletes only the uploads that were never attached', asy
 
   expect(await server.db.select({ id: images.id }).from(images)).toEqual([{ id: imageId }]);
 });
+
+test('an encoding that needs over 200 MB to decode has a lower pixel limit', async ({
+  member,
+  group,
+}) => {
+  const bytes = await createImage(6000, 6000)
+    .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+
+  await expect(uploadImage(member, group.id, { bytes })).rejects.toMatchObject({
+    status: 413,
+    params: { maxMegapixels: 33 },
+  });
+});
+
+test('a photo wider than 20,000 pixels is rejected', async ({ member, group }) => {
+  const bytes = await createImage(20_001, 10).png().toBuffer();
+
+  await expect(uploadImage(member, group.id, { bytes })).rejects.toMatchObject({ status: 413 });
+});

@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
-import { MAX_SOCKET_FRAME_BYTES } from '@wayfellow/core/limits';
+import { MAX_SOCKET_FRAME_BYTES, MAX_SOCKETS_PER_MEMBER } from '@wayfellow/core/limits';
 import { expect } from 'vitest';
 import { test } from '../../../../../test/support/feedTest';
 import { openTestSocket } from '../../../../../test/support/testSocket';
@@ -71,4 +71,13 @@ test("an open socket does not retain its handshake's request", async ({ server, 
   });
 
   expect(server.context.sockets.hasRoom(group.id)).toBe(true);
+});
+
+test("a socket above the member's limit closes their oldest with 1008", async ({ server, ana }) => {
+  const oldestSocket = await openTestSocket(ana);
+
+  await Promise.all(Array.from({ length: MAX_SOCKETS_PER_MEMBER }, () => openTestSocket(ana)));
+
+  expect(await oldestSocket.closeCode).toBe(1008);
+  expect(server.context.sockets.getUserConnections(ana.id)).toHaveLength(MAX_SOCKETS_PER_MEMBER);
 });

@@ -1,0 +1,88 @@
+interface DataCategory {
+  title: string;
+  isPrivate?: boolean;
+  stored: string;
+  seenBy: string;
+  kept: string;
+}
+
+const categories: DataCategory[] = [
+  {
+    title: 'Your weight',
+    isPrivate: true,
+    stored: 'Your start weight, goal and weigh-ins for each Weight Journey you join.',
+    seenBy:
+      'You alone, not owners and not moderators. The group sees your points and rank, which can hint at when you weigh in and how it is going, or nothing if you take part unranked.',
+    kept: 'Until you leave that journey or delete your account.',
+  },
+  {
+    title: 'Your activity',
+    stored:
+      'Steps and distance with their times and the app or device that measured them, including those that did not count. Also your points, streaks, season results and cheers. A live session uses your location to measure distance, and the coordinates never leave your phone.',
+    seenBy:
+      'Your groups see your steps, distance, points, streak and season results. Only you see the times and devices. A cheer is seen by the two of you.',
+    kept: 'Until you delete your account. Your points and results in a group also go when that group is deleted. Cheers are removed after 30 days.',
+  },
+  {
+    title: 'Your account',
+    stored:
+      'Your e-mail address, name, birth date, time zones, settings, groups, when you accepted the disclaimer, and the reason if you are suspended. If you are under 18, the birth date is not kept.',
+    seenBy:
+      "Your groups see your name, and so does anyone who has blocked you. Moderators see it on a report, in their log and while you are suspended, and can look up an account's name and status by an address they already have. Our mail server handles your address to deliver codes.",
+    kept: 'Until you delete your account. A code lasts ten minutes, and a sign-in 90 days after its last use. To limit abuse, we count requests under scrambled forms of your address and IP address for an hour, and how much you upload for a day.',
+  },
+  {
+    title: 'Messages and photos',
+    stored:
+      'What you write, your reactions, how far you have read, and your photos with their location and camera details removed.',
+    seenBy:
+      "That group's members. Moderators see a message only when a report about it reaches them. A hidden message is seen only by those who review it.",
+    kept: 'Until you delete the message, or the group is deleted. A photo that you never post is removed after 24 hours. A reported message has a copy that lasts until the report closes.',
+  },
+  {
+    title: 'Blocks and reports',
+    stored:
+      'Whom you block. For a report: who made it, its reason, its note, and a copy of the reported text and photo.',
+    seenBy:
+      "Only you see your blocks. A report is read by the group's owner, unless it is about them, and by moderators once it reaches them. Neither is shown who made it.",
+    kept: "A block until you lift it. A report's note and copies until it is decided, and for 90 days at most. Its reason, who made it and the decision stay on record.",
+  },
+];
+
+const sections = [
+  {
+    title: 'Your copy',
+    paragraphs: [
+      'Profile has an export: one ZIP file with your data and your photos. It names no other member, and leaves out reports about you and our scrambled sign-in codes, tokens and counters.',
+      'An export is removed from our server after seven days, or sooner if you make three newer ones, leave a Weight Journey or delete your account. Until then it can still hold a message or weigh-in that you have since deleted.',
+    ],
+  },
+  {
+    title: 'Deleting your account',
+    paragraphs: [
+      'You can delete your account in Profile, or with "Delete your account" at the foot of our site. That at once erases your address, name, birth date, activity, weights, photos and reactions. Your messages stay under "Deleted member" unless you choose to erase them too, and stay hidden from anyone who had blocked you.',
+      'A report that is still open keeps its notes, text and photo until it closes. Records of decisions and group results stay, and no longer name you. For a suspended or under-age account, a scrambled form of the address stays so that the ban holds, with the reason for a suspension in encrypted form, until a moderator lifts the ban.',
+    ],
+  },
+  {
+    title: "The phone's copy",
+    paragraphs: [
+      'Deleting or signing out in the app erases everything on that phone. If you do it anywhere else, the phone erases its copy when it next connects, except for what it never sent: messages, photos, weigh-ins, drafts and live sessions. Those stay until the same account signs in again or the app is uninstalled.',
+    ],
+  },
+  {
+    title: 'On the server',
+    paragraphs: [
+      'Whoever runs this server can read its database, weights included. Backups can hold deleted data for up to 30 days. Our logs hold no addresses, messages or weights.',
+    ],
+  },
+];
+
+/** The source of the page `/privacy` and of docs/privacy.md, which `npm run docs:privacy` rewrites. */
+export const privacyNotice = {
+  title: 'Privacy',
+  lead: 'Your groups see how you walk. No other member or moderator sees what you weigh. We sell nothing about you, and use no ad network, tracker or analytics service.',
+  labels: { stored: 'Stored', seenBy: 'Seen by', kept: 'Kept' },
+  categories,
+  sections,
+};
