@@ -61,6 +61,13 @@ function buildEvidence() {
   return { body: { id: randomUUID(), source: 'health_store', date: TODAY, samples: [sample] } };
 }
 
+function buildHealthSync() {
+  const span = { start: Date.parse(`${TODAY}T08:00Z`), end: Date.parse(`${TODAY}T08:10Z`) };
+  const samples = [{ ...span, steps: 1000, distanceM: 700 }];
+  const records = [{ id: randomUUID(), date: TODAY, deviceSource: 'Phone', span, samples }];
+  return { body: { installationId: randomUUID(), records, isLast: true } };
+}
+
 /** Every route, with the answer that each kind of caller gets to a well-formed request. */
 export const ACCESS_TABLE: Record<string, AccessRow> = {
   'GET /health': [ANYONE],
@@ -105,6 +112,11 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     ({ memberExportId }) => ({ params: [memberExportId] }),
   ],
 
+  'GET /me/export/{id}/archive': [
+    { ...OWN_DATA, suspended: 404, stranger: 404, removed: 404, owner: 404 },
+    ({ memberExportId }) => ({ params: [memberExportId] }),
+  ],
+
   'GET /groups': [ACTIVE_USER],
   'POST /groups': [
     ACTIVE_USER,
@@ -143,6 +155,11 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   ],
 
   'GET /evidence/days': [ACTIVE_USER],
+  'GET /evidence/samples': [
+    ACTIVE_USER,
+    () => ({ query: { date: TODAY, installationId: randomUUID() } }),
+  ],
+  'POST /evidence/sync': [ACTIVE_USER, buildHealthSync],
   'POST /evidence': [ACTIVE_USER, buildEvidence],
   'GET /evidence/{id}': [
     { ...GROUP_MEMBER, owner: 404 },
