@@ -48,7 +48,9 @@ async function createGroup(demo: DemoContext, { owner, members, body }: GroupPla
 }
 
 function regenerateInvite(demo: DemoContext): Promise<unknown> {
-  return demo.getApi(ana).call(groupRoutes.regenerateInvite, { params: { id: DEMO_GROUP_ID } });
+  return demo
+    .getApi(ana)
+    .call(groupRoutes.regenerateInvite, { params: { id: DEMO_GROUP_ID }, query: {} });
 }
 
 export function listGroupEvents(demo: DemoContext): DemoEvent[] {

@@ -66,6 +66,11 @@ export const devPushService: PushService = {
       [...otherNotices, ...notices].sort((first, second) => first.showAt - second.showAt),
     );
   },
+  async dismiss({ kind, id }) {
+    shownNoticesState.set(
+      shownNoticesState.get().filter((notice) => notice.kind !== kind || notice.id !== id),
+    );
+  },
   async cancelAll() {
     shownNoticesState.set([]);
     scheduledNoticesState.set([]);

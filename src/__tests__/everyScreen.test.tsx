@@ -2,45 +2,8 @@ import { readdirSync } from 'node:fs';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { english } from '@/locales/en/index';
-import { addExampleReads } from '../../test/fake/exampleReads';
 import { createFakeGroup, renderApp, runAndSettle } from '../../test/support/renderApp';
-import { sendChat } from '../../test/support/testMessages';
-import { createSeason } from '../../test/support/testSeasons';
-
-/** A text that each route shows once its data has loaded. */
-const EXPECTED_TEXTS: Record<string, string | RegExp> = {
-  '/': 'Your groups',
-  '/+not-found': 'This path ends here',
-  '/badges': '1 of 1 earned',
-  '/step-sources': 'What do you carry or wear?',
-  '/blocked': 'Unblock',
-  '/challenges': 'Start live session',
-  '/create-group': 'Create group',
-  '/export': 'Gathering your data',
-  '/group/[groupId]': 'Morning!',
-  '/group/[groupId]?tab=leaderboard': 'Ben',
-  '/group/[groupId]?tab=members': 'Ben',
-  '/group/[groupId]/choose-trail': 'Kungsleden',
-  '/group/[groupId]/invite': 'Share invite',
-  '/group/[groupId]/most-improved': 'Example',
-  '/group/[groupId]/progress': 'Example',
-  '/group/[groupId]/recap': 'Example',
-  '/group/[groupId]/receipt/[date]': 'Example',
-  '/group/[groupId]/reports': 'Example',
-  '/group/[groupId]/settings': 'Leave group',
-  '/group/[groupId]/trail': 'Inca Trail',
-  '/invite/[code]': 'Join group',
-  '/join-group': 'Join group',
-  '/journey/[seasonId]': /80\.0 kg/,
-  '/journeys': 'Example',
-  '/live-session': 'Start walking',
-  '/profile': 'Sign out',
-  '/season': 'Group Championship',
-  '/seasons/[seasonId]': 'Standings',
-  '/welcome': /^Walk together/,
-  '/welcome/code?email=ana@example.com': /ana@example\.com/,
-  '/welcome/email': 'E-mail address',
-};
+import { EXPECTED_TEXTS, setUpScreen } from './screenTable';
 
 /** Each screen that follows from the user record instead of from a route. */
 const STAGES = [
@@ -74,22 +37,9 @@ test('every route file has an expected text', () => {
 });
 
 test.each(Object.entries(EXPECTED_TEXTS))('%s mounts', async (routePath, expectedText) => {
-  const { server, ana, ben, group } = await createFakeGroup();
-  addExampleReads(server);
-  await sendChat(ben, group.id, 'Morning!');
-  const season = await createSeason(ana, group.id, { type: 'championship' });
-  if (routePath.startsWith('/welcome')) await ana.services.secrets.removeItem('session.tokens');
-  const params = {
-    groupId: group.id,
-    seasonId: season.id,
-    date: season.startDate,
-    code: group.inviteCode,
-  };
+  const { phone, getPath } = await setUpScreen(routePath);
 
-  await renderApp(
-    ana,
-    routePath.replace(/\[(\w+)\]/g, (_match, name) => params[name]),
-  );
+  await renderApp(phone, getPath());
 
   expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
 });
@@ -106,7 +56,7 @@ test.each(STAGES)('the $stage screen mounts', async ({ changes, text }) => {
 test('the health permission screen mounts after a sign-in', async () => {
   const { ana } = await createFakeGroup();
   await ana.services.secrets.removeItem('session.tokens');
-  ana.services.health.getAccess = async () => 'notRequested';
+  await ana.services.storage.removeItem(`account.${ana.id}.healthSettings`);
   const { runtime } = await renderApp(ana, '/');
 
   await runAndSettle(() => ana.signIn(runtime.client));

@@ -1,10 +1,16 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DAY_MS, MINUTE_MS } from '@wayfellow/core/dates';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@wayfellow/core/dates';
 import { shiftInterval } from '@wayfellow/core/evidence/sample';
 import { formatSteps } from '@/lib/format';
 import { createWalkRecords } from '../../dev/walkRecords';
-import { createFakeGroup, renderApp, runAndSettle } from '../../test/support/renderApp';
+import {
+  advanceTimers,
+  createFakeGroup,
+  renderApp,
+  runAndSettle,
+  tapButton,
+} from '../../test/support/renderApp';
 
 /** A group whose owner's phone has a walk on each of `daysAgo`. */
 async function setUpPhone(daysAgoBySource: Record<string, number[]> = {}) {
@@ -23,10 +29,6 @@ async function setUpPhone(daysAgoBySource: Record<string, number[]> = {}) {
   return { phone: ana, records };
 }
 
-function pressButton(name: string | RegExp) {
-  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 test('after the health prompt, the app says what it found', async () => {
   const { phone } = await setUpPhone({ 'Samsung Health': [0] });
   const { runtime } = await renderApp(phone, '/');
@@ -34,7 +36,7 @@ test('after the health prompt, the app says what it found', async () => {
     runtime.client.store.getState().account!.healthSync.settings.setState({ consent: 'pending' }),
   );
 
-  await pressButton('Allow health access');
+  await tapButton('Allow health access');
 
   expect(screen.getByText('3,412 steps today from Samsung Health')).toBeOnTheScreen();
 });
@@ -65,7 +67,7 @@ test('missing background access leads to its instructions', async () => {
   });
   await renderApp(phone, '/challenges');
 
-  await pressButton(/Steps sync only while the app is open/);
+  await tapButton(/Steps sync only while the app is open/);
 
   expect(screen.getByText(/Additional access/)).toBeOnTheScreen();
 });
@@ -74,10 +76,10 @@ test("a tracker's guide ends by checking again", async () => {
   const { phone, records } = await setUpPhone({ 'Garmin Connect': [0] });
   phone.setHealthRecords([]);
   await renderApp(phone, '/step-sources');
-  await pressButton(/Garmin/);
+  await tapButton(/Garmin/);
   phone.setHealthRecords(records);
 
-  await pressButton('Check again');
+  await tapButton('Check again');
 
   expect(screen.getByText('3,412 steps today from Garmin Connect')).toBeOnTheScreen();
 });
@@ -86,9 +88,9 @@ test('a read that never answers times out, and the retry succeeds', async () => 
   const { phone } = await setUpPhone({ Phone: [0] });
   jest.spyOn(phone.services.health, 'readRecords').mockReturnValueOnce(new Promise(() => {}));
   await renderApp(phone, '/challenges');
-  await runAndSettle(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceTimers(30 * SECOND_MS);
 
-  await pressButton('Try again');
+  await tapButton('Try again');
 
   expect(screen.getByText('2,588 steps to go')).toBeOnTheScreen();
 });
@@ -115,6 +117,18 @@ test('with pushes on, a live session says that it needs a pedometer', async () =
   );
 
   expect(screen.getByText('Live sessions need a pedometer')).toBeOnTheScreen();
+});
+
+test("offline, the phone's steps show as waiting", async () => {
+  const { phone, records } = await setUpPhone({ Phone: [0] });
+  phone.setHealthRecords([]);
+  await renderApp(phone, '/challenges');
+  await runAndSettle(() => phone.setOnline(false));
+  phone.setHealthRecords(records);
+
+  await renderApp(phone, '/challenges');
+
+  expect(screen.getByText('3,412 steps waiting to be verified')).toBeOnTheScreen();
 });
 
 async function queueWalkOffline() {

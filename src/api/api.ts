@@ -8,7 +8,7 @@ import { SECOND_MS } from '@wayfellow/core/dates';
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ClientServices } from '@/services/clientServices';
 import { parseResponse } from './parseResponse';
-import { createNetworkError, toRequestError } from './requestError';
+import { createNetworkError, isNotFound, toRequestError } from './requestError';
 
 const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
 
@@ -50,9 +50,15 @@ export function createApi(sendRequest: SendRequest): Api {
     input?: UntypedInput,
     config?: AxiosRequestConfig,
   ): Promise<unknown> {
-    const { status, data } = await sendRequest({ ...toRequestConfig(route, input), ...config });
-    if (status !== getSuccessStatus(route)) throw createNetworkError();
-    return route.response && parseResponse(route.response, data);
+    try {
+      const { status, data } = await sendRequest({ ...toRequestConfig(route, input), ...config });
+      if (status !== getSuccessStatus(route)) throw createNetworkError();
+      return route.response && parseResponse(route.response, data);
+    } catch (error) {
+      // What was to be deleted is gone, possibly through an attempt whose response was lost.
+      if (route.method === 'DELETE' && !route.response && isNotFound(error)) return undefined;
+      throw error;
+    }
   }
   return { call: call as Api['call'], sendRequest };
 }

@@ -42,3 +42,12 @@ export function isRejection(error: unknown): error is RequestError {
 export function isUnauthorized(error: unknown): boolean {
   return error instanceof RequestError && error.status === 401;
 }
+
+export function isNotFound(error: unknown): boolean {
+  return error instanceof RequestError && error.status === 404;
+}
+
+/** True for a failed request that can succeed when it is repeated later. */
+export function isTransient(error: unknown): error is RequestError {
+  return !isRejection(error) && error instanceof RequestError;
+}

@@ -6,6 +6,7 @@ import type { Account } from '@/client/account';
 import {
   buildChatAnnouncement,
   buildSeasonAnnouncement,
+  dismissReadChat,
 } from '@/client/notifications/groupAnnouncements';
 
 /** Reports unread chat and new seasons in the groups that the member has not muted. */
@@ -20,6 +21,7 @@ export async function announceGroupNews(
     return feed && !feed.muted ? [{ ...group, ...feed }] : [];
   });
 
+  await dismissReadChat(notifier, feeds);
   await notifier.announce(buildChatAnnouncement(unmutedGroups));
   for (const group of unmutedGroups) {
     const { seasons } = await api.call(seasonRoutes.listSeasons, { params: { id: group.id } });

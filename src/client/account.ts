@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { Session } from '@/api/session';
 import type { QueryContext } from '@/queries/queryContext';
 import type { KeyValueStorage } from '@/services/clientServices';
@@ -13,6 +14,8 @@ import type { UnsentStorage } from './unsentStorage';
 /** Everything that belongs to one signed-in account. It works the same with no screen mounted. */
 export interface Account extends QueryContext, LocalStores {
   session: Session;
+  /** False from a failed probe of the server until one succeeds. */
+  isServerReachable: StoreApi<boolean>;
   profile: Profile;
   storage: KeyValueStorage;
   unsentStorage: UnsentStorage;

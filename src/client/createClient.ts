@@ -6,18 +6,31 @@ import {
   type User,
 } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
+import { MINUTE_MS } from '@wayfellow/core/dates';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createPublicApi } from '@/api/api';
+import { isTransient, isUnauthorized } from '@/api/requestError';
 import { createSession } from '@/api/session';
 import { createPersistedStore } from '@/lib/persistedStore';
 import { createStoredValue } from '@/lib/storedValue';
 import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
 import { openAccount, type SessionOrigin } from './openAccount';
+import { getPendingInvite } from './pendingInvite';
 
-export type ClientState =
-  | { status: 'loading' | 'signedOut'; user: null; account: null }
-  | { status: 'signedIn'; user: User; account: Account };
+/** Why a session ended without the member asking for it on this phone. */
+type SignOutReason = 'revoked' | 'unreadable';
+
+interface SignedOutState {
+  status: 'loading' | 'signedOut';
+  user: null;
+  account: null;
+  signOutReason?: SignOutReason;
+  /** The address whose code was awaited when the app last closed. */
+  pendingEmail?: string;
+}
+
+export type ClientState = SignedOutState | { status: 'signedIn'; user: User; account: Account };
 
 export type Appearance = 'system' | 'light' | 'dark' | 'frosted';
 
@@ -34,7 +47,9 @@ export interface Client {
   deleteAccount(options: { eraseMessages: boolean }): Promise<void>;
 }
 
-const SIGNED_OUT: ClientState = { status: 'signedOut', user: null, account: null };
+const CODE_REQUEST_LIFETIME_MS = 30 * MINUTE_MS;
+
+const SIGNED_OUT: SignedOutState = { status: 'signedOut', user: null, account: null };
 
 export function createClient(services: ClientServices): Client {
   const publicApi = createPublicApi(services);
@@ -42,17 +57,43 @@ export function createClient(services: ClientServices): Client {
     schema: tokenPairSchema,
   });
   const storedUser = createStoredValue(services.storage, 'session.user', { schema: userSchema });
+  const storedReason = createStoredValue<SignOutReason>(services.storage, 'session.signOutReason');
+  const storedCodeRequest = createStoredValue<{
+    email: string;
+    requestedAt: number;
+    submissionId: string;
+  }>(services.storage, 'session.codeRequest');
   const appearance = createPersistedStore<{ appearance: Appearance }>(
     createStoredValue(services.storage, 'appearance'),
     { appearance: 'system' },
   );
   const store = createStore<ClientState>(() => ({ status: 'loading', user: null, account: null }));
+  /** The account whose request to end its session may have succeeded without a response. */
+  let endingAccount: Account | undefined;
   let pendingRestore: Promise<void> | undefined;
 
-  async function closeAccount(account: Account): Promise<void> {
+  async function closeAccount(account: Account, signOutReason?: SignOutReason): Promise<void> {
     account.stop();
-    store.setState(SIGNED_OUT);
-    await Promise.all([storedTokens.remove(), storedUser.remove(), account.notifier.close()]);
+    // Removed first, so that Welcome does not find it.
+    await getPendingInvite(services.storage).remove();
+    store.setState({ ...SIGNED_OUT, signOutReason }, true);
+    await Promise.all([
+      storedTokens.remove(),
+      storedUser.remove(),
+      signOutReason ? storedReason.write(signOutReason) : storedReason.remove(),
+      account.notifier.close(),
+    ]);
+  }
+
+  /** For a request that ends the session. After a lost response, the repeat's 401 confirms it. */
+  async function confirmSessionEnd(account: Account, request: Promise<unknown>): Promise<void> {
+    try {
+      await request;
+    } catch (error) {
+      if (isUnauthorized(error) && endingAccount === account) return;
+      if (isTransient(error)) endingAccount = account;
+      throw error;
+    }
   }
 
   async function activateAccount(
@@ -68,7 +109,8 @@ export function createClient(services: ClientServices): Client {
       async onRefreshRejected() {
         // The queue starts sending before openAccount has resolved.
         const rejectedAccount = await pendingAccount;
-        await Promise.all([closeAccount(rejectedAccount), rejectedAccount.eraseCache()]);
+        const reason = endingAccount === rejectedAccount ? undefined : 'revoked';
+        await Promise.all([closeAccount(rejectedAccount, reason), rejectedAccount.eraseCache()]);
       },
     });
     const pendingAccount = openAccount(services, session, user, origin);
@@ -82,13 +124,22 @@ export function createClient(services: ClientServices): Client {
   }
 
   async function restoreAccount(): Promise<void> {
-    const [user, tokens] = await Promise.all([
+    const wasSignedIn = (await services.storage.getItem(storedUser.key)) !== null;
+    const [user, tokens, reason, codeRequest] = await Promise.all([
       storedUser.read(),
       storedTokens.read(),
+      storedReason.read(),
+      storedCodeRequest.read(),
       appearance.persist.rehydrate(),
     ]);
-    if (user && tokens) await activateAccount(user, tokens, 'restored');
-    else store.setState(SIGNED_OUT);
+    if (user && tokens) return activateAccount(user, tokens, 'restored');
+    const isAwaitingCode =
+      services.clock.now() - (codeRequest?.requestedAt ?? 0) < CODE_REQUEST_LIFETIME_MS;
+    store.setState({
+      ...SIGNED_OUT,
+      signOutReason: wasSignedIn ? 'unreadable' : reason,
+      pendingEmail: isAwaitingCode ? codeRequest?.email : undefined,
+    });
   }
 
   return {
@@ -104,11 +155,17 @@ export function createClient(services: ClientServices): Client {
     },
     async requestCode(email) {
       await publicApi.call(accountRoutes.requestCode, { body: { email } });
+      await storedCodeRequest.write({
+        email,
+        requestedAt: services.clock.now(),
+        submissionId: services.createId(),
+      });
     },
     async signIn(email, code) {
       const { user, ...tokens } = await publicApi.call(accountRoutes.createSession, {
-        body: { email, code },
+        body: { email, code, submissionId: (await storedCodeRequest.read())?.submissionId },
       });
+      await Promise.all([storedCodeRequest.remove(), storedReason.remove()]);
       await storedTokens.write(tokens);
       await activateAccount(user, tokens, 'signIn');
       // Last, so that a session is never restored without the settings that opening it stores.
@@ -120,16 +177,15 @@ export function createClient(services: ClientServices): Client {
       const query = { everywhere: String(options?.everywhere ?? false) };
       const revocation = account.api.call(accountRoutes.deleteSession, { query });
       // Signing out of this phone alone must also work offline.
-      if (options?.everywhere) await revocation;
+      if (options?.everywhere) await confirmSessionEnd(account, revocation);
       else revocation.catch(() => undefined);
       await Promise.all([closeAccount(account), account.erase({ keepsSettings: true })]);
     },
     async deleteAccount({ eraseMessages }) {
       const { account } = store.getState();
       if (!account) return;
-      await account.api.call(dataRightsRoutes.deleteMe, {
-        query: { eraseMessages: String(eraseMessages) },
-      });
+      const query = { eraseMessages: String(eraseMessages) };
+      await confirmSessionEnd(account, account.api.call(dataRightsRoutes.deleteMe, { query }));
       await Promise.all([closeAccount(account), account.erase({ keepsSettings: false })]);
     },
   };

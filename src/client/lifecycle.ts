@@ -5,9 +5,11 @@ import { setPushWording } from '@/locales/setUpTranslations';
 import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import type { Account } from './account';
 import { startReadMarkerUpload } from './feed/readMarkers';
+import { startIdlePrefetch } from './idlePrefetch';
 import { startNotifications } from './notifications/startNotifications';
 import { startPrefetching } from './prefetch';
 import { hasFullAccess } from './profile';
+import { startRecovery } from './recovery';
 
 /** Keeps the user record current, so that a suspension or a change on another phone applies here. */
 function startProfileRefresh(
@@ -40,7 +42,10 @@ function startForegroundWork(services: ClientServices, account: Account): Unsubs
   }
 
   function handleForeground(): void {
-    stopPrefetching ??= startPrefetching(services, account);
+    stopPrefetching ??= combineSubscriptions([
+      startPrefetching(services, account),
+      startIdlePrefetch(services, account),
+    ]);
     socket.connect();
     refreshData();
     // Both permissions can change in the system's settings. A failed read keeps the last value.
@@ -74,6 +79,7 @@ export function startLifecycle(services: ClientServices, account: Account): Unsu
         account.liveSession.open(),
         startReadMarkerUpload(account),
         startNotifications(account, services.clock),
+        startRecovery(services, account),
         startForegroundWork(services, account),
       ]);
     } else if (stopMemberWork) {

@@ -18,6 +18,8 @@ export interface LocalStores {
   drafts: StoreApi<Record<string, string>>;
   /** By group id: the `createdAt` of the newest message seen on this phone. The server may trail it. */
   readMarkers: StoreApi<Record<string, string>>;
+  /** By group id. A former group's name stays for as long as a write to it is queued. */
+  groupNames: StoreApi<Record<string, string>>;
   /** Whether the member chose "Use live sessions only". */
   liveOnly: StoreApi<{ isLiveOnly: boolean }>;
 }
@@ -34,6 +36,10 @@ export async function openLocalStores(
     drafts: createPersistedStore<Record<string, string>>(unsentStorage.createValue('drafts'), {}),
     readMarkers: createPersistedStore<Record<string, string>>(
       createStoredValue(storage, 'readMarkers'),
+      {},
+    ),
+    groupNames: createPersistedStore<Record<string, string>>(
+      createStoredValue(storage, 'groupNames'),
       {},
     ),
     liveOnly: createPersistedStore<{ isLiveOnly: boolean }>(

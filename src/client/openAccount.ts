@@ -1,4 +1,6 @@
 import type { User } from '@wayfellow/core/contracts/accounts';
+import type { Group } from '@wayfellow/core/contracts/groups';
+import { createStore } from 'zustand/vanilla';
 import type { Session } from '@/api/session';
 import { createSocketClient } from '@/api/socketClient';
 import { createVerdictTracker } from '@/api/verdictTracker';
@@ -23,6 +25,17 @@ import { openUnsentStorage } from './unsentStorage';
 
 export type SessionOrigin = 'signIn' | 'restored';
 
+function saveGroupNames({ groupNames, queue }: Account, groups: readonly Group[]): void {
+  const { writes } = queue.store.getState();
+  const queuedEntries = Object.entries(groupNames.getState()).filter(([groupId]) =>
+    writes.some(({ payload }) => 'groupId' in payload && payload.groupId === groupId),
+  );
+  groupNames.setState(
+    Object.fromEntries([...queuedEntries, ...groups.map(({ id, name }) => [id, name])]),
+    true,
+  );
+}
+
 /** Connects the account's parts to each other. These subscriptions end with the parts. */
 function connectParts(account: Account): void {
   const { socket, queue, feeds, profile, healthSync, liveOnly } = account;
@@ -31,6 +44,7 @@ function connectParts(account: Account): void {
     const groupIds = groups.map(({ id }) => id);
     socket.setRooms(groupIds);
     void feeds.retainGroups(groupIds);
+    saveGroupNames(account, groups);
   });
   // Saved before the write leaves the queue, so that the weigh-in is always in one of the two.
   queue.subscribeToSent('weighIn', (weighIn, change) => {
@@ -89,6 +103,7 @@ export async function openAccount(
     userId: user.id,
     api,
     session,
+    isServerReachable: createStore<boolean>(() => true),
     profile,
     storage,
     unsentStorage,

@@ -66,6 +66,7 @@ export function startPrefetching(
     selectedGroup.subscribe(prefetchLeaderboards),
     today.subscribe(prefetchLeaderboards),
     today.subscribe(() => invalidateMotivation(account)),
+    today.subscribe(() => foreground.isActive() && account.healthSync.sync()),
     foreground.subscribe(updateDate),
     () => clearInterval(dateTimer),
   ]);

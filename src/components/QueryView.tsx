@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessage';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { isNotFound } from '@/api/requestError';
+import { useIsOnline, useIsServerReachable } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { formatTimeAgo } from '@/lib/format';
 import { space, usePalette } from '@/theme';
@@ -26,6 +27,8 @@ interface QueryState<Data> {
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
+  /** Replaces the general text for a 404. */
+  notFoundText?: { title: string; message: string };
   children(data: Data): ReactNode;
 }
 
@@ -33,11 +36,15 @@ function LastUpdated({ query }: { query: QueryState<unknown> }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isOnline = useIsOnline();
+  const isUnreachable = !useIsServerReachable() && isOnline;
+
   return (
     <Row gap={space.x2} justify="center" wraps>
       <Icon name={isOnline ? 'time-outline' : 'cloud-offline-outline'} tone="textMuted" size={16} />
       <AppText variant="note" tone="textMuted">
-        {t('lastUpdated', { timeAgo: formatTimeAgo(query.dataUpdatedAt, now) })}
+        {t(isUnreachable ? 'unreachable' : 'lastUpdated', {
+          timeAgo: formatTimeAgo(query.dataUpdatedAt, now),
+        })}
       </AppText>
       {isOnline && Boolean(query.error) && (
         <Button
@@ -53,13 +60,29 @@ function LastUpdated({ query }: { query: QueryState<unknown> }): ReactElement {
 }
 
 /** Renders a query's data, or its loading, error or offline state. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
+export function QueryView<Data>({
+  query,
+  notFoundText,
+  children,
+}: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const isOnline = useIsOnline();
 
+  const isServerReachable = useIsServerReachable();
+
+  if (isNotFound(query.error)) {
+    return (
+      <EmptyState
+        icon="trail-sign"
+        title={t('gone.title')}
+        message={t('gone.message')}
+        {...notFoundText}
+      />
+    );
+  }
   if (query.data !== undefined) {
-    const isCurrent = isOnline && query.isFetched && !query.error;
+    const isCurrent = isOnline && isServerReachable && query.isFetched && !query.error;
     return (
       <>
         {!isCurrent && query.dataUpdatedAt > 0 && <LastUpdated query={query} />}

@@ -1,5 +1,6 @@
 import type { Metric } from '@wayfellow/core/challenges';
 import type { Units } from '@wayfellow/core/contracts/accounts';
+import { MAX_UNREAD_COUNT } from '@wayfellow/core/contracts/feed';
 import {
   addDays,
   DAY_MS,
@@ -108,4 +109,8 @@ export function getLocalInstant(date: IsoDate, hour: number): number {
 export function getLocalDay(instant: number): DayWindow {
   const date = toLocalDate(instant);
   return { date, start: getLocalInstant(date, 0), end: getLocalInstant(addDays(date, 1), 0) };
+}
+
+export function formatUnreadCount(count: number): string {
+  return count < MAX_UNREAD_COUNT ? formatCount(count) : `${formatCount(MAX_UNREAD_COUNT - 1)}+`;
 }

@@ -1,25 +1,62 @@
-import type { QueryKey } from '@tanstack/query-core';
+import type { QueryClient, QueryKey, QueryState } from '@tanstack/query-core';
 import type { IsoDate } from '@wayfellow/core/dates';
+import { STALE_TIME_MS } from './createQueryClient';
 import type { QueryDefinition } from './queryContext';
 
-/**
- * Options for data that is valid for one `date` only. The date is part of the key, so an earlier
- * day's cached response is never returned; fetching also evicts it.
- */
-export function createDatedQueryOptions<Data>(
+interface DatedQuery<Data> {
+  baseKey: QueryKey;
+  date: IsoDate;
+  fetchData(): Promise<Data>;
+  /** Turns the data of an earlier date into a stand-in for `date`. */
+  rollOver(earlierData: Data): Data;
+}
+
+/** The state of the latest query under `baseKey` that has data for `date` or an earlier one. */
+export function findLatestState<Data>(
+  queryClient: QueryClient,
   baseKey: QueryKey,
   date: IsoDate,
-  fetchData: () => Promise<Data>,
+): QueryState<Data> | undefined {
+  const latestDate = queryClient
+    .getQueriesData({ queryKey: baseKey })
+    .flatMap(([queryKey, data]) => (data === undefined ? [] : [String(queryKey.at(-1))]))
+    .filter((cachedDate) => cachedDate <= date)
+    .sort()
+    .at(-1);
+  return queryClient.getQueryState<Data>([...baseKey, latestDate]);
+}
+
+/** Initial data is only a stand-in, so it is never fresh. */
+export function getStandInStaleTime({ state }: { state: { dataUpdateCount: number } }): number {
+  return state.dataUpdateCount === 0 ? 0 : STALE_TIME_MS;
+}
+
+/**
+ * Options for data that is valid for one `date` only, which is part of the key. Until the first
+ * response, the query holds an earlier date's data, rolled over. A response evicts the other dates.
+ */
+export function createDatedQueryOptions<Data>(
+  queryClient: QueryClient,
+  { baseKey, date, fetchData, rollOver }: DatedQuery<Data>,
 ): QueryDefinition<Data> {
+  const findEarlierState = (): QueryState<Data> | undefined =>
+    findLatestState<Data>(queryClient, baseKey, date);
   return {
     queryKey: [...baseKey, date],
-    queryFn({ client }) {
-      client.removeQueries({
+    async queryFn() {
+      const data = await fetchData();
+      queryClient.removeQueries({
         queryKey: baseKey,
         type: 'inactive',
         predicate: ({ queryKey }) => queryKey.at(-1) !== date,
       });
-      return fetchData();
+      return data;
     },
+    initialData() {
+      const earlierData = findEarlierState()?.data;
+      return earlierData === undefined ? undefined : rollOver(earlierData);
+    },
+    initialDataUpdatedAt: () => findEarlierState()?.dataUpdatedAt,
+    staleTime: getStandInStaleTime,
   };
 }

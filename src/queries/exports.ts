@@ -16,8 +16,11 @@ export function createLatestExportQuery({
   };
 }
 
-export async function requestExport({ api, queryClient }: QueryContext): Promise<void> {
-  queryClient.setQueryData(LATEST_EXPORT_KEY, await api.call(dataRightsRoutes.requestExport));
+export async function requestExport({ api, queryClient }: QueryContext, id: string): Promise<void> {
+  queryClient.setQueryData(
+    LATEST_EXPORT_KEY,
+    await api.call(dataRightsRoutes.requestExport, { query: { id } }),
+  );
 }
 
 /** Rejects if the export is gone. The request also refreshes an expired token. */

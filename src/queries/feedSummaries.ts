@@ -2,6 +2,7 @@ import type { QueryKey } from '@tanstack/query-core';
 import { feedRoutes, type FeedSummary } from '@wayfellow/core/contracts/feed';
 import { subscribeToGroups } from './groups';
 import type { QueryContext, QueryDefinition } from './queryContext';
+import { refreshQueries } from './refreshQueries';
 
 export const FEED_SUMMARIES_KEY: QueryKey = ['feedSummaries'];
 
@@ -25,9 +26,17 @@ export async function saveFeedPreferences(
   );
 }
 
+export function getCachedFeedSummaries({ queryClient }: QueryContext): FeedSummary[] {
+  return queryClient.getQueryData(FEED_SUMMARIES_KEY) ?? [];
+}
+
 export function registerFeedSummaryInvalidation(context: QueryContext): void {
+  const { socket, queryClient } = context;
   subscribeToGroups(
     context,
-    () => void context.queryClient.invalidateQueries({ queryKey: FEED_SUMMARIES_KEY }),
+    () => void queryClient.invalidateQueries({ queryKey: FEED_SUMMARIES_KEY }),
+  );
+  socket.subscribe('feedPreferences.changed', () =>
+    refreshQueries(queryClient, FEED_SUMMARIES_KEY),
   );
 }

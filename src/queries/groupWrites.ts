@@ -3,6 +3,7 @@ import type { RouteInput } from '@wayfellow/core/contracts/route';
 import { uploadPhoto } from '@/api/uploadPhoto';
 import type { ClientServices } from '@/services/clientServices';
 import type { Photo } from '@/services/photos';
+import { getCachedGroups } from './groups';
 import type { QueryContext } from './queryContext';
 import { getGroupKey, GROUP_LIST_KEY } from './queryKeys';
 
@@ -37,7 +38,10 @@ export function invalidateGroup({ queryClient }: QueryContext, groupId: string):
 }
 
 export async function createGroup(context: QueryContext, body: NewGroup): Promise<Group> {
-  return cacheGroup(context, await context.api.call(groupRoutes.createGroup, { body }));
+  const group = cacheGroup(context, await context.api.call(groupRoutes.createGroup, { body }));
+  // A repeat can correct targets that are cached from the first attempt.
+  void invalidateGroup(context, group.id);
+  return group;
 }
 
 export async function joinGroup(context: QueryContext, code: string): Promise<Group> {
@@ -73,7 +77,12 @@ export async function updateTargets(
 }
 
 export async function regenerateInvite(context: QueryContext, id: string): Promise<void> {
-  cacheGroup(context, await context.api.call(groupRoutes.regenerateInvite, { params: { id } }));
+  const replaces =
+    getCachedGroups(context)?.find((group) => group.id === id)?.inviteCode ?? undefined;
+  cacheGroup(
+    context,
+    await context.api.call(groupRoutes.regenerateInvite, { params: { id }, query: { replaces } }),
+  );
 }
 
 export async function transferOwnership(

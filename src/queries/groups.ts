@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/query-core';
 import {
   groupRoutes,
   type Group,
@@ -5,8 +6,9 @@ import {
   type Member,
 } from '@wayfellow/core/contracts/groups';
 import type { IsoDate } from '@wayfellow/core/dates';
+import { rollOverTargets } from '@wayfellow/core/rollOver';
 import type { Unsubscribe } from '@/services/clientServices';
-import { createDatedQueryOptions } from './datedQuery';
+import { createDatedQueryOptions, findLatestState } from './datedQuery';
 import { subscribeToQueryData, type QueryContext, type QueryDefinition } from './queryContext';
 import { getGroupKey, GROUP_LIST_KEY } from './queryKeys';
 import { refreshQueries } from './refreshQueries';
@@ -26,13 +28,16 @@ export function createMembersQuery({ api }: QueryContext, id: string): QueryDefi
 }
 
 export function createTargetsQuery(
-  { api }: QueryContext,
+  { api, queryClient }: QueryContext,
   id: string,
-  localDate: IsoDate,
+  date: IsoDate,
 ): QueryDefinition<GroupTargets> {
-  return createDatedQueryOptions(getGroupKey(id, 'targets'), localDate, () =>
-    api.call(groupRoutes.getTargets, { params: { id } }),
-  );
+  return createDatedQueryOptions(queryClient, {
+    baseKey: getGroupKey(id, 'targets'),
+    date,
+    fetchData: () => api.call(groupRoutes.getTargets, { params: { id } }),
+    rollOver: (targets) => rollOverTargets(targets, date),
+  });
 }
 
 export function getCachedGroups({ queryClient }: QueryContext): Group[] | undefined {
@@ -76,4 +81,17 @@ export function registerGroupInvalidation(context: QueryContext): void {
         scope === 'group' && !groups.some(({ id }) => id === groupId),
     }),
   );
+}
+
+export function findCachedTargets(
+  queryClient: QueryClient,
+  id: string,
+  date: IsoDate,
+): GroupTargets | undefined {
+  const targets = findLatestState<GroupTargets>(
+    queryClient,
+    getGroupKey(id, 'targets'),
+    date,
+  )?.data;
+  return targets && rollOverTargets(targets, date);
 }

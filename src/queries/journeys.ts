@@ -9,6 +9,7 @@ import {
 import type { IsoDate } from '@wayfellow/core/dates';
 import { replaceByDate } from '@/lib/replaceByDate';
 import type { QueryContext, QueryDefinition } from './queryContext';
+import { refreshQueries } from './refreshQueries';
 import { getStandingsKey } from './seasons';
 
 // These keys are outside the group's, because a journey outlives its group.
@@ -109,7 +110,8 @@ export function evictErasedJourneys({ queryClient }: QueryContext): void {
 
 export function registerJourneyInvalidation({ socket, queryClient }: QueryContext): void {
   // Cancelling a season erases the goals set for it.
-  socket.subscribe('group.changed', () =>
-    queryClient.invalidateQueries({ queryKey: JOURNEY_LIST_KEY }),
-  );
+  for (const type of ['group.changed', 'membership.ended'] as const) {
+    socket.subscribe(type, () => refreshQueries(queryClient, JOURNEY_LIST_KEY));
+    socket.subscribe(type, () => refreshQueries(queryClient, JOURNEY_KEY_PREFIX));
+  }
 }

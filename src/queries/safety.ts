@@ -25,13 +25,20 @@ export function createReviewInboxQuery(
 
 /** A block changes messages, reactions, unread counts and cheers in every group. */
 export async function setBlocked(
-  { api, queryClient, feeds }: QueryContext & { feeds: { reloadAll(): Promise<void> } },
+  {
+    api,
+    queryClient,
+    feeds,
+  }: QueryContext & {
+    feeds: { reloadAll(): Promise<void>; hideMember(userId: string): Promise<void> };
+  },
   userId: string,
   isBlocked: boolean,
 ): Promise<void> {
   await api.call(isBlocked ? safetyRoutes.blockUser : safetyRoutes.unblockUser, {
     params: { userId },
   });
+  if (isBlocked) await feeds.hideMember(userId);
   await Promise.all([feeds.reloadAll(), queryClient.invalidateQueries()]);
 }
 

@@ -7,8 +7,14 @@ import {
   type Receipt,
 } from '@wayfellow/core/contracts/scores';
 import { getWeekStart, SECOND_MS, type IsoDate } from '@wayfellow/core/dates';
-import { createDatedQueryOptions } from './datedQuery';
-import { getCachedGroups } from './groups';
+import {
+  rollOverChallenges,
+  rollOverLeaderboard,
+  rollOverProgress,
+} from '@wayfellow/core/rollOver';
+import { getLocalDay, getLocalInstant } from '@/lib/format';
+import { createDatedQueryOptions, getStandInStaleTime } from './datedQuery';
+import { findCachedTargets, getCachedGroups } from './groups';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey } from './queryKeys';
 import { refreshQueries } from './refreshQueries';
@@ -18,43 +24,69 @@ export const LEADERBOARD_PERIODS: readonly LeaderboardPeriod[] = ['today', 'week
 const ROLLOVER_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export function createChallengesQuery(
-  { api }: QueryContext,
+  { api, queryClient }: QueryContext,
   id: string,
-  localDate: IsoDate,
+  date: IsoDate,
 ): QueryDefinition<Challenges> {
   return {
-    ...createDatedQueryOptions(getScoresKey(id, 'challenges'), localDate, () =>
-      api.call(scoreRoutes.getChallenges, { params: { id } }),
-    ),
+    ...createDatedQueryOptions(queryClient, {
+      baseKey: getScoresKey(id, 'challenges'),
+      date,
+      fetchData: () => api.call(scoreRoutes.getChallenges, { params: { id } }),
+      rollOver: (challenges) =>
+        rollOverChallenges(
+          challenges,
+          getLocalDay(getLocalInstant(date, 12)),
+          findCachedTargets(queryClient, id, date),
+        ),
+    }),
     // A phone whose clock runs fast reaches midnight before the server does.
     refetchInterval: ({ state }) =>
-      state.data !== undefined && state.data.date < localDate && ROLLOVER_POLL_INTERVAL_MS,
+      state.data !== undefined && state.data.date < date && ROLLOVER_POLL_INTERVAL_MS,
   };
 }
 
+/** A day that began without a connection has an empty receipt until the first response. */
 export function createReceiptQuery(
-  { api }: QueryContext,
+  { api, queryClient }: QueryContext,
   id: string,
   date: IsoDate,
 ): QueryDefinition<Receipt> {
+  const challenges = queryClient.getQueryState<Challenges>(getScoresKey(id, 'challenges', date));
+  const emptyDay =
+    challenges?.dataUpdateCount === 0 && challenges.data?.steps === 0 ? challenges.data : undefined;
   return {
     queryKey: getScoresKey(id, 'receipt', date),
     queryFn: () => api.call(scoreRoutes.getReceipt, { params: { id, date } }),
+    initialData: emptyDay && {
+      ...emptyDay,
+      sources: [],
+      rejected: [],
+      timeline: [],
+      pendingCount: 0,
+      estimatedDistanceM: 0,
+    },
+    initialDataUpdatedAt: challenges?.dataUpdatedAt,
+    staleTime: getStandInStaleTime,
   };
 }
 
 export function createProgressQuery(
-  { api }: QueryContext,
+  { api, queryClient }: QueryContext,
   id: string,
-  localDate: IsoDate,
+  date: IsoDate,
 ): QueryDefinition<Progress> {
-  return createDatedQueryOptions(getScoresKey(id, 'progress'), localDate, () =>
-    api.call(scoreRoutes.getProgress, { params: { id } }),
-  );
+  return createDatedQueryOptions(queryClient, {
+    baseKey: getScoresKey(id, 'progress'),
+    date,
+    fetchData: () => api.call(scoreRoutes.getProgress, { params: { id } }),
+    rollOver: (progress) =>
+      rollOverProgress(progress, date, findCachedTargets(queryClient, id, date)),
+  });
 }
 
 export function createLeaderboardQuery(
-  { api }: QueryContext,
+  { api, queryClient }: QueryContext,
   id: string,
   period: LeaderboardPeriod,
   localDate: IsoDate,
@@ -66,7 +98,12 @@ export function createLeaderboardQuery(
   }
   return period === 'season'
     ? { queryKey, queryFn: fetchRows }
-    : createDatedQueryOptions(queryKey, firstDate, fetchRows);
+    : createDatedQueryOptions(queryClient, {
+        baseKey: queryKey,
+        date: firstDate,
+        fetchData: fetchRows,
+        rollOver: rollOverLeaderboard,
+      });
 }
 
 export function registerScoreInvalidation(context: QueryContext): void {

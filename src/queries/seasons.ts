@@ -5,6 +5,7 @@ import {
   type Season,
   type Standings,
 } from '@wayfellow/core/contracts/seasons';
+import { getCachedGroups } from './groups';
 import { invalidateGroup } from './groupWrites';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getGroupKey, getScoresKey } from './queryKeys';
@@ -32,17 +33,25 @@ export function createStandingsQuery(
   };
 }
 
-/** Asks the server only when the link to the season carried no `knownGroupId`. */
+export function getCachedSeasons(context: QueryContext, groupId: string): Season[] {
+  return context.queryClient.getQueryData(createSeasonsQuery(context, groupId).queryKey) ?? [];
+}
+
+/** Asks the server only without a `knownGroupId` from the link and without the season in the cache. */
 export function createSeasonGroupIdQuery(
-  { api }: QueryContext,
+  context: QueryContext,
   id: string,
   knownGroupId?: string,
 ): QueryDefinition<string> {
   return {
     queryKey: ['seasonGroupId', id],
     queryFn: async () =>
-      (await api.call(seasonRoutes.getStandings, { params: { id } })).season.groupId,
-    initialData: knownGroupId,
+      (await context.api.call(seasonRoutes.getStandings, { params: { id } })).season.groupId,
+    initialData: () =>
+      knownGroupId ??
+      getCachedGroups(context)?.find((group) =>
+        getCachedSeasons(context, group.id).some((season) => season.id === id),
+      )?.id,
     staleTime: Infinity,
   };
 }

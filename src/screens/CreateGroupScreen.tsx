@@ -84,7 +84,7 @@ export function CreateGroupScreen(): ReactElement {
       {creation.isSuccess ? (
         <Redirect href={`/group/${groupId}/invite?isNew=true`} />
       ) : (
-        <DiscardGuard hasChanges={hasChanges} />
+        <DiscardGuard hasChanges={hasChanges} save={creation} />
       )}
     </Page>
   );

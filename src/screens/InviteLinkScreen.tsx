@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
-import { getPendingInvite } from '@/features/groups/invite/pendingInvite';
+import { getPendingInvite } from '@/client/pendingInvite';
 import { useIsOnboarded } from '@/features/onboarding/useIsOnboarded';
 import { useServices } from '@/hooks/appContext';
 

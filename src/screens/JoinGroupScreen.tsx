@@ -3,7 +3,7 @@ import { inviteCodeSchema, parseInviteCode } from '@wayfellow/core/inviteCode';
 import { getStringAsync } from 'expo-clipboard';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getErrorMessage } from '@/api/errorMessage';
@@ -13,6 +13,7 @@ import { CodeField } from '@/components/CodeField';
 import { Column } from '@/components/Flex';
 import { Page } from '@/components/Page';
 import { activateGroup } from '@/features/groups/activateGroup';
+import { useInviteDraft } from '@/features/groups/invite/useInviteDraft';
 import { VisibilityNotice } from '@/features/groups/VisibilityNotice';
 import { useAccount } from '@/hooks/appContext';
 import { createFormResolver } from '@/lib/formResolver';
@@ -30,6 +31,7 @@ export function JoinGroupScreen(): ReactElement {
     resolver: createFormResolver(joinFormSchema),
     values: { code: params.code ?? '' },
   });
+  useInviteDraft(useWatch({ control: form.control, name: 'code' }));
   const joinRequest = useMutation({
     mutationFn: (code: string) => joinGroup(account, code),
     onSuccess: (group) => activateGroup(account, group),

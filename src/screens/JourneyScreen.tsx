@@ -3,6 +3,7 @@ import { getLaterDate } from '@wayfellow/core/dates';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isNotFound } from '@/api/requestError';
 import { EmptyState } from '@/components/EmptyState';
 import { PageBody } from '@/components/Page';
 import { PageFrame, PageHeader } from '@/components/PageFrame';
@@ -33,16 +34,18 @@ function JourneyContent({ cachedJourney }: { cachedJourney: Journey }): ReactEle
 }
 
 export function JourneyScreen(): ReactElement {
-  const { t } = useTranslation('weight');
+  const { t } = useTranslation(['weight', 'common']);
   const { seasonId } = useLocalSearchParams<{ seasonId: string }>();
   const query = useJourney(seasonId);
   const content = (
-    <QueryView query={query}>{(journey) => <JourneyContent cachedJourney={journey} />}</QueryView>
+    <QueryView query={query} notFoundText={t('common:seasonGone', { returnObjects: true })}>
+      {(journey) => <JourneyContent cachedJourney={journey} />}
+    </QueryView>
   );
   return (
     <PageFrame>
       <PageHeader title={t('title')} subtitle={query.data?.group?.name} />
-      {query.data ? content : <PageBody>{content}</PageBody>}
+      {query.data && !isNotFound(query.error) ? content : <PageBody>{content}</PageBody>}
     </PageFrame>
   );
 }

@@ -1,3 +1,4 @@
+import type { Group } from '@wayfellow/core/contracts/groups';
 import type { Standings } from '@wayfellow/core/contracts/seasons';
 import { getSeasonStatus } from '@wayfellow/core/seasons';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,6 +9,7 @@ import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
+import { GroupGuard } from '@/features/groups/GroupGuard';
 import { CancelSeasonButton } from '@/features/seasons/CancelSeasonButton';
 import { JourneyButton } from '@/features/seasons/JourneyButton';
 import { RematchButton } from '@/features/seasons/RematchButton';
@@ -15,7 +17,7 @@ import { SeasonHero } from '@/features/seasons/SeasonHero';
 import { SeasonResult } from '@/features/seasons/SeasonResult';
 import { SEASON_SYMBOLS } from '@/features/seasons/seasonSymbols';
 import { StandingList } from '@/features/seasons/StandingList';
-import { useGroup, useSeasonGroupId, useStandings } from '@/hooks/queries';
+import { useSeasonGroupId, useStandings } from '@/hooks/queries';
 import { useLocalDate } from '@/hooks/useNow';
 
 function SeasonDetails({ standings }: { standings: Standings }): ReactElement {
@@ -49,26 +51,38 @@ function SeasonDetails({ standings }: { standings: Standings }): ReactElement {
   );
 }
 
-function StandingsPage({ groupId, seasonId }: { groupId: string; seasonId: string }): ReactElement {
-  const { t } = useTranslation('seasons');
-  const group = useGroup(groupId);
-  const query = useStandings(groupId, seasonId);
+function StandingsPage({ group, seasonId }: { group: Group; seasonId: string }): ReactElement {
+  const { t } = useTranslation(['seasons', 'common']);
+  const query = useStandings(group.id, seasonId);
   const title = query.data ? t(`types.${query.data.season.type}`) : t('title');
   return (
-    <Page title={title} subtitle={group?.name}>
-      <QueryView query={query}>{(standings) => <SeasonDetails standings={standings} />}</QueryView>
+    <Page title={title} subtitle={group.name}>
+      <QueryView query={query} notFoundText={t('common:seasonGone', { returnObjects: true })}>
+        {(standings) => <SeasonDetails standings={standings} />}
+      </QueryView>
     </Page>
   );
 }
 
 export function StandingsScreen(): ReactElement {
-  const { t } = useTranslation('seasons');
+  const { t } = useTranslation(['seasons', 'common']);
   const { seasonId, groupId } = useLocalSearchParams<{ seasonId: string; groupId?: string }>();
   const groupIdQuery = useSeasonGroupId(seasonId, groupId);
-  if (groupIdQuery.data) return <StandingsPage groupId={groupIdQuery.data} seasonId={seasonId} />;
+  if (groupIdQuery.data) {
+    return (
+      <GroupGuard groupId={groupIdQuery.data}>
+        {(group) => <StandingsPage group={group} seasonId={seasonId} />}
+      </GroupGuard>
+    );
+  }
   return (
     <Page title={t('title')}>
-      <QueryView query={groupIdQuery}>{() => null}</QueryView>
+      <QueryView
+        query={groupIdQuery}
+        notFoundText={t('common:seasonGone', { returnObjects: true })}
+      >
+        {() => null}
+      </QueryView>
     </Page>
   );
 }

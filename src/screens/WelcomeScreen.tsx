@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getPendingInvite } from '@/client/pendingInvite';
 import { AppText } from '@/components/AppText';
 import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
@@ -8,9 +9,8 @@ import { Callout } from '@/components/Callout';
 import { Column, Row } from '@/components/Flex';
 import { PageBody } from '@/components/Page';
 import { PageFrame } from '@/components/PageFrame';
-import { getPendingInvite } from '@/features/groups/invite/pendingInvite';
 import { WelcomePicture } from '@/features/onboarding/WelcomePicture';
-import { useServices } from '@/hooks/appContext';
+import { useClientState, useServices } from '@/hooks/appContext';
 import { space } from '@/theme';
 
 function useHasPendingInvite(): boolean {
@@ -27,8 +27,22 @@ function useHasPendingInvite(): boolean {
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const hasPendingInvite = useHasPendingInvite();
+  const state = useClientState();
+  const { signOutReason, pendingEmail } = state.status === 'signedIn' ? {} : state;
+
+  useEffect(() => {
+    if (pendingEmail)
+      router.navigate({ pathname: '/welcome/code', params: { email: pendingEmail } });
+  }, [pendingEmail]);
   const footer = (
     <>
+      {signOutReason && (
+        <Callout
+          icon="log-out"
+          title={t('welcome.signedOutTitle')}
+          message={t(`welcome.signedOut.${signOutReason}`)}
+        />
+      )}
       <Button label={t('welcome.signIn')} onPress={() => router.navigate('/welcome/email')} />
       <AppText variant="note" tone="textMuted" isCentered style={{ marginTop: space.x1 }}>
         {t('welcome.footnote')}

@@ -21,6 +21,8 @@ export interface Notice {
   groupId?: string;
 }
 
+export type NoticeKey = Pick<Notice, 'kind' | 'id'>;
+
 export interface ScheduledNotice extends Notice {
   /** Epoch milliseconds, in the future. */
   showAt: number;
@@ -34,6 +36,8 @@ export interface PushService {
   /** Receives each notice that the member taps, including the one that launched the app. */
   onReceive(handler: (notice: Notice) => void): () => void;
   show(notice: Notice): Promise<void>;
+  /** Removes a shown notice, if it is still there. */
+  dismiss(notice: NoticeKey): Promise<void>;
   /** Replaces all scheduled notices of `kind`; an empty list cancels them. */
   replaceSchedule(kind: NoticeKind, notices: readonly ScheduledNotice[]): Promise<void>;
   /** Removes every shown and scheduled notice. */

@@ -13,6 +13,7 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
   const messages = new Map<string, Message>();
   const blockedIdsByUserId = new Map<string, string[]>();
   const reporterIdsByMessageId = new Map<string, Set<string>>();
+  const readMarkers = new Map<string, string>();
   let latestChangeMs = 0;
 
   function getNextChangedAt() {
@@ -54,6 +55,34 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
     if (emoji) reactions.push({ userId, displayName, emoji });
     return toVisibleMessage(saveMessage('reaction.set', { ...message, reactions }), userId)!;
   }
+
+  addRoute(feedRoutes.listFeedSummaries, ({ viewer }) => {
+    const groups = [...state.groups.values()].filter(({ joinedAtByUserId }) =>
+      joinedAtByUserId.has(viewer.id),
+    );
+    const feeds = groups.map(({ id: groupId }) => {
+      const readUpTo = readMarkers.get(viewer.id + groupId) ?? toIsoInstant(0);
+      const unread = [...messages.values()].filter(
+        (message) =>
+          message.groupId === groupId &&
+          message.authorId !== viewer.id &&
+          message.createdAt > readUpTo,
+      );
+      return {
+        groupId,
+        readUpTo,
+        unreadCount: unread.length,
+        latestUnreadAt: unread.at(-1)?.createdAt ?? null,
+        muted: false,
+      };
+    });
+    return { feeds };
+  });
+
+  addRoute(feedRoutes.updateFeedPreferences, ({ viewer, params, body }) => {
+    if (body.readUpTo) readMarkers.set(viewer.id + params.id, body.readUpTo);
+    emitter.sendToUser(viewer.id, { type: 'feedPreferences.changed', data: {} });
+  });
 
   addRoute(feedRoutes.sendMessage, ({ viewer, params, body }) => {
     const groupId = state.getGroup(params.id, viewer).id;

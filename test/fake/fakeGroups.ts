@@ -77,6 +77,11 @@ export function addGroupRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
     replacedCodes.add(group.inviteCode);
     return toGroup(Object.assign(group, createInvite()), viewer.id);
   });
+  addRoute(groupRoutes.removeMember, ({ viewer, params: { id: groupId, userId } }) => {
+    state.getGroup(groupId, viewer).joinedAtByUserId.delete(userId);
+    emitter.sendToUser(userId, { type: 'membership.ended', data: { groupId } });
+  });
+
   addRoute(groupRoutes.listMembers, ({ viewer, params }) => {
     const group = state.getGroup(params.id, viewer);
     const members = [...group.joinedAtByUserId].map(([userId, joinedAt]) => ({

@@ -105,7 +105,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
       body: { displayName: 'Renamed', timeZone: 'Asia/Tokyo', units: 'lb', healthAccess: 'denied' },
     }),
   ],
-  'POST /me/export': [OWN_DATA],
+  'POST /me/export': [OWN_DATA, () => ({ query: { id: randomUUID() } })],
   'GET /me/export': [OWN_DATA],
   'GET /me/export/{id}': [
     { ...OWN_DATA, suspended: 404, stranger: 404, removed: 404, owner: 404 },
@@ -130,7 +130,10 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   ],
   'PATCH /groups/{id}': [GROUP_OWNER, addressGroup({ body: { name: 'Renamed', imageId: null } })],
   'DELETE /groups/{id}': [GROUP_OWNER, addressGroup()],
-  'POST /groups/{id}/invite': [GROUP_OWNER, addressGroup()],
+  'POST /groups/{id}/invite': [
+    GROUP_OWNER,
+    ({ groupId, inviteCode }) => ({ params: [groupId], query: { replaces: inviteCode } }),
+  ],
   'PUT /groups/{id}/owner': [
     GROUP_OWNER,
     ({ groupId, authorId }) => ({ params: [groupId], body: { userId: authorId } }),
@@ -173,7 +176,9 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   'GET /groups/{id}/seasons': [GROUP_MEMBER, addressGroup()],
   'POST /groups/{id}/seasons': [
     GROUP_OWNER,
-    addressGroup({ body: { type: 'championship', startDate: '2026-09-01', weeks: 4 } }),
+    addressGroup({
+      body: { id: randomUUID(), type: 'championship', startDate: '2026-09-01', weeks: 4 },
+    }),
   ],
   'DELETE /seasons/{id}': [GROUP_OWNER, ({ futureSeasonId }) => ({ params: [futureSeasonId] })],
   'GET /seasons/{id}/standings': [GROUP_MEMBER, addressJourney()],

@@ -1,5 +1,5 @@
 import { afterEach, jest } from '@jest/globals';
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { createClient, type Client } from '@/client/createClient';
@@ -22,6 +22,7 @@ let runningClient: Client | undefined;
 
 function stopClient() {
   runningClient?.store.getState().account?.stop();
+  runningClient = undefined;
 }
 
 afterEach(stopClient);
@@ -42,6 +43,7 @@ export function runAndSettle(action: () => unknown = () => undefined) {
 
 /** Starts the app on `phone` at `path`; calling it again is a restart. Timers are fake afterwards. */
 export async function renderApp(phone: TestPhone, path: string) {
+  if (runningClient) screen.unmount();
   stopClient();
   phone.setForeground(true);
   const services = phone.services as Services;
@@ -63,4 +65,12 @@ export async function mountScreens(runtime: AppRuntime, path: string, overrides 
   );
   await runAndSettle();
   return { ...app, runtime };
+}
+
+export function advanceTimers(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function tapButton(name: string | RegExp) {
+  return runAndSettle(() => fireEvent.press(screen.getByRole('button', { name })));
 }

@@ -121,3 +121,17 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
     launchApp: async () => (await launchClient()).store.getState().account!,
   };
 }
+
+/** Answers as a proxy does without its server, or with `code` as our server does. */
+export function respondWithError(status: number, code?: string): Interceptor {
+  return async (config) => {
+    const data = code ? { error: { code, message: code } } : 'Bad gateway';
+    throw new AxiosError('Request failed', undefined, config, null, {
+      status,
+      data,
+      config,
+      headers: {},
+      statusText: '',
+    });
+  };
+}

@@ -88,7 +88,12 @@ export const accountRoutes = {
     path: '/auth/session',
     access: 'public',
     summary: 'Exchange a sign-in code for tokens',
-    body: z.object({ email: emailSchema, code: signInCodeSchema }),
+    body: z.object({
+      email: emailSchema,
+      code: signInCodeSchema,
+      /** A secret of the client. With the same one, a used code works again until it expires. */
+      submissionId: idSchema.optional(),
+    }),
     response: tokenPairSchema.extend({ user: userSchema }),
   }),
   refreshSession: defineRoute({

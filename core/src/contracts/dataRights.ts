@@ -24,6 +24,7 @@ export const dataRightsRoutes = {
     path: '/me/export',
     access: 'ownData',
     summary: "Start an export of the viewer's data",
+    query: z.object({ id: idSchema.optional() }),
     response: exportSummarySchema,
   }),
   listExports: defineRoute({

@@ -5,7 +5,7 @@ import { defineRoute } from './route';
 export const MAX_MESSAGE_LENGTH = 1000;
 export const FEED_PAGE_SIZE = 50;
 export const MAX_FEED_PAGE_SIZE = 200;
-export const MAX_UNREAD_COUNT = 100;
+export const MAX_UNREAD_COUNT = 1000;
 
 const messageBodySchema = createTextSchema('message', 1, MAX_MESSAGE_LENGTH);
 

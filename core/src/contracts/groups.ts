@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { metricSchema } from '../challenges';
-import { inviteTextSchema } from '../inviteCode';
+import { inviteCodeSchema, inviteTextSchema } from '../inviteCode';
 import { createTargetSchema } from '../targets';
 import { createNameSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
@@ -103,14 +103,16 @@ export const groupRoutes = {
     method: 'POST',
     path: '/groups/:id/invite',
     access: 'groupOwner',
-    summary: 'Replace the invite code',
+    summary: 'Replace the invite code; with "replaces", only if that is still the code',
     params: idParamsSchema,
+    query: z.object({ replaces: inviteCodeSchema.optional() }),
     response: groupSchema,
   }),
   transferOwnership: defineRoute({
     method: 'PUT',
     path: '/groups/:id/owner',
-    access: 'groupOwner',
+    // The handler requires the owner, except for a repeat, which comes from the former owner.
+    access: 'groupMember',
     summary: 'Make another member the owner',
     params: idParamsSchema,
     body: z.object({ userId: idSchema }),

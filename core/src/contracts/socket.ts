@@ -43,6 +43,8 @@ export const socketEventSchemas = {
   'feed.changed': groupEventSchema,
   /** The user blocked or unblocked someone, possibly on another phone. */
   'blocks.changed': z.object({}),
+  /** The user read or muted a feed, possibly on another phone. */
+  'feedPreferences.changed': z.object({}),
   'verdict.ready': evidenceSchema,
   'leaderboard.changed': groupEventSchema,
   /** The group's details, members, seasons, trail or reports changed. */

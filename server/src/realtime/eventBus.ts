@@ -18,6 +18,7 @@ export interface ServerEvents {
   'cheer.received': { groupId: string; userId: string };
   'message.written': { groupId: string; messageId: string; frameType: MessageEventType };
   'feed.changed': { groupId: string };
+  'feedPreferences.changed': { userId: string };
   /** `userId` is the blocker. */
   'blocks.changed': { userId: string };
   /** Local to one process: its LISTEN connection was down, so it may have missed events. */

@@ -6,6 +6,7 @@ import { ApiError } from '../lib/apiError';
 import {
   addMembership,
   assertCanJoin,
+  correctNewGroup,
   findInvite,
   getGroup,
   insertGroup,
@@ -36,7 +37,10 @@ export async function createGroup(
   await runTransaction(context, { actorId: viewer.id, groupIds: [id] }, async (tx) => {
     if (await insertGroup(tx, viewer.id, newGroup)) {
       await addScoredMembership(tx, viewer, id, 'owner');
-    } else if (!(await isActiveMember(tx.db, id, viewer.id))) {
+    } else if (await isActiveMember(tx.db, id, viewer.id)) {
+      await correctNewGroup(tx, viewer.id, newGroup);
+      await rescoreMemberWeek(tx, viewer.id, viewer.today);
+    } else {
       throw new ApiError(409, 'conflict', `The id ${id} is already in use`, {
         reason: 'group_id_taken',
       });

@@ -1,4 +1,6 @@
+import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { memberships } from '../db/schema';
 import { runTransaction } from '../db/transaction';
 import { createNotFoundError } from '../lib/apiError';
 import {
@@ -25,6 +27,9 @@ export function removeMember(
   userId: string,
 ): Promise<void> {
   return runOwnerTransaction(context, request, async (tx, group) => {
-    if (!(await endMembership(tx, group, userId, 'removed'))) throw createNotFoundError();
+    if (await endMembership(tx, group, userId, 'removed')) return;
+    // Removing a former member succeeds, so that the request can be repeated.
+    const isMembership = and(eq(memberships.groupId, group.id), eq(memberships.userId, userId));
+    if ((await tx.db.$count(memberships, isMembership)) === 0) throw createNotFoundError();
   });
 }

@@ -15,6 +15,7 @@ import {
   getReviewableCase,
   isEscalatedCase,
   isRepeatedAction,
+  isRepeatedOwnerAction,
   isReviewableByModerator,
   isReviewableByOwner,
   logModeratorAction,
@@ -32,6 +33,7 @@ export function reviewCaseAsOwner(
   { caseId, action }: { caseId: string; action: OwnerAction },
 ): Promise<void> {
   return runOwnerTransaction(context, request, async (tx, group) => {
+    if (await isRepeatedOwnerAction(tx.db, caseId, action)) return;
     const reportCase = await getReviewableCase(tx.db, caseId, isReviewableByOwner(request));
     await recordOwnerAction(tx.db, caseId, action);
     if (action === 'escalate') await escalateCase(tx, context.settings, caseId, 'owner_request');

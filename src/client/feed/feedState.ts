@@ -1,4 +1,4 @@
-import type { Message } from '@wayfellow/core/contracts/feed';
+import { MAX_UNREAD_COUNT, type Message } from '@wayfellow/core/contracts/feed';
 
 /** The phone's copy of the newest part of one group's feed. */
 export interface Feed {
@@ -59,4 +59,23 @@ export function getLaterInstant(first: string, second: string): string {
 
 export function advanceCursor(cursor: string, messages: readonly Message[]): string {
   return messages.map((message) => message.changedAt).reduce(getLaterInstant, cursor);
+}
+
+/** Whether every message after `createdAt` is loaded, or as many as an unread count can show. */
+export function isLoadedBackTo(
+  { messages, hasOlder }: Pick<Feed, 'messages' | 'hasOlder'>,
+  createdAt: string,
+): boolean {
+  return (
+    !hasOlder || (messages[0]?.createdAt ?? '') <= createdAt || messages.length >= MAX_UNREAD_COUNT
+  );
+}
+
+export function omitMember(messages: readonly Message[], userId: string): Message[] {
+  return messages
+    .filter(({ authorId }) => authorId !== userId)
+    .map((message) => ({
+      ...message,
+      reactions: message.reactions.filter((reaction) => reaction.userId !== userId),
+    }));
 }

@@ -1,5 +1,6 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
 import { MESSAGE_EVENT_TYPES } from '@wayfellow/core/contracts/socket';
+import { isTransient } from '@/api/requestError';
 import type { SocketClient } from '@/api/socketClient';
 import type { WriteQueue } from '../queue/writeQueue';
 import { readSavedFeeds } from './feedCache';
@@ -11,6 +12,9 @@ export interface FeedSync {
   getFeed(groupId: string): GroupFeed;
   /** For after a block or an unblock, which changes what is visible and no `changedAt`. */
   reloadAll(): Promise<void>;
+  hideMember(userId: string): Promise<void>;
+  /** Syncs each feed whose latest sync failed. */
+  retryFailed(): Promise<void>;
   /** Erases the feed of every group that is not in `groupIds`. */
   retainGroups(groupIds: readonly string[]): Promise<void>;
 }
@@ -35,8 +39,12 @@ export async function createFeedSync(
     return getFeed(message.groupId).applyMessage(message);
   }
 
-  async function reloadAll(): Promise<void> {
-    await Promise.all([...feedByGroupId.values()].map((feed) => feed.reload()));
+  async function updateAll(update: (feed: GroupFeed) => unknown): Promise<void> {
+    await Promise.all([...feedByGroupId.values()].map(update));
+  }
+
+  function reloadAll(): Promise<void> {
+    return updateAll((feed) => feed.reload());
   }
 
   for (const type of MESSAGE_EVENT_TYPES) socket.subscribe(type, applyMessage);
@@ -53,6 +61,8 @@ export async function createFeedSync(
   return {
     getFeed,
     reloadAll,
+    hideMember: (userId) => updateAll((feed) => feed.hideMember(userId)),
+    retryFailed: () => updateAll((feed) => isTransient(feed.store.getState().error) && feed.sync()),
     async retainGroups(groupIds) {
       const formerFeeds = [...feedByGroupId].filter(([groupId]) => !groupIds.includes(groupId));
       for (const [groupId] of formerFeeds) feedByGroupId.delete(groupId);

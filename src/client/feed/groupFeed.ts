@@ -16,7 +16,9 @@ import {
   applyChanges,
   getLaterInstant,
   INITIAL_CURSOR,
+  isLoadedBackTo,
   mergeMessages,
+  omitMember,
   type Feed,
 } from './feedState';
 
@@ -38,6 +40,10 @@ export interface GroupFeed {
   /** Replaces the feed with the server's newest page, now or on the next successful sync. */
   reload(): Promise<void>;
   loadOlder(): Promise<void>;
+  /** Loads older pages until the feed reaches back to `createdAt`, or to `MAX_UNREAD_COUNT` messages. */
+  loadBackTo(createdAt: string): Promise<void>;
+  /** Removes a blocked member's messages and reactions without a request. */
+  hideMember(userId: string): Promise<void>;
   deleteMessage(messageId: string): Promise<void>;
   /** Deletes the stored copy, and stores nothing afterwards. */
   erase(): Promise<void>;
@@ -97,13 +103,13 @@ export function createGroupFeed(
     }
   }
 
-  async function fetchOlderPage(): Promise<void> {
+  async function fetchOlderPage(limit?: number): Promise<void> {
     const { messages, hasOlder } = store.getState();
     if (!hasOlder) return;
-    const page = await fetchPage({ before: messages[0]?.createdAt });
+    const page = await fetchPage({ before: messages[0]?.createdAt, limit });
     store.setState((feed) => ({
       messages: mergeMessages(feed.messages, page.messages),
-      hasOlder: page.hasMore,
+      hasOlder: page.hasMore && page.messages.length > 0,
     }));
   }
 
@@ -124,7 +130,13 @@ export function createGroupFeed(
         store.setState({ cursor: null });
         return syncFeed();
       }),
-    loadOlder: () => runSerially(fetchOlderPage),
+    loadOlder: () => runSerially(() => fetchOlderPage()),
+    loadBackTo: (createdAt) =>
+      runSerially(async () => {
+        while (!isLoadedBackTo(store.getState(), createdAt))
+          await fetchOlderPage(MAX_FEED_PAGE_SIZE);
+      }),
+    hideMember: (userId) => updateFeed({ messages: omitMember(store.getState().messages, userId) }),
     erase() {
       isErased = true;
       return removeSavedFeed(storage, groupId);

@@ -1,7 +1,10 @@
-import type { FeedSummary } from '@wayfellow/core/contracts/feed';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import { combineSubscriptions } from '@/lib/listeners';
-import { FEED_SUMMARIES_KEY, saveFeedPreferences } from '@/queries/feedSummaries';
+import {
+  FEED_SUMMARIES_KEY,
+  getCachedFeedSummaries,
+  saveFeedPreferences,
+} from '@/queries/feedSummaries';
 import { subscribeToQueryData, type QueryContext } from '@/queries/queryContext';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { LocalStores } from '../localStores';
@@ -19,7 +22,7 @@ export function startReadMarkerUpload(account: QueryContext & LocalStores): Unsu
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function uploadMarkers(): void {
-    for (const summary of queryClient.getQueryData<FeedSummary[]>(FEED_SUMMARIES_KEY) ?? []) {
+    for (const summary of getCachedFeedSummaries(account)) {
       const readUpTo = readMarkers.getState()[summary.groupId];
       if (!readUpTo || readUpTo <= summary.readUpTo) continue;
       saveFeedPreferences(account, summary.groupId, { readUpTo }).catch(() => undefined);

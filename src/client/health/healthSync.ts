@@ -1,6 +1,12 @@
 import type { HealthAccess } from '@wayfellow/core/contracts/accounts';
 import { evidenceRoutes, type Evidence, type SyncState } from '@wayfellow/core/contracts/evidence';
-import { addDays, SECOND_MS, type DayWindow, type IsoDate } from '@wayfellow/core/dates';
+import {
+  addDays,
+  SECOND_MS,
+  toIsoInstant,
+  type DayWindow,
+  type IsoDate,
+} from '@wayfellow/core/dates';
 import type { DayExclusions } from '@wayfellow/core/evidence/prepareDay';
 import { getSpan } from '@wayfellow/core/evidence/sample';
 import {
@@ -134,12 +140,22 @@ export async function createHealthSync(
     return read;
   }
 
-  async function syncDays(onUpload: () => void): Promise<Evidence[]> {
-    // Neither waits for the other to succeed: the store can be locked, or the phone offline.
-    const [access] = await Promise.all([readAccess(), context.reportTimeZone()]);
-    await profile.updateField('healthAccess', REPORTED_ACCESS[access]);
+  async function fetchSyncState(access: HealthAccessState): Promise<SyncState> {
+    try {
+      await context.reportTimeZone();
+      await profile.updateField('healthAccess', REPORTED_ACCESS[access]);
+      return await api.call(evidenceRoutes.listOpenDays);
+    } catch (error) {
+      // Without the server, the member can still see the steps that are waiting.
+      if (access === 'granted')
+        await readHealthStore({ now: toIsoInstant(clock.now()), days: [], closedDays: [] });
+      throw error;
+    }
+  }
 
-    const syncState = await api.call(evidenceRoutes.listOpenDays);
+  async function syncDays(onUpload: () => void): Promise<Evidence[]> {
+    const access = await readAccess();
+    const syncState = await fetchSyncState(access);
     await saveSummary({ days: syncState.days.map(toDayWindow) });
     if (access !== 'granted') return [];
     const days = prepareUpload(syncState, await readHealthStore(syncState));

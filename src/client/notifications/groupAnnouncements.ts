@@ -1,15 +1,27 @@
-import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
+import type { FeedSummary } from '@wayfellow/core/contracts/feed';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { Season } from '@wayfellow/core/contracts/seasons';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { t } from 'i18next';
-import { formatCount, formatDate } from '@/lib/format';
-import type { Announcement } from './notifier';
+import { formatDate, formatUnreadCount } from '@/lib/format';
+import type { NoticeKey } from '@/services/pushService';
+import type { Announcement, Notifier } from './notifier';
 
 type GroupChat = Pick<Group, 'id' | 'name'> & Pick<FeedSummary, 'unreadCount' | 'latestUnreadAt'>;
 
 /** An older season is not announced, for example to someone who has just joined the group. */
 const MAX_SEASON_AGE_MS = 3 * DAY_MS;
+
+const CHAT_NOTICE_KEY: NoticeKey = { id: 'chat', kind: 'chat' };
+
+/** Removes the chat notice once everything has been read, on this phone or on another. */
+export async function dismissReadChat(
+  notifier: Notifier,
+  summaries: readonly FeedSummary[],
+): Promise<void> {
+  if (summaries.every(({ unreadCount, muted }) => unreadCount === 0 || muted))
+    await notifier.dismiss(CHAT_NOTICE_KEY);
+}
 
 /** One notice for all groups. It quotes no message, since a lock screen is not private. */
 export function buildChatAnnouncement(groups: readonly GroupChat[]): Announcement | undefined {
@@ -18,7 +30,7 @@ export function buildChatAnnouncement(groups: readonly GroupChat[]): Announcemen
   if (!firstGroup) return undefined;
 
   const count = firstGroup.unreadCount;
-  const value = count < MAX_UNREAD_COUNT ? formatCount(count) : `${formatCount(count - 1)}+`;
+  const value = formatUnreadCount(count);
   const content =
     unreadGroups.length === 1
       ? {
@@ -33,7 +45,7 @@ export function buildChatAnnouncement(groups: readonly GroupChat[]): Announcemen
         };
   return {
     eventKeys: unreadGroups.map(({ id, latestUnreadAt }) => `chat.${id}.${latestUnreadAt}`),
-    notice: { id: 'chat', kind: 'chat', ...content },
+    notice: { ...CHAT_NOTICE_KEY, ...content },
   };
 }
 

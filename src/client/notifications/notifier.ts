@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSerialRunner } from '@/lib/serialRunner';
 import { createStoredValue } from '@/lib/storedValue';
 import type { ClientServices, KeyValueStorage } from '@/services/clientServices';
-import type { Notice, NoticeKind, ScheduledNotice } from '@/services/pushService';
+import type { Notice, NoticeKey, NoticeKind, ScheduledNotice } from '@/services/pushService';
 import { createNoticePreferenceStore, type NoticePreferenceStore } from './noticePreferences';
 import { isQuietTime } from './noticeTimes';
 
@@ -21,6 +21,7 @@ export interface Notifier {
   requestPermission(): Promise<void>;
   announce(announcement: Announcement | undefined): Promise<void>;
   replaceSchedule(kind: NoticeKind, notices: readonly ScheduledNotice[]): Promise<void>;
+  dismiss(notice: NoticeKey): Promise<void>;
   setKindEnabled(kind: NoticeKind, isEnabled: boolean): Promise<void>;
   /** Cancels every notice and ignores later calls, such as a refresh that outlives a sign-out. */
   close(): Promise<void>;
@@ -67,6 +68,7 @@ export function createNotifier(
     async announce(announcement) {
       if (announcement) await enqueueTask(() => showIfNew(announcement));
     },
+    dismiss: (notice) => enqueueTask(() => push.dismiss(notice)),
     async refreshPermission() {
       permission.setState(await push.isAllowed());
     },

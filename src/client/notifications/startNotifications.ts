@@ -2,6 +2,7 @@ import type { Clock } from '@wayfellow/core/clock';
 import type { Journey } from '@wayfellow/core/contracts/weight';
 import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
+import { FEED_SUMMARIES_KEY, getCachedFeedSummaries } from '@/queries/feedSummaries';
 import { getCachedGroups } from '@/queries/groups';
 import {
   getJourneyKey,
@@ -13,6 +14,7 @@ import { subscribeToQueryData } from '@/queries/queryContext';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
 import { startChallengeNotices } from './challengeNotices';
+import { dismissReadChat } from './groupAnnouncements';
 import { startSyncReminders } from './syncReminders';
 import { buildVerdictAnnouncement } from './verdictAnnouncements';
 import { buildWeighInReminders } from './weighInReminders';
@@ -56,6 +58,9 @@ export function startNotifications(account: Account, clock: Clock): Unsubscribe 
   return combineSubscriptions([
     verdicts.subscribe((evidence) =>
       notifier.announce(buildVerdictAnnouncement(evidence, getCachedGroups(account) ?? [])),
+    ),
+    subscribeToQueryData(account.queryClient, FEED_SUMMARIES_KEY, () =>
+      dismissReadChat(notifier, getCachedFeedSummaries(account)),
     ),
     startChallengeNotices(account, clock),
     startSyncReminders(account, clock),

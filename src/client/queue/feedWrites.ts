@@ -17,8 +17,13 @@ interface ReactionPayload {
   emoji: string | null;
 }
 
+function getPartitionKey({ groupId }: { groupId: string }): string {
+  return `feed.${groupId}`;
+}
+
 export const feedWrites = {
   message: defineWriteKind({
+    getPartitionKey,
     async send({ api, services }, { groupId, kind, body, photo }: MessagePayload, writeId) {
       if (photo) {
         const upload = { groupId, imageId: writeId, fileName: photo.fileName };
@@ -34,6 +39,9 @@ export const feedWrites = {
     },
   }),
   reaction: defineWriteKind({
+    getPartitionKey,
+    // The message has been deleted or hidden.
+    isObsolete: ({ status }) => status === 404 || status === 409,
     send({ api }, { messageId, emoji }: ReactionPayload) {
       const params = { id: messageId };
       return emoji === null

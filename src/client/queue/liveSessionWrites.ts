@@ -29,6 +29,7 @@ function isUnsent({ start, steps }: WalkMinute, days: readonly DayWindow[]): boo
 
 export const liveSessionWrites = {
   liveSession: defineWriteKind({
+    getPartitionKey: () => 'walks',
     // Day boundaries are fetched at send time: the cached days may not include today.
     async send({ services, api, verdicts }, walk: FinishedWalk): Promise<SentWalk> {
       const syncState = await api.call(evidenceRoutes.listOpenDays);

@@ -11,6 +11,7 @@ export interface WeighInChange {
 
 export const weightWrites = {
   weighIn: defineWriteKind({
+    getPartitionKey: ({ seasonId }: WeighInChange) => `journey.${seasonId}`,
     send({ api }, { seasonId, date, kg }: WeighInChange): Promise<WeighIn | undefined> {
       const params = { id: seasonId, date };
       return kg === null

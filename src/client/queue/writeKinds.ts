@@ -2,6 +2,7 @@ import type { CodedError } from '@/lib/describeError';
 import { feedWrites } from './feedWrites';
 import { liveSessionWrites } from './liveSessionWrites';
 import { weightWrites } from './weightWrites';
+import type { WriteKind } from './writeKind';
 
 export const writeKinds = { ...liveSessionWrites, ...weightWrites, ...feedWrites };
 
@@ -21,3 +22,11 @@ export type QueuedWrite<Names extends WriteKindName = WriteKindName> = {
     failure: CodedError | null;
   };
 }[Names];
+
+export function getWriteKind(write: QueuedWrite): WriteKind<unknown, unknown> {
+  return writeKinds[write.kind];
+}
+
+export function getPartitionKey(write: QueuedWrite): string {
+  return getWriteKind(write).getPartitionKey(write.payload);
+}

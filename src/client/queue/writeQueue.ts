@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isRejection, RequestError } from '@/api/requestError';
-import { getBackoffDelayMs } from '@/lib/backoff';
 import { createListeners } from '@/lib/listeners';
 import { createSerialRunner } from '@/lib/serialRunner';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { UnsentStorage } from '../unsentStorage';
-import type { WriteContext, WriteKind } from './writeKind';
+import { createPartitionSender, type PartitionSender, type SendOutcome } from './partitionSender';
+import type { WriteContext } from './writeKind';
 import {
-  writeKinds,
+  getPartitionKey,
+  getWriteKind,
   type QueuedWrite,
   type WriteKindName,
   type WritePayload,
@@ -19,6 +19,7 @@ export interface WriteQueue {
   /** Resolves with the write's id once it is stored, which is before it is sent. */
   enqueue<Name extends WriteKindName>(kind: Name, payload: WritePayload<Name>): Promise<string>;
   retry(writeId: string): Promise<void>;
+  /** Also cancels a write that is being sent, unless the server already has it. */
   discard(writeId: string): Promise<void>;
   discardAll(): Promise<void>;
   /** The listener settles before the write leaves the store, so a screen never shows a gap. */
@@ -26,16 +27,9 @@ export interface WriteQueue {
     kind: Name,
     listener: (result: WriteResult<Name>, payload: WritePayload<Name>) => unknown,
   ): Unsubscribe;
-  /** Sends what can be sent now, in order. */
+  /** Sends what can be sent now, each partition in order. */
   flush(): Promise<void>;
   stop(): void;
-}
-
-const MAX_LOCAL_ERROR_COUNT = 3;
-const LOCAL_FAILURE = { code: 'local_error' };
-
-function getWriteKind(write: QueuedWrite): WriteKind<unknown, unknown> {
-  return writeKinds[write.kind];
 }
 
 /** Sends nothing before the first `flush`, so that the caller can subscribe first. */
@@ -49,12 +43,8 @@ export async function createWriteQueue(
   const store = createStore(() => ({ writes: initialWrites }));
   const sentListeners = createListeners<{ write: QueuedWrite; result: unknown }>();
   const runUpdate = createSerialRunner();
-  const runFlush = createSerialRunner();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const sendersByKey = new Map<string, PartitionSender>();
   let unsubscribeFromNetwork: Unsubscribe | undefined;
-  let failureCount = 0;
-  let localErrorCount = 0;
-  let rateLimitedUntil = 0;
   let isStopped = false;
 
   /** Updates reach the store only after they have reached storage. Resolves with the old writes. */
@@ -86,66 +76,30 @@ export async function createWriteQueue(
       .catch(() => undefined);
   }
 
-  /** Null for a retryable error. */
-  function toFailure(error: unknown): QueuedWrite['failure'] {
-    if (isRejection(error)) return { code: error.code, params: error.params };
-    if (error instanceof RequestError) return null;
-    // A persistent local error, such as a missing photo, would block every later write.
-    localErrorCount += 1;
-    return localErrorCount < MAX_LOCAL_ERROR_COUNT ? null : LOCAL_FAILURE;
-  }
-
-  async function sendWrite(write: QueuedWrite): Promise<void> {
-    let result: unknown;
-    try {
-      await context.reportTimeZone();
-      result = await getWriteKind(write).send(context, write.payload, write.id);
-    } catch (error) {
-      const failure = toFailure(error);
-      if (!failure || isStopped) throw error;
-      return setFailure(write.id, failure);
-    }
-    if (!isStopped) await sentListeners.emit({ write, result });
+  async function applyOutcome(write: QueuedWrite, outcome: SendOutcome): Promise<void> {
+    if (outcome.type === 'sent' && !isStopped)
+      await sentListeners.emit({ write, result: outcome.result });
     // After a stop, storage may belong to a newer queue, which resends the write harmlessly.
-    if (!isStopped) await removeWrite(write.id);
-  }
-
-  async function sendPendingWrites(): Promise<void> {
-    // A new write or a change of network cancels a backoff, but not the server's Retry-After.
-    if (services.clock.now() < rateLimitedUntil) return;
-    clearTimeout(retryTimer);
-    while (!isStopped && services.network.isOnline()) {
-      const write = store.getState().writes.find(({ failure }) => !failure);
-      if (!write) return;
-      try {
-        await sendWrite(write);
-        failureCount = 0;
-        localErrorCount = 0;
-      } catch (error) {
-        return scheduleRetry(error);
-      }
-    }
-  }
-
-  function scheduleRetry(error: unknown): void {
     if (isStopped) return;
-    failureCount += 1;
-    const retryAfterMs = error instanceof RequestError ? error.retryAfterMs : 0;
-    rateLimitedUntil = services.clock.now() + retryAfterMs;
-    const delayMs = Math.max(retryAfterMs, getBackoffDelayMs(failureCount));
-    retryTimer = setTimeout(() => {
-      rateLimitedUntil = 0;
-      void flush();
-    }, delayMs);
+    await (outcome.type === 'failed'
+      ? setFailure(write.id, outcome.failure)
+      : removeWrite(write.id));
   }
 
-  function flush(): Promise<void> {
-    if (isStopped) return Promise.resolve();
-    unsubscribeFromNetwork ??= services.network.subscribe(() => {
-      failureCount = 0;
-      void flush();
-    });
-    return runFlush(sendPendingWrites);
+  function getSender(key: string): PartitionSender {
+    const findNextWrite = (): QueuedWrite | undefined =>
+      store.getState().writes.find((write) => !write.failure && getPartitionKey(write) === key);
+    const sender =
+      sendersByKey.get(key) ?? createPartitionSender(context, { findNextWrite, applyOutcome });
+    sendersByKey.set(key, sender);
+    return sender;
+  }
+
+  async function flush(): Promise<void> {
+    if (isStopped) return;
+    unsubscribeFromNetwork ??= services.network.subscribe(flush);
+    const keys = new Set(store.getState().writes.map(getPartitionKey));
+    await Promise.all([...keys].map((key) => getSender(key).flush()));
   }
 
   return {
@@ -162,7 +116,11 @@ export async function createWriteQueue(
       await setFailure(writeId, null);
       void flush();
     },
-    discard: removeWrite,
+    async discard(writeId) {
+      for (const sender of sendersByKey.values()) sender.cancel(writeId);
+      await removeWrite(writeId);
+      void flush();
+    },
     async discardAll() {
       for (const { id } of store.getState().writes) await removeWrite(id);
     },
@@ -172,7 +130,7 @@ export async function createWriteQueue(
       ),
     stop() {
       isStopped = true;
-      clearTimeout(retryTimer);
+      for (const sender of sendersByKey.values()) sender.stop();
       unsubscribeFromNetwork?.();
     },
   };

@@ -9,6 +9,7 @@ import { EstimateNote } from './EstimateNote';
 import { openReceipt } from './navigation';
 import { PointsPanel } from './PointsPanel';
 import { RejectionNotice } from './RejectionNotice';
+import { WaitingSteps } from './WaitingSteps';
 import { WeeklyCard } from './WeeklyCard';
 
 interface GroupChallengesProps {
@@ -25,6 +26,7 @@ export function GroupChallenges({ groupId, links }: GroupChallengesProps): React
         <>
           <Section>
             <DailyCard challenges={challenges} />
+            <WaitingSteps verifiedSteps={challenges.steps} />
             <EstimateNote challenges={challenges} />
           </Section>
           <RejectionNotice groupId={groupId} today={challenges.date} />

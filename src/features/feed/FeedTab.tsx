@@ -2,21 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import type { Message } from '@wayfellow/core/contracts/feed';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import { useIsFocused } from 'expo-router';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { useCallback, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
-import { useAccount } from '@/hooks/appContext';
+import { useAccount, useServices } from '@/hooks/appContext';
 import { useMembers } from '@/hooks/queries';
 import type { SafetyAction } from '@/lib/safetyAction';
 import { Composer } from './composer/Composer';
@@ -26,15 +19,12 @@ import { applyCurrentNames, buildFeedRows } from './feedRows';
 import type { OpenOverlay, OverlayName } from './messages/messageDetails';
 import { MessageList } from './messages/MessageList';
 import { MessageOverlay } from './overlays/MessageOverlay';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { useReadingPosition } from './useReadingPosition';
 
 function useIsScreenVisible(): boolean {
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  return useIsFocused() && appState !== 'background';
+  const { foreground } = useServices();
+  const isInForeground = useSyncExternalStore(foreground.subscribe, foreground.isActive);
+  return useIsFocused() && isInForeground;
 }
 
 interface FeedTabProps {
@@ -45,7 +35,7 @@ interface FeedTabProps {
 /** A group's Feed tab. It fills the space under the group's header and scrolls itself. */
 export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isVisible = useIsScreenVisible();
+  const position = useReadingPosition(group.id, useIsScreenVisible());
   const feed = useAccount().feeds.getFeed(group.id);
   const { messages, updatedAt, cursor, error } = useStore(feed.store);
   const writes = useFeedWrites((groupId) => groupId === group.id);
@@ -62,10 +52,6 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
     Keyboard.dismiss();
     setOverlay({ name, message });
   }, []);
-
-  useEffect(() => {
-    if (isVisible) syncFeed();
-  }, [isVisible, syncFeed]);
 
   const feedQuery = {
     data: updatedAt === null && rows.length === 0 ? undefined : rows,
@@ -90,9 +76,10 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
               <EmptyFeed groupId={group.id} />
             ) : (
               <MessageList
+                key={position.firstUnreadId}
                 groupId={group.id}
                 rows={rows}
-                isVisible={isVisible}
+                position={position}
                 onOpenOverlay={openOverlay}
               />
             )

@@ -1,24 +1,12 @@
-import type { Message } from '@wayfellow/core/contracts/feed';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { getLaterInstant } from '@/client/feed/feedState';
+import { getUnreadState } from '@/client/feed/unreadState';
 import { useAccount } from '@/hooks/appContext';
-import { useFeedSummary } from '@/hooks/queries';
+import { combineSubscriptions } from '@/lib/listeners';
+import { FEED_SUMMARIES_KEY } from '@/queries/feedSummaries';
+import { subscribeToQueryData } from '@/queries/queryContext';
 import { isFeedWrite, type FeedWrite } from './feedRows';
-
-/** Derived from the phone's own feed, so it is right offline and costs no request per message. */
-export function useUnreadMessages(groupId: string): Message[] {
-  const { userId, readMarkers, feeds } = useAccount();
-  const serverMarker = useFeedSummary(groupId)?.readUpTo ?? '';
-  const localMarker = useStore(readMarkers, (markers) => markers[groupId] ?? '');
-  const messages = useStore(feeds.getFeed(groupId).store, (feed) => feed.messages);
-  const readUpTo = getLaterInstant(serverMarker, localMarker);
-  if (!readUpTo) return [];
-  return messages.filter(
-    ({ createdAt, authorId, hidden, erased }) =>
-      createdAt > readUpTo && authorId !== userId && !hidden && !erased,
-  );
-}
 
 export function useFeedWrites(isIncluded: (groupId: string) => boolean): FeedWrite[] {
   return useStore(
@@ -27,4 +15,18 @@ export function useFeedWrites(isIncluded: (groupId: string) => boolean): FeedWri
       writes.filter(isFeedWrite).filter((write) => isIncluded(write.payload.groupId)),
     ),
   );
+}
+
+export function useUnreadCount(groupId: string): number {
+  const account = useAccount();
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      combineSubscriptions([
+        account.feeds.getFeed(groupId).store.subscribe(listener),
+        account.readMarkers.subscribe(listener),
+        subscribeToQueryData(account.queryClient, FEED_SUMMARIES_KEY, listener),
+      ]),
+    [account, groupId],
+  );
+  return useSyncExternalStore(subscribe, () => getUnreadState(account, groupId).count);
 }

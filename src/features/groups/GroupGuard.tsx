@@ -9,16 +9,18 @@ import { QueryView } from '@/components/QueryView';
 import { useGroup, useGroups } from '@/hooks/queries';
 
 interface GroupGuardProps {
+  /** Defaults to the route's. */
+  groupId?: string;
   /** Renders the whole screen. */
   children(group: Group): ReactElement;
 }
 
 /** Resolves the route's `groupId`, and replaces the screen while the viewer has no such group. */
-export function GroupGuard({ children }: GroupGuardProps): ReactElement {
+export function GroupGuard({ groupId, children }: GroupGuardProps): ReactElement {
   const { t } = useTranslation('groups');
-  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const params = useLocalSearchParams<{ groupId: string }>();
   const groupsQuery = useGroups();
-  const group = useGroup(groupId);
+  const group = useGroup(groupId ?? params.groupId);
 
   if (group) return children(group);
   return (

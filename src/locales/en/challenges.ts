@@ -52,6 +52,7 @@ export const challengesStrings = {
     synced: 'Synced {{timeAgo}}',
     noneToday: 'Checked {{timeAgo}}. No steps from your health app yet today.',
     offline: "Your steps will sync when you're back online.",
+    waiting: '{{steps}} waiting to be verified',
     failedTitle: "Your steps didn't sync",
     readFailed: "Your phone's health data couldn't be read just now. Nothing is lost.",
   },

@@ -14,6 +14,9 @@ export const commonStrings = {
   discard: {
     title: 'Discard changes?',
     message: "What you entered hasn't been saved.",
+    unconfirmed:
+      "We couldn't confirm whether it was saved. If it was, it will appear once you're connected.",
+    saving: 'Still saving. One moment…',
     cancel: 'Keep editing',
   },
   tabs: { index: 'Groups', challenges: 'Challenges', season: 'Season', profile: 'Profile' },
@@ -22,6 +25,16 @@ export const commonStrings = {
   formerMember: 'Former member',
   loading: 'Loading',
   lastUpdated: 'Last updated {{timeAgo}}',
+  unreachable: "Can't reach Wayfellow. Last updated {{timeAgo}}",
+  photoPending: 'This photo has not loaded yet',
+  gone: {
+    title: 'This is no longer here',
+    message: 'It has been removed, or you no longer have access to it.',
+  },
+  seasonGone: {
+    title: 'This season is no longer here',
+    message: "It was cancelled, or you're no longer in its group.",
+  },
   offline: {
     title: "You're offline",
     message: 'This will load as soon as your connection is back.',

@@ -32,7 +32,9 @@ export const feedStrings = {
     photo: 'Your photo',
     reaction: 'Your reaction {{emoji}}',
     reactionRemoval: 'Removing your reaction',
-    orphanedTitle: "Not sent, because you're no longer in that group",
+    orphanedTitle: "Not sent, because you're no longer in {{group}}",
+    unknownGroup: 'that group',
+    cancel: "Don't send",
   },
   composer: {
     label: 'Message',
@@ -52,6 +54,7 @@ export const feedStrings = {
   reactions: {
     title: 'Reactions',
     summary: 'Reactions: {{summary}}',
+    pendingSummary: 'Reactions: {{summary}}. Yours is pending.',
     react: 'React with {{emoji}}',
     none: 'No reactions yet.',
   },

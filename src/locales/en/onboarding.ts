@@ -5,6 +5,13 @@ export const onboardingStrings = {
     tagline: 'Walk together.\nWeigh in private.',
     pitch:
       'Daily and weekly walking challenges with your own friends. No strangers, no public feed, and your weight stays yours.',
+    signedOutTitle: "You've been signed out",
+    signedOut: {
+      revoked:
+        'Your sign-in was ended from another device, or it expired. Sign in again, and anything unsent will go out.',
+      unreadable:
+        "The sign-in saved on this phone couldn't be read. Sign in again, and anything unsent will go out.",
+    },
     invitedTitle: "You've been invited",
     invited: "Sign in to join your friend's private walking group.",
     signIn: 'Sign in with e-mail',

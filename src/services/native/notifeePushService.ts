@@ -1,8 +1,8 @@
 import type * as Notifee from '@notifee/react-native';
 import type { Clock } from '@wayfellow/core/clock';
 import { t } from 'i18next';
-import { palettes } from '@/theme/palettes';
-import type { Notice, NoticeKind, PushService } from '../pushService';
+import { palettes } from '@/theme';
+import type { Notice, NoticeKey, NoticeKind, PushService } from '../pushService';
 import { listenForTaps } from './notifeeTaps';
 
 type NotifeeLibrary = Pick<
@@ -13,7 +13,7 @@ type NotifeeLibrary = Pick<
 /** The drawable that plugins/withNotificationIcon.ts adds. */
 const SMALL_ICON = 'notification_icon';
 
-function getNotificationId({ kind, id }: Notice): string {
+function getNotificationId({ kind, id }: NoticeKey): string {
   return `${kind}:${id}`;
 }
 
@@ -98,6 +98,7 @@ export function createNotifeePushService(options: NotifeeOptions): PushService {
         });
       }
     },
+    dismiss: (notice) => notifee.cancelDisplayedNotification(getNotificationId(notice)),
     cancelAll: () => notifee.cancelAllNotifications(),
     openSettings,
   };

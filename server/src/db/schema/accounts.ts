@@ -74,7 +74,7 @@ export const signInCodes = pgTable(
     attemptCount: integer().notNull(),
     /** Tries from all other IP addresses together. */
     otherAttemptCount: integer().notNull().default(0),
-    /** Set once a web form has used the code: a keyed hash that identifies the submission. */
+    /** Set once a repeatable submission has used the code: a keyed hash that identifies the submission. */
     submissionHash: text(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },

@@ -9,11 +9,11 @@ import { hashWithKey } from '../../lib/secrets';
 import { hashSignInCode, type CodeRequest } from './signInCodes';
 
 const MAX_CODE_ATTEMPTS = 5;
-const RESUBMISSION_WINDOW_MS = 30 * SECOND_MS;
+const FORM_RESUBMISSION_WINDOW_MS = 30 * SECOND_MS;
 
 export interface CodeSubmission extends CodeRequest {
   code: string;
-  /** Identifies a web form's submission, which a double tap sends twice. Both then succeed. */
+  /** Identifies a submission that a double tap or a lost response repeats. Each repeat succeeds. */
   submissionKey?: string;
 }
 
@@ -49,11 +49,14 @@ async function markCodeUsed(
   row: CodeRow,
   submissionKey: string | undefined,
 ): Promise<boolean> {
-  if (submissionKey === undefined)
-    return (await db.delete(signInCodes).where(matchesCode(row))).rowCount === 1;
+  if (submissionKey === undefined) {
+    const isUnused = and(matchesCode(row), isNull(signInCodes.submissionHash));
+    return (await db.delete(signInCodes).where(isUnused)).rowCount === 1;
+  }
 
   const submissionHash = hashWithKey(settings.SECRET_KEY, submissionKey);
-  const windowEnd = new Date(clock.now() + RESUBMISSION_WINDOW_MS);
+  const windowEnd =
+    row.purpose === 'app' ? row.expiresAt : new Date(clock.now() + FORM_RESUBMISSION_WINDOW_MS);
   const { rowCount } = await db
     .update(signInCodes)
     .set({

@@ -14,7 +14,12 @@ export function registerAccountRoutes(app: FastifyInstance, context: ServerConte
     return { expiresInSeconds: CODE_LIFETIME_MS / SECOND_MS };
   });
   addRoute(app, accountRoutes.createSession, async ({ body, ip }) => {
-    await consumeSignInCode(context, { ...body, ip, purpose: 'app' });
+    await consumeSignInCode(context, {
+      ...body,
+      ip,
+      purpose: 'app',
+      submissionKey: body.submissionId,
+    });
     const user = await findOrCreateUser(context, body.email);
     return { ...(await startSession(context, user.id)), user };
   });

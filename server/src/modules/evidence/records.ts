@@ -1,6 +1,7 @@
 import type { Evidence } from '@wayfellow/core/contracts/evidence';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, between, eq, sql } from 'drizzle-orm';
+import type { Sample } from '@wayfellow/core/evidence/sample';
+import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { activityEvidence } from '../../db/schema';
@@ -11,9 +12,20 @@ export type EvidenceRecord = Omit<typeof activityEvidence.$inferSelect, 'submitt
 
 const isOwnRecord = eq(activityEvidence.userId, sql.placeholder('userId'));
 
+/** A rejected record above this stored size is read as its span and totals alone. */
+const MAX_REJECTED_SAMPLE_BYTES = 2000;
+
+const { samples, verdict } = activityEvidence;
+
 const getRecordsQuery = definePreparedQuery((db) =>
   db
-    .select()
+    .select({
+      ...getTableColumns(activityEvidence),
+      // Rejected records are not replaced, so their samples could add up to a day's whole quota.
+      samples: sql<
+        Sample[]
+      >`case when ${verdict} = 'rejected' and pg_column_size(${samples}) > ${MAX_REJECTED_SAMPLE_BYTES} then '[]' else ${samples} end`,
+    })
     .from(activityEvidence)
     .where(
       and(
@@ -26,8 +38,7 @@ const getRecordsQuery = definePreparedQuery((db) =>
 );
 
 const getEvidenceQuery = definePreparedQuery((db) => {
-  const { id, source, date, steps, distanceM, submittedAt, verdict, rejectReason } =
-    activityEvidence;
+  const { id, source, date, steps, distanceM, submittedAt, rejectReason } = activityEvidence;
   return db
     .select({ id, source, date, steps, distanceM, submittedAt, verdict, rejectReason })
     .from(activityEvidence)

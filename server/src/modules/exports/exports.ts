@@ -5,7 +5,7 @@ import { and, desc, eq, gt, notInArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { dataExports } from '../../db/schema';
 import { runTransaction } from '../../db/transaction';
-import { createNotFoundError } from '../../lib/apiError';
+import { createIdTakenError, createNotFoundError } from '../../lib/apiError';
 import { consumeRateLimit } from '../rateLimits';
 const EXPORT_LIFETIME_MS = 7 * DAY_MS;
 const MAX_STORED_EXPORTS = 3;
@@ -25,7 +25,10 @@ function toSummary(row: Pick<ExportRow, keyof ExportSummary>): ExportSummary {
 export async function requestExport(
   context: ServerContext,
   userId: string,
+  id: string = randomUUID(),
 ): Promise<ExportSummary> {
+  const earlierExport = (await listExports(context, userId)).find((summary) => summary.id === id);
+  if (earlierExport) return earlierExport;
   await consumeRateLimit(context, { ...EXPORT_RATE_LIMIT, subject: userId });
   return runTransaction(context, { actorId: userId }, async ({ db, now, addJob }) => {
     const isOwnExport = eq(dataExports.userId, userId);
@@ -37,12 +40,13 @@ export async function requestExport(
       .limit(MAX_STORED_EXPORTS - 1);
     await db.delete(dataExports).where(and(isOwnExport, notInArray(dataExports.id, keptIds)));
     const row = {
-      id: randomUUID(),
+      id,
       userId,
       createdAt: new Date(now),
       expiresAt: new Date(now + EXPORT_LIFETIME_MS),
     };
-    await db.insert(dataExports).values(row);
+    const { rowCount } = await db.insert(dataExports).values(row).onConflictDoNothing();
+    if (!rowCount) throw createIdTakenError(id);
     addJob('build_export', row.id);
     return toSummary({ ...row, status: 'pending' });
   });

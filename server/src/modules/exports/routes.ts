@@ -5,7 +5,9 @@ import type { ServerContext } from '../../context';
 import { getExport, listExports, requestExport } from './exports';
 
 export function registerExportRoutes(app: FastifyInstance, context: ServerContext): void {
-  addRoute(app, dataRightsRoutes.requestExport, ({ viewer }) => requestExport(context, viewer.id));
+  addRoute(app, dataRightsRoutes.requestExport, ({ viewer, query }) =>
+    requestExport(context, viewer.id, query.id),
+  );
   addRoute(app, dataRightsRoutes.listExports, async ({ viewer }) => ({
     exports: await listExports(context, viewer.id),
   }));

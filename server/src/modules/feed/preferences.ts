@@ -64,7 +64,8 @@ export async function updateFeedPreferences(
           select least(${feeds.changedAt}, ${new Date(changes.readUpTo)}) from ${feeds}
           where ${eq(feeds.groupId, groupId)}
         )`;
-  await runTransaction(context, getMemberLocks(viewerId, groupId), async ({ db }) => {
+  await runTransaction(context, getMemberLocks(viewerId, groupId), async ({ db, publish }) => {
+    publish('feedPreferences.changed', { userId: viewerId });
     await db
       .insert(feedPreferences)
       .values({ groupId, userId: viewerId, muted: changes.muted, readUpTo: clampedReadUpTo })

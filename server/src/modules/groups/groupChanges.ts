@@ -1,9 +1,10 @@
-import { DEFAULT_TARGETS, INITIAL_RULE_DATE } from '@wayfellow/core/challenges';
+import { DEFAULT_TARGETS, INITIAL_RULE_DATE, type ChallengeRule } from '@wayfellow/core/challenges';
 import type { TargetsInput } from '@wayfellow/core/contracts/groups';
+import { HOUR_MS } from '@wayfellow/core/dates';
 import { MAX_GROUP_MEMBERS } from '@wayfellow/core/limits';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { groups } from '../../db/schema';
+import { groups, memberships } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { attachImage, deleteImage } from '../images';
 import { runOwnerTransaction, type OwnerRequest } from './groupRows';
@@ -20,11 +21,45 @@ export interface NewGroup extends TargetsInput {
   name: string;
 }
 
+/** For this long, repeating a group's creation can correct it. */
+const CORRECTION_WINDOW_MS = HOUR_MS;
+
+function toInitialRules({
+  daily = DEFAULT_TARGETS.daily,
+  weekly = DEFAULT_TARGETS.weekly,
+}: TargetsInput): ChallengeRule[] {
+  return [
+    { ...daily, period: 'daily', effectiveFrom: INITIAL_RULE_DATE },
+    { ...weekly, period: 'weekly', effectiveFrom: INITIAL_RULE_DATE },
+  ];
+}
+
+/** Applies the values of a repeated creation, unless the group is no longer new or someone has joined. */
+export async function correctNewGroup(
+  { db, now, publish }: Transaction,
+  ownerId: string,
+  newGroup: NewGroup,
+): Promise<void> {
+  const { id, name } = newGroup;
+  if ((await db.$count(memberships, eq(memberships.groupId, id))) > 1) return;
+  await db
+    .update(groups)
+    .set({ name, challengeRules: toInitialRules(newGroup) })
+    .where(
+      and(
+        eq(groups.id, id),
+        eq(groups.ownerId, ownerId),
+        gt(groups.createdAt, new Date(now - CORRECTION_WINDOW_MS)),
+      ),
+    );
+  publish('group.changed', { groupId: id });
+}
+
 /** Returns false, and stores nothing, if `id` is in use. */
 export async function insertGroup(
   { db, now }: Transaction,
   ownerId: string,
-  { id, name, daily = DEFAULT_TARGETS.daily, weekly = DEFAULT_TARGETS.weekly }: NewGroup,
+  { id, name, ...targets }: NewGroup,
 ): Promise<boolean> {
   const { rowCount } = await db
     .insert(groups)
@@ -34,10 +69,7 @@ export async function insertGroup(
       ownerId,
       ...generateInvite(now),
       maxMembers: MAX_GROUP_MEMBERS,
-      challengeRules: [
-        { ...daily, period: 'daily', effectiveFrom: INITIAL_RULE_DATE },
-        { ...weekly, period: 'weekly', effectiveFrom: INITIAL_RULE_DATE },
-      ],
+      challengeRules: toInitialRules(targets),
       createdAt: new Date(now),
     })
     .onConflictDoNothing();

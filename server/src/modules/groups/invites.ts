@@ -44,6 +44,13 @@ export async function replaceInvite(
   publish('group.changed', { groupId });
 }
 
-export function regenerateInvite(context: ServerContext, request: OwnerRequest): Promise<void> {
-  return runOwnerTransaction(context, request, replaceInvite);
+export function regenerateInvite(
+  context: ServerContext,
+  request: OwnerRequest,
+  replacedCode?: string,
+): Promise<void> {
+  return runOwnerTransaction(context, request, async (tx, group) => {
+    if (replacedCode === undefined || replacedCode === group.inviteCode)
+      await replaceInvite(tx, group);
+  });
 }

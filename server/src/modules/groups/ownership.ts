@@ -5,7 +5,7 @@ import type { Executor } from '../../db/connection';
 import { groups, memberships, users, type UserRow } from '../../db/schema';
 import { runTransaction, type Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
-import { runOwnerTransaction, type OwnerRequest } from './groupRows';
+import { getGroupRow, runOwnerTransaction, type OwnerRequest } from './groupRows';
 
 async function setOwner(
   { db, now, publish }: Transaction,
@@ -77,12 +77,13 @@ export async function replaceAllSuspendedOwners(context: ServerContext): Promise
   }
 }
 
-export function transferOwnership(
+export async function transferOwnership(
   context: ServerContext,
   request: OwnerRequest,
   userId: string,
 ): Promise<void> {
   const { groupId } = request;
+  if ((await getGroupRow(context.db, groupId)).ownerId === userId) return;
   return runOwnerTransaction(context, request, async (tx) => {
     const [newOwner] = await tx.db
       .select({ status: users.status })
@@ -92,6 +93,6 @@ export function transferOwnership(
     if (newOwner?.status !== 'active') {
       throw new ApiError(409, 'not_a_member', `userId ${userId} is not an active member`);
     }
-    if (userId !== request.ownerId) await setOwner(tx, groupId, userId);
+    await setOwner(tx, groupId, userId);
   });
 }

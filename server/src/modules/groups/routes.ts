@@ -19,10 +19,14 @@ export function registerGroupRoutes(app: FastifyInstance, context: ServerContext
   addRoute(app, groupRoutes.deleteGroup, ({ viewer, membership: { groupId } }) =>
     deleteGroup(context, { groupId, ownerId: viewer.id }),
   );
-  addRoute(app, groupRoutes.regenerateInvite, async ({ viewer, membership: { groupId } }) => {
-    await regenerateInvite(context, { groupId, ownerId: viewer.id });
-    return getGroup(context, groupId, viewer.id);
-  });
+  addRoute(
+    app,
+    groupRoutes.regenerateInvite,
+    async ({ viewer, membership: { groupId }, query }) => {
+      await regenerateInvite(context, { groupId, ownerId: viewer.id }, query.replaces);
+      return getGroup(context, groupId, viewer.id);
+    },
+  );
   addRoute(
     app,
     groupRoutes.transferOwnership,

@@ -119,3 +119,17 @@ export function publishCaseChange(
 ): void {
   if (escalationCause !== 'about_owner') publish('reports.changed', { groupId });
 }
+
+/** Whether the owner's latest action on the case is this one, with no report since. */
+export async function isRepeatedOwnerAction(
+  db: Executor,
+  caseId: string,
+  ownerAction: OwnerAction,
+): Promise<boolean> {
+  const isMatch = and(
+    eq(reportCases.id, caseId),
+    eq(reportCases.ownerAction, ownerAction),
+    eq(reportCases.hasNewReports, false),
+  );
+  return (await db.$count(reportCases, isMatch)) > 0;
+}

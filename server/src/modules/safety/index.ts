@@ -12,7 +12,13 @@ export {
   requestConsoleCode,
   startConsoleSession,
 } from './consoleSessions';
-export { decideCase, getReviewableCase, publishCaseChange, recordOwnerAction } from './decideCase';
+export {
+  decideCase,
+  getReviewableCase,
+  isRepeatedOwnerAction,
+  publishCaseChange,
+  recordOwnerAction,
+} from './decideCase';
 export { escalateCase, escalateDueCases } from './escalation';
 export { ESCALATION_LABELS, sendEscalationMails } from './escalationMail';
 export {

@@ -37,9 +37,8 @@ export function forwardEvents(context: ServerContext): void {
   for (const type of ['group.changed', 'feed.changed'] as const) {
     events.subscribe(type, (data) => sockets.sendToRoom(data.groupId, { type, data }));
   }
-  events.subscribe('blocks.changed', ({ userId }) =>
-    sockets.sendToUser(userId, { type: 'blocks.changed', data: {} }),
-  );
+  for (const type of ['blocks.changed', 'feedPreferences.changed'] as const)
+    events.subscribe(type, ({ userId }) => sockets.sendToUser(userId, { type, data: {} }));
   events.subscribe('membership.ended', ({ groupId }) =>
     reauthorizeConnections(context, sockets.getRoomConnections(groupId)),
   );

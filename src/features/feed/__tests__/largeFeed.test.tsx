@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { markAsRead } from '@/client/feed/readMarkers';
 import { createFakeGroup, renderApp, runAndSettle } from '../../../../test/support/renderApp';
 import { sendChat } from '../../../../test/support/testMessages';
 import * as messageBubbleModule from '../messages/MessageBubble';
@@ -9,11 +10,13 @@ const MESSAGE_COUNT = 10_000;
 
 test('a feed of 10,000 messages mounts under 60 rows and renders only a new one', async () => {
   const { ana, ben, group } = await createFakeGroup();
-  await renderApp(ana, `/group/${group.id}?tab=members`);
+  const { runtime } = await renderApp(ana, `/group/${group.id}?tab=members`);
   await screen.findByText('Ben');
   await runAndSettle(() => ana.setOnline(false));
   for (let index = 1; index <= MESSAGE_COUNT; index += 1) {
-    await sendChat(ben, group.id, `Lap ${index}`);
+    const { createdAt } = await sendChat(ben, group.id, `Lap ${index}`);
+    if (index === MESSAGE_COUNT)
+      markAsRead(runtime.client.store.getState().account!, group.id, createdAt);
   }
   // Catching up loads all of them, which opening the feed alone would not.
   await runAndSettle(() => ana.setOnline(true));

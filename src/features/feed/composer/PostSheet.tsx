@@ -19,7 +19,7 @@ import { LocalPhoto } from '../outbox/LocalPhoto';
 
 const postFormSchema = z.object({ body: createTextSchema('post', 1, MAX_MESSAGE_LENGTH) });
 
-/** Closing the sheet keeps the text as a draft and deletes the app's copy of the photo. */
+/** Closing the sheet keeps a text as a draft. With a photo it asks first, and then discards both. */
 export function PostSheet({
   groupId,
   onClose,
@@ -56,6 +56,7 @@ export function PostSheet({
   }
 
   function cancelPost(): void {
+    if (photo) setDraft(account, groupId, 'post', '');
     removePhoto();
     onClose();
   }

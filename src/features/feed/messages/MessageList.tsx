@@ -4,15 +4,17 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
+import { getLaterInstant } from '@/client/feed/feedState';
 import { markAsRead } from '@/client/feed/readMarkers';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { useAccount } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
 import { MIN_TOUCH_SIZE, space, usePalette } from '@/theme';
-import { useUnreadMessages } from '../feedHooks';
+import { useUnreadCount } from '../feedHooks';
 import type { FeedRow } from '../feedRows';
 import { WriteRow } from '../outbox/WriteRow';
+import type { ReadingPosition } from '../useReadingPosition';
 import type { OpenOverlay } from './messageDetails';
 import { MessageRow } from './MessageRow';
 
@@ -28,8 +30,8 @@ const CHAT_SCROLL_BEHAVIOR = {
 interface MessageListProps {
   groupId: string;
   rows: FeedRow[];
-  /** Messages count as read only while the member can see the list. */
-  isVisible: boolean;
+  /** The list opens at `firstUnreadId` when it mounts. */
+  position: ReadingPosition;
   onOpenOverlay: OpenOverlay;
 }
 
@@ -53,26 +55,39 @@ function getRowType(row: FeedRow): string {
 export function MessageList({
   groupId,
   rows,
-  isVisible,
+  position: { firstUnreadId, canMarkAsRead },
   onOpenOverlay,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('feed');
   const account = useAccount();
   const feed = account.feeds.getFeed(groupId);
   const hasOlder = useStore(feed.store, (state) => state.hasOlder);
-  const newestCreatedAt = useStore(feed.store, (state) => state.messages.at(-1)?.createdAt);
   const olderPage = useMutation({ mutationFn: feed.loadOlder });
-  const unreadMessages = useUnreadMessages(groupId);
-  const [firstUnreadId] = useState(unreadMessages[0]?.id);
-  const [isAtBottom, setIsAtBottom] = useState(true);
+  const unreadCount = useUnreadCount(groupId);
+  const [initialIndex] = useState(() => rows.findIndex(({ id }) => id === firstUnreadId));
+  const [seenUpTo, setSeenUpTo] = useState<string>();
+  // Undefined until the first rows are on screen.
+  const [isAtBottom, setIsAtBottom] = useState<boolean>();
   const palette = usePalette();
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const lastRow = rows.at(-1);
   const newestWriteId = lastRow?.type === 'write' ? lastRow.id : undefined;
 
   useEffect(() => {
-    if (isVisible && isAtBottom && newestCreatedAt) markAsRead(account, groupId, newestCreatedAt);
-  }, [account, groupId, isVisible, isAtBottom, newestCreatedAt]);
+    if (canMarkAsRead && seenUpTo) markAsRead(account, groupId, seenUpTo);
+  }, [account, groupId, canMarkAsRead, seenUpTo]);
+
+  function handleViewableRows(viewableRows: FeedRow[]): void {
+    if (viewableRows.length === 0) return;
+    setSeenUpTo(
+      viewableRows
+        .map((row) => (row.type === 'message' ? row.data.message.createdAt : ''))
+        .reduce(getLaterInstant),
+    );
+    setIsAtBottom(
+      (wasAtBottom) => wasAtBottom ?? viewableRows.some(({ id }) => id === lastRow?.id),
+    );
+  }
 
   useEffect(() => {
     if (newestWriteId) listRef.current?.scrollToEnd({ animated: false });
@@ -103,6 +118,10 @@ export function MessageList({
         keyExtractor={getRowId}
         getItemType={getRowType}
         maintainVisibleContentPosition={CHAT_SCROLL_BEHAVIOR}
+        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+        onViewableItemsChanged={({ viewableItems }) =>
+          handleViewableRows(viewableItems.map(({ item }) => item))
+        }
         onScroll={({ nativeEvent }) => setIsAtBottom(isNearBottom(nativeEvent))}
         onStartReached={() => olderPage.mutate()}
         onStartReachedThreshold={1}
@@ -122,13 +141,9 @@ export function MessageList({
           </View>
         }
       />
-      {!isAtBottom && (
+      {isAtBottom === false && (
         <Button
-          label={
-            unreadMessages.length > 0
-              ? t('newMessages', { count: unreadMessages.length })
-              : t('jumpToLatest')
-          }
+          label={unreadCount > 0 ? t('newMessages', { count: unreadCount }) : t('jumpToLatest')}
           icon="arrow-down"
           isCompact
           onPress={() => listRef.current?.scrollToEnd({ animated: false })}

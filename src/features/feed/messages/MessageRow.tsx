@@ -64,6 +64,7 @@ function VisibleMessage(props: MessageRowProps): ReactElement {
         {reactions.length > 0 && (
           <ReactionSummary
             reactions={reactions}
+            isPending={props.queuedEmoji !== undefined}
             onPress={() => onOpenOverlay('reactions', message)}
           />
         )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/hooks/appContext';
 import { formatCount } from '@/lib/format';
@@ -12,11 +13,17 @@ import { getTint, radii, space, usePalette } from '@/theme';
 
 interface ReactionSummaryProps {
   reactions: Reaction[];
+  /** The viewer's own reaction is still in the write queue. */
+  isPending: boolean;
   onPress(): void;
 }
 
 /** A chip for each emoji with its count. The viewer's own is outlined. */
-export function ReactionSummary({ reactions, onPress }: ReactionSummaryProps): ReactElement {
+export function ReactionSummary({
+  reactions,
+  isPending,
+  onPress,
+}: ReactionSummaryProps): ReactElement {
   const { t } = useTranslation('feed');
   const { userId } = useAccount();
   const palette = usePalette();
@@ -30,14 +37,15 @@ export function ReactionSummary({ reactions, onPress }: ReactionSummaryProps): R
 
   return (
     <Tappable
-      aria-label={t('reactions.summary', { summary })}
+      aria-label={t(isPending ? 'reactions.pendingSummary' : 'reactions.summary', { summary })}
       onPress={onPress}
       style={styles.summary}
     >
       <Row gap={space.x1} wraps>
         {chips.map(({ label, isOwn }) => (
-          <Row key={label} style={[styles.chip, isOwn ? ownColors : otherColors]}>
+          <Row key={label} gap={space.x1} style={[styles.chip, isOwn ? ownColors : otherColors]}>
             <AppText variant="noteStrong">{label}</AppText>
+            {isOwn && isPending && <Icon name="time-outline" tone="textMuted" size={14} />}
           </Row>
         ))}
       </Row>

@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { getPendingInvite } from '@/client/pendingInvite';
 import { useServices } from '@/hooks/appContext';
-import { getPendingInvite } from './pendingInvite';
 
 /** Opens Join Group for an invite link, also for one that was opened before sign-up. */
 export function usePendingInviteRedirect(): void {

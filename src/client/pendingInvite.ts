@@ -1,7 +1,7 @@
 import { createStoredValue, type StoredValue } from '@/lib/storedValue';
 import type { KeyValueStorage } from '@/services/clientServices';
 
-/** The code of the last opened invite link. Stored, because the app can be killed during sign-up. */
+/** The code of an opened invite link or of a filled-in Join screen, stored to outlast a restart. */
 export function getPendingInvite(storage: KeyValueStorage): StoredValue<string> {
   return createStoredValue(storage, 'pendingInvite');
 }

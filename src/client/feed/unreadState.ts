@@ -1,0 +1,46 @@
+import { createFeedSummariesQuery, getCachedFeedSummaries } from '@/queries/feedSummaries';
+import type { Account } from '../account';
+import { getLaterInstant, isLoadedBackTo } from './feedState';
+
+export interface UnreadState {
+  /** Empty until a marker is known. */
+  readUpTo: string;
+  count: number;
+  /** Undefined also while the feed is not loaded that far back. */
+  firstMessageId: string | undefined;
+}
+
+/** Counts the phone's own feed where that reaches back to the marker, and adds to the server's count otherwise. */
+export function getUnreadState(account: Account, groupId: string): UnreadState {
+  const feed = account.feeds.getFeed(groupId).store.getState();
+  const summary = getCachedFeedSummaries(account).find(
+    (candidate) => candidate.groupId === groupId,
+  );
+  const readUpTo = getLaterInstant(
+    summary?.readUpTo ?? '',
+    account.readMarkers.getState()[groupId] ?? '',
+  );
+  const messages = feed.messages.filter(
+    ({ createdAt, authorId, hidden, erased }) =>
+      readUpTo !== '' && createdAt > readUpTo && authorId !== account.userId && !hidden && !erased,
+  );
+  if (!summary || (feed.updatedAt !== null && isLoadedBackTo(feed, readUpTo))) {
+    return { readUpTo, count: messages.length, firstMessageId: messages[0]?.id };
+  }
+  const laterMessages = messages.filter(
+    ({ createdAt }) => createdAt > (summary.latestUnreadAt ?? ''),
+  );
+  return { readUpTo, count: summary.unreadCount + laterMessages.length, firstMessageId: undefined };
+}
+
+/** Brings the feed and the read marker up to date, and loads every unread message. Never rejects. */
+export async function loadUnreadMessages(account: Account, groupId: string): Promise<UnreadState> {
+  const feed = account.feeds.getFeed(groupId);
+  await Promise.all([
+    feed.sync(),
+    account.queryClient.prefetchQuery(createFeedSummariesQuery(account)),
+  ]);
+  const { readUpTo, count } = getUnreadState(account, groupId);
+  if (count > 0) await feed.loadBackTo(readUpTo).catch(() => undefined);
+  return getUnreadState(account, groupId);
+}
