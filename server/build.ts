@@ -1,5 +1,6 @@
+import { copyFile } from 'node:fs/promises';
 import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
+import manifest from './package.json';
 
 // core is a development dependency, so it is the only package that gets bundled.
 await build({
@@ -12,3 +13,4 @@ await build({
   sourcemap: true,
   external: Object.keys(manifest.dependencies),
 });
+await copyFile('src/modules/images/shrinkPhoto.mjs', 'dist/shrinkPhoto.mjs');

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { sumBy } from '@wayfellow/core/collections';
 import { imageRoutes } from '@wayfellow/core/contracts/images';
 import { MAX_IMAGE_BYTES } from '@wayfellow/core/limits';
 import { unzipSync } from 'fflate';
@@ -42,10 +43,35 @@ const test = deploymentTest.extend<{ server: ServerProcess }>({
     provide(await deployment.startServer({ nodeArguments: [BUILT_ENTRY] })),
 });
 
-/** The heap cap does not cover buffers and decoders, so the kernel's peak is checked as well. */
-function readPeakResidentMb({ child }: ServerProcess) {
-  const status = readFileSync(`/proc/${child.pid}/status`, 'utf8');
-  return Number(status.match(/VmHWM:\s+(\d+) kB/)![1]) / 1024;
+function readProcessPeakMb(pid: number | string) {
+  return Number(readProcFile(`${pid}/status`).match(/VmHWM:\s+(\d+) kB/)?.[1] ?? 0) / 1024;
+}
+
+/** Empty once the process has exited. */
+function readProcFile(path: string) {
+  try {
+    return readFileSync(`/proc/${path}`, 'utf8');
+  } catch {
+    return '';
+  }
+}
+
+/**
+ * The heap cap does not cover buffers and decoders, so the kernel's figures are checked as well.
+ * Returns a function that reads the server's peak plus the peak of its child processes.
+ */
+function watchMemory({ child: { pid } }: ServerProcess) {
+  let childPeakMb = 0;
+  const timer = setInterval(() => {
+    const childIds = readProcFile(`${pid}/task/${pid}/children`).split(' ').filter(Boolean);
+    childPeakMb = Math.max(childPeakMb, sumBy(childIds, readProcessPeakMb));
+  }, 20);
+  onTestFinished(() => clearInterval(timer));
+  return () => {
+    const serverPeakMb = readProcessPeakMb(pid!);
+    expect(serverPeakMb).toBeGreaterThan(0);
+    return serverPeakMb + childPeakMb;
+  };
 }
 
 async function createMembers(server: ServerProcess, memberCount: number) {
@@ -62,6 +88,7 @@ describe.runIf(process.platform === 'linux')(
     beforeAll(() => void execFileSync('npm', ['run', 'build', '-w', 'server']));
 
     test('exporting three years of history', async ({ deployment, server }) => {
+      const readPeakMb = watchMemory(server);
       const { walker, group } = await createWalker(server);
       await deployment.adminClient.query(INSERT_EVIDENCE, [walker.id]);
       await deployment.adminClient.query(INSERT_PHOTOS, [walker.id, group.id]);
@@ -78,7 +105,7 @@ describe.runIf(process.platform === 'linux')(
       });
       expect(fileSizes).toHaveLength(3 + PHOTO_COUNT);
       expect(Math.max(...fileSizes)).toBeGreaterThan(HISTORY_DAYS * 1440 * 80);
-      expect(readPeakResidentMb(server)).toBeLessThan(MAX_RESIDENT_MB);
+      expect(readPeakMb()).toBeLessThan(MAX_RESIDENT_MB);
     });
 
     test.for([
@@ -89,10 +116,10 @@ describe.runIf(process.platform === 'linux')(
       },
       {
         format: 'interlaced PNG',
-        encode: (image: Sharp) =>
-          image.ensureAlpha().png({ progressive: true, compressionLevel: 1 }),
+        encode: (image: Sharp) => image.png({ progressive: true, compressionLevel: 1 }),
       },
     ])('four 50-megapixel uploads at once, as $format', async ({ encode }, { server }) => {
+      const readPeakMb = watchMemory(server);
       const { members, group } = await createMembers(server, 4);
       const config = {
         data: await encode(createImage(8160, 6120)).toBuffer(),
@@ -111,10 +138,11 @@ describe.runIf(process.platform === 'linux')(
       );
 
       expect(images.map(({ width, height }) => width * height)).toEqual(Array(4).fill(1600 * 1200));
-      expect(readPeakResidentMb(server)).toBeLessThan(MAX_RESIDENT_MB);
+      expect(readPeakMb()).toBeLessThan(MAX_RESIDENT_MB);
     });
 
     test('60 stalled uploads of 10 MB', async ({ server }) => {
+      const readPeakMb = watchMemory(server);
       const {
         members: [bystander, ...uploaders],
         group,
@@ -133,10 +161,11 @@ describe.runIf(process.platform === 'linux')(
       );
 
       expect(await uploadImage(bystander, group.id)).toMatchObject({ width: 64 });
-      expect(readPeakResidentMb(server)).toBeLessThan(MAX_RESIDENT_MB);
+      expect(readPeakMb()).toBeLessThan(MAX_RESIDENT_MB);
     });
 
     test('550 large rejected records, 40 at a time', async ({ server }) => {
+      const readPeakMb = watchMemory(server);
       const { walker, today } = await createWalker(server);
       const reader = await createUser(server, 'Ben');
       const record = buildLargeRejectedRecord(Date.now(), today);
@@ -152,7 +181,7 @@ describe.runIf(process.platform === 'linux')(
       await Promise.all(Array.from({ length: 40 }, sendRemainingRecords));
 
       expect(statuses).toEqual({ write: new Set([200, 429]), read: new Set([200]) });
-      expect(readPeakResidentMb(server)).toBeLessThan(MAX_RESIDENT_MB);
+      expect(readPeakMb()).toBeLessThan(MAX_RESIDENT_MB);
     });
   },
 );

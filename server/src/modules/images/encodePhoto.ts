@@ -1,3 +1,6 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { MAX_IMAGE_PIXELS } from '@wayfellow/core/limits';
 import PQueue from 'p-queue';
 import sharp, { type Metadata } from 'sharp';
@@ -9,11 +12,14 @@ const JPEG_QUALITY = 80;
 /** JPEG, PNG or WebP, in hexadecimal. Checked first, so that no other decoder sees an upload. */
 const PHOTO_SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_BYTES = 12;
-const MAX_DECODER_BYTES = 200_000_000;
+const MAX_DECODER_BYTES = 150_000_000;
 /** A decoder buffers whole rows, so its memory also grows with the width. */
 const MAX_INPUT_EDGE_PIXELS = 20_000;
 /** The app's own uploads are smaller, and never wait behind a larger one. */
 const SMALL_PHOTO_PIXELS = 3_000_000;
+// The build copies the program next to the bundle.
+const SHRINK_PROGRAM = fileURLToPath(new URL('shrinkPhoto.mjs', import.meta.url));
+const SHRINK_TIMEOUT_MS = 40_000;
 
 // These bound the memory of the whole process. No image is read twice, so the cache is off.
 const smallPhotoQueue = new PQueue({ concurrency: 2 });
@@ -40,7 +46,8 @@ function estimateBytesPerPixel({
   chromaSubsampling,
 }: Metadata): number {
   if (format === 'webp') return 4;
-  if (format === 'png') return channels * (depth === 'ushort' ? 2 : 1);
+  // An interlaced PNG is decoded whole; of any other, the buffered rows are at most three quarters.
+  if (format === 'png') return channels * (depth === 'ushort' ? 2 : 1) * (isProgressive ? 1 : 0.75);
   if (!isProgressive) return 1;
   // A progressive JPEG keeps every 16-bit coefficient until its last scan.
   return 2 * (chromaSubsampling === '4:2:0' ? 1.5 : channels);
@@ -74,9 +81,28 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
     .catch(throwUnreadablePhotoError);
   assertDecodableSize(metadata);
 
-  const queue =
-    metadata.width * metadata.height > SMALL_PHOTO_PIXELS ? largePhotoQueue : smallPhotoQueue;
-  return queue.add(() => convertToJpeg(upload), { throwOnTimeout: true });
+  const isLarge = metadata.width * metadata.height > SMALL_PHOTO_PIXELS;
+  const smallPhoto = isLarge
+    ? await largePhotoQueue.add(() => shrinkPhoto(upload), { throwOnTimeout: true })
+    : upload;
+  return smallPhotoQueue.add(() => convertToJpeg(smallPhoto), { throwOnTimeout: true });
+}
+
+/** In a child process, because glibc never returns the memory of large decodes to the system. */
+async function shrinkPhoto(upload: Buffer): Promise<Buffer> {
+  const execution = promisify(execFile)(
+    process.execPath,
+    [SHRINK_PROGRAM, String(MAX_EDGE_PIXELS)],
+    { encoding: 'buffer', maxBuffer: Infinity, timeout: SHRINK_TIMEOUT_MS },
+  );
+  // If the child exits before it has read its input, the exit status reports that.
+  execution.child.stdin?.on('error', () => undefined).end(upload);
+  try {
+    return (await execution).stdout;
+  } catch (error) {
+    if ((error as { code?: unknown }).code === 1) throwUnreadablePhotoError();
+    throw error;
+  }
 }
 
 async function convertToJpeg(upload: Buffer): Promise<EncodedPhoto> {

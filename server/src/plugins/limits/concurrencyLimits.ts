@@ -13,7 +13,11 @@ const SMALL_PHOTO_BYTES = 1.5 * 1024 * 1024;
 function createQueues(): Record<RouteKind | 'largePhoto', MemberQueue> {
   return {
     write: new MemberQueue({ maxRunningPerMember: 2, maxWaitingPerMember: 200 }),
-    evidence: new MemberQueue({ maxRunningPerMember: 1, maxWaitingPerMember: 200 }),
+    evidence: new MemberQueue({
+      maxRunningPerMember: 1,
+      maxWaitingPerMember: 200,
+      isThrottled: true,
+    }),
     photo: new MemberQueue({ maxRunningPerMember: 1, maxWaitingPerMember: 20, maxRunning: 16 }),
     largePhoto: new MemberQueue({ maxRunningPerMember: 1, maxWaitingPerMember: 20, maxRunning: 2 }),
     archive: new MemberQueue({ maxRunningPerMember: 1, maxWaitingPerMember: 20, maxRunning: 8 }),

@@ -1,10 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
+
+const THROTTLE_FACTOR = 5;
+const MAX_THROTTLE_DELAY_MS = 250;
 
 interface QueueLimits {
   maxRunningPerMember: number;
   maxWaitingPerMember: number;
   /** For all members together. Default: no limit. */
   maxRunning?: number;
+  /** While a member has a backlog, each task is followed by a delay in proportion to its duration. */
+  isThrottled?: boolean;
 }
 
 /** A task queue in which one member's backlog does not delay another member's tasks. */
@@ -20,7 +26,14 @@ export class MemberQueue {
   addTask(userId: string, runTask: () => Promise<void>): boolean {
     const queue = this.queueByUserId.get(userId) ?? this.createQueue(userId);
     if (queue.size >= this.limits.maxWaitingPerMember) return false;
-    void queue.add(() => this.sharedQueue.add(runTask));
+    void queue.add(async () => {
+      const startedAt = performance.now();
+      await this.sharedQueue.add(runTask);
+      if (!this.limits.isThrottled || queue.size === 0) return;
+      await sleep(
+        Math.min(MAX_THROTTLE_DELAY_MS, THROTTLE_FACTOR * (performance.now() - startedAt)),
+      );
+    });
     return true;
   }
 

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
@@ -66,13 +66,13 @@ export function MembersTab({ group, onSafetyAction }: MembersTabProps): ReactEle
     <Column fills>
       <QueryView query={membersQuery}>
         {(members) => (
-          <FlashList
+          <FlatList
             data={members}
             keyExtractor={(member) => member.userId}
             renderItem={renderMember}
             ListHeaderComponent={group.role === 'owner' ? inviteActions : inviteNote}
             ListHeaderComponentStyle={{ paddingVertical: space.x2 }}
-            maintainVisibleContentPosition={{ disabled: true }}
+
             contentContainerStyle={{
               paddingHorizontal: GUTTER,
               paddingBottom: insets.bottom + space.x6,
