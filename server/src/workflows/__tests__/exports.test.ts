@@ -180,15 +180,13 @@ test.for([
   async ({ attemptCount, status }, { server }) => {
     const ana = await createUser(server, 'Ana');
     const now = server.clock.now();
-    await server.db
-      .insert(dataExports)
-      .values({
-        userId: ana.id,
-        attemptCount,
-        leasedUntil: new Date(now + MINUTE_MS),
-        createdAt: new Date(now),
-        expiresAt: new Date(now + DAY_MS),
-      });
+    await server.db.insert(dataExports).values({
+      userId: ana.id,
+      attemptCount,
+      leasedUntil: new Date(now + MINUTE_MS),
+      createdAt: new Date(now),
+      expiresAt: new Date(now + DAY_MS),
+    });
 
     await server.setTime(now + MINUTE_MS);
 
