@@ -54,6 +54,14 @@ export async function createLockScenario(server: TestServer) {
       () => ({ status: 200 }),
       (error) => ({ status: error.status ?? 500 }),
     );
+
+  // One member's second upload would wait in their request queue and never reach a lock.
+  const idleUploaders = [ben, cleo];
+  function uploadPhoto() {
+    const uploader = idleUploaders.pop()!;
+    return runAsRequest(uploadImage(uploader, groupId)).finally(() => idleUploaders.push(uploader));
+  }
+
   const group = `/groups/${groupId}`;
   const journey = `/seasons/${journeyId}`;
   const laterContext = { ...server.context, clock: { now: () => Date.parse('2026-04-20') } };
@@ -85,7 +93,7 @@ export async function createLockScenario(server: TestServer) {
       ben.request('PUT', `/messages/${message.id}/reaction`, { emoji: '🔥' }),
     'a member deletes a message': () => cleo.request('DELETE', `/messages/${message.id}`),
     'a member mutes the group': () => ben.request('PATCH', `${group}/feed`, { muted: true }),
-    'a member uploads a photo': () => runAsRequest(uploadImage(cleo, groupId)),
+    'a member uploads a photo': uploadPhoto,
     'a member changes time zone': () => cleo.request('PATCH', '/me', { timeZone: 'Europe/Berlin' }),
     'evidence is verified': () =>
       runAsRequest(
