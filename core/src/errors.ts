@@ -28,6 +28,7 @@ export type ErrorCode =
   | 'results_final'
   | 'season_begun'
   | 'season_ended'
+  | 'season_length_fixed'
   | 'season_overlap'
   | 'status_changed'
   | 'suspended'

@@ -13,15 +13,18 @@ const WRITTEN_CODE = `\\b(${HALF_CODE}${SEPARATOR}?${HALF_CODE})\\b`;
 const SEPARATOR_PATTERN = new RegExp(SEPARATOR, 'g');
 const CODE_PATTERN = new RegExp(`^${HALF_CODE}${HALF_CODE}$`);
 
-/**
- * Most specific first: a link, a labelled code, a word with a digit, and then capitals only, because
- * "together" is a well-formed code.
- */
+const UNSPACED_CODE = `\\b(${HALF_CODE}-?${HALF_CODE})\\b`;
+const CODE_LABEL = `\\bcode(?: is)?[\\s:="'“]+`;
+
+/** Most specific first, because "together" and "when they" are well-formed codes too. */
 const EMBEDDED_CODE_PATTERNS = [
   new RegExp(`/invite/${WRITTEN_CODE}`, 'i'),
-  new RegExp(`\\bcode(?: is)?[\\s:="'“]+${WRITTEN_CODE}`, 'i'),
-  new RegExp(`\\b(?=\\S{0,8}\\d)(${HALF_CODE}-?${HALF_CODE})\\b`, 'i'),
+  new RegExp(`${CODE_LABEL}(?=.{0,8}\\d)${WRITTEN_CODE}`, 'i'),
+  new RegExp(`\\b(?=\\S{0,8}\\d)${UNSPACED_CODE}`, 'i'),
+  new RegExp(`:\\s*${WRITTEN_CODE}`),
+  new RegExp(`${CODE_LABEL}${UNSPACED_CODE}`, 'i'),
   new RegExp(WRITTEN_CODE),
+  new RegExp(`${CODE_LABEL}${WRITTEN_CODE}`, 'i'),
 ];
 
 /** Finds the code in what was typed or pasted: a bare code, an invite link or a whole message. */
@@ -33,14 +36,12 @@ export function parseInviteCode(text: string): string | undefined {
 
 const MAX_INVITE_TEXT_LENGTH = 2000;
 
-export const inviteTextSchema = z
-  .string()
-  .refine(
-    (text) => text.length <= MAX_INVITE_TEXT_LENGTH,
-    createIssue(`Expected at most ${MAX_INVITE_TEXT_LENGTH} characters`, {
-      reason: 'invite_too_long',
-    }),
-  );
+export const inviteTextSchema = z.string().refine(
+  (text) => text.length <= MAX_INVITE_TEXT_LENGTH,
+  createIssue(`Expected at most ${MAX_INVITE_TEXT_LENGTH} characters`, {
+    reason: 'invite_too_long',
+  }),
+);
 
 export const inviteCodeSchema = inviteTextSchema
   .transform((text) => parseInviteCode(text) ?? '')

@@ -9,6 +9,17 @@ export function redactMessage(message: Message): Message {
     imageUrl: null,
     imageAspectRatio: null,
     reactions: [],
+    replyTo: null,
     offensive: false,
   };
+}
+
+/** For a viewer who may not see the quoted message. */
+export function redactQuote(message: Message): Message {
+  return message.replyTo
+    ? {
+        ...message,
+        replyTo: { id: message.replyTo.id, body: null, authorId: null, authorName: null },
+      }
+    : message;
 }

@@ -1,3 +1,5 @@
+import type { LeaderboardRow } from './contracts/scores';
+
 /** Sorts by points, highest first. Equal points share a rank (1, 2, 2, 4) and keep input order. */
 export function rankByPoints<Row extends { points: number }>(
   rows: readonly Row[],
@@ -8,4 +10,13 @@ export function rankByPoints<Row extends { points: number }>(
     if (row.points !== sortedRows[index - 1]?.points) rank = index + 1;
     return { rank, ...row };
   });
+}
+
+/** The same rows, ranked by steps instead. */
+export function rankBySteps(rows: readonly LeaderboardRow[]): LeaderboardRow[] {
+  return rankByPoints(rows.map((row) => ({ row, points: row.steps }))).map(({ row, rank }) => ({
+    ...row,
+    rank,
+    previousRank: null,
+  }));
 }

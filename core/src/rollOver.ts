@@ -96,5 +96,13 @@ export function rollOverProgress(
 }
 
 export function rollOverLeaderboard(rows: LeaderboardRow[]): LeaderboardRow[] {
-  return rows.map((row) => ({ ...row, rank: 1, points: 0 }));
+  return rows.map((row) => ({
+    ...row,
+    rank: 1,
+    points: 0,
+    steps: 0,
+    distanceM: 0,
+    hasWeeklyPoints: false,
+    previousRank: null,
+  }));
 }

@@ -47,16 +47,30 @@ export function getLatestFinalEndDate(now: number): IsoDate {
   return toUtcDate(now - FINALIZATION_DELAY_MS);
 }
 
+export function canChangeLength(
+  { type, startDate }: { type: string; startDate: IsoDate },
+  today: IsoDate,
+): boolean {
+  // A Weight Journey's goals are set for its length.
+  return type === 'championship' && today <= getWeekEndDate(startDate, 1);
+}
+
+export function findOverlappingSeason<Dated extends SeasonDates>(
+  seasons: readonly Dated[],
+  startDate: IsoDate,
+  weeks: number,
+): Dated | undefined {
+  const endDate = getWeekEndDate(startDate, weeks);
+  return seasons.find((season) => season.startDate <= endDate && season.endDate >= startDate);
+}
+
 /** The first date from `earliestDate` on which a season of `weeks` overlaps none of `seasons`. */
 export function findFreeStartDate(
   seasons: readonly SeasonDates[],
   earliestDate: IsoDate,
   weeks: number,
 ): IsoDate {
-  const endDate = getWeekEndDate(earliestDate, weeks);
-  const overlappingSeason = seasons.find(
-    (season) => season.startDate <= endDate && season.endDate >= earliestDate,
-  );
+  const overlappingSeason = findOverlappingSeason(seasons, earliestDate, weeks);
   return overlappingSeason
     ? findFreeStartDate(seasons, addDays(overlappingSeason.endDate, 1), weeks)
     : earliestDate;

@@ -4,6 +4,15 @@ import type { QueryKey } from '@tanstack/query-core';
 export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
   if (queryKey.includes('receipt'))
     return { estimatedDistanceM: 0, timeline: [], ...(data as object) };
+  if (queryKey.includes('leaderboard')) {
+    return (data as object[]).map((row) => ({
+      steps: 0,
+      distanceM: 0,
+      hasWeeklyPoints: false,
+      previousRank: null,
+      ...row,
+    }));
+  }
   if (queryKey.includes('progress')) {
     const progress = data as { days: object[] };
     return { ...progress, days: progress.days.map((day) => ({ lateValue: 0, ...day })) };

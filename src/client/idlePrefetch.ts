@@ -15,6 +15,7 @@ import {
   createRecapQuery,
   createTrailQuery,
 } from '@/queries/motivation';
+import { createPinnedMessageQuery } from '@/queries/pinnedMessage';
 import type { QueryDefinition } from '@/queries/queryContext';
 import { createBlocksQuery, createReviewInboxQuery } from '@/queries/safety';
 import {
@@ -48,6 +49,7 @@ function* listGroupQueries(
   for (const period of LEADERBOARD_PERIODS)
     yield createLeaderboardQuery(account, id, period, today);
   yield createMembersQuery(account, id);
+  yield createPinnedMessageQuery(account, id);
   yield createSeasonsQuery(account, id);
   for (const season of getCachedSeasons(account, id).slice(0, MAX_SEASON_COUNT))
     yield createStandingsQuery(account, id, season.id);

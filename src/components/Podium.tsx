@@ -70,11 +70,17 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
   );
 }
 
-/** The first three of a ranked list, with the leader in the middle. Ties stand equally high. */
+export const PODIUM_SIZE = 3;
+
+/** The first three of a ranked list, with the leader in the middle, or everyone in a larger tie for first. */
 export function Podium({ rows }: { rows: readonly PodiumEntry[] }): ReactElement {
-  const entries = [rows[1], rows[0], rows[2]].filter((entry) => entry !== undefined);
+  const leaders = rows.filter(({ rank }) => rank === 1);
+  const entries =
+    leaders.length > PODIUM_SIZE
+      ? leaders
+      : [rows[1], rows[0], rows[2]].filter((entry) => entry !== undefined);
   return (
-    <Row align="flex-end" justify="center" gap={space.x2}>
+    <Row align="flex-end" justify="center" gap={space.x2} wraps>
       {entries.map((entry) => (
         <PodiumStep key={entry.userId} entry={entry} />
       ))}
@@ -83,7 +89,7 @@ export function Podium({ rows }: { rows: readonly PodiumEntry[] }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: 140 },
+  column: { minWidth: '22%', maxWidth: 140 },
   name: { marginTop: space.x2, maxWidth: '100%' },
   step: {
     alignSelf: 'stretch',

@@ -1,77 +1,115 @@
+import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
+import type { Standing } from '@wayfellow/core/contracts/seasons';
+import { WEEKLY_CHALLENGE_POINTS } from '@wayfellow/core/points';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatCount, formatPoints } from '@/lib/format';
+import { formatCount, formatOwnSteps, formatPoints, formatSteps } from '@/lib/format';
 import { getStandingName } from '@/lib/seasonLabels';
 import { COMPACT_MAX_FONT_SCALE, getTint, radii, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
 interface StandingRowProps {
-  row: { rank: number; userId: string; displayName: string; points: number; streak?: number };
+  row: Standing & Partial<LeaderboardRow>;
   /** Highlights the row and marks it "You". */
   isViewer: boolean;
+  onPress?(): void;
   /** A control at the end of the row. */
   children?: ReactNode;
 }
 
 /** One member of a ranked list. Screen readers get it as one sentence. */
-export function StandingRow({ row, isViewer, children }: StandingRowProps): ReactElement {
+export function StandingRow({ row, isViewer, onPress, children }: StandingRowProps): ReactElement {
   const { t } = useTranslation(['common', 'leaderboard']);
   const palette = usePalette();
-  const { rank, userId, points, streak = 0 } = row;
+  const { rank, userId, points, streak = 0, steps = 0, hasWeeklyPoints } = row;
   const displayName = getStandingName(row);
+  const gain = (row.previousRank ?? rank) - rank;
+  const direction = gain > 0 ? 'up' : 'down';
+  const weeklyLabel = t('leaderboard:row.weeklyPoints', { points: WEEKLY_CHALLENGE_POINTS });
   const labelParts = [
     t('standingLabel', { rank, name: displayName, points: formatPoints(points) }),
     streak > 0 && t('leaderboard:row.streak', { count: streak }),
     isViewer && t('you'),
+    steps > 0 && formatSteps(steps),
+    hasWeeklyPoints && weeklyLabel,
+    gain !== 0 && t(`leaderboard:row.${direction}`, { count: Math.abs(gain) }),
   ];
+
+  const summary = (
+    <Row
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      gap={space.x2}
+      style={styles.summary}
+    >
+      <Column align="center" style={styles.rank}>
+        <AppText variant="smallStrong" tone="textMuted">
+          {rank}
+        </AppText>
+        {gain !== 0 && (
+          <Row>
+            <Icon name={`caret-${direction}`} tone={gain > 0 ? 'done' : 'textFaint'} size={11} />
+            <AppText
+              variant="tiny"
+              tone={gain > 0 ? 'done' : 'textFaint'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {Math.abs(gain)}
+            </AppText>
+          </Row>
+        )}
+      </Column>
+      <Avatar id={userId} name={displayName} />
+      <Column fills style={styles.name}>
+        <AppText variant="smallStrong" numberOfLines={2}>
+          {displayName}
+        </AppText>
+        <Row wraps style={styles.details}>
+          {isViewer && (
+            <AppText variant="noteStrong" tone="accent">
+              {t('you')}
+            </AppText>
+          )}
+          {steps > 0 && (
+            <AppText variant="note" tone="textMuted">
+              {isViewer ? formatOwnSteps(steps) : formatSteps(steps)}
+            </AppText>
+          )}
+          {streak > 0 && (
+            <Row gap={2}>
+              <Icon name="flame" tone="accent" size={14} />
+              <AppText variant="note" tone="textMuted">
+                {t('leaderboard:row.days', { count: streak })}
+              </AppText>
+            </Row>
+          )}
+          {hasWeeklyPoints && (
+            <AppText variant="noteStrong" tone="done">
+              {weeklyLabel}
+            </AppText>
+          )}
+        </Row>
+      </Column>
+      <Column align="flex-end">
+        <AppText variant="figureSmall" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatCount(points)}
+        </AppText>
+        <AppText variant="tiny" tone="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {t('leaderboard:row.points', { count: points })}
+        </AppText>
+      </Column>
+    </Row>
+  );
 
   return (
     <Row style={[styles.row, isViewer && { backgroundColor: getTint(palette.accent) }]}>
-      <Row
-        accessible
-        role="group"
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        fills
-        gap={space.x2}
-        style={styles.summary}
-      >
-        <AppText variant="smallStrong" tone="textMuted" isCentered style={styles.rank}>
-          {rank}
-        </AppText>
-        <Avatar id={userId} name={displayName} />
-        <Column fills style={styles.name}>
-          <AppText variant="smallStrong" numberOfLines={2}>
-            {displayName}
-          </AppText>
-          <Row gap={space.x2}>
-            {isViewer && (
-              <AppText variant="noteStrong" tone="accent">
-                {t('you')}
-              </AppText>
-            )}
-            {streak > 0 && (
-              <Row gap={2} fills>
-                <Icon name="flame" tone="accent" size={14} />
-                <AppText variant="note" tone="textMuted" numberOfLines={1} style={styles.streak}>
-                  {t('leaderboard:row.days', { count: streak })}
-                </AppText>
-              </Row>
-            )}
-          </Row>
-        </Column>
-        <Column align="flex-end">
-          <AppText variant="figureSmall" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {formatCount(points)}
-          </AppText>
-          <AppText variant="tiny" tone="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {t('leaderboard:row.points', { count: points })}
-          </AppText>
-        </Column>
-      </Row>
+      <Column fills>{onPress ? <Tappable onPress={onPress}>{summary}</Tappable> : summary}</Column>
       {children}
     </Row>
   );
@@ -82,5 +120,5 @@ const styles = StyleSheet.create({
   summary: { minHeight: 60, padding: space.x2 },
   rank: { minWidth: 22 },
   name: { marginLeft: space.x1 },
-  streak: { flexShrink: 1 },
+  details: { columnGap: space.x2 },
 });

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Cheers } from '@wayfellow/core/contracts/cheers';
 import type { ExportSummary } from '@wayfellow/core/contracts/dataRights';
-import type { FeedSummary } from '@wayfellow/core/contracts/feed';
+import type { FeedSummary, Message } from '@wayfellow/core/contracts/feed';
 import type { Group, GroupTargets, Member } from '@wayfellow/core/contracts/groups';
 import type { MostImproved, Recap, TrailState } from '@wayfellow/core/contracts/motivation';
 import type { Block } from '@wayfellow/core/contracts/safety';
@@ -9,6 +9,7 @@ import type {
   Challenges,
   LeaderboardPeriod,
   LeaderboardRow,
+  MemberActivity,
   Progress,
   Receipt,
 } from '@wayfellow/core/contracts/scores';
@@ -29,10 +30,12 @@ import {
   createRecapQuery,
   createTrailQuery,
 } from '@/queries/motivation';
+import { createPinnedMessageQuery } from '@/queries/pinnedMessage';
 import { createBlocksQuery, createReviewInboxQuery, type ReviewInbox } from '@/queries/safety';
 import {
   createChallengesQuery,
   createLeaderboardQuery,
+  createMemberActivityQuery,
   createProgressQuery,
   createReceiptQuery,
 } from '@/queries/scores';
@@ -81,6 +84,14 @@ export function useLeaderboard(
   period: LeaderboardPeriod,
 ): UseQueryResult<LeaderboardRow[]> {
   return useQuery(createLeaderboardQuery(useAccount(), groupId, period, useLocalDate()));
+}
+
+export function useMemberActivity(groupId: string, userId: string): UseQueryResult<MemberActivity> {
+  return useQuery(createMemberActivityQuery(useAccount(), groupId, userId));
+}
+
+export function usePinnedMessage(groupId: string): Message | null {
+  return useQuery(createPinnedMessageQuery(useAccount(), groupId)).data ?? null;
 }
 
 export function useFeedSummary(groupId: string): FeedSummary | undefined {

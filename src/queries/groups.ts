@@ -95,3 +95,11 @@ export function findCachedTargets(
   )?.data;
   return targets && rollOverTargets(targets, date);
 }
+
+export function getCachedMemberNames({ queryClient }: QueryContext, id: string): string[] {
+  return (
+    queryClient
+      .getQueryData<Member[]>(getGroupKey(id, 'members'))
+      ?.map(({ displayName }) => displayName) ?? []
+  );
+}

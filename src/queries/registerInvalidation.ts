@@ -2,6 +2,7 @@ import { registerFeedSummaryInvalidation } from './feedSummaries';
 import { registerGroupInvalidation } from './groups';
 import { registerJourneyInvalidation } from './journeys';
 import { registerMotivationInvalidation } from './motivation';
+import { registerPinInvalidation } from './pinnedMessage';
 import type { QueryContext } from './queryContext';
 import { refreshQueries } from './refreshQueries';
 import { registerScoreInvalidation } from './scores';
@@ -12,6 +13,7 @@ export function registerInvalidation(context: QueryContext): void {
   registerGroupInvalidation(context);
   registerScoreInvalidation(context);
   registerFeedSummaryInvalidation(context);
+  registerPinInvalidation(context);
   registerMotivationInvalidation(context);
   registerJourneyInvalidation(context);
 }

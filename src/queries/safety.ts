@@ -1,6 +1,7 @@
 import type { RouteInput, RouteResponse } from '@wayfellow/core/contracts/route';
 import { safetyRoutes, type Block, type OwnerAction } from '@wayfellow/core/contracts/safety';
 import { invalidateAfterRemoval, invalidateGroup } from './groupWrites';
+import { evictPinnedMessages } from './pinnedMessage';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getGroupKey } from './queryKeys';
 
@@ -25,20 +26,20 @@ export function createReviewInboxQuery(
 
 /** A block changes messages, reactions, unread counts and cheers in every group. */
 export async function setBlocked(
-  {
-    api,
-    queryClient,
-    feeds,
-  }: QueryContext & {
+  context: QueryContext & {
     feeds: { reloadAll(): Promise<void>; hideMember(userId: string): Promise<void> };
   },
   userId: string,
   isBlocked: boolean,
 ): Promise<void> {
+  const { api, queryClient, feeds } = context;
   await api.call(isBlocked ? safetyRoutes.blockUser : safetyRoutes.unblockUser, {
     params: { userId },
   });
-  if (isBlocked) await feeds.hideMember(userId);
+  if (isBlocked) {
+    evictPinnedMessages(context, ({ authorId }) => authorId === userId);
+    await feeds.hideMember(userId);
+  }
   await Promise.all([feeds.reloadAll(), queryClient.invalidateQueries()]);
 }
 

@@ -3,6 +3,7 @@ import {
   type Challenges,
   type LeaderboardPeriod,
   type LeaderboardRow,
+  type MemberActivity,
   type Progress,
   type Receipt,
 } from '@wayfellow/core/contracts/scores';
@@ -83,6 +84,17 @@ export function createProgressQuery(
     rollOver: (progress) =>
       rollOverProgress(progress, date, findCachedTargets(queryClient, id, date)),
   });
+}
+
+export function createMemberActivityQuery(
+  { api }: QueryContext,
+  id: string,
+  userId: string,
+): QueryDefinition<MemberActivity> {
+  return {
+    queryKey: getScoresKey(id, 'activity', userId),
+    queryFn: () => api.call(scoreRoutes.getMemberActivity, { params: { id, userId } }),
+  };
 }
 
 export function createLeaderboardQuery(

@@ -74,3 +74,12 @@ export async function cancelSeason(context: QueryContext, { id, groupId }: Seaso
   const { queryKey } = createSeasonsQuery(context, groupId);
   await context.queryClient.invalidateQueries({ queryKey });
 }
+
+export async function changeSeasonLength(
+  context: QueryContext,
+  { id, groupId }: Season,
+  weeks: number,
+): Promise<void> {
+  await context.api.call(seasonRoutes.updateSeason, { params: { id }, body: { weeks } });
+  await invalidateGroup(context, groupId);
+}

@@ -1,4 +1,5 @@
 import { BADGE_RULES, MIN_BREAK_DAYS, type Badge } from '@wayfellow/core/motivation/badges';
+import { ACTIVE_DAY_STEPS } from '@wayfellow/core/motivation/recap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -16,6 +17,7 @@ import {
 import { formatTargetDistance } from '@/features/motivation/summaries';
 import { useUser } from '@/hooks/appContext';
 import { useBadges } from '@/hooks/queries';
+import { formatOwnSteps } from '@/lib/format';
 import { space } from '@/theme';
 
 // With large text a row holds one tile instead of two.
@@ -29,6 +31,7 @@ function BadgeTile({ badge }: { badge: Badge }): ReactElement {
     count: badge.target,
     distance: formatTargetDistance(badge.target, units),
     breakDays: MIN_BREAK_DAYS,
+    steps: formatOwnSteps(ACTIVE_DAY_STEPS),
   });
   return (
     <Panel style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2) }]}>

@@ -69,7 +69,9 @@ function GroupTabs({ group }: { group: Group }): ReactElement {
         />
       </View>
       {selectedTab === 'feed' && <FeedTab group={group} onSafetyAction={setSafetyAction} />}
-      {selectedTab === 'leaderboard' && <LeaderboardTab group={group} slots={LEADERBOARD_SLOTS} />}
+      {selectedTab === 'leaderboard' && (
+        <LeaderboardTab group={group} slots={LEADERBOARD_SLOTS} onSafetyAction={setSafetyAction} />
+      )}
       {selectedTab === 'members' && <MembersTab group={group} onSafetyAction={setSafetyAction} />}
       {safetyAction && (
         <SafetySheet

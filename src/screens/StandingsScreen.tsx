@@ -11,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { GroupGuard } from '@/features/groups/GroupGuard';
 import { CancelSeasonButton } from '@/features/seasons/CancelSeasonButton';
+import { ChangeLengthButton } from '@/features/seasons/ChangeLengthButton';
 import { JourneyButton } from '@/features/seasons/JourneyButton';
 import { RematchButton } from '@/features/seasons/RematchButton';
 import { SeasonHero } from '@/features/seasons/SeasonHero';
@@ -46,6 +47,7 @@ function SeasonDetails({ standings }: { standings: Standings }): ReactElement {
           <StandingList type={season.type} rows={rows} />
         </Panel>
       </Section>
+      <ChangeLengthButton season={season} />
       {status === 'scheduled' && <CancelSeasonButton season={season} />}
     </>
   );

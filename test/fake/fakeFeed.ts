@@ -56,6 +56,8 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
     return toVisibleMessage(saveMessage('reaction.set', { ...message, reactions }), userId)!;
   }
 
+  addRoute(feedRoutes.getPinnedMessage, () => ({ message: null }));
+
   addRoute(feedRoutes.listFeedSummaries, ({ viewer }) => {
     const groups = [...state.groups.values()].filter(({ joinedAtByUserId }) =>
       joinedAtByUserId.has(viewer.id),
@@ -94,6 +96,7 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
       groupId,
       authorId: viewer.id,
       authorName: viewer.displayName,
+      replyTo: messages.get(body.replyToId ?? '') ?? null,
       imageUrl: null,
       imageAspectRatio: null,
       reactions: [],

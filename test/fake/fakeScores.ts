@@ -95,6 +95,9 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
         displayName,
         points: sumBy(scores, (score) => score.points),
         streak: streak.current,
+        ...sumSamples(scores),
+        hasWeeklyPoints: scores.some((score) => score.completesWeekly),
+        previousRank: null,
       };
     });
     return rankByPoints(rows);

@@ -31,7 +31,13 @@ export function addSeasonRoutes(
     const season = state.seasons.get(seasonId) ?? rejectRequest(404, 'not_found');
     state.getGroup(season.groupId, viewer);
     const isFinal = state.clock.now() >= getFinalizationTime(season.endDate);
-    return { ...season, status: getSeasonStatus(season, state.getToday()), isFinal };
+    return {
+      name: null,
+      prize: null,
+      ...season,
+      status: getSeasonStatus(season, state.getToday()),
+      isFinal,
+    };
   }
 
   function listSeasons(groupId: string, viewer: User) {

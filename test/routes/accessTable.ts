@@ -170,6 +170,10 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   ],
   'GET /groups/{id}/challenges': [GROUP_MEMBER, addressGroup()],
   'GET /groups/{id}/receipts/{date}': [GROUP_MEMBER, addressGroup({ params: [TODAY] })],
+  'GET /groups/{id}/members/{userId}/activity': [
+    GROUP_MEMBER,
+    ({ groupId, authorId }) => ({ params: [groupId, authorId] }),
+  ],
   'GET /groups/{id}/progress': [GROUP_MEMBER, addressGroup()],
   'GET /groups/{id}/leaderboard': [GROUP_MEMBER, addressGroup({ query: { period: 'season' } })],
 
@@ -177,8 +181,19 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   'POST /groups/{id}/seasons': [
     GROUP_OWNER,
     addressGroup({
-      body: { id: randomUUID(), type: 'championship', startDate: '2026-09-01', weeks: 4 },
+      body: {
+        id: randomUUID(),
+        type: 'championship',
+        name: 'Autumn',
+        prize: 'Cake',
+        startDate: '2026-09-01',
+        weeks: 4,
+      },
     }),
+  ],
+  'PATCH /seasons/{id}': [
+    GROUP_OWNER,
+    ({ futureSeasonId }) => ({ params: [futureSeasonId], body: { weeks: 6 } }),
   ],
   'DELETE /seasons/{id}': [GROUP_OWNER, ({ futureSeasonId }) => ({ params: [futureSeasonId] })],
   'GET /seasons/{id}/standings': [GROUP_MEMBER, addressJourney()],
@@ -217,6 +232,11 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     ({ post }) => ({ params: [post.id], body: { emoji: '👏' } }),
   ],
   'DELETE /messages/{id}/reaction': [GROUP_MEMBER, ({ post }) => ({ params: [post.id] })],
+  'GET /groups/{id}/pin': [GROUP_MEMBER, addressGroup()],
+  'PUT /groups/{id}/pin': [
+    GROUP_OWNER,
+    ({ groupId, post }) => ({ params: [groupId], body: { messageId: post.id } }),
+  ],
   'GET /me/feeds': [ACTIVE_USER],
   'PATCH /groups/{id}/feed': [
     GROUP_MEMBER,

@@ -29,7 +29,15 @@ function isStorableText(text: string): boolean {
 }
 
 export type TextSubject =
-  'displayName' | 'groupName' | 'message' | 'post' | 'note' | 'deviceSource' | 'suspensionReason';
+  | 'seasonName'
+  | 'prize'
+  | 'displayName'
+  | 'groupName'
+  | 'message'
+  | 'post'
+  | 'note'
+  | 'deviceSource'
+  | 'suspensionReason';
 
 /** Trimmed free text whose length is counted in code points. */
 export function createTextSchema(

@@ -112,7 +112,7 @@ const syncStateSchema = z.object({
   /** The server's time. */
   now: instantSchema,
   days: z.array(syncDaySchema),
-  /** Days that have closed since the last sync. Their steps are stored as late, and do not count. */
+  /** Days that closed since the last sync, or lately with no health record. Their steps are stored as late. */
   closedDays: z.array(syncDaySchema),
 });
 

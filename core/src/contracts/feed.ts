@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { createIssue } from '../errors';
+import { hasVisibleText } from '../messageText';
 import { createTextSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
@@ -7,7 +9,9 @@ export const FEED_PAGE_SIZE = 50;
 export const MAX_FEED_PAGE_SIZE = 200;
 export const MAX_UNREAD_COUNT = 1000;
 
-const messageBodySchema = createTextSchema('message', 1, MAX_MESSAGE_LENGTH);
+const messageBodySchema = createTextSchema('message', 0, MAX_MESSAGE_LENGTH, (text) =>
+  hasVisibleText(text) ? text : '',
+);
 
 const messageKindSchema = z.enum(['chat', 'post']);
 
@@ -37,13 +41,22 @@ export const messageSchema = z.object({
   authorId: idSchema.nullable(),
   authorName: z.string().nullable(),
   kind: messageKindSchema,
-  /** Empty when the message is hidden or erased. */
+  /** Empty for a photo without text, and when the message is hidden or erased. */
   body: z.string(),
   /** A path on the API; fetching it needs the bearer token. */
   imageUrl: z.string().nullable(),
   /** Width divided by height. */
   imageAspectRatio: z.number().nullable(),
   reactions: z.array(reactionSchema),
+  /** The quoted message. All but `id` is null where the viewer may not see it. */
+  replyTo: z
+    .object({
+      id: idSchema,
+      body: z.string().nullable(),
+      authorId: idSchema.nullable(),
+      authorName: z.string().nullable(),
+    })
+    .nullable(),
   /** The word filter matched the body, so the app folds it behind "Show". */
   offensive: z.boolean(),
   hidden: z.boolean(),
@@ -95,6 +108,12 @@ export const feedRoutes = {
         body: messageBodySchema,
         /** An image that the sender has uploaded to this group. */
         imageId: idSchema.optional(),
+        /** A message of this group. */
+        replyToId: idSchema.optional(),
+      })
+      .refine(({ body, imageId }) => body !== '' || imageId, {
+        ...createIssue('Expected non-empty text', { reason: 'text_empty', subject: 'message' }),
+        path: ['body'],
       })
       .refine(({ kind, imageId }) => kind === 'post' || !imageId, {
         path: ['imageId'],
@@ -135,6 +154,22 @@ export const feedRoutes = {
     summary: "Remove the viewer's reaction",
     params: idParamsSchema,
     response: messageSchema,
+  }),
+  getPinnedMessage: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/pin',
+    access: 'groupMember',
+    summary: 'Read the pinned message; null without one that the viewer may see',
+    params: idParamsSchema,
+    response: z.object({ message: messageSchema.nullable() }),
+  }),
+  setPinnedMessage: defineRoute({
+    method: 'PUT',
+    path: '/groups/:id/pin',
+    access: 'groupOwner',
+    summary: 'Pin a message, or with null remove the pin',
+    params: idParamsSchema,
+    body: z.object({ messageId: idSchema.nullable() }),
   }),
   listFeedSummaries: defineRoute({
     method: 'GET',

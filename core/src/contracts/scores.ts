@@ -79,6 +79,23 @@ const leaderboardRowSchema = z.object({
   displayName: z.string(),
   points: z.int(),
   streak: z.int(),
+  /** Both are 0 for a former member in a final result. */
+  steps: z.int(),
+  distanceM: z.int(),
+  /** Whether a weekly challenge's points are among `points`. */
+  hasWeeklyPoints: z.boolean(),
+  /** The rank without the viewer's today; null on the period's first day and after its last. */
+  previousRank: z.int().nullable(),
+});
+
+const dayStepsSchema = z.object({ date: dateSchema, steps: z.int() });
+
+const memberActivitySchema = z.object({
+  /** The 28 days up to the viewer's today, oldest first. */
+  days: z.array(dayStepsSchema.extend({ viewerSteps: z.int() })),
+  /** Since the member joined. */
+  bestDay: dayStepsSchema.nullable(),
+  streak: streakSchema,
 });
 
 const progressSchema = z.object({
@@ -116,6 +133,7 @@ export type DayPoints = z.infer<typeof dayPointsSchema>;
 export type Streak = z.infer<typeof streakSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
+export type MemberActivity = z.infer<typeof memberActivitySchema>;
 export type Progress = z.infer<typeof progressSchema>;
 
 export const scoreRoutes = {
@@ -143,6 +161,14 @@ export const scoreRoutes = {
     params: idParamsSchema,
     query: z.object({ period: leaderboardPeriodSchema.default('today') }),
     response: z.object({ rows: z.array(leaderboardRowSchema) }),
+  }),
+  getMemberActivity: defineRoute({
+    method: 'GET',
+    path: '/groups/:id/members/:userId/activity',
+    access: 'groupMember',
+    summary: "Read a member's last four weeks in this group, beside the viewer's",
+    params: idParamsSchema.extend({ userId: idSchema }),
+    response: memberActivitySchema,
   }),
   getProgress: defineRoute({
     method: 'GET',

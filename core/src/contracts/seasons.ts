@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import { MAX_SEASON_WEEKS, MIN_SEASON_WEEKS } from '../seasons';
-import { dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { createTextSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
 const seasonTypeSchema = z.enum(['championship', 'weight_journey']);
 
-const newSeasonSchema = z.object({
+const MAX_NAME_LENGTH = 40;
+const MAX_PRIZE_LENGTH = 80;
+
+/** An empty text is the same as none. */
+export const seasonTextSchema = z.object({
+  name: createTextSchema('seasonName', 0, MAX_NAME_LENGTH).optional(),
+  prize: createTextSchema('prize', 0, MAX_PRIZE_LENGTH).optional(),
+});
+
+const newSeasonSchema = seasonTextSchema.extend({
   id: idSchema.optional(),
   type: seasonTypeSchema,
   startDate: dateSchema,
@@ -16,6 +25,8 @@ const seasonSchema = z.object({
   id: idSchema,
   groupId: idSchema,
   type: seasonTypeSchema,
+  name: z.string().nullable(),
+  prize: z.string().nullable(),
   startDate: dateSchema,
   /** The season's last day. */
   endDate: dateSchema,
@@ -61,6 +72,14 @@ export const seasonRoutes = {
     params: idParamsSchema,
     body: newSeasonSchema,
     response: seasonSchema,
+  }),
+  updateSeason: defineRoute({
+    method: 'PATCH',
+    path: '/seasons/:id',
+    access: 'groupOwner',
+    summary: "Change a championship's length, until its first week has ended",
+    params: idParamsSchema,
+    body: newSeasonSchema.pick({ weeks: true }),
   }),
   cancelSeason: defineRoute({
     method: 'DELETE',

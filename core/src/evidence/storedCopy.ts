@@ -35,8 +35,13 @@ export function listStoredSources(
         source === 'health_store' && (!rejectReason || isBurstSource(deviceSource)),
     )
     .map((record) => {
+      // A large or compacted rejection has only its span and totals.
+      const totals =
+        record.rejectReason && record.steps > 0
+          ? [{ ...record.span, steps: record.steps, distanceM: null }]
+          : [];
       const samples = isBurstSource(record.deviceSource)
-        ? summarizeBursts(record.samples)
+        ? summarizeBursts(record.samples.length > 0 ? record.samples : totals)
         : record.samples;
       const isOwn = record.installationId === installationId;
       return { ...record, samples: samples.map((sample) => ({ ...sample, isOwn })) };

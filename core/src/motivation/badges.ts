@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import { countDaysBetween, type IsoDate } from '../dates';
+import { addDays, countDaysBetween, type IsoDate } from '../dates';
 import { convertStepsToMetres } from '../evidence/sample';
 import { calculateStreak } from '../streaks';
 import { ACTIVE_DAY_STEPS } from './recap';
@@ -47,6 +47,10 @@ interface BadgeFacts {
   days: readonly BadgeDay[];
   liveDayCount: number;
   championshipCount: number;
+  /** The first date in any group, from which days off count. */
+  joinedDate?: IsoDate | null;
+  /** These stay earned, whatever has become of their days. */
+  earnedKeys?: readonly BadgeKey[];
 }
 
 export interface Badge {
@@ -58,14 +62,25 @@ export interface Badge {
 }
 
 /** The longest run of consecutive dates at any time after a break of MIN_BREAK_DAYS or more. */
-function calculateComebackRun(activeDates: readonly IsoDate[]): number {
+function calculateComebackRun(
+  activeDates: readonly IsoDate[],
+  joinedDate?: IsoDate | null,
+): number {
   const returnIndex = activeDates.findIndex(
-    (date, index) => countDaysBetween(activeDates[index - 1] ?? date, date) > MIN_BREAK_DAYS,
+    (date, index) =>
+      countDaysBetween(activeDates[index - 1] ?? addDays(joinedDate ?? date, -1), date) >
+      MIN_BREAK_DAYS,
   );
   return returnIndex === -1 ? 0 : calculateStreak(activeDates.slice(returnIndex)).best;
 }
 
-export function calculateBadges({ days, liveDayCount, championshipCount }: BadgeFacts): Badge[] {
+export function calculateBadges({
+  days,
+  liveDayCount,
+  championshipCount,
+  joinedDate,
+  earnedKeys = [],
+}: BadgeFacts): Badge[] {
   const completedDates = days.filter((day) => day.completedDaily).map((day) => day.date);
   const activeDates = days.filter((day) => day.steps >= ACTIVE_DAY_STEPS).map((day) => day.date);
   const valueByMetric: Record<BadgeMetric, number> = {
@@ -74,11 +89,11 @@ export function calculateBadges({ days, liveDayCount, championshipCount }: Badge
     distance: sumBy(days, (day) => day.distanceM || convertStepsToMetres(day.steps)),
     liveDays: liveDayCount,
     seasons: championshipCount,
-    comeback: calculateComebackRun(activeDates),
+    comeback: calculateComebackRun(activeDates, joinedDate),
   };
   return BADGE_KEYS.map((key) => {
     const { metric, target } = BADGE_RULES[key];
-    const value = Math.min(target, valueByMetric[metric]);
+    const value = earnedKeys.includes(key) ? target : Math.min(target, valueByMetric[metric]);
     return { key, value, target, isEarned: value === target };
   });
 }

@@ -5,7 +5,7 @@ import { abortBuild, completeBuild, listPendingExportIds, startBuild } from '../
 import { exportFeedData } from '../modules/feed';
 import { exportMemberships } from '../modules/groups';
 import { exportImages } from '../modules/images';
-import { exportCheers } from '../modules/motivation';
+import { exportMotivationData } from '../modules/motivation';
 import { exportSafetyData } from '../modules/safety';
 import { exportScores } from '../modules/scores';
 import { exportSeasonResults } from '../modules/seasons';
@@ -21,7 +21,7 @@ const SECTION_READERS = [
   exportOwnWeights,
   exportFeedData,
   exportSafetyData,
-  exportCheers,
+  exportMotivationData,
 ];
 
 async function runBuild(context: ServerContext, exportId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { eraseExports } from '../modules/exports';
 import { eraseFeedData } from '../modules/feed';
 import { clearGroupImages, eraseMemberships, listAllGroupIds } from '../modules/groups';
 import { eraseImages } from '../modules/images';
-import { anonymizeTrailSteps, eraseCheers } from '../modules/motivation';
+import { anonymizeTrailSteps, eraseMotivationData } from '../modules/motivation';
 import { eraseCounters } from '../modules/rateLimits';
 import { eraseBlocks, eraseReports, listBlockerIds, listCaseGroupIds } from '../modules/safety';
 import { eraseScores } from '../modules/scores';
@@ -43,7 +43,7 @@ export async function deleteAccount(
     await clearGroupImages(tx, userId);
 
     await eraseExports(db, userId);
-    await eraseCheers(db, userId);
+    await eraseMotivationData(db, userId);
     await eraseReports(db, userId);
     await eraseFeedData(tx, userId, { eraseMessages });
     await eraseImages(db, userId);

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { isActiveMembership } from '../db/conditions';
 import { memberships } from '../db/schema';
 import { runTransaction } from '../db/transaction';
 import { createNotFoundError } from '../lib/apiError';
@@ -9,6 +10,7 @@ import {
   runOwnerTransaction,
   type OwnerRequest,
 } from '../modules/groups';
+import { updateGroupBadges } from '../modules/motivation';
 
 export async function leaveGroup(
   context: ServerContext,
@@ -16,6 +18,8 @@ export async function leaveGroup(
   userId: string,
 ): Promise<void> {
   // The last member's departure deletes the group.
+  if ((await context.db.$count(memberships, isActiveMembership({ groupId }))) === 1)
+    await updateGroupBadges(context, groupId);
   await runTransaction(context, { groupIds: [groupId], isBulk: true }, async (tx) =>
     endMembership(tx, await getGroupRow(tx.db, groupId), userId, 'left'),
   );

@@ -9,6 +9,8 @@ import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../addRoute';
 import type { ServerContext } from '../context';
+import { deleteGroup } from '../modules/groups';
+import { updateGroupBadges } from '../modules/motivation';
 import { cancelSeason } from './cancelSeason';
 import { deleteAccount } from './deleteAccount';
 import { deleteWeighIn, leaveJourney } from './eraseJourneyData';
@@ -28,6 +30,10 @@ export function registerWorkflowRoutes(app: FastifyInstance, context: ServerCont
     createGroup(context, viewer, { ...body, id: body.id ?? randomUUID() }),
   );
   addRoute(app, groupRoutes.joinGroup, ({ viewer, body }) => joinGroup(context, viewer, body.code));
+  addRoute(app, groupRoutes.deleteGroup, async ({ viewer, membership: { groupId } }) => {
+    await updateGroupBadges(context, groupId);
+    await deleteGroup(context, { groupId, ownerId: viewer.id });
+  });
   addRoute(app, groupRoutes.removeMember, ({ viewer, params: { id: groupId, userId } }) =>
     userId === viewer.id
       ? leaveGroup(context, groupId, userId)

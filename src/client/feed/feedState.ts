@@ -1,4 +1,5 @@
 import { MAX_UNREAD_COUNT, type Message } from '@wayfellow/core/contracts/feed';
+import { redactQuote } from '@wayfellow/core/messageVisibility';
 
 /** The phone's copy of the newest part of one group's feed. */
 export interface Feed {
@@ -75,7 +76,7 @@ export function omitMember(messages: readonly Message[], userId: string): Messag
   return messages
     .filter(({ authorId }) => authorId !== userId)
     .map((message) => ({
-      ...message,
+      ...(message.replyTo?.authorId === userId ? redactQuote(message) : message),
       reactions: message.reactions.filter((reaction) => reaction.userId !== userId),
     }));
 }

@@ -1,4 +1,5 @@
 import { feedRoutes, type MessageKind } from '@wayfellow/core/contracts/feed';
+import { isNotFound } from '@/api/requestError';
 import { uploadPhoto } from '@/api/uploadPhoto';
 import type { Photo } from '@/services/photos';
 import { defineWriteKind } from './writeKind';
@@ -8,6 +9,7 @@ interface MessagePayload {
   kind: MessageKind;
   body: string;
   photo: Photo | null;
+  replyToId?: string;
 }
 
 interface ReactionPayload {
@@ -24,14 +26,18 @@ function getPartitionKey({ groupId }: { groupId: string }): string {
 export const feedWrites = {
   message: defineWriteKind({
     getPartitionKey,
-    async send({ api, services }, { groupId, kind, body, photo }: MessagePayload, writeId) {
+    async send(
+      { api, services },
+      { groupId, kind, body, photo, replyToId }: MessagePayload,
+      writeId,
+    ) {
       if (photo) {
         const upload = { groupId, imageId: writeId, fileName: photo.fileName };
         await uploadPhoto(api, services.photoFiles, upload);
       }
       return api.call(feedRoutes.sendMessage, {
         params: { id: groupId },
-        body: { id: writeId, kind, body, imageId: photo ? writeId : undefined },
+        body: { id: writeId, kind, body, replyToId, imageId: photo ? writeId : undefined },
       });
     },
     async release({ services }, { photo }) {
@@ -40,8 +46,8 @@ export const feedWrites = {
   }),
   reaction: defineWriteKind({
     getPartitionKey,
-    // The message has been deleted or hidden.
-    isObsolete: ({ status }) => status === 404 || status === 409,
+    // The message has been deleted.
+    isObsolete: isNotFound,
     send({ api }, { messageId, emoji }: ReactionPayload) {
       const params = { id: messageId };
       return emoji === null

@@ -19,6 +19,7 @@ import { applyCurrentNames, buildFeedRows } from './feedRows';
 import type { OpenOverlay, OverlayName } from './messages/messageDetails';
 import { MessageList } from './messages/MessageList';
 import { MessageOverlay } from './overlays/MessageOverlay';
+import { PinnedBar } from './PinnedBar';
 import { useReadingPosition } from './useReadingPosition';
 
 function useIsScreenVisible(): boolean {
@@ -46,6 +47,10 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
   );
   const { mutate: syncFeed, isPending: isSyncing } = useMutation({ mutationFn: () => feed.sync() });
   const [overlay, setOverlay] = useState<{ name: OverlayName; message: Message } | null>(null);
+  const [replyToId, setReplyToId] = useState<string>();
+  const replyTarget = messages.find(
+    ({ id, hidden, erased }) => id === replyToId && !hidden && !erased,
+  );
   const overlayRow = overlay && rows.find((row) => row.id === overlay.message.id);
 
   const openOverlay = useCallback<OpenOverlay>((name, message) => {
@@ -70,6 +75,7 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
       style={{ flex: 1 }}
     >
       <Column fills>
+        <PinnedBar groupId={group.id} />
         <QueryView query={feedQuery}>
           {() =>
             rows.length === 0 ? (
@@ -87,7 +93,11 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
         </QueryView>
       </Column>
       <Column style={{ paddingBottom: insets.bottom }}>
-        <Composer groupId={group.id} />
+        <Composer
+          groupId={group.id}
+          replyTarget={replyTarget}
+          onEndReply={() => setReplyToId(undefined)}
+        />
       </Column>
       {overlay && (
         <MessageOverlay
@@ -96,6 +106,7 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
           queuedEmoji={overlayRow?.type === 'message' ? overlayRow.data.queuedEmoji : undefined}
           onOpenOverlay={openOverlay}
           onSafetyAction={onSafetyAction}
+          onReply={() => setReplyToId(overlay.message.id)}
           onClose={() => setOverlay(null)}
         />
       )}

@@ -1,10 +1,12 @@
+import { findMentions } from '@wayfellow/core/messageText';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { getUnreadState } from '@/client/feed/unreadState';
-import { useAccount } from '@/hooks/appContext';
+import { useAccount, useUser } from '@/hooks/appContext';
 import { combineSubscriptions } from '@/lib/listeners';
 import { FEED_SUMMARIES_KEY } from '@/queries/feedSummaries';
+import { getCachedMemberNames } from '@/queries/groups';
 import { subscribeToQueryData } from '@/queries/queryContext';
 import { isFeedWrite, type FeedWrite } from './feedRows';
 
@@ -29,4 +31,18 @@ export function useUnreadCount(groupId: string): number {
     [account, groupId],
   );
   return useSyncExternalStore(subscribe, () => getUnreadState(account, groupId).count);
+}
+
+/** Whether a loaded unread message mentions the viewer. */
+export function useHasUnreadMention(groupId: string): boolean {
+  const account = useAccount();
+  const { displayName } = useUser();
+  const messages = useStore(account.feeds.getFeed(groupId).store, (feed) => feed.messages);
+  if (useUnreadCount(groupId) === 0) return false;
+  const { readUpTo } = getUnreadState(account, groupId);
+  const names = [displayName, ...getCachedMemberNames(account, groupId)];
+  return messages.some(
+    ({ createdAt, body }) =>
+      createdAt > readUpTo && findMentions(body, names).some(({ name }) => name === displayName),
+  );
 }

@@ -1,10 +1,10 @@
 import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import { STEPS_PER_POINT } from '@wayfellow/core/points';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout } from '@/components/Callout';
-import { Podium } from '@/components/Podium';
+import { Podium, PODIUM_SIZE } from '@/components/Podium';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';
 import { ChampionshipCaption } from './ChampionshipCaption';
@@ -13,16 +13,27 @@ interface LeaderboardHeaderProps {
   groupId: string;
   period: LeaderboardPeriod;
   rows: readonly LeaderboardRow[];
+  /** Controls for the list, shown once there is something to rank. */
+  children: ReactNode;
 }
 
 /** The podium of those who have points, or a note while nobody has any. A group of one has no podium. */
-export function LeaderboardHeader({ groupId, period, rows }: LeaderboardHeaderProps): ReactElement {
+export function LeaderboardHeader({
+  groupId,
+  period,
+  rows,
+  children,
+}: LeaderboardHeaderProps): ReactElement {
   const { t } = useTranslation('leaderboard');
   const scoringRows = rows.filter((row) => row.points > 0);
+  const isRanked = scoringRows.length > 0 && rows.length > 1;
+  // The list already shows a larger tie for first.
+  const hasPodium = isRanked && scoringRows[PODIUM_SIZE]?.rank !== 1;
   return (
-    <View style={{ paddingTop: space.x2, paddingBottom: space.x4, gap: space.x3 }}>
+    <View style={{ paddingTop: space.x2, paddingBottom: isRanked ? 0 : space.x4, gap: space.x3 }}>
       {period === 'season' && <ChampionshipCaption groupId={groupId} />}
-      {scoringRows.length > 0 && rows.length > 1 && <Podium rows={scoringRows} />}
+      {hasPodium && <Podium rows={scoringRows} />}
+      {isRanked && children}
       {scoringRows.length === 0 && (
         <Callout
           icon="sunny"

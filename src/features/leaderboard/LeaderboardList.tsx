@@ -1,9 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
+import { rankBySteps } from '@wayfellow/core/ranking';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
 import { StandingRow } from '@/components/StandingRow';
 import { useAccount } from '@/hooks/appContext';
 import { useMembers } from '@/hooks/queries';
@@ -23,11 +26,10 @@ interface ListRowProps {
   group: Group;
   slots: LeaderboardSlots;
   row: LeaderboardRow;
+  onSelect(row: LeaderboardRow): void;
 }
 
-interface LeaderboardListProps {
-  group: Group;
-  slots: LeaderboardSlots;
+interface LeaderboardListProps extends Omit<ListRowProps, 'row'> {
   period: LeaderboardPeriod;
   rows: readonly LeaderboardRow[];
 }
@@ -37,12 +39,12 @@ const PINNED_ROW_CLEARANCE = 80;
 // Off-screen rows are most of the cost of opening a long leaderboard.
 const DRAW_DISTANCE = 120;
 
-function ListRow({ group, slots, row }: ListRowProps): ReactElement {
+function ListRow({ group, slots, row, onSelect }: ListRowProps): ReactElement {
   const isViewer = row.userId === useAccount().userId;
   // A finished championship still lists those who have left since.
   const hasLeft = useMembers(group.id).data?.every((member) => member.userId !== row.userId);
   return (
-    <StandingRow row={row} isViewer={isViewer}>
+    <StandingRow row={row} isViewer={isViewer} onPress={hasLeft ? undefined : () => onSelect(row)}>
       {group.memberCount > 1 && (
         <View style={styles.cheerSlot}>
           {!isViewer && !hasLeft && (
@@ -65,8 +67,18 @@ export function LeaderboardList({
   group,
   slots,
   period,
-  rows,
+  rows: rowsByPoints,
+  onSelect,
 }: LeaderboardListProps): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const [sortKey, setSortKey] = useState<'points' | 'steps'>('points');
+  const rows = useMemo(
+    () =>
+      (sortKey === 'steps' ? rankBySteps(rowsByPoints) : rowsByPoints)
+        // A season holds several weekly challenges, so the tag would explain nothing.
+        .map((row) => (period === 'season' ? { ...row, hasWeeklyPoints: false } : row)),
+    [rowsByPoints, sortKey, period],
+  );
   const { userId } = useAccount();
   const palette = usePalette();
   const pinnedRowColors = { backgroundColor: palette.raisedPanel, borderColor: palette.border };
@@ -82,8 +94,21 @@ export function LeaderboardList({
         data={rows}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={(row) => row.userId}
-        renderItem={({ item }) => <ListRow group={group} slots={slots} row={item} />}
-        ListHeaderComponent={<LeaderboardHeader groupId={group.id} period={period} rows={rows} />}
+        renderItem={({ item }) => (
+          <ListRow group={group} slots={slots} row={item} onSelect={onSelect} />
+        )}
+        ListHeaderComponent={
+          <LeaderboardHeader groupId={group.id} period={period} rows={rowsByPoints}>
+            <Button
+              label={t(`sort.${sortKey}`)}
+              icon="swap-vertical"
+              variant="plain"
+              isCompact
+              style={styles.sortButton}
+              onPress={() => setSortKey(sortKey === 'points' ? 'steps' : 'points')}
+            />
+          </LeaderboardHeader>
+        }
         ListFooterComponent={
           <LeaderboardFooter>
             <slots.Links group={group} />
@@ -101,7 +126,7 @@ export function LeaderboardList({
         }}
       />
     ),
-    [bottomInset, group, slots, period, rows],
+    [bottomInset, group, slots, period, rows, rowsByPoints, sortKey, onSelect, t],
   );
 
   return (
@@ -109,7 +134,7 @@ export function LeaderboardList({
       {list}
       {pinnedRow && (
         <View style={[styles.pinnedRow, pinnedRowColors, { paddingBottom: bottomInset }]}>
-          <ListRow group={group} slots={slots} row={pinnedRow} />
+          <ListRow group={group} slots={slots} row={pinnedRow} onSelect={onSelect} />
         </View>
       )}
     </View>
@@ -118,6 +143,7 @@ export function LeaderboardList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  sortButton: { alignSelf: 'flex-end' },
   cheerSlot: { minWidth: MIN_TOUCH_SIZE },
   pinnedRow: {
     position: 'absolute',

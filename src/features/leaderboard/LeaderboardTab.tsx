@@ -1,5 +1,5 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
-import type { LeaderboardPeriod } from '@wayfellow/core/contracts/scores';
+import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +12,11 @@ import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { useAccount } from '@/hooks/appContext';
 import { useLeaderboard } from '@/hooks/queries';
+import type { SafetyAction } from '@/lib/safetyAction';
 import { LEADERBOARD_PERIODS } from '@/queries/scores';
 import { GUTTER, space } from '@/theme';
 import { LeaderboardList, type LeaderboardSlots } from './LeaderboardList';
+import { MemberSheet } from './MemberSheet';
 
 function NoChampionshipState({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('leaderboard');
@@ -43,12 +45,15 @@ function NoChampionshipState({ group }: { group: Group }): ReactElement {
 export function LeaderboardTab({
   group,
   slots,
+  onSafetyAction,
 }: {
   group: Group;
   slots: LeaderboardSlots;
+  onSafetyAction(action: SafetyAction): void;
 }): ReactElement {
   const { t } = useTranslation('leaderboard');
   const [period, setPeriod] = useState<LeaderboardPeriod>('today');
+  const [member, setMember] = useState<LeaderboardRow | null>(null);
   const query = useLeaderboard(group.id, period);
   return (
     <Column fills gap={space.x2}>
@@ -65,10 +70,32 @@ export function LeaderboardTab({
           rows.length === 0 ? (
             <NoChampionshipState group={group} />
           ) : (
-            <LeaderboardList key={period} group={group} slots={slots} period={period} rows={rows} />
+            <LeaderboardList
+              key={period}
+              group={group}
+              slots={slots}
+              period={period}
+              rows={rows}
+              onSelect={setMember}
+            />
           )
         }
       </QueryView>
+      {member && (
+        <MemberSheet
+          groupId={group.id}
+          member={member}
+          onSafetyAction={onSafetyAction}
+          onClose={() => setMember(null)}
+          cheerButton={
+            <slots.RowAction
+              groupId={group.id}
+              userId={member.userId}
+              displayName={member.displayName}
+            />
+          }
+        />
+      )}
     </Column>
   );
 }

@@ -1,23 +1,31 @@
-import type { Season, SeasonType } from '@wayfellow/core/contracts/seasons';
+import {
+  seasonTextSchema,
+  type NewSeason,
+  type Season,
+  type SeasonType,
+} from '@wayfellow/core/contracts/seasons';
 import { addDays, listDates } from '@wayfellow/core/dates';
 import {
   findFreeStartDate,
+  findOverlappingSeason,
   getWeekEndDate,
-  MAX_SEASON_WEEKS,
   MIN_SEASON_WEEKS,
 } from '@wayfellow/core/seasons';
 import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ErrorCallout } from '@/components/Callout';
-import { Column, Row } from '@/components/Flex';
-import { IconButton } from '@/components/IconButton';
+import { Callout, ErrorCallout } from '@/components/Callout';
+import { FormField } from '@/components/FormField';
+import { MenuGroup, MenuRow } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
-import { useServices } from '@/hooks/appContext';
 import { useLocalDate } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
-import { space } from '@/theme';
+import { createFormResolver } from '@/lib/formResolver';
+import { formatSeasonDates } from '@/lib/seasonLabels';
+import { LengthPicker } from './LengthPicker';
+import { SEASON_SYMBOLS } from './seasonSymbols';
 import { SeasonTypePicker } from './SeasonTypePicker';
 import { StartDatePicker } from './StartDatePicker';
 import { useCreateSeason } from './useCreateSeason';
@@ -28,81 +36,125 @@ interface CreateSeasonSheetProps {
   onClose(): void;
 }
 
+interface ReviewProps {
+  season: NewSeason;
+  creation: ReturnType<typeof useCreateSeason>;
+  onEdit(): void;
+  onClose(): void;
+}
+
 const DEFAULT_WEEKS = 8;
 const OFFERED_DAY_COUNT = 60;
 
-function LengthPicker({
-  weeks,
-  onChange,
-}: {
-  weeks: number;
-  onChange(weeks: number): void;
-}): ReactElement {
+function SeasonReview({ season, creation, onEdit, onClose }: ReviewProps): ReactElement {
   const { t } = useTranslation('seasons');
+  const { type, name, prize, startDate, weeks } = season;
+  const typeLabel = t(`types.${type}`);
+  const summary = t('create.summary', {
+    start: formatDate(startDate, 'long'),
+    end: formatDate(getWeekEndDate(startDate, weeks), 'long'),
+  });
+  const startsToday = startDate === useLocalDate();
+
   return (
-    <Row gap={space.x2}>
-      <Column fills>
-        <AppText variant="noteStrong" tone="textMuted">
-          {t('create.length')}
-        </AppText>
-        <AppText variant="figureSmall" aria-live="polite">
-          {t('weeks', { count: weeks })}
-        </AppText>
-      </Column>
-      <IconButton
-        icon="remove"
-        label={t('create.shorter')}
-        isDisabled={weeks === MIN_SEASON_WEEKS}
-        onPress={() => onChange(weeks - 1)}
+    <>
+      <MenuGroup>
+        <MenuRow
+          {...SEASON_SYMBOLS[type]}
+          label={name || typeLabel}
+          detail={name ? typeLabel : undefined}
+        />
+        <MenuRow icon="calendar" label={t('weeks', { count: weeks })} detail={summary} />
+        {prize ? <MenuRow icon="gift" label={t('prize', { prize })} /> : null}
+      </MenuGroup>
+      {startsToday && <Callout icon="flash" message={t('create.startsToday')} />}
+      <ErrorCallout error={creation.error} />
+      <Button
+        label={t('create.submit')}
+        isBusy={creation.isPending}
+        onPress={() => creation.mutate(season, { onSuccess: onClose })}
       />
-      <IconButton
-        icon="add"
-        label={t('create.longer')}
-        isDisabled={weeks === MAX_SEASON_WEEKS}
-        onPress={() => onChange(weeks + 1)}
-      />
-    </Row>
+      <Button label={t('create.edit')} variant="plain" isCompact onPress={onEdit} />
+    </>
   );
 }
 
-/** Offers only start dates on which the season would overlap no other of its type. */
+/** The start date changes only when the owner picks one. An overlap is explained instead. */
 export function CreateSeasonSheet({
   groupId,
   seasons,
   onClose,
 }: CreateSeasonSheetProps): ReactElement {
   const { t } = useTranslation('seasons');
-  const services = useServices();
   const today = useLocalDate();
   const creation = useCreateSeason(groupId);
-  const [id] = useState(() => services.createId());
+  const form = useForm({
+    resolver: createFormResolver(seasonTextSchema),
+    defaultValues: { name: '', prize: '' },
+  });
   const [type, setType] = useState<SeasonType>('championship');
   const [weeks, setWeeks] = useState(DEFAULT_WEEKS);
-  const [pickedDate, setPickedDate] = useState(today);
-
   const seasonsOfType = seasons.filter((season) => season.type === type);
-  const firstFreeDate = findFreeStartDate(seasonsOfType, today, weeks);
-  const freeDates = listDates(firstFreeDate, addDays(firstFreeDate, OFFERED_DAY_COUNT - 1)).filter(
-    (date) => findFreeStartDate(seasonsOfType, date, weeks) === date,
-  );
-  const startDate = freeDates.includes(pickedDate) ? pickedDate : firstFreeDate;
+  const [startDate, setStartDate] = useState(() => findFreeStartDate(seasonsOfType, today, weeks));
+  const [reviewedSeason, setReviewedSeason] = useState<NewSeason | null>(null);
+
+  if (reviewedSeason) {
+    return (
+      <Sheet title={t('create.reviewTitle')} onClose={onClose}>
+        <SeasonReview
+          season={reviewedSeason}
+          creation={creation}
+          onEdit={() => setReviewedSeason(null)}
+          onClose={onClose}
+        />
+      </Sheet>
+    );
+  }
+
+  const firstDate = findFreeStartDate(seasonsOfType, today, MIN_SEASON_WEEKS);
+  const dates = [
+    ...new Set([...listDates(firstDate, addDays(firstDate, OFFERED_DAY_COUNT - 1)), startDate]),
+  ].sort();
+  const overlappingSeason = findOverlappingSeason(seasonsOfType, startDate, weeks);
 
   return (
-    <Sheet title={t('create.title')} onClose={onClose}>
+    <Sheet title={t('create.title')} hasChanges={form.formState.isDirty} onClose={onClose}>
       <SeasonTypePicker value={type} onChange={setType} />
-      <StartDatePicker dates={freeDates} today={today} value={startDate} onChange={setPickedDate} />
+      <StartDatePicker dates={dates} today={today} value={startDate} onChange={setStartDate} />
       <LengthPicker weeks={weeks} onChange={setWeeks} />
-      <AppText variant="note" tone="textMuted">
-        {t('create.summary', {
-          start: formatDate(startDate, 'long'),
-          end: formatDate(getWeekEndDate(startDate, weeks), 'long'),
-        })}
-      </AppText>
-      <ErrorCallout error={creation.error} />
+      {overlappingSeason ? (
+        <Callout
+          icon="alert-circle"
+          tone="danger"
+          message={t('create.overlap', {
+            type: t(`types.${type}`),
+            dates: formatSeasonDates(overlappingSeason, today),
+          })}
+        />
+      ) : (
+        <AppText variant="note" tone="textMuted">
+          {formatSeasonDates({ startDate, endDate: getWeekEndDate(startDate, weeks) }, today)}
+        </AppText>
+      )}
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('create.name')}
+        placeholder={t('create.namePlaceholder')}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={form.control}
+        name="prize"
+        label={t('create.prize')}
+        placeholder={t('create.prizePlaceholder')}
+      />
       <Button
-        label={t('create.submit')}
-        isBusy={creation.isPending}
-        onPress={() => creation.mutate({ id, type, startDate, weeks }, { onSuccess: onClose })}
+        label={t('create.review')}
+        isDisabled={overlappingSeason !== undefined}
+        onPress={form.handleSubmit((text) =>
+          setReviewedSeason({ ...text, type, startDate, weeks }),
+        )}
       />
     </Sheet>
   );

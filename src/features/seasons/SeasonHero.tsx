@@ -34,12 +34,22 @@ export function SeasonHero({ season, today }: { season: Season; today: IsoDate }
             {t(`types.${season.type}`)}
           </AppText>
         </Row>
+        {season.name && (
+          <AppText variant="heading" tone="onAccent">
+            {season.name}
+          </AppText>
+        )}
         <AppText variant="title" tone="onAccent">
           {formatSeasonPhase(season, today)}
         </AppText>
         <AppText variant="smallStrong" tone="onAccent">
           {formatSeasonDates(season, today)}
         </AppText>
+        {season.prize && (
+          <AppText variant="small" tone="onAccent">
+            {t('prize', { prize: season.prize })}
+          </AppText>
+        )}
       </Column>
       <WeekTrack season={season} today={today} tone="onAccent" />
       {(viewerRow || status === 'active') && (

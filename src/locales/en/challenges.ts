@@ -62,7 +62,7 @@ export const challengesStrings = {
     message: 'This record was rejected. {{reason}} The rest of your day still counts.',
     lateTitle: 'Some steps arrived too late',
     lateMessage:
-      'Their week closed before this phone synced. They show in your progress, without points.',
+      'Their week had closed when they arrived. They show in your progress, without points.',
     action: 'See receipt',
   },
   receipt: {

@@ -37,6 +37,7 @@ export const errorStrings = {
     results_final: "This journey's results are final.",
     season_begun: 'This season has already begun for a member.',
     season_ended: 'This journey has ended.',
+    season_length_fixed: "A season's length can't be changed after its first week.",
     season_overlap: 'The group already has a season of this kind on some of those days.',
     status_changed: "That account's status has changed.",
     suspended: 'This account is suspended.',
@@ -93,6 +94,8 @@ export const errorStrings = {
     message: 'A message',
     note: 'The note',
     other: 'The text',
+    prize: 'The prize',
+    seasonName: 'The name',
   },
   targetRanges: {
     daily: {

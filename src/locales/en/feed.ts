@@ -26,6 +26,9 @@ export const feedStrings = {
     show: 'Show',
     photo: 'Photo by {{name}}',
   },
+  mentioned: 'You were mentioned',
+  quote: { unavailable: 'Message not available', photo: 'Photo', cancel: 'Cancel reply' },
+  pin: { label: 'Pinned', pin: 'Pin for everyone', unpin: 'Unpin' },
   outbox: {
     pending: 'Pending',
     failed: 'Not sent',
@@ -60,6 +63,7 @@ export const feedStrings = {
   },
   menu: {
     ownTitle: 'Your message',
+    reply: 'Reply',
     copy: 'Copy text',
     copied: 'Copied',
     delete: 'Delete',

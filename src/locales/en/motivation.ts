@@ -144,11 +144,12 @@ export const motivationStrings = {
     goals: {
       streak: 'Reach the daily target {{count}} days in a row',
       distance: 'Walk {{distance}} in total',
-      liveDays_one: 'Finish a live session',
-      liveDays_other: 'Finish a live session on {{count}} different days',
+      liveDays_one: 'Finish a live session that counts',
+      liveDays_other: 'Finish a live session that counts on {{count}} different days',
       seasons_one: 'Score in a Group Championship and see it through',
       seasons_other: 'Score in {{count}} Group Championships and see them through',
-      comeback: 'Walk {{count}} days in a row after {{breakDays}} or more days off',
+      comeback:
+        'Reach {{steps}} on {{count}} days in a row, after {{breakDays}} or more days below that',
     },
   },
 } as const;

@@ -1,5 +1,5 @@
 import type { MessageKind } from '@wayfellow/core/contracts/feed';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -34,6 +34,9 @@ export const messages = pgTable(
     body: text().notNull(),
     imageId: uuid(),
     imageAspectRatio: doublePrecision(),
+    replyToId: uuid(),
+    /** True for at most one message of a group. */
+    isPinned: boolean().notNull().default(false),
     offensive: boolean().notNull().default(false),
     hidden: boolean().notNull().default(false),
     /** The author deleted it: the row stays, without body and image, so that phones catch up. */
@@ -46,6 +49,10 @@ export const messages = pgTable(
     // Not unique: updating a unique column would wait for every foreign key check on the row.
     index().on(table.groupId, table.changedAt),
     index().on(table.authorId),
+    index().on(table.replyToId).where(isNotNull(table.replyToId)),
+    index('messages_pinned_index')
+      .on(table.groupId)
+      .where(sql`${table.isPinned}`),
     index().on(table.imageId).where(isNotNull(table.imageId)),
   ],
 );

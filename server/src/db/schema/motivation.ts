@@ -1,3 +1,4 @@
+import type { BadgeKey } from '@wayfellow/core/motivation/badges';
 import type { TrailKey } from '@wayfellow/core/motivation/trailCatalog';
 import {
   boolean,
@@ -48,4 +49,11 @@ export const cheers = pgTable(
     index().on(table.groupId),
     index().on(table.sentAt),
   ],
+);
+
+/** Badges are derived from scores. A row keeps one after those have gone with their group. */
+export const earnedBadges = pgTable(
+  'earned_badges',
+  { userId: referenceUser(), key: text().$type<BadgeKey>().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
 );

@@ -32,6 +32,8 @@ export const dayScores = pgTable(
       table.date,
       table.points,
       table.steps,
+      table.distanceM,
+      table.weeklyCompletedAt,
     ),
     index('day_scores_date_totals_index').on(table.groupId, table.date, table.userId, table.steps),
   ],

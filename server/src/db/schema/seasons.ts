@@ -10,6 +10,8 @@ export const seasons = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     groupId: referenceGroup(),
     type: text().$type<SeasonType>().notNull(),
+    name: text(),
+    prize: text(),
     startDate: date().notNull(),
     endDate: date().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,6 +1,6 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
 import type { MessageEventType } from '@wayfellow/core/contracts/socket';
-import { redactMessage } from '@wayfellow/core/messageVisibility';
+import { redactMessage, redactQuote } from '@wayfellow/core/messageVisibility';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isActiveMembership, isBlocking, isMessageBlocked } from '../../db/conditions';
@@ -9,7 +9,7 @@ import { memberships, messages, reactions, users } from '../../db/schema';
 import { createBatcher } from '../../realtime/batcher';
 import { encodeFrame, type Connection } from '../../realtime/connection';
 import type { ServerEvents } from '../../realtime/eventBus';
-import { selectMessage } from './messageFields';
+import { quotedMessages, selectMessage } from './messageFields';
 
 type MessageEvent = ServerEvents['message.written'];
 
@@ -18,6 +18,7 @@ interface Delivery extends Message {
   recipientIds: string[];
   /** The members who block one of the message's reactors, each with that reactor. */
   reactorBlocks: [blockerId: string, reactorId: string][];
+  quoteBlockerIds: string[];
 }
 
 const getDeliveriesQuery = definePreparedQuery((db) => {
@@ -28,6 +29,16 @@ const getDeliveriesQuery = definePreparedQuery((db) => {
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(
       and(isGroupMember, eq(users.status, 'active'), not(isMessageBlocked(users.id, messages))),
+    );
+  const quoteBlockerIds = db
+    .select({ id: memberships.userId })
+    .from(quotedMessages)
+    .innerJoin(memberships, isGroupMember)
+    .where(
+      and(
+        eq(quotedMessages.id, messages.replyToId),
+        isMessageBlocked(memberships.userId, quotedMessages),
+      ),
     );
   const reactorBlocks = db
     .select({ pair: sql`array[${memberships.userId}, ${reactions.userId}]` })
@@ -41,6 +52,7 @@ const getDeliveriesQuery = definePreparedQuery((db) => {
       ...selectMessage(),
       recipientIds: sql<Delivery['recipientIds']>`array${recipientIds}`,
       reactorBlocks: sql<Delivery['reactorBlocks']>`array${reactorBlocks}`,
+      quoteBlockerIds: sql<string[]>`array${quoteBlockerIds}`,
     })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))
@@ -51,7 +63,7 @@ const getDeliveriesQuery = definePreparedQuery((db) => {
 function sendDelivery(
   connections: Connection[],
   type: MessageEventType,
-  { recipientIds, reactorBlocks, ...storedMessage }: Delivery,
+  { recipientIds, reactorBlocks, quoteBlockerIds, ...storedMessage }: Delivery,
 ): void {
   const message = redactMessage(storedMessage);
   const sharedFrame = encodeFrame({ type, data: message });
@@ -62,13 +74,17 @@ function sendDelivery(
     const blockedIds = reactorBlocks
       .filter(([blockerId]) => blockerId === userId)
       .map(([, reactorId]) => reactorId);
-    if (blockedIds.length === 0) {
+    const isQuoteBlocked = quoteBlockerIds.includes(userId);
+    if (blockedIds.length === 0 && !isQuoteBlocked) {
       connection.sendEncodedFrame(sharedFrame);
     } else {
       const visibleReactions = message.reactions.filter(
         (reaction) => !blockedIds.includes(reaction.userId),
       );
-      connection.sendFrame({ type, data: { ...message, reactions: visibleReactions } });
+      connection.sendFrame({
+        type,
+        data: { ...(isQuoteBlocked ? redactQuote(message) : message), reactions: visibleReactions },
+      });
     }
   }
 }

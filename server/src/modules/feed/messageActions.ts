@@ -6,8 +6,9 @@ import type { Executor } from '../../db/connection';
 import { messages, reactions } from '../../db/schema';
 import { runTransaction, type Transaction } from '../../db/transaction';
 import { ApiError, createNotFoundError } from '../../lib/apiError';
+import { runOwnerTransaction, type OwnerRequest } from '../groups';
 import { deleteImage } from '../images';
-import { getMessage, type FeedScope } from './readMessages';
+import { assertMessageInGroup, getMessage, type FeedScope } from './readMessages';
 import { ERASED_CONTENT, updateMessages } from './updateMessages';
 
 async function assertCanReact(db: Executor, viewerId: string, messageId: string): Promise<void> {
@@ -86,4 +87,23 @@ export async function setMessageHidden(
   const frameType = hidden ? 'message.hidden' : 'message.changed';
   tx.publish('message.written', { groupId, messageId, frameType });
   return true;
+}
+
+export function setPinnedMessage(
+  context: ServerContext,
+  request: OwnerRequest,
+  messageId: string | null,
+): Promise<void> {
+  const { groupId } = request;
+  return runOwnerTransaction(context, request, async ({ db, publish }) => {
+    await db
+      .update(messages)
+      .set({ isPinned: false })
+      .where(and(eq(messages.groupId, groupId), messages.isPinned));
+    if (messageId) {
+      await assertMessageInGroup(db, groupId, messageId);
+      await db.update(messages).set({ isPinned: true }).where(eq(messages.id, messageId));
+    }
+    publish('group.changed', { groupId });
+  });
 }

@@ -2,7 +2,7 @@ import type { Message } from '@wayfellow/core/contracts/feed';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
 import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { isBlocking } from '../../db/conditions';
+import { isBlocking, isMessageBlocked } from '../../db/conditions';
 import { formatInstant } from '../../db/formatInstant';
 import { messages, reactions, users } from '../../db/schema';
 const reactors = alias(users, 'reactor');
@@ -17,6 +17,28 @@ function selectReactions(viewerId: SQLWrapper | undefined): SQL<Message['reactio
     where ${and(eq(reactions.messageId, messages.id), isVisible)}
     order by ${reactions.userId}
   )`;
+}
+
+export const quotedMessages = alias(messages, 'quoted');
+const quotedAuthors = alias(users, 'quoted_author');
+
+function selectQuote(viewerId: SQLWrapper | undefined): SQL<Message['replyTo']> {
+  const isVisible = and(
+    eq(quotedMessages.id, messages.replyToId),
+    not(quotedMessages.hidden),
+    not(quotedMessages.erased),
+    not(quotedMessages.offensive),
+    viewerId && not(isMessageBlocked(viewerId, quotedMessages)),
+  );
+  return sql`case when ${messages.replyToId} is not null then (
+    select json_build_object(
+      'id', ${messages.replyToId}, 'body', ${quotedMessages.body},
+      'authorId', ${quotedAuthors.id}, 'authorName', ${quotedAuthors.displayName}
+    )
+    from (select) as reply
+    left join ${messages} as ${quotedMessages} on ${isVisible}
+    left join ${users} as ${quotedAuthors} on ${eq(quotedAuthors.id, quotedMessages.authorId)}
+  ) end`;
 }
 
 const messageColumns = {
@@ -37,10 +59,17 @@ const messageColumns = {
 
 /**
  * Selects an unredacted Message from `messages` left-joined to its author in `users`. With
- * `viewerId`, it omits the reactions of users whom that viewer blocks.
+ * `viewerId`, it omits the reactions and quotes of users whom that viewer blocks.
  */
 export function selectMessage(
   viewerId?: SQLWrapper,
-): typeof messageColumns & { reactions: SQL<Message['reactions']> } {
-  return { ...messageColumns, reactions: selectReactions(viewerId) };
+): typeof messageColumns & {
+  reactions: SQL<Message['reactions']>;
+  replyTo: SQL<Message['replyTo']>;
+} {
+  return {
+    ...messageColumns,
+    reactions: selectReactions(viewerId),
+    replyTo: selectQuote(viewerId),
+  };
 }

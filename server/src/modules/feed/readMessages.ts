@@ -17,7 +17,7 @@ export interface FeedScope {
 /** `key` is the value of the placeholder in the reader's condition. */
 type MessageReader = (
   db: Executor,
-  parameters: FeedScope & { key: string; limit: number },
+  parameters: FeedScope & { key?: string; limit: number },
 ) => Promise<Message[]>;
 
 const keyPlaceholder = sql.placeholder('key');
@@ -62,6 +62,12 @@ const readById = defineMessageReader(
   asc(messages.id),
 );
 
+const readPinned = defineMessageReader(
+  'get_pinned_message',
+  sql`${messages.isPinned} and ${not(messages.hidden)} and ${not(messages.erased)}`,
+  asc(messages.isPinned),
+);
+
 /** PostgreSQL rejects some offsets that ISO 8601 allows, such as +23:00. */
 function toUtcInstant(instant: string): string {
   return new Date(instant).toISOString();
@@ -87,6 +93,24 @@ export async function getMessage(
   const [message] = await readById(db, { ...scope, key: messageId, limit: 1 });
   if (!message) throw createNotFoundError();
   return message;
+}
+
+export async function findPinnedMessage(db: Executor, scope: FeedScope): Promise<Message | null> {
+  const [message = null] = await readPinned(db, { ...scope, limit: 1 });
+  return message;
+}
+
+/** A hidden or erased message passes, so that a reply written offline is not lost. */
+export async function assertMessageInGroup(
+  db: Executor,
+  groupId: string,
+  messageId: string,
+): Promise<void> {
+  if (
+    (await db.$count(messages, and(eq(messages.id, messageId), eq(messages.groupId, groupId)))) ===
+    0
+  )
+    throw createNotFoundError();
 }
 
 /** Maps each of `groupIds` that has messages to their latest `changedAt`. */

@@ -5,9 +5,9 @@ import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { createRateLimitError } from '../../lib/apiError';
 import { deliverMessages } from './delivery';
-import { eraseMessage, setReaction } from './messageActions';
+import { eraseMessage, setPinnedMessage, setReaction } from './messageActions';
 import { listFeedSummaries, updateFeedPreferences } from './preferences';
-import { listMessages, type FeedScope } from './readMessages';
+import { findPinnedMessage, listMessages, type FeedScope } from './readMessages';
 import { sendMessage } from './sendMessage';
 
 function getScope(caller: { viewer: Viewer; membership: ViewerMembership }): FeedScope {
@@ -45,6 +45,12 @@ export async function registerFeedRoutes(
   );
   addRoute(app, feedRoutes.deleteReaction, (request) =>
     setReaction(context, getScope(request), request.params.id, null),
+  );
+  addRoute(app, feedRoutes.getPinnedMessage, async (request) => ({
+    message: await findPinnedMessage(db, getScope(request)),
+  }));
+  addRoute(app, feedRoutes.setPinnedMessage, ({ viewer, membership: { groupId }, body }) =>
+    setPinnedMessage(context, { groupId, ownerId: viewer.id }, body.messageId),
   );
   addRoute(app, feedRoutes.listFeedSummaries, async ({ viewer }) => ({
     feeds: await listFeedSummaries(db, viewer.id),

@@ -6,7 +6,7 @@ import { messages } from '../../db/schema';
 import { runTransaction } from '../../db/transaction';
 import { createIdTakenError } from '../../lib/apiError';
 import { attachImage } from '../images';
-import { getMessage } from './readMessages';
+import { assertMessageInGroup, getMessage } from './readMessages';
 import { advanceFeed } from './updateMessages';
 import { isOffensive } from './wordFilter';
 
@@ -16,6 +16,7 @@ interface NewMessage {
   kind: MessageKind;
   body: string;
   imageId?: string;
+  replyToId?: string;
 }
 
 const getInsertQuery = definePreparedQuery((db) =>
@@ -28,6 +29,7 @@ const getInsertQuery = definePreparedQuery((db) =>
       kind: sql.placeholder('kind'),
       body: sql.placeholder('body'),
       offensive: sql.placeholder('offensive'),
+      replyToId: sql.placeholder('replyToId'),
       createdAt: sql.placeholder('createdAt'),
       changedAt: sql.placeholder('createdAt'),
     })
@@ -39,6 +41,7 @@ const NEW_MESSAGE_FIELDS = {
   imageUrl: null,
   imageAspectRatio: null,
   reactions: [],
+  replyTo: null,
   hidden: false,
   erased: false,
 };
@@ -47,7 +50,7 @@ const NEW_MESSAGE_FIELDS = {
 export function sendMessage(
   context: ServerContext,
   author: { id: string; displayName: string },
-  { imageId, ...input }: NewMessage,
+  { imageId, replyToId, ...input }: NewMessage,
 ): Promise<Message> {
   const { id, groupId } = input;
   const scope = { groupId, viewerId: author.id };
@@ -55,8 +58,13 @@ export function sendMessage(
 
   return runTransaction(context, { actorId: author.id, groupIds: [groupId] }, async (tx) => {
     const { db } = tx;
+    if (replyToId) await assertMessageInGroup(db, groupId, replyToId);
     const createdAt = await advanceFeed(tx, groupId, 1);
-    const { rowCount } = await getInsertQuery(db).execute({ ...row, createdAt });
+    const { rowCount } = await getInsertQuery(db).execute({
+      ...row,
+      createdAt,
+      replyToId: replyToId ?? null,
+    });
     if (rowCount === 0) {
       const storedMessage = await getMessage(db, scope, id);
       if (storedMessage.authorId !== author.id) throw createIdTakenError(id);
@@ -64,7 +72,7 @@ export function sendMessage(
     }
 
     tx.publish('message.written', { groupId, messageId: id, frameType: 'message.new' });
-    if (!imageId) {
+    if (!imageId && !replyToId) {
       const instant = createdAt.toISOString();
       return {
         ...NEW_MESSAGE_FIELDS,
@@ -74,11 +82,13 @@ export function sendMessage(
         changedAt: instant,
       };
     }
-    const { width, height } = await attachImage(db, { imageId, groupId, uploaderId: author.id });
-    await db
-      .update(messages)
-      .set({ imageId, imageAspectRatio: width / height })
-      .where(eq(messages.id, id));
+    if (imageId) {
+      const { width, height } = await attachImage(db, { imageId, groupId, uploaderId: author.id });
+      await db
+        .update(messages)
+        .set({ imageId, imageAspectRatio: width / height })
+        .where(eq(messages.id, id));
+    }
     return getMessage(db, scope, id);
   });
 }

@@ -50,4 +50,14 @@ export async function updateMessages(
     .set({ ...changes, changedAt })
     .from(sql`unnest(${sql.param(messageIds)}::uuid[]) with ordinality as target(id, ordinal)`)
     .where(eq(messages.id, sql`target.id`));
+  if (!changes) return;
+
+  // The quotes in replies have changed too.
+  const replies = await tx.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(sql`${messages.replyToId} = any(${sql.param(messageIds)})`);
+  if (replies.length === 0) return;
+  await updateMessages(tx, { groupId, messageIds: replies.map(({ id }) => id) });
+  tx.publish('feed.changed', { groupId });
 }

@@ -1,4 +1,4 @@
-export { correctNewGroup, insertGroup, type NewGroup } from './groupChanges';
+export { correctNewGroup, deleteGroup, insertGroup, type NewGroup } from './groupChanges';
 export { getGroupRow, runOwnerTransaction, type OwnerRequest } from './groupRows';
 export { assertCanJoin, findInvite } from './inviteChecks';
 export {

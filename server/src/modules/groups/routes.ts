@@ -2,7 +2,7 @@ import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { deleteGroup, updateGroup } from './groupChanges';
+import { updateGroup } from './groupChanges';
 import { regenerateInvite } from './invites';
 import { transferOwnership } from './ownership';
 import { getGroup, listGroups, listMembers } from './queries';
@@ -16,9 +16,6 @@ export function registerGroupRoutes(app: FastifyInstance, context: ServerContext
     await updateGroup(context, { groupId, ownerId: viewer.id }, body);
     return getGroup(context, groupId, viewer.id);
   });
-  addRoute(app, groupRoutes.deleteGroup, ({ viewer, membership: { groupId } }) =>
-    deleteGroup(context, { groupId, ownerId: viewer.id }),
-  );
   addRoute(
     app,
     groupRoutes.regenerateInvite,

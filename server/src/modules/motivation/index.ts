@@ -1,4 +1,5 @@
+export { updateGroupBadges } from './badges';
 export { deleteExpiredCheers } from './cheerInbox';
 export { registerMotivationRoutes } from './routes';
 export { anonymizeTrailSteps } from './trailChanges';
-export { eraseCheers, exportCheers } from './userData';
+export { eraseMotivationData, exportMotivationData } from './userData';

@@ -1,10 +1,21 @@
-import { addDays, type IsoDate } from '@wayfellow/core/dates';
+import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
-import { and, between, eq, gte, sql } from 'drizzle-orm';
-import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import { and, between, eq, gt, gte, or, sql } from 'drizzle-orm';
+import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, memberships, users } from '../../db/schema';
+
+// Rejoining moves `joinedDate`, which must not take an earlier week from the member.
+const isScoreOfWeek = and(
+  eq(dayScores.groupId, memberships.groupId),
+  eq(dayScores.userId, memberships.userId),
+  or(
+    gte(dayScores.date, memberships.joinedDate),
+    gt(memberships.joinedDate, sql.placeholder('weekEnd')),
+  ),
+);
+const isCurrentMember = isActiveMembership({ groupId: sql.placeholder('groupId') });
 
 const getMemberWeeksQuery = definePreparedQuery((db) => {
   const { points, steps } = dayScores;
@@ -26,7 +37,7 @@ const getMemberWeeksQuery = definePreparedQuery((db) => {
     .from(dayScores)
     .where(
       and(
-        isCountedScore,
+        isScoreOfWeek,
         between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
       ),
     )
@@ -34,7 +45,7 @@ const getMemberWeeksQuery = definePreparedQuery((db) => {
   return db
     .select({
       userId: users.id,
-      displayName: users.displayName,
+      displayName: sql<string>`case when ${isCurrentMember} then ${users.displayName} else '' end`,
       points: totals.points,
       dailySteps: totals.dailySteps,
       earlierSteps: totals.earlierSteps,
@@ -43,16 +54,31 @@ const getMemberWeeksQuery = definePreparedQuery((db) => {
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .crossJoinLateral(totals)
-    .where(isActiveMembership({ groupId: sql.placeholder('groupId') }))
+    .where(
+      and(
+        eq(memberships.groupId, sql.placeholder('groupId')),
+        or(isCurrentMember, sql`${sql.placeholder('includesFormerMembers')}`),
+      ),
+    )
     .orderBy(users.displayName, users.id)
     .prepare('list_member_week_totals');
 });
 
-/** Each current member's rows from `weekStart` to `lastDate`, with their four weeks before. */
+/** Each member's rows from `weekStart` to `lastDate`, with their four weeks before. A former member has no name. */
 export function listMemberWeeks(
   db: Executor,
-  request: { groupId: string; weekStart: IsoDate; lastDate: IsoDate },
+  request: {
+    groupId: string;
+    weekStart: IsoDate;
+    lastDate: IsoDate;
+    includesFormerMembers?: boolean;
+  },
 ): Promise<MemberWeek[]> {
   const firstDate = addDays(request.weekStart, -BASELINE_DAY_COUNT);
-  return getMemberWeeksQuery(db).execute({ ...request, firstDate });
+  return getMemberWeeksQuery(db).execute({
+    includesFormerMembers: false,
+    ...request,
+    firstDate,
+    weekEnd: getWeekEnd(request.weekStart),
+  });
 }

@@ -97,7 +97,7 @@ export async function getRecap(
       firstDate: addDays(weekStart, -7),
       viewerId: viewer.id,
     }),
-    listMemberWeeks(db, week),
+    listMemberWeeks(db, { ...week, includesFormerMembers: true }),
     getWeekTrailsQuery(db).execute(week),
   ]);
   const firstScoredDate = trailRows[0]?.firstScoredDate;

@@ -3,7 +3,7 @@ import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { listBadges } from './badges';
+import { updateBadges } from './badges';
 import { dismissCheers, getCheers } from './cheerInbox';
 import { getMostImproved } from './mostImproved';
 import { getRecap } from './recap';
@@ -31,7 +31,7 @@ export function registerMotivationRoutes(app: FastifyInstance, context: ServerCo
     recap: await getRecap(context, viewer, membership, query.week),
   }));
   addRoute(app, motivationRoutes.listBadges, async ({ viewer }) => ({
-    badges: await listBadges(db, viewer.id),
+    badges: await updateBadges(context, viewer.id),
   }));
 
   addRoute(app, cheerRoutes.sendCheer, ({ viewer, membership, params }) =>

@@ -1,10 +1,13 @@
 import { and, eq, not, or, sql } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
-import { cheers } from '../../db/schema';
+import { cheers, earnedBadges } from '../../db/schema';
 
-/** Holds nothing about the other member: not their id, nor whether they saw the cheer. */
-export async function exportCheers({ db }: ServerContext, userId: string): Promise<ExportSections> {
+/** A cheer holds nothing about the other member: not their id, nor whether they saw the cheer. */
+export async function exportMotivationData(
+  { db }: ServerContext,
+  userId: string,
+): Promise<ExportSections> {
   const rows = await db
     .select({
       groupId: cheers.groupId,
@@ -14,9 +17,13 @@ export async function exportCheers({ db }: ServerContext, userId: string): Promi
     .from(cheers)
     .where(or(eq(cheers.senderId, userId), and(eq(cheers.recipientId, userId), not(cheers.hidden))))
     .orderBy(cheers.sentAt);
-  return { cheers: rows };
+  return {
+    cheers: rows,
+    earnedBadges: await db.select().from(earnedBadges).where(eq(earnedBadges.userId, userId)),
+  };
 }
 
-export async function eraseCheers(db: Executor, userId: string): Promise<void> {
+export async function eraseMotivationData(db: Executor, userId: string): Promise<void> {
+  await db.delete(earnedBadges).where(eq(earnedBadges.userId, userId));
   await db.delete(cheers).where(or(eq(cheers.senderId, userId), eq(cheers.recipientId, userId)));
 }

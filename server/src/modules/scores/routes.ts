@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { getChallenges } from './challenges';
+import { getMemberActivity } from './memberActivity';
 import { getProgress } from './progress';
 import { getReceipt } from './receipt';
 
@@ -12,6 +13,12 @@ export function registerScoreRoutes(app: FastifyInstance, context: ServerContext
   );
   addRoute(app, scoreRoutes.getReceipt, ({ viewer, membership, params }) =>
     getReceipt(context, viewer, membership, params.date),
+  );
+  addRoute(
+    app,
+    scoreRoutes.getMemberActivity,
+    ({ viewer, membership: { groupId }, params: { userId } }) =>
+      getMemberActivity(context, viewer, { groupId, userId }),
   );
   addRoute(app, scoreRoutes.getProgress, ({ viewer, membership }) =>
     getProgress(context, viewer, membership),

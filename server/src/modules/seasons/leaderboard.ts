@@ -24,6 +24,8 @@ const getLatestChampionshipQuery = definePreparedQuery((db) =>
     .prepare('get_latest_championship'),
 );
 
+const NO_ACTIVITY = { steps: 0, distanceM: 0, hasWeeklyPoints: false, previousRank: null };
+
 /** For `season`: the active championship, otherwise the last ended one, otherwise no rows. */
 export async function getLeaderboard(
   { db, clock }: ServerContext,
@@ -37,10 +39,17 @@ export async function getLeaderboard(
       groupId,
       firstDate: getWeekStart(today),
       lastDate: getWeekEnd(today),
+      today,
       now,
     });
   }
   const [season] = await getLatestChampionshipQuery(db).execute({ groupId, today });
   if (!season) return [];
-  return season.finalizedAt ? listFinalResults(db, season, now) : rankChampionship(db, season, now);
+  const rows = await rankChampionship(db, { ...season, today }, now);
+  if (!season.finalizedAt) return rows;
+  return (await listFinalResults(db, season, now)).map((result) => ({
+    ...NO_ACTIVITY,
+    ...rows.find(({ userId }) => userId === result.userId),
+    ...result,
+  }));
 }

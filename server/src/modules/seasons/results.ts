@@ -1,4 +1,3 @@
-import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { Standing } from '@wayfellow/core/contracts/seasons';
 import { and, eq, sql } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
@@ -42,7 +41,7 @@ export function listFinalResults(
   db: Executor,
   { id, groupId }: SeasonRow,
   now: number,
-): Promise<LeaderboardRow[]> {
+): Promise<(Standing & { streak: number })[]> {
   return getResultsQuery(db).execute({ seasonId: id, groupId, now: new Date(now) });
 }
 

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { getLeaderboard } from './leaderboard';
-import { createSeason, listSeasons } from './schedule';
+import { changeSeasonLength, createSeason, listSeasons } from './schedule';
 import { getStandings } from './standings';
 
 export function registerSeasonRoutes(app: FastifyInstance, context: ServerContext): void {
@@ -17,6 +17,9 @@ export function registerSeasonRoutes(app: FastifyInstance, context: ServerContex
   addRoute(app, scoreRoutes.getLeaderboard, async ({ viewer, membership: { groupId }, query }) => ({
     rows: await getLeaderboard(context, { groupId, period: query.period, today: viewer.today }),
   }));
+  addRoute(app, seasonRoutes.updateSeason, ({ viewer, membership: { groupId }, params, body }) =>
+    changeSeasonLength(context, viewer, { groupId, seasonId: params.id, weeks: body.weeks }),
+  );
   addRoute(app, seasonRoutes.getStandings, ({ viewer, params }) =>
     getStandings(context, viewer, params.id),
   );

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { NewSeason, Season } from '@wayfellow/core/contracts/seasons';
 import { addDays, type IsoDate } from '@wayfellow/core/dates';
-import { findFreeStartDate, getWeekEndDate, MAX_START_DELAY_DAYS } from '@wayfellow/core/seasons';
+import {
+  canChangeLength,
+  findOverlappingSeason,
+  getWeekEndDate,
+  MAX_START_DELAY_DAYS,
+} from '@wayfellow/core/seasons';
 import { desc, eq } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
@@ -30,11 +35,7 @@ export async function listSeasons(
   return rows.map((row) => toSeason(row, viewer.today));
 }
 
-function assertSchedulable(
-  { type, startDate, weeks }: NewSeason,
-  groupSeasons: readonly Season[],
-  today: IsoDate,
-): void {
+function assertStartDate(startDate: IsoDate, today: IsoDate): void {
   if (startDate < today)
     throw createFieldError('startDate', `Expected ${today} or later`, 'season_start_in_past');
   if (startDate > addDays(today, MAX_START_DELAY_DAYS)) {
@@ -44,8 +45,14 @@ function assertSchedulable(
       'season_start_too_late',
     );
   }
+}
+
+function assertNoOverlap(
+  { type, startDate, weeks }: Pick<Season, 'type' | 'startDate' | 'weeks'>,
+  groupSeasons: readonly Season[],
+): void {
   const seasonsOfType = groupSeasons.filter((season) => season.type === type);
-  if (findFreeStartDate(seasonsOfType, startDate, weeks) !== startDate) {
+  if (findOverlappingSeason(seasonsOfType, startDate, weeks)) {
     throw new ApiError(
       409,
       'season_overlap',
@@ -69,11 +76,13 @@ export function createSeason(
       const existingSeason = groupSeasons.find((candidate) => candidate.id === id);
       if (existingSeason) return existingSeason;
 
-      assertSchedulable(newSeason, groupSeasons, viewer.today);
+      assertStartDate(startDate, viewer.today);
+      assertNoOverlap(newSeason, groupSeasons);
+      const text = { name: newSeason.name || null, prize: newSeason.prize || null };
       const endDate = getWeekEndDate(startDate, weeks);
       const [row] = await db
         .insert(seasons)
-        .values({ id, groupId, type, startDate, endDate, createdAt: new Date(now) })
+        .values({ id, groupId, type, ...text, startDate, endDate, createdAt: new Date(now) })
         .onConflictDoNothing()
         .returning();
       if (!row) throw createIdTakenError(id);
@@ -81,6 +90,33 @@ export function createSeason(
       return toSeason(row, viewer.today);
     },
   );
+}
+
+export function changeSeasonLength(
+  context: ServerContext,
+  viewer: Viewer,
+  { groupId, seasonId, weeks }: { groupId: string; seasonId: string; weeks: number },
+): Promise<void> {
+  return runOwnerTransaction(context, { groupId, ownerId: viewer.id }, async ({ db, publish }) => {
+    const season = await findSeason(db, seasonId);
+    if (!season) throw createNotFoundError();
+    if (!canChangeLength(season, viewer.today)) {
+      throw new ApiError(
+        409,
+        'season_length_fixed',
+        'weeks can change only for a championship, until its first week has ended',
+      );
+    }
+    const otherSeasons = (await listSeasons(db, viewer, groupId)).filter(
+      ({ id }) => id !== season.id,
+    );
+    assertNoOverlap({ ...season, weeks }, otherSeasons);
+    await db
+      .update(seasons)
+      .set({ endDate: getWeekEndDate(season.startDate, weeks) })
+      .where(eq(seasons.id, seasonId));
+    publish('group.changed', { groupId });
+  });
 }
 
 /** Throws unless the season has begun for no member. The caller holds the group's lock. */

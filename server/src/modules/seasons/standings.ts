@@ -1,5 +1,6 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { Standing, Standings } from '@wayfellow/core/contracts/seasons';
+import type { IsoDate } from '@wayfellow/core/dates';
 import { rankByPoints } from '@wayfellow/core/ranking';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
@@ -14,7 +15,7 @@ import { listFinalResults } from './results';
 /** A championship lists the active members who had joined by its last day. */
 export function rankChampionship(
   db: Executor,
-  { groupId, startDate, endDate }: SeasonRow,
+  { groupId, startDate, endDate, today }: SeasonRow & { today?: IsoDate },
   now: number,
 ): Promise<LeaderboardRow[]> {
   return rankMembers(db, {
@@ -22,6 +23,7 @@ export function rankChampionship(
     firstDate: startDate,
     lastDate: endDate,
     joinedBy: endDate,
+    today,
     now,
   });
 }

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { countCodePoints } from '@wayfellow/core/contracts/common';
-import { MAX_MESSAGE_LENGTH } from '@wayfellow/core/contracts/feed';
-import { useState, type ReactElement } from 'react';
+import { MAX_MESSAGE_LENGTH, type Message } from '@wayfellow/core/contracts/feed';
+import { hasVisibleText } from '@wayfellow/core/messageText';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -15,11 +16,20 @@ import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
 import { fontFamilies, GUTTER, radii, space, usePalette } from '@/theme';
+import { Quote } from '../messages/Quote';
+import { MentionSuggestions } from './MentionSuggestions';
 import { PostSheet } from './PostSheet';
 
 const CONTROL_HEIGHT = 48;
 
-export function Composer({ groupId }: { groupId: string }): ReactElement {
+interface ComposerProps {
+  groupId: string;
+  /** The message that the next one answers. */
+  replyTarget: Message | undefined;
+  onEndReply(): void;
+}
+
+export function Composer({ groupId, replyTarget, onEndReply }: ComposerProps): ReactElement {
   const { t } = useTranslation('feed');
   const account = useAccount();
   const palette = usePalette();
@@ -30,6 +40,13 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
   const excessLength = length - MAX_MESSAGE_LENGTH;
   const borderColor = isFocused ? palette.accent : palette.border;
 
+  const inputRef = useRef<TextInput>(null);
+  const replyToId = replyTarget?.id;
+
+  useEffect(() => {
+    if (replyToId) inputRef.current?.focus();
+  }, [replyToId]);
+
   const submission = useMutation({
     async mutationFn(text: string) {
       await account.queue.enqueue('message', {
@@ -37,7 +54,9 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
         kind: 'chat',
         body: text.trim(),
         photo: null,
+        replyToId,
       });
+      onEndReply();
       // Cleared only once the message is stored, and without what was typed meanwhile.
       setDraft(account, groupId, 'chat', getDraft(account, groupId, 'chat').replace(text, ''));
     },
@@ -46,6 +65,21 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
 
   return (
     <Column gap={space.x1} style={styles.composer}>
+      {replyTarget && (
+        <Row>
+          <Column fills>
+            <Quote
+              quote={{ ...replyTarget, body: replyTarget.offensive ? null : replyTarget.body }}
+            />
+          </Column>
+          <IconButton icon="close" label={t('quote.cancel')} isPlain onPress={onEndReply} />
+        </Row>
+      )}
+      <MentionSuggestions
+        groupId={groupId}
+        draft={draft}
+        onChange={(text) => setDraft(account, groupId, 'chat', text)}
+      />
       {excessLength > 0 && (
         <AppText variant="note" tone="danger" role="alert" isCentered>
           {t('composer.tooLong', { count: excessLength })}
@@ -58,6 +92,7 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
           style={[styles.capsule, { backgroundColor: palette.panel, borderColor }]}
         >
           <TextInput
+            ref={inputRef}
             multiline
             aria-label={t('composer.label')}
             placeholder={t('composer.label')}
@@ -81,7 +116,7 @@ export function Composer({ groupId }: { groupId: string }): ReactElement {
         </Row>
         <Tappable
           aria-label={t('composer.send')}
-          disabled={length === 0 || excessLength > 0 || submission.isPending}
+          disabled={!hasVisibleText(draft) || excessLength > 0 || submission.isPending}
           onPress={() => submission.mutate(draft)}
         >
           <GradientFill style={styles.sendButton}>

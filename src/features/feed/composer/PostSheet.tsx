@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { createTextSchema } from '@wayfellow/core/contracts/common';
 import { MAX_MESSAGE_LENGTH } from '@wayfellow/core/contracts/feed';
+import { hasVisibleText } from '@wayfellow/core/messageText';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { createFormResolver } from '@/lib/formResolver';
 import { radii, space } from '@/theme';
 import { LocalPhoto } from '../outbox/LocalPhoto';
 
-const postFormSchema = z.object({ body: createTextSchema('post', 1, MAX_MESSAGE_LENGTH) });
+const postFormSchema = z.object({ body: createTextSchema('post', 0, MAX_MESSAGE_LENGTH) });
 
 /** Closing the sheet keeps a text as a draft. With a photo it asks first, and then discards both. */
 export function PostSheet({
@@ -93,7 +94,7 @@ export function PostSheet({
       <Button
         label={t('post.submit')}
         isBusy={submission.isPending}
-        isDisabled={photoSelection.isPending}
+        isDisabled={photoSelection.isPending || (!photo && !hasVisibleText(text))}
         onPress={handleSubmit(({ body }) => submission.mutate(body))}
       />
     </Sheet>

@@ -10,8 +10,7 @@ const TIGHT_CORNER_RADIUS = 6;
 const MIN_PHOTO_ASPECT_RATIO = 4 / 5;
 const MAX_PHOTO_ASPECT_RATIO = 2;
 
-/** A post is a full-width card, whoever wrote it. */
-type BubbleVariant = 'own' | 'other' | 'post';
+type BubbleVariant = 'own' | 'other';
 
 /** Very tall and very wide photos are cropped in the feed, and shown whole when opened. */
 export function getPhotoStyle(aspectRatio: number): ImageStyle {
@@ -23,17 +22,28 @@ export function getPhotoStyle(aspectRatio: number): ImageStyle {
 
 export function Bubble({
   variant,
+  isPost,
   children,
 }: {
   variant: BubbleVariant;
+  /** A post takes the full width. */
+  isPost?: boolean;
   children: ReactNode;
 }): ReactElement {
   const palette = usePalette();
   if (variant === 'own') {
-    return <GradientFill style={[styles.bubble, styles.own]}>{children}</GradientFill>;
+    return (
+      <GradientFill style={[styles.bubble, styles.own, isPost && styles.post]}>
+        {children}
+      </GradientFill>
+    );
   }
   const colors = { backgroundColor: palette.panel, borderColor: palette.border };
-  return <View style={[styles.bubble, styles.panel, styles[variant], colors]}>{children}</View>;
+  return (
+    <View style={[styles.bubble, styles.panel, styles.other, isPost && styles.post, colors]}>
+      {children}
+    </View>
+  );
 }
 
 interface BubbleTextProps {

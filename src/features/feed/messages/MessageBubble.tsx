@@ -8,6 +8,8 @@ import { playTapHaptic, Tappable } from '@/components/Tappable';
 import { formatTime } from '@/lib/format';
 import { Bubble, BubbleText, getPhotoStyle } from './Bubble';
 import { getAuthorName, type OpenOverlay } from './messageDetails';
+import { MessageText } from './MessageText';
+import { Quote } from './Quote';
 
 interface MessageBubbleProps {
   message: Message;
@@ -20,8 +22,7 @@ export function MessageBubble({ message, isOwn, onOpenOverlay }: MessageBubblePr
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [message.id]);
   const name = isOwn ? t('common:you') : getAuthorName(message);
   const time = formatTime(message.createdAt);
-  const chatVariant = isOwn ? 'own' : 'other';
-  const variant = message.kind === 'post' ? 'post' : chatVariant;
+  const variant = isOwn ? 'own' : 'other';
 
   function handleLongPress(): void {
     playTapHaptic();
@@ -47,7 +48,8 @@ export function MessageBubble({ message, isOwn, onOpenOverlay }: MessageBubblePr
   }
 
   return (
-    <Bubble variant={variant}>
+    <Bubble variant={variant} isPost={message.kind === 'post'}>
+      {message.replyTo && <Quote quote={message.replyTo} isOnAccent={isOwn} />}
       {message.imageUrl !== null && (
         <Tappable onPress={() => onOpenOverlay('photo', message)} onLongPress={handleLongPress}>
           <ApiImage
@@ -63,7 +65,7 @@ export function MessageBubble({ message, isOwn, onOpenOverlay }: MessageBubblePr
         onPress={() => onOpenOverlay('menu', message)}
         onLongPress={handleLongPress}
       >
-        <BubbleText variant={variant} body={message.body} status={time} />
+        <BubbleText variant={variant} body={<MessageText message={message} />} status={time} />
       </Tappable>
     </Bubble>
   );

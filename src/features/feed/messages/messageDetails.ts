@@ -6,7 +6,7 @@ import type { MessageRowData } from '../feedRows';
 export type OverlayName = 'menu' | 'reactions' | 'photo' | 'delete';
 export type OpenOverlay = (name: OverlayName, message: Message) => void;
 
-export function getAuthorName(message: Message): string {
+export function getAuthorName(message: Pick<Message, 'authorName'>): string {
   return message.authorName ?? t('deletedMember');
 }
 

@@ -39,14 +39,13 @@ export const WriteRow = memo(function WriteRow({ write }: { write: FeedWrite }):
   const { t } = useTranslation('feed');
   const { failure } = write;
   const message = write.kind === 'message' ? write.payload : undefined;
-  const variant = message?.kind === 'post' ? 'post' : 'own';
 
   return (
     <Column align="flex-end" gap={space.x1} style={styles.row}>
-      <Bubble variant={variant}>
+      <Bubble variant="own" isPost={message?.kind === 'post'}>
         {message?.photo && <LocalPhoto photo={message.photo} />}
         <BubbleText
-          variant={variant}
+          variant="own"
           body={describeWrite(write)}
           status={failure ? t('outbox.failed') : t('outbox.pending')}
           statusIcon={failure ? 'alert-circle' : 'time-outline'}

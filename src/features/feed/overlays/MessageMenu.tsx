@@ -1,4 +1,5 @@
 import type { Message, Reaction } from '@wayfellow/core/contracts/feed';
+import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,8 @@ import { showErrorToast } from '@/store/toastStore';
 import { getTint, radii, usePalette } from '@/theme';
 import { copyText } from '../copyText';
 import { getAuthorName, type OpenOverlay } from '../messages/messageDetails';
+import { listWebLinks } from '../messages/MessageText';
+import { PinButton } from '../PinButton';
 
 const REACTION_EMOJIS = ['👍', '❤️', '👏', '🔥', '😂', '💪'];
 
@@ -21,6 +24,7 @@ interface MessageMenuProps {
   reactions: Reaction[];
   onOpenOverlay: OpenOverlay;
   onSafetyAction(action: SafetyAction): void;
+  onReply(): void;
   onClose(): void;
 }
 
@@ -29,6 +33,7 @@ export function MessageMenu({
   reactions,
   onOpenOverlay,
   onSafetyAction,
+  onReply,
   onClose,
 }: MessageMenuProps): ReactElement {
   const { t } = useTranslation('feed');
@@ -89,7 +94,25 @@ export function MessageMenu({
         ))}
       </Row>
       <MenuGroup>
-        <MenuLink icon="copy" label={t('menu.copy')} onPress={copyBody} />
+        <MenuLink
+          icon="arrow-undo"
+          label={t('menu.reply')}
+          onPress={() => {
+            onReply();
+            onClose();
+          }}
+        />
+        {/* A screen reader reads a bubble as one element, and cannot reach the links inside it. */}
+        {!message.offensive &&
+          listWebLinks(message.body).map(({ start, value, href }) => (
+            <MenuLink
+              key={start}
+              icon="open"
+              label={value}
+              onPress={() => openURL(href).catch(showErrorToast)}
+            />
+          ))}
+        {message.body !== '' && <MenuLink icon="copy" label={t('menu.copy')} onPress={copyBody} />}
         {isOwn ? (
           <MenuLink
             icon="trash"
@@ -120,6 +143,7 @@ export function MessageMenu({
           />
         )}
       </MenuGroup>
+      <PinButton message={message} onDone={onClose} />
     </Sheet>
   );
 }

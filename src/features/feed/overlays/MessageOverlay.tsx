@@ -18,6 +18,7 @@ interface MessageOverlayProps extends Pick<MessageRowData, 'message' | 'queuedEm
   name: OverlayName;
   onOpenOverlay: OpenOverlay;
   onSafetyAction(action: SafetyAction): void;
+  onReply(): void;
   onClose(): void;
 }
 
@@ -43,6 +44,7 @@ export function MessageOverlay(props: MessageOverlayProps): ReactElement | null 
           reactions={reactions}
           onOpenOverlay={onOpenOverlay}
           onSafetyAction={onSafetyAction}
+          onReply={props.onReply}
           onClose={onClose}
         />
       );

@@ -3,13 +3,13 @@ import { MIN_BASELINE_DAYS } from '@wayfellow/core/motivation/improvement';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
+import { ComparisonBars } from '@/components/ComparisonBars';
 import { Column } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { Meter } from '@/components/Meter';
 import { useUser } from '@/hooks/appContext';
 import { formatCount, formatSteps } from '@/lib/format';
 import { space } from '@/theme';
-import { ComparisonBars } from '../ComparisonBars';
 
 function HeroLayout({
   title,

@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/Flex';
 import type { IconName } from '@/components/Icon';
 import { useUser } from '@/hooks/appContext';
 import { formatCount, formatPoints } from '@/lib/format';
+import { getStandingName } from '@/lib/seasonLabels';
 import { space, type Tone } from '@/theme';
 import { moveViewerFirst } from '../moveViewerFirst';
 import { Rosette } from '../Rosette';
@@ -41,9 +42,7 @@ export function AwardList({ awards }: Pick<Recap, 'awards'>): ReactElement[] {
     const award = awards[name];
     if (!award) return [];
     const title = t(`motivation:recap.awards.${name}`);
-    const names = formatNames(
-      moveViewerFirst(award.members, viewerId).map((member) => member.displayName),
-    );
+    const names = formatNames(moveViewerFirst(award.members, viewerId).map(getStandingName));
     const value = formatValue(award.value);
     return (
       <Row

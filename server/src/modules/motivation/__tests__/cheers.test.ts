@@ -7,7 +7,7 @@ import { sendCheer } from '../../../../../test/support/testMotivation';
 import { openTestSocket } from '../../../../../test/support/testSocket';
 import { createUser, type TestUser } from '../../../../../test/support/testUsers';
 import { cheers } from '../../../db/schema';
-import { exportCheers } from '../userData';
+import { exportMotivationData } from '../userData';
 
 async function listReceived(user: TestUser) {
   return (await user.call(cheerRoutes.getCheers)).received;
@@ -115,8 +115,8 @@ test('a hidden cheer is exported to its sender only, with no sign of the block',
 
   await sendCheer(cleo, group, ben);
 
-  expect(await exportCheers(server.context, ben.id)).toEqual({ cheers: [] });
-  expect(await exportCheers(server.context, cleo.id)).toEqual({
+  expect(await exportMotivationData(server.context, ben.id)).toEqual({ cheers: [] });
+  expect(await exportMotivationData(server.context, cleo.id)).toEqual({
     cheers: [{ groupId: group.id, direction: 'sent', sentAt: expect.any(Date) }],
   });
 });

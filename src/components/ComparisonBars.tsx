@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Column, Row } from '@/components/Flex';
-import { Meter } from '@/components/Meter';
 import { space } from '@/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { Meter } from './Meter';
 
 interface ComparisonBarsProps {
   bars: readonly { label: string; value: number }[];

@@ -1,0 +1,40 @@
+import type { Message } from '@wayfellow/core/contracts/feed';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Column } from '@/components/Flex';
+import { space, usePalette } from '@/theme';
+import { getAuthorName } from './messageDetails';
+
+interface QuoteProps {
+  quote: NonNullable<Message['replyTo']>;
+  isOnAccent?: boolean;
+}
+
+function describeQuote({ body }: QuoteProps['quote']): string {
+  return body === null ? t('feed:quote.unavailable') : body || t('feed:quote.photo');
+}
+
+export function Quote({ quote, isOnAccent }: QuoteProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Column
+      accessible
+      style={[styles.quote, { borderColor: isOnAccent ? palette.onAccent : palette.accent }]}
+    >
+      {quote.body !== null && (
+        <AppText variant="noteStrong" tone={isOnAccent ? 'onAccent' : 'accent'} numberOfLines={1}>
+          {getAuthorName(quote)}
+        </AppText>
+      )}
+      <AppText variant="note" tone={isOnAccent ? 'onAccent' : 'textMuted'} numberOfLines={2}>
+        {describeQuote(quote)}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: { borderLeftWidth: 3, paddingLeft: space.x2, marginHorizontal: 14, marginTop: 10 },
+});

@@ -1,0 +1,143 @@
+import { sumBy } from '@wayfellow/core/collections';
+import type { LeaderboardRow, MemberActivity } from '@wayfellow/core/contracts/scores';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { ComparisonBars } from '@/components/ComparisonBars';
+import { FigureTile } from '@/components/FigureTile';
+import { Row } from '@/components/Flex';
+import { HeroCard } from '@/components/HeroCard';
+import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
+import { QueryView } from '@/components/QueryView';
+import { Sheet } from '@/components/Sheet';
+import { useAccount } from '@/hooks/appContext';
+import { useMemberActivity } from '@/hooks/queries';
+import { formatCount, formatDate, formatSteps } from '@/lib/format';
+import type { SafetyAction } from '@/lib/safetyAction';
+import { space, usePalette } from '@/theme';
+
+interface MemberSheetProps {
+  groupId: string;
+  member: Pick<LeaderboardRow, 'userId' | 'displayName'>;
+  cheerButton: ReactNode;
+  onSafetyAction(action: SafetyAction): void;
+  onClose(): void;
+}
+
+const CHART_HEIGHT = 56;
+
+function ActivityDetails({
+  activity,
+  name,
+}: {
+  activity: MemberActivity;
+  name: string | undefined;
+}): ReactElement {
+  const { t } = useTranslation(['leaderboard', 'common']);
+  const palette = usePalette();
+  const { days, bestDay, streak } = activity;
+  const maxSteps = Math.max(1, ...days.map(({ steps }) => steps));
+  const viewerBar = { label: t('common:you'), value: sumBy(days, (day) => day.viewerSteps) };
+
+  return (
+    <>
+      <HeroCard>
+        <AppText variant="eyebrow" tone="onAccent">
+          {t('member.fourWeeks')}
+        </AppText>
+        <Row
+          accessible
+          role="img"
+          aria-label={t('member.chart')}
+          align="flex-end"
+          gap={3}
+          style={styles.chart}
+        >
+          {days.map(({ date, steps }) => (
+            <View
+              key={date}
+              style={[
+                styles.bar,
+                {
+                  height: (CHART_HEIGHT * steps) / maxSteps,
+                  backgroundColor: steps > 0 ? palette.onAccent : palette.onAccentFill,
+                },
+              ]}
+            />
+          ))}
+        </Row>
+        <ComparisonBars
+          bars={
+            name === undefined
+              ? [viewerBar]
+              : [{ label: name, value: sumBy(days, (day) => day.steps) }, viewerBar]
+          }
+          formatValue={formatSteps}
+        />
+      </HeroCard>
+      <Row gap={space.x3} align="stretch">
+        {bestDay && (
+          <FigureTile
+            icon="star"
+            figure={formatCount(bestDay.steps)}
+            label={t('member.bestDay', { date: formatDate(bestDay.date, 'short') })}
+          />
+        )}
+        <FigureTile
+          icon="flame"
+          figure={t('row.days', { count: streak.current })}
+          label={t('member.streak', { best: streak.best })}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function MemberSheet({
+  groupId,
+  member: { userId, displayName },
+  cheerButton,
+  onSafetyAction,
+  onClose,
+}: MemberSheetProps): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const query = useMemberActivity(groupId, userId);
+  const isViewer = userId === useAccount().userId;
+
+  function startSafetyAction(type: SafetyAction['type']): void {
+    onClose();
+    onSafetyAction({ type, userId, displayName });
+  }
+
+  return (
+    <Sheet title={displayName} onClose={onClose}>
+      <QueryView query={query}>
+        {(activity) => (
+          <ActivityDetails activity={activity} name={isViewer ? undefined : displayName} />
+        )}
+      </QueryView>
+      {!isViewer && (
+        <MenuGroup>
+          <MenuRow label={t('member.cheer')}>{cheerButton}</MenuRow>
+          <MenuLink
+            icon="flag"
+            label={t('member.report')}
+            onPress={() => startSafetyAction('report')}
+          />
+          <MenuLink
+            icon="ban"
+            tone="danger"
+            label={t('member.block')}
+            onPress={() => startSafetyAction('block')}
+          />
+        </MenuGroup>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+  bar: { flex: 1, minHeight: 3, borderRadius: 2 },
+});
