@@ -95,6 +95,15 @@ export function calculateOnTimeTotals(
   };
 }
 
+/** Once its week has closed, a rejected record has only its span and totals. */
+export function listRejectedSamples({
+  samples,
+  span,
+  steps,
+}: VerifiedRecord & { steps: number }): readonly Sample[] {
+  return samples.length === 0 && steps > 0 ? [{ ...span, steps, distanceM: null }] : samples;
+}
+
 /** The rejected records of one day that no later record of the same health source has replaced. */
 export function listCurrentRejections<
   Stored extends VerifiedRecord & { rejectReason: RejectReason | null },

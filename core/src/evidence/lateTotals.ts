@@ -1,20 +1,27 @@
-import { groupBy } from '../collections';
-import { getSourceKey, listCurrentRejections, type VerifiedRecord } from './currentSamples';
-import { sumSamples, type ActivityTotals } from './dayTotals';
-import { convertStepsToMetres } from './sample';
+import type { RejectReason } from '../contracts/evidence';
+import { calculateVerifiedTotals, type VerifiedRecord } from './currentSamples';
+import type { ActivityTotals } from './dayTotals';
 
-/** What one day's late records are worth. Devices see the same walks, so the largest one stands. */
-export function calculateLateTotals(
-  lateRecords: readonly (Omit<VerifiedRecord, 'samples'> & ActivityTotals)[],
-): ActivityTotals {
-  const records = listCurrentRejections(
-    lateRecords.map((record) => ({ ...record, samples: [], rejectReason: 'late' as const })),
-  );
-  const { steps, distanceM } = [...groupBy(records, getSourceKey).values()]
-    .map(sumSamples)
-    .reduce((largest, totals) => (totals.steps > largest.steps ? totals : largest), {
-      steps: 0,
-      distanceM: 0,
-    });
-  return { steps, distanceM: distanceM || convertStepsToMetres(steps) };
+interface DayRecord extends VerifiedRecord, ActivityTotals {
+  rejectReason: RejectReason | null;
+}
+
+/**
+ * What one day's late records would add to its verified ones. A rejection of a closed week keeps no
+ * samples, so each late record is taken as one sample over its span.
+ */
+export function calculateLateTotals(records: readonly DayRecord[]): ActivityTotals {
+  const verifiedRecords = records.filter(({ rejectReason }) => !rejectReason);
+  const lateRecords = records
+    .filter(({ rejectReason }) => rejectReason === 'late')
+    .map((record) => ({
+      ...record,
+      samples: [{ ...record.span, steps: record.steps, distanceM: record.distanceM || null }],
+    }));
+  const verifiedTotals = calculateVerifiedTotals(verifiedRecords);
+  const combinedTotals = calculateVerifiedTotals([...verifiedRecords, ...lateRecords]);
+  return {
+    steps: Math.max(0, combinedTotals.steps - verifiedTotals.steps),
+    distanceM: Math.max(0, combinedTotals.distanceM - verifiedTotals.distanceM),
+  };
 }

@@ -1,5 +1,5 @@
 import type { RejectReason, StoredSource } from '../contracts/evidence';
-import { listCurrentSamples, type VerifiedRecord } from './currentSamples';
+import { listCurrentSamples, listRejectedSamples, type VerifiedRecord } from './currentSamples';
 import { sumSamples } from './dayTotals';
 import { parseDeviceSource } from './deviceSource';
 import { getSpan, type Sample } from './sample';
@@ -36,7 +36,7 @@ export function listStoredSources(
     )
     .map((record) => {
       const samples = isBurstSource(record.deviceSource)
-        ? summarizeBursts(record.samples)
+        ? summarizeBursts(listRejectedSamples(record))
         : record.samples;
       const isOwn = record.installationId === installationId;
       return { ...record, samples: samples.map((sample) => ({ ...sample, isOwn })) };

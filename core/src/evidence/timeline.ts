@@ -6,6 +6,7 @@ import {
   getSourceKey,
   listCurrentRejections,
   listCurrentSamples,
+  listRejectedSamples,
   type SourceSamples,
   type VerifiedRecord,
 } from './currentSamples';
@@ -31,13 +32,9 @@ interface StepEntry extends Measurement {
 function listStepEntries(records: readonly DayRecord[]): StepEntry[] {
   const sources = listCurrentSamples(records.filter(({ verdict }) => verdict === 'verified'));
   const countedSamples = new Set(listCountedSamples(sources.map(({ samples }) => samples)).steps);
-  // Once its week has closed, a rejected record has only its span and totals.
   const rejections = listCurrentRejections(records).map((record) => ({
     ...record,
-    samples:
-      record.samples.length > 0
-        ? record.samples
-        : [{ ...record.span, steps: record.steps, distanceM: null }],
+    samples: listRejectedSamples(record),
   }));
 
   function toEntries(

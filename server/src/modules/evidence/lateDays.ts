@@ -2,25 +2,46 @@ import { groupBy } from '@wayfellow/core/collections';
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { ActivityTotals } from '@wayfellow/core/evidence/dayTotals';
 import { calculateLateTotals } from '@wayfellow/core/evidence/lateTotals';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { activityEvidence } from '../../db/schema';
 
-const getLateRecordsQuery = definePreparedQuery((db) => {
-  const { source, deviceSource, date, span, steps, distanceM } = activityEvidence;
-  return db
-    .select({ source, deviceSource, date, span, steps, distanceM })
+const getLateDayRecordsQuery = definePreparedQuery((db) => {
+  const {
+    source,
+    deviceSource,
+    date,
+    span,
+    samples,
+    clockOffsetMs,
+    steps,
+    distanceM,
+    rejectReason,
+  } = activityEvidence;
+  const isOwnRecord = eq(activityEvidence.userId, sql.placeholder('userId'));
+  const lateDates = db
+    .select({ date })
     .from(activityEvidence)
     .where(
-      and(
-        eq(activityEvidence.userId, sql.placeholder('userId')),
-        gte(date, sql.placeholder('firstDate')),
-        sql`${activityEvidence.rejectReason} = 'late'`,
-      ),
-    )
+      and(isOwnRecord, gte(date, sql.placeholder('firstDate')), sql`${rejectReason} = 'late'`),
+    );
+  return db
+    .select({
+      source,
+      deviceSource,
+      date,
+      span,
+      samples,
+      clockOffsetMs,
+      steps,
+      distanceM,
+      rejectReason,
+    })
+    .from(activityEvidence)
+    .where(and(isOwnRecord, inArray(date, lateDates), ne(activityEvidence.verdict, 'pending')))
     .orderBy(activityEvidence.sequence)
-    .prepare('list_late_records');
+    .prepare('list_late_day_records');
 });
 
 /** By date, what arrived after its week had closed. */
@@ -29,7 +50,7 @@ export async function getLateTotalsByDate(
   range: { userId: string; firstDate: IsoDate },
 ): Promise<Map<IsoDate, ActivityTotals>> {
   const recordsByDate = groupBy(
-    await getLateRecordsQuery(db).execute(range),
+    await getLateDayRecordsQuery(db).execute(range),
     (record) => record.date,
   );
   return new Map([...recordsByDate].map(([date, records]) => [date, calculateLateTotals(records)]));

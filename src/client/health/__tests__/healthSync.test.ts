@@ -7,7 +7,7 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { createSnapshot } from '../../../../test/support/databaseSnapshot';
 import { test } from '../../../../test/support/serverTest';
 import { createTestPhone, type TestPhone } from '../../../../test/support/testPhone';
-import { buildWalk, openSecondPhone, setUpSync } from './syncFixtures';
+import { buildDayTotal, buildWalk, openSecondPhone, setUpSync } from './syncFixtures';
 
 const MORNING_WALK = buildWalk('04T08:03', 6200);
 const NOON_WALK = buildWalk('04T12:11', 4000);
@@ -197,12 +197,12 @@ describe('a late day', () => {
   ];
 
   test.for(cases)('%s shows its steps as late', async ([, syncTime, points], { server }) => {
-    const { account, group, syncRecords, getReceipt } = await setUpSync(server);
+    const { syncRecords, getReceipt, listProgressDays } = await setUpSync(server);
     await server.setTime(syncTime);
 
     await syncRecords(MORNING_WALK, buildWalk('04T08:04', 6100, 'Watch'));
 
-    const { days } = await account.api.call(scoreRoutes.getProgress, { params: group });
+    const days = await listProgressDays();
     expect(days[0]).toMatchObject({ verifiedValue: 0, lateValue: 6200, status: 'missed' });
     expect((await getReceipt()).points.total).toBe(points);
   });
@@ -219,6 +219,69 @@ describe('a late day', () => {
       rejected: [{ steps: 3000, rejectReason: 'late' }],
     });
   });
+
+  test.for([
+    {
+      name: 'a day total that has grown',
+      onTimeRecords: buildDayTotal('04T14:00', 4000),
+      lateRecords: buildDayTotal('04T23:30', 9000),
+      lateValue: 5000,
+    },
+    {
+      name: "a second device's copy of a counted walk",
+      onTimeRecords: NOON_WALK,
+      lateRecords: buildWalk('04T12:11', 3900, 'Watch'),
+      lateValue: 0,
+    },
+    {
+      name: 'separate walks of two devices',
+      onTimeRecords: [],
+      lateRecords: [...NOON_WALK, ...buildWalk('04T18:22', 3900, 'Watch')],
+      lateValue: 7900,
+    },
+  ])(
+    'with $name has $lateValue late steps',
+    async ({ onTimeRecords, lateRecords, lateValue }, { server }) => {
+      const { syncRecords, listProgressDays } = await setUpSync(server);
+      await syncRecords(onTimeRecords);
+      await server.setTime('2026-03-13T09:00Z');
+
+      await syncRecords(onTimeRecords, lateRecords);
+
+      expect((await listProgressDays())[0]).toMatchObject({ lateValue });
+    },
+  );
+
+  test('that a tracker backfills after an empty sync shows as late', async ({ server }) => {
+    const { syncRecords, listProgressDays } = await setUpSync(server);
+    await server.setTime('2026-03-12T09:00Z');
+    await syncRecords();
+
+    await syncRecords(MORNING_WALK);
+
+    expect((await listProgressDays())[0]).toMatchObject({ lateValue: 6200 });
+  });
+
+  test('is reported by one sync only', async ({ server }) => {
+    const { account, syncRecords } = await setUpSync(server);
+    await server.setTime('2026-03-12T09:00Z');
+    await syncRecords(MORNING_WALK);
+
+    await syncRecords(MORNING_WALK);
+
+    expect(account.healthSync.store.getState().rejections).toEqual([]);
+  });
+});
+
+test("a closed week's burst is not rejected a second time", async ({ server }) => {
+  const { account, syncRecords } = await setUpSync(server);
+  const burst = buildWalk('04T12:11', 40_000);
+  await syncRecords(burst);
+  await server.setTime('2026-03-14T09:00Z');
+
+  await syncRecords(burst);
+
+  expect(account.healthSync.store.getState().rejections).toEqual([]);
 });
 
 test('sources beyond the limit fail the sync, and the others count', async ({ server }) => {
@@ -264,6 +327,15 @@ describe("the member's time zone", () => {
     expect((await phone.call(accountRoutes.getMe)).timeZone).toBe('Europe/Oslo');
   });
 
+  test('ends a 23-hour day at its own midnight', async ({ server }) => {
+    const { syncRecords, getReceipt } = await setUpSync(server, 'America/New_York');
+    await server.setTime('2026-03-09T12:00Z');
+
+    await syncRecords(buildWalk('09T03:01', 3000), buildWalk('09T04:01', 4000));
+
+    expect((await getReceipt('2026-03-08')).steps).toBe(3000);
+  });
+
   test('ignores a spare phone that syncs in the background', async ({ server }) => {
     const { phone } = await setUpSync(server);
     const spareAccount = await openSecondPhone(phone, { getTimeZone: () => 'Asia/Tokyo' });
@@ -272,6 +344,17 @@ describe("the member's time zone", () => {
     await spareAccount.healthSync.sync();
 
     expect((await phone.call(accountRoutes.getMe)).timeZone).toBe('UTC');
+  });
+
+  test("keeps the day whole after a spare phone's sync", async ({ server }) => {
+    const { phone, syncRecords, getReceipt } = await setUpSync(server);
+    const spareAccount = await openSecondPhone(phone, { getTimeZone: () => 'Asia/Tokyo' });
+    await spareAccount.healthSync.sync();
+    await server.setTime('2026-03-04T20:00Z');
+
+    await syncRecords(buildWalk('04T08:03', 3000), buildWalk('04T18:22', 4000));
+
+    expect((await getReceipt()).steps).toBe(7000);
   });
 
   test('is reported before a queued write', async ({ server }) => {

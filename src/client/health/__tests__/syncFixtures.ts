@@ -1,5 +1,5 @@
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
-import { MINUTE_MS } from '@wayfellow/core/dates';
+import { DAY_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import { onTestFinished } from 'vitest';
 import type { ClientServices } from '@/services/clientServices';
@@ -16,8 +16,15 @@ export function buildWalk(start: string, steps: number, source = 'Phone'): Healt
   return createWalkRecords(source, { start: startMs, end: startMs + 58 * MINUTE_MS }, steps);
 }
 
-export async function setUpSync(server: TestServer) {
-  const { phone, account, group } = await openTestAccount(server);
+/** A band's steps since midnight UTC. `end` is written like the `start` of `buildWalk`. */
+export function buildDayTotal(end: string, steps: number): HealthRecord[] {
+  const endMs = Date.parse(`2026-03-${end}Z`);
+  const start = endMs - (endMs % DAY_MS);
+  return [{ kind: 'steps', source: 'Band', start, end: endMs, value: steps, manual: false }];
+}
+
+export async function setUpSync(server: TestServer, timeZone?: string) {
+  const { phone, account, group } = await openTestAccount(server, timeZone);
   return {
     phone,
     account,
@@ -28,6 +35,8 @@ export async function setUpSync(server: TestServer) {
     },
     getReceipt: (date = '2026-03-04') =>
       account.api.call(scoreRoutes.getReceipt, { params: { id: group.id, date } }),
+    listProgressDays: async () =>
+      (await account.api.call(scoreRoutes.getProgress, { params: group })).days,
   };
 }
 
