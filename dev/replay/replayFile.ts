@@ -19,7 +19,8 @@ const recordSchema = z
       .trim()
       .toLowerCase()
       .pipe(z.enum(['steps', 'distance'])),
-    source: z.string().trim().min(1),
+    // Steps and distance are paired by source, so spellings of one name must be equal.
+    source: z.string().trim().normalize('NFKC').toLowerCase().min(1),
     start: epochMsSchema,
     end: epochMsSchema,
     value: z.number().nonnegative(),

@@ -32,6 +32,18 @@ test.each(['2026-07-01T23:40:00+0200', '2026-07-01 23:40:00 +0200', '2026-07-01 
   },
 );
 
+test.each(['TÉLÉPHONE', 'téléphone'.normalize('NFD')])(
+  'a distance from the source %s is paired with the steps of téléphone',
+  (source) => {
+    const records = [
+      { ...RECORD, source: 'téléphone' },
+      { ...RECORD, source, kind: 'distance', value: 3000 },
+    ];
+
+    expect(replayFile({ timeZone: 'UTC', records })).toMatchObject([{ distanceM: 3000 }]);
+  },
+);
+
 test('a time without a zone is rejected with its position', () => {
   const records = [RECORD, { ...RECORD, start: '2026-07-01T08:00:00' }];
 
