@@ -6,6 +6,13 @@ import { z } from 'zod';
 
 const intervalSchema = z.object({ start: z.number(), end: z.number() });
 
+const healthRecordSchema = intervalSchema.extend({
+  kind: z.enum(['steps', 'distance']),
+  source: z.string(),
+  value: z.number(),
+  manual: z.boolean(),
+});
+
 const devStatusSchema = z.object({
   /** Changes on every reset. */
   demoId: z.string(),
@@ -33,6 +40,14 @@ export const devRoutes = {
     body: z.object({ email: emailSchema }),
     response: accountRoutes.createSession.response,
   }),
+  listHealthRecords: defineRoute({
+    method: 'GET',
+    path: '/dev/health-records',
+    access: 'public',
+    summary: "A user's verified walks of yesterday and today, as a health store would hold them",
+    query: z.object({ userId: idSchema }),
+    response: z.object({ records: z.array(healthRecordSchema) }),
+  }),
   advanceClock: defineRoute({
     method: 'POST',
     path: '/dev/clock',
@@ -56,7 +71,7 @@ export const devRoutes = {
       durationMs: z
         .number()
         .positive()
-        .max(2 * HOUR_MS),
+        .max(3 * HOUR_MS),
       /** Records on the phone that the server may not have yet. */
       busyIntervals: z.array(intervalSchema),
     }),

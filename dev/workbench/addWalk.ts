@@ -20,6 +20,13 @@ export interface WalkPreset {
 
 type DeviceName = 'Phone' | 'Watch' | 'Band';
 
+interface AddedWalk extends Interval {
+  isPushes?: boolean;
+  recordCount: number;
+}
+
+/** Oldest first. */
+export const addedWalksState = defineDeviceState<AddedWalk[]>('addedWalks', []);
 const serialNumberState = defineDeviceState('serialNumber', '');
 
 /** Unique to this tab, because a source's newer record replaces what another tab has sent. */
@@ -105,7 +112,12 @@ export async function addWalk(userId: string, preset: WalkPreset): Promise<Inter
   const timeUntilEndMs = interval.end - devClock.now();
   if (timeUntilEndMs > 0) await advanceDevClock(timeUntilEndMs);
   const recordsState = preset.isPushes ? pushRecordsState : healthRecordsState;
-  recordsState.set([...recordsState.get(), ...preset.createRecords(interval)]);
+  const records = preset.createRecords(interval);
+  recordsState.set([...recordsState.get(), ...records]);
+  addedWalksState.set([
+    ...addedWalksState.get(),
+    { ...interval, isPushes: preset.isPushes, recordCount: records.length },
+  ]);
   bringAppToForeground();
   return interval;
 }

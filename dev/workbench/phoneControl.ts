@@ -1,7 +1,8 @@
 import type { TokenPair, User } from '@wayfellow/core/contracts/accounts';
+import type { HealthRecord } from '@wayfellow/core/evidence/sample';
 import { createRef } from 'react';
 import { createStoredValue } from '@/lib/storedValue';
-import { healthAccessState } from '../phone/devHealthSource';
+import { healthAccessState, healthRecordsState } from '../phone/devHealthSource';
 import { defineTabState, eraseDeviceStorage, tabStorage } from '../phone/deviceState';
 import { useDeviceState } from './useDeviceState';
 
@@ -42,7 +43,10 @@ export function restartApp(): void {
 }
 
 /** Erases the phone and starts the app: freshly installed, or signed in with `session`. */
-export async function replacePhone(session?: TokenPair & { user: User }): Promise<void> {
+export async function replacePhone(
+  session?: TokenPair & { user: User },
+  healthRecords: HealthRecord[] = [],
+): Promise<void> {
   // The running app would write its cache back into the erased storage.
   await loadFrame('about:blank');
   eraseDeviceStorage();
@@ -51,6 +55,7 @@ export async function replacePhone(session?: TokenPair & { user: User }): Promis
     await storedTokens.write(tokens);
     await createStoredValue(tabStorage, USER_KEY).write(user);
     healthAccessState.set('granted');
+    healthRecordsState.set(healthRecords);
   }
   restartApp();
 }

@@ -1,33 +1,23 @@
-import { mergeMeasurements } from '@wayfellow/core/evidence/measurements';
-import {
-  getDuration,
-  hasOverlap,
-  type HealthRecord,
-  type Interval,
-} from '@wayfellow/core/evidence/sample';
+import type { Interval } from '@wayfellow/core/evidence/sample';
 import { healthRecordsState, pushRecordsState } from '../phone/devHealthSource';
+import { addedWalksState } from './addWalk';
 import { bringAppToForeground } from './phoneControl';
 
-/** Deletes the record that was added last, with those that touch it, and starts a sync. */
+/** Deletes the records that `addWalk` appended last, and starts a sync. */
 export function deleteLastWalk(): Interval | undefined {
-  const records = healthRecordsState.get();
-  const lastRecord = records.at(-1);
-  if (!lastRecord) return undefined;
-  const isPartOfWalk = (record: HealthRecord): boolean =>
-    getDuration(record) === getDuration(lastRecord);
-  const walk =
-    mergeMeasurements(records.filter(isPartOfWalk)).find((interval) =>
-      hasOverlap(interval, lastRecord),
-    ) ?? lastRecord;
-  healthRecordsState.set(
-    records.filter((record) => !isPartOfWalk(record) || !hasOverlap(record, walk)),
-  );
+  const addedWalks = addedWalksState.get();
+  const lastWalk = addedWalks.at(-1);
+  if (!lastWalk) return undefined;
+  const recordsState = lastWalk.isPushes ? pushRecordsState : healthRecordsState;
+  recordsState.set(recordsState.get().slice(0, -lastWalk.recordCount));
+  addedWalksState.set(addedWalks.slice(0, -1));
   bringAppToForeground();
-  return walk;
+  return lastWalk;
 }
 
 export function clearHealthStore(): void {
   healthRecordsState.set([]);
   pushRecordsState.set([]);
+  addedWalksState.set([]);
   bringAppToForeground();
 }

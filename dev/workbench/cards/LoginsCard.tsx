@@ -30,7 +30,12 @@ const TEST_LOGINS: TestLogin[] = [
 
 async function switchLogin({ email }: TestLogin): Promise<void> {
   if (email === undefined) return replacePhone();
-  await replacePhone(await devApi.call(devRoutes.createSession, { body: { email } }));
+  const session = await devApi.call(devRoutes.createSession, { body: { email } });
+  // With an empty health store, the app would tell a member with history that no steps arrive.
+  const { records } = await devApi.call(devRoutes.listHealthRecords, {
+    query: { userId: session.user.id },
+  });
+  await replacePhone(session, records);
 }
 
 export function LoginsCard(): ReactElement {

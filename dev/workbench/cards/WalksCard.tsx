@@ -21,7 +21,7 @@ const REMOVAL_ACTIONS: PanelAction[] = [
     label: 'Delete last walk',
     async run() {
       const walk = deleteLastWalk();
-      if (!walk) return 'The health store has no walk.';
+      if (!walk) return 'No walk has been added on this phone.';
       return `Deleted ${formatTime(walk.start)} to ${formatTime(walk.end)}. It stops counting if the open days have other steps.`;
     },
   },
