@@ -12,6 +12,7 @@ import { DailyProgress } from '@/features/challenges/DailyProgress';
 import { PointsPanel } from '@/features/challenges/PointsPanel';
 import { DayPager } from '@/features/challenges/receipt/DayPager';
 import { ExclusionsSection } from '@/features/challenges/receipt/ExclusionsSection';
+import { LateCallout } from '@/features/challenges/receipt/LateCallout';
 import { SourcesSection } from '@/features/challenges/receipt/SourcesSection';
 import { TimelineSection } from '@/features/challenges/receipt/TimelineSection';
 import { GroupGuard } from '@/features/groups/GroupGuard';
@@ -28,6 +29,7 @@ function DayReceipt({ groupId, date }: { groupId: string; date: IsoDate }): Reac
           <HeroCard>
             <DailyProgress challenge={receipt.daily} />
           </HeroCard>
+          <LateCallout receipt={receipt} />
           {receipt.pendingCount > 0 && (
             <Callout
               icon="hourglass"

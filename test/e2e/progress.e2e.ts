@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { test, type OpenApp } from '../support/browserTest';
+import { buildHealthRecords } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
 import type { TestServer } from '../support/testServer';
@@ -55,7 +56,33 @@ test('progress shows how far each friend is today and when they synced', async (
 
   await expect(page.getByRole('group')).toContainText([
     /Maximiliana.*7,300 steps.*Synced 2 hours ago/,
-    /You.*0 steps.*Not synced yet/,
+    /You.*0 steps.*Synced just now/,
   ]);
   await checkScreen(page, 'progress-first-day', { height: 1300 });
+});
+
+test('a late day shows its steps, marked as late', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ana);
+  await server.setTime('2026-03-12T10:00:00Z');
+  const healthRecords = [
+    ...buildHealthRecords(7000, { start: '2026-03-07T08:00:00Z' }),
+    ...buildHealthRecords(5200, { start: '2026-03-09T08:00:00Z' }),
+    ...buildHealthRecords(6800, { start: '2026-03-11T08:00:00Z' }),
+    ...buildHealthRecords(2100, { start: '2026-03-12T08:00:00Z' }),
+  ];
+
+  const page = await openApp({
+    user: ana,
+    path: `/group/${group.id}/progress`,
+    deviceState: { healthRecords },
+  });
+
+  await expect(
+    page.getByRole('img', {
+      name: /7 March: 0 steps of 6,000 steps. Another 7,000 steps arrived late/,
+    }),
+  ).toBeVisible();
+  await expect(page.getByText('Arrived too late')).toBeVisible();
+  await checkScreen(page, 'progress-late', { height: 1200 });
 });

@@ -31,6 +31,49 @@ test('the receipt lists phone and watch, and counts their shared walk once', asy
   await checkScreen(page, 'receipt', { height: 1300 });
 });
 
+test('the timeline shows counted, duplicate and rejected steps for each device', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ana);
+  const healthRecords = [
+    ...buildHealthRecords(6100),
+    ...buildHealthRecords(6400, { source: 'Health · Watch' }),
+    ...buildHealthRecords(3000, { start: '2026-03-04T11:03:00Z', minutes: 5 }),
+    ...buildHealthRecords(1900, { start: '2026-03-04T13:12:00Z', minutes: 25 }),
+  ];
+
+  const page = await openApp({
+    user: ana,
+    path: `/group/${group.id}/receipt/2026-03-04`,
+    deviceState: { healthRecords },
+  });
+
+  await expect(page.getByRole('img', { name: 'Health · Phone' })).toHaveAccessibleName(
+    /1,900 steps counted, 6,100 steps seen twice, 3,000 steps rejected/,
+  );
+  await expect(page.getByRole('img', { name: 'Health · Watch' })).toHaveAccessibleName(
+    /6,400 steps counted/,
+  );
+  await checkScreen(page, 'receipt-timeline', { height: 1400 });
+});
+
+test('steps without a distance are marked as estimated', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ana);
+
+  const page = await openApp({
+    user: ana,
+    path: `/group/${group.id}/receipt/2026-03-04`,
+    deviceState: { healthRecords: buildHealthRecords(8000).slice(0, 1) },
+  });
+
+  await expect(page.getByText('Estimated from steps')).toBeVisible();
+  await expect(page.getByText('8,000 steps · 6.00 km')).toBeVisible();
+  await checkScreen(page, 'receipt-estimated', { height: 1200 });
+});
+
 test('the receipt names steps that were typed in by hand', async ({ server, openApp }) => {
   const ana = await createUser(server, 'Ana');
   const group = await createGroup(ana);
@@ -62,6 +105,27 @@ test('the receipt explains steps that arrived too late for the daily challenge',
   await expect(page.getByRole('group', { name: 'Daily challenge: 0 points' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Steps: 7 points' })).toBeVisible();
   await checkScreen(page, 'receipt-late', { height: 1150 });
+});
+
+test('the receipt explains steps that arrived after their week closed', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  await server.setTime('2026-03-12T09:00:00Z');
+  const page = await openApp({
+    user: ana,
+    path: '/challenges',
+    deviceState: { healthRecords: buildHealthRecords(7000) },
+  });
+
+  await page.getByRole('button', { name: 'See receipt' }).click();
+
+  await expect(page.getByText('7,000 steps arrived late')).toBeVisible();
+  await expect(page.getByText('Rejected', { exact: true })).toBeHidden();
+  await expect(page.getByText('so they earn no points')).toBeVisible();
+  await checkScreen(page, 'receipt-closed-week', { height: 1300 });
 });
 
 test('the receipt pages from today back to the day of joining', async ({ server, openApp }) => {

@@ -18,8 +18,8 @@ export const progressStrings = {
     empty: 'Your next walk will show here.',
     target: 'Target: {{amount}}',
     daySummary: '{{date}}: {{value}} of {{target}}.',
-    lateSummary: '{{value}} more arrived late.',
-    late: 'Arrived too late for the daily challenge',
+    lateSummary: 'Another {{value}} arrived late.',
+    late: 'Arrived too late',
     thousands: '{{value}}k',
   },
   calendar: {

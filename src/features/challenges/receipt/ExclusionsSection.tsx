@@ -21,7 +21,8 @@ export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactEleme
   const { t } = useTranslation(['challenges', 'common']);
   const { units } = useUser();
   const phoneExclusions = useHealthState((state) => state.exclusionsByDate[receipt.date]);
-  const exclusions = listExclusions(receipt, phoneExclusions);
+  // LateCallout shows the late exclusion, next to the daily challenge.
+  const exclusions = listExclusions(receipt, phoneExclusions).filter(({ kind }) => kind !== 'late');
   if (exclusions.length === 0 && receipt.rejected.length === 0) return null;
 
   return (

@@ -1,5 +1,6 @@
 import { sumBy } from '@wayfellow/core/collections';
 import type { Receipt } from '@wayfellow/core/contracts/scores';
+import { getDuration, type Interval } from '@wayfellow/core/evidence/sample';
 import { TIMELINE_BAR_MS } from '@wayfellow/core/evidence/timeline';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { Section } from '@/components/Section';
 import { formatOwnSteps, formatTime } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 import { getSourceName } from './sourceName';
+import { getScaleSteps, listAxisIntervals } from './timelineScale';
 
 type TimelineRow = Receipt['timeline'][number];
 type Outcome = (typeof OUTCOMES)[number];
@@ -21,30 +23,43 @@ type Outcome = (typeof OUTCOMES)[number];
 const OUTCOMES = ['counted', 'duplicate', 'rejected'] as const;
 const ROW_HEIGHT = 44;
 const MIN_SEGMENT_HEIGHT = 3;
-const AXIS_LABEL_COUNT = 4;
 
 /** A rejected segment is hollow, so that the three differ by more than their colours. */
 function useOutcomeStyles(): Record<Outcome, ViewStyle> {
   const palette = usePalette();
   return {
     counted: { backgroundColor: palette.done },
-    duplicate: { backgroundColor: palette.textFaint, opacity: 0.45 },
+    duplicate: { backgroundColor: palette.textFaint, opacity: 0.7 },
     rejected: { borderColor: palette.danger, borderWidth: 1.5 },
   };
 }
 
+function getSegmentHeight(
+  bar: TimelineRow['bars'][number],
+  outcome: Outcome,
+  scaleSteps: number,
+): number {
+  const barSteps = sumBy(OUTCOMES, (barOutcome) => bar[barOutcome]);
+  return Math.max(MIN_SEGMENT_HEIGHT, (ROW_HEIGHT * bar[outcome]) / Math.max(scaleSteps, barSteps));
+}
+
+function getWidthStyle(interval: Interval, day: Interval): ViewStyle {
+  return { width: `${(100 * getDuration(interval)) / getDuration(day)}%` };
+}
+
 function SourceBars({
   row,
-  barCount,
-  maxSteps,
+  day,
+  scaleSteps,
 }: {
   row: TimelineRow;
-  barCount: number;
-  maxSteps: number;
+  day: Interval;
+  scaleSteps: number;
 }): ReactElement {
   const { t } = useTranslation('challenges');
   const palette = usePalette();
   const outcomeStyles = useOutcomeStyles();
+  const barCount = Math.ceil(getDuration(day) / TIMELINE_BAR_MS);
   const source = getSourceName(row);
   const formatTotal = (outcome: Outcome): string =>
     formatOwnSteps(sumBy(row.bars, (bar) => bar[outcome]));
@@ -59,6 +74,12 @@ function SourceBars({
     <Column accessible role="img" aria-label={summary} gap={space.x1}>
       <AppText variant="noteStrong">{source}</AppText>
       <View style={[styles.track, { borderColor: palette.border }]}>
+        {listAxisIntervals(day).map((interval) => (
+          <View
+            key={interval.start}
+            style={[styles.gridLine, getWidthStyle(interval, day), { borderColor: palette.border }]}
+          />
+        ))}
         {row.bars.map((bar) => (
           <View
             key={bar.index}
@@ -73,7 +94,7 @@ function SourceBars({
                 style={[
                   styles.segment,
                   outcomeStyles[outcome],
-                  { height: Math.max(MIN_SEGMENT_HEIGHT, (ROW_HEIGHT * bar[outcome]) / maxSteps) },
+                  { height: getSegmentHeight(bar, outcome, scaleSteps) },
                 ]}
               />
             ))}
@@ -86,18 +107,19 @@ function SourceBars({
 
 /** A row of half-hour bars for each device, all on one scale. */
 export function TimelineSection({ receipt }: { receipt: Receipt }): ReactElement | null {
-  const { t } = useTranslation('challenges');
+  const { t } = useTranslation(['challenges', 'progress']);
   const outcomeStyles = useOutcomeStyles();
   const bars = receipt.timeline.flatMap((row) => row.bars);
   if (bars.length === 0) return null;
 
-  const dayStart = Date.parse(receipt.daily.startsAt);
-  const dayMs = Date.parse(receipt.daily.endsAt) - dayStart;
-  const maxSteps = Math.max(...bars.map((bar) => sumBy(OUTCOMES, (outcome) => bar[outcome])));
-  const axisTimes = Array.from(
-    { length: AXIS_LABEL_COUNT },
-    (_, index) => dayStart + (index * dayMs) / AXIS_LABEL_COUNT,
-  );
+  const day = { start: Date.parse(receipt.daily.startsAt), end: Date.parse(receipt.daily.endsAt) };
+  const scaleSteps = getScaleSteps(bars);
+  const areRejectionsLate = receipt.rejected.every(({ rejectReason }) => rejectReason === 'late');
+
+  function getLegendLabel(outcome: Outcome): string {
+    if (outcome === 'rejected' && areRejectionsLate) return t('progress:bars.late');
+    return t(`receipt.timeline.outcomes.${outcome}`);
+  }
 
   return (
     <Section title={t('receipt.timeline.title')}>
@@ -107,14 +129,14 @@ export function TimelineSection({ receipt }: { receipt: Receipt }): ReactElement
             <SourceBars
               key={`${row.source} ${row.deviceSource}`}
               row={row}
-              barCount={Math.ceil(dayMs / TIMELINE_BAR_MS)}
-              maxSteps={maxSteps}
+              day={day}
+              scaleSteps={scaleSteps}
             />
           ))}
           <Row aria-hidden>
-            {axisTimes.map((time) => (
-              <Column key={time} fills>
-                <AxisLabel>{formatTime(time)}</AxisLabel>
+            {listAxisIntervals(day).map((interval) => (
+              <Column key={interval.start} style={getWidthStyle(interval, day)}>
+                <AxisLabel>{formatTime(interval.start)}</AxisLabel>
               </Column>
             ))}
           </Row>
@@ -122,7 +144,7 @@ export function TimelineSection({ receipt }: { receipt: Receipt }): ReactElement
         <ChartLegend
           entries={OUTCOMES.filter((outcome) => bars.some((bar) => bar[outcome] > 0)).map(
             (outcome) => ({
-              label: t(`receipt.timeline.outcomes.${outcome}`),
+              label: getLegendLabel(outcome),
               style: outcomeStyles[outcome],
             }),
           )}
@@ -133,7 +155,8 @@ export function TimelineSection({ receipt }: { receipt: Receipt }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  track: { height: ROW_HEIGHT, borderBottomWidth: 1 },
+  track: { height: ROW_HEIGHT, borderBottomWidth: 1, flexDirection: 'row' },
+  gridLine: { borderLeftWidth: 1 },
   bar: { position: 'absolute', bottom: 0, flexDirection: 'column-reverse' },
   segment: { borderRadius: 2 },
 });
