@@ -19,7 +19,7 @@ export function StepSourcesScreen(): ReactElement {
   const missingPermissions = useHealthState((state) => state.missingPermissions);
 
   return (
-    <Page title={t('sources.title')}>
+    <Page title={t('sources.screenTitle')} subtitle={t('sources.title')}>
       {access !== 'granted' && (
         <MenuGroup>
           <HealthAccessRow />
@@ -27,16 +27,16 @@ export function StepSourcesScreen(): ReactElement {
       )}
       {activity && <SourceActivityCard activity={activity} />}
       <SyncStatus />
-      {missingPermissions.length > 0 && (
+      {missingPermissions.map((permission) => (
         <Callout
+          key={permission}
           icon="information-circle"
-          message={missingPermissions
-            .map((permission) => t(`missingPermissions.${permission}`))
-            .join('\n\n')}
+          title={t(`missingPermissions.${permission}.title`)}
+          message={t(`missingPermissions.${permission}.message`)}
         >
           <Button label={t('trackers:openStore.android')} isCompact onPress={manageAccess} />
         </Callout>
-      )}
+      ))}
       <TrackerGuides />
     </Page>
   );

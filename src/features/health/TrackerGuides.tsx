@@ -15,6 +15,8 @@ import { checkHealthStore } from '@/hooks/useHealthSync';
 import { formatCount } from '@/lib/format';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
+import { useHealthAccess } from './healthAccess';
+import { HealthAccessRow } from './HealthAccessRow';
 
 const TRACKER_ICONS = {
   phone: 'phone-portrait',
@@ -31,23 +33,36 @@ function GuideSheet({ tracker, onClose }: { tracker: Tracker; onClose(): void })
   const { t } = useTranslation('trackers');
   const { health } = useServices();
   const { healthSync } = useAccount();
+  const access = useHealthAccess();
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const instructions = [
     ...t(`guides.${platform}.${tracker}`, { returnObjects: true }),
     t('lastInstruction'),
   ];
-  const check = useMutation({ mutationFn: () => checkHealthStore(healthSync), onSuccess: onClose });
+  const check = useMutation({
+    mutationFn: () => checkHealthStore(healthSync),
+    onSuccess() {
+      if (healthSync.store.getState().access === 'granted') onClose();
+    },
+  });
 
   return (
     <Sheet title={t(`names.${tracker}`)} onClose={onClose}>
       {instructions.map((instruction, index) => (
-        <Row key={instruction} accessible gap={space.x3} align="flex-start">
-          <Tag label={formatCount(index + 1)} tone="accent" />
+        <Row key={instruction} accessible gap={space.x2} align="flex-start">
+          <Column align="center" style={{ minWidth: space.x8 }}>
+            <Tag label={formatCount(index + 1)} tone="accent" />
+          </Column>
           <Column fills>
             <AppText variant="small">{instruction}</AppText>
           </Column>
         </Row>
       ))}
+      {access !== 'granted' && (
+        <MenuGroup>
+          <HealthAccessRow />
+        </MenuGroup>
+      )}
       <Button label={t('checkAgain')} isBusy={check.isPending} onPress={() => check.mutate()} />
       <Button
         label={t(`openStore.${platform}`)}

@@ -4,11 +4,12 @@ export const healthStrings = {
   liveOnlyToast: 'Live sessions it is. You can connect your steps in Profile at any time.',
   sources: {
     title: 'What counts your steps?',
+    screenTitle: 'Your trackers',
     detail: 'Link a watch or tracker',
     found: '{{steps}} today from {{sources}}',
     foundNone: 'Connected. No steps have arrived today.',
     today: 'Found today',
-    none: 'Nothing has arrived in the last two weeks.',
+    none: 'Nothing has arrived in the last two weeks. Choose your tracker below to link it.',
     sourceToday: '{{steps}} today',
     lastSeen: 'Last steps {{timeAgo}}',
   },
@@ -18,10 +19,19 @@ export const healthStrings = {
     background: 'Steps sync only while the app is open',
   },
   missingPermissions: {
-    background:
-      'Steps sync only while Wayfellow is open. In Health Connect, open App permissions, then Wayfellow, then Additional access, and allow access in the background. If your phone has no such switch, open Wayfellow every day or two.',
-    distance: "Distance isn't allowed in Health Connect, so it is estimated from your steps.",
-    pushes: "Wheelchair pushes aren't allowed in Health Connect, so they don't count yet.",
+    background: {
+      title: 'Background sync is off',
+      message:
+        'In Health Connect, open App permissions, then Wayfellow, then Additional access, and allow access in the background. If your phone has no such switch, open Wayfellow every day or two.',
+    },
+    distance: {
+      title: 'Distance is estimated',
+      message: 'It is worked out from your steps until you allow distance in Health Connect.',
+    },
+    pushes: {
+      title: "Pushes don't count yet",
+      message: 'Allow wheelchair pushes for Wayfellow in Health Connect.',
+    },
   },
   status: {
     granted: 'Reading steps and distance',

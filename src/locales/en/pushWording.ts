@@ -1,4 +1,5 @@
 import { challengesStrings } from './challenges';
+import { commonStrings } from './common';
 import { healthStrings } from './health';
 import { noticesStrings } from './notices';
 import { progressStrings } from './progress';
@@ -24,8 +25,24 @@ function replaceStepWords(strings: Strings): Strings {
 
 /** The namespaces about the member's own activity, for a member who counts wheelchair pushes. */
 export const englishWithPushes = replaceStepWords({
-  challenges: challengesStrings,
+  challenges: {
+    ...challengesStrings,
+    receipt: {
+      ...challengesStrings.receipt,
+      noSourcesToday: 'Nothing has counted yet today. Head out for a while, then sync.',
+    },
+  },
+  common: {
+    rejectReasons: {
+      ...commonStrings.rejectReasons,
+      cadence: 'It has more than 250 pushes a minute, which is faster than anyone can push.',
+    },
+  },
   health: healthStrings,
   notices: noticesStrings,
-  progress: progressStrings,
+  progress: {
+    ...progressStrings,
+    bars: { ...progressStrings.bars, empty: 'Your next pushes will show here.' },
+  },
+  trackers: { lastInstruction: 'Move around for a minute, then tap Check again.' },
 });

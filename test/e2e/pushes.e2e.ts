@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { test, type OpenApp } from '../support/browserTest';
+import { buildHealthRecords, getChallengeCard } from '../support/challengePage';
+import { checkScreen } from '../support/checkScreen';
+import { createGroup } from '../support/testGroups';
+import { createUser, type TestUser } from '../support/testUsers';
+
+const PUSH_RECORDS = buildHealthRecords(2400, { source: 'Health · Watch' }).slice(0, 1);
+
+async function enablePushes(openApp: OpenApp, user: TestUser, pushRecords = PUSH_RECORDS) {
+  const page = await openApp({ user, path: '/profile', deviceState: { pushRecords } });
+  await page.getByRole('switch', { name: 'Count wheelchair pushes' }).click();
+  await expect(page.getByText('2,400 pushes today from Health · Watch')).toBeVisible();
+  return page;
+}
+
+test('the switch in Profile makes pushes count', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  const page = await enablePushes(openApp, ana);
+  await checkScreen(page, 'pushes-profile', { height: 1200 });
+
+  await page.getByRole('tab', { name: 'Challenges' }).click();
+
+  await expect(getChallengeCard(page, 'Daily')).toHaveAccessibleName(/2,400 of 6,000 pushes/);
+  await checkScreen(page, 'pushes-challenges', { height: 1400 });
+});
+
+test("the member's own receipt never says steps", async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ana);
+  const page = await enablePushes(openApp, ana, [
+    ...PUSH_RECORDS,
+    ...buildHealthRecords(3000, {
+      source: 'Health · Watch',
+      start: '2026-03-04T11:03:00Z',
+      minutes: 5,
+    }),
+  ]);
+
+  await page.goto(`/group/${group.id}/receipt/2026-03-04`);
+
+  await expect(page.getByText('3,000 pushes rejected')).toBeVisible();
+  await checkScreen(page, 'pushes-receipt', { height: 1500 });
+  await expect(page.getByText(/\bsteps?\b/i).filter({ visible: true })).toHaveCount(0);
+});
+
+test('a friend sees pushes as steps', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  const ben = await createUser(server, 'Ben');
+  const group = await createGroup(ana, [ben]);
+  await enablePushes(openApp, ana);
+
+  const page = await openApp({ user: ben, path: `/group/${group.id}/progress` });
+
+  await expect(page.getByRole('group').filter({ hasText: 'Ana' })).toContainText('2,400 steps');
+});
+
+test('a live session says that it needs a pedometer', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  const page = await enablePushes(openApp, ana);
+
+  await page.goto('/live-session');
+
+  await expect(page.getByText('Live sessions need a pedometer')).toBeVisible();
+  await checkScreen(page, 'pushes-live-session');
+});
