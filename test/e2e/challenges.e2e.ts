@@ -105,7 +105,7 @@ test('a sync shows as pending until its verdict arrives', async ({ server, openA
   const ana = await createUser(server, 'Ana');
   await createGroup(ana);
   const page = await openApp({ user: ana, path: '/challenges' });
-  await expect(page.getByText('Synced just now')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'No steps have arrived' })).toBeVisible();
 
   await server.db.transaction(async (tx) => {
     // The verdict commits together with the scores, so this lock delays it.

@@ -29,6 +29,7 @@ test('a bus ride is left out with its reason, and the walk to the stop counts', 
 });
 
 const EVIDENCE_ERROR = { code: 'too_many_sources', message: 'At most 20 device sources' };
+const EVIDENCE_ERROR_TEXT = /^That day already has steps from as many devices/;
 
 async function finishRejectedWalk(server: TestServer, openApp: OpenApp) {
   const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp);
@@ -42,7 +43,7 @@ async function finishRejectedWalk(server: TestServer, openApp: OpenApp) {
   await startRecording();
   await simulateWalk(300);
   await finishWalk(page);
-  await expectText(page, EVIDENCE_ERROR.message);
+  await expectText(page, EVIDENCE_ERROR_TEXT);
   return { page, startRecording };
 }
 
@@ -54,7 +55,7 @@ test('a rejected walk stays until it is discarded', async ({ server, openApp }) 
   await expectText(page, 'Not sent: 540 steps on 4 Mar');
   await pressButton(page, 'Discard');
   await pressButton(page, 'Discard walk');
-  await expect(page.getByText(EVIDENCE_ERROR.message)).toBeHidden();
+  await expect(page.getByText(EVIDENCE_ERROR_TEXT)).toBeHidden();
   await startRecording();
 });
 
@@ -65,7 +66,7 @@ test('a rejected walk can be retried', async ({ server, openApp }) => {
   await expectText(page, 'Verified');
 });
 
-test('without location, a session counts steps only', async ({ server, openApp }) => {
+test("without location, a session's distance is estimated", async ({ server, openApp }) => {
   const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp, {
     deviceState: { locationAccess: 'denied' },
   });
@@ -77,7 +78,8 @@ test('without location, a session counts steps only', async ({ server, openApp }
   await finishWalk(page);
 
   await expectText(page, 'Verified');
-  await expect(page.getByText(/\d km$/)).toBeHidden();
+  await expectText(page, /0\.41 km.* estimated/);
+  await checkScreen(page, 'live-estimated');
 });
 
 test('a missing pedometer is explained', async ({ server, openApp }) => {

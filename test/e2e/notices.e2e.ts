@@ -128,7 +128,8 @@ test('the switch in Profile cancels and restores the reminders', async ({ user, 
   await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
 
   await reminderSwitch.click();
-  await expectScheduledIds(page).toEqual([]);
+  // Reminders of unsynced steps have a switch of their own.
+  await expectScheduledIds(page).toEqual(['sync.2026-03-04', 'sync.2026-03-08']);
   await page.reload();
   await expect(reminderSwitch).not.toBeChecked();
 
