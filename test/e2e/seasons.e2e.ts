@@ -36,6 +36,7 @@ test('the owner starts a season, and a member sees it arrive', async ({ server, 
   await ownerPage.getByRole('button', { name: 'Start a season' }).click();
   await ownerPage.getByRole('button', { name: 'One week shorter' }).click();
   await checkScreen(ownerPage, 'season-create');
+  await ownerPage.getByRole('button', { name: 'Review' }).click();
   await ownerPage.getByRole('button', { name: 'Create season' }).click();
 
   await expect(ownerPage.getByText('Week 1 of 7')).toBeVisible();
@@ -49,6 +50,7 @@ test('the owner schedules a season and cancels it', async ({ server, openApp }) 
   await page.getByRole('button', { name: 'Start a season' }).click();
   await page.getByRole('radio', { name: /Weight Journey/ }).click();
   await page.getByRole('radio', { name: /Saturday,? 7 March/ }).click();
+  await page.getByRole('button', { name: 'Review' }).click();
   await page.getByRole('button', { name: 'Create season' }).click();
   await expect(page.getByText('Starts in 3 days')).toBeVisible();
 

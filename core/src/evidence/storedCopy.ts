@@ -1,5 +1,5 @@
 import type { RejectReason, StoredSource } from '../contracts/evidence';
-import { listCurrentSamples, type VerifiedRecord } from './currentSamples';
+import { listCurrentSamples, listRejectedSamples, type VerifiedRecord } from './currentSamples';
 import { sumSamples } from './dayTotals';
 import { parseDeviceSource } from './deviceSource';
 import { getSpan, type Sample } from './sample';
@@ -35,13 +35,8 @@ export function listStoredSources(
         source === 'health_store' && (!rejectReason || isBurstSource(deviceSource)),
     )
     .map((record) => {
-      // A large or compacted rejection has only its span and totals.
-      const totals =
-        record.rejectReason && record.steps > 0
-          ? [{ ...record.span, steps: record.steps, distanceM: null }]
-          : [];
       const samples = isBurstSource(record.deviceSource)
-        ? summarizeBursts(record.samples.length > 0 ? record.samples : totals)
+        ? summarizeBursts(listRejectedSamples(record))
         : record.samples;
       const isOwn = record.installationId === installationId;
       return { ...record, samples: samples.map((sample) => ({ ...sample, isOwn })) };
