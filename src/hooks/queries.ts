@@ -63,6 +63,12 @@ export function useMembers(groupId: string): UseQueryResult<Member[]> {
   return useQuery(createMembersQuery(useAccount(), groupId));
 }
 
+/** From the cache alone, so that a list's rows can call it. */
+export function useMemberNames(groupId: string): string[] {
+  const members = useQuery({ ...createMembersQuery(useAccount(), groupId), enabled: false }).data;
+  return members?.map(({ displayName }) => displayName) ?? [];
+}
+
 export function useTargets(groupId: string): UseQueryResult<GroupTargets> {
   return useQuery(createTargetsQuery(useAccount(), groupId, useLocalDate()));
 }

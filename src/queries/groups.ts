@@ -95,11 +95,3 @@ export function findCachedTargets(
   )?.data;
   return targets && rollOverTargets(targets, date);
 }
-
-export function getCachedMemberNames({ queryClient }: QueryContext, id: string): string[] {
-  return (
-    queryClient
-      .getQueryData<Member[]>(getGroupKey(id, 'members'))
-      ?.map(({ displayName }) => displayName) ?? []
-  );
-}

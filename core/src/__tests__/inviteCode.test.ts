@@ -32,3 +32,7 @@ test('the form names the format of a code', () => {
     { params: { reason: 'invite_format' } },
   ]);
 });
+
+test.each(['ABCD2345', 'ABCDEFGH'])('the words after "code" are not taken for %s', (code) => {
+  expect(parseInviteCode(`Use this code when they ask: ${code}`)).toBe(code);
+});

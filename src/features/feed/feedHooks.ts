@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { getUnreadState } from '@/client/feed/unreadState';
 import { useAccount, useUser } from '@/hooks/appContext';
+import { useMemberNames } from '@/hooks/queries';
 import { combineSubscriptions } from '@/lib/listeners';
 import { FEED_SUMMARIES_KEY } from '@/queries/feedSummaries';
-import { getCachedMemberNames } from '@/queries/groups';
 import { subscribeToQueryData } from '@/queries/queryContext';
 import { isFeedWrite, type FeedWrite } from './feedRows';
 
@@ -37,10 +37,10 @@ export function useUnreadCount(groupId: string): number {
 export function useHasUnreadMention(groupId: string): boolean {
   const account = useAccount();
   const { displayName } = useUser();
+  const names = [displayName, ...useMemberNames(groupId)];
   const messages = useStore(account.feeds.getFeed(groupId).store, (feed) => feed.messages);
   if (useUnreadCount(groupId) === 0) return false;
   const { readUpTo } = getUnreadState(account, groupId);
-  const names = [displayName, ...getCachedMemberNames(account, groupId)];
   return messages.some(
     ({ createdAt, body }) =>
       createdAt > readUpTo && findMentions(body, names).some(({ name }) => name === displayName),

@@ -16,10 +16,16 @@ interface QueuedWalkCalloutProps {
   write: QueuedWrite<'liveSession'>;
   /** Adds the walk's steps and date, where no summary is beside it. */
   showsWalk?: boolean;
+  /** Offers Discard also while the walk is only waiting. */
+  canCancel?: boolean;
 }
 
-/** A walk in the write queue: waiting, or rejected with Retry and Discard. */
-export function QueuedWalkCallout({ write, showsWalk }: QueuedWalkCalloutProps): ReactElement {
+/** A walk in the write queue, waiting or rejected. */
+export function QueuedWalkCallout({
+  write,
+  showsWalk,
+  canCancel,
+}: QueuedWalkCalloutProps): ReactElement {
   const { t } = useTranslation(['liveSession', 'common']);
   const { queue } = useAccount();
   const controller = useSessionController();
@@ -39,22 +45,23 @@ export function QueuedWalkCallout({ write, showsWalk }: QueuedWalkCalloutProps):
     controller.dismissOutcome();
   }
 
-  if (!write.failure) {
-    return (
-      <Callout
-        icon={isOnline ? 'time' : 'cloud-offline'}
-        title={title}
-        message={t(isOnline ? 'verdict.sending' : 'verdict.offline')}
-      />
-    );
-  }
+  const content = write.failure
+    ? ({ icon: 'alert-circle', tone: 'danger', message: describeError(write.failure) } as const)
+    : ({
+        icon: isOnline ? 'time' : 'cloud-offline',
+        message: t(isOnline ? 'verdict.sending' : 'verdict.offline'),
+      } as const);
+  if (!write.failure && !canCancel) return <Callout {...content} title={title} />;
+
   return (
-    <Callout icon="alert-circle" tone="danger" title={title} message={describeError(write.failure)}>
-      <Button
-        label={t('common:actions.retry')}
-        isCompact
-        onPress={() => queue.retry(write.id).catch(showErrorToast)}
-      />
+    <Callout {...content} title={title}>
+      {write.failure && (
+        <Button
+          label={t('common:actions.retry')}
+          isCompact
+          onPress={() => queue.retry(write.id).catch(showErrorToast)}
+        />
+      )}
       <Button
         label={t('common:actions.discard')}
         variant="plain"

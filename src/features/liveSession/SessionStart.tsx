@@ -34,7 +34,7 @@ export function SessionStart(): ReactElement {
   const hasNoGroup = useGroups().data?.length === 0;
   const startMutation = useMutation({ mutationFn: controller.start, onError: showErrorToast });
   const queuedCallouts = queuedWalks.map((write) => (
-    <QueuedWalkCallout key={write.id} write={write} showsWalk />
+    <QueuedWalkCallout key={write.id} write={write} showsWalk canCancel />
   ));
 
   if (hasNoGroup) {

@@ -5,8 +5,7 @@ import { openURL } from 'expo-linking';
 import { find as findLinks } from 'linkifyjs';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { useAccount } from '@/hooks/appContext';
-import { getCachedMemberNames } from '@/queries/groups';
+import { useMemberNames } from '@/hooks/queries';
 import { showErrorToast } from '@/store/toastStore';
 import { fontFamilies } from '@/theme';
 
@@ -25,11 +24,8 @@ export function listWebLinks(body: string): ReturnType<typeof findLinks> {
 
 /** A message's body for the inside of an AppText, with its web links tappable and its mentions bold. */
 export function MessageText({ message: { body, groupId } }: { message: Message }): ReactElement {
-  const account = useAccount();
-  const ranges: TextRange[] = [
-    ...listWebLinks(body),
-    ...findMentions(body, getCachedMemberNames(account, groupId)),
-  ];
+  const names = useMemberNames(groupId);
+  const ranges: TextRange[] = [...listWebLinks(body), ...findMentions(body, names)];
   const parts: ReactNode[] = [];
   let position = 0;
 

@@ -8,7 +8,7 @@ import { Column } from '@/components/Flex';
 import { HeroCard } from '@/components/HeroCard';
 import { Meter } from '@/components/Meter';
 import { useUser } from '@/hooks/appContext';
-import { formatCount, formatSteps } from '@/lib/format';
+import { formatCount, formatOwnSteps } from '@/lib/format';
 import { space } from '@/theme';
 
 function HeroLayout({
@@ -64,7 +64,7 @@ export function OwnImprovementHero({ mostImproved }: { mostImproved: MostImprove
     );
   }
 
-  const goal = t('improved.fresh', { steps: formatSteps(baselineSteps) });
+  const goal = t('improved.fresh', { steps: formatOwnSteps(baselineSteps) });
   if (averageSteps === null) return <HeroLayout title={t('improved.freshTitle')} message={goal} />;
 
   const gain = mostImproved.rows.find((row) => row.userId === viewerId);
@@ -82,7 +82,7 @@ export function OwnImprovementHero({ mostImproved }: { mostImproved: MostImprove
           { label: t('improved.thisWeek'), value: averageSteps },
           { label: t('improved.usual'), value: baselineSteps },
         ]}
-        formatValue={(steps) => t('improved.perDay', { value: formatSteps(steps) })}
+        formatValue={(steps) => t('improved.perDay', { value: formatOwnSteps(steps) })}
       />
     </HeroLayout>
   );

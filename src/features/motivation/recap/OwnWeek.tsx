@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/Flex';
 import { GradientFill } from '@/components/GradientFill';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
-import { formatCount, formatDate, formatSteps } from '@/lib/format';
+import { formatCount, formatDate, formatOwnSteps } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 import { describeWeekChange } from '../summaries';
 
@@ -23,7 +23,7 @@ function DayBars({ days }: Pick<ViewerWeek, 'days'>): ReactElement {
   const maxSteps = Math.max(1, ...days.map((day) => day.steps));
   const accessibilityLabel = days
     .map(({ date, steps }) =>
-      t('labelled', { label: formatDate(date, 'long'), value: formatSteps(steps) }),
+      t('labelled', { label: formatDate(date, 'long'), value: formatOwnSteps(steps) }),
     )
     .join('. ');
   return (
@@ -48,7 +48,7 @@ export function OwnWeek({ week }: { week: ViewerWeek }): ReactElement {
     <Section title={t('recap.ownWeek')} index={3}>
       <Panel>
         <Column>
-          <AppText variant="heading">{formatSteps(week.steps)}</AppText>
+          <AppText variant="heading">{formatOwnSteps(week.steps)}</AppText>
           <AppText variant="small" tone="textMuted">
             {describeWeekChange(week)}
           </AppText>

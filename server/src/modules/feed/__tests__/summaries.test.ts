@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { feedRoutes, MAX_UNREAD_COUNT } from '@wayfellow/core/contracts/feed';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { expect } from 'vitest';
 import { test } from '../../../../../test/support/feedTest';
 import { sendChat } from '../../../../../test/support/testMessages';
 import { createUser, type TestUser } from '../../../../../test/support/testUsers';
+import { messages } from '../../../db/schema';
 
 async function getSummary(user: TestUser) {
   return (await user.call(feedRoutes.listFeedSummaries)).feeds[0]!;
@@ -70,10 +72,18 @@ test('muting survives marking as read and is per member', async ({ ana, ben, gro
   expect([(await getSummary(ben)).muted, (await getSummary(ana)).muted]).toEqual([true, false]);
 });
 
-test('the unread count is capped', async ({ ana, ben, group }) => {
-  await Promise.all(
-    Array.from({ length: MAX_UNREAD_COUNT + 5 }, () => sendChat(ana, group.id, 'Hi')),
-  );
+test('the unread count is capped', async ({ server, ana, ben, group }) => {
+  await sendChat(ana, group.id, 'Hi');
+  const [row] = await server.db.select().from(messages);
+  await server.db
+    .insert(messages)
+    .values(
+      Array.from({ length: MAX_UNREAD_COUNT + 5 }, (_, index) => ({
+        ...row,
+        id: randomUUID(),
+        createdAt: new Date(server.clock.now() + index + 1),
+      })),
+    );
 
   expect((await getSummary(ben)).unreadCount).toBe(MAX_UNREAD_COUNT);
 });

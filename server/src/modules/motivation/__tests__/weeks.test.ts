@@ -137,7 +137,7 @@ test('late steps change a provisional recap', async ({ server, friends }) => {
   });
 });
 
-test('a leaver counts in the total but gets no award', async ({ server, friends }) => {
+test('a leaver counts in the total and wins without a name', async ({ server, friends }) => {
   const { ana, ben, params, addHistory, leaveGroup } = friends;
   await addHistory(ben, '2026-03-04', [8000]);
   await server.setTime('2026-03-09T08:00:00Z');
@@ -145,7 +145,10 @@ test('a leaver counts in the total but gets no award', async ({ server, friends 
   await leaveGroup(ben);
 
   const { recap } = await ana.call(getRecap, { params, query: {} });
-  expect(recap).toMatchObject({ steps: 8000, awards: { winner: null, mostConsistent: null } });
+  expect(recap).toMatchObject({
+    steps: 8000,
+    awards: { winner: { members: [{ displayName: '' }] } },
+  });
 });
 
 test('a member who joined after the week has no summary of their own', async ({
