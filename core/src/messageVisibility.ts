@@ -10,6 +10,7 @@ export function redactMessage(message: Message): Message {
     imageAspectRatio: null,
     reactions: [],
     replyTo: null,
+    highlight: null,
     offensive: false,
   };
 }

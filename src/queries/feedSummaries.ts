@@ -1,5 +1,6 @@
 import type { QueryKey } from '@tanstack/query-core';
 import { feedRoutes, type FeedSummary } from '@wayfellow/core/contracts/feed';
+import type { RouteInput } from '@wayfellow/core/contracts/route';
 import { subscribeToGroups } from './groups';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { refreshQueries } from './refreshQueries';
@@ -16,7 +17,7 @@ export function createFeedSummariesQuery({ api }: QueryContext): QueryDefinition
 export async function saveFeedPreferences(
   { api, queryClient }: QueryContext,
   groupId: string,
-  changes: { muted: boolean } | { readUpTo: string },
+  changes: RouteInput<typeof feedRoutes.updateFeedPreferences>['body'],
 ): Promise<void> {
   await api.call(feedRoutes.updateFeedPreferences, { params: { id: groupId }, body: changes });
   queryClient.setQueryData<FeedSummary[]>(FEED_SUMMARIES_KEY, (summaries) =>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/Flex';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Page } from '@/components/Page';
-import { MuteGroupRow } from '@/features/feed/MuteGroupRow';
+import { FeedSwitch } from '@/features/feed/FeedSwitch';
 import { GroupAvatar } from '@/features/groups/GroupAvatar';
 import { GroupGuard } from '@/features/groups/GroupGuard';
 import { PICTURE_SIZE } from '@/features/groups/PictureEditor';
@@ -51,7 +51,8 @@ function GroupSettings({ group }: { group: Group }): ReactElement {
             onPress={() => setSheetName('transfer')}
           />
         )}
-        <MuteGroupRow groupId={group.id} />
+        <FeedSwitch groupId={group.id} name="muted" />
+        <FeedSwitch groupId={group.id} name="sharesHighlights" />
       </MenuGroup>
       <TargetsSection group={group} />
       <MenuGroup>

@@ -76,6 +76,7 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
         unreadCount: unread.length,
         latestUnreadAt: unread.at(-1)?.createdAt ?? null,
         muted: false,
+        sharesHighlights: true,
       };
     });
     return { feeds };
@@ -97,6 +98,7 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
       authorId: viewer.id,
       authorName: viewer.displayName,
       replyTo: messages.get(body.replyToId ?? '') ?? null,
+      highlight: null,
       imageUrl: null,
       imageAspectRatio: null,
       reactions: [],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createIssue } from '../errors';
 import { hasVisibleText } from '../messageText';
 import { createTextSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { highlightSchema } from './highlights';
 import { defineRoute } from './route';
 
 export const MAX_MESSAGE_LENGTH = 1000;
@@ -40,7 +41,9 @@ export const messageSchema = z.object({
   /** Null, like `authorName`, once the author has deleted their account. */
   authorId: idSchema.nullable(),
   authorName: z.string().nullable(),
-  kind: messageKindSchema,
+  kind: z.enum([...messageKindSchema.options, 'highlight']),
+  /** Null unless `kind` is `highlight`. The server writes those, with an empty `body`. */
+  highlight: highlightSchema.nullable(),
   /** Empty for a photo without text, and when the message is hidden or erased. */
   body: z.string(),
   /** A path on the API; fetching it needs the bearer token. */
@@ -55,6 +58,7 @@ export const messageSchema = z.object({
       body: z.string().nullable(),
       authorId: idSchema.nullable(),
       authorName: z.string().nullable(),
+      highlight: highlightSchema.nullish(),
     })
     .nullable(),
   /** The word filter matched the body, so the app folds it behind "Show". */
@@ -85,6 +89,8 @@ const feedSummarySchema = z.object({
   latestUnreadAt: instantSchema.nullable(),
   readUpTo: instantSchema,
   muted: z.boolean(),
+  /** Whether the feed gets highlights about the viewer. */
+  sharesHighlights: z.boolean(),
 });
 
 export type Message = z.infer<typeof messageSchema>;
@@ -186,6 +192,8 @@ export const feedRoutes = {
     params: idParamsSchema,
     body: z.object({
       muted: z.boolean().optional(),
+      /** False also erases the earlier highlights about the viewer. */
+      sharesHighlights: z.boolean().optional(),
       readUpTo: instantSchema.optional(),
     }),
   }),

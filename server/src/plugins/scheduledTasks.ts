@@ -13,6 +13,7 @@ import {
 } from '../modules/safety';
 import { buildPendingExports } from '../workflows/buildExport';
 import { finalizeDueSeasons } from '../workflows/finalizeSeason';
+import { postDueHighlights } from '../workflows/postHighlights';
 import { verifyAllPendingEvidence } from '../workflows/verifyEvidence';
 
 function closeExpiredSockets({ sockets }: ServerContext): void {
@@ -35,6 +36,7 @@ const SCHEDULED_TASKS: Record<string, (context: ServerContext) => Promise<void> 
   deleteExpiredCheers,
   deleteExpiredExports,
   buildPendingExports,
+  postDueHighlights,
 };
 
 /** One task's failure does not stop the later ones. */

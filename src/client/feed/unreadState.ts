@@ -21,8 +21,13 @@ export function getUnreadState(account: Account, groupId: string): UnreadState {
     account.readMarkers.getState()[groupId] ?? '',
   );
   const messages = feed.messages.filter(
-    ({ createdAt, authorId, hidden, erased }) =>
-      readUpTo !== '' && createdAt > readUpTo && authorId !== account.userId && !hidden && !erased,
+    ({ kind, createdAt, authorId, hidden, erased }) =>
+      kind !== 'highlight' &&
+      readUpTo !== '' &&
+      createdAt > readUpTo &&
+      authorId !== account.userId &&
+      !hidden &&
+      !erased,
   );
   if (!summary || (feed.updatedAt !== null && isLoadedBackTo(feed, readUpTo))) {
     return { readUpTo, count: messages.length, firstMessageId: messages[0]?.id };

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Message } from '@wayfellow/core/contracts/feed';
 import type { Group } from '@wayfellow/core/contracts/groups';
+import type { IsoDate } from '@wayfellow/core/dates';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -11,11 +12,13 @@ import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { useAccount, useServices } from '@/hooks/appContext';
 import { useMembers } from '@/hooks/queries';
+import { toLocalDate } from '@/lib/format';
 import type { SafetyAction } from '@/lib/safetyAction';
 import { Composer } from './composer/Composer';
 import { EmptyFeed } from './EmptyFeed';
 import { useFeedWrites } from './feedHooks';
 import { applyCurrentNames, buildFeedRows } from './feedRows';
+import { collapseHighlights } from './highlights/collapseHighlights';
 import type { OpenOverlay, OverlayName } from './messages/messageDetails';
 import { MessageList } from './messages/MessageList';
 import { MessageOverlay } from './overlays/MessageOverlay';
@@ -41,9 +44,14 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
   const { messages, updatedAt, cursor, error } = useStore(feed.store);
   const writes = useFeedWrites((groupId) => groupId === group.id);
   const members = useMembers(group.id).data;
+  const [expandedDates, setExpandedDates] = useState<IsoDate[]>([]);
   const rows = useMemo(
-    () => buildFeedRows(applyCurrentNames(messages, members), writes),
-    [messages, members, writes],
+    () =>
+      collapseHighlights(
+        buildFeedRows(applyCurrentNames(messages, members), writes),
+        expandedDates,
+      ),
+    [messages, members, writes, expandedDates],
   );
   const { mutate: syncFeed, isPending: isSyncing } = useMutation({ mutationFn: () => feed.sync() });
   const [overlay, setOverlay] = useState<{ name: OverlayName; message: Message } | null>(null);
@@ -55,7 +63,9 @@ export function FeedTab({ group, onSafetyAction }: FeedTabProps): ReactElement {
 
   const openOverlay = useCallback<OpenOverlay>((name, message) => {
     Keyboard.dismiss();
-    setOverlay({ name, message });
+    if (name === 'collapsedHighlights')
+      setExpandedDates((dates) => [...dates, toLocalDate(message.createdAt)]);
+    else setOverlay({ name, message });
   }, []);
 
   const feedQuery = {

@@ -16,6 +16,8 @@ export interface MessageRowData {
   startsRun: boolean;
   /** The viewer's reaction while it waits in the queue; null for a queued removal. */
   queuedEmoji: string | null | undefined;
+  /** The number of highlights that this row stands for, until it is expanded. */
+  collapsedCount?: number;
 }
 
 export type FeedRow =
@@ -37,7 +39,12 @@ export function applyCurrentNames(messages: Message[], members: Member[] = []): 
 
 function continuesRun(previous: Message, message: Message): boolean {
   const gapMs = Date.parse(message.createdAt) - Date.parse(previous.createdAt);
-  return previous.authorId === message.authorId && !previous.hidden && gapMs <= MAX_RUN_GAP_MS;
+  return (
+    previous.authorId === message.authorId &&
+    !previous.hidden &&
+    !previous.highlight &&
+    gapMs <= MAX_RUN_GAP_MS
+  );
 }
 
 /** The stored messages, then the viewer's unsent messages and rejected reactions. */

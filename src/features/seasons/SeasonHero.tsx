@@ -23,6 +23,8 @@ export function SeasonHero({ season, today }: { season: Season; today: IsoDate }
   const status = getSeasonStatus(season, today);
   const rows = useStandings(season.groupId, season.id).data?.rows;
   const viewerRow = status === 'scheduled' ? undefined : rows?.find((row) => row.userId === userId);
+  const hasWon =
+    season.isFinal && viewerRow?.rank === 1 && viewerRow.points > 0 && rows?.length !== 1;
   const remainingDayCount = countDaysBetween(today, season.endDate) + 1;
 
   return (
@@ -40,7 +42,7 @@ export function SeasonHero({ season, today }: { season: Season; today: IsoDate }
           </AppText>
         )}
         <AppText variant="title" tone="onAccent">
-          {formatSeasonPhase(season, today)}
+          {hasWon ? t('hero.won') : formatSeasonPhase(season, today)}
         </AppText>
         <AppText variant="smallStrong" tone="onAccent">
           {formatSeasonDates(season, today)}

@@ -17,6 +17,7 @@ export const seasonsStrings = {
   final: 'Final results',
   provisionalNote: 'Late syncs can still count. Results become final on {{date}} at {{time}}.',
   hero: {
+    won: 'You won!',
     rank: 'Your rank',
     points: 'Your points',
     daysLeft_one: 'Day left',

@@ -1,9 +1,11 @@
-import type { MessageKind } from '@wayfellow/core/contracts/feed';
+import type { Message } from '@wayfellow/core/contracts/feed';
+import type { Highlight } from '@wayfellow/core/contracts/highlights';
 import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
   index,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -30,7 +32,8 @@ export const messages = pgTable(
       .notNull()
       .references(() => feeds.groupId, { onDelete: 'cascade' }),
     authorId: uuid().references(() => users.id),
-    kind: text().$type<MessageKind>().notNull(),
+    kind: text().$type<Message['kind']>().notNull(),
+    highlight: jsonb().$type<Highlight>(),
     body: text().notNull(),
     imageId: uuid(),
     imageAspectRatio: doublePrecision(),
@@ -74,8 +77,14 @@ export const feedPreferences = pgTable(
   {
     groupId: referenceGroup(),
     userId: referenceUser(),
+    sharesHighlights: boolean().notNull().default(true),
     muted: boolean().notNull().default(false),
     readUpTo: timestamp({ withTimezone: true, precision: 3 }),
   },
   (table) => [primaryKey({ columns: [table.userId, table.groupId] })],
 );
+
+export const highlightDerivations = pgTable('highlight_derivations', {
+  groupId: referenceGroup().primaryKey(),
+  derivedAt: timestamp({ withTimezone: true }).notNull(),
+});

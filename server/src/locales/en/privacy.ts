@@ -20,7 +20,7 @@ const categories: DataCategory[] = [
     stored:
       'Steps and distance with their times and the app or device that measured them, including those that did not count. Also when you last synced, a random number for each phone that syncs, and your points, streaks, season results and cheers. A live session uses your location to measure distance, and the coordinates never leave your phone.',
     seenBy:
-      'Your groups see your steps, distance, points, streak and season results, and when you last synced. Only you see the times and devices. A cheer is seen by the two of you.',
+      'Your groups see your steps, distance, points, streak and season results, and when you last synced. Their feeds mention your streaks, best days and leads, unless you switch that off. Only you see the times and devices. A cheer is seen by the two of you.',
     kept: 'Until you delete your account. Your points and results in a group also go when that group is deleted. Cheers are removed after 30 days.',
   },
   {
@@ -67,7 +67,7 @@ const sections = [
   {
     title: "The phone's copy",
     paragraphs: [
-      'Deleting or signing out in the app erases everything on that phone. If you do it anywhere else, the phone erases its copy when it next connects, except for what it never sent: messages, photos, weigh-ins, drafts and live sessions. Those stay until the same account signs in again or the app is uninstalled.',
+      'Deleting or signing out in the app erases your data on that phone; signing out keeps only your notification and health settings. If you do it anywhere else, the phone erases its copy when it next connects, except for what it never sent: messages, photos, weigh-ins, drafts and live sessions. Those stay until the same account signs in again or the app is uninstalled.',
     ],
   },
   {

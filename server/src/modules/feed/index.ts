@@ -1,3 +1,4 @@
+export { listGroupsDueForHighlights, saveHighlights } from './highlights';
 export { setMessageHidden } from './messageActions';
 export { getLatestChanges } from './readMessages';
 export { registerFeedRoutes } from './routes';

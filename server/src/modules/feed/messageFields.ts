@@ -32,7 +32,7 @@ function selectQuote(viewerId: SQLWrapper | undefined): SQL<Message['replyTo']> 
   );
   return sql`case when ${messages.replyToId} is not null then (
     select json_build_object(
-      'id', ${messages.replyToId}, 'body', ${quotedMessages.body},
+      'id', ${messages.replyToId}, 'body', ${quotedMessages.body}, 'highlight', ${quotedMessages.highlight},
       'authorId', ${quotedAuthors.id}, 'authorName', ${quotedAuthors.displayName}
     )
     from (select) as reply
@@ -47,6 +47,7 @@ const messageColumns = {
   authorId: messages.authorId,
   authorName: users.displayName,
   kind: messages.kind,
+  highlight: messages.highlight,
   body: messages.body,
   imageUrl: sql<string | null>`${getImageUrl('')}::text || ${messages.imageId}`,
   imageAspectRatio: messages.imageAspectRatio,
@@ -61,9 +62,7 @@ const messageColumns = {
  * Selects an unredacted Message from `messages` left-joined to its author in `users`. With
  * `viewerId`, it omits the reactions and quotes of users whom that viewer blocks.
  */
-export function selectMessage(
-  viewerId?: SQLWrapper,
-): typeof messageColumns & {
+export function selectMessage(viewerId?: SQLWrapper): typeof messageColumns & {
   reactions: SQL<Message['reactions']>;
   replyTo: SQL<Message['replyTo']>;
 } {

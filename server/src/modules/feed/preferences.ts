@@ -7,6 +7,7 @@ import { formatInstant } from '../../db/formatInstant';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { feedPreferences, feeds, memberships, messages } from '../../db/schema';
 import { getMemberLocks, runTransaction } from '../../db/transaction';
+import { eraseHighlights } from './highlights';
 import type { FeedScope } from './readMessages';
 
 /** Only this many of a group's newest messages are examined, however long its history is. */
@@ -21,7 +22,7 @@ const unread = sql`lateral (
     where ${messages.groupId} = ${memberships.groupId} and ${messages.createdAt} > ${readUpTo}
     order by ${messages.createdAt} desc limit ${UNREAD_SCAN_LIMIT}
   ) as recent
-  where author_id is distinct from ${memberships.userId} and not hidden and not erased
+  where author_id is distinct from ${memberships.userId} and not hidden and not erased and kind <> 'highlight'
     and not ${isMessageBlocked(sql.placeholder('viewerId'), { id: sql`recent.id`, authorId: sql`author_id` })}
 ) as unread`;
 
@@ -32,7 +33,8 @@ const getSummariesQuery = definePreparedQuery((db) =>
       unreadCount: sql<number>`least(unread.count, ${MAX_UNREAD_COUNT})::int`,
       latestUnreadAt: formatInstant(sql`unread.latest_at`),
       readUpTo: formatInstant(readUpTo),
-      muted: sql<boolean>`${feedPreferences.muted} is true`,
+      muted: sql<boolean>`${feedPreferences.muted}  is true`,
+      sharesHighlights: sql<boolean>`${feedPreferences.sharesHighlights} is not false`,
     })
     .from(memberships)
     .leftJoin(
@@ -55,7 +57,7 @@ export function listFeedSummaries(db: Executor, viewerId: string): Promise<FeedS
 export async function updateFeedPreferences(
   context: ServerContext,
   { groupId, viewerId }: FeedScope,
-  changes: { muted?: boolean; readUpTo?: string },
+  changes: { muted?: boolean; sharesHighlights?: boolean; readUpTo?: string },
 ): Promise<void> {
   const clampedReadUpTo =
     changes.readUpTo === undefined
@@ -64,15 +66,23 @@ export async function updateFeedPreferences(
           select least(${feeds.changedAt}, ${new Date(changes.readUpTo)}) from ${feeds}
           where ${eq(feeds.groupId, groupId)}
         )`;
-  await runTransaction(context, getMemberLocks(viewerId, groupId), async ({ db, publish }) => {
+  const { muted, sharesHighlights } = changes;
+  const locks =
+    sharesHighlights === false
+      ? { actorId: viewerId, groupIds: [groupId] }
+      : getMemberLocks(viewerId, groupId);
+  await runTransaction(context, locks, async (tx) => {
+    const { db, publish } = tx;
+    if (sharesHighlights === false) await eraseHighlights(tx, viewerId, groupId);
     publish('feedPreferences.changed', { userId: viewerId });
     await db
       .insert(feedPreferences)
-      .values({ groupId, userId: viewerId, muted: changes.muted, readUpTo: clampedReadUpTo })
+      .values({ groupId, userId: viewerId, muted, sharesHighlights, readUpTo: clampedReadUpTo })
       .onConflictDoUpdate({
         target: [feedPreferences.userId, feedPreferences.groupId],
         set: {
-          muted: changes.muted,
+          muted,
+          sharesHighlights,
           readUpTo: sql`greatest(${feedPreferences.readUpTo}, excluded.read_up_to)`,
         },
       });

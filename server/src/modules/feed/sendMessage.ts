@@ -42,6 +42,7 @@ const NEW_MESSAGE_FIELDS = {
   imageAspectRatio: null,
   reactions: [],
   replyTo: null,
+  highlight: null,
   hidden: false,
   erased: false,
 };

@@ -6,7 +6,13 @@ import type { Transaction } from '../../db/transaction';
 import { createNotFoundError } from '../../lib/apiError';
 
 export const WITHOUT_IMAGE = { imageId: null, imageAspectRatio: null };
-export const ERASED_CONTENT = { ...WITHOUT_IMAGE, erased: true, body: '', offensive: false };
+export const ERASED_CONTENT = {
+  ...WITHOUT_IMAGE,
+  erased: true,
+  body: '',
+  highlight: null,
+  offensive: false,
+};
 
 interface MessageUpdate {
   groupId: string;

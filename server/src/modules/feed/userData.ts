@@ -4,6 +4,7 @@ import type { ExportSections, ServerContext } from '../../context';
 import { readInPages } from '../../db/readInPages';
 import { feedPreferences, messages, reactions } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
+import { eraseHighlights } from './highlights';
 import { ERASED_CONTENT, updateMessages, WITHOUT_IMAGE } from './updateMessages';
 
 const PAGE_SIZE = 1000;
@@ -51,6 +52,7 @@ export async function eraseFeedData(
   { eraseMessages }: { eraseMessages: boolean },
 ): Promise<void> {
   const { db, publish } = tx;
+  await eraseHighlights(tx, userId);
   const messageKey = { id: messages.id, groupId: messages.groupId };
   const authored = await db.select(messageKey).from(messages).where(eq(messages.authorId, userId));
   const reactedTo = await db

@@ -9,6 +9,8 @@ import { useAccount } from '@/hooks/appContext';
 import { toLocalDate } from '@/lib/format';
 import { GUTTER, space } from '@/theme';
 import type { MessageRowData } from '../feedRows';
+import { HighlightCard } from '../highlights/HighlightCard';
+import { describeHighlight } from '../highlights/highlightDetails';
 import { DayDivider, Divider } from './Dividers';
 import { MessageBubble } from './MessageBubble';
 import { getAuthorName, useReactions, type OpenOverlay } from './messageDetails';
@@ -38,6 +40,27 @@ function VisibleMessage(props: MessageRowProps): ReactElement {
   const reactions = useReactions(props);
   const isOwn = message.authorId === useAccount().userId;
   const authorName = getAuthorName(message);
+  const reactionSummary = reactions.length > 0 && (
+    <ReactionSummary
+      reactions={reactions}
+      isPending={props.queuedEmoji !== undefined}
+      onPress={() => onOpenOverlay('reactions', message)}
+    />
+  );
+
+  if (message.highlight) {
+    return (
+      <>
+        <HighlightCard
+          type={message.highlight.type}
+          text={describeHighlight(message.highlight, message.authorName)}
+          onPress={() => onOpenOverlay('menu', message)}
+        />
+        {reactionSummary}
+      </>
+    );
+  }
+
   const avatar = message.authorId ? (
     <Avatar id={message.authorId} name={authorName} size={AVATAR_SIZE} />
   ) : (
@@ -61,16 +84,24 @@ function VisibleMessage(props: MessageRowProps): ReactElement {
           </AppText>
         )}
         <MessageBubble message={message} isOwn={isOwn} onOpenOverlay={onOpenOverlay} />
-        {reactions.length > 0 && (
-          <ReactionSummary
-            reactions={reactions}
-            isPending={props.queuedEmoji !== undefined}
-            onPress={() => onOpenOverlay('reactions', message)}
-          />
-        )}
+        {reactionSummary}
       </Column>
     </Row>
   );
+}
+
+function RowContent(props: MessageRowProps): ReactElement {
+  const { t } = useTranslation('feed');
+  const { message, collapsedCount, onOpenOverlay } = props;
+  if (collapsedCount) {
+    return (
+      <HighlightCard
+        text={t('highlights.more', { count: collapsedCount })}
+        onPress={() => onOpenOverlay('collapsedHighlights', message)}
+      />
+    );
+  }
+  return message.hidden ? <HiddenNotice /> : <VisibleMessage {...props} />;
 }
 
 /** Dividers belong to the row below them, so that loading history never moves a list item. */
@@ -80,7 +111,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
     <View style={styles.row}>
       {startsDay && <DayDivider date={toLocalDate(message.createdAt)} isUnread={isFirstUnread} />}
       {!startsDay && isFirstUnread && <Divider isUnread />}
-      {message.hidden ? <HiddenNotice /> : <VisibleMessage {...props} />}
+      <RowContent {...props} />
     </View>
   );
 });

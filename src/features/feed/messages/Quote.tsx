@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { space, usePalette } from '@/theme';
+import { describeHighlight } from '../highlights/highlightDetails';
 import { getAuthorName } from './messageDetails';
 
 interface QuoteProps {
@@ -12,7 +13,8 @@ interface QuoteProps {
   isOnAccent?: boolean;
 }
 
-function describeQuote({ body }: QuoteProps['quote']): string {
+function describeQuote({ body, highlight, authorName }: QuoteProps['quote']): string {
+  if (highlight) return describeHighlight(highlight, authorName);
   return body === null ? t('feed:quote.unavailable') : body || t('feed:quote.photo');
 }
 
@@ -23,7 +25,7 @@ export function Quote({ quote, isOnAccent }: QuoteProps): ReactElement {
       accessible
       style={[styles.quote, { borderColor: isOnAccent ? palette.onAccent : palette.accent }]}
     >
-      {quote.body !== null && (
+      {quote.body !== null && !quote.highlight && (
         <AppText variant="noteStrong" tone={isOnAccent ? 'onAccent' : 'accent'} numberOfLines={1}>
           {getAuthorName(quote)}
         </AppText>

@@ -4,7 +4,7 @@ import { useAccount } from '@/hooks/appContext';
 import type { MessageRowData } from '../feedRows';
 
 export type OverlayName = 'menu' | 'reactions' | 'photo' | 'delete';
-export type OpenOverlay = (name: OverlayName, message: Message) => void;
+export type OpenOverlay = (name: OverlayName | 'collapsedHighlights', message: Message) => void;
 
 export function getAuthorName(message: Pick<Message, 'authorName'>): string {
   return message.authorName ?? t('deletedMember');

@@ -1,5 +1,6 @@
 import type { Message, Reaction } from '@wayfellow/core/contracts/feed';
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,7 @@ import type { SafetyAction } from '@/lib/safetyAction';
 import { showErrorToast } from '@/store/toastStore';
 import { getTint, radii, usePalette } from '@/theme';
 import { copyText } from '../copyText';
+import { describeHighlight, getHighlightPath } from '../highlights/highlightDetails';
 import { getAuthorName, type OpenOverlay } from '../messages/messageDetails';
 import { listWebLinks } from '../messages/MessageText';
 import { PinButton } from '../PinButton';
@@ -39,9 +41,11 @@ export function MessageMenu({
   const { t } = useTranslation('feed');
   const { userId, queue } = useAccount();
   const palette = usePalette();
-  const { authorId } = message;
+  const { authorId, highlight } = message;
+  const highlightPath = highlight && getHighlightPath(highlight, message.groupId);
   const displayName = getAuthorName(message);
   const isOwn = authorId === userId;
+  const authorTitle = isOwn ? t('menu.ownTitle') : displayName;
   const ownEmoji = reactions.find((reaction) => reaction.userId === userId)?.emoji;
   const selectedStyle = {
     backgroundColor: getTint(palette.accent),
@@ -68,10 +72,10 @@ export function MessageMenu({
   }
 
   return (
-    <Sheet title={isOwn ? t('menu.ownTitle') : displayName} onClose={onClose}>
+    <Sheet title={highlight ? t('highlights.title') : authorTitle} onClose={onClose}>
       {!message.offensive && (
         <AppText variant="small" tone="textMuted" numberOfLines={2}>
-          {message.body}
+          {highlight ? describeHighlight(highlight, message.authorName) : message.body}
         </AppText>
       )}
       <Row justify="space-between" gap={2}>
@@ -113,14 +117,25 @@ export function MessageMenu({
             />
           ))}
         {message.body !== '' && <MenuLink icon="copy" label={t('menu.copy')} onPress={copyBody} />}
-        {isOwn ? (
+        {highlightPath && (
+          <MenuLink
+            icon="open"
+            label={t('highlights.open')}
+            onPress={() => {
+              onClose();
+              router.navigate(highlightPath);
+            }}
+          />
+        )}
+        {isOwn && (
           <MenuLink
             icon="trash"
             tone="danger"
             label={t('menu.delete')}
             onPress={() => onOpenOverlay('delete', message)}
           />
-        ) : (
+        )}
+        {!isOwn && !highlight && (
           <MenuLink
             icon="flag"
             label={t('menu.report')}
@@ -134,7 +149,7 @@ export function MessageMenu({
             }
           />
         )}
-        {!isOwn && authorId !== null && (
+        {!isOwn && !highlight && authorId !== null && (
           <MenuLink
             icon="ban"
             tone="danger"

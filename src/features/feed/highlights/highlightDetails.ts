@@ -1,0 +1,28 @@
+import type { Highlight } from '@wayfellow/core/contracts/highlights';
+import { t } from 'i18next';
+import { formatDate, formatSteps } from '@/lib/format';
+import { getAuthorName } from '../messages/messageDetails';
+
+export function describeHighlight(
+  { type, count = 0, date, name }: Highlight,
+  authorName: string | null,
+): string {
+  return t(`highlights.${type === 'season_result' && authorName === null ? 'seasonEnded' : type}`, {
+    ns: 'feed',
+    count,
+    member: getAuthorName({ authorName }),
+    steps: formatSteps(count),
+    date: date ? formatDate(date, 'medium') : '',
+    name: name ?? t('feed:highlights.championship'),
+  });
+}
+
+/** The screen that a highlight is about, if it has one. */
+export function getHighlightPath(
+  { type, seasonId }: Highlight,
+  groupId: string,
+): string | undefined {
+  if (seasonId) return `/seasons/${seasonId}?groupId=${groupId}`;
+  if (type === 'waypoint') return `/group/${groupId}/trail`;
+  return type === 'recap' ? `/group/${groupId}/recap` : undefined;
+}
