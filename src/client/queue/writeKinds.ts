@@ -4,7 +4,7 @@ import { liveSessionWrites } from './liveSessionWrites';
 import { weightWrites } from './weightWrites';
 import type { WriteKind } from './writeKind';
 
-export const writeKinds = { ...liveSessionWrites, ...weightWrites, ...feedWrites };
+const writeKinds = { ...liveSessionWrites, ...weightWrites, ...feedWrites };
 
 type WriteKinds = typeof writeKinds;
 
