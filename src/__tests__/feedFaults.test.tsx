@@ -4,6 +4,7 @@ import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { SECOND_MS } from '@wayfellow/core/dates';
+import { AxiosError, type AxiosResponse } from 'axios';
 import { getDraft } from '@/client/localStores';
 import { english } from '@/locales/en/index';
 import { setBlocked } from '@/queries/safety';
@@ -140,6 +141,58 @@ test('cancelling a post during its upload sends nothing, and frees the next mess
 
   const { messages } = await ben.call(feedRoutes.listMessages, { params: group, query: {} });
   expect(messages.map(({ body }) => body)).toEqual(['Home now', 'Morning!']);
+});
+
+describe('a post over the daily photo quota', () => {
+  async function exceedPhotoQuota() {
+    const setup = await openFeed();
+    const { ben, group, account } = setup;
+    const error = { code: 'rate_limited', message: '', params: { reason: 'daily_quota' } };
+    const response: Partial<AxiosResponse> = {
+      status: 429,
+      data: { error },
+      headers: { 'retry-after': '86400' },
+    };
+    ben.setInterceptor((config, send) =>
+      config.url!.includes('/images/')
+        ? Promise.reject(
+            new AxiosError('Request failed', undefined, config, null, response as AxiosResponse),
+          )
+        : send(config),
+    );
+    await runAndSettle(() =>
+      account.queue.enqueue('message', {
+        groupId: group.id,
+        kind: 'post',
+        body: 'The view',
+        photo: PHOTO,
+      }),
+    );
+    return setup;
+  }
+
+  test('shows the reason', async () => {
+    await exceedPhotoQuota();
+
+    expect(screen.getByText(english.errors.reasons.daily_quota)).toBeOnTheScreen();
+  });
+
+  test('does not block a later message', async () => {
+    const { group, account } = await exceedPhotoQuota();
+
+    await runAndSettle(() =>
+      account.queue.enqueue('message', {
+        groupId: group.id,
+        kind: 'chat',
+        body: 'Home now',
+        photo: null,
+      }),
+    );
+
+    expect(account.queue.store.getState().writes).toMatchObject([
+      { payload: { body: 'The view' } },
+    ]);
+  });
 });
 
 test('a post to a former group names the group and keeps its photo', async () => {

@@ -68,7 +68,10 @@ export function createPartitionSender(
     const { status, code, params } = error;
     if (status === 500) delivery.errorCount += 1;
     if (getWriteKind(write).isObsolete?.(error)) return { type: 'obsolete' };
-    if (!isRejection(error) && delivery.errorCount < MAX_ERROR_COUNTS.server) throw error;
+    // Waiting for the photo quota would block the feed's later messages for up to a day.
+    const isOverPhotoQuota = write.kind === 'message' && params.reason === 'daily_quota';
+    const isFinal = isRejection(error) || isOverPhotoQuota;
+    if (!isFinal && delivery.errorCount < MAX_ERROR_COUNTS.server) throw error;
     return { type: 'failed', failure: { code, params } };
   }
 
