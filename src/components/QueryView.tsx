@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessage';
 import { isNotFound } from '@/api/requestError';
 import { useIsOnline, useIsServerReachable } from '@/hooks/useIsOnline';
@@ -39,9 +39,13 @@ function LastUpdated({ query }: { query: QueryState<unknown> }): ReactElement {
   const isUnreachable = !useIsServerReachable() && isOnline;
 
   return (
-    <Row gap={space.x2} justify="center" wraps>
-      <Icon name={isOnline ? 'time-outline' : 'cloud-offline-outline'} tone="textMuted" size={16} />
-      <AppText variant="note" tone="textMuted">
+    <Row gap={space.x2} justify="center" style={styles.lastUpdated}>
+      <Icon
+        name={isOnline && !isUnreachable ? 'time-outline' : 'cloud-offline-outline'}
+        tone="textMuted"
+        size={16}
+      />
+      <AppText variant="note" tone="textMuted" style={styles.lastUpdatedText}>
         {t(isUnreachable ? 'unreachable' : 'lastUpdated', {
           timeAgo: formatTimeAgo(query.dataUpdatedAt, now),
         })}
@@ -68,7 +72,6 @@ export function QueryView<Data>({
   const { t } = useTranslation();
   const palette = usePalette();
   const isOnline = useIsOnline();
-
   const isServerReachable = useIsServerReachable();
 
   if (isNotFound(query.error)) {
@@ -114,3 +117,8 @@ export function QueryView<Data>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  lastUpdated: { paddingHorizontal: space.x3 },
+  lastUpdatedText: { flexShrink: 1 },
+});

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Callout } from '@/components/Callout';
 import { useAccount } from '@/hooks/appContext';
 import { useGroups } from '@/hooks/queries';
+import { radii } from '@/theme';
 import { useFeedWrites } from './feedHooks';
 import { describeWrite, FailedWriteActions } from './outbox/FailedWriteActions';
 import { LocalPhoto } from './outbox/LocalPhoto';
@@ -27,9 +29,15 @@ export function OrphanedWrites(): ReactElement[] {
         message={describeWrite(write)}
       >
         {write.kind === 'message' && write.payload.photo && (
-          <LocalPhoto photo={write.payload.photo} />
+          <View style={styles.photo}>
+            <LocalPhoto photo={write.payload.photo} />
+          </View>
         )}
         <FailedWriteActions write={write} />
       </Callout>
     ));
 }
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', borderRadius: radii.bubble, overflow: 'hidden' },
+});
