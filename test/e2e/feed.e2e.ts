@@ -102,7 +102,9 @@ test('a photo post appears in the feed and opens full screen', async ({ server, 
 
 async function scrollToOldestMessage(server: TestServer, openApp: OpenApp) {
   const { ana, ben, group, path } = await createChatGroup(server);
-  for (let index = 1; index <= 110; index += 1) await sendChat(ben, group.id, `Lap ${index}`);
+  for (let index = 1; index < 110; index += 1) await sendChat(ben, group.id, `Lap ${index}`);
+  const { createdAt: readUpTo } = await sendChat(ben, group.id, 'Lap 110');
+  await ana.call(feedRoutes.updateFeedPreferences, { params: group, body: { readUpTo } });
   const page = await openApp({ user: ana, path });
   await expect(getSentMessage(page, 'Lap 110')).toBeInViewport();
 
@@ -151,12 +153,12 @@ test("a group's unread count rises live and clears once its feed is read", async
   await checkScreen(page, 'groups-unread');
   await page.getByLabel('2 unread messages').click();
   await expect(getSentMessage(page, 'Shall we?')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-
-  await expect(page.getByLabel(/unread message/)).toBeHidden();
   await expect
     .poll(() => ana.call(feedRoutes.listFeedSummaries))
     .toMatchObject({ feeds: [{ unreadCount: 0 }] });
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByLabel(/unread message/)).toBeHidden();
 });
 
 test('a draft survives a restart', async ({ server, openApp }) => {

@@ -33,13 +33,24 @@ export function getUnreadState(account: Account, groupId: string): UnreadState {
   return { readUpTo, count: summary.unreadCount + laterMessages.length, firstMessageId: undefined };
 }
 
-/** Brings the feed and the read marker up to date, and loads every unread message. Never rejects. */
+export function isFirstUnreadMissing({ count, firstMessageId }: UnreadState): boolean {
+  return count > 0 && firstMessageId === undefined;
+}
+
+/**
+ * Brings the feed and the read marker up to date, and loads every unread message. Resolves as soon
+ * as the first of them is known, and never rejects.
+ */
 export async function loadUnreadMessages(account: Account, groupId: string): Promise<UnreadState> {
   const feed = account.feeds.getFeed(groupId);
-  await Promise.all([
+  const refresh = Promise.all([
     feed.sync(),
     account.queryClient.prefetchQuery(createFeedSummariesQuery(account)),
   ]);
+  const cachedState = getUnreadState(account, groupId);
+  // Without a cursor, the sync replaces the cached messages.
+  if (cachedState.firstMessageId && feed.store.getState().cursor) return cachedState;
+  await refresh;
   const { readUpTo, count } = getUnreadState(account, groupId);
   if (count > 0) await feed.loadBackTo(readUpTo).catch(() => undefined);
   return getUnreadState(account, groupId);

@@ -1,5 +1,10 @@
 import { useEffect, useState } from 'react';
-import { getUnreadState, loadUnreadMessages } from '@/client/feed/unreadState';
+import { useStore } from 'zustand';
+import {
+  getUnreadState,
+  isFirstUnreadMissing,
+  loadUnreadMessages,
+} from '@/client/feed/unreadState';
 import { useAccount } from '@/hooks/appContext';
 import { getBackoffDelayMs } from '@/lib/backoff';
 
@@ -10,13 +15,16 @@ export interface ReadingPosition {
   canMarkAsRead: boolean;
 }
 
-/** Finds the first unread message each time the feed becomes visible. */
+/** Finds the first unread message when the feed becomes visible, and when a reload has dropped it. */
 export function useReadingPosition(groupId: string, isVisible: boolean): ReadingPosition {
   const account = useAccount();
   const [firstUnreadId, setFirstUnreadId] = useState(
     () => getUnreadState(account, groupId).firstMessageId,
   );
   const [isLocated, setIsLocated] = useState(false);
+  const isMissing = useStore(account.feeds.getFeed(groupId).store, () =>
+    isFirstUnreadMissing(getUnreadState(account, groupId)),
+  );
 
   useEffect(() => {
     if (!isVisible) return undefined;
@@ -24,16 +32,15 @@ export function useReadingPosition(groupId: string, isVisible: boolean): Reading
     let isCancelled = false;
 
     async function locateFirstUnread(attemptNumber: number): Promise<void> {
-      const { count, firstMessageId } = await loadUnreadMessages(account, groupId);
+      const unread = await loadUnreadMessages(account, groupId);
       if (isCancelled) return;
-      if (firstMessageId) setFirstUnreadId(firstMessageId);
-      if (firstMessageId || count === 0) setIsLocated(true);
-      else
-        retryTimer = setTimeout(
-          locateFirstUnread,
-          getBackoffDelayMs(attemptNumber),
-          attemptNumber + 1,
-        );
+      if (isFirstUnreadMissing(unread)) {
+        const delayMs = getBackoffDelayMs(attemptNumber);
+        retryTimer = setTimeout(locateFirstUnread, delayMs, attemptNumber + 1);
+        return;
+      }
+      if (unread.firstMessageId) setFirstUnreadId(unread.firstMessageId);
+      setIsLocated(true);
     }
 
     void locateFirstUnread(1);
@@ -42,7 +49,8 @@ export function useReadingPosition(groupId: string, isVisible: boolean): Reading
       clearTimeout(retryTimer);
       setIsLocated(false);
     };
-  }, [account, groupId, isVisible]);
+  }, [account, groupId, isVisible, isMissing]);
 
+  if (isMissing) return { firstUnreadId: undefined, canMarkAsRead: false };
   return { firstUnreadId, canMarkAsRead: isVisible && isLocated };
 }

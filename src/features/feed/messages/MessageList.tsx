@@ -6,6 +6,7 @@ import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { getLaterInstant } from '@/client/feed/feedState';
 import { markAsRead } from '@/client/feed/readMarkers';
+import { getUnreadState } from '@/client/feed/unreadState';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { useAccount } from '@/hooks/appContext';
@@ -52,6 +53,18 @@ function getRowType(row: FeedRow): string {
   return row.type === 'message' ? row.data.message.kind : row.type;
 }
 
+/** The row with the "New" marker, at which the list mounts. */
+interface Anchor {
+  rowId: string | undefined;
+  index: number | undefined;
+  listKey: number;
+}
+
+function createAnchor(rows: FeedRow[], rowId: string | undefined, listKey = 0): Anchor {
+  const index = rows.findIndex(({ id }) => id === rowId);
+  return { rowId, index: index === -1 ? undefined : index, listKey };
+}
+
 export function MessageList({
   groupId,
   rows,
@@ -64,7 +77,8 @@ export function MessageList({
   const hasOlder = useStore(feed.store, (state) => state.hasOlder);
   const olderPage = useMutation({ mutationFn: feed.loadOlder });
   const unreadCount = useUnreadCount(groupId);
-  const [initialIndex] = useState(() => rows.findIndex(({ id }) => id === firstUnreadId));
+  const [previousUnreadCount, setPreviousUnreadCount] = useState(unreadCount);
+  const [anchor, setAnchor] = useState(() => createAnchor(rows, firstUnreadId));
   const [seenUpTo, setSeenUpTo] = useState<string>();
   // Undefined until the first rows are on screen.
   const [isAtBottom, setIsAtBottom] = useState<boolean>();
@@ -72,6 +86,19 @@ export function MessageList({
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const lastRow = rows.at(-1);
   const newestWriteId = lastRow?.type === 'write' ? lastRow.id : undefined;
+  // A write that was already queued must not scroll the list past unread messages.
+  const [ignoredWriteId] = useState(firstUnreadId && newestWriteId);
+
+  if (unreadCount !== previousUnreadCount) {
+    setPreviousUnreadCount(unreadCount);
+    const { firstMessageId } = getUnreadState(account, groupId);
+    // At the bottom, the list would scroll past a whole batch and so mark it as read.
+    if (firstMessageId && unreadCount > previousUnreadCount + 1 && isAtBottom !== false) {
+      setAnchor(createAnchor(rows, firstMessageId, anchor.listKey + 1));
+      setIsAtBottom(undefined);
+      setSeenUpTo(undefined);
+    }
+  }
 
   useEffect(() => {
     if (canMarkAsRead && seenUpTo) markAsRead(account, groupId, seenUpTo);
@@ -79,19 +106,21 @@ export function MessageList({
 
   function handleViewableRows(viewableRows: FeedRow[]): void {
     if (viewableRows.length === 0) return;
+    const isLastRowViewable = viewableRows.some(({ id }) => id === lastRow?.id);
+    // Above the end of the list, the lowest viewable row is cut off or behind the jump button.
+    const seenRows = isLastRowViewable ? viewableRows : viewableRows.slice(0, -1);
     setSeenUpTo(
-      viewableRows
+      seenRows
         .map((row) => (row.type === 'message' ? row.data.message.createdAt : ''))
-        .reduce(getLaterInstant),
+        .reduce(getLaterInstant, ''),
     );
-    setIsAtBottom(
-      (wasAtBottom) => wasAtBottom ?? viewableRows.some(({ id }) => id === lastRow?.id),
-    );
+    setIsAtBottom((wasAtBottom) => wasAtBottom ?? isLastRowViewable);
   }
 
   useEffect(() => {
-    if (newestWriteId) listRef.current?.scrollToEnd({ animated: false });
-  }, [newestWriteId]);
+    if (newestWriteId && newestWriteId !== ignoredWriteId)
+      listRef.current?.scrollToEnd({ animated: false });
+  }, [newestWriteId, ignoredWriteId]);
 
   const renderRow = useCallback<ListRenderItem<FeedRow>>(
     ({ item: row }) =>
@@ -100,16 +129,18 @@ export function MessageList({
       ) : (
         <MessageRow
           {...row.data}
-          isFirstUnread={row.id === firstUnreadId}
+          startsRun={row.data.startsRun || row.id === anchor.rowId}
+          isFirstUnread={row.id === anchor.rowId}
           onOpenOverlay={onOpenOverlay}
         />
       ),
-    [firstUnreadId, onOpenOverlay],
+    [anchor.rowId, onOpenOverlay],
   );
 
   return (
     <Column fills>
       <FlashList
+        key={anchor.listKey}
         ref={listRef}
         role="log"
         aria-label={t('listLabel')}
@@ -118,7 +149,7 @@ export function MessageList({
         keyExtractor={getRowId}
         getItemType={getRowType}
         maintainVisibleContentPosition={CHAT_SCROLL_BEHAVIOR}
-        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+        initialScrollIndex={anchor.index}
         onViewableItemsChanged={({ viewableItems }) =>
           handleViewableRows(viewableItems.map(({ item }) => item))
         }
