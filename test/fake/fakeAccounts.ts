@@ -27,6 +27,7 @@ export function addAccountRoutes(addRoute: AddFakeRoute, state: FakeState) {
       birthDate: null,
       timeZone: 'UTC',
       units: 'kg',
+      distanceUnits: 'km',
       disclaimerAcceptedAt: null,
       healthAccess: 'unknown',
       status: 'active',

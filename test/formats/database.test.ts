@@ -5,9 +5,12 @@ import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { expect, test as baseTest } from 'vitest';
 import { createArchive, downloadArchive, parseArchive } from '../support/testExports';
 import { listMessages } from '../support/testMessages';
+import { getHistory, listRanks } from '../support/testSeasons';
 import { signIn, type TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 import { ANA_EMAIL, GROUP_ID, readFixture, startServerOnVersion1 } from './restoreVersion1';
+
+const FINAL_JOURNEY_ID = 'fa22679e-6d98-4a3a-a79c-eeda7230ad3d';
 
 const test = baseTest.extend<{ ana: TestUser }>({
   ana: async ({}, provide) => {
@@ -89,4 +92,20 @@ test('a version 1 case keeps its photo when the author deletes their account', a
   const { openCases } = await ana.call(safetyRoutes.getReviewInbox, { params: { id: GROUP_ID } });
 
   expect((await ana.request('GET', openCases[0].message!.imageUrl!)).status).toBe(200);
+});
+
+test('version 1 weigh-ins appear in the history', async ({ ana }) => {
+  expect(await getHistory(ana)).toEqual([
+    { date: '2026-03-04', kg: 83.217, trendKg: 83.217, otherKg: [] },
+  ]);
+});
+
+test("a version 1 journey's final results are unchanged", async ({ ana }) => {
+  // Ben has blocked Ana, so only he gets both rows.
+  const ben = await signIn(ana.server, 'ben.marsh@example.com');
+
+  expect(await listRanks(ben, FINAL_JOURNEY_ID)).toEqual([
+    [1, 'Ana Quillfeather', 5],
+    [1, 'Ben Marshwood', 5],
+  ]);
 });

@@ -29,7 +29,7 @@ export async function createOutputRecorder(server: TestServer, fixture: GroupFix
   const socketsByUser = new Map<TestUser, Awaited<ReturnType<typeof openTestSocket>>>();
   const publishSpy = vi.spyOn(server.context.events, 'publish');
   const tableNames = (await listTableNames(pool)).filter(
-    (name) => name !== 'weight_goals' && name !== 'weigh_ins',
+    (name) => !['weight_goals', 'weigh_ins', 'personal_weigh_ins'].includes(name),
   );
   await pool.query(RECORD_JOB_ROWS);
 

@@ -8,9 +8,16 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { test } from '../support/serverTest';
 import { createArchive } from '../support/testExports';
+import { getHistory } from '../support/testSeasons';
 import { startTestServer } from '../support/testServer';
 import { preparePrivacyScan } from './privacyScan';
-import { findSecretWeight, SECRET_GOAL, SECRET_WEIGH_INS } from './secretWeights';
+import {
+  findSecretWeight,
+  SECRET_GOAL,
+  SECRET_PERSONAL_KG,
+  SECRET_TRENDS,
+  SECRET_WEIGH_INS,
+} from './secretWeights';
 
 vi.mock(import('@wayfellow/server/modules/weight/routes'), async (importOriginal) => ({
   registerWeightRoutes: vi.fn((await importOriginal()).registerWeightRoutes),
@@ -19,6 +26,7 @@ vi.mock(import('@wayfellow/server/modules/weight/routes'), async (importOriginal
 // PostgreSQL quotes the row of a failed check, and the value of a failed cast, in its error.
 const BREAK_WEIGHT_WRITES = `
   alter table weight_goals add constraint fault check (start_grams < 100000) not valid;
+  alter table personal_weigh_ins add constraint fault check (grams < 100000) not valid;
   alter table weigh_ins add constraint fault check (grams < 100000) not valid`;
 const BREAK_WEIGHT_READS = `
   alter table weight_goals drop constraint fault;
@@ -61,6 +69,9 @@ describe('the privacy scan', { timeout: 300_000 }, () => {
     expect(
       findSecretWeight(JSON.stringify((await createArchive(scan.subject)).data)),
     ).toBeDefined();
+    expect((await getHistory(scan.subject)).slice(1).map(({ trendKg }) => trendKg)).toEqual(
+      SECRET_TRENDS,
+    );
 
     const rejectedOperations = await scan.callEveryOperation();
 
@@ -72,16 +83,22 @@ describe('the privacy scan', { timeout: 300_000 }, () => {
     const scan = await preparePrivacyScan(server);
     const { subject, journeyId, today } = scan;
     async function expectServerError(method: string, path: string, body?: unknown) {
-      const response = await subject.request(method, `/seasons/${journeyId}/${path}`, body);
+      const response = await subject.request(method, path, body);
       expect(response.status).toBe(500);
       scan.recordOutput('response', `${method} ${path} as the subject`, response.text);
     }
 
     await server.db.$client.query(BREAK_WEIGHT_WRITES);
-    await expectServerError('PUT', 'goal', SECRET_GOAL);
-    await expectServerError('PUT', `weigh-ins/${today}`, { kg: SECRET_WEIGH_INS[1] });
+    await expectServerError('PUT', `/seasons/${journeyId}/goal`, SECRET_GOAL);
+    await expectServerError('PUT', `/seasons/${journeyId}/weigh-ins/${today}`, {
+      kg: SECRET_WEIGH_INS[1],
+    });
+    const entry = { date: '2026-01-01', kg: SECRET_PERSONAL_KG };
+    await expectServerError('PUT', `/me/weigh-ins/${entry.date}`, entry);
+    await expectServerError('POST', '/me/weigh-ins', { weighIns: [entry] });
     await server.db.$client.query(BREAK_WEIGHT_READS);
-    await expectServerError('GET', 'standings');
+    await expectServerError('GET', `/seasons/${journeyId}/standings`);
+    await expectServerError('GET', '/me/weigh-ins');
     await scan.callEveryOperation();
     await subject.request('POST', '/me/export');
     await server.setTime('2026-06-01T00:00:00Z');

@@ -5,12 +5,17 @@ import { createSnapshot } from '../support/databaseSnapshot';
 import { createGroupFixture, populateGroup } from '../support/populatedGroup';
 import { parseArchive } from '../support/testExports';
 import { sendChat } from '../support/testMessages';
-import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
+import { createSeason, saveHistoryEntry, saveWeighIn, setGoal } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
 import type { TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 import { createOutputRecorder } from './outputRecorder';
-import { findSecretWeight, SECRET_GOAL, SECRET_WEIGH_INS } from './secretWeights';
+import {
+  findSecretWeight,
+  SECRET_GOAL,
+  SECRET_PERSONAL_KG,
+  SECRET_WEIGH_INS,
+} from './secretWeights';
 
 async function readBodyText(response: Response) {
   if (response.headers.get('content-type') !== ARCHIVE_FILE.mimeType) return response.text();
@@ -44,6 +49,7 @@ export async function preparePrivacyScan(server: TestServer) {
   examples.idsByCollection.seasons!.push(finishedJourneyId);
 
   await recorder.connectSockets();
+  await saveHistoryEntry(subject, SECRET_PERSONAL_KG, toUtcDate(server.clock.now() - DAY_MS));
   await setGoal(subject, journeyId, SECRET_GOAL);
   await saveWeighIn(subject, journeyId, SECRET_WEIGH_INS[0]);
   await sendChat(subject, groupId, 'Back from my walk');

@@ -1,6 +1,10 @@
 /** The subject's weights in kg. Nothing else that the server produces resembles them. */
 export const SECRET_GOAL = { startKg: 187.654, goalKg: 163.219 };
 export const SECRET_WEIGH_INS = [186.932, 185.478] as const;
+/** Entered between the two journeys. */
+export const SECRET_PERSONAL_KG = 171.346;
+/** The trend from the second entry on. */
+export const SECRET_TRENDS = [186.787, 171.823, 173.334];
 
 const WEEKLY_AVERAGE_KG = 186.205;
 const POUNDS_PER_KG = 1 / 0.45359237;
@@ -12,7 +16,13 @@ function buildDecimalPatterns(value: number) {
 }
 
 const SECRET_PATTERN = new RegExp(
-  [...Object.values(SECRET_GOAL), ...SECRET_WEIGH_INS, WEEKLY_AVERAGE_KG]
+  [
+    ...Object.values(SECRET_GOAL),
+    ...SECRET_WEIGH_INS,
+    SECRET_PERSONAL_KG,
+    ...SECRET_TRENDS,
+    WEEKLY_AVERAGE_KG,
+  ]
     .flatMap((kg) => [
       ...buildDecimalPatterns(kg),
       ...buildDecimalPatterns(kg * POUNDS_PER_KG),

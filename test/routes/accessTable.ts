@@ -189,13 +189,21 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     addressJourney({ body: { startKg: 80, goalKg: 76, isRanked: true } }),
   ],
   'PATCH /seasons/{id}/goal': [GROUP_MEMBER, addressJourney({ body: { isRanked: false } })],
-  'DELETE /seasons/{id}/goal': [OWN_JOURNEY, addressJourney()],
+  'DELETE /seasons/{id}/goal': [OWN_JOURNEY, addressJourney({ query: { keepWeighIns: 'true' } })],
   'GET /seasons/{id}/weigh-ins': [OWN_JOURNEY, addressJourney({ query: { userId: randomUUID() } })],
   'PUT /seasons/{id}/weigh-ins/{date}': [
     { ...OWN_JOURNEY, suspended: 403 },
     addressJourney({ body: { kg: 81 } }),
   ],
   'DELETE /seasons/{id}/weigh-ins/{date}': [OWN_JOURNEY, addressJourney()],
+  'GET /me/weigh-ins': [OWN_DATA],
+  'POST /me/weigh-ins': [
+    ACTIVE_USER,
+    () => ({ body: { weighIns: [{ date: '2026-02-01', kg: 83 }] } }),
+  ],
+  'DELETE /me/weigh-ins': [OWN_DATA],
+  'PUT /me/weigh-ins/{date}': [ACTIVE_USER, () => ({ params: [TODAY], body: { kg: 81 } })],
+  'DELETE /me/weigh-ins/{date}': [OWN_DATA, () => ({ params: [TODAY] })],
 
   'GET /groups/{id}/messages': [
     GROUP_MEMBER,

@@ -143,6 +143,8 @@ export async function populateGroup(fixture: GroupFixture) {
       startDate: addDays(toUtcDate(now), 56),
       startKg: 82,
       goalKg: 77,
+      keepWeighIns: 'true',
+      weighIns: [{ date: addDays(toUtcDate(now), -1), kg: 82 }],
     },
     valuesByOperation: {
       ...(await createCredentials(fixture, moderator)),

@@ -52,3 +52,16 @@ export async function listRanks(viewer: TestUser, seasonId: string) {
   const { rows } = await getStandings(viewer, seasonId);
   return rows.map((row) => [row.rank, row.displayName, row.points]);
 }
+
+/** `date` defaults to the server's UTC date. */
+export function saveHistoryEntry(
+  user: TestUser,
+  kg: number,
+  date = toUtcDate(user.server.clock.now()),
+) {
+  return user.call(weightRoutes.saveHistoryEntry, { params: { date }, body: { kg } });
+}
+
+export async function getHistory(user: TestUser) {
+  return (await user.call(weightRoutes.getHistory)).weighIns;
+}

@@ -42,7 +42,8 @@ export const displayNameSchema = createNameSchema('displayName', 2, 30).refine(
   createIssue(`Expected a name other than "${DELETED_MEMBER_NAME}"`, { reason: 'name_reserved' }),
 );
 
-export const unitsSchema = z.enum(['kg', 'lb']);
+export const unitsSchema = z.enum(['kg', 'lb', 'st']);
+export const distanceUnitsSchema = z.enum(['km', 'mi']);
 const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);
 const userStatusSchema = z.enum(['active', 'suspended', 'blocked', 'deleted']);
 
@@ -57,6 +58,7 @@ export const userSchema = z.object({
   birthDate: dateSchema.nullable(),
   timeZone: z.string(),
   units: unitsSchema.catch('kg'),
+  distanceUnits: distanceUnitsSchema.catch('km'),
   disclaimerAcceptedAt: instantSchema.nullable(),
   healthAccess: healthAccessSchema.catch('unknown'),
   status: userStatusSchema.catch('active'),
@@ -69,6 +71,7 @@ export const tokenPairSchema = z.object({ token: z.string(), refreshToken: z.str
 
 export type User = z.infer<typeof userSchema>;
 export type Units = z.infer<typeof unitsSchema>;
+export type DistanceUnits = z.infer<typeof distanceUnitsSchema>;
 export type HealthAccess = z.infer<typeof healthAccessSchema>;
 export type UserStatus = z.infer<typeof userStatusSchema>;
 export type TokenPair = z.infer<typeof tokenPairSchema>;
@@ -144,6 +147,7 @@ export const accountRoutes = {
         displayName: displayNameSchema,
         timeZone: timeZoneSchema,
         units: unitsSchema,
+        distanceUnits: distanceUnitsSchema,
         healthAccess: healthAccessSchema,
       })
       .partial(),

@@ -66,8 +66,28 @@ const journeySchema = journeySummarySchema.extend({
   goal: goalSchema.nullable(),
   /** Oldest first. */
   weighIns: z.array(weighInSchema),
+  /** The stored total. While it is null, the total follows from `goal` and `weighIns`. */
+  finalPoints: z.int().nullable(),
 });
 
+const historyEntrySchema = z.object({
+  date: dateSchema,
+  kg: z.number(),
+  trendKg: z.number(),
+  /** Different values that journeys hold for this date. */
+  otherKg: z.array(z.number()),
+});
+
+const savedEntrySchema = z.object({
+  date: dateSchema,
+  kg: z.number(),
+  /** The running journeys that the entry serves. */
+  journeys: z.array(z.object({ seasonId: idSchema, isScored: z.boolean() })),
+});
+
+export const MAX_IMPORT_BATCH_SIZE = 500;
+
+const dateParamsSchema = z.object({ date: dateSchema });
 const weighInParamsSchema = idParamsSchema.extend({ date: dateSchema });
 
 export type GoalInput = z.infer<typeof goalInputSchema>;
@@ -75,6 +95,8 @@ export type Goal = z.infer<typeof goalSchema>;
 export type WeighIn = z.infer<typeof weighInSchema>;
 export type JourneySummary = z.infer<typeof journeySummarySchema>;
 export type Journey = z.infer<typeof journeySchema>;
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export type SavedEntry = z.infer<typeof savedEntrySchema>;
 
 /** Every route here reads or writes the viewer's own rows only. */
 export const weightRoutes = {
@@ -117,6 +139,7 @@ export const weightRoutes = {
     access: 'ownData',
     summary: "Erase the viewer's goal, weigh-ins, points and stored exports",
     params: idParamsSchema,
+    query: z.object({ keepWeighIns: z.stringbool().optional() }),
   }),
   listWeighIns: defineRoute({
     method: 'GET',
@@ -142,5 +165,46 @@ export const weightRoutes = {
     access: 'ownData',
     summary: "Delete a day's weigh-in",
     params: weighInParamsSchema,
+  }),
+  getHistory: defineRoute({
+    method: 'GET',
+    path: '/me/weigh-ins',
+    access: 'ownData',
+    summary: "List all the viewer's weigh-ins with their trend, oldest first",
+    response: z.object({ weighIns: z.array(historyEntrySchema) }),
+  }),
+  importHistory: defineRoute({
+    method: 'POST',
+    path: '/me/weigh-ins',
+    access: 'user',
+    summary: 'Add unscored weigh-ins for the days that have none',
+    body: z.object({
+      weighIns: z
+        .array(z.object({ date: dateSchema, kg: kgSchema }))
+        .min(1)
+        .max(MAX_IMPORT_BATCH_SIZE),
+    }),
+  }),
+  eraseHistory: defineRoute({
+    method: 'DELETE',
+    path: '/me/weigh-ins',
+    access: 'ownData',
+    summary: "Erase all the viewer's weigh-ins and stored exports",
+  }),
+  saveHistoryEntry: defineRoute({
+    method: 'PUT',
+    path: '/me/weigh-ins/:date',
+    access: 'user',
+    summary: "Add or correct a day's weigh-in, with or without a journey",
+    params: dateParamsSchema,
+    body: z.object({ kg: kgSchema }),
+    response: savedEntrySchema,
+  }),
+  deleteHistoryEntry: defineRoute({
+    method: 'DELETE',
+    path: '/me/weigh-ins/:date',
+    access: 'ownData',
+    summary: "Delete a day's weigh-in from the history and from every journey",
+    params: dateParamsSchema,
   }),
 };

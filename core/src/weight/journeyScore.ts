@@ -1,13 +1,13 @@
 import { groupBy, sumBy } from '../collections';
 import { countDaysBetween, HOUR_MS, type IsoDate } from '../dates';
+import { countSeasonWeeks, getWeekEndDate, getWeekNumber, toWeekNumber } from '../seasons';
 import {
-  countSeasonWeeks,
-  getWeekEndDate,
-  getWeekNumber,
-  toWeekNumber,
-  type SeasonDates,
-} from '../seasons';
-import { MAX_WEEKLY_LOSS_GRAMS, type GoalGrams } from './goal';
+  getFirstJourneyDate,
+  isGoalReached,
+  MAX_WEEKLY_LOSS_GRAMS,
+  type GoalGrams,
+  type JourneyDates,
+} from './goal';
 
 const WEIGH_IN_POINTS = 5;
 const PROGRESS_POINTS = 10;
@@ -19,7 +19,7 @@ export interface JourneyFacts extends JourneyTerms {
   weighIns: readonly { date: IsoDate; grams: number; isScored: boolean }[];
 }
 
-interface JourneyTerms extends SeasonDates, GoalGrams {
+interface JourneyTerms extends JourneyDates, GoalGrams {
   /** Weeks that had ended without progress points when an old entry was changed or deleted. */
   forfeitedWeeks: readonly number[];
 }
@@ -90,7 +90,13 @@ export function scoreWeighIns(
   const lastWeekNumber = Math.min(currentWeekNumber, countSeasonWeeks(facts));
 
   const weeks: WeekScore[] = [];
-  let baseline: WeekAverage = { weekNumber: 0, totalGrams: facts.startGrams, count: 1 };
+  // The start weight stands for the week before the one in which the goal was set.
+  const firstWeekNumber = getWeekNumber(facts.startDate, getFirstJourneyDate(facts));
+  let baseline: WeekAverage = {
+    weekNumber: firstWeekNumber - 1,
+    totalGrams: facts.startGrams,
+    count: 1,
+  };
   for (let weekNumber = 1; weekNumber <= lastWeekNumber; weekNumber += 1) {
     const weighIns = weighInsByWeek.get(weekNumber) ?? [];
     const count = weighIns.length;
@@ -108,7 +114,8 @@ export function scoreWeighIns(
     if (count > 0) baseline = average;
   }
 
-  const goalPoints = scoredWeighIns.some(({ grams }) => grams <= facts.goalGrams) ? GOAL_POINTS : 0;
+  const hasReachedGoal = scoredWeighIns.some(({ grams }) => isGoalReached(grams, facts.goalGrams));
+  const goalPoints = hasReachedGoal ? GOAL_POINTS : 0;
   const weekPoints = sumBy(weeks, (week) => week.weighInPoints + week.progressPoints);
   return { weeks, goalPoints, total: weekPoints + goalPoints };
 }

@@ -4,17 +4,24 @@ import type { ServerContext } from '../context';
 import { runTransaction } from '../db/transaction';
 import { eraseExports } from '../modules/exports';
 import { anonymizeResults } from '../modules/seasons';
-import { eraseJourney, eraseWeighIn, getJourneyLocks } from '../modules/weight';
+import {
+  eraseEntries,
+  eraseJourney,
+  eraseWeighIn,
+  getHistoryLocks,
+  getJourneyLocks,
+} from '../modules/weight';
 import { finalizeDueSeasons } from './finalizeSeason';
 
 export function leaveJourney(
   context: ServerContext,
   userId: string,
   seasonId: string,
+  options: { keepWeighIns?: boolean },
 ): Promise<void> {
   const key = { userId, seasonId };
   return runTransaction(context, getJourneyLocks(key), async (tx) => {
-    if (!(await eraseJourney(tx, key))) return;
+    if (!(await eraseJourney(tx, key, options))) return;
     await anonymizeResults(tx.db, userId, seasonId);
     await eraseExports(tx.db, userId);
   });
@@ -27,7 +34,26 @@ export async function deleteWeighIn(
   date: IsoDate,
 ): Promise<void> {
   await finalizeDueSeasons(context, viewer.id);
-  await runTransaction(context, getJourneyLocks({ userId: viewer.id, seasonId }), (tx) =>
+  await runTransaction(context, getHistoryLocks(viewer.id), (tx) =>
     eraseWeighIn(tx, viewer, { seasonId, date }),
   );
+}
+
+export async function deleteHistoryEntry(
+  context: ServerContext,
+  viewer: Viewer,
+  date: IsoDate,
+): Promise<void> {
+  await finalizeDueSeasons(context, viewer.id);
+  await runTransaction(context, getHistoryLocks(viewer.id), (tx) =>
+    eraseEntries(tx, viewer, { date }),
+  );
+}
+
+export async function eraseHistory(context: ServerContext, viewer: Viewer): Promise<void> {
+  await finalizeDueSeasons(context, viewer.id);
+  await runTransaction(context, getHistoryLocks(viewer.id), async (tx) => {
+    await eraseEntries(tx, viewer, {});
+    await eraseExports(tx.db, viewer.id);
+  });
 }

@@ -11,7 +11,7 @@ import { addRoute } from '../addRoute';
 import type { ServerContext } from '../context';
 import { cancelSeason } from './cancelSeason';
 import { deleteAccount } from './deleteAccount';
-import { deleteWeighIn, leaveJourney } from './eraseJourneyData';
+import { deleteHistoryEntry, deleteWeighIn, eraseHistory, leaveJourney } from './eraseJourneyData';
 import { createGroup, joinGroup } from './joinGroup';
 import { leaveGroup, removeMember } from './leaveGroup';
 import { reviewCaseAsOwner } from './reviewReport';
@@ -46,8 +46,12 @@ export function registerWorkflowRoutes(app: FastifyInstance, context: ServerCont
   addRoute(app, seasonRoutes.cancelSeason, ({ viewer, membership: { groupId }, params }) =>
     cancelSeason(context, { groupId, ownerId: viewer.id }, params.id),
   );
-  addRoute(app, weightRoutes.leaveJourney, ({ viewer, params }) =>
-    leaveJourney(context, viewer.id, params.id),
+  addRoute(app, weightRoutes.leaveJourney, ({ viewer, params, query }) =>
+    leaveJourney(context, viewer.id, params.id, query),
+  );
+  addRoute(app, weightRoutes.eraseHistory, ({ viewer }) => eraseHistory(context, viewer));
+  addRoute(app, weightRoutes.deleteHistoryEntry, ({ viewer, params }) =>
+    deleteHistoryEntry(context, viewer, params.date),
   );
   addRoute(app, weightRoutes.deleteWeighIn, ({ viewer, params }) =>
     deleteWeighIn(context, viewer, params.id, params.date),

@@ -10,11 +10,17 @@ test.each([
   ['180 lb', 'kg', 81_647],
   ['180lbs', 'kg', 81_647],
   ['180', 'lb', 81_647],
+  ['12 st 7', 'kg', 79_379],
+  ['12st 7lb', 'lb', 79_379],
+  ['12 7', 'st', 79_379],
+  ['12 stone 7,5', 'st', 79_605],
+  ['12', 'st', 76_204],
+  ['175 lb', 'st', 79_379],
 ] as const)('"%s" with units %s is %i g', (text, units, grams) => {
   expect(parseGrams(text, units)).toBe(grams);
 });
 
-test.each(['', 'kg', '-81', '1e2', '81.4.2', '81 4', '12 st', '81,400'])(
+test.each(['', 'kg', '-81', '1e2', '81.4.2', '81 4', '12 st 14', '81,400'])(
   '"%s" is not a weight',
   (text) => {
     expect(parseGrams(text, 'kg')).toBeUndefined();
@@ -51,4 +57,8 @@ test('a goal is ambitious when the remaining weeks need over 1 kg each', () => {
 
   expect(isAmbitiousGoal(goal, season, '2026-03-04')).toBe(false);
   expect(isAmbitiousGoal(goal, season, '2026-03-05')).toBe(true);
+});
+
+test('a decimal without a unit is not a weight in stones', () => {
+  expect(parseGrams('12.7', 'st')).toBeUndefined();
 });

@@ -4,10 +4,13 @@ import { toGoalGrams } from '../goal';
 import { toGrams } from '../grams';
 import { scoreJourney } from '../journeyScore';
 
-const season = { startDate: '2026-03-04', endDate: '2026-03-31' };
+const season = { startDate: '2026-03-04', endDate: '2026-03-31', joinedDate: '2026-03-04' };
 
 /** Each inner array holds one week's weigh-ins in kg, on consecutive days. */
-function scoreWeeks(kgByWeek: number[][], { goalKg = 58, today = '2026-04-20' } = {}) {
+function scoreWeeks(
+  kgByWeek: number[][],
+  { goalKg = 58, joinedDate = season.joinedDate, today = '2026-04-20' } = {},
+) {
   const weighIns = kgByWeek.flatMap((weights, weekIndex) =>
     weights.map((kg, dayIndex) => ({
       date: addDays(season.startDate, weekIndex * 7 + dayIndex),
@@ -16,7 +19,7 @@ function scoreWeeks(kgByWeek: number[][], { goalKg = 58, today = '2026-04-20' } 
     })),
   );
   const goal = toGoalGrams({ startKg: 64.4, goalKg });
-  return scoreJourney({ ...season, ...goal, weighIns, forfeitedWeeks: [] }, today);
+  return scoreJourney({ ...season, ...goal, joinedDate, weighIns, forfeitedWeeks: [] }, today);
 }
 
 function listOutcomes(...parameters: Parameters<typeof scoreWeeks>) {
@@ -68,4 +71,21 @@ test('reaching the goal earns 50 once, also when the weight rises again', () => 
 
 test('a journey that has not begun has no weeks', () => {
   expect(scoreWeeks([], { today: '2026-03-03' })).toEqual({ weeks: [], goalPoints: 0, total: 0 });
+});
+
+test('the start weight stands for the week before the goal was set', () => {
+  expect(listOutcomes([[], [], [64.4, 61.4, 59.9]], { joinedDate: '2026-03-18' })[2]).toBe(
+    'tooFast',
+  );
+});
+
+test('a goal set before the season allows one week of loss in week 1', () => {
+  expect(listOutcomes([[63]], { joinedDate: '2026-02-01' })[0]).toBe('tooFast');
+});
+
+test.each([
+  [63.05, 50],
+  [63.051, 0],
+])('%d kg with a goal of 63 kg earns %i goal points', (kg, goalPoints) => {
+  expect(scoreWeeks([[kg]], { goalKg: 63 }).goalPoints).toBe(goalPoints);
 });

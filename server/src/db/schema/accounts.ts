@@ -1,4 +1,9 @@
-import type { HealthAccess, Units, UserStatus } from '@wayfellow/core/contracts/accounts';
+import type {
+  DistanceUnits,
+  HealthAccess,
+  Units,
+  UserStatus,
+} from '@wayfellow/core/contracts/accounts';
 import type { NotNull } from 'drizzle-orm';
 import {
   boolean,
@@ -25,6 +30,7 @@ export const users = pgTable('users', {
   birthDate: date(),
   calendar: jsonb().$type<MemberCalendar>().notNull(),
   units: text().$type<Units>().notNull().default('kg'),
+  distanceUnits: text().$type<DistanceUnits>().notNull().default('km'),
   disclaimerAcceptedAt: timestamp({ withTimezone: true }),
   healthAccess: text().$type<HealthAccess>().notNull().default('unknown'),
   status: text().$type<UserStatus>().notNull().default('active'),

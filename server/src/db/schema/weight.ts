@@ -26,6 +26,8 @@ export const weightGoals = pgTable(
     /** Once this date has ended it never changes, so deleting weigh-ins does not unlock the goal. */
     firstWeighInDate: date(),
     forfeitedWeeks: integer().array().notNull().default([]),
+    /** The total before the first deletion that followed the final results. */
+    finalPoints: integer(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.seasonId] }), index().on(table.seasonId)],
 );
@@ -47,6 +49,13 @@ export const weighIns = pgTable(
       foreignColumns: [weightGoals.userId, weightGoals.seasonId],
     }).onDelete('cascade'),
   ],
+);
+
+/** Entries that no journey owns. A member's history is these together with their `weighIns`. */
+export const personalWeighIns = pgTable(
+  'personal_weigh_ins',
+  { userId: referenceUser(), date: date().notNull(), grams: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.date] })],
 );
 
 export type GoalRow = typeof weightGoals.$inferSelect;

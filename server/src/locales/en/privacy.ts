@@ -10,9 +10,10 @@ const categories: DataCategory[] = [
   {
     title: 'Your weight',
     isPrivate: true,
-    stored: 'Your start weight, goal and weigh-ins for each Weight Journey you join.',
+    stored:
+      'Your weigh-ins, and your start weight and goal for each Weight Journey you join. If you turn it on, the app reads your weight from Apple Health or Health Connect, and sends only the readings that you confirm.',
     seenBy:
-      'You alone, not owners and not moderators. The group sees your points and rank, which can hint at when you weigh in and how it is going, or nothing if you take part unranked.',
+      'You alone, not owners and not moderators. The group sees your points and rank if you choose to be ranked. A friend who checks them daily can tell which days you weighed in, which weeks you lost weight and when you reached your goal. Anyone you have blocked sees neither.',
     kept: 'Until you leave that journey or delete your account.',
   },
   {
@@ -54,7 +55,7 @@ const sections = [
     title: 'Your copy',
     paragraphs: [
       'Profile has an export: one ZIP file with your data and your photos. It names no other member, and leaves out reports about you and our scrambled sign-in codes, tokens and counters.',
-      'An export is removed from our server after seven days, or sooner if you make three newer ones, leave a Weight Journey or delete your account. Until then it can still hold a message or weigh-in that you have since deleted.',
+      'An export is removed from our server after seven days, or sooner if you make three newer ones, leave a Weight Journey, erase your weight history or delete your account. Until then it can still hold a message or weigh-in that you have since deleted.',
     ],
   },
   {

@@ -16,6 +16,7 @@ const ANONYMOUS_COLUMNS: Omit<UserRow, 'id'> = {
   birthDate: null,
   calendar: createCalendar('UTC'),
   units: 'kg',
+  distanceUnits: 'km',
   disclaimerAcceptedAt: null,
   healthAccess: 'unknown',
   status: 'deleted',

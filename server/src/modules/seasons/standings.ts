@@ -8,6 +8,7 @@ import type { SeasonRow } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 import { rankMembers } from '../scores';
 import { listJourneyTotals } from '../weight';
+import { omitBlockers } from './journeyVisibility';
 import { findSeason, toSeason } from './records';
 import { listFinalResults } from './results';
 
@@ -46,5 +47,7 @@ export async function getStandings(
   const rows = season.finalizedAt
     ? await listFinalResults(db, season, clock.now())
     : await calculateStandings(db, season, clock.now());
-  return { season: toSeason(season, viewer.today), rows };
+  const visibleRows =
+    season.type === 'weight_journey' ? await omitBlockers(db, viewer.id, rows) : rows;
+  return { season: toSeason(season, viewer.today), rows: visibleRows };
 }

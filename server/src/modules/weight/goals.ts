@@ -1,21 +1,37 @@
 import type { Goal, GoalInput } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { SeasonDates } from '@wayfellow/core/seasons';
-import { isGoalLocked, toGoalGrams } from '@wayfellow/core/weight/goal';
+import { isGoalLocked, isJourneyDate, toGoalGrams } from '@wayfellow/core/weight/goal';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { weightGoals, type GoalRow } from '../../db/schema/weight';
-import { runTransaction } from '../../db/transaction';
+import { runTransaction, type Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
+import { listStoredWeights } from './history';
 import { authorizeJourney, getJourneyLocks } from './journeys';
-import { assertWritable, toGoal, type JourneyKey } from './records';
+import { assertWritable, toGoal } from './records';
+import { upsertJourneyWeighIn } from './weighIns';
+
+/** An entry made earlier on the day of joining serves the new journey too. */
+async function copyTodayEntry(tx: Transaction, viewer: Viewer, goal: GoalRow): Promise<GoalRow> {
+  if (!isJourneyDate(goal, viewer.today)) return goal;
+  const entry = (await listStoredWeights(tx.db, viewer.id)).find(
+    ({ date }) => date === viewer.today,
+  );
+  if (!entry) return goal;
+  await upsertJourneyWeighIn(tx, viewer, goal, entry);
+  return { ...goal, firstWeighInDate: entry.date };
+}
 
 function upsertGoal(
   context: ServerContext,
-  key: JourneyKey,
+  viewer: Viewer,
+  seasonId: string,
   buildGoal: (currentGoal: GoalRow | undefined, season: SeasonDates) => GoalRow,
 ): Promise<Goal> {
-  return runTransaction(context, getJourneyLocks(key), async ({ db, publish }) => {
+  const key = { userId: viewer.id, seasonId };
+  return runTransaction(context, getJourneyLocks(key), async (tx) => {
+    const { db, publish } = tx;
     const { goal, summary } = await authorizeJourney(db, key);
     const row = buildGoal(goal, summary);
     await db
@@ -26,7 +42,7 @@ function upsertGoal(
     if (summary.group && row.isRanked !== (goal?.isRanked ?? false)) {
       publish('group.changed', { groupId: summary.group.id });
     }
-    return toGoal(row);
+    return toGoal(goal ? row : await copyTodayEntry(tx, viewer, row));
   });
 }
 
@@ -44,16 +60,17 @@ export function setGoal(
   seasonId: string,
   input: GoalInput,
 ): Promise<Goal> {
-  const key = { userId: viewer.id, seasonId };
   const { startGrams, goalGrams } = toGoalGrams(input);
-  return upsertGoal(context, key, (currentGoal, { startDate, endDate }) => {
+  return upsertGoal(context, viewer, seasonId, (currentGoal, { startDate, endDate }) => {
     const goal: GoalRow = {
-      ...key,
+      userId: viewer.id,
+      seasonId,
       startDate,
       endDate,
       joinedDate: viewer.today,
       firstWeighInDate: null,
       forfeitedWeeks: [],
+      finalPoints: null,
       ...currentGoal,
       startGrams,
       goalGrams,
@@ -69,10 +86,11 @@ export function setGoal(
 
 export function setRanking(
   context: ServerContext,
-  key: JourneyKey,
+  viewer: Viewer,
+  seasonId: string,
   isRanked: boolean,
 ): Promise<Goal> {
-  return upsertGoal(context, key, (currentGoal) => {
+  return upsertGoal(context, viewer, seasonId, (currentGoal) => {
     assertWritable(currentGoal, context.clock.now());
     return { ...currentGoal, isRanked };
   });

@@ -28,6 +28,7 @@ const getParticipantsQuery = definePreparedQuery((db) => {
     calendar: users.calendar,
     startGrams: weightGoals.startGrams,
     goalGrams: weightGoals.goalGrams,
+    joinedDate: weightGoals.joinedDate,
     forfeitedWeeks: weightGoals.forfeitedWeeks,
     entries: sql<[dayIndex: number, grams: number][]>`${memberWeighIns}`,
   };
@@ -54,11 +55,12 @@ export async function listJourneyTotals(
   now: number,
 ): Promise<Omit<Standing, 'rank'>[]> {
   const participants = await getParticipantsQuery(db).execute({ seasonId: id, groupId });
-  return participants.map((participant) => {
-    const { userId, displayName, calendar, startGrams, goalGrams, forfeitedWeeks } = participant;
-    const terms = { startDate, endDate, startGrams, goalGrams, forfeitedWeeks };
-    const entries = participant.entries.map(([dayIndex, grams]) => ({ dayIndex, grams }));
-    const { total } = scoreWeighIns(terms, entries, getMemberDate(calendar, now));
+  return participants.map(({ userId, displayName, calendar, entries, ...goal }) => {
+    const { total } = scoreWeighIns(
+      { startDate, endDate, ...goal },
+      entries.map(([dayIndex, grams]) => ({ dayIndex, grams })),
+      getMemberDate(calendar, now),
+    );
     return { userId, displayName, points: total };
   });
 }

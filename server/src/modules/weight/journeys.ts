@@ -1,10 +1,10 @@
 import type { Journey, JourneySummary } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, desc, eq, exists, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, isNull, type SQL } from 'drizzle-orm';
 import { findResourceGroupId } from '../../access/resourceGroups';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { groups, memberships, seasons, users } from '../../db/schema';
+import { groups, memberships, seasonResults, seasons, users } from '../../db/schema';
 import { weightGoals, type GoalRow } from '../../db/schema/weight';
 import type { Locks } from '../../db/transaction';
 import { createNotFoundError } from '../../lib/apiError';
@@ -54,10 +54,41 @@ export function getJourneyLocks({ userId, seasonId }: JourneyKey): Locks {
   };
 }
 
+/** Like `getJourneyLocks`, for a write that can reach any of the member's journeys. */
+export function getHistoryLocks(userId: string): Locks {
+  return {
+    actorId: userId,
+    async groupIds(db) {
+      const rows = await db
+        .selectDistinct({ groupId: seasons.groupId })
+        .from(weightGoals)
+        .innerJoin(seasons, eq(seasons.id, weightGoals.seasonId))
+        .where(and(eq(weightGoals.userId, userId), isNull(seasons.finalizedAt)));
+      return rows.map(({ groupId }) => groupId);
+    },
+    groupMode: 'shared',
+  };
+}
+
+async function findResultPoints(db: Executor, key: JourneyKey): Promise<number | undefined> {
+  const [result] = await db
+    .select({ points: seasonResults.points })
+    .from(seasonResults)
+    .where(and(eq(seasonResults.userId, key.userId), eq(seasonResults.seasonId, key.seasonId)));
+  return result?.points;
+}
+
 export async function getJourney(db: Executor, key: JourneyKey, today: IsoDate): Promise<Journey> {
   const { summary, goal } = await authorizeJourney(db, key);
   const rows = await listWeighInRows(db, key);
-  return { ...summary, today, goal: goal ? toGoal(goal) : null, weighIns: rows.map(toWeighIn) };
+  const finalPoints = (await findResultPoints(db, key)) ?? goal?.finalPoints ?? null;
+  return {
+    ...summary,
+    today,
+    goal: goal ? toGoal(goal) : null,
+    weighIns: rows.map(toWeighIn),
+    finalPoints,
+  };
 }
 
 export function listJourneys(db: Executor, userId: string): Promise<JourneySummary[]> {

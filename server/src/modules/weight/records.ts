@@ -47,6 +47,18 @@ export async function findGoal(db: Executor, key: JourneyKey): Promise<GoalRow |
   return goal;
 }
 
+export function listGoals(db: Executor, userId: string): Promise<GoalRow[]> {
+  return db
+    .select()
+    .from(weightGoals)
+    .where(eq(weightGoals.userId, userId))
+    .orderBy(weightGoals.startDate);
+}
+
+export function isFinal(goal: GoalRow, now: number): boolean {
+  return now >= getFinalizationTime(goal.endDate);
+}
+
 export function listWeighInRows(db: Executor, key: JourneyKey): Promise<WeighInRow[]> {
   return getWeighInsQuery(db).execute({ ...key });
 }
@@ -54,7 +66,7 @@ export function listWeighInRows(db: Executor, key: JourneyKey): Promise<WeighInR
 /** Rejects a write without a goal, or after the results have become final. */
 export function assertWritable(goal: GoalRow | undefined, now: number): asserts goal is GoalRow {
   if (!goal) throw new ApiError(409, 'goal_required', 'The caller has no goal in this season');
-  if (now >= getFinalizationTime(goal.endDate)) {
+  if (isFinal(goal, now)) {
     throw new ApiError(409, 'results_final', "The season's results are final");
   }
 }

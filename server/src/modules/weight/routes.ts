@@ -3,8 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { setGoal, setRanking } from './goals';
+import { getHistory } from './history';
 import { getJourney, listJourneys } from './journeys';
-import { saveWeighIn } from './weighIns';
+import { importHistory, saveHistoryEntry, saveWeighIn } from './saveEntries';
 
 export function registerWeightRoutes(app: FastifyInstance, context: ServerContext): void {
   const { db } = context;
@@ -19,7 +20,7 @@ export function registerWeightRoutes(app: FastifyInstance, context: ServerContex
     setGoal(context, viewer, params.id, body),
   );
   addRoute(app, weightRoutes.setRanking, ({ viewer, params, body }) =>
-    setRanking(context, { userId: viewer.id, seasonId: params.id }, body.isRanked),
+    setRanking(context, viewer, params.id, body.isRanked),
   );
   addRoute(app, weightRoutes.listWeighIns, async ({ viewer, params, query }) => {
     const journey = await getJourney(db, { userId: viewer.id, seasonId: params.id }, viewer.today);
@@ -27,6 +28,15 @@ export function registerWeightRoutes(app: FastifyInstance, context: ServerContex
     return { weighIns: isOwnList ? journey.weighIns : [] };
   });
   addRoute(app, weightRoutes.saveWeighIn, ({ viewer, params, body }) =>
-    saveWeighIn(context, viewer, { seasonId: params.id, date: params.date }, body.kg),
+    saveWeighIn(context, viewer, params.id, { date: params.date, kg: body.kg }),
+  );
+  addRoute(app, weightRoutes.getHistory, async ({ viewer }) => ({
+    weighIns: await getHistory(db, viewer.id),
+  }));
+  addRoute(app, weightRoutes.saveHistoryEntry, ({ viewer, params, body }) =>
+    saveHistoryEntry(context, viewer, { date: params.date, kg: body.kg }),
+  );
+  addRoute(app, weightRoutes.importHistory, ({ viewer, body }) =>
+    importHistory(context, viewer, body.weighIns),
   );
 }

@@ -1,40 +1,72 @@
+import type { Units } from '@wayfellow/core/contracts/accounts';
+import { fromGrams, toDisplayValue, toStonesAndPounds } from '@wayfellow/core/weight/grams';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
-import { weighIns, weightGoals } from '../../db/schema/weight';
+import { personalWeighIns, weighIns, weightGoals } from '../../db/schema/weight';
 import type { Transaction } from '../../db/transaction';
+import { getUser } from '../accounts';
 import { authorizeJourney } from './journeys';
-import { matchJourney, toGoal, toWeighIn, type JourneyKey } from './records';
+import { listGoals, listWeighInRows, matchJourney, toGoal, type JourneyKey } from './records';
+
+function toUnitColumns(grams: number, units: Units): Partial<Record<Units, number>> {
+  const kg = fromGrams(grams, 'kg');
+  if (units === 'kg') return { kg };
+  if (units === 'lb') return { kg, lb: toDisplayValue(grams, 'lb') };
+  const { stones, pounds } = toStonesAndPounds(grams);
+  return { kg, st: stones, lb: pounds };
+}
 
 /** The user's own weights. Lint allows only the export workflow to import this. */
 export async function exportOwnWeights(
-  { db }: ServerContext,
+  context: ServerContext,
   userId: string,
 ): Promise<ExportSections> {
-  const goalRows = await db
+  const { db } = context;
+  const { units } = await getUser(context, userId);
+  const journeyRows = await db.select().from(weighIns).where(eq(weighIns.userId, userId));
+  const personalRows = await db
     .select()
-    .from(weightGoals)
-    .where(eq(weightGoals.userId, userId))
-    .orderBy(weightGoals.startDate);
-  const weighInRows = await db
-    .select()
-    .from(weighIns)
-    .where(eq(weighIns.userId, userId))
-    .orderBy(weighIns.date);
-  return { weightGoals: goalRows.map(toGoal), weighIns: weighInRows.map(toWeighIn) };
+    .from(personalWeighIns)
+    .where(eq(personalWeighIns.userId, userId));
+  const rows = [
+    ...journeyRows,
+    ...personalRows.map((row) => ({ ...row, seasonId: null, isScored: false })),
+  ].sort((first, second) => first.date.localeCompare(second.date));
+  return {
+    weightGoals: (await listGoals(db, userId)).map(toGoal),
+    weighIns: rows.map(({ date, grams, seasonId, isScored }) => ({
+      date,
+      ...toUnitColumns(grams, units),
+      seasonId,
+      isScored,
+    })),
+  };
 }
 
 export async function eraseWeights(db: Executor, userId: string): Promise<void> {
   await db.delete(weightGoals).where(eq(weightGoals.userId, userId));
+  await db.delete(personalWeighIns).where(eq(personalWeighIns.userId, userId));
 }
 
-/** Erases one goal with its weigh-ins. Returns false if there was none. */
+async function copyToPersonalEntries(db: Executor, key: JourneyKey): Promise<void> {
+  const rows = (await listWeighInRows(db, key)).map(({ userId, date, grams }) => ({
+    userId,
+    date,
+    grams,
+  }));
+  if (rows.length > 0) await db.insert(personalWeighIns).values(rows).onConflictDoNothing();
+}
+
+/** Erases one goal, and its weigh-ins unless `keepWeighIns`. Returns false if there was none. */
 export async function eraseJourney(
   { db, publish }: Transaction,
   key: JourneyKey,
+  { keepWeighIns }: { keepWeighIns?: boolean },
 ): Promise<boolean> {
   const { goal, summary } = await authorizeJourney(db, key);
   if (!goal) return false;
+  if (keepWeighIns) await copyToPersonalEntries(db, key);
   await db.delete(weightGoals).where(matchJourney(weightGoals, key));
   if (goal.isRanked && summary.group) publish('group.changed', { groupId: summary.group.id });
   return true;

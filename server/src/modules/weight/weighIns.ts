@@ -1,25 +1,16 @@
-import type { WeighIn } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { isGoalLocked } from '@wayfellow/core/weight/goal';
-import { toGrams } from '@wayfellow/core/weight/grams';
 import { getScoringDeadline, scoreJourney } from '@wayfellow/core/weight/journeyScore';
-import { and, eq } from 'drizzle-orm';
+import type { DatedWeight } from '@wayfellow/core/weight/trend';
+import { and, inArray } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
-import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import { weighIns, weightGoals, type GoalRow, type WeighInRow } from '../../db/schema/weight';
-import { runTransaction, type Transaction } from '../../db/transaction';
-import { createFieldError } from '../../lib/apiError';
+import type { Transaction } from '../../db/transaction';
 import { getDayEnd } from '../../lib/memberCalendar';
-import { authorizeJourney, getJourneyLocks } from './journeys';
-import { assertWritable, listWeighInRows, matchJourney, toWeighIn } from './records';
+import { isFinal, listWeighInRows, matchJourney } from './records';
 
 // Nothing in this file publishes an event: its timing would tell friends when somebody weighed in.
-
-interface WeighInAddress {
-  seasonId: string;
-  date: IsoDate;
-}
 
 /** A member's journey as it was before the write in progress. */
 interface JourneySnapshot {
@@ -56,67 +47,54 @@ async function updateFirstWeighInDate(
     .where(matchJourney(weightGoals, goal));
 }
 
-function assertAcceptedDate(goal: GoalRow, date: IsoDate, today: IsoDate): void {
-  if (date < goal.startDate || date > goal.endDate) {
-    throw createFieldError(
-      'date',
-      `Expected ${goal.startDate} to ${goal.endDate}`,
-      'date_outside_season',
-    );
-  }
-  if (date < goal.joinedDate)
-    throw createFieldError(
-      'date',
-      `Expected joinedDate ${goal.joinedDate} or later`,
-      'date_before_goal',
-    );
-  if (date > today)
-    throw createFieldError('date', `Expected a date up to ${today}`, 'day_not_started');
+/** An unranked or former member has no row in the final results, so the goal keeps the total. */
+async function storeFinalPoints(
+  db: Executor,
+  { viewer, goal, rows }: JourneySnapshot,
+): Promise<void> {
+  const finalPoints = scoreJourney({ ...goal, weighIns: rows }, viewer.today).total;
+  await db.update(weightGoals).set({ finalPoints }).where(matchJourney(weightGoals, goal));
 }
 
-export function saveWeighIn(
-  context: ServerContext,
-  viewer: Viewer,
-  { seasonId, date }: WeighInAddress,
-  kg: number,
-): Promise<WeighIn> {
-  const key = { userId: viewer.id, seasonId };
-  const grams = toGrams(kg, 'kg');
-  return runTransaction(context, getJourneyLocks(key), async ({ db, now }) => {
-    const { goal } = await authorizeJourney(db, key);
-    const rows = await listWeighInRows(db, key);
-    const currentRow = rows.find((row) => row.date === date);
-    // A retry is not a change, so it stays scored however late it arrives.
-    if (currentRow?.grams === grams) return toWeighIn(currentRow);
-
-    assertWritable(goal, now);
-    assertAcceptedDate(goal, date, viewer.today);
-    const snapshot = { viewer, goal, rows, now };
-    const row = { ...key, date, grams, isScored: !isWeekClosed(snapshot, date) };
-    if (!row.isScored) await forfeitPastWeeks(db, snapshot);
-    await db
-      .insert(weighIns)
-      .values(row)
-      .onConflictDoUpdate({
-        target: [weighIns.userId, weighIns.seasonId, weighIns.date],
-        set: row,
-      });
-    await updateFirstWeighInDate(db, snapshot);
-    return toWeighIn(row);
-  });
-}
-
-/** The caller holds the locks from `getJourneyLocks`. */
-export async function eraseWeighIn(
+/** The caller has checked that the journey is not final and takes `date`. */
+export async function upsertJourneyWeighIn(
   { db, now }: Transaction,
   viewer: Viewer,
-  { seasonId, date }: WeighInAddress,
+  goal: GoalRow,
+  { date, grams }: DatedWeight,
+): Promise<WeighInRow> {
+  const rows = await listWeighInRows(db, goal);
+  const currentRow = rows.find((row) => row.date === date);
+  // A retry is not a change, so it stays scored however late it arrives.
+  if (currentRow?.grams === grams) return currentRow;
+
+  const snapshot = { viewer, goal, rows, now };
+  const { userId, seasonId } = goal;
+  const row = { userId, seasonId, date, grams, isScored: !isWeekClosed(snapshot, date) };
+  if (currentRow?.isScored && !row.isScored) await forfeitPastWeeks(db, snapshot);
+  await db
+    .insert(weighIns)
+    .values(row)
+    .onConflictDoUpdate({ target: [weighIns.userId, weighIns.seasonId, weighIns.date], set: row });
+  await updateFirstWeighInDate(db, snapshot);
+  return row;
+}
+
+export async function eraseJourneyWeighIns(
+  { db, now }: Transaction,
+  viewer: Viewer,
+  goal: GoalRow,
+  shouldErase: (row: WeighInRow) => boolean,
 ): Promise<void> {
-  const key = { userId: viewer.id, seasonId };
-  const { goal } = await authorizeJourney(db, key);
-  if (!goal) return;
-  const snapshot = { viewer, goal, rows: await listWeighInRows(db, key), now };
-  if (isWeekClosed(snapshot, date)) await forfeitPastWeeks(db, snapshot);
-  await db.delete(weighIns).where(and(matchJourney(weighIns, key), eq(weighIns.date, date)));
+  const snapshot = { viewer, goal, rows: await listWeighInRows(db, goal), now };
+  const erasedRows = snapshot.rows.filter(shouldErase);
+  if (erasedRows.length === 0) return;
+
+  if (isFinal(goal, now) && goal.finalPoints === null) await storeFinalPoints(db, snapshot);
+  if (erasedRows.some(({ date, isScored }) => isScored && isWeekClosed(snapshot, date))) {
+    await forfeitPastWeeks(db, snapshot);
+  }
+  const dates = erasedRows.map(({ date }) => date);
+  await db.delete(weighIns).where(and(matchJourney(weighIns, goal), inArray(weighIns.date, dates)));
   await updateFirstWeighInDate(db, snapshot);
 }

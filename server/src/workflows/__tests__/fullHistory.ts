@@ -8,7 +8,12 @@ import { createGroup } from '../../../../test/support/testGroups';
 import { sendChat, sendReaction } from '../../../../test/support/testMessages';
 import { signInModerator } from '../../../../test/support/testModerator';
 import { sendPhotoPost } from '../../../../test/support/testPhotoPosts';
-import { createSeason, saveWeighIn, setGoal } from '../../../../test/support/testSeasons';
+import {
+  createSeason,
+  saveHistoryEntry,
+  saveWeighIn,
+  setGoal,
+} from '../../../../test/support/testSeasons';
 import type { TestServer } from '../../../../test/support/testServer';
 import { createUser, signIn } from '../../../../test/support/testUsers';
 import { submitWalk } from '../../../../test/support/testWalks';
@@ -79,6 +84,7 @@ export async function createFullHistory(server: TestServer) {
     await submitWalk(member, { steps: member.facts.steps });
     await setGoal(member, journey.id, { startKg: member.facts.kg });
     await saveWeighIn(member, journey.id, member.facts.kg);
+    await saveHistoryEntry(member, member.facts.kg, '2026-01-01');
   }
   await server.setTime(server.clock.now() + 35 * DAY_MS);
 

@@ -60,7 +60,7 @@ describe.each([
 
     expect(await listWeights(ana, seasonId)).toEqual([81.4]);
     expect((await ana.call(weightRoutes.listJourneys)).journeys).toMatchObject([{ group: null }]);
-    await ana.call(weightRoutes.leaveJourney, { params: { id: seasonId } });
+    await ana.call(weightRoutes.leaveJourney, { params: { id: seasonId }, query: {} });
     await expect(getJourney(ana, seasonId)).rejects.toMatchObject({ status: 404 });
   });
 });
@@ -78,7 +78,7 @@ test('leaving a journey erases its goal, weigh-ins, points and export', async ({
   await saveWeighIn(ana, seasonId, 81.4);
   const { body: dataExport } = await ana.request('POST', '/me/export');
 
-  await ana.call(weightRoutes.leaveJourney, { params: { id: seasonId } });
+  await ana.call(weightRoutes.leaveJourney, { params: { id: seasonId }, query: {} });
 
   expect([await server.db.$count(weightGoals), await server.db.$count(weighIns)]).toEqual([0, 0]);
   expect(await listRanks(ben, seasonId)).toEqual([]);
@@ -101,7 +101,7 @@ test('an unranked member joins and leaves without an event', async ({ server }) 
   const publishSpy = vi.spyOn(server.context.events, 'publish');
 
   await setGoal(ben, seasonId, { isRanked: false });
-  await ben.call(weightRoutes.leaveJourney, { params: { id: seasonId } });
+  await ben.call(weightRoutes.leaveJourney, { params: { id: seasonId }, query: {} });
 
   expect(publishSpy).not.toHaveBeenCalled();
 });

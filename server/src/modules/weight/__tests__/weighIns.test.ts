@@ -131,3 +131,39 @@ describe('48 hours after a week has ended', () => {
     expect(await getPoints(ana, seasonId)).toBe(15);
   });
 });
+
+test('joining in week 3 and losing 2.5 kg earns no progress points', async ({ server }) => {
+  const { ben, seasonId } = await createJourney(server);
+  await server.setTime('2026-03-18T12:00:00Z');
+  await setGoal(ben, seasonId, { startKg: 90, goalKg: 80 });
+  await server.setTime('2026-03-25T12:00:00Z');
+
+  for (const [index, kg] of [90, 87, 85.5].entries()) {
+    await saveWeighIn(ben, seasonId, kg, `2026-03-${18 + index}`);
+  }
+
+  expect(await getPoints(ben, seasonId)).toBe(15);
+});
+
+test('167.6 lb reaches a goal of 76 kg', async ({ server }) => {
+  const { ben, seasonId } = await createJourney(server);
+  await setGoal(ben, seasonId, { goalKg: 76 });
+
+  await saveWeighIn(ben, seasonId, 76.022);
+
+  expect(await getPoints(ben, seasonId)).toBe(55);
+});
+
+test.for([true, false])(
+  'a deletion after the final results keeps the total, with isRanked %s',
+  async (isRanked, { server }) => {
+    const { ben, seasonId } = await createJourney(server);
+    await setGoal(ben, seasonId, { isRanked });
+    const { date } = await saveWeighIn(ben, seasonId, 81.5);
+    await server.setTime('2026-04-03T12:00:00Z');
+
+    await ben.call(weightRoutes.deleteWeighIn, { params: { id: seasonId, date } });
+
+    expect(await getJourney(ben, seasonId)).toMatchObject({ weighIns: [], finalPoints: 15 });
+  },
+);

@@ -1,0 +1,19 @@
+import type { Standing } from '@wayfellow/core/contracts/seasons';
+import { rankByPoints } from '@wayfellow/core/ranking';
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../db/connection';
+import { blocks } from '../../db/schema';
+
+/** Leaves out the members who have blocked the viewer. A gap in the ranks would bound their totals. */
+export async function omitBlockers(
+  db: Executor,
+  viewerId: string,
+  rows: readonly Standing[],
+): Promise<Standing[]> {
+  const blockers = await db
+    .select({ id: blocks.blockerId })
+    .from(blocks)
+    .where(eq(blocks.blockedId, viewerId));
+  const visibleRows = rows.filter(({ userId }) => !blockers.some(({ id }) => id === userId));
+  return rankByPoints(visibleRows.map(({ rank, ...row }) => row));
+}
