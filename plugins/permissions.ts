@@ -1,10 +1,9 @@
 /** What iOS shows in each permission prompt. */
 export const PURPOSES = {
   readHealth:
-    "Wayfellow reads your steps and walking distance to count them toward your groups' challenges. It reads nothing else, except wheelchair pushes if you ask for them.",
+    "Wayfellow reads your steps and walking distance to count them toward your groups' challenges. If you ask, it also reads wheelchair pushes, or your weight for a history that only you can see.",
   // The App Store requires this string of every app that links HealthKit's write calls.
-  writeHealth:
-    'Wayfellow only reads steps and distance. It never adds to or changes your health data.',
+  writeHealth: 'Wayfellow only reads health data. It never adds to it or changes it.',
   motion: 'Wayfellow counts your steps during a live walk.',
   location:
     'Wayfellow measures the distance of a live walk. Your location never leaves this phone.',
@@ -19,6 +18,8 @@ export const ANDROID_PERMISSIONS = [
   'android.permission.health.READ_DISTANCE',
   'android.permission.health.READ_WHEELCHAIR_PUSHES',
   'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+  'android.permission.health.READ_WEIGHT',
+  'android.permission.health.READ_HEALTH_DATA_HISTORY',
   'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.POST_NOTIFICATIONS',
   // Reminders and expo-task-manager's jobs survive a restart.
@@ -30,6 +31,7 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { freeEntitlements } from '@/services/entitlements';
 import { createForegroundMonitor } from '@/services/native/foregroundMonitor';
 import type { Services } from '@/services/services';
+import { devBodyMassSource } from './devBodyMassSource';
 import { devClock } from './devClock';
 import { devHealthSource } from './devHealthSource';
 import { apiUrlState, tabStorage } from './deviceState';
@@ -24,6 +25,9 @@ export function createDevServices(): Services {
     openSocket: openDevSocket,
     foreground: createForegroundMonitor(AppState),
     health: devHealthSource,
+    bodyMass: devBodyMassSource,
+    // A browser has no app switcher.
+    appSwitcherCover: { acquire: () => () => undefined },
     push: devPushService,
     entitlements: freeEntitlements,
     liveSensors: devLiveSensors,

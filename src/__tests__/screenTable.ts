@@ -32,6 +32,7 @@ export const EXPECTED_TEXTS: Record<string, string | RegExp> = {
   '/journey/[seasonId]': /80\.0 kg/,
   '/journeys': 'Example',
   '/live-session': 'Start walking',
+  '/my-weight': 'Trend weight',
   '/profile': 'Sign out',
   '/season': 'Group Championship',
   '/seasons/[seasonId]': 'Standings',

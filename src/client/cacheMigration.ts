@@ -2,6 +2,7 @@ import type { QueryKey } from '@tanstack/query-core';
 
 /** Adds the fields that a response cached by an earlier release lacks. Current data is unchanged. */
 export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
+  if (queryKey[0] === 'journey') return { finalPoints: null, ...(data as object) };
   if (queryKey.includes('receipt'))
     return { estimatedDistanceM: 0, timeline: [], ...(data as object) };
   if (queryKey.includes('progress')) {

@@ -1,7 +1,6 @@
 import {
   accountRoutes,
   tokenPairSchema,
-  userSchema,
   type TokenPair,
   type User,
 } from '@wayfellow/core/contracts/accounts';
@@ -17,6 +16,7 @@ import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
 import { openAccount, type SessionOrigin } from './openAccount';
 import { getPendingInvite } from './pendingInvite';
+import { storedUserSchema } from './storedUserSchema';
 
 /** Why a session ended without the member asking for it on this phone. */
 type SignOutReason = 'revoked' | 'unreadable';
@@ -56,7 +56,9 @@ export function createClient(services: ClientServices): Client {
   const storedTokens = createStoredValue(services.secrets, 'session.tokens', {
     schema: tokenPairSchema,
   });
-  const storedUser = createStoredValue(services.storage, 'session.user', { schema: userSchema });
+  const storedUser = createStoredValue(services.storage, 'session.user', {
+    schema: storedUserSchema,
+  });
   const storedReason = createStoredValue<SignOutReason>(services.storage, 'session.signOutReason');
   const storedCodeRequest = createStoredValue<{
     email: string;

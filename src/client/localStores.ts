@@ -22,6 +22,8 @@ export interface LocalStores {
   groupNames: StoreApi<Record<string, string>>;
   /** Whether the member chose "Use live sessions only". */
   liveOnly: StoreApi<{ isLiveOnly: boolean }>;
+  /** Whether the member turned on reading weight from the health store. */
+  bodyMassSetting: StoreApi<{ isEnabled: boolean }>;
 }
 
 export async function openLocalStores(
@@ -45,6 +47,10 @@ export async function openLocalStores(
     liveOnly: createPersistedStore<{ isLiveOnly: boolean }>(
       createStoredValue(storage, 'liveOnly'),
       { isLiveOnly: false },
+    ),
+    bodyMassSetting: createPersistedStore<{ isEnabled: boolean }>(
+      createStoredValue(storage, 'bodyMassSetting'),
+      { isEnabled: false },
     ),
   };
   await Promise.all(Object.values(stores).map((store) => store.persist.rehydrate()));

@@ -5,8 +5,8 @@ import type { Session } from '@/api/session';
 import { createSocketClient } from '@/api/socketClient';
 import { createVerdictTracker } from '@/api/verdictTracker';
 import { subscribeToGroups } from '@/queries/groups';
-import { cacheWeighIn } from '@/queries/journeys';
 import { registerInvalidation } from '@/queries/registerInvalidation';
+import { cacheWeighIn } from '@/queries/weightHistory';
 import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
 import { createAccountStorage } from './accountStorage';
@@ -48,7 +48,7 @@ function connectParts(account: Account): void {
   });
   // Saved before the write leaves the queue, so that the weigh-in is always in one of the two.
   queue.subscribeToSent('weighIn', (weighIn, change) => {
-    cacheWeighIn(account, change, weighIn);
+    cacheWeighIn(account, change.date, weighIn);
     return account.saveQueryCache();
   });
   // The server is reachable again, so the queue need not wait for its backoff.

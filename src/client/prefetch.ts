@@ -15,6 +15,7 @@ import {
 import { createCheersQuery, invalidateMotivation } from '@/queries/motivation';
 import { subscribeToQueryData, type QueryDefinition } from '@/queries/queryContext';
 import { createLeaderboardQuery, LEADERBOARD_PERIODS } from '@/queries/scores';
+import { createWeightHistoryQuery } from '@/queries/weightHistory';
 import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import type { Account } from './account';
 import { findSelectedGroup } from './localStores';
@@ -37,6 +38,7 @@ export function startPrefetching(
       createFeedSummariesQuery(account),
       createCheersQuery(account),
       createJourneyListQuery(account),
+      createWeightHistoryQuery(account),
       ...journeyIds.map((seasonId) => createJourneyQuery(account, seasonId)),
     ] as QueryDefinition<unknown>[]);
     evictErasedJourneys(account);

@@ -41,6 +41,7 @@ import {
   createSeasonsQuery,
   createStandingsQuery,
 } from '@/queries/seasons';
+import { createWeightHistoryQuery, type CachedEntry } from '@/queries/weightHistory';
 import { useAccount } from './appContext';
 import { useLocalDate } from './useNow';
 
@@ -134,6 +135,10 @@ export function useJourney(seasonId: string): UseQueryResult<Journey> {
 
 export function useJourneyList(): UseQueryResult<JourneySummary[]> {
   return useQuery(createJourneyListQuery(useAccount()));
+}
+
+export function useWeightHistory(): UseQueryResult<CachedEntry[]> {
+  return useQuery(createWeightHistoryQuery(useAccount()));
 }
 
 export function useLatestExport(): UseQueryResult<ExportSummary | null> {

@@ -4,10 +4,8 @@ import {
   type GoalInput,
   type Journey,
   type JourneySummary,
-  type WeighIn,
 } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { replaceByDate } from '@/lib/replaceByDate';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { refreshQueries } from './refreshQueries';
 import { getStandingsKey } from './seasons';
@@ -15,6 +13,7 @@ import { getStandingsKey } from './seasons';
 // These keys are outside the group's, because a journey outlives its group.
 export const JOURNEY_LIST_KEY: QueryKey = ['journeys'];
 export const JOURNEY_KEY_PREFIX: QueryKey = ['journey'];
+export const WEIGHT_HISTORY_KEY: QueryKey = ['weightHistory'];
 
 export function getJourneyKey(seasonId: string): QueryKey {
   return [...JOURNEY_KEY_PREFIX, seasonId];
@@ -47,7 +46,7 @@ export function listUnfinishedJourneyIds(
 }
 
 /** Applies a change that the server has confirmed, then refetches what it outdates. */
-function updateCachedJourney(
+export function updateCachedJourney(
   { queryClient }: QueryContext,
   seasonId: string,
   getChanges: (journey: Journey) => Partial<Journey>,
@@ -62,17 +61,6 @@ function updateCachedJourney(
   if (journey?.group) {
     void queryClient.invalidateQueries({ queryKey: getStandingsKey(journey.group.id, seasonId) });
   }
-}
-
-/** Without `weighIn`, the entry for `date` was deleted. */
-export function cacheWeighIn(
-  context: QueryContext,
-  { seasonId, date }: { seasonId: string; date: IsoDate },
-  weighIn: WeighIn | undefined,
-): void {
-  updateCachedJourney(context, seasonId, ({ weighIns }) => ({
-    weighIns: replaceByDate(weighIns, date, weighIn),
-  }));
 }
 
 export async function setGoal(context: QueryContext, id: string, body: GoalInput): Promise<void> {
@@ -92,9 +80,16 @@ export async function setRanking(
   updateCachedJourney(context, id, () => ({ goal }));
 }
 
-export async function leaveJourney(context: QueryContext, id: string): Promise<void> {
-  await context.api.call(weightRoutes.leaveJourney, { params: { id } });
+export async function leaveJourney(
+  context: QueryContext,
+  id: string,
+  { keepWeighIns }: { keepWeighIns: boolean },
+): Promise<void> {
+  const query = { keepWeighIns: String(keepWeighIns) };
+  await context.api.call(weightRoutes.leaveJourney, { params: { id }, query });
   updateCachedJourney(context, id, () => ({ goal: null, weighIns: [] }));
+  // A reset, so that erased entries leave the phone even if the refetch fails.
+  void context.queryClient.resetQueries({ queryKey: WEIGHT_HISTORY_KEY });
 }
 
 /** Removes the journeys that the list no longer has, such as one erased on another phone. */

@@ -9,6 +9,7 @@ import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Page } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { FailedWeighIns } from '@/features/weight/FailedWeighIns';
+import { useAppSwitcherCover } from '@/features/weight/useAppSwitcherCover';
 import { useJourneyList } from '@/hooks/queries';
 import { useLocalDate } from '@/hooks/useNow';
 import { formatSeasonDates, formatSeasonPhase } from '@/lib/seasonLabels';
@@ -58,6 +59,7 @@ function JourneyLinks({ journeys }: { journeys: readonly JourneySummary[] }): Re
 export function JourneyListScreen(): ReactElement {
   const { t } = useTranslation('weight');
   const query = useJourneyList();
+  useAppSwitcherCover();
   return (
     <Page title={t('list.title')}>
       <FailedWeighIns />

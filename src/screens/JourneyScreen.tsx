@@ -10,6 +10,7 @@ import { PageFrame, PageHeader } from '@/components/PageFrame';
 import { QueryView } from '@/components/QueryView';
 import { JoinJourney } from '@/features/weight/JoinJourney';
 import { JourneyOverview } from '@/features/weight/JourneyOverview';
+import { useAppSwitcherCover } from '@/features/weight/useAppSwitcherCover';
 import { useJourney } from '@/hooks/queries';
 import { useLocalDate } from '@/hooks/useNow';
 
@@ -37,6 +38,7 @@ export function JourneyScreen(): ReactElement {
   const { t } = useTranslation(['weight', 'common']);
   const { seasonId } = useLocalSearchParams<{ seasonId: string }>();
   const query = useJourney(seasonId);
+  useAppSwitcherCover();
   const content = (
     <QueryView query={query} notFoundText={t('common:seasonGone', { returnObjects: true })}>
       {(journey) => <JourneyContent cachedJourney={journey} />}

@@ -28,6 +28,13 @@ export function ProfileScreen(): ReactElement {
         <HealthSettingsMenu />
         <MenuGroup>
           <MenuLink
+            icon="scale"
+            tone="private"
+            label={t('data.weight')}
+            detail={t('data.weightDetail')}
+            onPress={() => router.navigate('/my-weight')}
+          />
+          <MenuLink
             icon="lock-closed"
             tone="private"
             label={t('data.journeys')}

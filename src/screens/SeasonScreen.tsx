@@ -12,6 +12,8 @@ import { TabPage } from '@/components/TabPage';
 import { GroupSwitcher } from '@/features/groups/GroupSwitcher';
 import { CreateSeasonSheet } from '@/features/seasons/CreateSeasonSheet';
 import { SeasonOverview } from '@/features/seasons/SeasonOverview';
+import { ScheduledJourneyLink } from '@/features/weight/ScheduledJourneyLink';
+import { WeighInShortcut } from '@/features/weight/WeighInShortcut';
 import { useGroups, useSeasons, useSelectedGroup } from '@/hooks/queries';
 import { getGroupKey } from '@/queries/queryKeys';
 
@@ -61,7 +63,9 @@ function GroupSeasonsPage({ group }: { group: Group }): ReactElement {
       }
       onRefresh={() => queryClient.invalidateQueries({ queryKey: getGroupKey(group.id) })}
     >
+      <WeighInShortcut />
       <GroupSwitcher />
+      <ScheduledJourneyLink seasons={seasonsQuery.data ?? []} />
       <QueryView query={seasonsQuery}>
         {(seasons) => (
           <>
@@ -91,6 +95,7 @@ export function SeasonScreen(): ReactElement {
   if (group) return <GroupSeasonsPage group={group} />;
   return (
     <TabPage overline={t('overline')} title={t('title')}>
+      <WeighInShortcut />
       <QueryView query={groupsQuery}>
         {() => (
           <NoGroupState icon="trophy" title={t('noGroup.title')} message={t('noGroup.message')} />

@@ -57,7 +57,7 @@ test('profile settings survive a restart', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Change your name' }).click();
   await page.getByRole('textbox', { name: 'Your name' }).fill(` ${displayName} `);
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('radio', { name: 'lb' }).click();
+  await page.getByRole('radio', { name: 'Pounds' }).click();
   await expect.poll(() => readPhoneStorage(page)).toContain('\\"units\\":\\"lb\\"');
   await checkScreen(page, 'profile', { height: 2500 });
   await page.getByRole('radio', { name: 'Frosted' }).click();
@@ -66,7 +66,7 @@ test('profile settings survive a restart', async ({ server, openApp }) => {
   await page.reload();
 
   await expect(page.getByText(displayName)).toBeVisible();
-  await expect(page.getByRole('radio', { name: 'lb' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Pounds' })).toBeChecked();
   await expect(page.getByRole('radio', { name: 'Frosted' })).toBeChecked();
 });
 

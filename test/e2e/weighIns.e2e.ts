@@ -163,3 +163,68 @@ test('a rejected weigh-in stays with its reason until it is retried', async ({
 
   await expect(getWeighInRow(page, 'Today 81.4 kg')).toBeVisible();
 });
+
+test('a likely typo is not saved before it is confirmed', async ({ server, openApp }) => {
+  const { ana, seasonId } = await createJourney(server);
+  await saveWeighIn(ana, seasonId, 82);
+  await server.setTime('2026-03-05T08:00:00Z');
+  const page = await openApp({ user: ana, path: `/journey/${seasonId}` });
+
+  await page.getByRole('button', { name: 'Add weigh-in' }).click();
+  await submitWeight(page, '72.2');
+
+  await expect(page.getByText('Is 72.2 kg right?')).toBeVisible();
+  await checkScreen(page, 'weigh-in-typo');
+  expect((await getJourney(ana, seasonId)).weighIns).toHaveLength(1);
+  await page.getByRole('button', { name: 'Yes, keep it' }).click();
+  await expect(getWeighInRow(page, 'Today 72.2 kg')).toBeVisible();
+});
+
+test('correcting week 1 in week 3 gives week 2 a true reason', async ({ server, openApp }) => {
+  const { ana, seasonId } = await createJourney(server);
+  const { date } = await saveWeighIn(ana, seasonId, 79.8);
+  await server.setTime('2026-03-11T08:00:00Z');
+  await saveWeighIn(ana, seasonId, 81.2);
+  await server.setTime('2026-03-19T08:00:00Z');
+  await saveWeighIn(ana, seasonId, 81.8, date);
+
+  const page = await openApp({ user: ana, path: `/journey/${seasonId}` });
+
+  await expect(page.getByText('Earned none when it ended')).toBeVisible();
+});
+
+test('a deletion after the final results keeps the stored total', async ({ server, openApp }) => {
+  const { ana, seasonId } = await createJourney(server);
+  const { date } = await saveWeighIn(ana, seasonId, 81.5);
+  await server.setTime('2026-04-03T12:00:00Z');
+  await ana.request('DELETE', `/me/weigh-ins/${date}`);
+
+  const page = await openApp({ user: ana, path: `/journey/${seasonId}` });
+
+  await expect(page.getByText('15 points', { exact: true })).toBeVisible();
+  await expect(page.getByText('This is your final total')).toBeVisible();
+});
+
+test('a missed day can be added', async ({ server, openApp }) => {
+  const page = await openJourneyInWeekFour(server, openApp);
+
+  await page.getByRole('button', { name: 'Add a missed day' }).click();
+  await submitWeight(page, '80.2');
+
+  await expect(getWeighInRow(page, /24 Mar 80.2 kg/)).toBeVisible();
+});
+
+test('a deletion can be undone', async ({ server, openApp }) => {
+  const { ana, seasonId, page } = await openJourneyWithWeighIn(server, openApp);
+  const listWeighIns = async () => (await getJourney(ana, seasonId)).weighIns;
+  await getWeighInRow(page, 'Today 84.1 kg').click();
+  await page.getByRole('button', { name: 'Delete weigh-in' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect.poll(listWeighIns).toEqual([]);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await checkScreen(page, 'journey-undo');
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect.poll(listWeighIns).toMatchObject([{ kg: 84.1, isScored: true }]);
+});

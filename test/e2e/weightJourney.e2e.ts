@@ -2,10 +2,17 @@ import { expect } from '@playwright/test';
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
-import { createJourney, getJourney, listRanks, saveWeighIn } from '../support/testSeasons';
+import {
+  createJourney,
+  createSeason,
+  getHistory,
+  getJourney,
+  listRanks,
+  saveWeighIn,
+} from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
-import { addWeighIn, fillGoal, getWeighInRow } from '../support/weightScreens';
+import { addWeighIn, fillGoal, getWeighInRow, submitWeight } from '../support/weightScreens';
 
 test('acceptance 7: a friend sees only points and rank, and the API returns no weigh-ins', async ({
   server,
@@ -65,9 +72,9 @@ test('acceptance 11: Home shows a banner and the Weight Journey shows none', asy
 test('a member who joins unranked stays out of the standings', async ({ server, openApp }) => {
   const { ana, ben, seasonId } = await createJourney(server);
   const page = await openApp({ user: ben, path: `/journey/${seasonId}` });
-  await expect(page.getByText('Your total rises as you weigh in')).toBeVisible();
+  await expect(page.getByText('can tell which days you weighed in')).toBeVisible();
 
-  await page.getByRole('switch', { name: 'Take part unranked' }).click();
+  await page.getByRole('radio', { name: /^Unranked/ }).click();
   await fillGoal(page, '80', '78');
   await checkScreen(page, 'journey-join-unranked', { height: 1300 });
   await page.getByRole('button', { name: 'Start my journey' }).click();
@@ -82,6 +89,7 @@ test('a member joins with an ambitious goal in pounds', async ({ server, openApp
   await ben.call(accountRoutes.updateMe, { body: { units: 'lb' } });
   const page = await openApp({ user: ben, path: `/journey/${seasonId}` });
 
+  await page.getByRole('radio', { name: /^Ranked/ }).click();
   await fillGoal(page, '160', '120');
   await expect(page.getByText('Choose a goal from 120.0 lb to 158.9 lb.')).toBeVisible();
   await expect(page.getByText('That would take more than 2.2 lb a week.')).toBeVisible();
@@ -147,15 +155,16 @@ test('a journey outlives its group', async ({ server, openApp }) => {
   await expect(journeyLink).toBeVisible();
   await checkScreen(page, 'journeys');
   await journeyLink.click();
-  await expect(getWeighInRow(page, 'Today 81.37 kg')).toBeVisible();
+  await expect(getWeighInRow(page, 'Today 81.4 kg')).toBeVisible();
 });
 
 test('leaving a journey erases it from the phone', async ({ server, openApp }) => {
   const { page, journeyLink } = await openJourneysAfterGroupDeletion(server, openApp);
   await journeyLink.click();
-  await expect(getWeighInRow(page, 'Today 81.37 kg')).toBeVisible();
+  await expect(getWeighInRow(page, 'Today 81.4 kg')).toBeVisible();
 
   await page.getByRole('button', { name: 'Leave and erase' }).click();
+  await checkScreen(page, 'journey-leave');
   await page.getByRole('button', { name: 'Erase my journey' }).click();
 
   await expect(page.getByText('No journeys yet')).toBeVisible();
@@ -170,4 +179,52 @@ test('without a journey, the list leads to the Season tab', async ({ server, ope
 
   await page.getByRole('button', { name: 'Go to Season' }).click();
   await expect(page.getByText('Seasons start with a group')).toBeVisible();
+});
+
+test('joining needs a choice between ranked and unranked', async ({ server, openApp }) => {
+  const { ben, seasonId } = await createJourney(server);
+  const page = await openApp({ user: ben, path: `/journey/${seasonId}` });
+
+  await fillGoal(page, '80', '78');
+  await page.getByRole('button', { name: 'Start my journey' }).click();
+
+  await expect(page.getByRole('alert')).toHaveText('Choose Ranked or Unranked above.');
+  expect((await getJourney(ben, seasonId)).goal).toBeNull();
+});
+
+test('a weigh-in takes two taps from the Season tab', async ({ server, openApp }) => {
+  const { ana } = await createJourney(server);
+  const page = await openApp({ user: ana, path: '/season' });
+
+  await page.getByRole('button', { name: 'Weigh in' }).click();
+  await submitWeight(page, '81.4');
+
+  await expect(page.getByText('Weighed in today')).toBeVisible();
+  await expect(page.getByRole('group', { name: /Rank 1: .*5 points/ })).toBeVisible();
+});
+
+test('a scheduled journey can be joined from the Season tab', async ({ server, openApp }) => {
+  const { ana, ben, groupId } = await createJourney(server);
+  await createSeason(ben, groupId, { type: 'weight_journey', startDate: '2026-04-06' });
+  const page = await openApp({ user: ana, path: '/season' });
+  const joinLink = page.getByRole('button', { name: 'Join the next journey' });
+  await expect(joinLink).toBeVisible();
+  await checkScreen(page, 'season-weigh-in');
+
+  await joinLink.click();
+
+  await expect(page.getByRole('button', { name: 'Start my journey' })).toBeVisible();
+});
+
+test('a member can keep their weigh-ins when leaving', async ({ server, openApp }) => {
+  const { ana, seasonId } = await createJourney(server);
+  await saveWeighIn(ana, seasonId, 81.4);
+  const page = await openApp({ user: ana, path: `/journey/${seasonId}` });
+
+  await page.getByRole('button', { name: 'Leave and erase' }).click();
+  await page.getByRole('switch', { name: 'Keep my weigh-ins' }).click();
+  await page.getByRole('button', { name: 'Erase my journey' }).click();
+
+  await expect(page.getByText('Your journey has been erased')).toBeVisible();
+  expect(await getHistory(ana)).toMatchObject([{ kg: 81.4 }]);
 });

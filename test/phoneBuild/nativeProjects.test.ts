@@ -71,8 +71,10 @@ describe('Android', () => {
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
       'health.READ_DISTANCE',
+      'health.READ_HEALTH_DATA_HISTORY',
       'health.READ_HEALTH_DATA_IN_BACKGROUND',
       'health.READ_STEPS',
+      'health.READ_WEIGHT',
       'health.READ_WHEELCHAIR_PUSHES',
     ]);
   });

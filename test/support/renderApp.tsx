@@ -7,6 +7,7 @@ import type { AppRuntime } from '@/hooks/appContext';
 import { AppProviders } from '@/screens/layouts/AppProviders';
 import type { Services } from '@/services/services';
 import { createFakeServer } from '../fake/fakeServer';
+import { createWeightServices } from './fakeWeightServices';
 import { createGroup } from './testGroups';
 import { createTestPhone, type TestPhone } from './testPhone';
 
@@ -46,7 +47,10 @@ export async function renderApp(phone: TestPhone, path: string) {
   if (runningClient) screen.unmount();
   stopClient();
   phone.setForeground(true);
-  const services = phone.services as Services;
+  const services = Object.assign(phone.services, {
+    ...createWeightServices(),
+    ...phone.services,
+  }) as Services;
   const runtime = { services, client: createClient(services) };
   runningClient = runtime.client;
   return mountScreens(runtime, path);

@@ -3,6 +3,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { MenuSwitch } from '@/components/Menu';
+import { bodyMassSamplesState, buildScaleSamples } from '../../phone/devBodyMassSource';
+import { devClock } from '../../phone/devClock';
 import {
   healthAccessState,
   healthPromptAnswerState,
@@ -58,6 +60,15 @@ export function PhoneCard(): ReactElement {
           label="Fail health reads"
           isOn={useDeviceState(healthReadFailsState)}
           onChange={healthReadFailsState.set}
+        />
+        <MenuSwitch
+          icon="scale"
+          label="Add scale readings"
+          isOn={useDeviceState(bodyMassSamplesState).length > 0}
+          onChange={(isOn) => {
+            bodyMassSamplesState.set(isOn ? buildScaleSamples(devClock.now()) : []);
+            bringAppToForeground();
+          }}
         />
       </Column>
       <Button label="Restart the app" variant="tinted" isCompact onPress={restartApp} />

@@ -22,7 +22,7 @@ export function NameStep(): ReactElement {
     defaultValues: { displayName: '' },
   });
   const update = useMutation({
-    mutationFn: (displayName: string) => profile.update({ displayName, units: getDefaultUnits() }),
+    mutationFn: (displayName: string) => profile.update({ displayName, ...getDefaultUnits() }),
     onError: (error) => form.setError('displayName', { message: getErrorMessage(error) }),
   });
   const submitName = form.handleSubmit(({ displayName }) => update.mutate(displayName));

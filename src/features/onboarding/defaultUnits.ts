@@ -1,8 +1,9 @@
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { User } from '@wayfellow/core/contracts/accounts';
 import { getLocales } from 'expo-localization';
 
-/** Both the US and the UK system measure distance in miles, which go with lb. */
-export function getDefaultUnits(): Units {
+export function getDefaultUnits(): Pick<User, 'units' | 'distanceUnits'> {
   const [{ measurementSystem }] = getLocales();
-  return measurementSystem === 'us' || measurementSystem === 'uk' ? 'lb' : 'kg';
+  if (measurementSystem === 'us') return { units: 'lb', distanceUnits: 'mi' };
+  if (measurementSystem === 'uk') return { units: 'st', distanceUnits: 'mi' };
+  return { units: 'kg', distanceUnits: 'km' };
 }

@@ -1,5 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { unitsSchema, type Units } from '@wayfellow/core/contracts/accounts';
+import {
+  distanceUnitsSchema,
+  unitsSchema,
+  type DistanceUnits,
+  type Units,
+} from '@wayfellow/core/contracts/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,11 +29,16 @@ export function Preferences(): ReactElement {
     scope: { id: 'units' },
     onError: showErrorToast,
   });
+  const distanceUnitsChange = useMutation({
+    mutationFn: (distanceUnits: DistanceUnits) => profile.update({ distanceUnits }),
+    scope: { id: 'distanceUnits' },
+    onError: showErrorToast,
+  });
 
   return (
     <MenuGroup>
       <View style={styles.setting}>
-        <MenuRow icon="speedometer" tone="distance" label={t('preferences.units')} />
+        <MenuRow icon="scale" tone="private" label={t('preferences.units')} />
         <CapsuleToggle
           label={t('preferences.units')}
           options={unitsSchema.options.map((value) => ({
@@ -37,6 +47,18 @@ export function Preferences(): ReactElement {
           }))}
           value={unitsChange.isPending ? unitsChange.variables : user.units}
           onChange={(units) => unitsChange.mutate(units)}
+        />
+      </View>
+      <View style={styles.setting}>
+        <MenuRow icon="speedometer" tone="distance" label={t('preferences.distanceUnits')} />
+        <CapsuleToggle
+          label={t('preferences.distanceUnits')}
+          options={distanceUnitsSchema.options.map((value) => ({
+            value,
+            label: t(`preferences.${value}`),
+          }))}
+          value={distanceUnitsChange.isPending ? distanceUnitsChange.variables : user.distanceUnits}
+          onChange={(distanceUnits) => distanceUnitsChange.mutate(distanceUnits)}
         />
       </View>
       <View style={styles.setting}>

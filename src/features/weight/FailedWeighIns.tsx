@@ -1,14 +1,14 @@
 import { toGrams } from '@wayfellow/core/weight/grams';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { describeError } from '@/lib/describeError';
 import { formatDate } from '@/lib/format';
 import { showErrorToast } from '@/store/toastStore';
-import { selectJourneyWrites, type WeighInWrite } from './queuedWeighIns';
+import type { WeighInWrite } from './queuedWeighIns';
+import { useWeighInWrites } from './weighInHooks';
 import { formatGrams } from './weightLabels';
 
 function FailedWeighIn({ write }: { write: WeighInWrite }): ReactElement | null {
@@ -42,10 +42,7 @@ function FailedWeighIn({ write }: { write: WeighInWrite }): ReactElement | null 
   );
 }
 
-/** Rejected writes with their reason, Retry and Discard: one journey's, or all without `seasonId`. */
-export function FailedWeighIns({ seasonId }: { seasonId?: string }): ReactElement[] {
-  const { writes } = useStore(useAccount().queue.store);
-  return selectJourneyWrites(writes, seasonId).map((write) => (
-    <FailedWeighIn key={write.id} write={write} />
-  ));
+/** Rejected writes with their reason, Retry and Discard. */
+export function FailedWeighIns(): ReactElement[] {
+  return useWeighInWrites().map((write) => <FailedWeighIn key={write.id} write={write} />);
 }

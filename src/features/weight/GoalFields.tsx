@@ -11,10 +11,10 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Callout } from '@/components/Callout';
-import { FormField } from '@/components/FormField';
 import { useUser } from '@/hooks/appContext';
 import { createFormResolver } from '@/lib/formResolver';
-import { formatGrams, formatRange, formatWeeklyLimit, toInputText } from './weightLabels';
+import { WeightField } from './WeightField';
+import { formatDifference, formatRange, formatWeeklyLimit, toInputText } from './weightLabels';
 import { createGoalSchema, type GoalFormValues } from './weightSchemas';
 
 type GoalForm = UseFormReturn<GoalFormValues, unknown, GoalInput>;
@@ -51,8 +51,7 @@ export function GoalFields({
     isAmbitiousGoal({ startGrams, goalGrams }, journey, journey.today);
   const goalHint = hasRange
     ? t('goal.range', formatRange(range, units))
-    : t('goal.rule', { minimum: formatGrams(MIN_GOAL_LOSS_GRAMS, units, 1) });
-  const inputProps = { control, suffix: units, inputMode: 'decimal', autoComplete: 'off' } as const;
+    : t('goal.rule', { minimum: formatDifference(MIN_GOAL_LOSS_GRAMS, units) });
 
   // The goal's error names a range that depends on the start weight.
   useEffect(() => {
@@ -61,8 +60,8 @@ export function GoalFields({
 
   return (
     <>
-      <FormField {...inputProps} name="start" label={t('goal.start')} />
-      <FormField {...inputProps} name="goal" label={t('goal.goal')} hint={goalHint} />
+      <WeightField control={control} name="start" label={t('goal.start')} />
+      <WeightField control={control} name="goal" label={t('goal.goal')} hint={goalHint} />
       {isAmbitious && (
         <Callout
           icon="leaf"

@@ -1,5 +1,6 @@
 import type { Journey } from '@wayfellow/core/contracts/weight';
-import type { GoalGrams } from '@wayfellow/core/weight/goal';
+import { getGoalProgress, type GoalGrams } from '@wayfellow/core/weight/goal';
+import type { TrendEntry } from '@wayfellow/core/weight/trend';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
@@ -13,22 +14,22 @@ import { useUser } from '@/hooks/appContext';
 import { formatDate } from '@/lib/format';
 import { formatSeasonPhase } from '@/lib/seasonLabels';
 import { space } from '@/theme';
-import type { WeighInEntry } from './queuedWeighIns';
-import { formatGrams } from './weightLabels';
+import { formatDifference, formatGrams } from './weightLabels';
 
 interface JourneyHeroProps {
   journey: Journey;
   goal: GoalGrams;
-  latestEntry: WeighInEntry | undefined;
+  latestEntry: TrendEntry | undefined;
 }
 
 export function JourneyHero({ journey, goal, latestEntry }: JourneyHeroProps): ReactElement {
   const { t } = useTranslation('weight');
   const { units } = useUser();
   const { startGrams, goalGrams } = goal;
-  const latestGrams = latestEntry?.grams ?? startGrams;
-  const remainingGrams = Math.max(0, latestGrams - goalGrams);
-  const fraction = Math.max(0, 1 - remainingGrams / (startGrams - goalGrams));
+  const trendGrams = latestEntry?.trendGrams ?? startGrams;
+  const progress = getGoalProgress(goal, trendGrams);
+  const { remainingGrams } = progress;
+  const fraction = progress.percent / 100;
   const percent = fraction.toLocaleString(undefined, { style: 'percent' });
 
   return (
@@ -41,12 +42,17 @@ export function JourneyHero({ journey, goal, latestEntry }: JourneyHeroProps): R
       </Row>
       <Row gap={space.x2}>
         <Column fills>
-          <AppText variant="figure" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
-            {formatGrams(latestGrams, units)}
+          <AppText
+            variant={units === 'st' ? 'heading' : 'figure'}
+            tone="onAccent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatGrams(trendGrams, units)}
           </AppText>
           <AppText variant="small" tone="onAccent">
             {latestEntry
-              ? t('hero.latest', { date: formatDate(latestEntry.date, 'medium') })
+              ? t('hero.trend', { date: formatDate(latestEntry.date, 'medium') })
               : t('hero.noWeighIn')}
           </AppText>
         </Column>
@@ -63,7 +69,7 @@ export function JourneyHero({ journey, goal, latestEntry }: JourneyHeroProps): R
       <Row justify="space-between" gap={space.x2} wraps>
         <HeroFigure label={t('hero.start')} figure={formatGrams(startGrams, units)} />
         <HeroFigure label={t('hero.goal')} figure={formatGrams(goalGrams, units)} />
-        <HeroFigure label={t('hero.remaining')} figure={formatGrams(remainingGrams, units, 1)} />
+        <HeroFigure label={t('hero.remaining')} figure={formatDifference(remainingGrams, units)} />
       </Row>
     </HeroCard>
   );

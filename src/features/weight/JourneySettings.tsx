@@ -4,16 +4,14 @@ import { isGoalLocked, toGoalGrams } from '@wayfellow/core/weight/goal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
+import { MenuGroup, MenuLink, MenuRow, MenuSwitch } from '@/components/Menu';
 import { NoticeSwitch } from '@/components/NoticeSwitch';
-import { goBack } from '@/components/PageFrame';
 import { Section } from '@/components/Section';
 import { useAccount } from '@/hooks/appContext';
-import { leaveJourney, setRanking } from '@/queries/journeys';
-import { showErrorToast, showToast } from '@/store/toastStore';
+import { setRanking } from '@/queries/journeys';
+import { showErrorToast } from '@/store/toastStore';
 import { GoalSheet } from './GoalSheet';
-import { discardJourneyWrites } from './queuedWeighIns';
-import { UnrankedSwitch } from './UnrankedSwitch';
+import { LeaveJourneySheet } from './LeaveJourneySheet';
 
 interface JourneySettingsProps {
   journey: Journey;
@@ -28,26 +26,27 @@ export function JourneySettings({ journey, goal, isFinal }: JourneySettingsProps
   const ranking = useMutation({
     mutationFn: (isRanked: boolean) => setRanking(account, seasonId, isRanked),
   });
-  const [openSheet, setOpenSheet] = useState<'goal' | 'leave' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'goal' | 'leave' | 'ranking' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isMember = journey.group !== null;
   const hasEnded = today > journey.endDate;
   const isLocked = isGoalLocked(goal.firstWeighInDate, today);
 
-  async function confirmLeaving(): Promise<void> {
-    await leaveJourney(account, seasonId);
-    goBack();
-    await discardJourneyWrites(account.queue, seasonId);
-    showToast(t('settings.left'));
-  }
-
   return (
     <Section title={t('settings.title')} index={3}>
       <MenuGroup>
         {isMember && !isFinal && (
-          <UnrankedSwitch
-            isRanked={ranking.isPending ? ranking.variables : goal.isRanked}
-            onChange={(isRanked) => ranking.mutate(isRanked, { onError: showErrorToast })}
+          <MenuSwitch
+            icon="eye-off"
+            tone="private"
+            label={t('settings.unranked')}
+            detail={t('settings.unrankedDetail')}
+            isOn={!(ranking.isPending ? ranking.variables : goal.isRanked)}
+            onChange={(isUnranked) =>
+              isUnranked
+                ? ranking.mutate(false, { onError: showErrorToast })
+                : setOpenSheet('ranking')
+            }
           />
         )}
         {!hasEnded && <NoticeSwitch kind="weighInReminder" />}
@@ -78,12 +77,14 @@ export function JourneySettings({ journey, goal, isFinal }: JourneySettingsProps
         <GoalSheet journey={journey} goal={toGoalGrams(goal)} onClose={closeSheet} />
       )}
       {openSheet === 'leave' && (
+        <LeaveJourneySheet journey={journey} joinedDate={goal.joinedDate} onClose={closeSheet} />
+      )}
+      {openSheet === 'ranking' && (
         <ConfirmSheet
-          title={t('settings.leaveTitle')}
-          message={t('settings.leaveMessage')}
-          confirmLabel={t('settings.leaveConfirm')}
-          isDestructive
-          onConfirm={confirmLeaving}
+          title={t('settings.rankTitle')}
+          message={t('join.ranked')}
+          confirmLabel={t('settings.rankConfirm')}
+          onConfirm={() => ranking.mutateAsync(true)}
           onClose={closeSheet}
         />
       )}

@@ -18,6 +18,8 @@ import { formatGrams, formatWeeklyLimit } from './weightLabels';
 
 interface PointsBreakdownProps {
   score: JourneyScore;
+  /** Replaces the total of `score` once the results are stored. */
+  finalPoints: number | null;
   startDate: IsoDate;
   /** Weeks that ended before this date are left out. */
   joinedDate: IsoDate;
@@ -48,7 +50,7 @@ function WeekLines({ week }: { week: WeekScore }): ReactElement {
         <AppText variant="smallStrong">{t('points.week', { week: week.weekNumber })}</AppText>
         {week.averageGrams !== null && (
           <AppText variant="note" tone="textMuted">
-            {t('points.average', { weight: formatGrams(week.averageGrams, units, 1) })}
+            {t('points.average', { weight: formatGrams(week.averageGrams, units) })}
           </AppText>
         )}
       </Row>
@@ -67,6 +69,7 @@ function WeekLines({ week }: { week: WeekScore }): ReactElement {
 /** Every line that makes up the member's total, latest week first. */
 export function PointsBreakdown({
   score,
+  finalPoints,
   startDate,
   joinedDate,
 }: PointsBreakdownProps): ReactElement {
@@ -74,12 +77,14 @@ export function PointsBreakdown({
   const { units } = useUser();
   const firstWeekNumber = getWeekNumber(startDate, joinedDate);
   const weeks = score.weeks.filter((week) => week.weekNumber >= firstWeekNumber).reverse();
+  const total = finalPoints ?? score.total;
   return (
     <MenuGroup>
       <Column gap={space.x1} style={styles.block}>
         <AppText variant="title" tone="private">
-          {formatPoints(score.total)}
+          {formatPoints(total)}
         </AppText>
+        {total !== score.total && <AppText variant="small">{t('points.finalNote')}</AppText>}
         <AppText variant="note" tone="textMuted">
           {t('rules', { limit: formatWeeklyLimit(units) })}
         </AppText>

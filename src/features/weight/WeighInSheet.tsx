@@ -1,80 +1,128 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Journey } from '@wayfellow/core/contracts/weight';
 import { addDays, type IsoDate } from '@wayfellow/core/dates';
+import { isJourneyDate, type JourneyDates } from '@wayfellow/core/weight/goal';
 import { fromGrams } from '@wayfellow/core/weight/grams';
-import { getScoringDeadline } from '@wayfellow/core/weight/journeyScore';
+import { findConflictingEntry } from '@wayfellow/core/weight/plausibility';
+import type { DatedWeight } from '@wayfellow/core/weight/trend';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Callout, ErrorCallout } from '@/components/Callout';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Column, Row } from '@/components/Flex';
-import { FormField } from '@/components/FormField';
+import { Pager } from '@/components/Pager';
 import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { useAccount, useUser } from '@/hooks/appContext';
-import { useNow } from '@/hooks/useNow';
-import { formatDate, getLocalInstant } from '@/lib/format';
+import { formatDate } from '@/lib/format';
 import { createFormResolver } from '@/lib/formResolver';
-import { space } from '@/theme';
-import { enqueueWeighInChange, type WeighInEntry } from './queuedWeighIns';
-import { toInputText } from './weightLabels';
+import { enqueueWeighInChange } from './queuedWeighIns';
+import { ReadingOffer } from './ReadingOffer';
+import { useAppSwitcherCover } from './useAppSwitcherCover';
+import { useScoringStatus } from './useScoringStatus';
+import { WeightField } from './WeightField';
+import { describeConflict, formatEntryDate, formatGrams, toInputText } from './weightLabels';
 import { createWeightSchema } from './weightSchemas';
 
 interface WeighInSheetProps {
-  journey: Journey;
-  date: IsoDate;
-  /** Undefined when the day has no entry yet. */
-  entry: WeighInEntry | undefined;
-  isFinal: boolean;
+  initialDate: IsoDate;
+  today: IsoDate;
+  /** Oldest first. */
+  entries: readonly DatedWeight[];
+  /** Limits the dates to those of one journey. */
+  journey?: JourneyDates;
+  onDeleted?(entry: DatedWeight): void;
   onClose(): void;
 }
 
-function getLocalDayEnd(date: IsoDate): number {
-  return getLocalInstant(addDays(date, 1), 0);
-}
-
-/** Adds, corrects or deletes one day's entry through the write queue. */
+/** Adds, corrects or deletes one day's entry through the write queue. Deleting needs `onDeleted`. */
 export function WeighInSheet({
+  initialDate,
+  today,
+  entries,
   journey,
-  date,
-  entry,
-  isFinal,
+  onDeleted,
   onClose,
 }: WeighInSheetProps): ReactElement {
   const { t } = useTranslation(['weight', 'common']);
   const { queue } = useAccount();
   const { units } = useUser();
-  const isWeekClosed = useNow() > getScoringDeadline(journey.startDate, date, getLocalDayEnd);
+  const [date, setDate] = useState(initialDate);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [conflict, setConflict] = useState<{ weight: DatedWeight; entry: DatedWeight } | null>(
+    null,
+  );
+  const scoringStatus = useScoringStatus(date, journey);
+  const isReadOnly = journey !== undefined && scoringStatus === 'final';
+  const entry = entries.find((candidate) => candidate.date === date);
+  useAppSwitcherCover();
+
+  function getFormValues(day: IsoDate): { weight: string } {
+    const dayEntry = entries.find((candidate) => candidate.date === day);
+    return { weight: dayEntry ? toInputText(dayEntry.grams, units) : '' };
+  }
+
   const {
     control,
     handleSubmit,
+    reset,
     formState: { isDirty },
   } = useForm({
     resolver: createFormResolver(z.object({ weight: createWeightSchema(units) })),
-    defaultValues: { weight: entry ? toInputText(entry.grams, units) : '' },
+    defaultValues: getFormValues(initialDate),
   });
 
-  const enqueueChange = (kg: number | null): Promise<void> =>
-    enqueueWeighInChange(queue, { seasonId: journey.seasonId, date, kg });
-  const saveMutation = useMutation({ mutationFn: enqueueChange, onSuccess: () => onClose() });
-  // Untouched text is not sent: after a change of units it would round to other grams.
-  const submitForm = handleSubmit(({ weight }) =>
-    isDirty ? saveMutation.mutate(fromGrams(weight, 'kg')) : onClose(),
-  );
+  function saveWeight(grams: number): Promise<void> {
+    return enqueueWeighInChange(queue, { date, kg: fromGrams(grams, 'kg') });
+  }
+
+  async function deleteEntry(): Promise<void> {
+    await enqueueWeighInChange(queue, { date, kg: null });
+    if (entry) onDeleted?.(entry);
+  }
+
+  const saveMutation = useMutation({ mutationFn: saveWeight, onSuccess: () => onClose() });
+  const submitForm = handleSubmit(({ weight: grams }) => {
+    // Untouched text is rounded, so it stands for the entry's own grams.
+    if (entry && !isDirty) return saveMutation.mutate(entry.grams);
+    const conflictingEntry = findConflictingEntry(entries, { date, grams });
+    if (conflictingEntry) return setConflict({ weight: { date, grams }, entry: conflictingEntry });
+    return saveMutation.mutate(grams);
+  });
+
+  function buildPagerAction(dayCount: number): { isDisabled: boolean; onPress(): void } {
+    const day = addDays(date, dayCount);
+    return {
+      isDisabled: day > today || (journey !== undefined && !isJourneyDate(journey, day)),
+      onPress() {
+        setDate(day);
+        if (!isDirty) reset(getFormValues(day));
+      },
+    };
+  }
+
+  if (conflict) {
+    return (
+      <ConfirmSheet
+        title={t('conflict.title', { weight: formatGrams(conflict.weight.grams, units) })}
+        message={describeConflict(conflict.weight, conflict.entry, units)}
+        confirmLabel={t('conflict.confirm')}
+        onConfirm={() => saveWeight(conflict.weight.grams).then(onClose)}
+        onClose={() => setConflict(null)}
+      />
+    );
+  }
 
   if (isDeleting) {
     return (
       <ConfirmSheet
         title={t('weighIns.deleteTitle')}
-        message={t('weighIns.deleteMessage', { date: formatDate(date, 'long') })}
+        message={t(`weighIns.deleteMessage.${scoringStatus}`, { date: formatDate(date, 'long') })}
         confirmLabel={t('weighIns.deleteConfirm')}
         isDestructive
-        onConfirm={() => enqueueChange(null)}
+        onConfirm={deleteEntry}
         onClose={onClose}
       />
     );
@@ -86,31 +134,33 @@ export function WeighInSheet({
       onClose={onClose}
       hasChanges={isDirty}
     >
-      <Row justify="space-between" gap={space.x2} wraps>
-        <AppText variant="smallStrong">{formatDate(date, 'long')}</AppText>
+      <Row>
         <Tag label={t('onlyYou')} icon="lock-closed" tone="private" />
       </Row>
-      {isWeekClosed && (
+      <Pager
+        title={formatEntryDate(date, today)}
+        previous={{ label: t('weighIns.previousDay'), ...buildPagerAction(-1) }}
+        next={{ label: t('weighIns.nextDay'), ...buildPagerAction(1) }}
+      />
+      {date === today && <ReadingOffer entries={entries} onSaved={onClose} />}
+      {scoringStatus !== 'open' && (
         <Callout
           icon="time"
           tone="private"
-          message={t(isFinal ? 'weighIns.final' : 'weighIns.closedWeek')}
+          message={t(`weighIns.scoring.${isReadOnly ? 'readOnly' : scoringStatus}`)}
         />
       )}
-      <FormField
+      <WeightField
         control={control}
         name="weight"
         label={t('weighIns.field')}
-        suffix={units}
-        inputMode="decimal"
-        autoComplete="off"
         autoFocus={!entry}
-        readOnly={isFinal}
-        onSubmitEditing={() => submitForm()}
+        readOnly={isReadOnly}
+        onSubmitEditing={isReadOnly ? undefined : () => submitForm()}
       />
       <ErrorCallout error={saveMutation.error} />
       <Column>
-        {!isFinal && (
+        {!isReadOnly && (
           <Button
             label={t('common:actions.save')}
             tone="private"
@@ -118,7 +168,7 @@ export function WeighInSheet({
             onPress={submitForm}
           />
         )}
-        {entry && (
+        {entry && onDeleted && (
           <Button
             label={t('weighIns.delete')}
             variant="plain"

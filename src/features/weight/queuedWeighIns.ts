@@ -1,6 +1,6 @@
-import type { WeighIn } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { toGrams } from '@wayfellow/core/weight/grams';
+import type { DatedWeight } from '@wayfellow/core/weight/trend';
 import type { WeighInChange } from '@/client/queue/weightWrites';
 import type { QueuedWrite } from '@/client/queue/writeKinds';
 import type { WriteQueue } from '@/client/queue/writeQueue';
@@ -8,19 +8,22 @@ import { replaceByDate } from '@/lib/replaceByDate';
 
 export type WeighInWrite = QueuedWrite<'weighIn'>;
 
-export interface WeighInEntry {
-  date: IsoDate;
-  grams: number;
-  state: 'scored' | 'unscored' | 'pending' | 'deleting';
+export interface WeighInEntry extends DatedWeight {
+  state: 'saved' | 'unscored' | 'pending' | 'deleting';
+  /** Different values that journeys hold for this date. */
+  otherGrams?: number[];
 }
 
-export function selectJourneyWrites(
-  writes: readonly QueuedWrite[],
-  seasonId?: string,
-): WeighInWrite[] {
-  return writes
-    .filter((write) => write.kind === 'weighIn')
-    .filter((write) => seasonId === undefined || write.payload.seasonId === seasonId);
+/** An entry of a journey or of the history. */
+interface ServerEntry {
+  date: IsoDate;
+  kg: number;
+  isScored?: boolean;
+  otherKg?: number[];
+}
+
+export function selectWeighInWrites(writes: readonly QueuedWrite[]): WeighInWrite[] {
+  return writes.filter((write) => write.kind === 'weighIn');
 }
 
 /** Replaces the day's queued writes, so that retrying an older one cannot overwrite this one. */
@@ -28,28 +31,32 @@ export async function enqueueWeighInChange(
   queue: WriteQueue,
   change: WeighInChange,
 ): Promise<void> {
-  const earlierWrites = selectJourneyWrites(queue.store.getState().writes, change.seasonId);
+  const earlierWrites = selectWeighInWrites(queue.store.getState().writes);
   await queue.enqueue('weighIn', change);
   for (const { id, payload } of earlierWrites) {
     if (payload.date === change.date) await queue.discard(id);
   }
 }
 
-export async function discardJourneyWrites(queue: WriteQueue, seasonId: string): Promise<void> {
-  for (const { id } of selectJourneyWrites(queue.store.getState().writes, seasonId)) {
-    await queue.discard(id);
+export async function discardWeighInWrites(
+  queue: WriteQueue,
+  shouldDiscard: (change: WeighInChange) => boolean = () => true,
+): Promise<void> {
+  for (const { id, payload } of selectWeighInWrites(queue.store.getState().writes)) {
+    if (shouldDiscard(payload)) await queue.discard(id);
   }
 }
 
 /** The server's weigh-ins with the pending writes applied. A failed write changes nothing. */
 export function listWeighInEntries(
-  weighIns: readonly WeighIn[],
+  weighIns: readonly ServerEntry[],
   writes: readonly WeighInWrite[],
 ): WeighInEntry[] {
-  let entries = weighIns.map<WeighInEntry>(({ date, kg, isScored }) => ({
+  let entries = weighIns.map<WeighInEntry>(({ date, kg, isScored, otherKg }) => ({
     date,
     grams: toGrams(kg, 'kg'),
-    state: isScored ? 'scored' : 'unscored',
+    state: isScored === false ? 'unscored' : 'saved',
+    otherGrams: otherKg?.map((value) => toGrams(value, 'kg')),
   }));
   for (const { payload } of writes.filter((write) => !write.failure)) {
     const { date, kg } = payload;
@@ -59,4 +66,8 @@ export function listWeighInEntries(
         : replaceByDate(entries, date, { date, grams: toGrams(kg, 'kg'), state: 'pending' });
   }
   return entries;
+}
+
+export function omitDeletedEntries(entries: readonly WeighInEntry[]): WeighInEntry[] {
+  return entries.filter(({ state }) => state !== 'deleting');
 }

@@ -1,43 +1,35 @@
 import type { Units } from '@wayfellow/core/contracts/accounts';
-import { addDays, getLaterDate, listDates, type IsoDate } from '@wayfellow/core/dates';
-import { getWeekNumber } from '@wayfellow/core/seasons';
-import { fromGrams } from '@wayfellow/core/weight/grams';
-import type { WeekScore } from '@wayfellow/core/weight/journeyScore';
-import type { WeighInEntry } from './queuedWeighIns';
+import { countDaysBetween, type IsoDate } from '@wayfellow/core/dates';
+import { fromGrams, toDecimalUnits } from '@wayfellow/core/weight/grams';
+import type { TrendEntry } from '@wayfellow/core/weight/trend';
 
-/** Values are in the member's units, and null on a day without one. */
-export type TrendPoint = Record<string, IsoDate | number | null> & {
-  date: IsoDate;
-  weight: number | null;
-};
+/** `weight` and `trend` are in kg or lb. A `Date` on the x axis spaces the points by time. */
+export type TrendPoint = { day: Date; weight: number; trend: number };
 
-interface TrendSource {
-  startDate: IsoDate;
-  firstEntry: WeighInEntry;
-  lastEntry: WeighInEntry;
-  entries: readonly WeighInEntry[];
-  weeks: readonly WeekScore[];
+const RANGE_DAY_COUNTS = { fortnight: 14, month: 30, quarter: 91, year: 365, all: Infinity };
+
+export type ChartRange = keyof typeof RANGE_DAY_COUNTS;
+
+export function toChartValue(grams: number, units: Units): number {
+  return fromGrams(grams, toDecimalUnits(units));
 }
 
-const MIN_DAY_COUNT = 7;
-
-/** Each week's average is a series of its own, so that the chart does not connect them. */
-export function getAverageKey(weekNumber: number): string {
-  return `average${weekNumber}`;
+export function toTrendPoint({ date, grams, trendGrams }: TrendEntry, units: Units): TrendPoint {
+  return {
+    day: new Date(date),
+    weight: toChartValue(grams, units),
+    trend: toChartValue(trendGrams, units),
+  };
 }
 
-/** One point for every date, so that weigh-ins are spaced by the days between them. */
-export function listTrendPoints(source: TrendSource, units: Units): TrendPoint[] {
-  const { startDate, firstEntry, lastEntry, entries, weeks } = source;
-  const toValue = (grams?: number | null): number | null =>
-    grams ? fromGrams(grams, units) : null;
-  const lastDate = getLaterDate(lastEntry.date, addDays(firstEntry.date, MIN_DAY_COUNT - 1));
-  return listDates(firstEntry.date, lastDate).map((date) => {
-    const weekNumber = getWeekNumber(startDate, date);
-    return {
-      date,
-      weight: toValue(entries.find((entry) => entry.date === date)?.grams),
-      [getAverageKey(weekNumber)]: toValue(weeks[weekNumber - 1]?.averageGrams),
-    };
-  });
+/** The entries within `range` of the last one. */
+export function selectRange(trend: readonly TrendEntry[], range: ChartRange): TrendEntry[] {
+  const lastDate: IsoDate = trend.at(-1)?.date ?? '';
+  return trend.filter(({ date }) => countDaysBetween(date, lastDate) < RANGE_DAY_COUNTS[range]);
+}
+
+/** The ranges that leave out an entry, and `all`. */
+export function listChartRanges(trend: readonly TrendEntry[]): ChartRange[] {
+  const ranges = ['fortnight', 'month', 'quarter', 'year'] as const;
+  return [...ranges.filter((range) => selectRange(trend, range).length < trend.length), 'all'];
 }

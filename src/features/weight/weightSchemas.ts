@@ -1,7 +1,13 @@
 import type { Units } from '@wayfellow/core/contracts/accounts';
 import type { GoalInput } from '@wayfellow/core/contracts/weight';
 import { getGoalRange } from '@wayfellow/core/weight/goal';
-import { fromGrams, isInRange, parseGrams, WEIGHT_RANGE } from '@wayfellow/core/weight/grams';
+import {
+  fromGrams,
+  isInRange,
+  parseGrams,
+  roundUpToMinimum,
+  WEIGHT_RANGE,
+} from '@wayfellow/core/weight/grams';
 import { t } from 'i18next';
 import { z } from 'zod';
 import { formatGrams, formatRange } from './weightLabels';
@@ -15,10 +21,10 @@ const EXAMPLE_GRAMS = 72_500;
 
 /** Parses typed text to grams. Its messages are in the member's `units`. */
 export function createWeightSchema(units: Units): z.ZodType<number, string> {
-  const example = formatGrams(EXAMPLE_GRAMS, units, 1);
+  const example = formatGrams(EXAMPLE_GRAMS, units);
   return z
     .string()
-    .transform((text) => parseGrams(text, units) ?? NaN)
+    .transform((text) => roundUpToMinimum(parseGrams(text, units) ?? NaN))
     .pipe(
       z
         .number(t('input.notNumber', { ns: 'weight', example }))

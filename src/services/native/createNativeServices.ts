@@ -9,6 +9,7 @@ import * as ImagePicker from 'expo-image-picker';
 import * as KeepAwake from 'expo-keep-awake';
 import { getCalendars } from 'expo-localization';
 import * as Location from 'expo-location';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import { Pedometer } from 'expo-sensors';
 import * as ExpoSharing from 'expo-sharing';
@@ -20,9 +21,12 @@ import { freeEntitlements } from '../entitlements';
 import type { HealthSource } from '../healthSource';
 import type { Services } from '../services';
 import { systemClock } from '../systemClock';
+import { createAppleBodyMassSource } from './appleBodyMassSource';
 import { createAppleHealthSource } from './appleHealthSource';
 import { createForegroundMonitor } from './foregroundMonitor';
+import { createHealthConnectBodyMassSource } from './healthConnectBodyMassSource';
 import { createHealthConnectSource } from './healthConnectSource';
+import { createAppSwitcherCover } from './nativeAppSwitcherCover';
 import { createNativeLiveSensors } from './nativeLiveSensors';
 import { createPhotoFiles, createPhotoPicker, removeOrphanedPhotos } from './nativePhotos';
 import { createNativeSharing } from './nativeSharing';
@@ -79,6 +83,11 @@ export function createNativeServices(): Services {
     openSocket: createSocketOpener(WebSocket),
     foreground: createForegroundMonitor(AppState),
     health: createHealthSource(),
+    bodyMass:
+      platform === 'ios'
+        ? createAppleBodyMassSource(NativeModules.AppleHealthKit)
+        : createHealthConnectBodyMassSource(HealthConnect),
+    appSwitcherCover: createAppSwitcherCover(ScreenCapture, platform),
     push: createNotifeePushService({ library: Notifee, clock, platform, openSettings }),
     entitlements: freeEntitlements,
     liveSensors: createNativeLiveSensors({

@@ -5,12 +5,12 @@ import { getDefaultUnits } from '../defaultUnits';
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 test.each([
-  ['metric', 'kg'],
-  ['us', 'lb'],
-  ['uk', 'lb'],
-  [null, 'kg'],
-])('the measurement system %s defaults to %s', (measurementSystem, expectedUnits) => {
+  ['metric', 'kg', 'km'],
+  ['us', 'lb', 'mi'],
+  ['uk', 'st', 'mi'],
+  [null, 'kg', 'km'],
+])('the measurement system %s defaults to %s and %s', (measurementSystem, units, distanceUnits) => {
   jest.mocked(getLocales).mockReturnValue([{ measurementSystem } as Locale]);
 
-  expect(getDefaultUnits()).toBe(expectedUnits);
+  expect(getDefaultUnits()).toEqual({ units, distanceUnits });
 });

@@ -7,7 +7,7 @@ import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import { test } from '../../../../test/support/serverTest';
 import { createJourney, getJourney } from '../../../../test/support/testSeasons';
 import type { TestUser } from '../../../../test/support/testUsers';
-import { enqueueWeighInChange, listWeighInEntries, selectJourneyWrites } from '../queuedWeighIns';
+import { enqueueWeighInChange, listWeighInEntries, selectWeighInWrites } from '../queuedWeighIns';
 
 async function openQueue({ api, server }: TestUser, { isOnline }: { isOnline: boolean }) {
   const network = { isOnline: () => isOnline, subscribe: () => () => undefined };
@@ -26,13 +26,13 @@ test('retrying a failed write cannot overwrite a newer one for the same day', as
 }) => {
   const { ana, seasonId } = await createJourney(server);
   const queue = await openQueue(ana, { isOnline: true });
-  await enqueueWeighInChange(queue, { seasonId, date: '2026-03-05', kg: 84.1 });
+  await enqueueWeighInChange(queue, { date: '2026-03-05', kg: 84.1 });
   await queue.flush();
   const [failedWrite] = queue.store.getState().writes;
   expect(failedWrite?.failure?.code).toBe('invalid');
 
   await server.setTime('2026-03-05T08:00:00Z');
-  await enqueueWeighInChange(queue, { seasonId, date: '2026-03-05', kg: 81.4 });
+  await enqueueWeighInChange(queue, { date: '2026-03-05', kg: 81.4 });
   await queue.flush();
   await queue.retry(failedWrite!.id);
   await queue.flush();
@@ -41,18 +41,18 @@ test('retrying a failed write cannot overwrite a newer one for the same day', as
 });
 
 test("offline changes are shown over the server's entries", async ({ server }) => {
-  const { ana, seasonId } = await createJourney(server);
+  const { ana } = await createJourney(server);
   const queue = await openQueue(ana, { isOnline: false });
   const weighIns = ['2026-03-04', '2026-03-06'].map((date) => ({ date, kg: 82, isScored: true }));
 
-  await enqueueWeighInChange(queue, { seasonId, date: '2026-03-06', kg: null });
-  await enqueueWeighInChange(queue, { seasonId, date: '2026-03-05', kg: 81.4 });
-  await enqueueWeighInChange(queue, { seasonId, date: '2026-03-07', kg: 81.2 });
-  await enqueueWeighInChange(queue, { seasonId, date: '2026-03-07', kg: null });
+  await enqueueWeighInChange(queue, { date: '2026-03-06', kg: null });
+  await enqueueWeighInChange(queue, { date: '2026-03-05', kg: 81.4 });
+  await enqueueWeighInChange(queue, { date: '2026-03-07', kg: 81.2 });
+  await enqueueWeighInChange(queue, { date: '2026-03-07', kg: null });
 
-  const writes = selectJourneyWrites(queue.store.getState().writes, seasonId);
+  const writes = selectWeighInWrites(queue.store.getState().writes);
   expect(listWeighInEntries(weighIns, writes)).toEqual([
-    { date: '2026-03-04', grams: 82_000, state: 'scored' },
+    { date: '2026-03-04', grams: 82_000, state: 'saved' },
     { date: '2026-03-05', grams: 81_400, state: 'pending' },
     { date: '2026-03-06', grams: 82_000, state: 'deleting' },
   ]);

@@ -1,0 +1,1 @@
+export { MyWeightScreen as default } from '@/screens/MyWeightScreen';
