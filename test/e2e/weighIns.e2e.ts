@@ -164,7 +164,7 @@ test('a rejected weigh-in stays with its reason until it is retried', async ({
   await expect(getWeighInRow(page, 'Today 81.4 kg')).toBeVisible();
 });
 
-test('a likely typo is not saved before it is confirmed', async ({ server, openApp }) => {
+async function submitLikelyTypo(server: TestServer, openApp: OpenApp) {
   const { ana, seasonId } = await createJourney(server);
   await saveWeighIn(ana, seasonId, 82);
   await server.setTime('2026-03-05T08:00:00Z');
@@ -172,6 +172,19 @@ test('a likely typo is not saved before it is confirmed', async ({ server, openA
 
   await page.getByRole('button', { name: 'Add weigh-in' }).click();
   await submitWeight(page, '72.2');
+  return { ana, seasonId, page };
+}
+
+test('cancelling a likely typo returns to the typed text', async ({ server, openApp }) => {
+  const { page } = await submitLikelyTypo(server, openApp);
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Weight' })).toHaveValue('72.2');
+});
+
+test('a likely typo is not saved before it is confirmed', async ({ server, openApp }) => {
+  const { ana, seasonId, page } = await submitLikelyTypo(server, openApp);
 
   await expect(page.getByText('Is 72.2 kg right?')).toBeVisible();
   await checkScreen(page, 'weigh-in-typo');

@@ -1,8 +1,9 @@
+import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
-import { expect, test as baseTest } from 'vitest';
+import { expect, onTestFinished, test as baseTest } from 'vitest';
 import { createArchive, downloadArchive, parseArchive } from '../support/testExports';
 import { listMessages } from '../support/testMessages';
 import { getHistory, listRanks } from '../support/testSeasons';
@@ -108,4 +109,12 @@ test("a version 1 journey's final results are unchanged", async ({ ana }) => {
     [1, 'Ana Quillfeather', 5],
     [1, 'Ben Marshwood', 5],
   ]);
+});
+
+test('a version 1 member who used pounds keeps miles', async () => {
+  const server = await startServerOnVersion1({}, "update public.users set units = 'lb'");
+  onTestFinished(server.stop);
+  const ana = await signIn(server, ANA_EMAIL);
+
+  expect(await ana.call(accountRoutes.getMe)).toMatchObject({ units: 'lb', distanceUnits: 'mi' });
 });

@@ -14,12 +14,13 @@ export function readFixture(fileName: 'database.sql' | 'phoneStore.json') {
   return readFileSync(new URL(`version1/${fileName}`, import.meta.url), 'utf8');
 }
 
-/** Today's server on the first release's database, after today's migrations. */
-export async function startServerOnVersion1(options: TestServerOptions = {}) {
+/** Today's server on the first release's database, after `setupSql` and today's migrations. */
+export async function startServerOnVersion1(options: TestServerOptions = {}, setupSql = '') {
   const database = await createTemporaryDatabase();
   const client = new pg.Client(database.url);
   await client.connect();
   await client.query(readFixture('database.sql'));
+  await client.query(setupSql);
   await client.end();
 
   const db = connectDatabase({ DATABASE_URL: database.url, DATABASE_POOL_SIZE: 4 });

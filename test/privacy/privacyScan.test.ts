@@ -30,6 +30,7 @@ const BREAK_WEIGHT_WRITES = `
   alter table weigh_ins add constraint fault check (grams < 100000) not valid`;
 const BREAK_WEIGHT_READS = `
   alter table weight_goals drop constraint fault;
+  alter table personal_weigh_ins drop constraint fault;
   alter table weigh_ins drop constraint fault;
   alter table weigh_ins rename to unreadable_weigh_ins;
   create view weigh_ins as select * from unreadable_weigh_ins where grams::text::boolean`;

@@ -143,11 +143,14 @@ export async function populateGroup(fixture: GroupFixture) {
       startDate: addDays(toUtcDate(now), 56),
       startKg: 82,
       goalKg: 77,
+      installationId: subject.id,
       keepWeighIns: 'true',
       weighIns: [{ date: addDays(toUtcDate(now), -1), kg: 82 }],
     },
     valuesByOperation: {
       ...(await createCredentials(fixture, moderator)),
+      'POST /evidence': { span: undefined, deviceSource: undefined, clockOffsetMs: undefined },
+      'POST /evidence/sync': { records: [] },
       'POST /groups/{id}/messages': { imageId: undefined },
     },
     uploadsByOperation: {

@@ -53,7 +53,7 @@ export function TrendChart({ trend, today, goalGrams }: TrendChartProps): ReactE
   return (
     <Panel>
       {ranges.length > 1 && (
-        <CapsuleToggle
+        <CapsuleToggle<ChartRange>
           label={t('chart.range')}
           options={ranges.map((value) => ({ value, label: t(`chart.ranges.${value}`) }))}
           value={range}

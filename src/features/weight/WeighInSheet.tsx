@@ -85,8 +85,8 @@ export function WeighInSheet({
 
   const saveMutation = useMutation({ mutationFn: saveWeight, onSuccess: () => onClose() });
   const submitForm = handleSubmit(({ weight: grams }) => {
-    // Untouched text is rounded, so it stands for the entry's own grams.
-    if (entry && !isDirty) return saveMutation.mutate(entry.grams);
+    // Untouched text is rounded, so it is never sent. Today's entry is, for a journey that lacks it.
+    if (entry && !isDirty) return date === today ? saveMutation.mutate(entry.grams) : onClose();
     const conflictingEntry = findConflictingEntry(entries, { date, grams });
     if (conflictingEntry) return setConflict({ weight: { date, grams }, entry: conflictingEntry });
     return saveMutation.mutate(grams);

@@ -14,7 +14,7 @@ const categories: DataCategory[] = [
       'Your weigh-ins, and your start weight and goal for each Weight Journey you join. If you turn it on, the app reads your weight from Apple Health or Health Connect, and sends only the readings that you confirm.',
     seenBy:
       'You alone, not owners and not moderators. The group sees your points and rank if you choose to be ranked. A friend who checks them daily can tell which days you weighed in, which weeks you lost weight and when you reached your goal. Anyone you have blocked sees neither.',
-    kept: 'Until you leave that journey or delete your account.',
+    kept: 'Until you erase them or delete your account. Leaving a journey erases its goal, and its weigh-ins unless you keep them or another journey uses them.',
   },
   {
     title: 'Your activity',

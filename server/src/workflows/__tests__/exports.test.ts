@@ -111,7 +111,7 @@ test("an export holds the member's part of every module", async ({ server }) => 
   expect(data).toMatchObject({
     profile: { authId: ANA.email, birthDate: ANA.birthDate },
     dailyActivity: [{ steps: ANA.steps }],
-    weighIns: [{ kg: ANA.kg }],
+    weighIns: [{ kg: ANA.kg, seasonId: null }, { kg: ANA.kg }],
     messages: [{ body: ANA.body }],
     reports: [{ note: ANA.note }],
   });

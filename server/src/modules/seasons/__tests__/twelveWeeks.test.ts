@@ -150,8 +150,8 @@ test(
       [2, 'Noah', 13 * 5 + 10 * 10],
       // Week 6's only weigh-in arrived too late.
       [2, 'Sam', 11 * 5 + 11 * 10],
-      // 3 kg over the seven weeks since week 0, then no change.
-      [4, 'Jo', 6 * 5 + 10],
+      // 3 kg in the week of joining is too fast, then no change.
+      [4, 'Jo', 6 * 5],
     ]);
   },
 );
