@@ -5,7 +5,7 @@ import {
   type ChallengeTarget,
   type Metric,
 } from './challenges';
-import type { Units } from './contracts/accounts';
+import type { DistanceUnits } from './contracts/accounts';
 import { getMetresPerDistanceUnit, METRES_PER_MILE } from './distanceUnits';
 import { createIssue } from './errors';
 
@@ -28,18 +28,18 @@ function parseStepCount(text: string): number | undefined {
 }
 
 /** Returns whole metres. A typed unit overrides `units`. */
-function parseDistance(text: string, units: Units): number | undefined {
+function parseDistance(text: string, distanceUnits: DistanceUnits): number | undefined {
   const [, amount, typedUnit] = DISTANCE_PATTERN.exec(text.trim().toLowerCase()) ?? [];
   if (amount === undefined) return undefined;
   const metresPerTypedUnit = typedUnit === 'km' ? 1000 : METRES_PER_MILE;
-  const metresPerUnit = typedUnit ? metresPerTypedUnit : getMetresPerDistanceUnit(units);
+  const metresPerUnit = typedUnit ? metresPerTypedUnit : getMetresPerDistanceUnit(distanceUnits);
   return Math.round(Number(amount.replace(',', '.')) * metresPerUnit);
 }
 
 /** A target in steps or metres. `units` only goes into the params of the range issue. */
 export function createTargetSchema(
   period: ChallengePeriod,
-  units: Units = 'kg',
+  distanceUnits: DistanceUnits = 'km',
 ): z.ZodType<ChallengeTarget, ChallengeTarget> {
   const max = MAX_TARGETS[period];
   return z
@@ -50,7 +50,7 @@ export function createTargetSchema(
         reason: 'target_range',
         period,
         metric,
-        units,
+        distanceUnits,
         min: MIN_TARGET,
         max,
       });
@@ -60,12 +60,12 @@ export function createTargetSchema(
 
 export function createTypedTargetSchema(
   period: ChallengePeriod,
-  units: Units,
+  distanceUnits: DistanceUnits,
 ): z.ZodType<ChallengeTarget, TypedTarget> {
   return z
     .object({ metric: metricSchema, target: z.string() })
     .transform(({ metric, target: text }, context) => {
-      const target = metric === 'steps' ? parseStepCount(text) : parseDistance(text, units);
+      const target = metric === 'steps' ? parseStepCount(text) : parseDistance(text, distanceUnits);
       if (target !== undefined) return { metric, target };
       const reason = metric === 'steps' ? 'target_steps_format' : 'target_distance_format';
       context.addIssue({
@@ -75,5 +75,5 @@ export function createTypedTargetSchema(
       });
       return z.NEVER;
     })
-    .pipe(createTargetSchema(period, units));
+    .pipe(createTargetSchema(period, distanceUnits));
 }

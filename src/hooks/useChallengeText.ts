@@ -30,14 +30,14 @@ const POINTS_BY_PERIOD = { daily: DAILY_CHALLENGE_POINTS, weekly: WEEKLY_CHALLEN
 
 export function useChallengeText(challenge: Challenge): ChallengeText {
   const { t } = useTranslation('challenges');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const timeLeft = getTimeLeft(challenge.endsAt, useNow());
-  const progress = roundProgress(challenge, units);
+  const progress = roundProgress(challenge, distanceUnits);
   const isSteps = challenge.metric === 'steps';
   const isCompleted = challenge.status === 'completed';
 
   function formatAmount(amount: number): string {
-    return formatOwnValue(amount, challenge.metric, units);
+    return formatOwnValue(amount, challenge.metric, distanceUnits);
   }
 
   const period = t(`periods.${challenge.period}`);
@@ -45,7 +45,10 @@ export function useChallengeText(challenge: Challenge): ChallengeText {
   const target = formatAmount(progress.target);
   const value = isSteps
     ? formatCount(progress.value)
-    : formatDecimal(progress.value / getMetresPerDistanceUnit(units), DISTANCE_FRACTION_DIGITS);
+    : formatDecimal(
+        progress.value / getMetresPerDistanceUnit(distanceUnits),
+        DISTANCE_FRACTION_DIGITS,
+      );
 
   return {
     period,

@@ -1,4 +1,4 @@
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import type { Challenge } from '@wayfellow/core/contracts/scores';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
@@ -14,10 +14,12 @@ interface RoundedProgress {
 /** Rounds to the precision shown, without letting an unreached target look reached. */
 export function roundProgress(
   { metric, target, verifiedValue }: Pick<Challenge, 'metric' | 'target' | 'verifiedValue'>,
-  units: Units,
+  distanceUnits: DistanceUnits,
 ): RoundedProgress {
   const increment =
-    metric === 'steps' ? 1 : getMetresPerDistanceUnit(units) / 10 ** DISTANCE_FRACTION_DIGITS;
+    metric === 'steps'
+      ? 1
+      : getMetresPerDistanceUnit(distanceUnits) / 10 ** DISTANCE_FRACTION_DIGITS;
   const targetIncrements = Math.round(target / increment);
   const maxIncrements = verifiedValue < target ? targetIncrements - 1 : Infinity;
   const valueIncrements = Math.min(Math.round(verifiedValue / increment), maxIncrements);

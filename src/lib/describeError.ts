@@ -1,4 +1,4 @@
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import type { ErrorParams } from '@wayfellow/core/errors';
 import i18next, { t } from 'i18next';
@@ -18,15 +18,21 @@ function findText(keys: string[], values?: object): string | undefined {
   return key && translate(key, { replace: values });
 }
 
-function describeTargetRange({ period, metric, units, min, max }: ErrorParams): string | undefined {
+function describeTargetRange({
+  period,
+  metric,
+  distanceUnits,
+  min,
+  max,
+}: ErrorParams): string | undefined {
   if (metric === 'steps') {
     return findText([`targetRanges.${period}.steps`], {
       min: formatCount(Number(min)),
       max: formatCount(Number(max)),
     });
   }
-  const metresPerUnit = getMetresPerDistanceUnit(units as Units);
-  return findText([`targetRanges.${period}.${units === 'kg' ? 'kilometres' : 'miles'}`], {
+  const metresPerUnit = getMetresPerDistanceUnit(distanceUnits as DistanceUnits);
+  return findText([`targetRanges.${period}.${distanceUnits === 'km' ? 'kilometres' : 'miles'}`], {
     min: formatDecimal(Number(min) / metresPerUnit, 1),
     max: formatCount(Math.floor(Number(max) / metresPerUnit)),
   });

@@ -1,5 +1,5 @@
 import type { Metric } from '@wayfellow/core/challenges';
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import { MAX_UNREAD_COUNT } from '@wayfellow/core/contracts/feed';
 import {
   addDays,
@@ -42,10 +42,13 @@ export function formatDecimal(value: number, fractionDigits: number): string {
   });
 }
 
-/** Kilometres go with kg and miles with lb. */
-export function formatDistance(metres: number, units: Units, fractionDigits = 1): string {
-  const value = formatDecimal(metres / getMetresPerDistanceUnit(units), fractionDigits);
-  return t(units === 'kg' ? 'units.kilometres' : 'units.miles', { value });
+export function formatDistance(
+  metres: number,
+  distanceUnits: DistanceUnits,
+  fractionDigits = 1,
+): string {
+  const value = formatDecimal(metres / getMetresPerDistanceUnit(distanceUnits), fractionDigits);
+  return t(distanceUnits === 'km' ? 'units.kilometres' : 'units.miles', { value });
 }
 
 export function formatSteps(steps: number): string {
@@ -62,10 +65,14 @@ export const MIN_DISPLAYED_DISTANCE_M = 10;
 /** For every distance that is compared with a target, and for the target itself. */
 export const DISTANCE_FRACTION_DIGITS = 2;
 
-export function formatMetricValue(value: number, metric: Metric, units: Units): string {
+export function formatMetricValue(
+  value: number,
+  metric: Metric,
+  distanceUnits: DistanceUnits,
+): string {
   return metric === 'steps'
     ? formatSteps(value)
-    : formatDistance(value, units, DISTANCE_FRACTION_DIGITS);
+    : formatDistance(value, distanceUnits, DISTANCE_FRACTION_DIGITS);
 }
 
 /** The viewer's own steps, which read as pushes for a member who counts those. */
@@ -73,8 +80,14 @@ export function formatOwnSteps(steps: number): string {
   return t('ownSteps', { ns: 'challenges', count: steps, value: formatCount(steps) });
 }
 
-export function formatOwnValue(value: number, metric: Metric, units: Units): string {
-  return metric === 'steps' ? formatOwnSteps(value) : formatMetricValue(value, metric, units);
+export function formatOwnValue(
+  value: number,
+  metric: Metric,
+  distanceUnits: DistanceUnits,
+): string {
+  return metric === 'steps'
+    ? formatOwnSteps(value)
+    : formatMetricValue(value, metric, distanceUnits);
 }
 
 export function formatDate(date: IsoDate, style: keyof typeof dateFormats): string {

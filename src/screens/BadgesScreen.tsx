@@ -23,11 +23,11 @@ const MIN_TILE_WIDTH = 110;
 
 function BadgeTile({ badge }: { badge: Badge }): ReactElement {
   const { t } = useTranslation('motivation');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const { fontScale } = useWindowDimensions();
   const goal = t(`badges.goals.${BADGE_RULES[badge.key].metric}`, {
     count: badge.target,
-    distance: formatTargetDistance(badge.target, units),
+    distance: formatTargetDistance(badge.target, distanceUnits),
     breakDays: MIN_BREAK_DAYS,
   });
   return (
@@ -47,7 +47,7 @@ function BadgeTile({ badge }: { badge: Badge }): ReactElement {
         isCentered
         aria-hidden
       >
-        {describeBadgeProgress(badge, units)}
+        {describeBadgeProgress(badge, distanceUnits)}
       </AppText>
     </Panel>
   );

@@ -26,18 +26,20 @@ import { showToast } from '@/store/toastStore';
 
 export function CreateGroupScreen(): ReactElement {
   const { t } = useTranslation('groups');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const account = useAccount();
   const services = useServices();
   // One id for every attempt, so that a retry after a lost response makes no second group.
   const [groupId] = useState(services.createId);
   const [draftPhoto, setDraftPhoto] = useState<Photo | null>(null);
   const form = useForm({
-    resolver: createFormResolver(createTargetsFormSchema(units).extend({ name: groupNameSchema })),
+    resolver: createFormResolver(
+      createTargetsFormSchema(distanceUnits).extend({ name: groupNameSchema }),
+    ),
     defaultValues: {
       name: '',
-      daily: getDefaultTypedTarget('daily', 'steps', units),
-      weekly: getDefaultTypedTarget('weekly', 'steps', units),
+      daily: getDefaultTypedTarget('daily', 'steps', distanceUnits),
+      weekly: getDefaultTypedTarget('weekly', 'steps', distanceUnits),
     },
   });
   const creation = useMutation({

@@ -10,7 +10,7 @@ test('a bus ride is left out with its reason, and the walk to the stop counts', 
   openApp,
 }) => {
   const { page, simulateWalk, startRecording } = await openLiveSession(server, openApp, {
-    units: 'lb',
+    distanceUnits: 'mi',
   });
   await startRecording();
   await simulateWalk(600);

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { accountRoutes, type Units } from '@wayfellow/core/contracts/accounts';
+import { accountRoutes, type DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import {
   createWalkSimulator,
@@ -27,11 +27,11 @@ export async function finishWalk(page: Page) {
 export async function openLiveSession(
   server: TestServer,
   openApp: OpenApp,
-  { deviceState = {}, units = 'kg' as Units, earlierSteps = 0 } = {},
+  { deviceState = {}, distanceUnits = 'km' as DistanceUnits, earlierSteps = 0 } = {},
 ) {
   const user = await createUser(server, 'Ana');
   const group = await createGroup(user);
-  await user.call(accountRoutes.updateMe, { body: { units } });
+  await user.call(accountRoutes.updateMe, { body: { distanceUnits } });
   if (earlierSteps > 0) await submitWalk(user, { steps: earlierSteps });
   const page = await openApp({ user, path: '/live-session', deviceState });
   const simulator = createWalkSimulator();

@@ -25,15 +25,15 @@ export async function updateChallengeNotices(
   now: number,
 ): Promise<void> {
   const { notifier, profile, queue } = account;
-  const { units } = profile.store.getState();
+  const { distanceUnits } = profile.store.getState();
   if (hasQueuedWalk(queue.store.getState())) await cancelCurrentReminders(account, now);
   else
     await notifier.replaceSchedule(
       'challengeReminder',
-      buildChallengeReminders(groups, units, now),
+      buildChallengeReminders(groups, distanceUnits, now),
     );
-  await notifier.announce(buildCompletionAnnouncement('daily', groups, units, now));
-  await notifier.announce(buildCompletionAnnouncement('weekly', groups, units, now));
+  await notifier.announce(buildCompletionAnnouncement('daily', groups, distanceUnits, now));
+  await notifier.announce(buildCompletionAnnouncement('weekly', groups, distanceUnits, now));
 }
 
 /** Updates the challenge notices after each health sync and each live session's verdict. */

@@ -1,5 +1,5 @@
 import type { ChallengePeriod } from '@wayfellow/core/challenges';
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import type { Challenge } from '@wayfellow/core/contracts/scores';
 import { addDays, getWeekEnd, listDates, type IsoDate } from '@wayfellow/core/dates';
 import { t } from 'i18next';
@@ -33,7 +33,7 @@ function getProgressRatio({ verifiedValue, target }: Challenge): number {
 function buildCurrentReminder(
   period: ChallengePeriod,
   groups: readonly GroupChallenges[],
-  units: Units,
+  distanceUnits: DistanceUnits,
 ): ScheduledNotice | undefined {
   const [closestGroup] = groups
     .filter((group) => group[period].status === 'open')
@@ -43,9 +43,9 @@ function buildCurrentReminder(
   const { date, groupName } = closestGroup;
   const { groupId, metric } = closestGroup[period];
   const remaining = formatOwnValue(
-    roundProgress(closestGroup[period], units).remaining,
+    roundProgress(closestGroup[period], distanceUnits).remaining,
     metric,
-    units,
+    distanceUnits,
   );
   const body = t('reminder.remaining', { ns: 'notices', remaining, groupName });
   return { ...buildReminder(period, period === 'daily' ? date : getWeekEnd(date), body), groupId };
@@ -59,14 +59,14 @@ export function buildUpcomingReminders(today: IsoDate): ScheduledNotice[] {
 
 export function buildChallengeReminders(
   groups: readonly GroupChallenges[],
-  units: Units,
+  distanceUnits: DistanceUnits,
   now: number,
 ): ScheduledNotice[] {
   const today = groups[0]?.date;
   if (today === undefined) return [];
   return [
-    buildCurrentReminder('daily', groups, units),
-    buildCurrentReminder('weekly', groups, units),
+    buildCurrentReminder('daily', groups, distanceUnits),
+    buildCurrentReminder('weekly', groups, distanceUnits),
     ...buildUpcomingReminders(today),
   ]
     .filter((reminder) => reminder !== undefined)

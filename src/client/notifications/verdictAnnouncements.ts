@@ -1,5 +1,5 @@
 import type { ChallengePeriod } from '@wayfellow/core/challenges';
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import type { Evidence } from '@wayfellow/core/contracts/evidence';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import { getWeekStart, HOUR_MS } from '@wayfellow/core/dates';
@@ -44,7 +44,7 @@ export function buildVerdictAnnouncement(
 export function buildCompletionAnnouncement(
   period: ChallengePeriod,
   groups: readonly GroupChallenges[],
-  units: Units,
+  distanceUnits: DistanceUnits,
   now: number,
 ): Announcement | undefined {
   const completedGroups = groups.filter((group) => {
@@ -65,7 +65,7 @@ export function buildCompletionAnnouncement(
         ns: 'notices',
         count: completedGroups.length,
         groupName: firstGroup.groupName,
-        target: formatOwnValue(target, metric, units),
+        target: formatOwnValue(target, metric, distanceUnits),
       }),
       path: '/challenges',
       groupId,

@@ -9,7 +9,7 @@ import { formatMetricValue, MIN_DISPLAYED_DISTANCE_M } from '@/lib/format';
 /** Under a distance challenge, how much of today's distance no device measured. */
 export function EstimateNote({ challenges }: { challenges: Challenges }): ReactElement | null {
   const { t } = useTranslation('challenges');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const { date, daily, weekly } = challenges;
   const estimatedDistanceM = useReceipt(daily.groupId, date).data?.estimatedDistanceM ?? 0;
   const hasDistanceTarget = [daily, weekly].some(({ metric }) => metric === 'distance_m');
@@ -17,7 +17,9 @@ export function EstimateNote({ challenges }: { challenges: Challenges }): ReactE
 
   return (
     <AppText variant="note" tone="textMuted" isCentered>
-      {t('estimated', { distance: formatMetricValue(estimatedDistanceM, 'distance_m', units) })}
+      {t('estimated', {
+        distance: formatMetricValue(estimatedDistanceM, 'distance_m', distanceUnits),
+      })}
     </AppText>
   );
 }

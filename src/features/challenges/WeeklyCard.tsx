@@ -19,7 +19,7 @@ import { useLiveButtonLabel } from './useLiveButtonLabel';
 /** The warm-up explanation, or the daily pace that reaches the target. */
 function WeeklyHint({ challenges }: { challenges: Challenges }): ReactElement | null {
   const { t } = useTranslation('challenges');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const { weekly, date } = challenges;
   const remainingDayCount = listDates(date, getWeekEnd(date)).length;
   if (weekly.status === 'completed' || (remainingDayCount === 1 && !weekly.isWarmUp)) return null;
@@ -29,7 +29,9 @@ function WeeklyHint({ challenges }: { challenges: Challenges }): ReactElement | 
     <AppText variant="note" tone="textMuted">
       {weekly.isWarmUp
         ? t('warmUp')
-        : t('remainingPerDay', { amount: formatMetricValue(dailyPace, weekly.metric, units) })}
+        : t('remainingPerDay', {
+            amount: formatMetricValue(dailyPace, weekly.metric, distanceUnits),
+          })}
     </AppText>
   );
 }

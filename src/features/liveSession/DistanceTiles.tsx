@@ -23,7 +23,7 @@ export function DistanceTiles({
   durationMs,
 }: DistanceTilesProps): ReactElement {
   const { t } = useTranslation('liveSession');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const paceMsPerMetre = getPaceMsPerMetre(durationMs, distanceM - estimatedDistanceM);
   return (
     <Row gap={space.x3} align="stretch">
@@ -31,16 +31,16 @@ export function DistanceTiles({
         icon="navigate"
         tone="distance"
         label={t('figures.distance')}
-        figure={formatDistance(distanceM, units, 2)}
+        figure={formatDistance(distanceM, distanceUnits, 2)}
       />
       <FigureTile
         icon="speedometer"
         tone="distance"
-        label={t(`figures.pace.${units}`)}
+        label={t(`figures.pace.${distanceUnits}`)}
         figure={
           paceMsPerMetre === null
             ? t('figures.unmeasured')
-            : formatDuration(paceMsPerMetre * getMetresPerDistanceUnit(units))
+            : formatDuration(paceMsPerMetre * getMetresPerDistanceUnit(distanceUnits))
         }
       />
     </Row>

@@ -71,7 +71,7 @@ function toDatedTotals({ date, steps, distanceM, daily }: Challenges): DatedTota
 
 function TargetHero({ session, groupId }: HeroProps & { groupId: string }): ReactElement {
   const { t } = useTranslation('liveSession');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const controller = useSessionController();
   const challenges = useChallenges(groupId).data;
 
@@ -84,8 +84,11 @@ function TargetHero({ session, groupId }: HeroProps & { groupId: string }): Reac
     const { metric, target } = verified.daily;
     const fraction = (metric === 'steps' ? steps : distanceM) / target;
     const caption = t(fraction >= 1 ? 'target.reached' : 'target.progress', {
-      value: metric === 'steps' ? formatCount(steps) : formatMetricValue(distanceM, metric, units),
-      target: formatMetricValue(target, metric, units),
+      value:
+        metric === 'steps'
+          ? formatCount(steps)
+          : formatMetricValue(distanceM, metric, distanceUnits),
+      target: formatMetricValue(target, metric, distanceUnits),
     });
     return { fraction, caption };
   }

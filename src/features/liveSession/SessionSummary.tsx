@@ -26,7 +26,7 @@ const MIN_REPORTED_MINUTES_WITHOUT_STEPS = 3;
 
 function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
   const { t } = useTranslation('liveSession');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const tooFastMinutes = Math.round(summary.tooFastMs / MINUTE_MS);
   const minutesWithoutSteps = Math.round(summary.withoutStepsMs / MINUTE_MS);
   return (
@@ -34,7 +34,7 @@ function SummaryNotes({ summary }: { summary: WalkSummary }): ReactElement {
       {summary.estimatedDistanceM >= MIN_DISPLAYED_DISTANCE_M && (
         <AppText variant="note" tone="textMuted" isCentered>
           {t('summary.estimated', {
-            distance: formatMetricValue(summary.estimatedDistanceM, 'distance_m', units),
+            distance: formatMetricValue(summary.estimatedDistanceM, 'distance_m', distanceUnits),
           })}
         </AppText>
       )}

@@ -17,14 +17,14 @@ import { describeBadgeProgress, describeEarnedCount } from './badges/badgeSummar
 /** Profile's Section of badges. Without data it is a plain link, and its screen explains why. */
 export function BadgesSection(): ReactElement {
   const { t } = useTranslation('motivation');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const badges = useBadges().data;
   const nextBadge = badges && findNextBadge(badges);
   const nextUp =
     nextBadge &&
     t('badges.nextUp', {
       name: t(`badges.names.${nextBadge.key}`),
-      progress: describeBadgeProgress(nextBadge, units),
+      progress: describeBadgeProgress(nextBadge, distanceUnits),
     });
   return (
     <Section

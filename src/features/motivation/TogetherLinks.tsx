@@ -46,7 +46,7 @@ export function MostImprovedLink({ groupId }: LinkProps): ReactElement {
 
 export function TrailLink({ groupId }: LinkProps): ReactElement {
   const { t } = useTranslation('motivation');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const trail = useTrailState(groupId).data?.trail;
   return (
     <MenuLink
@@ -54,7 +54,9 @@ export function TrailLink({ groupId }: LinkProps): ReactElement {
       tone="distance"
       label={t('trail.title')}
       detail={
-        trail ? describeTrailPosition(trail.trailKey, trail.walkedM, units) : t('trail.invitation')
+        trail
+          ? describeTrailPosition(trail.trailKey, trail.walkedM, distanceUnits)
+          : t('trail.invitation')
       }
       onPress={() => router.navigate(`/group/${groupId}/trail`)}
     />

@@ -1,4 +1,4 @@
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import { getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { calculateChangePercent } from '@wayfellow/core/motivation/improvement';
@@ -19,36 +19,51 @@ export function formatNames([first = '', second, ...others]: readonly string[]):
 }
 
 /** At least 0.1, so that a waypoint that is still ahead never reads as 0.0 away. */
-function formatRemainingDistance(metres: number, units: Units): string {
-  return formatDistance(Math.max(metres, getMetresPerDistanceUnit(units) / 10), units);
+function formatRemainingDistance(metres: number, distanceUnits: DistanceUnits): string {
+  return formatDistance(
+    Math.max(metres, getMetresPerDistanceUnit(distanceUnits) / 10),
+    distanceUnits,
+  );
 }
 
-export function describeTrailPosition(trailKey: TrailKey, walkedM: number, units: Units): string {
+export function describeTrailPosition(
+  trailKey: TrailKey,
+  walkedM: number,
+  distanceUnits: DistanceUnits,
+): string {
   const next = findNextWaypoint(trailKey, walkedM);
   if (!next) return t('motivation:trail.arrived', { waypoint: getTrailEndpoints(trailKey).end });
-  const distance = formatRemainingDistance(next.distanceM - walkedM, units);
+  const distance = formatRemainingDistance(next.distanceM - walkedM, distanceUnits);
   return t('motivation:trail.toWaypoint', { distance, waypoint: next.name });
 }
 
 const MAX_METRES_WITH_DECIMAL = 100_000;
 
 /** With one decimal where `metres` is not a whole number of kilometres. */
-export function formatTargetDistance(metres: number, units: Units): string {
-  return formatDistance(metres, units, metres % 1000 === 0 ? 0 : 1);
+export function formatTargetDistance(metres: number, distanceUnits: DistanceUnits): string {
+  return formatDistance(metres, distanceUnits, metres % 1000 === 0 ? 0 : 1);
 }
 
 /** Rounds `metres` down, so that it does not reach the target early. */
-export function formatDistanceProgress(metres: number, targetM: number, units: Units): string {
-  const total = formatTargetDistance(targetM, units);
+export function formatDistanceProgress(
+  metres: number,
+  targetM: number,
+  distanceUnits: DistanceUnits,
+): string {
+  const total = formatTargetDistance(targetM, distanceUnits);
   if (metres >= targetM) return t('motivation:wholeDistance', { total });
   const fractionDigits = metres < MAX_METRES_WITH_DECIMAL ? 1 : 0;
   const scale = 10 ** fractionDigits;
-  const value = Math.floor((metres * scale) / getMetresPerDistanceUnit(units)) / scale;
+  const value = Math.floor((metres * scale) / getMetresPerDistanceUnit(distanceUnits)) / scale;
   return t('motivation:fraction', { value: formatDecimal(value, fractionDigits), total });
 }
 
-export function describeTrailProgress(trailKey: TrailKey, walkedM: number, units: Units): string {
-  return formatDistanceProgress(walkedM, getTrailLengthM(trailKey), units);
+export function describeTrailProgress(
+  trailKey: TrailKey,
+  walkedM: number,
+  distanceUnits: DistanceUnits,
+): string {
+  return formatDistanceProgress(walkedM, getTrailLengthM(trailKey), distanceUnits);
 }
 
 export function formatWeek(weekStart: IsoDate): string {

@@ -44,9 +44,9 @@ function TargetLine(): ReactElement {
 /** The weekday over the day's figure, in thousands of steps or in kilometres or miles. */
 function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined }): ReactElement {
   const { t } = useTranslation('progress');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const isSteps = day?.metric === 'steps';
-  const amount = getWalkedValue(day) / (isSteps ? 1000 : getMetresPerDistanceUnit(units));
+  const amount = getWalkedValue(day) / (isSteps ? 1000 : getMetresPerDistanceUnit(distanceUnits));
   // Rounded down, so that a day just short of its target does not read as reaching it.
   const value =
     amount < 10 ? formatDecimal(Math.floor(amount * 10) / 10, 1) : formatCount(Math.floor(amount));
@@ -63,7 +63,7 @@ function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined
 /** Recent days as bars. Each is scaled to its own target, so a changed target keeps one line. */
 export function DayBars({ progress }: { progress: Progress }): ReactElement {
   const { t } = useTranslation('progress');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const levelColors = getLevelColors(usePalette());
   const [range, setRange] = useState<ChartRange>('week');
   const { dayCount, gap } = RANGE_LAYOUTS[range];
@@ -78,11 +78,11 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
   function describeDay({ date, metric, target, verifiedValue, lateValue }: ProgressDay): string {
     const summary = t('bars.daySummary', {
       date: formatDate(date, 'long'),
-      value: formatOwnValue(verifiedValue, metric, units),
-      target: formatOwnValue(target, metric, units),
+      value: formatOwnValue(verifiedValue, metric, distanceUnits),
+      target: formatOwnValue(target, metric, distanceUnits),
     });
     if (lateValue === 0) return summary;
-    return `${summary} ${t('bars.lateSummary', { value: formatOwnValue(lateValue, metric, units) })}`;
+    return `${summary} ${t('bars.lateSummary', { value: formatOwnValue(lateValue, metric, distanceUnits) })}`;
   }
 
   return (
@@ -127,7 +127,7 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
           </View>
           <AppText variant="note" tone="textMuted">
             {t('bars.target', {
-              amount: formatOwnValue(currentDay.target, currentDay.metric, units),
+              amount: formatOwnValue(currentDay.target, currentDay.metric, distanceUnits),
             })}
           </AppText>
         </Row>

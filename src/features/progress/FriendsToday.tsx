@@ -40,7 +40,7 @@ function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
         <Meter fraction={value / challenge.target} tone={isCompleted ? 'done' : 'accent'} />
         <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
           <AppText variant="noteStrong">
-            {formatValue(value, challenge.metric, viewer.units)}
+            {formatValue(value, challenge.metric, viewer.distanceUnits)}
           </AppText>
           <AppText variant="note" tone="textMuted">
             {lastSyncedAt

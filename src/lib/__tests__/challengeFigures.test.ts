@@ -2,19 +2,19 @@ import { expect, test } from 'vitest';
 import { getTimeLeft, roundProgress } from '../challengeFigures';
 
 test('steps are not rounded', () => {
-  const progress = roundProgress({ metric: 'steps', target: 6000, verifiedValue: 5999 }, 'kg');
+  const progress = roundProgress({ metric: 'steps', target: 6000, verifiedValue: 5999 }, 'km');
 
   expect(progress).toEqual({ value: 5999, target: 6000, remaining: 1 });
 });
 
 test('a distance one metre short of the target is not rounded up to it', () => {
-  const progress = roundProgress({ metric: 'distance_m', target: 5000, verifiedValue: 4999 }, 'kg');
+  const progress = roundProgress({ metric: 'distance_m', target: 5000, verifiedValue: 4999 }, 'km');
 
   expect(progress).toEqual({ value: 4990, target: 5000, remaining: 10 });
 });
 
 test('a three-mile target that is reached exactly shows as reached', () => {
-  const progress = roundProgress({ metric: 'distance_m', target: 4828, verifiedValue: 4828 }, 'lb');
+  const progress = roundProgress({ metric: 'distance_m', target: 4828, verifiedValue: 4828 }, 'mi');
 
   expect(progress.value).toBe(progress.target);
   expect(progress.remaining).toBe(0);

@@ -33,16 +33,19 @@ test('a failure that phone store 1 queued without params is worded', () => {
 });
 
 test.each([
-  ['10,5', 'steps', 'kg', 'Enter a whole number of steps, like 10,000.'],
-  ['99', 'steps', 'kg', `Choose a daily target from 100 to ${formatCount(100_000)} steps.`],
-  ['far', 'distance_m', 'kg', 'Enter a distance, like 4.5.'],
-  ['4500', 'distance_m', 'kg', `Choose a daily target from ${formatDecimal(0.1, 1)} to 100 km.`],
-  ['63', 'distance_m', 'lb', `Choose a daily target from ${formatDecimal(0.1, 1)} to 62 miles.`],
-])('a form words the target %j as %s in %s', async (target, metric, units, expectedText) => {
-  expect(
-    await listFormMessages(createTypedTargetSchema('daily', units), { metric, target }),
-  ).toEqual([expectedText]);
-});
+  ['10,5', 'steps', 'km', 'Enter a whole number of steps, like 10,000.'],
+  ['99', 'steps', 'km', `Choose a daily target from 100 to ${formatCount(100_000)} steps.`],
+  ['far', 'distance_m', 'km', 'Enter a distance, like 4.5.'],
+  ['4500', 'distance_m', 'km', `Choose a daily target from ${formatDecimal(0.1, 1)} to 100 km.`],
+  ['63', 'distance_m', 'mi', `Choose a daily target from ${formatDecimal(0.1, 1)} to 62 miles.`],
+])(
+  'a form words the target %j as %s in %s',
+  async (target, metric, distanceUnits, expectedText) => {
+    expect(
+      await listFormMessages(createTypedTargetSchema('daily', distanceUnits), { metric, target }),
+    ).toEqual([expectedText]);
+  },
+);
 
 test('a form names the month of a date that does not exist', async () => {
   const values = { day: '31', month: '2', year: '1990' };

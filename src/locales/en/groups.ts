@@ -46,7 +46,7 @@ export const groupsStrings = {
     metricLabel: '{{target}}: steps or distance',
     steps: 'Steps',
     distance: 'Distance',
-    suffix: { steps: 'steps', kg: 'km', lb: 'mi' },
+    suffix: { steps: 'steps', km: 'km', mi: 'mi' },
     change: 'Change targets',
     appliesFrom: 'A change applies from {{date}}.',
     withUpcoming: '{{current}}, then {{upcoming}} from {{date}}',

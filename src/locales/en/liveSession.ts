@@ -50,7 +50,7 @@ export const liveSessionStrings = {
     steps_other: 'steps',
     time: 'time',
     distance: 'Distance',
-    pace: { kg: 'Pace per km', lb: 'Pace per mile' },
+    pace: { km: 'Pace per km', mi: 'Pace per mile' },
     unmeasured: '–',
   },
   target: {

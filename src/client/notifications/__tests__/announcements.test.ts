@@ -51,7 +51,7 @@ test('a health record rejected again under a new id is the same event', () => {
 test('a completion in several groups is one notice', () => {
   const groups = [buildCompletedGroup('Family'), buildCompletedGroup('Office')];
 
-  expect(buildCompletionAnnouncement('daily', groups, 'kg', NOW).notice.body).toBe(
+  expect(buildCompletionAnnouncement('daily', groups, 'km', NOW).notice.body).toBe(
     'You reached the target in 2 groups.',
   );
 });
@@ -59,7 +59,7 @@ test('a completion in several groups is one notice', () => {
 test('a completion from hours ago is not announced', () => {
   const groups = [buildCompletedGroup('Family', '2026-03-04T09:00:00Z')];
 
-  expect(buildCompletionAnnouncement('daily', groups, 'kg', NOW)).toBeUndefined();
+  expect(buildCompletionAnnouncement('daily', groups, 'km', NOW)).toBeUndefined();
 });
 
 test.each([

@@ -31,8 +31,8 @@ function buildGroup({ groupName = 'Lunch Walkers', daily = {}, weekly = {} } = {
   };
 }
 
-function findReminder(id, groups, { now = WEDNESDAY_MORNING, units = 'kg' } = {}) {
-  return buildChallengeReminders(groups, units, now).find((reminder) => reminder.id === id);
+function findReminder(id, groups, { now = WEDNESDAY_MORNING, distanceUnits = 'km' } = {}) {
+  return buildChallengeReminders(groups, distanceUnits, now).find((reminder) => reminder.id === id);
 }
 
 function listCheckInTimes(journeys) {
@@ -58,7 +58,7 @@ describe('challenge reminders', () => {
   test("a distance is given in the member's units", () => {
     const groups = [buildGroup({ daily: { metric: 'distance_m', target: 3219 } })];
 
-    expect(findReminder('daily.2026-03-04', groups, { units: 'lb' }).body).toMatch(
+    expect(findReminder('daily.2026-03-04', groups, { distanceUnits: 'mi' }).body).toMatch(
       /2[.,]00 mi to go/,
     );
   });
@@ -103,7 +103,7 @@ describe('challenge reminders', () => {
   });
 
   test('a member without a group has none', () => {
-    expect(buildChallengeReminders([], 'kg', WEDNESDAY_MORNING)).toEqual([]);
+    expect(buildChallengeReminders([], 'km', WEDNESDAY_MORNING)).toEqual([]);
   });
 });
 
@@ -135,7 +135,7 @@ describe('weigh-in reminders', () => {
 
 test("all reminders together fit iOS's limit on pending notices", () => {
   const reminders = [
-    ...buildChallengeReminders([buildGroup()], 'kg', WEDNESDAY_MORNING),
+    ...buildChallengeReminders([buildGroup()], 'km', WEDNESDAY_MORNING),
     ...buildWeighInReminders([{ ...JOURNEY, endDate: '2026-12-31' }], WEDNESDAY_MORNING),
   ];
 

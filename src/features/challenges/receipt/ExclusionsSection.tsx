@@ -19,7 +19,7 @@ const EXCLUSION_ICONS: Record<Exclusion['kind'], IconName> = {
 
 export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactElement | null {
   const { t } = useTranslation(['challenges', 'common']);
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const phoneExclusions = useHealthState((state) => state.exclusionsByDate[receipt.date]);
   const exclusions = listExclusions(receipt, phoneExclusions);
   if (exclusions.length === 0 && receipt.rejected.length === 0) return null;
@@ -47,7 +47,7 @@ export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactEleme
             icon={EXCLUSION_ICONS[kind]}
             tone="textMuted"
             label={t(`receipt.leftOut.${kind}`, {
-              amount: formatOwnValue(amount, metric, units),
+              amount: formatOwnValue(amount, metric, distanceUnits),
             })}
             detail={t(`receipt.leftOut.${kind}Detail`)}
           />

@@ -35,9 +35,9 @@ function getSourceIcon({ source, deviceSource }: ReceiptSource): IconName {
 
 function TotalsLine({ label, totals, ...textProps }: TotalsLineProps): ReactElement {
   const { t } = useTranslation('challenges');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const steps = formatOwnSteps(totals.steps);
-  const distance = formatMetricValue(totals.distanceM, 'distance_m', units);
+  const distance = formatMetricValue(totals.distanceM, 'distance_m', distanceUnits);
   return (
     <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
       <AppText {...textProps}>{label}</AppText>
@@ -73,7 +73,7 @@ function SourceRow({ source }: { source: ReceiptSource }): ReactElement {
 
 export function SourcesSection({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation('challenges');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
 
   function describeEmptyDay(): string {
     if (receipt.rejected.some(({ rejectReason }) => rejectReason === 'late'))
@@ -95,7 +95,7 @@ export function SourcesSection({ receipt }: { receipt: Receipt }): ReactElement 
               detail={t('receipt.estimatedDetail', { stride: formatDecimal(METRES_PER_STEP, 2) })}
             >
               <AppText variant="noteStrong" tone="distance">
-                {formatMetricValue(receipt.estimatedDistanceM, 'distance_m', units)}
+                {formatMetricValue(receipt.estimatedDistanceM, 'distance_m', distanceUnits)}
               </AppText>
             </MenuRow>
           )}

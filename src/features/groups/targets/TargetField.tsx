@@ -18,14 +18,14 @@ interface TargetFieldProps {
 /** One challenge's metric and target, inside a FormProvider whose values include TypedTargets. */
 export function TargetField({ period, hint }: TargetFieldProps): ReactElement {
   const { t } = useTranslation('groups');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const { control, setValue } = useFormContext<TypedTargets>();
   const metric = useWatch({ control, name: `${period}.metric` });
   const label = t(`targets.${period}`);
 
   function changeMetric(newMetric: Metric): void {
     if (newMetric === metric) return;
-    setValue(period, getDefaultTypedTarget(period, newMetric, units), {
+    setValue(period, getDefaultTypedTarget(period, newMetric, distanceUnits), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -38,7 +38,7 @@ export function TargetField({ period, hint }: TargetFieldProps): ReactElement {
         name={`${period}.target`}
         label={label}
         hint={hint}
-        suffix={t(`targets.suffix.${metric === 'steps' ? 'steps' : units}`)}
+        suffix={t(`targets.suffix.${metric === 'steps' ? 'steps' : distanceUnits}`)}
         inputMode={metric === 'steps' ? 'numeric' : 'decimal'}
         maxLength={MAX_TARGET_LENGTH}
       />

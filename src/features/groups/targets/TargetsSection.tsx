@@ -12,13 +12,21 @@ import { TargetsSheet } from './TargetsSheet';
 
 export function TargetsSection({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('groups');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const targetsQuery = useTargets(group.id);
   const [isEditing, setIsEditing] = useState(false);
 
   function describeSchedule(schedule: GroupTargets[ChallengePeriod]): string {
-    const current = formatMetricValue(schedule.current.target, schedule.current.metric, units);
-    const upcoming = formatMetricValue(schedule.upcoming.target, schedule.upcoming.metric, units);
+    const current = formatMetricValue(
+      schedule.current.target,
+      schedule.current.metric,
+      distanceUnits,
+    );
+    const upcoming = formatMetricValue(
+      schedule.upcoming.target,
+      schedule.upcoming.metric,
+      distanceUnits,
+    );
     if (current === upcoming) return current;
     const date = formatDate(schedule.upcomingFrom, 'medium');
     return t('targets.withUpcoming', { current, upcoming, date });

@@ -23,14 +23,14 @@ interface TargetsSheetProps {
 
 export function TargetsSheet({ groupId, targets, onClose }: TargetsSheetProps): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const account = useAccount();
   const defaultValues = {
-    daily: toTypedTarget(targets.daily.upcoming, units),
-    weekly: toTypedTarget(targets.weekly.upcoming, units),
+    daily: toTypedTarget(targets.daily.upcoming, distanceUnits),
+    weekly: toTypedTarget(targets.weekly.upcoming, distanceUnits),
   };
   const form = useForm({
-    resolver: createFormResolver(createTargetsFormSchema(units)),
+    resolver: createFormResolver(createTargetsFormSchema(distanceUnits)),
     defaultValues,
   });
 

@@ -4,7 +4,7 @@ import {
   type ChallengeTarget,
   type Metric,
 } from '@wayfellow/core/challenges';
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { createTypedTargetSchema, type TypedTarget } from '@wayfellow/core/targets';
 import { z } from 'zod';
@@ -16,26 +16,29 @@ type TargetsFormSchema = z.ZodObject<
 >;
 
 /** Round figures in km or miles, close to the default step targets. */
-const DEFAULT_DISTANCES = { daily: { kg: 4, lb: 2.5 }, weekly: { kg: 30, lb: 18 } };
+const DEFAULT_DISTANCES = { daily: { km: 4, mi: 2.5 }, weekly: { km: 30, mi: 18 } };
 
-export function createTargetsFormSchema(units: Units): TargetsFormSchema {
+export function createTargetsFormSchema(distanceUnits: DistanceUnits): TargetsFormSchema {
   return z.object({
-    daily: createTypedTargetSchema('daily', units),
-    weekly: createTypedTargetSchema('weekly', units),
+    daily: createTypedTargetSchema('daily', distanceUnits),
+    weekly: createTypedTargetSchema('weekly', distanceUnits),
   });
 }
 
 export function getDefaultTypedTarget(
   period: ChallengePeriod,
   metric: Metric,
-  units: Units,
+  distanceUnits: DistanceUnits,
 ): TypedTarget {
   const amount =
-    metric === 'steps' ? DEFAULT_TARGETS[period].target : DEFAULT_DISTANCES[period][units];
+    metric === 'steps' ? DEFAULT_TARGETS[period].target : DEFAULT_DISTANCES[period][distanceUnits];
   return { metric, target: String(amount) };
 }
 
-export function toTypedTarget({ metric, target }: ChallengeTarget, units: Units): TypedTarget {
-  const amount = metric === 'steps' ? target : target / getMetresPerDistanceUnit(units);
+export function toTypedTarget(
+  { metric, target }: ChallengeTarget,
+  distanceUnits: DistanceUnits,
+): TypedTarget {
+  const amount = metric === 'steps' ? target : target / getMetresPerDistanceUnit(distanceUnits);
   return { metric, target: String(Math.round(amount * 100) / 100) };
 }

@@ -17,15 +17,15 @@ test.each([
 });
 
 test('a distance just short of its target does not round up to it', () => {
-  expect(formatDistanceProgress(499_990, 500_000, 'kg')).toBe('499 of 500 km');
+  expect(formatDistanceProgress(499_990, 500_000, 'km')).toBe('499 of 500 km');
 });
 
 test('a member who uses pounds reads miles', () => {
-  expect(formatDistanceProgress(161_000, 500_000, 'lb')).toBe('100 of 311 mi');
+  expect(formatDistanceProgress(161_000, 500_000, 'mi')).toBe('100 of 311 mi');
 });
 
 test('a waypoint that is a metre away does not read as 0.0 km', () => {
-  expect(describeTrailPosition('west_highland_way', 18_999, 'kg')).toMatch(/^0.1 km to Drymen$/);
+  expect(describeTrailPosition('west_highland_way', 18_999, 'km')).toMatch(/^0.1 km to Drymen$/);
 });
 
 test.each([

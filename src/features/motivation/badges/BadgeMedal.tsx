@@ -14,7 +14,7 @@ export function BadgeMedal({ badge, size }: { badge: Badge; size: number }): Rea
   const { icon, tone } = BADGE_ARTWORK[badge.key];
   const label = t('motivation:labelled', {
     label: t(`motivation:badges.names.${badge.key}`),
-    value: describeBadgeProgress(badge, useUser().units),
+    value: describeBadgeProgress(badge, useUser().distanceUnits),
   });
   if (badge.isEarned) {
     return (

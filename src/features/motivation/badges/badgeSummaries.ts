@@ -1,15 +1,15 @@
-import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import { BADGE_RULES, type Badge } from '@wayfellow/core/motivation/badges';
 import { t } from 'i18next';
 import { formatDistanceProgress } from '../summaries';
 
 export function describeBadgeProgress(
   { key, value, target, isEarned }: Badge,
-  units: Units,
+  distanceUnits: DistanceUnits,
 ): string {
   if (isEarned) return t('motivation:badges.earned');
   return BADGE_RULES[key].metric === 'distance'
-    ? formatDistanceProgress(value, target, units)
+    ? formatDistanceProgress(value, target, distanceUnits)
     : t('motivation:fraction', { value, total: target });
 }
 

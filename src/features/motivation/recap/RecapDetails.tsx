@@ -22,16 +22,16 @@ import { OwnWeek } from './OwnWeek';
 
 function TrailMovementCard({ trailKey, fromM, toM }: Recap['trails'][number]): ReactElement {
   const { t } = useTranslation('motivation');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const passedWaypoints = listPassedWaypoints(trailKey, fromM, toM);
   return (
     <PanoramaCard
       trailKey={trailKey}
       title={t('recap.trailDistance', {
-        distance: formatDistance(toM - fromM, units),
+        distance: formatDistance(toM - fromM, distanceUnits),
         name: t(`trails.${trailKey}.name`),
       })}
-      detail={describeTrailPosition(trailKey, toM, units)}
+      detail={describeTrailPosition(trailKey, toM, distanceUnits)}
     >
       {passedWaypoints.length > 0 && (
         <Row gap={6} wraps>

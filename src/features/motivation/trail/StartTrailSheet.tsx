@@ -27,7 +27,7 @@ export function StartTrailSheet({
 }: StartTrailSheetProps): ReactElement {
   const { t } = useTranslation('motivation');
   const account = useAccount();
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const currentTrail = useTrailState(groupId).data?.trail;
 
   async function confirmTrail(): Promise<void> {
@@ -40,7 +40,7 @@ export function StartTrailSheet({
       title={t(`trails.${trailKey}.name`)}
       message={t('picker.confirm', {
         ...getTrailEndpoints(trailKey),
-        distance: formatDistance(getTrailLengthM(trailKey), units, 0),
+        distance: formatDistance(getTrailLengthM(trailKey), distanceUnits, 0),
       })}
       confirmLabel={t('picker.start')}
       onConfirm={confirmTrail}
@@ -51,7 +51,7 @@ export function StartTrailSheet({
           icon="alert-circle"
           message={t('picker.replaceWarning', {
             name: t(`trails.${currentTrail.trailKey}.name`),
-            distance: formatDistance(currentTrail.walkedM, units),
+            distance: formatDistance(currentTrail.walkedM, distanceUnits),
           })}
         />
       )}

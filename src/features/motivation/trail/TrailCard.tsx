@@ -12,7 +12,7 @@ import { PanoramaCard } from './PanoramaCard';
 
 export function TrailCard({ group, trail }: { group: Group; trail: Trail | null }): ReactElement {
   const { t } = useTranslation('motivation');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const openTrail = (): void => router.navigate(`/group/${group.id}/trail`);
 
   if (!trail) {
@@ -30,7 +30,7 @@ export function TrailCard({ group, trail }: { group: Group; trail: Trail | null 
     <PanoramaCard
       trailKey={trailKey}
       title={t(`trails.${trailKey}.name`)}
-      detail={describeTrailPosition(trailKey, walkedM, units)}
+      detail={describeTrailPosition(trailKey, walkedM, distanceUnits)}
       onPress={openTrail}
     >
       <Meter
@@ -38,7 +38,7 @@ export function TrailCard({ group, trail }: { group: Group; trail: Trail | null 
         tone={finishedDate ? 'done' : 'accent'}
       />
       <AppText variant="note" tone="textMuted">
-        {describeTrailProgress(trailKey, walkedM, units)}
+        {describeTrailProgress(trailKey, walkedM, distanceUnits)}
       </AppText>
     </PanoramaCard>
   );

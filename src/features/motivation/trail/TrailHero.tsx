@@ -29,7 +29,7 @@ function describeSchedule(trail: Trail, today: IsoDate): string {
 }
 
 export function TrailHero({ trail }: { trail: Trail }): ReactElement {
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const today = useLocalDate();
   const { trailKey, walkedM, finishedDate } = trail;
   const fraction = walkedM / getTrailLengthM(trailKey);
@@ -40,14 +40,14 @@ export function TrailHero({ trail }: { trail: Trail }): ReactElement {
           {t(finishedDate ? 'motivation:trail.complete' : 'motivation:trail.nextStop')}
         </AppText>
         <AppText variant="title" tone="onAccent">
-          {describeTrailPosition(trailKey, walkedM, units)}
+          {describeTrailPosition(trailKey, walkedM, distanceUnits)}
         </AppText>
       </Column>
       <Column gap={space.x2}>
         <Meter fraction={fraction} tone="onAccent" />
         <Row justify="space-between" wraps>
           <AppText variant="noteStrong" tone="onAccent">
-            {describeTrailProgress(trailKey, walkedM, units)}
+            {describeTrailProgress(trailKey, walkedM, distanceUnits)}
           </AppText>
           <AppText variant="noteStrong" tone="onAccent">
             {t('motivation:percent', { value: Math.floor(fraction * 100) })}

@@ -45,7 +45,7 @@ export function TrailPicker({
   onStarted,
 }: TrailPickerProps): ReactElement {
   const { t } = useTranslation('motivation');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const [pickedTrailKey, setPickedTrailKey] = useState<TrailKey>();
   const isOwner = group.role === 'owner';
   const activeTrailKey = trail?.finishedDate === null ? trail.trailKey : undefined;
@@ -62,7 +62,7 @@ export function TrailPicker({
               title={t(`trails.${trailKey}.name`)}
               detail={t('picker.facts', {
                 region: t(`trails.${trailKey}.region`),
-                distance: formatDistance(lengthM, units, 0),
+                distance: formatDistance(lengthM, distanceUnits, 0),
               })}
               onPress={isOwner ? () => setPickedTrailKey(trailKey) : undefined}
             >

@@ -27,12 +27,12 @@ interface ShareRowProps {
 
 function ShareRow({ trail, name, steps, picture, tone }: ShareRowProps): ReactElement {
   const { t } = useTranslation('motivation');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const totalSteps = trail.formerMemberSteps + sumBy(trail.shares, (share) => share.steps);
   const fraction = steps / Math.max(1, totalSteps);
   const maxSteps = Math.max(1, trail.formerMemberSteps, trail.shares[0]?.steps ?? 0);
   // A fraction of `walkedM`, so that the shares of a finished trail add up to its length.
-  const distance = formatDistance(fraction * trail.walkedM, units);
+  const distance = formatDistance(fraction * trail.walkedM, distanceUnits);
   const share = t('trail.share', { distance, percent: formatCount(fraction * 100) });
   return (
     <Row

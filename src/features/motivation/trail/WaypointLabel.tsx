@@ -26,7 +26,7 @@ export function WaypointLabel({
   const { t } = useTranslation('motivation');
   const palette = usePalette();
   const { name, x, y, distanceM } = waypoint;
-  const distance = formatDistance(distanceM, useUser().units, 0);
+  const distance = formatDistance(distanceM, useUser().distanceUnits, 0);
   const isOnRight = isLabelOnRight(waypoint, mapWidth);
   const horizontalBounds = isOnRight
     ? { left: x + MARKER_CLEARANCE, right: space.x1 }
