@@ -19,7 +19,7 @@ const EXCLUSION_ICONS: Record<Exclusion['kind'], IconName> = {
 
 export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactElement | null {
   const { t } = useTranslation(['challenges', 'common']);
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const phoneExclusions = useHealthState((state) => state.exclusionsByDate[receipt.date]);
   // LateCallout shows the late exclusion, next to the daily challenge.
   const exclusions = listExclusions(receipt, phoneExclusions).filter(({ kind }) => kind !== 'late');
@@ -48,7 +48,7 @@ export function ExclusionsSection({ receipt }: { receipt: Receipt }): ReactEleme
             icon={EXCLUSION_ICONS[kind]}
             tone="textMuted"
             label={t(`receipt.leftOut.${kind}`, {
-              amount: formatOwnValue(amount, metric, units),
+              amount: formatOwnValue(amount, metric, distanceUnits),
             })}
             detail={t(`receipt.leftOut.${kind}Detail`)}
           />
