@@ -46,7 +46,7 @@ test('a store that has been empty for days is not called synced', async () => {
 
   await renderApp(phone, '/challenges');
 
-  expect(screen.getByText('No steps have arrived for days')).toBeOnTheScreen();
+  expect(screen.getByText('No recent steps in your health app')).toBeOnTheScreen();
   expect(screen.queryByText(/^Synced/)).toBeNull();
 });
 

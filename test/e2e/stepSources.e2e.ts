@@ -63,7 +63,7 @@ test("a tracker's guide says when health access is off", async ({ server, openAp
 test('an empty health store is not called synced', async ({ server, openApp }) => {
   const page = await openAsMember(server, openApp, '/challenges');
 
-  await expect(getVisibleText(page, 'No steps have arrived for days')).toBeVisible();
+  await expect(getVisibleText(page, 'No recent steps in your health app')).toBeVisible();
   await expect(getChallengeCard(page, 'Daily')).toBeVisible();
   await expect(page.getByText(/^Sync(ed|ing) /)).toBeHidden();
   await checkScreen(page, 'challenges-empty-store');
@@ -72,7 +72,7 @@ test('an empty health store is not called synced', async ({ server, openApp }) =
 test('an empty health store leads to the guides', async ({ server, openApp }) => {
   const page = await openAsMember(server, openApp, '/challenges');
 
-  await page.getByRole('button', { name: 'No steps have arrived for days' }).click();
+  await page.getByRole('button', { name: 'No recent steps in your health app' }).click();
 
   await expect(page.getByText('Nothing has arrived in the last two weeks.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Garmin' })).toBeVisible();

@@ -17,8 +17,8 @@ const SESSION_ROUTES: unknown[] = [
   accountRoutes.deleteSession,
   dataRightsRoutes.deleteMe,
 ];
-/** Each request for a code or for tokens issues its own. */
-const CREDENTIAL_TABLES = ['sign_in_codes', 'sessions'];
+/** Each request for a code or for tokens issues its own, and a job writes an export's chunks. */
+const IGNORED_TABLES = ['sign_in_codes', 'sessions', 'data_export_chunks'];
 
 const WRITES = ALL_ROUTES.filter(
   (route) => route.method !== 'GET' && !SESSION_ROUTES.includes(route),
@@ -26,7 +26,7 @@ const WRITES = ALL_ROUTES.filter(
 
 async function countRows({ db }: TestServer) {
   const tableNames = (await listTableNames(db.$client)).filter(
-    (name) => !CREDENTIAL_TABLES.includes(name),
+    (name) => !IGNORED_TABLES.includes(name),
   );
   const counts = tableNames.map((name) => `(select count(*) from ${name}) as ${name}`);
   return (await db.$client.query(`select ${counts}`)).rows[0];

@@ -131,6 +131,7 @@ export async function populateGroup(fixture: GroupFixture) {
       targetUserId: subject.id,
       email: subject.email,
       messageId: messages[0]!.id,
+      replyToId: messages[0]!.id,
       imageId: image.id,
       code: invite.inviteCode,
       birthDate: '1990-05-17',

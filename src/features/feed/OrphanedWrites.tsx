@@ -33,7 +33,7 @@ export function OrphanedWrites(): ReactElement[] {
             <LocalPhoto photo={write.payload.photo} />
           </View>
         )}
-        <FailedWriteActions write={write} />
+        <FailedWriteActions write={write} canRetry={false} />
       </Callout>
     ));
 }

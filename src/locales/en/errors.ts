@@ -28,7 +28,7 @@ export const errorStrings = {
     mail_rejected: "That address doesn't take mail. Check it for typos.",
     mail_unavailable: "We couldn't send the e-mail. Try again shortly.",
     member_blocked: "You've blocked this member. Unblock them to cheer.",
-    network: 'This needs a connection. Check your signal and try again.',
+    network: 'This needs a connection. Check your signal, or try again in a moment.',
     not_a_member: 'Only an active member of this group can become its owner.',
     not_found: "We couldn't find that. It may have been removed.",
     owner_only: "Only the group's owner can do that.",

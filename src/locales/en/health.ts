@@ -14,7 +14,7 @@ export const healthStrings = {
     lastSeen: 'Last steps {{timeAgo}}',
   },
   issues: {
-    empty: 'No steps have arrived for days',
+    empty: 'No recent steps in your health app',
     inactive: '{{source}} has gone quiet',
     background: 'Steps sync only while the app is open',
   },

@@ -38,7 +38,7 @@ test('daily activity and weigh-ins also come as CSV', async ({ server }) => {
   const { files } = await createArchive(ana);
 
   expect(String(files['wayfellow-daily-activity.csv'])).toBe(
-    'date,steps,distanceM\n2026-03-04,6200,4400\n',
+    'date,steps,distanceM,estimatedDistanceM\n2026-03-04,6200,4400,0\n',
   );
   expect(String(files['wayfellow-weigh-ins.csv'])).toMatch(/^date,kg.*\n2026-03-04,81\.4\b.*\n$/);
 });

@@ -2,6 +2,7 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { createGroup } from '../../../../test/support/testGroups';
@@ -116,5 +117,6 @@ export async function createFullHistory(server: TestServer) {
     params: { id: groupId },
     body: { userId: ana.id },
   });
+  for (const member of [ana, ben]) await member.call(motivationRoutes.listBadges);
   return { ana, ben, groupId };
 }

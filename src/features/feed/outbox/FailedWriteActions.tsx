@@ -13,7 +13,13 @@ export function describeWrite(write: FeedWrite): string {
   return emoji ? t('feed:outbox.reaction', { emoji }) : t('feed:outbox.reactionRemoval');
 }
 
-export function FailedWriteActions({ write }: { write: FeedWrite }): ReactElement {
+export function FailedWriteActions({
+  write,
+  canRetry = true,
+}: {
+  write: FeedWrite;
+  canRetry?: boolean;
+}): ReactElement {
   const { queue } = useAccount();
   return (
     <>
@@ -31,11 +37,13 @@ export function FailedWriteActions({ write }: { write: FeedWrite }): ReactElemen
         isCompact
         onPress={() => queue.discard(write.id).catch(showErrorToast)}
       />
-      <Button
-        label={t('actions.retry')}
-        isCompact
-        onPress={() => queue.retry(write.id).catch(showErrorToast)}
-      />
+      {canRetry && (
+        <Button
+          label={t('actions.retry')}
+          isCompact
+          onPress={() => queue.retry(write.id).catch(showErrorToast)}
+        />
+      )}
     </>
   );
 }
