@@ -89,6 +89,7 @@ export const feedStrings = {
     recap: 'Last week you walked {{steps}} together',
     season_start: 'The race is on in {{name}}',
     season_result: '{{member}} won {{name}}',
+    other: 'Update Wayfellow to see this highlight',
     seasonEnded: 'The results of {{name}} are in',
     championship: 'the championship',
     more_one: '{{count}} more highlight',

@@ -24,11 +24,12 @@ const SYMBOLS: Record<Highlight['type'], [IconName, Tone]> = {
   recap: ['newspaper', 'distance'],
   season_start: ['flag', 'accent'],
   season_result: ['trophy', 'accent'],
+  other: ['sparkles', 'textMuted'],
 };
 
-export function HighlightCard({ type, text, onPress }: HighlightCardProps): ReactElement {
+export function HighlightCard({ type = 'other', text, onPress }: HighlightCardProps): ReactElement {
   const palette = usePalette();
-  const [icon, tone] = type ? SYMBOLS[type] : (['sparkles', 'textMuted'] as const);
+  const [icon, tone] = SYMBOLS[type];
   return (
     <Tappable onPress={onPress} style={[styles.card, { backgroundColor: getTint(palette[tone]) }]}>
       <Row gap={space.x2}>
