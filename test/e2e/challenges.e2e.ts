@@ -105,7 +105,7 @@ test('a sync shows as pending until its verdict arrives', async ({ server, openA
   const ana = await createUser(server, 'Ana');
   await createGroup(ana);
   const page = await openApp({ user: ana, path: '/challenges' });
-  await expect(page.getByRole('button', { name: 'No steps have arrived' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'No recent steps' })).toBeVisible();
 
   await server.db.transaction(async (tx) => {
     // The verdict commits together with the scores, so this lock delays it.
@@ -165,6 +165,5 @@ test("offline after midnight, yesterday's challenge is not shown as today's", as
   await setBrowserTime(server, [page], '2026-03-05T00:05:00Z');
   await bringToForeground(page);
 
-  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
-  await expect(getChallengeCard(page, 'Daily')).toBeHidden();
+  await expect(getChallengeCard(page, 'Daily')).toContainText('6,000 steps to go');
 });

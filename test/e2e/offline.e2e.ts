@@ -120,7 +120,7 @@ test('a rejected message shows its reason and can be retried', async ({ server, 
   await sendChat(ben, group.id, `https://example.com/${'ridge'.repeat(15)}`);
   const page = await openApp({ user: ana, path });
   // The server rejects the first attempt, whose body is replaced on the way.
-  const postData = { id: randomUUID(), kind: 'chat', body: '\0' };
+  const postData = { id: randomUUID(), kind: 'chat', body: 'a\0' };
   await page.route('**/messages', (route) =>
     route.continue(route.request().method() === 'POST' ? { postData } : {}),
   );

@@ -119,6 +119,6 @@ test('"Empty store" shows the empty state and keeps what has counted', async ({ 
 
   await page.getByRole('button', { name: 'Empty store' }).click();
 
-  await expect(phone.getByRole('button', { name: 'No steps have arrived' })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'No recent steps' })).toBeVisible();
   await expect(dailyCard).toHaveAccessibleName(/6,200 of/);
 });

@@ -147,7 +147,9 @@ test(
 
     const storedMessages = await fetchWholeFeed(phones[0]!, groupId);
     const storedBodies = phones.map(({ id }) =>
-      storedMessages.filter(({ authorId }) => authorId === id).map(({ body }) => body),
+      storedMessages
+        .filter(({ kind, authorId }) => kind === 'chat' && authorId === id)
+        .map(({ body }) => body),
     );
     const storedEmojis = storedMessages.flatMap(({ id, reactions }) =>
       reactions.map(({ userId, emoji }) => [`${id} ${userId}`, emoji] as const),

@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { MenuGroup } from '@/components/Menu';
 import { Meter } from '@/components/Meter';
 import { useUser } from '@/hooks/appContext';
+import { useHealthState } from '@/hooks/useHealthSync';
 import { useNow } from '@/hooks/useNow';
 import { formatMetricValue, formatOwnValue, formatTimeAgo } from '@/lib/format';
 import { space } from '@/theme';
@@ -23,7 +24,13 @@ interface FriendRowProps {
 function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
   const viewer = useUser();
-  const { userId, displayName, lastSyncedAt } = friend;
+  const { userId, displayName } = friend;
+  // A sync without new steps changes no score, so it does not refresh this screen.
+  const ownSyncedAt = useHealthState((state) => (userId === viewer.id ? state.lastSyncedAt : null));
+  const lastSyncedAt = Math.max(
+    ownSyncedAt ?? 0,
+    friend.lastSyncedAt ? Date.parse(friend.lastSyncedAt) : 0,
+  );
   const value = getMetricValue(friend, challenge.metric);
   const formatValue = userId === viewer.id ? formatOwnValue : formatMetricValue;
   const isCompleted = value >= challenge.target;

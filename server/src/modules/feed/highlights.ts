@@ -98,17 +98,15 @@ export async function saveHighlights(
     // A result is the group's news too, and then goes without its winner.
     if (authorId !== row.authorId && row.highlight.type !== 'season_result') continue;
     const createdAt = await advanceFeed(tx, groupId, 1);
-    await db
-      .insert(messages)
-      .values({
-        ...row,
-        authorId,
-        groupId,
-        kind: 'highlight',
-        body: '',
-        createdAt,
-        changedAt: createdAt,
-      });
+    await db.insert(messages).values({
+      ...row,
+      authorId,
+      groupId,
+      kind: 'highlight',
+      body: '',
+      createdAt,
+      changedAt: createdAt,
+    });
     tx.publish('message.written', { groupId, messageId: row.id, frameType: 'message.new' });
   }
 }

@@ -37,7 +37,7 @@ export function MessageText({ message: { body, groupId } }: { message: Message }
       href ? (
         <Text
           key={start}
-          role="link"
+
           style={styles.link}
           onPress={(event) => {
             event.stopPropagation();

@@ -75,15 +75,13 @@ test('muting survives marking as read and is per member', async ({ ana, ben, gro
 test('the unread count is capped', async ({ server, ana, ben, group }) => {
   await sendChat(ana, group.id, 'Hi');
   const [row] = await server.db.select().from(messages);
-  await server.db
-    .insert(messages)
-    .values(
-      Array.from({ length: MAX_UNREAD_COUNT + 5 }, (_, index) => ({
-        ...row,
-        id: randomUUID(),
-        createdAt: new Date(server.clock.now() + index + 1),
-      })),
-    );
+  await server.db.insert(messages).values(
+    Array.from({ length: MAX_UNREAD_COUNT + 5 }, (_, index) => ({
+      ...row,
+      id: randomUUID(),
+      createdAt: new Date(server.clock.now() + index + 1),
+    })),
+  );
 
   expect((await getSummary(ben)).unreadCount).toBe(MAX_UNREAD_COUNT);
 });

@@ -117,6 +117,7 @@ test('a hidden cheer is exported to its sender only, with no sign of the block',
 
   expect(await exportMotivationData(server.context, ben.id)).toMatchObject({ cheers: [] });
   expect(await exportMotivationData(server.context, cleo.id)).toEqual({
+    earnedBadges: [],
     cheers: [{ groupId: group.id, direction: 'sent', sentAt: expect.any(Date) }],
   });
 });
