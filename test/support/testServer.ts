@@ -54,7 +54,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const databaseUrl = options.databaseUrl ?? ownDatabase!.url;
   const settings = parseSettings({
     ...TEST_SETTINGS,
-        DATABASE_URL: databaseUrl,
+    DATABASE_URL: databaseUrl,
     // Scheduled tasks run when a test sets the time, however long the test takes.
     SWEEP_INTERVAL_SECONDS: '3600',
     ...options.settings,
