@@ -9,11 +9,11 @@ import { listExclusions } from './exclusions';
 /** Explains a daily challenge that shows less than the day's counted total. */
 export function LateCallout({ receipt }: { receipt: Receipt }): ReactElement | null {
   const { t } = useTranslation('challenges');
-  const { units } = useUser();
+  const { distanceUnits } = useUser();
   const lateExclusion = listExclusions(receipt).find(({ kind }) => kind === 'late');
   if (!lateExclusion) return null;
 
-  const amount = formatOwnValue(lateExclusion.amount, lateExclusion.metric, units);
+  const amount = formatOwnValue(lateExclusion.amount, lateExclusion.metric, distanceUnits);
   return (
     <Callout
       icon="time"
