@@ -27,7 +27,7 @@ const ENUM_CASES = SCHEMAS.flatMap(([name, schema]) =>
 const UNSUPPORTED_CASE_PATTERN = new RegExp(
   [
     '(challenges|receipts/:date) (daily|weekly)\\.(period|metric)$',
-    'pin message\\.',
+    'pin message\\.kind$',
     'targets \\S+\\.metric$',
     '^(GET /evidence/:id|verdict.ready) (source|verdict)$',
     '^(POST \\S+/seasons |\\S+ \\S+/standings season\\.)type$',
