@@ -39,6 +39,8 @@ export async function deleteAccount(
     const { db } = tx;
     // These three read the user's scores, messages and images, so they run before those are erased.
     await anonymizeTrailSteps(tx, userId);
+    // Reads the blocks, so it comes before their erasure.
+    await anonymizeResults(db, userId);
     await eraseBlocks(db, userId);
     await clearGroupImages(tx, userId);
 
@@ -48,7 +50,6 @@ export async function deleteAccount(
     await eraseFeedData(tx, userId, { eraseMessages });
     await eraseImages(db, userId);
     await eraseWeights(db, userId);
-    await anonymizeResults(db, userId);
     await eraseScores(db, userId);
     await eraseEvidence(db, userId);
 

@@ -1,10 +1,11 @@
 import type { Standing } from '@wayfellow/core/contracts/seasons';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import {
+  blocks,
   memberships,
   seasonResults,
   seasons,
@@ -52,6 +53,22 @@ export async function anonymizeResults(
   seasonId?: string,
 ): Promise<void> {
   const isInSeason = seasonId ? eq(seasonResults.seasonId, seasonId) : undefined;
+  // An unlinked journey total could no longer be withheld from those whom the member blocks.
+  if ((await tx.$count(blocks, eq(blocks.blockerId, userId))) > 0) {
+    const journeyIds = tx
+      .select({ id: seasons.id })
+      .from(seasons)
+      .where(eq(seasons.type, 'weight_journey'));
+    await tx
+      .delete(seasonResults)
+      .where(
+        and(
+          eq(seasonResults.userId, userId),
+          isInSeason,
+          inArray(seasonResults.seasonId, journeyIds),
+        ),
+      );
+  }
   await tx
     .update(seasonResults)
     .set({ userId: null })

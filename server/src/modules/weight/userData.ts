@@ -1,6 +1,7 @@
 import type { Units } from '@wayfellow/core/contracts/accounts';
+import { getFinalizationTime } from '@wayfellow/core/seasons';
 import { fromGrams, toDisplayValue, toStonesAndPounds } from '@wayfellow/core/weight/grams';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import { personalWeighIns, weighIns, weightGoals } from '../../db/schema/weight';
@@ -49,24 +50,36 @@ export async function eraseWeights(db: Executor, userId: string): Promise<void> 
   await db.delete(personalWeighIns).where(eq(personalWeighIns.userId, userId));
 }
 
-async function copyToPersonalEntries(db: Executor, key: JourneyKey): Promise<void> {
+/** A final journey's entries take no corrections, so they never replace a kept value. */
+async function copyToPersonalEntries(
+  db: Executor,
+  key: JourneyKey,
+  isFinal: boolean,
+): Promise<void> {
   const rows = (await listWeighInRows(db, key)).map(({ userId, date, grams }) => ({
     userId,
     date,
     grams,
   }));
-  if (rows.length > 0) await db.insert(personalWeighIns).values(rows).onConflictDoNothing();
+  if (rows.length === 0) return;
+  await db
+    .insert(personalWeighIns)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [personalWeighIns.userId, personalWeighIns.date],
+      set: { grams: isFinal ? personalWeighIns.grams : sql`excluded.grams` },
+    });
 }
 
 /** Erases one goal, and its weigh-ins unless `keepWeighIns`. Returns false if there was none. */
 export async function eraseJourney(
-  { db, publish }: Transaction,
+  { db, now, publish }: Transaction,
   key: JourneyKey,
   { keepWeighIns }: { keepWeighIns?: boolean },
 ): Promise<boolean> {
   const { goal, summary } = await authorizeJourney(db, key);
   if (!goal) return false;
-  if (keepWeighIns) await copyToPersonalEntries(db, key);
+  if (keepWeighIns) await copyToPersonalEntries(db, key, now >= getFinalizationTime(goal.endDate));
   await db.delete(weightGoals).where(matchJourney(weightGoals, key));
   if (goal.isRanked && summary.group) publish('group.changed', { groupId: summary.group.id });
   return true;
