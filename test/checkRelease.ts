@@ -23,13 +23,15 @@ async function checkMainJob(server: ServerProcess) {
     query: { period: 'today' },
   });
   assert.deepEqual(rows[0], {
-    ...rows[0],
     rank: 1,
     userId: ana.id,
     displayName: 'Ana',
     points: 16,
     streak: 1,
     steps: 6200,
+    distanceM: 4650,
+    hasWeeklyPoints: false,
+    previousRank: null,
   });
   assert.equal((await sendRequest(server, 'GET', '/privacy')).status, 200);
 }

@@ -56,7 +56,7 @@ function addLeakingRoute(app: FastifyInstance, context: ServerContext) {
     context.sockets.sendToRoom(params.id, { type: 'error', data: { code: 'leak', message: text } });
     context.events.publish('group.changed', { groupId: text });
     await context.mailer.send({ to: 'leak@example.com', subject: 'Leak', text });
-    await context.jobs.add('judge_evidence', String(grams));
+    await context.jobs.add('verify_evidence', String(grams));
     await context.db.$client.query('update groups set name = $1', [text]);
     return { lb: grams / 453.59237 };
   });

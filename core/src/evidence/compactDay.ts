@@ -5,7 +5,7 @@ import { sumSamples, type ActivityTotals } from './dayTotals';
 import { compareStarts, getSpan, type Sample } from './sample';
 import { SUBMISSION_GRACE_MS } from './verification';
 
-interface JudgedRecord extends VerifiedRecord, ActivityTotals {
+interface ProcessedRecord extends VerifiedRecord, ActivityTotals {
   samples: Sample[];
   submittedAt: number;
   rejectReason: RejectReason | null;
@@ -20,7 +20,7 @@ export function getEarliestOpenDate(now: number): IsoDate {
  * The records to keep of a closed day, given in order of arrival: each live session, one for each
  * health source, and each current rejection without its samples. The day's totals do not change.
  */
-export function compactDay<Stored extends JudgedRecord>(records: readonly Stored[]): Stored[] {
+export function compactDay<Stored extends ProcessedRecord>(records: readonly Stored[]): Stored[] {
   const verifiedRecords = records.filter(({ rejectReason }) => !rejectReason);
   const healthRecords = verifiedRecords.filter(({ source }) => source === 'health_store');
   const mergedRecords = listCurrentSamples(healthRecords).flatMap(({ deviceSource, samples }) => {

@@ -15,7 +15,7 @@ export interface JobQueue {
 }
 
 /** These names are stored in the job table. */
-export type JobName = 'judge_evidence' | 'build_export' | 'send_escalation_mail';
+export type JobName = 'verify_evidence' | 'build_export' | 'send_escalation_mail';
 
 /**
  * Every row that a transaction writes belongs to a user or to a group, and is guarded by that

@@ -16,7 +16,7 @@ const RESTART_DELAY_MS = 5000;
 
 /** A payload is one id, so it can hold nothing private. */
 const JOB_HANDLERS: Record<JobName, (context: ServerContext, entityId: string) => Promise<void>> = {
-  judge_evidence: verifyPendingEvidence,
+  verify_evidence: verifyPendingEvidence,
   build_export: buildExport,
   send_escalation_mail: sendEscalationMails,
 };

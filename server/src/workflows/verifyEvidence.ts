@@ -52,7 +52,7 @@ export async function submitEvidence(
   await runTransaction(context, { actorId: userId }, async (tx) => {
     await insertRecord(tx, userId, submission);
     await saveSyncTime(tx, userId, { isHealthSynced: submission.source === 'health_store' });
-    tx.addJob('judge_evidence', userId);
+    tx.addJob('verify_evidence', userId);
   });
 }
 

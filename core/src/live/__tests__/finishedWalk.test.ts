@@ -71,7 +71,11 @@ describe('twenty minutes of steps that arrive at once', () => {
     const { records, samples } = session.finish();
 
     expect(records).toMatchObject([{ rejectReason: null }]);
-    expect(samples).toHaveLength(20);
+    // The first minute has less of the track, which starts at the first averaged position.
+    expect(samples.map(({ steps }) => steps)).toEqual([
+      98,
+      ...Array(19).fill(expect.toBeOneOf([108, 109])),
+    ]);
     expect(sumSamples(samples).steps).toBe(2160);
     expect(sumSamples(samples).distanceM / 1620).toBeCloseTo(1, 1);
   });

@@ -8,17 +8,7 @@ import { definePreparedQuery } from '../../db/preparedQuery';
 import { activityEvidence } from '../../db/schema';
 
 const getLateDayRecordsQuery = definePreparedQuery((db) => {
-  const {
-    source,
-    deviceSource,
-    date,
-    span,
-    samples,
-    clockOffsetMs,
-    steps,
-    distanceM,
-    rejectReason,
-  } = activityEvidence;
+  const { date, rejectReason } = activityEvidence;
   const isOwnRecord = eq(activityEvidence.userId, sql.placeholder('userId'));
   const lateDates = db
     .select({ date })
@@ -27,17 +17,7 @@ const getLateDayRecordsQuery = definePreparedQuery((db) => {
       and(isOwnRecord, gte(date, sql.placeholder('firstDate')), sql`${rejectReason} = 'late'`),
     );
   return db
-    .select({
-      source,
-      deviceSource,
-      date,
-      span,
-      samples,
-      clockOffsetMs,
-      steps,
-      distanceM,
-      rejectReason,
-    })
+    .select()
     .from(activityEvidence)
     .where(and(isOwnRecord, inArray(date, lateDates), ne(activityEvidence.verdict, 'pending')))
     .orderBy(activityEvidence.sequence)

@@ -18,7 +18,11 @@ describe('open days', () => {
   test('there are none before the first group', async ({ server }) => {
     const ana = await createUser(server, 'Ana');
 
-    expect(await ana.call(evidenceRoutes.listOpenDays)).toMatchObject({ days: [] });
+    expect(await ana.call(evidenceRoutes.listOpenDays)).toEqual({
+      now: '2026-03-04T15:00:00.000Z',
+      days: [],
+      closedDays: [],
+    });
   });
 
   test("they are the member's own calendar days", async ({ server }) => {
@@ -26,8 +30,13 @@ describe('open days', () => {
 
     const { days } = await ana.call(evidenceRoutes.listOpenDays);
 
-    expect(days).toMatchObject([
-      { date: '2026-03-05', start: '2026-03-04T13:00:00.000Z', end: '2026-03-05T13:00:00.000Z' },
+    expect(days).toEqual([
+      {
+        date: '2026-03-05',
+        start: '2026-03-04T13:00:00.000Z',
+        end: '2026-03-05T13:00:00.000Z',
+        checksum: 0,
+      },
     ]);
   });
 
@@ -37,8 +46,13 @@ describe('open days', () => {
 
     const { days } = await ana.call(evidenceRoutes.listOpenDays);
 
-    expect(days).toMatchObject([
-      { date: '2026-03-04', start: '2026-03-04T00:00:00.000Z', end: '2026-03-05T05:00:00.000Z' },
+    expect(days).toEqual([
+      {
+        date: '2026-03-04',
+        start: '2026-03-04T00:00:00.000Z',
+        end: '2026-03-05T05:00:00.000Z',
+        checksum: 0,
+      },
     ]);
   });
 

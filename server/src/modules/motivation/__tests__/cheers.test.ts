@@ -115,7 +115,10 @@ test('a hidden cheer is exported to its sender only, with no sign of the block',
 
   await sendCheer(cleo, group, ben);
 
-  expect(await exportMotivationData(server.context, ben.id)).toMatchObject({ cheers: [] });
+  expect(await exportMotivationData(server.context, ben.id)).toEqual({
+    cheers: [],
+    earnedBadges: [],
+  });
   expect(await exportMotivationData(server.context, cleo.id)).toEqual({
     earnedBadges: [],
     cheers: [{ groupId: group.id, direction: 'sent', sentAt: expect.any(Date) }],

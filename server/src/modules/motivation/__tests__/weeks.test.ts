@@ -147,7 +147,10 @@ test('a leaver counts in the total and wins without a name', async ({ server, fr
   const { recap } = await ana.call(getRecap, { params, query: {} });
   expect(recap).toMatchObject({
     steps: 8000,
-    awards: { winner: { members: [{ displayName: '' }] } },
+    awards: {
+      winner: { members: [{ displayName: '' }], value: 18 },
+      mostConsistent: { members: [{ displayName: '' }], value: 1 },
+    },
   });
 });
 

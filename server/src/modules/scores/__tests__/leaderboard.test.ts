@@ -11,9 +11,29 @@ test("a friend sees the walker's points and streak, and themselves on 0", async 
 
   await submitWalk(ana, { steps: 6200 });
 
-  expect(await getLeaderboard(ben, group, 'today')).toMatchObject([
-    { rank: 1, userId: ana.id, displayName: 'Ana', points: 16, streak: 1 },
-    { rank: 2, userId: ben.id, displayName: 'Ben', points: 0, streak: 0 },
+  expect(await getLeaderboard(ben, group, 'today')).toEqual([
+    {
+      rank: 1,
+      userId: ana.id,
+      displayName: 'Ana',
+      points: 16,
+      streak: 1,
+      steps: 6200,
+      distanceM: 4650,
+      hasWeeklyPoints: false,
+      previousRank: null,
+    },
+    {
+      rank: 2,
+      userId: ben.id,
+      displayName: 'Ben',
+      points: 0,
+      streak: 0,
+      steps: 0,
+      distanceM: 0,
+      hasWeeklyPoints: false,
+      previousRank: null,
+    },
   ]);
 });
 
