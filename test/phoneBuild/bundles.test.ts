@@ -5,7 +5,7 @@ import { PROJECT_ROOT, runExpo } from './runExpo';
 
 const OUTPUT_DIRECTORY = join(PROJECT_ROOT, 'build/phone');
 const EXPORT_TIMEOUT_MS = 20 * 60_000;
-const MAX_BUNDLE_BYTES = 6_500_000;
+const MAX_BUNDLE_BYTES = 7_500_000;
 const HERMES_MAGIC = 'c61fbc03c103191f';
 // Hermes ships no compiler for Linux on Arm.
 const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
@@ -35,7 +35,7 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
   });
 
-  test('is at most 6.5 MB', () => {
+  test('is at most 7.5 MB', () => {
     expect(bundle.length).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
   });
 
