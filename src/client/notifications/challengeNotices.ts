@@ -27,11 +27,7 @@ export async function updateChallengeNotices(
   const { notifier, profile, queue } = account;
   const { distanceUnits } = profile.store.getState();
   if (hasQueuedWalk(queue.store.getState())) await cancelCurrentReminders(account, now);
-  else
-    await notifier.replaceSchedule(
-      'challengeReminder',
-      buildChallengeReminders(groups, distanceUnits, now),
-    );
+  else await notifier.replaceSchedule('challengeReminder', buildChallengeReminders(groups, now));
   await notifier.announce(buildCompletionAnnouncement('daily', groups, distanceUnits, now));
   await notifier.announce(buildCompletionAnnouncement('weekly', groups, distanceUnits, now));
 }

@@ -1,10 +1,8 @@
 import type { ChallengePeriod } from '@wayfellow/core/challenges';
-import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import type { Challenge } from '@wayfellow/core/contracts/scores';
 import { addDays, getWeekEnd, listDates, type IsoDate } from '@wayfellow/core/dates';
 import { t } from 'i18next';
-import { roundProgress } from '@/lib/challengeFigures';
-import { formatOwnValue, getLocalInstant } from '@/lib/format';
+import { getLocalInstant } from '@/lib/format';
 import type { ScheduledNotice } from '@/services/pushService';
 import type { GroupChallenges } from './groupChallenges';
 import { isSchedulable } from './noticeTimes';
@@ -29,11 +27,13 @@ function getProgressRatio({ verifiedValue, target }: Challenge): number {
   return verifiedValue / target;
 }
 
-/** One reminder for all groups, about the open challenge that is closest to its target. */
+/**
+ * One reminder for all groups, about the open challenge that is closest to its target.
+ * It quotes no figure, because the phone may not sync again before it is shown.
+ */
 function buildCurrentReminder(
   period: ChallengePeriod,
   groups: readonly GroupChallenges[],
-  distanceUnits: DistanceUnits,
 ): ScheduledNotice | undefined {
   const [closestGroup] = groups
     .filter((group) => group[period].status === 'open')
@@ -41,13 +41,8 @@ function buildCurrentReminder(
   if (!closestGroup) return undefined;
 
   const { date, groupName } = closestGroup;
-  const { groupId, metric } = closestGroup[period];
-  const remaining = formatOwnValue(
-    roundProgress(closestGroup[period], distanceUnits).remaining,
-    metric,
-    distanceUnits,
-  );
-  const body = t('reminder.remaining', { ns: 'notices', remaining, groupName });
+  const { groupId } = closestGroup[period];
+  const body = t('reminder.current', { ns: 'notices', groupName });
   return { ...buildReminder(period, period === 'daily' ? date : getWeekEnd(date), body), groupId };
 }
 
@@ -59,14 +54,13 @@ export function buildUpcomingReminders(today: IsoDate): ScheduledNotice[] {
 
 export function buildChallengeReminders(
   groups: readonly GroupChallenges[],
-  distanceUnits: DistanceUnits,
   now: number,
 ): ScheduledNotice[] {
   const today = groups[0]?.date;
   if (today === undefined) return [];
   return [
-    buildCurrentReminder('daily', groups, distanceUnits),
-    buildCurrentReminder('weekly', groups, distanceUnits),
+    buildCurrentReminder('daily', groups),
+    buildCurrentReminder('weekly', groups),
     ...buildUpcomingReminders(today),
   ]
     .filter((reminder) => reminder !== undefined)

@@ -36,7 +36,7 @@ export const noticesStrings = {
   reminder: {
     daily: "There's still time today",
     weekly: 'The weekly challenge ends tonight',
-    remaining: 'At your last sync you had {{remaining}} to go in {{groupName}}.',
+    current: 'Open Wayfellow to sync, and see how close you are in {{groupName}}.',
     upcoming: "See how close you are to today's target.",
   },
   checkIn: { title: 'Good morning', body: 'Have a moment for your check-in?' },
