@@ -52,6 +52,19 @@ const categories: DataCategory[] = [
 
 const sections = [
   {
+    title: 'Apple Health and Health Connect',
+    paragraphs: [
+      "With your permission, the app reads steps and walking distance from Apple Health on an iPhone, or from Health Connect on Android, and sends them to our server to score your groups' challenges. It also does this in the background, while the app is closed or not in use, when your phone allows it. It reads wheelchair pushes and weight only if you turn them on, and weight never in the background.",
+      'The app writes nothing to either. Health data is never sold, used for advertising or passed to another company. You can withdraw the permission in Apple Health or Health Connect at any time.',
+    ],
+  },
+  {
+    title: 'How your data is protected',
+    paragraphs: [
+      "Everything between the app and our server is encrypted with TLS. The server checks on every request that you may see what you ask for, and keeps sign-in codes and tokens only in scrambled form. On your phone, the sign-in is in the system's secure storage, and the app's data is left out of backups.",
+    ],
+  },
+  {
     title: 'Your copy',
     paragraphs: [
       'Profile has an export: one ZIP file with your data and your photos. It names no other member, and leaves out reports about you and our scrambled sign-in codes, tokens and counters.',
