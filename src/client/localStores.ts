@@ -24,6 +24,8 @@ export interface LocalStores {
   liveOnly: StoreApi<{ isLiveOnly: boolean }>;
   /** Whether the member turned on reading weight from the health store. */
   bodyMassSetting: StoreApi<{ isEnabled: boolean }>;
+  /** By achievement id: the version, such as a date, that this phone celebrated last. */
+  celebrations: StoreApi<Record<string, string>>;
 }
 
 export async function openLocalStores(
@@ -51,6 +53,10 @@ export async function openLocalStores(
     bodyMassSetting: createPersistedStore<{ isEnabled: boolean }>(
       createStoredValue(storage, 'bodyMassSetting'),
       { isEnabled: false },
+    ),
+    celebrations: createPersistedStore<Record<string, string>>(
+      createStoredValue(storage, 'celebrations'),
+      {},
     ),
   };
   await Promise.all(Object.values(stores).map((store) => store.persist.rehydrate()));

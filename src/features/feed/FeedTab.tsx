@@ -2,16 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import type { Message } from '@wayfellow/core/contracts/feed';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
-import { useAccount, useServices } from '@/hooks/appContext';
+import { useAccount } from '@/hooks/appContext';
 import { useMembers } from '@/hooks/queries';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { toLocalDate } from '@/lib/format';
 import type { SafetyAction } from '@/lib/safetyAction';
 import { Composer } from './composer/Composer';
@@ -24,12 +24,6 @@ import { MessageList } from './messages/MessageList';
 import { MessageOverlay } from './overlays/MessageOverlay';
 import { PinnedBar } from './PinnedBar';
 import { useReadingPosition } from './useReadingPosition';
-
-function useIsScreenVisible(): boolean {
-  const { foreground } = useServices();
-  const isInForeground = useSyncExternalStore(foreground.subscribe, foreground.isActive);
-  return useIsFocused() && isInForeground;
-}
 
 interface FeedTabProps {
   group: Group;
