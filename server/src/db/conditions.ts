@@ -1,5 +1,5 @@
 import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { blockedMessages, blocks, dayScores, memberships } from './schema';
+import { awayDays, blockedMessages, blocks, dayScores, memberships } from './schema';
 
 /** A literal id, a column or a placeholder. */
 type IdOperand = string | SQLWrapper;
@@ -25,6 +25,11 @@ export const isCountedScore = sql`${and(
   eq(dayScores.userId, memberships.userId),
   gte(dayScores.date, memberships.joinedDate),
 )}`;
+
+/** Whether the member marked `date` as away. */
+export function isAwayOn(userId: IdOperand, date: string | SQLWrapper): SQL<boolean> {
+  return sql`exists (select from ${awayDays} where ${and(eq(awayDays.userId, userId), eq(awayDays.date, date))})`;
+}
 
 /** False if either id is null, as the author of a deleted account's message is. */
 export function isBlocking(blockerId: IdOperand, blockedId: IdOperand): SQL<boolean> {

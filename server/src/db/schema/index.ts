@@ -3,6 +3,7 @@ export * from './accounts';
 export * from './evidence';
 export * from './exports';
 export * from './feed';
+export * from './goals';
 export * from './groups';
 export * from './images';
 export * from './motivation';

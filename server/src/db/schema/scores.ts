@@ -1,4 +1,12 @@
-import { date, index, integer, pgTable, primaryKey, timestamp } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  timestamp,
+} from 'drizzle-orm/pg-core';
 import { referenceUser } from './accounts';
 import { referenceGroup } from './groups';
 
@@ -20,6 +28,8 @@ export const dayScores = pgTable(
     /** Set on the one day on which the week's running total reached the target. */
     weeklyCompletedAt: timestamp({ withTimezone: true }),
     points: integer().notNull(),
+    /** The capped percent of the member's own goal; 0 on a day away or without a goal. */
+    goalPercent: doublePrecision().notNull().default(0),
   },
   (table) => [
     // Date first, or the planner would choose this key over the covering indexes below.
@@ -34,6 +44,7 @@ export const dayScores = pgTable(
       table.steps,
       table.distanceM,
       table.weeklyCompletedAt,
+      table.goalPercent,
     ),
     index('day_scores_date_totals_index').on(table.groupId, table.date, table.userId, table.steps),
   ],
