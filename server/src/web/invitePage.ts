@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { addPage } from './addPage';
+import { getAppDownloads } from './appDownloads';
 import { registerViews } from './registerViews';
 
 /** The page never looks the code up, so it cannot be used to guess codes or read a group's name. */
@@ -11,6 +12,7 @@ export async function registerInvitePage(
   context: ServerContext,
 ): Promise<void> {
   await registerViews(scope, context);
+  const appDownloads = getAppDownloads(context.settings);
   addPage(
     scope,
     {
@@ -25,11 +27,7 @@ export async function registerInvitePage(
       return reply
         .code(code ? 200 : 404)
         .header('x-robots-tag', 'noindex')
-        .viewAsync('invite', {
-          code,
-          appStoreUrl: context.settings.APP_STORE_URL,
-          playStoreUrl: context.settings.PLAY_STORE_URL,
-        });
+        .viewAsync('invite', { code, appDownloads });
     },
   );
 }

@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import { createNotFoundError } from '../lib/apiError';
 import { privacyNotice } from '../locales/en/privacy';
 import { addPage } from './addPage';
+import { getAppDownloads } from './appDownloads';
 import { acceptsHtml } from './pageErrors';
 import { registerViews } from './registerViews';
 
@@ -24,10 +25,10 @@ export async function registerPublicPages(
     return reply.code(404).viewAsync('notFound');
   });
 
-  const { APP_STORE_URL: appStoreUrl, PLAY_STORE_URL: playStoreUrl } = context.settings;
+  const appDownloads = getAppDownloads(context.settings);
   for (const { template, ...page } of PUBLIC_PAGES) {
     addPage(scope, { method: 'GET', access: 'public', ...page }, (_request, reply) =>
-      reply.viewAsync(template, { appStoreUrl, playStoreUrl, privacyNotice }),
+      reply.viewAsync(template, { appDownloads, privacyNotice }),
     );
   }
 }
