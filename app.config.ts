@@ -2,13 +2,11 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { parseBuildSettings } from './plugins/buildSettings';
 import { BLOCKED_ANDROID_PERMISSIONS, ANDROID_PERMISSIONS, PURPOSES } from './plugins/permissions';
 import { parseServerUrl } from './plugins/serverUrl';
+import privacyManifest from './release/iosPrivacyManifest.json';
 import { palettes } from './src/theme/palettes';
-
-const APP_ID = 'app.wayfellow';
-/** Each upload to a store needs a higher number. */
-const BUILD_NUMBER = 1;
 
 function listPlugins(serverUrl: URL): ExpoConfig['plugins'] {
   return [
@@ -29,6 +27,8 @@ function listPlugins(serverUrl: URL): ExpoConfig['plugins'] {
     [
       'expo-build-properties',
       {
+        // An app built with Xcode 27 stops at launch without it.
+        ios: { enableSceneSupport: true },
         android: {
           // Health Connect's minimum.
           minSdkVersion: 26,
@@ -40,7 +40,7 @@ function listPlugins(serverUrl: URL): ExpoConfig['plugins'] {
       'expo-image-picker',
       {
         photosPermission: PURPOSES.pickPhoto,
-        cameraPermission: false,
+        cameraPermission: PURPOSES.camera,
         microphonePermission: false,
       },
     ],
@@ -63,12 +63,14 @@ function listPlugins(serverUrl: URL): ExpoConfig['plugins'] {
     ['./plugins/withHealthPrivacyActivity.ts', { privacyUrl: `${serverUrl.origin}/privacy` }],
     './plugins/withNotificationIcon.ts',
     './plugins/withPrivateStorage.ts',
+    './plugins/withReleaseSigning.ts',
   ];
 }
 
 /** A function, because Expo first loads this file before it has set up the environment. */
 export default function createConfig(): ExpoConfig {
   const serverUrl = parseServerUrl(process.env);
+  const settings = parseBuildSettings(process.env);
   // Both systems verify app links over https only.
   const appLinkHosts = serverUrl.protocol === 'https:' ? [serverUrl.hostname] : [];
 
@@ -84,15 +86,17 @@ export default function createConfig(): ExpoConfig {
     primaryColor: palettes.light.accent,
     extra: { serverUrl: serverUrl.origin },
     ios: {
-      bundleIdentifier: APP_ID,
-      buildNumber: String(BUILD_NUMBER),
+      bundleIdentifier: settings.WAYFELLOW_APP_ID,
+      buildNumber: String(settings.WAYFELLOW_BUILD_NUMBER),
+      appleTeamId: settings.WAYFELLOW_APPLE_TEAM_ID,
+      privacyManifests: privacyManifest,
       associatedDomains: appLinkHosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSPhotoLibraryAddUsageDescription: PURPOSES.savePhoto },
     },
     android: {
-      package: APP_ID,
-      versionCode: BUILD_NUMBER,
+      package: settings.WAYFELLOW_APP_ID,
+      versionCode: settings.WAYFELLOW_BUILD_NUMBER,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-foreground.png',

@@ -8,6 +8,8 @@ export const PURPOSES = {
   location:
     'Wayfellow measures the distance of a live walk. Your location never leaves this phone.',
   pickPhoto: 'Wayfellow uses the photos that you choose for a post or a group picture.',
+  // The App Store requires this string of every app that links expo-image-picker's camera calls.
+  camera: 'Wayfellow uses the camera only if you take a photo for a post or a group picture.',
   // The share sheet's "Save Image" runs under this app's permissions.
   savePhoto: 'Wayfellow saves a card to your photos when you choose Save Image.',
 };
@@ -29,6 +31,7 @@ export const ANDROID_PERMISSIONS = [
 /** Declared by Expo's template or by a library, for features that the app does not use. */
 export const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NOTIFICATION_POLICY',
+  'android.permission.CAMERA',
   'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_IMAGES',

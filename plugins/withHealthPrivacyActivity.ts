@@ -33,7 +33,7 @@ const ALIAS = {
 };
 
 function buildActivitySource(packageName: string, privacyUrl: string): string {
-  return `package ${packageName}
+  return `package ${AndroidConfig.Package.kotlinSanitized(packageName)}
 
 import android.app.Activity
 import android.content.Intent

@@ -1,3 +1,4 @@
+import { appIdSchema } from '@wayfellow/core/appId';
 import { emailSchema } from '@wayfellow/core/contracts/accounts';
 import { z } from 'zod';
 
@@ -58,6 +59,7 @@ const settingsSchema = z.object({
   DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(12),
   MAX_QUEUED_QUERIES: positiveIntegerSchema.default(500),
   SWEEP_INTERVAL_SECONDS: positiveIntegerSchema.max(3600).default(60),
+  APP_ID: appIdSchema,
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_FINGERPRINTS: commaListSchema,
   APP_STORE_URL: z.httpUrl().optional(),

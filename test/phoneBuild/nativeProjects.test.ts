@@ -1,7 +1,9 @@
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import plist from 'plist';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { listLibraryApiReasons, parseApiReasons } from './privacyManifests';
 import { PROJECT_ROOT, runExpo, SERVER_URL } from './runExpo';
 
 interface ManifestNode {
@@ -9,7 +11,14 @@ interface ManifestNode {
 }
 
 const PREBUILD_TIMEOUT_MS = 10 * 60_000;
-const CONFIG_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins', 'src/theme'];
+const CONFIG_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'assets',
+  'plugins',
+  'release/iosPrivacyManifest.json',
+  'src/theme',
+];
 
 let projectDirectory: string;
 let nativeConfig: Awaited<ReturnType<typeof readNativeConfig>>;
@@ -59,6 +68,23 @@ beforeAll(async () => {
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 describe('Android', () => {
+  test('takes its package and version code from the settings', () => {
+    const buildScript = readProjectFile('android/app/build.gradle');
+
+    expect(buildScript).toContain("applicationId 'com.example.walk'");
+    expect(buildScript).toContain('versionCode 42');
+  });
+
+  test("replaces the release build's debug key with the one in the Gradle properties", () => {
+    const buildScript = readProjectFile('android/app/build.gradle');
+    const assignments = buildScript.split('\n').filter((line) => /signingConfig\b/.test(line));
+
+    expect(buildScript).toContain("storeFile file(project.property('WAYFELLOW_KEYSTORE_FILE'))");
+    expect(assignments.at(-1)).toBe(
+      "android.buildTypes.release.signingConfig = android.signingConfigs.findByName('release')",
+    );
+  });
+
   test('requests only the permissions that the app uses', () => {
     expect(listPermissions({ isBlocked: false })).toEqual([
       'ACCESS_COARSE_LOCATION',
@@ -134,7 +160,7 @@ describe('Android', () => {
 
   test("the privacy activity opens the server's privacy page", () => {
     const source = readProjectFile(
-      'android/app/src/main/java/app/wayfellow/HealthPrivacyActivity.kt',
+      'android/app/src/main/java/com/example/walk/HealthPrivacyActivity.kt',
     );
 
     expect(source).toContain(`Uri.parse("${SERVER_URL}/privacy")`);
@@ -155,6 +181,41 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test('takes its bundle id, team and build number from the settings', () => {
+    const project = readProjectFile('ios/Wayfellow.xcodeproj/project.pbxproj');
+
+    expect(project).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?com\.example\.walk"?;/);
+    expect(project).toMatch(/DEVELOPMENT_TEAM = "?TEAM123456"?;/);
+    expect(nativeConfig.infoPlist.CFBundleVersion).toBe('42');
+  });
+
+  test('adopts the scene life cycle', () => {
+    const { UISceneConfigurations } = nativeConfig.infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    expect(readProjectFile('ios/Wayfellow/AppDelegate.swift')).toContain(
+      'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+    );
+  });
+
+  test('the privacy manifest has exactly the API reasons that the libraries declare', () => {
+    const reasons = parseApiReasons(readProjectFile('ios/Wayfellow/PrivacyInfo.xcprivacy'));
+
+    expect(reasons).toContain('NSPrivacyAccessedAPICategoryUserDefaults CA92.1');
+    expect(new Set(reasons)).toEqual(new Set(listLibraryApiReasons()));
+  });
+
+  test('the privacy manifest declares health data and no tracking', () => {
+    const manifest = plist.parse(readProjectFile('ios/Wayfellow/PrivacyInfo.xcprivacy'));
+
+    expect(manifest.NSPrivacyTracking).toBe(false);
+    expect(manifest.NSPrivacyCollectedDataTypes).toContainEqual(
+      expect.objectContaining({ NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeHealth' }),
+    );
+  });
+
   test('has only the HealthKit and app link entitlements', () => {
     expect(nativeConfig.entitlements).toEqual({
       'com.apple.developer.associated-domains': ['applinks:walk.example.com'],
@@ -170,6 +231,7 @@ describe('iOS', () => {
     const ownPurpose = expect.stringMatching(/^Wayfellow /);
 
     expect(Object.fromEntries(purposes)).toEqual({
+      NSCameraUsageDescription: ownPurpose,
       NSHealthShareUsageDescription: ownPurpose,
       NSHealthUpdateUsageDescription: ownPurpose,
       NSLocationWhenInUseUsageDescription: ownPurpose,

@@ -18,6 +18,9 @@ export function runExpo(args: string[], { cwd = PROJECT_ROOT, serverUrl = SERVER
       NODE_ENV: undefined,
       CI: '1',
       WAYFELLOW_SERVER_URL: serverUrl,
+      WAYFELLOW_APP_ID: 'com.example.walk',
+      WAYFELLOW_BUILD_NUMBER: '42',
+      WAYFELLOW_APPLE_TEAM_ID: 'TEAM123456',
     },
   });
 }

@@ -1,18 +1,19 @@
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 
-/** The iOS bundle identifier and the Android package name. */
-const APP_ID = 'app.wayfellow';
-
 /** The files that let each system open `/invite/*` in the app. Without its setting, one lists no app. */
 export function registerAppLinks(app: FastifyInstance, settings: Settings): void {
-  const { APPLE_TEAM_ID: teamId, ANDROID_CERT_FINGERPRINTS: fingerprints } = settings;
+  const {
+    APP_ID: appId,
+    APPLE_TEAM_ID: teamId,
+    ANDROID_CERT_FINGERPRINTS: fingerprints,
+  } = settings;
 
   app.get(
     '/.well-known/apple-app-site-association',
     { config: { access: 'public' }, schema: { summary: 'Universal links for iOS' } },
     () => {
-      const detail = { appIDs: [`${teamId}.${APP_ID}`], components: [{ '/': '/invite/*' }] };
+      const detail = { appIDs: [`${teamId}.${appId}`], components: [{ '/': '/invite/*' }] };
       return { applinks: { details: teamId ? [detail] : [] } };
     },
   );
@@ -25,7 +26,7 @@ export function registerAppLinks(app: FastifyInstance, settings: Settings): void
         relation: ['delegate_permission/common.handle_all_urls'],
         target: {
           namespace: 'android_app',
-          package_name: APP_ID,
+          package_name: appId,
           sha256_cert_fingerprints: fingerprints,
         },
       };

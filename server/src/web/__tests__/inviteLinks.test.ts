@@ -28,7 +28,11 @@ test('a malformed link is explained and not echoed', async ({ server }) => {
 
 test('the app-link files name the configured app', async ({ onTestFinished }) => {
   const server = await startTestServer({
-    settings: { APPLE_TEAM_ID: 'TEAM123456', ANDROID_CERT_FINGERPRINTS: FINGERPRINT },
+    settings: {
+      APP_ID: 'com.example.walk',
+      APPLE_TEAM_ID: 'TEAM123456',
+      ANDROID_CERT_FINGERPRINTS: FINGERPRINT,
+    },
   });
   onTestFinished(() => server.stop());
 
@@ -36,9 +40,9 @@ test('the app-link files name the configured app', async ({ onTestFinished }) =>
   const android = await sendRequest(server, 'GET', '/.well-known/assetlinks.json');
 
   expect(apple.body.applinks.details).toEqual([
-    { appIDs: ['TEAM123456.app.wayfellow'], components: [{ '/': '/invite/*' }] },
+    { appIDs: ['TEAM123456.com.example.walk'], components: [{ '/': '/invite/*' }] },
   ]);
   expect(android.body).toMatchObject([
-    { target: { package_name: 'app.wayfellow', sha256_cert_fingerprints: [FINGERPRINT] } },
+    { target: { package_name: 'com.example.walk', sha256_cert_fingerprints: [FINGERPRINT] } },
   ]);
 });

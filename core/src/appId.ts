@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+/** The iOS bundle identifier, which allows no `_`, and the Android package, which allows no `-`. */
+export const appIdSchema = z
+  .string()
+  .regex(
+    /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i,
+    'must be dot-separated names of letters and digits, such as com.example.walk',
+  )
+  .default('app.wayfellow');
