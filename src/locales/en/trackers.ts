@@ -19,7 +19,7 @@ export const trackersStrings = {
         'In the Health app, tap your picture, then Apps, then Wayfellow, and turn everything on.',
       ],
       appleWatch: [
-        'Open the Watch app, then My Watch, then Privacy, and turn on Fitness Tracking.',
+        'In the Health app, tap your picture, then Devices, then your watch. Under Privacy Settings, turn on Fitness Tracking.',
         'Keep the watch near this phone, with Bluetooth on. It fills the Health app by itself.',
         'In the Health app, tap your picture, then Apps, then Wayfellow, and turn everything on.',
       ],
@@ -28,13 +28,13 @@ export const trackersStrings = {
         'Open Settings, then Privacy & Security, then Motion & Fitness, and turn on Fitness Tracking.',
       ],
       fitbit: [
-        'Open the Fitbit app, now also called Google Health, and look for Apple Health among its connections.',
-        'If it can share with Apple Health, allow steps and distance. Not every version can.',
-        'If it cannot, carry this iPhone on your walks and let it count.',
+        'Update Google Health, formerly Fitbit. Tap Connections, then Apps and services, then Apple Health.',
+        'Tap Get started, and allow steps and distance.',
+        'A Pixel Watch pairs only with Android phones, so carry this iPhone and let it count.',
       ],
       garmin: [
-        'In Garmin Connect, open More, then Settings, then Connected Apps.',
-        'Choose Apple Health, and allow steps and distance.',
+        'In Garmin Connect, open More, then Settings, then Connect Apps.',
+        'Choose Apple Health, then Connect with Apple Health, and allow steps and distance.',
         'Keep Garmin Connect open while your watch syncs.',
       ],
       other: [
@@ -44,9 +44,9 @@ export const trackersStrings = {
     },
     android: {
       phone: [
-        'Install any Google Play system update. From Android 14, the phone then counts by itself.',
-        'On an older phone, use a step-counting app, and turn on Health Connect in its settings.',
         'In Health Connect, open App permissions, then Wayfellow, and allow everything.',
+        'From Android 14, an up-to-date phone counts by itself from then on.',
+        'On an older phone, use a step-counting app, and turn on Health Connect in its settings.',
       ],
       appleWatch: [
         'An Apple Watch shares only with its iPhone. Sign in to Wayfellow there with the same email address.',
@@ -58,13 +58,13 @@ export const trackersStrings = {
         "Pull down on Samsung Health's home screen to sync.",
       ],
       fitbit: [
-        'In the Fitbit app, now also called Google Health, open your devices, then Health Connect.',
-        'Turn on syncing, and allow steps and distance.',
-        'Pull down on the Today tab to sync.',
+        'In Google Health, formerly Fitbit, tap Connections, then Partner apps.',
+        'Set up syncing with your health apps, and allow steps and distance.',
+        'Open Google Health near your tracker to sync.',
       ],
       garmin: [
-        'In Garmin Connect, open More, then Settings, and find Health Connect.',
-        'Allow steps and distance, then sync your watch.',
+        'In Health Connect, open App permissions, then Garmin Connect. Garmin needs Android 14 or later for this.',
+        'Allow steps and distance, then sync your watch in Garmin Connect.',
       ],
       other: [
         "Open your tracker's app and look for Health Connect in its settings.",
