@@ -13,7 +13,7 @@ import { Callout } from '@/components/Callout';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { useUser } from '@/hooks/appContext';
 import { useNow } from '@/hooks/useNow';
-import { formatDate } from '@/lib/format';
+import { formatDate, formatPoints } from '@/lib/format';
 import { JourneyHero } from './JourneyHero';
 import { JourneySettings } from './JourneySettings';
 import { MedicalDisclaimer } from './MedicalDisclaimer';
@@ -60,6 +60,14 @@ export function JourneyOverview({ journey, goal }: { journey: Journey; goal: Goa
       {(openSheet) => (
         <>
           <JourneyHero journey={journey} goal={facts} latestEntry={latestEntry} />
+          {score.goalPoints > 0 && (
+            <Callout
+              icon="flag"
+              tone="private"
+              title={t('goalReached.title')}
+              message={t('goalReached.message', { points: formatPoints(score.goalPoints) })}
+            />
+          )}
           {latestEntry && <TrendTiles trend={trend} goalDate={goalDate} today={today} />}
           {!journey.group && (
             <Callout icon="lock-closed" tone="private" message={t('outsideGroup')} />

@@ -9,6 +9,7 @@ import { Callout, ErrorCallout } from '@/components/Callout';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { useHealthStoreName, useTodayReading } from './bodyMassHooks';
 import { enqueueWeighInChange } from './queuedWeighIns';
+import { useStartWeight } from './weighInHooks';
 import { describeConflict, formatGrams } from './weightLabels';
 
 interface ReadingOfferProps {
@@ -24,6 +25,7 @@ export function ReadingOffer({ entries, onSaved }: ReadingOfferProps): ReactElem
   const { units } = useUser();
   const store = useHealthStoreName();
   const reading = useTodayReading();
+  const startWeight = useStartWeight();
   const saveMutation = useMutation({
     mutationFn: ({ date, grams }: DatedWeight) =>
       enqueueWeighInChange(queue, { date, kg: fromGrams(grams, 'kg') }),
@@ -31,7 +33,7 @@ export function ReadingOffer({ entries, onSaved }: ReadingOfferProps): ReactElem
   });
   if (!reading || entries.some(({ date }) => date === reading.date)) return null;
 
-  const conflictingEntry = findConflictingEntry(entries, reading);
+  const conflictingEntry = findConflictingEntry(entries, reading, startWeight);
   return (
     <>
       <Callout

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import type { IsoDate } from '@wayfellow/core/dates';
+import { omitOutliers } from '@wayfellow/core/weight/plausibility';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -35,7 +37,13 @@ export function ScaleSettings(): ReactElement {
       return readings.filter(({ date }) => date < today && !storedDates.has(date));
     },
   });
-  const newReadings = search.data ?? [];
+  const newReadings = search.data ? omitOutliers(search.data, entries) : [];
+  const outlierCount = (search.data?.length ?? 0) - newReadings.length;
+
+  function describeImport(firstDate: IsoDate): string {
+    const message = t('scale.importMessage', { store, date: formatDate(firstDate, 'withYear') });
+    return outlierCount > 0 ? t('scale.importOutliers', { message, count: outlierCount }) : message;
+  }
 
   function setEnabled(shouldEnable: boolean): void {
     search.reset();
@@ -45,7 +53,7 @@ export function ScaleSettings(): ReactElement {
 
   function findProblem(): 'failed' | 'empty' | 'denied' | 'unavailable' | undefined {
     if (accessRequest.isError || search.isError) return 'failed';
-    if (search.data?.length === 0) return 'empty';
+    if (search.isSuccess && newReadings.length === 0) return 'empty';
     return accessRequest.data === 'granted' ? undefined : accessRequest.data;
   }
   const problem = findProblem();
@@ -81,10 +89,7 @@ export function ScaleSettings(): ReactElement {
       {newReadings[0] && (
         <ConfirmSheet
           title={t('scale.importTitle', { count: newReadings.length })}
-          message={t('scale.importMessage', {
-            store,
-            date: formatDate(newReadings[0].date, 'withYear'),
-          })}
+          message={describeImport(newReadings[0].date)}
           confirmLabel={t('scale.importConfirm')}
           onConfirm={() => importWeightHistory(account, newReadings)}
           onClose={search.reset}

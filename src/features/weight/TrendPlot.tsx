@@ -46,11 +46,9 @@ function listSeries(palette: Palette): LineChartSeries<TrendPoint>[] {
 }
 
 function formatAxisValue(value: number, units: Units): string {
-  const formatNumber = (amount: number): string =>
-    formatDecimal(amount, Number.isInteger(amount) ? 0 : 1);
-  if (units !== 'st') return formatNumber(value);
+  if (units !== 'st') return formatDecimal(value, 1);
   const { stones, pounds } = toStonesAndPounds(toGrams(value, 'lb'));
-  return t('chart.stonesAxis', { ns: 'weight', stones, pounds: formatNumber(pounds) });
+  return t('chart.stonesAxis', { ns: 'weight', stones, pounds: formatDecimal(pounds, 1) });
 }
 
 /** The trend as a line through faint dots, with the goal dashed. */

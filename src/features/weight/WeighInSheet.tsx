@@ -22,6 +22,7 @@ import { enqueueWeighInChange } from './queuedWeighIns';
 import { ReadingOffer } from './ReadingOffer';
 import { useAppSwitcherCover } from './useAppSwitcherCover';
 import { useScoringStatus } from './useScoringStatus';
+import { useHistoryEntries, useStartWeight } from './weighInHooks';
 import { WeightField } from './WeightField';
 import { describeConflict, formatEntryDate, formatGrams, toInputText } from './weightLabels';
 import { createWeightSchema } from './weightSchemas';
@@ -57,6 +58,8 @@ export function WeighInSheet({
   const scoringStatus = useScoringStatus(date, journey);
   const isReadOnly = journey !== undefined && scoringStatus === 'final';
   const entry = entries.find((candidate) => candidate.date === date);
+  const startWeight = useStartWeight();
+  const otherGrams = useHistoryEntries().find((candidate) => candidate.date === date)?.otherGrams;
   useAppSwitcherCover();
 
   function getFormValues(day: IsoDate): { weight: string } {
@@ -87,7 +90,7 @@ export function WeighInSheet({
   const submitForm = handleSubmit(({ weight: grams }) => {
     // Untouched text is rounded, so it is never sent. Today's entry is, for a journey that lacks it.
     if (entry && !isDirty) return date === today ? saveMutation.mutate(entry.grams) : onClose();
-    const conflictingEntry = findConflictingEntry(entries, { date, grams });
+    const conflictingEntry = findConflictingEntry(entries, { date, grams }, startWeight);
     if (conflictingEntry) return setConflict({ weight: { date, grams }, entry: conflictingEntry });
     return saveMutation.mutate(grams);
   });
@@ -115,11 +118,21 @@ export function WeighInSheet({
     );
   }
 
-  if (isDeleting) {
+  if (isDeleting && entry) {
+    const message = t(`weighIns.deleteMessage.${scoringStatus}`, {
+      date: formatDate(date, 'long'),
+    });
     return (
       <ConfirmSheet
         title={t('weighIns.deleteTitle')}
-        message={t(`weighIns.deleteMessage.${scoringStatus}`, { date: formatDate(date, 'long') })}
+        message={
+          otherGrams?.length
+            ? t('weighIns.deleteSeveralMessage', {
+                message,
+                weight: formatGrams(entry.grams, units),
+              })
+            : message
+        }
         confirmLabel={t('weighIns.deleteConfirm')}
         isDestructive
         onConfirm={deleteEntry}

@@ -51,6 +51,10 @@ export const weightStrings = {
     message: 'That is {{difference}} away from your {{weight}} on {{date}}.',
     confirm: 'Yes, keep it',
   },
+  goalReached: {
+    title: 'You reached your goal',
+    message: 'That earned {{points}}. Your trend follows more slowly than the scale.',
+  },
   hero: {
     trend: 'Trend, {{date}}',
     rate: 'A week',
@@ -137,6 +141,8 @@ export const weightStrings = {
       final:
         'The entry for {{date}} is erased from your history and from every journey. Final results stay as they are.',
     },
+    deleteSeveralMessage:
+      '{{message}} This day has more than one value, and undoing brings back {{weight}} alone.',
     deleted: '{{date}} deleted',
     undo: 'Undo',
     dismiss: 'Dismiss',
@@ -199,6 +205,9 @@ export const weightStrings = {
     importTitle_other: 'Bring in {{count}} readings?',
     importMessage:
       '{{store}} has days that your history lacks, back to {{date}}. They are stored on our server, are shown only to you, and earn no points.',
+    importOutliers_one: "{{message}} {{count}} reading that looks like someone else's is left out.",
+    importOutliers_other:
+      "{{message}} {{count}} readings that look like someone else's are left out.",
     importConfirm: 'Add to my history',
     problems: {
       denied: 'Wayfellow may not read your weight. Allow it in {{store}}, then turn this on again.',

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { findConflictingEntry } from '../plausibility';
+import { fromGrams, toGrams } from '../grams';
+import { findConflictingEntry, omitOutliers } from '../plausibility';
 
 const ENTRIES = [{ date: '2026-03-04', grams: 82_000 }];
 
@@ -18,4 +19,52 @@ test('a correction is compared with the entry before the typo', () => {
   const entries = [...ENTRIES, { date: '2026-03-05', grams: 72_200 }];
 
   expect(findConflictingEntry(entries, { date: '2026-03-05', grams: 82_200 })).toBeUndefined();
+});
+
+test('a first weigh-in is compared with the start weight', () => {
+  const startWeight = { date: '2026-03-03', grams: 82_400 };
+
+  expect(findConflictingEntry([], { date: '2026-03-04', grams: 72_200 }, startWeight)).toBe(
+    startWeight,
+  );
+});
+
+test('an earlier entry takes precedence over the start weight', () => {
+  const startWeight = { date: '2026-03-02', grams: 90_000 };
+  const entries = [{ date: '2026-03-03', grams: 82_400 }];
+
+  expect(
+    findConflictingEntry(entries, { date: '2026-03-04', grams: 82_200 }, startWeight),
+  ).toBeUndefined();
+});
+
+test.for([
+  {
+    name: 'one in the middle',
+    kg: [82.1, 82.4, 61.3, 81.9, 82],
+    expectedKg: [82.1, 82.4, 81.9, 82],
+  },
+  { name: 'the first', kg: [61.3, 82.1, 82.4, 81.9], expectedKg: [82.1, 82.4, 81.9] },
+  {
+    name: 'none of a steady loss',
+    kg: [84, 83.4, 82.9, 82.1, 81.6],
+    expectedKg: [84, 83.4, 82.9, 82.1, 81.6],
+  },
+  { name: 'neither of only two', kg: [82.1, 61.3], expectedKg: [82.1, 61.3] },
+])('omitOutliers omits $name', ({ kg, expectedKg }) => {
+  const readings = kg.map((value, index) => ({
+    date: `2026-03-1${index}`,
+    grams: toGrams(value, 'kg'),
+  }));
+
+  expect(omitOutliers(readings, []).map(({ grams }) => fromGrams(grams, 'kg'))).toEqual(expectedKg);
+});
+
+test('omitOutliers compares a single reading with the stored entries', () => {
+  const entries = [
+    { date: '2026-03-03', grams: 82_400 },
+    { date: '2026-03-09', grams: 81_700 },
+  ];
+
+  expect(omitOutliers([{ date: '2026-03-05', grams: 61_300 }], entries)).toEqual([]);
 });
