@@ -108,12 +108,17 @@ const openDaySchema = z.object({ date: dateSchema, start: instantSchema, end: in
 /** `checksum` covers the day's stored health samples; see `calculateChecksum`. */
 const syncDaySchema = openDaySchema.extend({ checksum: z.int() });
 
+/** `sources` has the stored steps of each health source, rejected ones included. */
+const closedDaySchema = openDaySchema.extend({
+  sources: z.array(z.object({ deviceSource: z.string(), steps: z.int() })),
+});
+
 const syncStateSchema = z.object({
   /** The server's time. */
   now: instantSchema,
   days: z.array(syncDaySchema),
-  /** Days that closed since the last sync, or lately with no health record. Their steps are stored as late. */
-  closedDays: z.array(syncDaySchema),
+  /** Recent days of closed weeks. Steps that are added to them are stored as late. */
+  closedDays: z.array(closedDaySchema),
 });
 
 export type SyncState = z.infer<typeof syncStateSchema>;

@@ -16,8 +16,8 @@ type SyncRecord = HealthSyncInput['records'][number];
 
 export interface DayUpload {
   date: IsoDate;
-  /** Of the server's copy. */
-  checksum: number;
+  /** Of the server's copy; null for a closed day. */
+  checksum: number | null;
   drafts: EvidenceDraft[];
   canRetract: boolean;
   /** Whether the read that `drafts` came from had any distance record. */

@@ -1,4 +1,5 @@
 import type { SyncState } from '@wayfellow/core/contracts/evidence';
+import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { prepareDay, type DayExclusions } from '@wayfellow/core/evidence/prepareDay';
 import { toDayWindow } from '@wayfellow/core/evidence/submission';
 import type { HealthRead } from '@/services/healthSource';
@@ -6,21 +7,33 @@ import type { DayUpload } from './evidenceUploader';
 
 type PreparedUpload = DayUpload & { exclusions: DayExclusions };
 
+function hasAddedSteps(
+  drafts: DayUpload['drafts'],
+  { sources }: SyncState['closedDays'][number],
+): boolean {
+  return drafts.some(({ deviceSource, samples }) => {
+    const stored = sources.find((source) => source.deviceSource === deviceSource);
+    return sumSamples(samples).steps > (stored?.steps ?? 0);
+  });
+}
+
 /** Only an open day can lose records, and only after a complete read that found steps in the open days. */
 export function prepareUpload(
   { now, days, closedDays }: SyncState,
   { records, isComplete }: HealthRead,
 ): PreparedUpload[] {
   const hasDistance = records.some(({ kind }) => kind === 'distance');
-  const prepareDays = (syncDays: SyncState['days']): PreparedUpload[] =>
-    syncDays.map((day) => ({
-      ...prepareDay(records, toDayWindow(day), Date.parse(now)),
-      checksum: day.checksum,
-      hasDistance,
-      canRetract: false,
-    }));
-
-  const openDays = prepareDays(days);
-  const canRetract = isComplete && openDays.some(({ drafts }) => drafts.length > 0);
-  return [...prepareDays(closedDays), ...openDays.map((day) => ({ ...day, canRetract }))];
+  const openUploads = days.map((day) => ({
+    ...prepareDay(records, toDayWindow(day), Date.parse(now)),
+    checksum: day.checksum,
+    hasDistance,
+  }));
+  const lateUploads = closedDays.flatMap((day) => {
+    const prepared = prepareDay(records, toDayWindow(day), Date.parse(now));
+    return hasAddedSteps(prepared.drafts, day)
+      ? [{ ...prepared, checksum: null, hasDistance, canRetract: false }]
+      : [];
+  });
+  const canRetract = isComplete && openUploads.some(({ drafts }) => drafts.length > 0);
+  return [...lateUploads, ...openUploads.map((day) => ({ ...day, canRetract }))];
 }

@@ -37,9 +37,13 @@ export async function findFirstCoveredDate(db: Executor, userId: string): Promis
   return row?.date ?? null;
 }
 
-const getHealthDatesQuery = definePreparedQuery((db) =>
+const getSourceStepsQuery = definePreparedQuery((db) =>
   db
-    .selectDistinct({ date: activityEvidence.date })
+    .select({
+      date: activityEvidence.date,
+      deviceSource: activityEvidence.deviceSource,
+      steps: sql`sum(${activityEvidence.steps})`.mapWith(Number),
+    })
     .from(activityEvidence)
     .where(
       and(
@@ -47,20 +51,23 @@ const getHealthDatesQuery = definePreparedQuery((db) =>
         gte(activityEvidence.date, sql.placeholder('firstDate')),
         lt(activityEvidence.date, sql.placeholder('endDate')),
         eq(activityEvidence.source, 'health_store'),
+        // A verified record without samples has been replaced.
+        sql`(${activityEvidence.verdict} <> 'verified' or ${activityEvidence.samples} <> '[]')`,
       ),
     )
-    .prepare('list_health_dates'),
+    .groupBy(activityEvidence.date, activityEvidence.deviceSource)
+    .prepare('list_source_steps'),
 );
 
-/** The dates from `firstDate` to before `endDate` that have no health record. */
-async function listEmptyDates(
-  db: Executor,
-  range: { userId: string; firstDate: IsoDate; endDate: IsoDate },
-): Promise<IsoDate[]> {
-  const rows = await getHealthDatesQuery(db).execute(range);
-  return listDates(range.firstDate, addDays(range.endDate, -1)).filter(
-    (date) => !rows.some((row) => row.date === date),
-  );
+function listDayWindows(
+  calendar: Viewer['calendar'],
+  firstDate: IsoDate,
+  lastDate: IsoDate,
+): { date: IsoDate; start: string; end: string }[] {
+  return listDates(firstDate, lastDate)
+    .map((date) => getDayWindow(calendar, date))
+    .filter(({ start, end }) => end > start)
+    .map(({ date, start, end }) => ({ date, start: toIsoInstant(start), end: toIsoInstant(end) }));
 }
 
 /** How far back a phone that has not synced sends late days. Health Connect reads 30 by default. */
@@ -77,38 +84,30 @@ export async function getSyncState(
   ]);
   if (!firstCoveredDate) return { now: toIsoInstant(now), days: [], closedDays: [] };
 
-  const firstOpenDate = getWeekStart(getMemberDate(calendar, now - SUBMISSION_GRACE_MS));
-  const firstUnsyncedDate = getMemberDate(
-    calendar,
+  const firstOpenDate = getLaterDate(
+    firstCoveredDate,
+    getWeekStart(getMemberDate(calendar, now - SUBMISSION_GRACE_MS)),
+  );
+  // A tracker can add to a closed day of the health store after the phone has synced that day.
+  const historyStart = Math.min(
+    now - ACTIVITY_HISTORY_MS,
     Math.max(healthSyncedAt, now - MAX_CLOSED_DAY_AGE * DAY_MS),
   );
-  const firstDate = getLaterDate(
-    firstCoveredDate,
-    firstUnsyncedDate < firstOpenDate ? firstUnsyncedDate : firstOpenDate,
-  );
-  // A tracker can fill a closed day of the health store after the phone has synced that day as empty.
-  const firstBackfillDate = getLaterDate(
-    firstCoveredDate,
-    getMemberDate(calendar, now - ACTIVITY_HISTORY_MS),
-  );
-  const [records, emptyDates] = await Promise.all([
-    listEvidenceRecords(db, { userId, firstDate, lastDate: today }),
-    listEmptyDates(db, { userId, firstDate: firstBackfillDate, endDate: firstDate }),
+  const firstDate = getLaterDate(firstCoveredDate, getMemberDate(calendar, historyStart));
+  const [records, sourceSteps] = await Promise.all([
+    listEvidenceRecords(db, { userId, firstDate: firstOpenDate, lastDate: today }),
+    getSourceStepsQuery(db).execute({ userId, firstDate, endDate: firstOpenDate }),
   ]);
   const recordsByDate = groupBy(records, (record) => record.date);
-
-  const days = [...emptyDates, ...listDates(firstDate, today)]
-    .map((date) => getDayWindow(calendar, date))
-    .filter(({ start, end }) => end > start)
-    .map(({ date, start, end }) => ({
-      date,
-      start: toIsoInstant(start),
-      end: toIsoInstant(end),
-      checksum: calculateChecksum(listStoredSources(recordsByDate.get(date) ?? [], undefined)),
-    }));
   return {
     now: toIsoInstant(now),
-    days: days.filter(({ date }) => date >= firstOpenDate),
-    closedDays: days.filter(({ date }) => date < firstOpenDate),
+    days: listDayWindows(calendar, firstOpenDate, today).map((day) => ({
+      ...day,
+      checksum: calculateChecksum(listStoredSources(recordsByDate.get(day.date) ?? [], undefined)),
+    })),
+    closedDays: listDayWindows(calendar, firstDate, addDays(firstOpenDate, -1)).map((day) => ({
+      ...day,
+      sources: sourceSteps.filter(({ date }) => date === day.date),
+    })),
   };
 }

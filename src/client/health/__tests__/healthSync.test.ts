@@ -1,4 +1,5 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
+import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import type { HealthRecord } from '@wayfellow/core/evidence/sample';
@@ -260,6 +261,42 @@ describe('a late day', () => {
     await syncRecords(MORNING_WALK);
 
     expect((await listProgressDays())[0]).toMatchObject({ lateValue: 6200 });
+  });
+
+  test('that a tracker completes after a sync of its closed week shows the rest as late', async ({
+    server,
+  }) => {
+    const { syncRecords, listProgressDays } = await setUpSync(server);
+    await syncRecords(MORNING_WALK);
+    await server.setTime('2026-03-12T09:00Z');
+    await syncRecords(MORNING_WALK);
+
+    await syncRecords(MORNING_WALK, buildWalk('04T18:22', 3000));
+
+    expect((await listProgressDays())[0]).toMatchObject({ verifiedValue: 6200, lateValue: 3000 });
+  });
+
+  test('whose total was replaced while it was open shows its later growth as late', async ({
+    server,
+  }) => {
+    const { syncRecords, listProgressDays } = await setUpSync(server);
+    await syncRecords(buildDayTotal('04T11:00', 3000));
+    await syncRecords(buildDayTotal('04T14:00', 4000));
+    await server.setTime('2026-03-11T01:00Z');
+
+    await syncRecords(buildDayTotal('04T23:30', 5000));
+
+    expect((await listProgressDays())[0]).toMatchObject({ lateValue: 1000 });
+  });
+
+  test('with nothing added costs no request for its samples', async ({ server }) => {
+    const { phone, syncRecords } = await setUpSync(server);
+    await syncRecords(MORNING_WALK);
+    await server.setTime('2026-03-12T09:00Z');
+
+    await syncRecords(MORNING_WALK);
+
+    expect(phone.countRequests(evidenceRoutes.listStoredSamples.path)).toBe(0);
   });
 
   test('is reported by one sync only', async ({ server }) => {
