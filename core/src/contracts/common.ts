@@ -31,6 +31,7 @@ function isStorableText(text: string): boolean {
 export type TextSubject =
   | 'seasonName'
   | 'prize'
+  | 'teamName'
   | 'displayName'
   | 'groupName'
   | 'message'

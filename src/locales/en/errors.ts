@@ -41,6 +41,7 @@ export const errorStrings = {
     season_overlap: 'The group already has a season of this kind on some of those days.',
     status_changed: "That account's status has changed.",
     suspended: 'This account is suspended.',
+    teams_fixed: "Teams can't be changed after a season's first day.",
     too_large: 'That is too large to send.',
     too_many_groups: 'You can be in at most {{maxGroups}} groups. Leave one first.',
     too_many_sources: 'That day already has steps from as many devices and apps as it can take.',
@@ -80,6 +81,8 @@ export const errorStrings = {
     target_distance_format: 'Enter a distance, like 4.5.',
     target_range: '{{rangeText}}',
     target_steps_format: 'Enter a whole number of steps, like 10,000.',
+    team_member_unknown: 'Someone in these teams has left the group. Check the teams again.',
+    team_name_taken: 'Another team already has this name.',
     text_empty: "{{label}} can't be empty.",
     text_too_long: '{{label}} can have at most {{maxLength}} characters.',
     text_too_short: '{{label}} needs at least {{minLength}} characters.',
@@ -96,6 +99,7 @@ export const errorStrings = {
     other: 'The text',
     prize: 'The prize',
     seasonName: 'The name',
+    teamName: "A team's name",
   },
   targetRanges: {
     daily: {

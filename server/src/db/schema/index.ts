@@ -11,3 +11,4 @@ export * from './rateLimits';
 export * from './safety';
 export * from './scores';
 export * from './seasons';
+export * from './teams';

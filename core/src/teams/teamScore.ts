@@ -1,0 +1,115 @@
+import { sumBy } from '../collections';
+import type { TeamStanding } from '../contracts/teams';
+import { listDates, type IsoDate } from '../dates';
+import { rankByPoints } from '../ranking';
+import type { SeasonDates } from '../seasons';
+import type { TeamColor } from './lineup';
+
+/** Both dates are the member's own, and inclusive. `lastDate` is null until they leave. */
+export interface MembershipPeriod {
+  firstDate: IsoDate;
+  lastDate: IsoDate | null;
+}
+
+export interface TeamMemberActivity {
+  periods: readonly MembershipPeriod[];
+  pointsByDate: Record<IsoDate, number>;
+  awayDates: readonly IsoDate[];
+}
+
+/** For each date, the sum of some members' points and the number of those members. */
+export type DayTotals = Record<IsoDate, { points: number; memberCount: number }>;
+
+/** `score` and each `contribution` to it are unrounded. `members` omits former members. */
+export interface ScoredTeam {
+  name: string;
+  color: TeamColor;
+  score: number;
+  members: { userId: string; displayName: string; contribution: number }[];
+}
+
+export function isCurrentMember({ periods }: Pick<TeamMemberActivity, 'periods'>): boolean {
+  return periods.some(({ lastDate }) => lastDate === null);
+}
+
+function isCountedOn({ periods, awayDates }: TeamMemberActivity, date: IsoDate): boolean {
+  return (
+    periods.some(({ firstDate, lastDate }) => firstDate <= date && date <= (lastDate ?? date)) &&
+    !awayDates.includes(date)
+  );
+}
+
+/** Ends the open period. The day of leaving still counts, so leaving changes no score. */
+export function closePeriods(
+  periods: readonly MembershipPeriod[],
+  today: IsoDate,
+): MembershipPeriod[] {
+  return periods.map(({ firstDate, lastDate }) => ({ firstDate, lastDate: lastDate ?? today }));
+}
+
+/** Adds each member to `totals` on the season's dates on which they were in the team and not away. */
+export function addToDayTotals(
+  totals: DayTotals,
+  members: readonly TeamMemberActivity[],
+  { startDate, endDate }: SeasonDates,
+): DayTotals {
+  const newTotals: DayTotals = {};
+  for (const date of listDates(startDate, endDate)) {
+    const countedMembers = members.filter((member) => isCountedOn(member, date));
+    const { points = 0, memberCount = 0 } = totals[date] ?? {};
+    if (memberCount + countedMembers.length === 0) continue;
+    newTotals[date] = {
+      points: points + sumBy(countedMembers, ({ pointsByDate }) => pointsByDate[date] ?? 0),
+      memberCount: memberCount + countedMembers.length,
+    };
+  }
+  return newTotals;
+}
+
+/**
+ * Sums each day's average points. `members` includes those who left, and `erasedTotals` stands for
+ * deleted accounts. Returns the current members, each with their part of the score.
+ */
+export function scoreTeam<Member extends TeamMemberActivity>(
+  { members, erasedTotals }: { members: readonly Member[]; erasedTotals: DayTotals },
+  season: SeasonDates,
+): { score: number; members: (Member & { contribution: number })[] } {
+  const days = Object.entries(addToDayTotals(erasedTotals, members, season));
+  return {
+    score: sumBy(days, ([, { points, memberCount }]) => points / memberCount),
+    members: members.filter(isCurrentMember).map((member) => ({
+      ...member,
+      contribution: sumBy(days, ([date, { memberCount }]) =>
+        isCountedOn(member, date) ? (member.pointsByDate[date] ?? 0) / memberCount : 0,
+      ),
+    })),
+  };
+}
+
+/** A sum of fractions that is exactly n.5 can fall just short of it in floating point. */
+function roundHalfUp(value: number): number {
+  return Math.round(value + 1e-9);
+}
+
+/** Ranks by the rounded score, and lists each team's members by their share of it. */
+export function rankTeams(teams: readonly ScoredTeam[]): TeamStanding[] {
+  return rankByPoints(
+    teams.map(({ name, color, score, members }) => {
+      const toPercent = (part: number): number =>
+        score === 0 ? 0 : roundHalfUp((100 * part) / score);
+      return {
+        name,
+        color,
+        points: roundHalfUp(score),
+        members: [...members]
+          .sort((first, second) => second.contribution - first.contribution)
+          .map(({ userId, displayName, contribution }) => ({
+            userId,
+            displayName,
+            sharePercent: toPercent(contribution),
+          })),
+        formerSharePercent: toPercent(score - sumBy(members, (member) => member.contribution)),
+      };
+    }),
+  );
+}
