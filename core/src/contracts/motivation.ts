@@ -43,7 +43,7 @@ const mostImprovedSchema = z.object({
   }),
 });
 
-const awardSchema = z.object({ members: z.array(namedMemberSchema), value: z.int() });
+export const awardSchema = z.object({ members: z.array(namedMemberSchema), value: z.int() });
 
 const recapSchema = z.object({
   weekStart: dateSchema,

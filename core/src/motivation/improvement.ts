@@ -24,7 +24,10 @@ export function calculateChangePercent(current: number, previous: number): numbe
 }
 
 /** Steps a day. Days without steps are left out, so that idling cannot lower the baseline. */
-export function calculateBaseline({ earlierSteps, earlierDayCount }: MemberWeek): number | null {
+export function calculateBaseline({
+  earlierSteps,
+  earlierDayCount,
+}: Pick<MemberWeek, 'earlierSteps' | 'earlierDayCount'>): number | null {
   if (earlierDayCount < MIN_BASELINE_DAYS) return null;
   return Math.max(MIN_BASELINE_STEPS, Math.round(earlierSteps / earlierDayCount));
 }

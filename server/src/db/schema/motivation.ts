@@ -1,3 +1,4 @@
+import type { WeekScores } from '@wayfellow/core/motivation/awards';
 import type { BadgeKey } from '@wayfellow/core/motivation/badges';
 import type { TrailKey } from '@wayfellow/core/motivation/trailCatalog';
 import {
@@ -5,10 +6,12 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
   timestamp,
+  uuid,
 } from 'drizzle-orm/pg-core';
 import { referenceUser } from './accounts';
 import { referenceGroup } from './groups';
@@ -56,4 +59,17 @@ export const earnedBadges = pgTable(
   'earned_badges',
   { userId: referenceUser(), key: text().$type<BadgeKey>().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);
+
+/** Recap awards are derived from scores. A row keeps, anonymously, those of one deleted account. */
+export const erasedAwards = pgTable(
+  'erased_awards',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    groupId: referenceGroup(),
+    weekStart: date().notNull(),
+    /** 0 for each score that won nothing. */
+    scores: jsonb().$type<WeekScores>().notNull(),
+  },
+  (table) => [index().on(table.groupId, table.weekStart)],
 );

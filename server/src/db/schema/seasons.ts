@@ -1,6 +1,17 @@
 import type { SeasonType } from '@wayfellow/core/contracts/seasons';
+import type { SeasonSummary } from '@wayfellow/core/motivation/finale';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { referenceGroup } from './groups';
 
@@ -40,6 +51,8 @@ export const seasonResults = pgTable(
     userId: uuid().references(() => users.id),
     rank: integer().notNull(),
     points: integer().notNull(),
+    /** A championship's totals and awards. Release 1.0.0 stored none. */
+    summary: jsonb().$type<SeasonSummary>(),
   },
   (table) => [unique().on(table.seasonId, table.userId), index().on(table.userId)],
 );
