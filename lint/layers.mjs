@@ -14,7 +14,7 @@ export const LAYERS = {
     ['addRoute'],
     ['modules/rateLimits'],
     ['modules/accounts', 'modules/images', 'modules/exports'],
-    ['modules/groups', 'modules/evidence', 'modules/weight'],
+    ['modules/groups', 'modules/evidence', 'modules/weight', 'modules/goals'],
     ['modules/scores', 'modules/feed'],
     ['modules/seasons', 'modules/safety', 'modules/motivation'],
     ['workflows'],

@@ -43,6 +43,8 @@ export type ErrorCode =
 
 /** Values of `params.reason`, which narrows a code that has several causes. */
 export type ErrorReason =
+  | 'away_in_past'
+  | 'away_length'
   | 'block_self'
   | 'case_closed'
   | 'cheer_self'
@@ -71,6 +73,7 @@ export type ErrorReason =
   | 'season_start_in_past'
   | 'season_start_too_late'
   | 'sign_in_code_format'
+  | 'step_goal_range'
   | 'target_distance_format'
   | 'target_range'
   | 'target_steps_format'

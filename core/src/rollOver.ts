@@ -104,5 +104,6 @@ export function rollOverLeaderboard(rows: LeaderboardRow[]): LeaderboardRow[] {
     distanceM: 0,
     hasWeeklyPoints: false,
     previousRank: null,
+    goalPercent: row.goalPercent === null ? null : 0,
   }));
 }

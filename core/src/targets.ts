@@ -22,7 +22,7 @@ export interface TypedTarget {
   target: string;
 }
 
-function parseStepCount(text: string): number | undefined {
+export function parseStepCount(text: string): number | undefined {
   const digits = STEP_COUNT_PATTERN.exec(text.trim())?.[1];
   return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
 }

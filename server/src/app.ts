@@ -8,6 +8,7 @@ import { registerAccountRoutes } from './modules/accounts';
 import { registerEvidenceRoutes } from './modules/evidence';
 import { registerExportRoutes } from './modules/exports';
 import { registerFeedRoutes } from './modules/feed';
+import { registerGoalRoutes } from './modules/goals';
 import { registerGroupRoutes } from './modules/groups';
 import { registerImageRoutes } from './modules/images';
 import { registerMotivationRoutes } from './modules/motivation';
@@ -47,6 +48,7 @@ const ROUTE_PLUGINS = [
   registerImageRoutes,
   registerEvidenceRoutes,
   registerScoreRoutes,
+  registerGoalRoutes,
   registerWeightRoutes,
   registerSeasonRoutes,
   registerFeedRoutes,

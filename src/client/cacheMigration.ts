@@ -11,6 +11,8 @@ export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
       distanceM: 0,
       hasWeeklyPoints: false,
       previousRank: null,
+      goalPercent: null,
+      isAway: false,
       ...row,
     }));
   }

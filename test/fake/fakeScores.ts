@@ -98,6 +98,8 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
         ...sumSamples(scores),
         hasWeeklyPoints: scores.some((score) => score.completesWeekly),
         previousRank: null,
+        goalPercent: null,
+        isAway: false,
       };
     });
     return rankByPoints(rows);

@@ -95,6 +95,7 @@ export async function createLockScenario(server: TestServer) {
     'a member mutes the group': () => ben.request('PATCH', `${group}/feed`, { muted: true }),
     'a member uploads a photo': uploadPhoto,
     'a member changes time zone': () => cleo.request('PATCH', '/me', { timeZone: 'Europe/Berlin' }),
+    'a member sets a step goal': () => cleo.request('PUT', '/me/step-goal', { steps: 5000 }),
     'evidence is verified': () =>
       runAsRequest(
         runTransaction(server.context, getRescoreLocks(ben.id), (tx) =>

@@ -211,6 +211,11 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     addressJourney({ body: { kg: 81 } }),
   ],
   'DELETE /seasons/{id}/weigh-ins/{date}': [OWN_JOURNEY, addressJourney()],
+  'GET /me/step-goal': [ACTIVE_USER],
+  'PUT /me/step-goal': [ACTIVE_USER, () => ({ body: { steps: 5000 } })],
+  'DELETE /me/step-goal': [ACTIVE_USER],
+  'PUT /me/away': [ACTIVE_USER, () => ({ body: { firstDate: TODAY, lastDate: '2026-03-10' } })],
+  'DELETE /me/away': [ACTIVE_USER],
   'GET /me/weigh-ins': [OWN_DATA],
   'POST /me/weigh-ins': [
     ACTIVE_USER,

@@ -3,6 +3,7 @@ import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
+import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { imageRoutes } from '@wayfellow/core/contracts/images';
 import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
@@ -18,6 +19,7 @@ export const ALL_ROUTES: RouteContract[] = [
   dataRightsRoutes,
   evidenceRoutes,
   feedRoutes,
+  goalRoutes,
   groupRoutes,
   imageRoutes,
   motivationRoutes,

@@ -3,6 +3,7 @@ import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { addDays, toUtcDate } from '@wayfellow/core/dates';
 import type { RequestExamples } from './apiOperations';
 import { createExport } from './testExports';
+import { setAbsence, setStepGoal } from './testGoals';
 import { createGroup } from './testGroups';
 import { createImage, uploadImage } from './testImages';
 import { sendChat } from './testMessages';
@@ -98,6 +99,8 @@ export async function populateGroup(fixture: GroupFixture) {
   const walks = await Promise.all(
     [subject, friend].map((user) => submitWalk(user, { steps: 6200 })),
   );
+  await setStepGoal(subject, 5000);
+  await setAbsence(friend, toUtcDate(now));
   const messages = await Promise.all(
     [subject, friend].map((user) => sendChat(user, groupId, 'Hello')),
   );

@@ -86,6 +86,10 @@ const leaderboardRowSchema = z.object({
   hasWeeklyPoints: z.boolean(),
   /** The rank without the viewer's today; null on the period's first day and after its last. */
   previousRank: z.int().nullable(),
+  /** The average percent of the member's own goal up to the viewer's today; null without a goal. */
+  goalPercent: z.int().nullable(),
+  /** On the viewer's date. */
+  isAway: z.boolean(),
 });
 
 const dayStepsSchema = z.object({ date: dateSchema, steps: z.int() });
@@ -96,6 +100,8 @@ const memberActivitySchema = z.object({
   /** Since the member joined. */
   bestDay: dayStepsSchema.nullable(),
   streak: streakSchema,
+  /** The member's own goal on their today, with its streak. */
+  goal: z.object({ steps: z.int(), streak: z.int() }).nullable(),
 });
 
 const progressSchema = z.object({

@@ -3,6 +3,7 @@ import { exportAccount } from '../modules/accounts';
 import { exportEvidence } from '../modules/evidence';
 import { abortBuild, completeBuild, listPendingExportIds, startBuild } from '../modules/exports';
 import { exportFeedData } from '../modules/feed';
+import { exportGoals } from '../modules/goals';
 import { exportMemberships } from '../modules/groups';
 import { exportImages } from '../modules/images';
 import { exportMotivationData } from '../modules/motivation';
@@ -17,6 +18,7 @@ const SECTION_READERS = [
   exportImages,
   exportEvidence,
   exportScores,
+  exportGoals,
   exportSeasonResults,
   exportOwnWeights,
   exportFeedData,

@@ -6,6 +6,7 @@ import { eraseAccount } from '../modules/accounts';
 import { eraseEvidence } from '../modules/evidence';
 import { eraseExports } from '../modules/exports';
 import { eraseFeedData } from '../modules/feed';
+import { eraseGoals } from '../modules/goals';
 import { clearGroupImages, eraseMemberships, listAllGroupIds } from '../modules/groups';
 import { eraseImages } from '../modules/images';
 import { anonymizeTrailSteps, eraseMotivationData } from '../modules/motivation';
@@ -51,6 +52,7 @@ export async function deleteAccount(
     await eraseImages(db, userId);
     await eraseWeights(db, userId);
     await eraseScores(db, userId);
+    await eraseGoals(db, userId);
     await eraseEvidence(db, userId);
 
     // Ending a group's last membership deletes the group, so no write to a group follows this.

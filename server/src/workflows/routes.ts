@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
+import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
@@ -17,6 +18,7 @@ import { deleteHistoryEntry, deleteWeighIn, eraseHistory, leaveJourney } from '.
 import { createGroup, joinGroup } from './joinGroup';
 import { leaveGroup, removeMember } from './leaveGroup';
 import { reviewCaseAsOwner } from './reviewReport';
+import { updateAbsence, updateStepGoal } from './updateGoals';
 import { updateProfile } from './updateProfile';
 import { submitEvidence, syncHealth } from './verifyEvidence';
 
@@ -48,6 +50,16 @@ export function registerWorkflowRoutes(app: FastifyInstance, context: ServerCont
   addRoute(app, evidenceRoutes.syncHealth, async ({ viewer, body }) => ({
     evidence: await syncHealth(context, viewer.id, body),
   }));
+
+  addRoute(app, goalRoutes.setStepGoal, ({ viewer, body }) =>
+    updateStepGoal(context, viewer, body.steps),
+  );
+  addRoute(app, goalRoutes.removeStepGoal, ({ viewer }) => updateStepGoal(context, viewer, null));
+  addRoute(app, goalRoutes.setAbsence, async ({ viewer, body }) => {
+    await updateAbsence(context, viewer, body);
+    return body;
+  });
+  addRoute(app, goalRoutes.endAbsence, ({ viewer }) => updateAbsence(context, viewer, null));
 
   addRoute(app, seasonRoutes.cancelSeason, ({ viewer, membership: { groupId }, params }) =>
     cancelSeason(context, { groupId, ownerId: viewer.id }, params.id),

@@ -52,6 +52,8 @@ export const errorStrings = {
     unsupported_response: 'This needs a newer version of Wayfellow. Please update the app.',
   } as const satisfies Record<ErrorCode, string> & Record<string, string>,
   reasons: {
+    away_in_past: 'Time away starts today or later.',
+    away_length: 'You can mark up to {{maxDays}} days at a time.',
     block_self: "You can't block yourself.",
     case_closed: 'That report is no longer waiting for review.',
     cheer_self: 'Cheers are for your friends. Pick one of them.',
@@ -78,6 +80,7 @@ export const errorStrings = {
     season_start_in_past: 'A season starts today or later.',
     season_start_too_late: 'A season can start at most a year from today.',
     sign_in_code_format: 'Enter the eight digits from the e-mail.',
+    step_goal_range: 'Choose a goal from 1,000 to 40,000.',
     target_distance_format: 'Enter a distance, like 4.5.',
     target_range: '{{rangeText}}',
     target_steps_format: 'Enter a whole number of steps, like 10,000.',

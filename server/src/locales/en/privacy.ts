@@ -25,6 +25,14 @@ const categories: DataCategory[] = [
     kept: 'Until you delete your account. Your points and results in a group also go when that group is deleted. Cheers are removed after 30 days.',
   },
   {
+    title: 'Your step goal and time away',
+    stored:
+      'Each daily goal that you have set, with its dates, and the days that you mark as away. We never ask why you are away. With a goal, your steps are synced even if you are in no group.',
+    seenBy:
+      'Your groups see your goal, its streak and your percent of it. They see "Away" on a day that you marked, and not the days that you have planned.',
+    kept: 'Until you delete your account. Past days keep their goal, and stay marked as away.',
+  },
+  {
     title: 'Your account',
     stored:
       'Your e-mail address, name, birth date, time zones, settings, groups, when you accepted the disclaimer, and the reason if you are suspended. If you are under 18, the birth date is not kept.',
@@ -54,7 +62,7 @@ const sections = [
   {
     title: 'Apple Health and Health Connect',
     paragraphs: [
-      "With your permission, the app reads steps and walking distance from Apple Health on an iPhone, or from Health Connect on Android, and sends them to our server to score your groups' challenges. It also does this in the background, while the app is closed or not in use, when your phone allows it. It reads wheelchair pushes and weight only if you turn them on, and weight never in the background.",
+      "With your permission, the app reads steps and walking distance from Apple Health on an iPhone, or from Health Connect on Android, and sends them to our server to score your groups' challenges and your own goal. It also does this in the background, while the app is closed or not in use, when your phone allows it. It reads wheelchair pushes and weight only if you turn them on, and weight never in the background.",
       'The app writes nothing to either. Health data is never sold, used for advertising or passed to another company. You can withdraw the permission in Apple Health or Health Connect at any time.',
     ],
   },

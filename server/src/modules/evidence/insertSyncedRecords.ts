@@ -23,7 +23,7 @@ export async function insertSyncedRecords(
   { installationId, records }: HealthSyncInput,
 ): Promise<InsertionResult> {
   if (records.length === 0) return { evidence: [], overfullDate: undefined };
-  const owner = await getEvidenceOwner(db, userId);
+  const owner = await getEvidenceOwner(db, userId, now);
   const excessRecords = await listExcessRecords(db, userId, records);
 
   const rows = records

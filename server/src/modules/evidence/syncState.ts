@@ -9,31 +9,50 @@ import {
   toIsoInstant,
   type IsoDate,
 } from '@wayfellow/core/dates';
+import { getEarliestOpenDate } from '@wayfellow/core/evidence/compactDay';
 import { ACTIVITY_HISTORY_MS } from '@wayfellow/core/evidence/sourceActivity';
 import { calculateChecksum, listStoredSources } from '@wayfellow/core/evidence/storedCopy';
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
-import { and, eq, gte, lt, min, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, min, or, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
-import { activityEvidence, memberships } from '../../db/schema';
+import { activityEvidence, memberships, stepGoals } from '../../db/schema';
 import { getDayWindow, getMemberDate } from '../../lib/memberCalendar';
 import { listEvidenceRecords } from './records';
 import { findHealthSyncTime } from './syncTimes';
 
-const getFirstCoveredDateQuery = definePreparedQuery((db) =>
-  db
-    .select({ date: min(memberships.joinedDate) })
+const getFirstCoveredDateQuery = definePreparedQuery((db) => {
+  const userId = sql.placeholder('userId');
+  const firstGoalDate = db
+    .select({ date: min(stepGoals.firstDate) })
+    .from(stepGoals)
+    .where(
+      and(
+        eq(stepGoals.userId, userId),
+        or(isNull(stepGoals.lastDate), gte(stepGoals.lastDate, sql.placeholder('firstOpenDate'))),
+      ),
+    );
+  return db
+    .select({ date: sql<IsoDate | null>`least(${min(memberships.joinedDate)}, ${firstGoalDate})` })
     .from(memberships)
-    .where(isActiveMembership({ userId: sql.placeholder('userId') }))
-    .prepare('get_first_covered_date'),
-);
+    .where(isActiveMembership({ userId }))
+    .prepare('get_first_covered_date');
+});
 
-/** The first date that one of the member's groups covers; null without a group. */
-export async function findFirstCoveredDate(db: Executor, userId: string): Promise<IsoDate | null> {
-  const [row] = await getFirstCoveredDateQuery(db).execute({ userId });
+/**
+ * The first date that one of the member's groups or their own goal covers; null with neither. A
+ * removed goal counts until its last week has closed.
+ */
+export async function findFirstCoveredDate(
+  db: Executor,
+  userId: string,
+  now: number,
+): Promise<IsoDate | null> {
+  const firstOpenDate = getEarliestOpenDate(now);
+  const [row] = await getFirstCoveredDateQuery(db).execute({ userId, firstOpenDate });
   return row?.date ?? null;
 }
 
@@ -79,7 +98,7 @@ export async function getSyncState(
 ): Promise<SyncState> {
   const now = clock.now();
   const [firstCoveredDate, healthSyncedAt = 0] = await Promise.all([
-    findFirstCoveredDate(db, userId),
+    findFirstCoveredDate(db, userId, now),
     findHealthSyncTime(db, userId),
   ]);
   if (!firstCoveredDate) return { now: toIsoInstant(now), days: [], closedDays: [] };

@@ -19,11 +19,15 @@ interface EvidenceOwner {
 
 const isPending = eq(activityEvidence.verdict, 'pending');
 
-export async function getEvidenceOwner(db: Executor, userId: string): Promise<EvidenceOwner> {
+export async function getEvidenceOwner(
+  db: Executor,
+  userId: string,
+  now: number,
+): Promise<EvidenceOwner> {
   return {
     userId,
     calendar: await getCalendar(db, userId),
-    firstCoveredDate: await findFirstCoveredDate(db, userId),
+    firstCoveredDate: await findFirstCoveredDate(db, userId, now),
   };
 }
 
@@ -82,7 +86,7 @@ async function verifyDay(
 
 /** Stores a verdict for each of the locked user's pending records, and returns those records. */
 export async function verifyPendingRecords(
-  { db, publish }: Transaction,
+  { db, now, publish }: Transaction,
   userId: string,
 ): Promise<EvidenceRecord[]> {
   const pendingDays = await db
@@ -91,7 +95,7 @@ export async function verifyPendingRecords(
     .where(and(eq(activityEvidence.userId, userId), isPending));
   if (pendingDays.length === 0) return [];
 
-  const owner = await getEvidenceOwner(db, userId);
+  const owner = await getEvidenceOwner(db, userId, now);
   const records: EvidenceRecord[] = [];
   for (const { date } of pendingDays) records.push(...(await verifyDay(db, owner, date)));
   for (const { id } of records) publish('verdict.ready', { userId, evidenceId: id });

@@ -1,7 +1,7 @@
 import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
 import { and, between, eq, gt, gte, or, sql } from 'drizzle-orm';
-import { isActiveMembership } from '../../db/conditions';
+import { isActiveMembership, isAwayOn } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, memberships, users } from '../../db/schema';
@@ -20,19 +20,19 @@ const isCurrentMember = isActiveMembership({ groupId: sql.placeholder('groupId')
 const getMemberWeeksQuery = definePreparedQuery((db) => {
   const { points, steps } = dayScores;
   const isInWeek = gte(dayScores.date, sql.placeholder('weekStart'));
+  const isUsualDay = sql`${steps} > 0 and not ${isInWeek} and not ${isAwayOn(dayScores.userId, dayScores.date)}`;
   const totals = db
     .select({
       points: sql<number>`coalesce(sum(${points}) filter (where ${isInWeek}), 0)::int`.as('points'),
       dailySteps: sql<number[]>`coalesce(json_agg(${steps}) filter (where ${isInWeek}), '[]')`.as(
         'daily_steps',
       ),
-      earlierSteps: sql<number>`coalesce(sum(${steps}) filter (where not ${isInWeek}), 0)::int`.as(
+      earlierSteps: sql<number>`coalesce(sum(${steps}) filter (where ${isUsualDay}), 0)::int`.as(
         'earlier_steps',
       ),
-      earlierDayCount:
-        sql<number>`count(*) filter (where ${steps} > 0 and not ${isInWeek})::int`.as(
-          'earlier_day_count',
-        ),
+      earlierDayCount: sql<number>`count(*) filter (where ${isUsualDay})::int`.as(
+        'earlier_day_count',
+      ),
     })
     .from(dayScores)
     .where(

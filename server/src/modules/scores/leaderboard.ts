@@ -2,11 +2,12 @@ import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { rankByPoints } from '@wayfellow/core/ranking';
 import { and, between, eq, lt, lte, sql } from 'drizzle-orm';
-import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import { isActiveMembership, isAwayOn, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, memberships, streaks, users } from '../../db/schema';
 import { selectCurrentStreak } from './currentStreak';
+import { countGoalDays } from './leaderboardGoals';
 
 interface LeaderboardRequest {
   groupId: string;
@@ -32,6 +33,10 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
       hasWeeklyPoints: sql<boolean>`count(${dayScores.weeklyCompletedAt}) > 0`.as(
         'has_weekly_points',
       ),
+      goalPercentSum:
+        sql<number>`coalesce(sum(${dayScores.goalPercent}) filter (where ${lte(dayScores.date, sql.placeholder('today'))}), 0)`.as(
+          'goal_percent_sum',
+        ),
     })
     .from(dayScores)
     .where(
@@ -51,6 +56,10 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
       distanceM: totals.distanceM,
       hasWeeklyPoints: totals.hasWeeklyPoints,
       streak: selectCurrentStreak(sql.placeholder('now')),
+      goalPercent: sql<
+        number | null
+      >`floor(${totals.goalPercentSum} / nullif(${countGoalDays(sql`${sql.placeholder('firstDate')}::date`, sql`least(${sql.placeholder('lastDate')}::date, ${sql.placeholder('today')})`)}, 0) + 0.5)::int`,
+      isAway: isAwayOn(users.id, sql.placeholder('today')),
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))

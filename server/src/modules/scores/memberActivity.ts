@@ -6,6 +6,9 @@ import type { ServerContext } from '../../context';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, memberships } from '../../db/schema';
+import { getMemberDate } from '../../lib/memberCalendar';
+import { getCalendar } from '../accounts';
+import { getGoalStatus } from '../goals';
 import { getMemberScores } from './memberScores';
 
 const DAY_COUNT = 28;
@@ -25,6 +28,15 @@ const getBestDayQuery = definePreparedQuery((db) =>
     .limit(1)
     .prepare('get_best_day'),
 );
+
+async function findMemberGoal(
+  { db, clock }: ServerContext,
+  userId: string,
+): Promise<MemberActivity['goal']> {
+  const memberDate = getMemberDate(await getCalendar(db, userId), clock.now());
+  const { today, streak } = await getGoalStatus(db, userId, memberDate);
+  return today.goalSteps === null ? null : { steps: today.goalSteps, streak };
+}
 
 /** Throws a 404 unless `userId` is a current member. */
 export async function getMemberActivity(
@@ -47,5 +59,10 @@ export async function getMemberActivity(
     steps: memberScores.days.find((day) => day.date === date)?.steps ?? 0,
     viewerSteps: viewerScores.days.find((day) => day.date === date)?.steps ?? 0,
   }));
-  return { days, bestDay, streak: memberScores.streak };
+  return {
+    days,
+    bestDay,
+    streak: memberScores.streak,
+    goal: await findMemberGoal(context, userId),
+  };
 }

@@ -5,6 +5,7 @@ import {
   calculateVerifiedTotals,
 } from '@wayfellow/core/evidence/currentSamples';
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
+import { calculateGoalPercent, createGoalDay } from '@wayfellow/core/goals/goalDays';
 import { scoreWeek, type DayActivity, type DayScore } from '@wayfellow/core/points';
 import { calculateStreak } from '@wayfellow/core/streaks';
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
@@ -15,6 +16,7 @@ import type { Locks, Transaction } from '../../db/transaction';
 import { getDayEnd, type MemberCalendar } from '../../lib/memberCalendar';
 import { getCalendar } from '../accounts';
 import { isVerified, listEvidenceRecords } from '../evidence';
+import { getGoalSchedule, saveDailySteps } from '../goals';
 import { listActiveGroupIds } from '../groups';
 
 interface ScoredMember {
@@ -48,7 +50,7 @@ async function listWeekActivity(
 async function saveDayScores(
   db: Executor,
   userId: string,
-  scores: readonly (DayScore & { groupId: string })[],
+  scores: readonly (DayScore & { groupId: string; goalPercent: number })[],
   now: number,
 ): Promise<void> {
   if (scores.length === 0) return;
@@ -68,6 +70,7 @@ async function saveDayScores(
         distanceM: sql`excluded.distance_m`,
         dailyValue: sql`excluded.daily_value`,
         points: sql`excluded.points`,
+        goalPercent: sql`excluded.goal_percent`,
         // A challenge that stays completed keeps the time at which it first was.
         dailyCompletedAt: sql`case when excluded.daily_completed_at is not null
           then least(${dayScores.dailyCompletedAt}, excluded.daily_completed_at) end`,
@@ -75,8 +78,8 @@ async function saveDayScores(
           then least(${dayScores.weeklyCompletedAt}, excluded.weekly_completed_at) end`,
       },
       // Either completion changes `points`.
-      setWhere: sql`(${dayScores.steps}, ${dayScores.distanceM}, ${dayScores.dailyValue}, ${dayScores.points})
-        <> (excluded.steps, excluded.distance_m, excluded.daily_value, excluded.points)`,
+      setWhere: sql`(${dayScores.steps}, ${dayScores.distanceM}, ${dayScores.dailyValue}, ${dayScores.points}, ${dayScores.goalPercent})
+        <> (excluded.steps, excluded.distance_m, excluded.daily_value, excluded.points, excluded.goal_percent)`,
     });
 }
 
@@ -137,6 +140,10 @@ export async function rescoreMemberWeek(
   userId: string,
   date: IsoDate,
 ): Promise<void> {
+  const member = { userId, calendar: await getCalendar(db, userId) };
+  const days = await listWeekActivity(db, member, date);
+  await saveDailySteps(db, userId, days);
+
   const memberGroups = await db
     .select({
       groupId: groups.id,
@@ -148,11 +155,14 @@ export async function rescoreMemberWeek(
     .where(and(isActiveMembership({ userId }), inArray(groups.id, lockedGroupIds)));
   if (memberGroups.length === 0) return;
 
-  const member = { userId, calendar: await getCalendar(db, userId) };
-  const days = await listWeekActivity(db, member, date);
+  const schedule = await getGoalSchedule(db, userId);
   const scores = memberGroups.flatMap(({ groupId, rules, joinedDate }) => {
     const coveredDays = days.filter((day) => day.date >= joinedDate);
-    return scoreWeek(coveredDays, rules).map((score) => ({ ...score, groupId }));
+    return scoreWeek(coveredDays, rules).map((score) => ({
+      ...score,
+      groupId,
+      goalPercent: calculateGoalPercent(createGoalDay(schedule, score.date, score.steps)),
+    }));
   });
   await saveDayScores(db, userId, scores, now);
   await saveStreaks(

@@ -24,7 +24,14 @@ const getLatestChampionshipQuery = definePreparedQuery((db) =>
     .prepare('get_latest_championship'),
 );
 
-const NO_ACTIVITY = { steps: 0, distanceM: 0, hasWeeklyPoints: false, previousRank: null };
+const NO_ACTIVITY = {
+  steps: 0,
+  distanceM: 0,
+  hasWeeklyPoints: false,
+  previousRank: null,
+  goalPercent: null,
+  isAway: false,
+};
 
 /** For `season`: the active championship, otherwise the last ended one, otherwise no rows. */
 export async function getLeaderboard(

@@ -5,6 +5,7 @@ import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { DAY_MS } from '@wayfellow/core/dates';
+import { setAbsence, setStepGoal } from '../../../../test/support/testGoals';
 import { createGroup } from '../../../../test/support/testGroups';
 import { sendChat, sendReaction } from '../../../../test/support/testMessages';
 import { signInModerator } from '../../../../test/support/testModerator';
@@ -83,6 +84,8 @@ export async function createFullHistory(server: TestServer) {
   const journey = await createSeason(ana, groupId, { type: 'weight_journey' });
   for (const member of [ana, ben]) {
     await submitWalk(member, { steps: member.facts.steps });
+    await setStepGoal(member, member.facts.steps);
+    await setAbsence(member, '2026-03-10', '2026-03-12');
     await setGoal(member, journey.id, { startKg: member.facts.kg });
     await saveWeighIn(member, journey.id, member.facts.kg);
     await saveHistoryEntry(member, member.facts.kg, '2026-01-01');

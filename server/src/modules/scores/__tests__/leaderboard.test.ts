@@ -22,6 +22,8 @@ test("a friend sees the walker's points and streak, and themselves on 0", async 
       distanceM: 4650,
       hasWeeklyPoints: false,
       previousRank: null,
+      goalPercent: null,
+      isAway: false,
     },
     {
       rank: 2,
@@ -33,6 +35,8 @@ test("a friend sees the walker's points and streak, and themselves on 0", async 
       distanceM: 0,
       hasWeeklyPoints: false,
       previousRank: null,
+      goalPercent: null,
+      isAway: false,
     },
   ]);
 });

@@ -1,0 +1,4 @@
+export { getGoalSchedule, getGoalStatus, getStepGoal } from './readGoals';
+export { registerGoalRoutes } from './routes';
+export { saveAbsence, saveDailySteps, saveStepGoal } from './saveGoals';
+export { eraseGoals, exportGoals } from './userData';
