@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
 import { createNativeLiveSensors } from '../nativeLiveSensors';
 
@@ -193,3 +194,13 @@ test('ending the ticks clears their interval', () => {
 
   expect(backgroundTimer.clearInterval).toHaveBeenCalledWith(7);
 });
+
+test.each(['addListener', 'removeListeners'])(
+  "the background timer's Android module is patched to have %s",
+  (method) => {
+    const path =
+      'node_modules/react-native-background-timer/android/src/main/java/com/ocetnik/timer/BackgroundTimerModule.java';
+
+    expect(readFileSync(path, 'utf8')).toContain(`@ReactMethod\n    public void ${method}(`);
+  },
+);
