@@ -1,7 +1,7 @@
 import { use, useRef, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { fontFamilies, radii, space, usePalette } from '@/theme';
+import { fontFamilies, getInputColorProps, radii, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Row } from './Flex';
@@ -64,9 +64,7 @@ export function FormField<Values extends FieldValues, Output>({
             setIsFocused(false);
             onBlur();
           }}
-          placeholderTextColor={palette.textFaint}
-          selectionColor={palette.accent}
-          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+          {...getInputColorProps(palette)}
           maxFontSizeMultiplier={1.6}
           style={[
             styles.input,

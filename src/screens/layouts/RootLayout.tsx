@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -8,9 +9,11 @@ import { usePalette } from '@/theme';
 export function RootLayout(): ReactElement {
   const palette = usePalette();
   const isOnboarded = useIsOnboarded();
+  const barStyle = palette.isDark ? 'light' : 'dark';
   return (
     <>
-      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
       >

@@ -15,7 +15,7 @@ import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
 import { useAccount } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
-import { fontFamilies, GUTTER, radii, space, usePalette } from '@/theme';
+import { fontFamilies, GUTTER, getInputColorProps, radii, space, usePalette } from '@/theme';
 import { Quote } from '../messages/Quote';
 import { MentionSuggestions } from './MentionSuggestions';
 import { PostSheet } from './PostSheet';
@@ -100,9 +100,7 @@ export function Composer({ groupId, replyTarget, onEndReply }: ComposerProps): R
             onChangeText={(text) => setDraft(account, groupId, 'chat', text)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            placeholderTextColor={palette.textFaint}
-            selectionColor={palette.accent}
-            keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+            {...getInputColorProps(palette)}
             maxFontSizeMultiplier={1.6}
             style={[styles.input, { color: palette.textPrimary }]}
           />
