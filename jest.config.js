@@ -12,7 +12,9 @@ module.exports = {
     {
       ...sharedConfig,
       preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/src/**/{everyScreen,screenFaults,Sheet}.test.tsx'],
+      testMatch: [
+        '<rootDir>/src/**/{everyScreen,phoneEntry,platformRules,screenFaults,Sheet}.test.tsx',
+      ],
     },
   ],
 };

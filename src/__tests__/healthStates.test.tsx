@@ -36,7 +36,7 @@ test('after the health prompt, the app says what it found', async () => {
     runtime.client.store.getState().account!.healthSync.settings.setState({ consent: 'pending' }),
   );
 
-  await tapButton('Allow health access');
+  await tapButton('Continue');
 
   expect(screen.getByText('3,412 steps today from Samsung Health')).toBeOnTheScreen();
 });
@@ -160,5 +160,5 @@ test("a queued walk holds back today's reminder", async () => {
 
   const bodies = phone.services.push.scheduled.map(({ body }) => body);
   expect(bodies).toContain("See how close you are to today's target.");
-  expect(bodies).not.toContainEqual(expect.stringContaining('to go'));
+  expect(bodies).not.toContainEqual(expect.stringContaining('Lunch Walkers'));
 });

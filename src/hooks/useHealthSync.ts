@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import type { HealthSync, HealthSyncState } from '@/client/health/healthSync';
 import { formatOwnSteps } from '@/lib/format';
@@ -6,6 +7,9 @@ import type { HealthReadOptions } from '@/services/healthSource';
 import { getSourceLabel } from '@/services/healthSourceName';
 import { showToast } from '@/store/toastStore';
 import { useAccount } from './appContext';
+
+/** Selects the text for Apple Health or for Health Connect. */
+export const HEALTH_PLATFORM = Platform.OS === 'ios' ? 'ios' : 'android';
 
 export function useHealthState<Value>(select: (state: HealthSyncState) => Value): Value {
   return useStore(useAccount().healthSync.store, select);

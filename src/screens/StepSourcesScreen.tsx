@@ -9,7 +9,7 @@ import { useHealthAccess, useManageHealthAccess } from '@/features/health/health
 import { HealthAccessRow } from '@/features/health/HealthAccessRow';
 import { SourceActivityCard } from '@/features/health/SourceActivityCard';
 import { TrackerGuides } from '@/features/health/TrackerGuides';
-import { useHealthState } from '@/hooks/useHealthSync';
+import { HEALTH_PLATFORM, useHealthState } from '@/hooks/useHealthSync';
 
 export function StepSourcesScreen(): ReactElement {
   const { t } = useTranslation(['health', 'trackers']);
@@ -27,6 +27,13 @@ export function StepSourcesScreen(): ReactElement {
       )}
       {activity && <SourceActivityCard activity={activity} />}
       <SyncStatus />
+      {HEALTH_PLATFORM === 'ios' && (
+        <Callout
+          icon="sync"
+          title={t('syncTiming.ios.title')}
+          message={t('syncTiming.ios.message')}
+        />
+      )}
       {missingPermissions.map((permission) => (
         <Callout
           key={permission}

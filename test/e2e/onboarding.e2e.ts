@@ -63,7 +63,7 @@ test('acceptance 2: a new adult signs up and starts on an empty Home', async ({
 
   await expect(page.getByText('Steps and distance only')).toBeVisible();
   await checkScreen(page, 'health-permission');
-  await page.getByRole('button', { name: 'Allow health access' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
 
   await expect(page.getByText('Good afternoon, Ana')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create a group' })).toBeVisible();

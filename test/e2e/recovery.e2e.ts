@@ -129,7 +129,7 @@ test.describe('a restart', () => {
     await expect(page.getByText(email)).toBeVisible();
     await checkScreen(page, 'sign-in-code-restored');
     await enterSignInCode(page, server.mailbox.getLatestCode(email));
-    await expect(page.getByRole('button', { name: 'Allow health access' })).toBeVisible();
+    await expect(page.getByText('Let every walk count')).toBeVisible();
   });
 
   test('returns to a filled-in Join screen', async ({ server, openApp }) => {

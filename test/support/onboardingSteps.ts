@@ -33,5 +33,6 @@ export async function signUpThroughApp(page: Page, server: TestServer, displayNa
   await page.getByRole('button', { name: 'Accept and continue' }).click();
   await page.getByLabel('Your name').fill(displayName);
   await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Allow health access' }).click();
+  await expect(page.getByText('Let every walk count')).toBeVisible();
+  await page.getByRole('button', { name: 'Continue' }).click();
 }

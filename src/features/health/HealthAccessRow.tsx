@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuLink, MenuRow } from '@/components/Menu';
+import { HEALTH_PLATFORM } from '@/hooks/useHealthSync';
 import { useHealthAccess, useManageHealthAccess } from './healthAccess';
 
 /** Profile's row for health access, inside a MenuGroup. */
@@ -11,7 +12,7 @@ export function HealthAccessRow(): ReactElement {
   const rowProps = {
     icon: 'heart',
     tone: access === 'granted' ? 'done' : 'accent',
-    label: t('rowLabel'),
+    label: t(`rowLabel.${HEALTH_PLATFORM}`),
     detail: access ? t(`status.${access}`) : undefined,
   } as const;
 

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Flex';
@@ -11,7 +10,7 @@ import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { useAccount, useServices } from '@/hooks/appContext';
-import { checkHealthStore } from '@/hooks/useHealthSync';
+import { checkHealthStore, HEALTH_PLATFORM } from '@/hooks/useHealthSync';
 import { formatCount } from '@/lib/format';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
@@ -34,9 +33,8 @@ function GuideSheet({ tracker, onClose }: { tracker: Tracker; onClose(): void })
   const { health } = useServices();
   const { healthSync } = useAccount();
   const access = useHealthAccess();
-  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const instructions = [
-    ...t(`guides.${platform}.${tracker}`, { returnObjects: true }),
+    ...t(`guides.${HEALTH_PLATFORM}.${tracker}`, { returnObjects: true }),
     t('lastInstruction'),
   ];
   const check = useMutation({
@@ -65,7 +63,7 @@ function GuideSheet({ tracker, onClose }: { tracker: Tracker; onClose(): void })
       )}
       <Button label={t('checkAgain')} isBusy={check.isPending} onPress={() => check.mutate()} />
       <Button
-        label={t(`openStore.${platform}`)}
+        label={t(`openStore.${HEALTH_PLATFORM}`)}
         variant="plain"
         isCompact
         onPress={() => health.openSettings().catch(showErrorToast)}

@@ -28,7 +28,9 @@ function PermissionCallout(): ReactElement {
       message={t('permission.message')}
     >
       <Button
-        label={t('permission.allow')}
+        label={
+          hasRequestedPermission ? t('permission.allow') : t('actions.continue', { ns: 'common' })
+        }
         onPress={() => allowNotices().catch(showErrorToast)}
         isCompact
       />

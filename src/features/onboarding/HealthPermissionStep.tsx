@@ -8,32 +8,36 @@ import { Row } from '@/components/Flex';
 import { Icon, IconTile } from '@/components/Icon';
 import { MenuGroup, MenuRow } from '@/components/Menu';
 import { useAccount } from '@/hooks/appContext';
-import { connectHealthStore } from '@/hooks/useHealthSync';
+import { connectHealthStore, HEALTH_PLATFORM } from '@/hooks/useHealthSync';
 import { space } from '@/theme';
 import { StepPage } from './StepPage';
+import { useCanSkipHealth } from './useCanSkipHealth';
 
-const TILE_SIZE = 80;
+const TILE_SIZE = 56;
 
 /** Any answer leads on to Home, where a banner explains missing access. */
 export function HealthPermissionStep(): ReactElement {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'common', 'health']);
   const { healthSync } = useAccount();
   const accessRequest = useMutation({ mutationFn: () => connectHealthStore(healthSync) });
+  const canSkip = useCanSkipHealth() || accessRequest.isError;
 
   const footer = (
     <>
       <ErrorCallout error={accessRequest.error} />
       <Button
-        label={t('health.allow')}
+        label={t('common:actions.continue')}
         isBusy={accessRequest.isPending}
         onPress={() => accessRequest.mutate()}
       />
-      <Button
-        label={t('health.skip')}
-        variant="plain"
-        isCompact
-        onPress={() => healthSync.settings.setState({ consent: 'declined' })}
-      />
+      {canSkip && (
+        <Button
+          label={t('health.skip')}
+          variant="plain"
+          isCompact
+          onPress={() => healthSync.settings.setState({ consent: 'declined' })}
+        />
+      )}
     </>
   );
 
@@ -42,16 +46,22 @@ export function HealthPermissionStep(): ReactElement {
       step="health"
       eyebrow={t('health.eyebrow')}
       title={t('health.title')}
-      intro={t('health.intro')}
+      intro={t(`health.intro.${HEALTH_PLATFORM}`)}
       footer={footer}
     >
-      <Row aria-hidden justify="center" gap={space.x4} style={{ paddingVertical: space.x5 }}>
+      <Row aria-hidden justify="center" gap={space.x4} style={{ paddingBottom: space.x2 }}>
         <IconTile name="heart" tone="danger" size={TILE_SIZE} />
         <Icon name="arrow-forward" tone="textFaint" size={24} />
         <BrandMark size={TILE_SIZE} />
       </Row>
       <MenuGroup>
         <MenuRow icon="footsteps" label={t('health.readsTitle')} detail={t('health.reads')} />
+        <MenuRow
+          icon="sync"
+          tone="done"
+          label={t(`health:syncTiming.${HEALTH_PLATFORM}.title`)}
+          detail={t(`health:syncTiming.${HEALTH_PLATFORM}.message`)}
+        />
         <MenuRow
           icon="people"
           tone="distance"

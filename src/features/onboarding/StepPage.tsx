@@ -58,6 +58,8 @@ export function StepPage({
   const { t } = useTranslation(['onboarding', 'common']);
   const client = useClient();
   const isSignInStep = SIGN_IN_STEPS.includes(step);
+  // The App Store allows only one button before a permission prompt.
+  const canSignOut = !isSignInStep && step !== 'health';
 
   return (
     <PageFrame>
@@ -66,7 +68,7 @@ export function StepPage({
           <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={goBack} />
         )}
         <StepDots steps={isSignInStep ? SIGN_IN_STEPS : SET_UP_STEPS} step={step} />
-        {!isSignInStep && (
+        {canSignOut && (
           <Button
             label={t('signOut')}
             variant="plain"
@@ -95,7 +97,7 @@ export function StepPage({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, paddingVertical: space.x3 },
+  header: { minHeight: 68, paddingHorizontal: GUTTER, paddingVertical: space.x3 },
   dot: { width: 8, height: 8, borderRadius: radii.capsule },
   currentDot: { width: 26 },
   signOut: { marginRight: -space.x4 },

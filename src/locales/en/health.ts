@@ -1,5 +1,16 @@
 export const healthStrings = {
-  rowLabel: 'Health access',
+  rowLabel: { ios: 'Apple Health', android: 'Health Connect' },
+  syncTiming: {
+    ios: {
+      title: 'Steps sync when you open the app',
+      message: "Open Wayfellow every day or two, so that each day's steps count for its challenge.",
+    },
+    android: {
+      title: 'Also in the background',
+      message:
+        'Wayfellow reads and sends your steps and distance to keep your challenges current, even when the app is closed.',
+    },
+  },
   liveOnly: 'Use live sessions only',
   liveOnlyToast: 'Live sessions it is. You can connect your steps in Profile at any time.',
   sources: {

@@ -77,14 +77,16 @@ export const onboardingStrings = {
   health: {
     eyebrow: 'Last step',
     title: 'Let every walk count',
-    intro: "Wayfellow completes your challenges from your phone's health data.",
+    intro: {
+      ios: 'Wayfellow completes your challenges with steps from Apple Health.',
+      android: 'Wayfellow completes your challenges with steps from Health Connect.',
+    },
     readsTitle: 'Steps and distance only',
     reads: 'Nothing else is read, and nothing is written.',
     groupsTitle: 'Only for your groups',
     groups: 'No steps leave your phone until you join a group.',
     adsTitle: 'Never for advertising',
     ads: 'Your health data is not sold or used for ads.',
-    allow: 'Allow health access',
     skip: 'Not now',
   },
 } as const;

@@ -8,7 +8,7 @@ export const trackersStrings = {
     garmin: 'Garmin',
     other: 'Another tracker',
   },
-  openStore: { ios: 'Open Health', android: 'Open Health Connect' },
+  openStore: { ios: 'Open Apple Health', android: 'Open Health Connect' },
   lastInstruction: 'Take a short walk, then tap Check again.',
   checkAgain: 'Check again',
   guides: {
