@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from './dates';
 import { createIssue } from './errors';
 
 /** Leaves out 0, O, 1, I and L, which are easily confused. */
@@ -49,3 +50,10 @@ export const inviteCodeSchema = inviteTextSchema
     (code) => code !== '',
     createIssue('Expected an invite code', { reason: 'invite_format' }),
   );
+
+const EXPIRY_WARNING_MS = 2 * DAY_MS;
+
+export function isInviteExpiring(expiresAt: string, now: number): boolean {
+  const remainingMs = Date.parse(expiresAt) - now;
+  return remainingMs > 0 && remainingMs <= EXPIRY_WARNING_MS;
+}

@@ -13,6 +13,7 @@ import {
   createBadgesQuery,
   createMostImprovedQuery,
   createRecapQuery,
+  createRecordsQuery,
   createTrailQuery,
 } from '@/queries/motivation';
 import { createPinnedMessageQuery } from '@/queries/pinnedMessage';
@@ -62,7 +63,12 @@ function* listGroupQueries(
 }
 
 function listAccountQueries(account: Account): unknown[] {
-  return [createBadgesQuery(account), createBlocksQuery(account), createLatestExportQuery(account)];
+  return [
+    createBadgesQuery(account),
+    createRecordsQuery(account),
+    createBlocksQuery(account),
+    createLatestExportQuery(account),
+  ];
 }
 
 /** Fetches, one request at a time, what each screen needs in order to open without a connection. */

@@ -26,6 +26,8 @@ export interface LocalStores {
   bodyMassSetting: StoreApi<{ isEnabled: boolean }>;
   /** By achievement id: the version, such as a date, that this phone celebrated last. */
   celebrations: StoreApi<Record<string, string>>;
+  /** By hint id: the version that the member has closed. */
+  dismissals: StoreApi<Record<string, string>>;
 }
 
 export async function openLocalStores(
@@ -53,6 +55,10 @@ export async function openLocalStores(
     bodyMassSetting: createPersistedStore<{ isEnabled: boolean }>(
       createStoredValue(storage, 'bodyMassSetting'),
       { isEnabled: false },
+    ),
+    dismissals: createPersistedStore<Record<string, string>>(
+      createStoredValue(storage, 'dismissals'),
+      {},
     ),
     celebrations: createPersistedStore<Record<string, string>>(
       createStoredValue(storage, 'celebrations'),

@@ -10,10 +10,11 @@ interface FigureTileProps {
   tone?: Tone;
   figure: string;
   label: string;
+  detail?: string;
 }
 
 /** One figure with its label. Two sit side by side in a stretched Row. */
-export function FigureTile({ icon, tone, figure, label }: FigureTileProps): ReactElement {
+export function FigureTile({ icon, tone, figure, label, detail }: FigureTileProps): ReactElement {
   return (
     <Panel accessible style={{ flex: 1 }}>
       <IconTile name={icon} tone={tone} size={36} />
@@ -24,6 +25,11 @@ export function FigureTile({ icon, tone, figure, label }: FigureTileProps): Reac
         <AppText variant="note" tone="textMuted">
           {label}
         </AppText>
+        {detail !== undefined && (
+          <AppText variant="tiny" tone="textFaint">
+            {detail}
+          </AppText>
+        )}
       </Column>
     </Panel>
   );

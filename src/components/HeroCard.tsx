@@ -5,7 +5,7 @@ import { radii, getGlow, space, usePalette } from '@/theme';
 import { GradientFill } from './GradientFill';
 
 interface HeroCardProps {
-  tone?: 'accent' | 'private';
+  tone?: 'accent' | 'private' | 'done';
   /** Text and icons inside take the `onAccent` tone. */
   children: ReactNode;
 }
@@ -16,7 +16,7 @@ const CONTOUR_LINES =
 /** A screen's one glowing gradient card, with map contours in its corner. */
 export function HeroCard({ tone = 'accent', children }: HeroCardProps): ReactElement {
   const palette = usePalette();
-  const colors = tone === 'private' ? palette.privateGradient : palette.accentGradient;
+  const colors = palette[`${tone}Gradient`];
   return (
     <View style={{ borderRadius: radii.hero, boxShadow: getGlow(colors[0]) }}>
       <GradientFill colors={colors} style={styles.card}>

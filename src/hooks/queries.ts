@@ -3,7 +3,12 @@ import type { Cheers } from '@wayfellow/core/contracts/cheers';
 import type { ExportSummary } from '@wayfellow/core/contracts/dataRights';
 import type { FeedSummary, Message } from '@wayfellow/core/contracts/feed';
 import type { Group, GroupTargets, Member } from '@wayfellow/core/contracts/groups';
-import type { MostImproved, Recap, TrailState } from '@wayfellow/core/contracts/motivation';
+import type {
+  MostImproved,
+  PersonalRecords,
+  Recap,
+  TrailState,
+} from '@wayfellow/core/contracts/motivation';
 import type { Block } from '@wayfellow/core/contracts/safety';
 import type {
   Challenges,
@@ -28,6 +33,7 @@ import {
   createCheersQuery,
   createMostImprovedQuery,
   createRecapQuery,
+  createRecordsQuery,
   createTrailQuery,
 } from '@/queries/motivation';
 import { createPinnedMessageQuery } from '@/queries/pinnedMessage';
@@ -124,6 +130,10 @@ export function useCheers(): UseQueryResult<Cheers> {
 
 export function useBadges(): UseQueryResult<Badge[]> {
   return useQuery(createBadgesQuery(useAccount()));
+}
+
+export function useRecords(): UseQueryResult<PersonalRecords> {
+  return useQuery(createRecordsQuery(useAccount()));
 }
 
 export function useBlocks(): UseQueryResult<Block[]> {

@@ -1,4 +1,9 @@
-import { groupRoutes, type Group, type TargetsInput } from '@wayfellow/core/contracts/groups';
+import {
+  groupRoutes,
+  type Group,
+  type InvitePreview,
+  type TargetsInput,
+} from '@wayfellow/core/contracts/groups';
 import type { RouteInput } from '@wayfellow/core/contracts/route';
 import { uploadPhoto } from '@/api/uploadPhoto';
 import type { ClientServices } from '@/services/clientServices';
@@ -46,6 +51,15 @@ export async function createGroup(context: QueryContext, body: NewGroup): Promis
 
 export async function joinGroup(context: QueryContext, code: string): Promise<Group> {
   return cacheGroup(context, await context.api.call(groupRoutes.joinGroup, { body: { code } }));
+}
+
+/** Not a query, because a wrong `code` counts against a limit and must not be refetched. */
+export function previewInvite({ api }: QueryContext, code: string): Promise<InvitePreview> {
+  return api.call(groupRoutes.previewInvite, { body: { code } });
+}
+
+export async function extendInvite(context: QueryContext, id: string): Promise<void> {
+  cacheGroup(context, await context.api.call(groupRoutes.extendInvite, { params: { id } }));
 }
 
 export async function updateGroup(

@@ -3,6 +3,7 @@ import { cheerRoutes, type Cheers, type ReceivedCheer } from '@wayfellow/core/co
 import {
   motivationRoutes,
   type MostImproved,
+  type PersonalRecords,
   type Recap,
   type TrailState,
 } from '@wayfellow/core/contracts/motivation';
@@ -18,6 +19,8 @@ import { refreshQueries } from './refreshQueries';
 const MOTIVATION_KEY_PART = 'motivation';
 const CHEERS_KEY: QueryKey = [MOTIVATION_KEY_PART, 'cheers'];
 const BADGES_KEY: QueryKey = [MOTIVATION_KEY_PART, 'badges'];
+
+const RECORDS_KEY: QueryKey = [MOTIVATION_KEY_PART, 'records'];
 
 function getTrailKey(groupId: string): QueryKey {
   return getScoresKey(groupId, MOTIVATION_KEY_PART, 'trail');
@@ -62,6 +65,10 @@ export function createBadgesQuery({ api }: QueryContext): QueryDefinition<Badge[
     queryKey: BADGES_KEY,
     queryFn: async () => (await api.call(motivationRoutes.listBadges)).badges,
   };
+}
+
+export function createRecordsQuery({ api }: QueryContext): QueryDefinition<PersonalRecords> {
+  return { queryKey: RECORDS_KEY, queryFn: () => api.call(motivationRoutes.getRecords) };
 }
 
 export async function startTrail(
@@ -122,6 +129,7 @@ export function registerMotivationInvalidation({
   queryClient,
 }: QueryContext): void {
   verdicts.subscribe(() => refreshQueries(queryClient, BADGES_KEY));
+  verdicts.subscribe(() => refreshQueries(queryClient, RECORDS_KEY));
   for (const type of ['joined', 'group.changed', 'blocks.changed'] as const) {
     socket.subscribe(type, () => refreshQueries(queryClient, [MOTIVATION_KEY_PART]));
   }

@@ -1,4 +1,5 @@
-import { BADGE_RULES, MIN_BREAK_DAYS, type Badge } from '@wayfellow/core/motivation/badges';
+import { MIN_BREAK_DAYS } from '@wayfellow/core/motivation/activitySummary';
+import { BADGE_RULES, type Badge } from '@wayfellow/core/motivation/badges';
 import { ACTIVE_DAY_STEPS } from '@wayfellow/core/motivation/recap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

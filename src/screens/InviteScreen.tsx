@@ -9,6 +9,7 @@ import { Callout, ErrorCallout } from '@/components/Callout';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { GroupGuard } from '@/features/groups/GroupGuard';
+import { ExtendInviteButton } from '@/features/groups/invite/ExtendInviteButton';
 import { InviteDetails } from '@/features/groups/invite/InviteDetails';
 import { useAccount, useServices } from '@/hooks/appContext';
 import { useNow } from '@/hooks/useNow';
@@ -45,6 +46,7 @@ function ExpiredInvitePage({ group }: { group: Group }): ReactElement {
           isBusy={regeneration.isPending}
           onPress={() => regeneration.mutate()}
         />
+        <ExtendInviteButton groupId={group.id} />
       </EmptyState>
     </Page>
   );

@@ -13,6 +13,7 @@ import { CodeField } from '@/components/CodeField';
 import { Column } from '@/components/Flex';
 import { Page } from '@/components/Page';
 import { activateGroup } from '@/features/groups/activateGroup';
+import { InvitePreviewCard } from '@/features/groups/invite/InvitePreviewCard';
 import { useInviteDraft } from '@/features/groups/invite/useInviteDraft';
 import { VisibilityNotice } from '@/features/groups/VisibilityNotice';
 import { useAccount } from '@/hooks/appContext';
@@ -31,7 +32,13 @@ export function JoinGroupScreen(): ReactElement {
     resolver: createFormResolver(joinFormSchema),
     values: { code: params.code ?? '' },
   });
-  useInviteDraft(useWatch({ control: form.control, name: 'code' }));
+  const codeText = useWatch({ control: form.control, name: 'code' });
+  const completeCode = inviteCodeSchema.safeParse(codeText).data;
+  useInviteDraft(codeText);
+
+  function showCodeError(error: unknown): void {
+    form.setError('code', { message: getErrorMessage(error) });
+  }
   const joinRequest = useMutation({
     mutationFn: (code: string) => joinGroup(account, code),
     onSuccess: (group) => activateGroup(account, group),
@@ -40,7 +47,7 @@ export function JoinGroupScreen(): ReactElement {
   const submitCode = form.handleSubmit(({ code }) =>
     joinRequest.mutate(code, {
       onSuccess: (group) => router.replace(`/group/${group.id}`),
-      onError: (error) => form.setError('code', { message: getErrorMessage(error) }),
+      onError: showCodeError,
     }),
   );
 
@@ -69,6 +76,9 @@ export function JoinGroupScreen(): ReactElement {
           autoFocus={params.code === undefined}
           onSubmitEditing={() => submitCode()}
         />
+        {completeCode && (
+          <InvitePreviewCard key={completeCode} code={completeCode} onRejected={showCodeError} />
+        )}
         <Button
           label={t('join.paste')}
           icon="clipboard-outline"

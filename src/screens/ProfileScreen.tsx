@@ -6,6 +6,7 @@ import { Section } from '@/components/Section';
 import { TabPage } from '@/components/TabPage';
 import { HealthSettingsMenu } from '@/features/health/HealthSettingsMenu';
 import { BadgesSection } from '@/features/motivation/BadgesSection';
+import { RecordsSection } from '@/features/motivation/RecordsSection';
 import { NoticeSettings } from '@/features/notices/NoticeSettings';
 import { AboutMenu } from '@/features/profile/AboutMenu';
 import { AccountMenu } from '@/features/profile/AccountMenu';
@@ -19,6 +20,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <TabPage overline={t('overline')} title={t('common:tabs.profile')}>
       <IdentityCard />
+      <RecordsSection />
       <BadgesSection />
       <Section title={t('preferences.title')} index={2}>
         <Preferences />

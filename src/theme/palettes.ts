@@ -18,7 +18,8 @@ export interface Palette extends Record<Tone, string> {
   scrim: string;
   accentGradient: Gradient;
   privateGradient: Gradient;
-  /** Text and icons on either gradient, or on any solid tone. */
+  doneGradient: Gradient;
+  /** Text and icons on any gradient, or on any solid tone. */
   onAccent: string;
   /** Tracks and dividers on a gradient. */
   onAccentFill: string;
@@ -41,6 +42,7 @@ const light: Palette = {
   accent: '#B93D0B',
   accentGradient: ['#C2410C', '#B45309'],
   privateGradient: ['#6454A4', '#7A5BA6'],
+  doneGradient: ['#1F7A45', '#1B7562'],
   onAccent: '#FFFFFF',
   onAccentFill: '#FFFFFF38',
   done: '#1F7A45',
@@ -66,6 +68,7 @@ const dark: Palette = {
   accent: '#FB923C',
   accentGradient: ['#FB923C', '#FBBF24'],
   privateGradient: ['#AE9FE0', '#D0B8EE'],
+  doneGradient: ['#77D69A', '#66C9B2'],
   onAccent: '#1C1917',
   onAccentFill: '#1C191726',
   done: '#77D69A',

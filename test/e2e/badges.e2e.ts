@@ -42,3 +42,21 @@ test('the badge details open offline', async ({ server, openApp }) => {
   await expect(page.getByText('Last updated').last()).toBeVisible();
   await checkScreen(page, 'badges-offline', { height: 1400 });
 });
+
+test('Profile shows personal records, also after an offline restart', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  await submitWalk(ana, { steps: 14_230, distanceM: 10_480 });
+  const page = await openApp({ user: ana, path: '/profile' });
+  await expect(page.getByText('So far: 14,230 steps and 10.5 km')).toBeVisible();
+  await checkScreen(page, 'personal-records');
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('bestWeek'));
+
+  await setDeviceState(page, 'airplaneMode', true);
+  await page.reload();
+
+  await expect(page.getByText('14,230', { exact: true })).toHaveCount(2);
+});

@@ -2,9 +2,10 @@ import { expect, type Page } from '@playwright/test';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { HOUR_MS } from '@wayfellow/core/dates';
 import sharp from 'sharp';
-import { test } from '../support/browserTest';
+import { setDeviceState, test } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
+import { uploadImage } from '../support/testImages';
 import { createUser } from '../support/testUsers';
 
 async function joinWithCode(page: Page, code: string) {
@@ -78,6 +79,44 @@ test('an invite link opens Join Group prefilled, with Home behind it', async ({
   await expect(page.getByLabel('Invite code')).toHaveValue(group.inviteCode!);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Join with code' })).toBeVisible();
+});
+
+test("a valid invite shows the group's name, picture and size before joining", async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ana, [await createUser(server, 'Cleo')]);
+  const { id: imageId } = await uploadImage(ana, group.id);
+  const name = 'The Tuesday Evening Riverside Ramblers';
+  await ana.call(groupRoutes.updateGroup, { params: group, body: { name, imageId } });
+
+  const page = await openApp({
+    user: await createUser(server, 'Ben'),
+    path: `/invite/${group.inviteCode}`,
+  });
+
+  await expect(page.getByText(name)).toBeVisible();
+  await expect(page.getByText('2 members')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Group picture' })).toBeVisible();
+  await checkScreen(page, 'join-preview');
+});
+
+test('a code that was typed offline shows its group once the signal is back', async ({
+  server,
+  openApp,
+}) => {
+  const group = await createGroup(await createUser(server, 'Ana'));
+  const page = await openApp({
+    user: await createUser(server, 'Ben'),
+    path: '/join-group',
+    deviceState: { airplaneMode: true },
+  });
+  await page.getByLabel('Invite code').fill(group.inviteCode!);
+
+  await setDeviceState(page, 'airplaneMode', false);
+
+  await expect(page.getByText(group.name)).toBeVisible();
 });
 
 test('the shared invite message can be pasted into Join Group', async ({ server, openApp }) => {

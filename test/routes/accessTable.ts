@@ -128,6 +128,11 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     { ...ACTIVE_USER, removed: 403 },
     ({ inviteCode }) => ({ body: { code: inviteCode } }),
   ],
+  'POST /groups/preview': [
+    { ...ACTIVE_USER, removed: 403 },
+    ({ inviteCode }) => ({ body: { code: inviteCode } }),
+  ],
+  'PATCH /groups/{id}/invite': [GROUP_OWNER, addressGroup()],
   'PATCH /groups/{id}': [GROUP_OWNER, addressGroup({ body: { name: 'Renamed', imageId: null } })],
   'DELETE /groups/{id}': [GROUP_OWNER, addressGroup()],
   'POST /groups/{id}/invite': [
@@ -289,6 +294,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   'GET /me/cheers': [ACTIVE_USER],
   'POST /me/cheers/dismiss': [ACTIVE_USER, () => ({ body: { upTo: `${TODAY}T15:00:00Z` } })],
   'GET /me/badges': [ACTIVE_USER],
+  'GET /me/records': [ACTIVE_USER],
 
   'GET /console': [ANYONE],
   'POST /console/code': [ANYONE, buildCodeRequest],

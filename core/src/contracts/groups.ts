@@ -53,6 +53,13 @@ const memberSchema = z.object({
   joinedAt: instantSchema,
 });
 
+const invitePreviewSchema = groupSchema.pick({ id: true, name: true, memberCount: true }).extend({
+  /** A base64 JPEG, since only members may fetch an `imageUrl`. */
+  image: z.string().nullable(),
+  isMember: z.boolean(),
+});
+
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 export type Group = z.infer<typeof groupSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type Role = z.infer<typeof roleSchema>;
@@ -83,6 +90,14 @@ export const groupRoutes = {
     body: z.object({ code: inviteTextSchema }),
     response: groupSchema,
   }),
+  previewInvite: defineRoute({
+    method: 'POST',
+    path: '/groups/preview',
+    access: 'user',
+    summary: 'Read the name, image and size of the group that an invite would join',
+    body: z.object({ code: inviteTextSchema }),
+    response: invitePreviewSchema,
+  }),
   updateGroup: defineRoute({
     method: 'PATCH',
     path: '/groups/:id',
@@ -106,6 +121,14 @@ export const groupRoutes = {
     summary: 'Replace the invite code; with "replaces", only if that is still the code',
     params: idParamsSchema,
     query: z.object({ replaces: inviteCodeSchema.optional() }),
+    response: groupSchema,
+  }),
+  extendInvite: defineRoute({
+    method: 'PATCH',
+    path: '/groups/:id/invite',
+    access: 'groupOwner',
+    summary: 'Restart the lifetime of the current invite code, also after it has expired',
+    params: idParamsSchema,
     response: groupSchema,
   }),
   transferOwnership: defineRoute({

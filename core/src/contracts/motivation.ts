@@ -79,6 +79,22 @@ const badgeSchema = z.object({
   isEarned: z.boolean(),
 });
 
+const datedValueSchema = z.object({ date: dateSchema, value: z.int() }).nullable();
+
+const personalRecordsSchema = z.object({
+  /** In steps. */
+  bestDay: datedValueSchema,
+  /** In steps; `date` is the Monday. */
+  bestWeek: datedValueSchema,
+  /** In metres. */
+  longestDay: datedValueSchema,
+  /** Consecutive days with a completed daily challenge in any group. */
+  bestStreak: z.int(),
+  totalSteps: z.int(),
+  totalDistanceM: z.int(),
+});
+
+export type PersonalRecords = z.infer<typeof personalRecordsSchema>;
 export type Trail = z.infer<typeof trailSchema>;
 export type TrailState = z.infer<typeof trailStateSchema>;
 export type Improvement = z.infer<typeof improvementSchema>;
@@ -127,5 +143,12 @@ export const motivationRoutes = {
     access: 'user',
     summary: "List the viewer's badges with their progress",
     response: z.object({ badges: z.array(badgeSchema) }),
+  }),
+  getRecords: defineRoute({
+    method: 'GET',
+    path: '/me/records',
+    access: 'user',
+    summary: "Read the viewer's personal records and totals",
+    response: personalRecordsSchema,
   }),
 };

@@ -1,11 +1,4 @@
-import { sumBy } from '../collections';
-import { addDays, countDaysBetween, type IsoDate } from '../dates';
-import { convertStepsToMetres } from '../evidence/sample';
-import { calculateStreak } from '../streaks';
-import { ACTIVE_DAY_STEPS } from './recap';
-import type { DaySteps } from './trailProgress';
-
-export const MIN_BREAK_DAYS = 5;
+import type { ActivitySummary } from './activitySummary';
 
 export const BADGE_KEYS = [
   'streak_3',
@@ -37,18 +30,10 @@ export const BADGE_RULES: Record<BadgeKey, { metric: BadgeMetric; target: number
   comeback: { metric: 'comeback', target: 3 },
 };
 
-export interface BadgeDay extends DaySteps {
-  distanceM: number;
-  completedDaily: boolean;
-}
-
 interface BadgeFacts {
-  /** One entry per date across all the member's groups, oldest first. */
-  days: readonly BadgeDay[];
+  summary: ActivitySummary;
   liveDayCount: number;
   championshipCount: number;
-  /** The first date in any group, from which days off count. */
-  joinedDate?: IsoDate | null;
   /** These stay earned, whatever has become of their days. */
   earnedKeys?: readonly BadgeKey[];
 }
@@ -61,35 +46,18 @@ export interface Badge {
   isEarned: boolean;
 }
 
-/** The longest run of consecutive dates at any time after a break of MIN_BREAK_DAYS or more. */
-function calculateComebackRun(
-  activeDates: readonly IsoDate[],
-  joinedDate?: IsoDate | null,
-): number {
-  const returnIndex = activeDates.findIndex(
-    (date, index) =>
-      countDaysBetween(activeDates[index - 1] ?? addDays(joinedDate ?? date, -1), date) >
-      MIN_BREAK_DAYS,
-  );
-  return returnIndex === -1 ? 0 : calculateStreak(activeDates.slice(returnIndex)).best;
-}
-
 export function calculateBadges({
-  days,
+  summary,
   liveDayCount,
   championshipCount,
-  joinedDate,
   earnedKeys = [],
 }: BadgeFacts): Badge[] {
-  const completedDates = days.filter((day) => day.completedDaily).map((day) => day.date);
-  const activeDates = days.filter((day) => day.steps >= ACTIVE_DAY_STEPS).map((day) => day.date);
   const valueByMetric: Record<BadgeMetric, number> = {
-    streak: calculateStreak(completedDates).best,
-    // A day that release 1.0.0 scored has no estimated distance stored.
-    distance: sumBy(days, (day) => day.distanceM || convertStepsToMetres(day.steps)),
+    streak: summary.records.bestStreak,
+    distance: summary.totalDistanceM,
     liveDays: liveDayCount,
     seasons: championshipCount,
-    comeback: calculateComebackRun(activeDates, joinedDate),
+    comeback: summary.comebackStreak?.best ?? 0,
   };
   return BADGE_KEYS.map((key) => {
     const { metric, target } = BADGE_RULES[key];

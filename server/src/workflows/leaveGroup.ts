@@ -10,7 +10,7 @@ import {
   runOwnerTransaction,
   type OwnerRequest,
 } from '../modules/groups';
-import { updateGroupBadges } from '../modules/motivation';
+import { storeGroupAchievements } from '../modules/motivation';
 
 export async function leaveGroup(
   context: ServerContext,
@@ -19,7 +19,7 @@ export async function leaveGroup(
 ): Promise<void> {
   // The last member's departure deletes the group.
   if ((await context.db.$count(memberships, isActiveMembership({ groupId }))) === 1)
-    await updateGroupBadges(context, groupId);
+    await storeGroupAchievements(context, groupId);
   await runTransaction(context, { groupIds: [groupId], isBulk: true }, async (tx) =>
     endMembership(tx, await getGroupRow(tx.db, groupId), userId, 'left'),
   );

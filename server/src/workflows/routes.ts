@@ -11,7 +11,7 @@ import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../addRoute';
 import type { ServerContext } from '../context';
 import { deleteGroup } from '../modules/groups';
-import { updateGroupBadges } from '../modules/motivation';
+import { storeGroupAchievements } from '../modules/motivation';
 import { cancelSeason } from './cancelSeason';
 import { deleteAccount } from './deleteAccount';
 import { deleteHistoryEntry, deleteWeighIn, eraseHistory, leaveJourney } from './eraseJourneyData';
@@ -33,7 +33,7 @@ export function registerWorkflowRoutes(app: FastifyInstance, context: ServerCont
   );
   addRoute(app, groupRoutes.joinGroup, ({ viewer, body }) => joinGroup(context, viewer, body.code));
   addRoute(app, groupRoutes.deleteGroup, async ({ viewer, membership: { groupId } }) => {
-    await updateGroupBadges(context, groupId);
+    await storeGroupAchievements(context, groupId);
     await deleteGroup(context, { groupId, ownerId: viewer.id });
   });
   addRoute(app, groupRoutes.removeMember, ({ viewer, params: { id: groupId, userId } }) =>

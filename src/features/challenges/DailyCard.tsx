@@ -15,16 +15,22 @@ export function DailyCard({ challenges }: { challenges: Challenges }): ReactElem
   const liveButtonLabel = useLiveButtonLabel();
   const palette = usePalette();
   const { timeLeft } = useChallengeText(challenges.daily);
+  const isCompleted = challenges.daily.status === 'completed';
+  const labelTone = isCompleted ? 'onAccent' : 'accent';
+  const buttonColors = isCompleted
+    ? { borderWidth: 1, borderColor: palette.onAccentFill }
+    : { backgroundColor: palette.onAccent };
+
   return (
-    <HeroCard>
+    <HeroCard tone={isCompleted ? 'done' : 'accent'}>
       <DailySummary challenges={challenges} fact={{ icon: 'time', label: timeLeft }} />
       <Tappable
         aria-label={liveButtonLabel}
         onPress={openLiveSession}
-        style={[styles.liveButton, { backgroundColor: palette.onAccent }]}
+        style={[styles.liveButton, buttonColors]}
       >
-        <Icon name="play" tone="accent" size={17} />
-        <AppText variant="smallStrong" tone="accent" isCentered style={styles.liveLabel}>
+        <Icon name="play" tone={labelTone} size={17} />
+        <AppText variant="smallStrong" tone={labelTone} isCentered style={styles.liveLabel}>
           {liveButtonLabel}
         </AppText>
       </Tappable>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { useChallengeCelebration } from '@/hooks/useChallengeCelebration';
 import { useChallengeText } from '@/hooks/useChallengeText';
 import { space } from '@/theme';
 import { DailyProgress } from './DailyProgress';
@@ -27,6 +28,7 @@ export function DailySummary({ challenges, eyebrow, fact }: DailySummaryProps): 
   const { t } = useTranslation('challenges');
   const { daily, date, streak } = challenges;
   const text = useChallengeText(daily);
+  const animatedDaily = useChallengeCelebration(daily);
   const streakLabel = streak.current > 0 ? t('streak', { count: streak.current }) : t('noStreak');
   const facts: Fact[] = [fact, { icon: 'flame', label: streakLabel }];
 
@@ -36,7 +38,7 @@ export function DailySummary({ challenges, eyebrow, fact }: DailySummaryProps): 
       onPress={() => openReceipt(daily.groupId, date)}
       style={{ gap: space.x4 }}
     >
-      <DailyProgress challenge={daily} eyebrow={eyebrow} />
+      <DailyProgress challenge={animatedDaily} eyebrow={eyebrow} />
       <Row>
         <Row fills wraps style={{ columnGap: space.x3 }}>
           {facts.map(({ icon, label }) => (

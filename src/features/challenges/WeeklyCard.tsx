@@ -10,9 +10,10 @@ import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { Tappable } from '@/components/Tappable';
 import { useUser } from '@/hooks/appContext';
+import { useChallengeCelebration } from '@/hooks/useChallengeCelebration';
 import { useChallengeText } from '@/hooks/useChallengeText';
 import { formatMetricValue } from '@/lib/format';
-import { space } from '@/theme';
+import { space, usePalette } from '@/theme';
 import { openLiveSession, openReceipt } from './navigation';
 import { useLiveButtonLabel } from './useLiveButtonLabel';
 
@@ -39,13 +40,15 @@ function WeeklyHint({ challenges }: { challenges: Challenges }): ReactElement | 
 export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactElement {
   const { t } = useTranslation('challenges');
   const { weekly, date } = challenges;
-  const text = useChallengeText(weekly);
+  const palette = usePalette();
+  const text = useChallengeText(useChallengeCelebration(weekly));
+  const isCompleted = weekly.status === 'completed';
   const liveButtonLabel = useLiveButtonLabel();
   const metricTone = weekly.metric === 'steps' ? 'accent' : 'distance';
-  const tone = weekly.status === 'completed' ? 'done' : metricTone;
+  const tone = isCompleted ? 'done' : metricTone;
 
   return (
-    <Panel>
+    <Panel style={isCompleted && { borderColor: palette.done, borderWidth: 2 }}>
       <Tappable
         aria-label={t('openReceipt', { summary: `${text.summary} ${text.timeLeft}.` })}
         onPress={() => openReceipt(weekly.groupId, date)}
@@ -58,7 +61,9 @@ export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactEle
           <Tag label={text.status} tone={tone} />
         </Row>
         <Row align="baseline" wraps style={{ columnGap: space.x2 }}>
-          <AppText variant="figure">{text.value}</AppText>
+          <AppText variant="figure" tone={isCompleted ? 'done' : 'textPrimary'}>
+            {text.value}
+          </AppText>
           <AppText variant="smallStrong" tone="textMuted">
             {text.ofTarget}
           </AppText>
@@ -75,7 +80,7 @@ export function WeeklyCard({ challenges }: { challenges: Challenges }): ReactEle
       <Button
         label={liveButtonLabel}
         icon="play"
-        variant="tinted"
+        variant={isCompleted ? 'plain' : 'tinted'}
         isCompact
         onPress={openLiveSession}
       />

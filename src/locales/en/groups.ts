@@ -65,6 +65,8 @@ export const groupsStrings = {
     paste: 'Paste',
     nothingToPaste: 'Copy the invite first, then paste it here.',
     submit: 'Join group',
+    invited: "You're invited to",
+    alreadyMember: "You're already in",
   },
   invite: {
     newTitle: 'Your group is ready',
@@ -82,9 +84,15 @@ export const groupsStrings = {
     openGroup: 'Open group',
     full: 'The group is full, so nobody can join until a member leaves.',
     expiredTitle: 'This invite has expired',
-    expiredMessage: 'An invite lasts {{count}} days. Make a new one to bring in more friends.',
+    expiredMessage:
+      'An invite lasts {{count}} days. Make a new one, or extend the one that your friends already have.',
     ownerOnlyTitle: 'Invites come from the owner',
     ownerOnlyMessage: "To bring in a friend, ask the group's owner to send them the invite.",
+    expiring: 'The invite to {{name}} stops working on {{date}}.',
+    extend: 'Extend invite',
+    extended_one: 'The same code and link work for {{count}} more day',
+    extended_other: 'The same code and link work for {{count}} more days',
+    letExpire: 'Let it expire',
     regenerate: 'Regenerate invite',
     regenerateTitle: 'Regenerate the invite?',
     regenerateMessage:

@@ -122,6 +122,20 @@ export const motivationStrings = {
     dismiss: 'Dismiss cheers',
     showSenders: 'See who cheered',
   },
+  records: {
+    title: 'Personal records',
+    bestDay: 'Best day',
+    bestWeek: 'Best week',
+    longestDay: 'Farthest day',
+    bestStreak: 'Longest streak',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    totals: 'So far: {{steps}} and {{distance}}',
+  },
+  milestones: {
+    badge: 'New badge',
+    waypoint: '{{group}} reached',
+  },
   badges: {
     title: 'Badges',
     earnedCount: '{{count}} of {{total}} earned',

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { addDays } from '../../dates';
-import { calculateBadges, findNextBadge, type BadgeDay, type BadgeKey } from '../badges';
+import {
+  EMPTY_ACTIVITY_SUMMARY,
+  extendActivitySummary,
+  type ActivityDay,
+} from '../activitySummary';
+import { calculateBadges, findNextBadge, type BadgeKey } from '../badges';
 
 function buildDays(dailySteps: number[], distanceM = 0) {
   return dailySteps.map((steps, index) => ({
@@ -11,13 +16,25 @@ function buildDays(dailySteps: number[], distanceM = 0) {
   }));
 }
 
-function findBadge(key: BadgeKey, days: BadgeDay[]) {
-  const badges = calculateBadges({ days, liveDayCount: 0, championshipCount: 0 });
+function summarizeDays(days: ActivityDay[]) {
+  return extendActivitySummary(EMPTY_ACTIVITY_SUMMARY, days, null);
+}
+
+function findBadge(key: BadgeKey, days: ActivityDay[]) {
+  const badges = calculateBadges({
+    summary: summarizeDays(days),
+    liveDayCount: 0,
+    championshipCount: 0,
+  });
   return badges.find((badge) => badge.key === key);
 }
 
 test('a new member has ten badges without progress', () => {
-  const badges = calculateBadges({ days: [], liveDayCount: 0, championshipCount: 0 });
+  const badges = calculateBadges({
+    summary: EMPTY_ACTIVITY_SUMMARY,
+    liveDayCount: 0,
+    championshipCount: 0,
+  });
 
   expect(badges.map((badge) => badge.value)).toEqual(Array(10).fill(0));
 });
@@ -52,7 +69,11 @@ test.each([
 });
 
 test('live days and championships earn their own badges', () => {
-  const badges = calculateBadges({ days: [], liveDayCount: 10, championshipCount: 1 });
+  const badges = calculateBadges({
+    summary: EMPTY_ACTIVITY_SUMMARY,
+    liveDayCount: 10,
+    championshipCount: 1,
+  });
 
   const earnedKeys = badges.filter((badge) => badge.isEarned).map((badge) => badge.key);
   expect(earnedKeys).toEqual(['live_1', 'live_10', 'season_1']);
@@ -60,7 +81,7 @@ test('live days and championships earn their own badges', () => {
 
 test('the next badge is the unearned one closest to its target', () => {
   const badges = calculateBadges({
-    days: buildDays([6000]),
+    summary: summarizeDays(buildDays([6000])),
     liveDayCount: 9,
     championshipCount: 0,
   });

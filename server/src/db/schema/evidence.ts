@@ -48,6 +48,9 @@ export const activityEvidence = pgTable(
     index('activity_evidence_late_index')
       .on(table.userId, table.date)
       .where(sql`${table.rejectReason} = 'late'`),
+    index('activity_evidence_live_index')
+      .on(table.userId, table.date)
+      .where(sql`${table.source} = 'live_session' and ${table.verdict} = 'verified'`),
     index('activity_evidence_pending_index')
       .on(table.userId, table.sequence)
       .where(sql`${table.verdict} = 'pending'`),

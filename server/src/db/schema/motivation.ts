@@ -1,4 +1,5 @@
 import type { WeekScores } from '@wayfellow/core/motivation/awards';
+import type { ActivitySummary } from '@wayfellow/core/motivation/activitySummary';
 import type { BadgeKey } from '@wayfellow/core/motivation/badges';
 import type { TrailKey } from '@wayfellow/core/motivation/trailCatalog';
 import {
@@ -73,3 +74,11 @@ export const erasedAwards = pgTable(
   },
   (table) => [index().on(table.groupId, table.weekStart)],
 );
+
+/** A member's closed weeks, so that badges and records read only the open ones and outlast a group. */
+export const activitySummaries = pgTable('activity_summaries', {
+  userId: referenceUser().primaryKey(),
+  /** The Monday after the last week in `summary`. */
+  nextDate: date().notNull(),
+  summary: jsonb().$type<ActivitySummary>().notNull(),
+});

@@ -5,7 +5,6 @@ import type { ServerContext } from '../../context';
 import { isActiveMembership, isBlocking } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { groups, memberships, replacedInvites, users, type GroupRow } from '../../db/schema';
-import type { Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits';
 import { getGroupRow } from './groupRows';
@@ -70,9 +69,9 @@ async function isUserExcluded(
   return (await db.$count(users, and(eq(users.id, userId), isExcluded))) > 0;
 }
 
-/** The caller holds the group's lock. */
+/** A caller that then adds the member holds the group's lock. */
 export async function assertCanJoin(
-  { db, now }: Transaction,
+  { db, now }: { db: Executor; now: number },
   { groupId, inviteVersion }: Invite,
   userId: string,
 ): Promise<void> {

@@ -13,13 +13,17 @@ import { runOwnerTransaction, type OwnerRequest } from './groupRows';
 
 const MAX_REPLACED_INVITES = 100;
 
+function getInviteExpiry(now: number): Date {
+  return new Date(now + INVITE_LIFETIME_DAYS * DAY_MS);
+}
+
 export function generateInvite(now: number): Pick<GroupRow, 'inviteCode' | 'inviteExpiresAt'> {
   const characters = Array.from({ length: INVITE_CODE_LENGTH }, () =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
   );
   return {
     inviteCode: characters.join(''),
-    inviteExpiresAt: new Date(now + INVITE_LIFETIME_DAYS * DAY_MS),
+    inviteExpiresAt: getInviteExpiry(now),
   };
 }
 
@@ -52,5 +56,16 @@ export function regenerateInvite(
   return runOwnerTransaction(context, request, async (tx, group) => {
     if (replacedCode === undefined || replacedCode === group.inviteCode)
       await replaceInvite(tx, group);
+  });
+}
+
+export function extendInvite(context: ServerContext, request: OwnerRequest): Promise<void> {
+  const { groupId } = request;
+  return runOwnerTransaction(context, request, async ({ db, now, publish }) => {
+    await db
+      .update(groups)
+      .set({ inviteExpiresAt: getInviteExpiry(now) })
+      .where(eq(groups.id, groupId));
+    publish('group.changed', { groupId });
   });
 }

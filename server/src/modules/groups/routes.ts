@@ -3,8 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { updateGroup } from './groupChanges';
-import { regenerateInvite } from './invites';
+import { extendInvite, regenerateInvite } from './invites';
 import { transferOwnership } from './ownership';
+import { previewInvite } from './previewInvite';
 import { getGroup, listGroups, listMembers } from './queries';
 import { getTargets, updateTargets } from './targets';
 
@@ -32,6 +33,15 @@ export function registerGroupRoutes(app: FastifyInstance, context: ServerContext
       return getGroup(context, groupId, viewer.id);
     },
   );
+  addRoute(app, groupRoutes.previewInvite, ({ viewer, body }) =>
+    previewInvite(context, viewer.id, body.code),
+  );
+
+  addRoute(app, groupRoutes.extendInvite, async ({ viewer, membership: { groupId } }) => {
+    await extendInvite(context, { groupId, ownerId: viewer.id });
+    return getGroup(context, groupId, viewer.id);
+  });
+
   addRoute(app, groupRoutes.getTargets, ({ viewer, membership: { groupId } }) =>
     getTargets(context, groupId, viewer.today),
   );

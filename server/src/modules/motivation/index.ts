@@ -1,4 +1,4 @@
-export { updateGroupBadges } from './badges';
+export { storeGroupAchievements } from './achievements';
 export { deleteExpiredCheers } from './cheerInbox';
 export { registerMotivationRoutes } from './routes';
 export { anonymizeTrailSteps } from './trailChanges';

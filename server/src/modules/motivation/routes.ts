@@ -3,7 +3,7 @@ import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { updateBadges } from './badges';
+import { getAchievements } from './achievements';
 import { dismissCheers, getCheers } from './cheerInbox';
 import { getMostImproved } from './mostImproved';
 import { getRecap } from './recap';
@@ -31,8 +31,14 @@ export function registerMotivationRoutes(app: FastifyInstance, context: ServerCo
     recap: await getRecap(context, viewer, membership, query.week),
   }));
   addRoute(app, motivationRoutes.listBadges, async ({ viewer }) => ({
-    badges: await updateBadges(context, viewer.id),
+    badges: (await getAchievements(context, viewer.id)).badges,
   }));
+
+  addRoute(
+    app,
+    motivationRoutes.getRecords,
+    async ({ viewer }) => (await getAchievements(context, viewer.id)).records,
+  );
 
   addRoute(app, cheerRoutes.sendCheer, ({ viewer, membership, params }) =>
     sendCheer(context, viewer, { groupId: membership.groupId, recipientId: params.userId }),

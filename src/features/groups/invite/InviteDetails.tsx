@@ -1,3 +1,5 @@
+import { DAY_MS } from '@wayfellow/core/dates';
+import { INVITE_LIFETIME_DAYS } from '@wayfellow/core/inviteCode';
 import { setStringAsync } from 'expo-clipboard';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +9,11 @@ import { Column } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
 import { useServices } from '@/hooks/appContext';
+import { useNow } from '@/hooks/useNow';
 import { formatDate, toLocalDate } from '@/lib/format';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { space } from '@/theme';
+import { ExtendInviteButton } from './ExtendInviteButton';
 import { InviteCard } from './InviteCard';
 import { RegenerateInviteRow } from './RegenerateInviteRow';
 
@@ -37,6 +41,7 @@ export function InviteDetails({ groupId, code, url, expiresAt }: InviteDetailsPr
   const { t } = useTranslation('groups');
   const { sharing } = useServices();
   const cardRef = useRef<Svg>(null);
+  const canExtend = Date.parse(expiresAt) - useNow() < (INVITE_LIFETIME_DAYS - 1) * DAY_MS;
 
   function shareCard(): void {
     cardRef.current?.toDataURL((content) => {
@@ -58,6 +63,7 @@ export function InviteDetails({ groupId, code, url, expiresAt }: InviteDetailsPr
         <AppText variant="note" tone="textMuted" isCentered>
           {t('invite.validUntil', { date: formatDate(toLocalDate(expiresAt), 'short') })}
         </AppText>
+        {canExtend && <ExtendInviteButton groupId={groupId} />}
       </Column>
       <MenuGroup>
         <MenuRow icon="ticket" label={t('invite.code')} detail={code}>
