@@ -1,7 +1,7 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { rankByPoints } from '@wayfellow/core/ranking';
-import { and, between, eq, lt, lte, sql } from 'drizzle-orm';
+import { and, between, eq, lt, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { aggregateArray } from '../../db/batchedQuery';
 import { isActiveMembership, isAwayOn, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
@@ -15,52 +15,59 @@ interface LeaderboardRequest {
   lastDate: IsoDate;
   /** Omits the members who joined after this date. */
   joinedBy?: IsoDate;
-  /** The viewer's date, for `previousRank`. */
+  /** The viewer's date, for `previousRank`, `goalPercent` and `isAway`. */
   today?: IsoDate;
   now: number;
 }
 
+/** Names each column after its key, which makes that its key in JSON too. */
+function aliasFields<Name extends string>(
+  fields: Record<Name, SQLWrapper>,
+): Record<Name, SQL.Aliased> {
+  const entries = Object.entries(fields).map(([name, value]) => [name, sql`${value}`.as(name)]);
+  return Object.fromEntries(entries);
+}
+
+/** Returns the finished rows as one JSON value, which costs Node far less than mapping each column. */
 const getLeaderboardQuery = definePreparedQuery((db) => {
+  const firstDate = sql`${sql.placeholder('firstDate')}::date`;
+  const lastDate = sql`${sql.placeholder('lastDate')}::date`;
+  const today = sql`${sql.placeholder('today')}::date`;
+  const { date, points, steps, distanceM, weeklyCompletedAt, goalPercent } = dayScores;
   const totals = db
-    .select({
-      points: sql<number>`coalesce(sum(${dayScores.points}), 0)::int`.as('points'),
-      earlierPoints:
-        sql<number>`coalesce(sum(${dayScores.points}) filter (where ${lt(dayScores.date, sql.placeholder('today'))}), 0)::int`.as(
-          'earlier_points',
-        ),
-      steps: sql<number>`coalesce(sum(${dayScores.steps}), 0)::int`.as('steps'),
-      distanceM: sql<number>`coalesce(sum(${dayScores.distanceM}), 0)::int`.as('distance_m'),
-      hasWeeklyPoints: sql<boolean>`count(${dayScores.weeklyCompletedAt}) > 0`.as(
-        'has_weekly_points',
-      ),
-      goalPercentSum:
-        sql<number>`coalesce(sum(${dayScores.goalPercent}) filter (where ${lte(dayScores.date, sql.placeholder('today'))}), 0)`.as(
-          'goal_percent_sum',
-        ),
-    })
-    .from(dayScores)
-    .where(
-      and(
-        isCountedScore,
-        between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
-      ),
+    .select(
+      aliasFields({
+        points: sql`coalesce(sum(${points}), 0)`,
+        earlierPoints: sql`coalesce(sum(${points}) filter (where ${lt(date, today)}), 0)`,
+        steps: sql`coalesce(sum(${steps}), 0)`,
+        distanceM: sql`coalesce(sum(${distanceM}), 0)`,
+        hasWeeklyPoints: sql`count(${weeklyCompletedAt}) > 0`,
+        goalPercentSum: sql`coalesce(sum(${goalPercent}) filter (where ${lte(date, today)}), 0)`,
+      }),
     )
+    .from(dayScores)
+    .where(and(isCountedScore, between(date, firstDate, lastDate)))
     .as('totals');
-  return db
-    .select({
-      userId: users.id,
-      displayName: users.displayName,
-      points: totals.points,
-      earlierPoints: totals.earlierPoints,
-      steps: totals.steps,
-      distanceM: totals.distanceM,
-      hasWeeklyPoints: totals.hasWeeklyPoints,
-      streak: selectCurrentStreak(sql.placeholder('now')),
-      goalPercent: sql<
-        number | null
-      >`floor(${totals.goalPercentSum} / nullif(${countGoalDays(sql`${sql.placeholder('firstDate')}::date`, sql`least(${sql.placeholder('lastDate')}::date, ${sql.placeholder('today')})`)}, 0) + 0.5)::int`,
-      isAway: isAwayOn(users.id, sql.placeholder('today')),
-    })
+  const goalDayCount = countGoalDays(firstDate, sql`least(${lastDate}, ${today})`);
+  const byEarlierPoints = sql`(order by ${totals.earlierPoints} desc)`;
+  const hasPreviousRanks = sql`max(${totals.earlierPoints}) over ${byEarlierPoints} > 0 and ${today} <= ${lastDate}`;
+
+  const members = db
+    .select(
+      aliasFields<keyof LeaderboardRow>({
+        rank: sql`rank() over (order by ${totals.points} desc)`,
+        userId: users.id,
+        displayName: users.displayName,
+        points: totals.points,
+        streak: selectCurrentStreak(sql.placeholder('now')),
+        steps: totals.steps,
+        distanceM: totals.distanceM,
+        hasWeeklyPoints: totals.hasWeeklyPoints,
+        previousRank: sql`case when ${hasPreviousRanks} then rank() over ${byEarlierPoints} end`,
+        goalPercent: sql`floor(${totals.goalPercentSum} / nullif(${goalDayCount}, 0) + 0.5)::int`,
+        isAway: isAwayOn(users.id, today),
+      }),
+    )
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .crossJoinLateral(totals)
@@ -71,7 +78,11 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
         lte(memberships.joinedDate, sql.placeholder('joinedBy')),
       ),
     )
-    .orderBy(users.displayName, users.id)
+    .as('members');
+  const order = [members.rank, members.displayName, members.userId];
+  return db
+    .select({ rows: aggregateArray(sql<LeaderboardRow>`members`, order) })
+    .from(members)
     .prepare('get_leaderboard');
 });
 
@@ -81,18 +92,11 @@ export async function rankMembers(
   { joinedBy = 'infinity', now, ...range }: LeaderboardRequest,
 ): Promise<LeaderboardRow[]> {
   const { today = range.firstDate } = range;
-  const rows = await getLeaderboardQuery(db).execute({
+  const [result] = await getLeaderboardQuery(db).execute({
     ...range,
     today,
     joinedBy,
     now: new Date(now),
   });
-  const earlierPoints = rows
-    .map((row) => row.earlierPoints)
-    .sort((first, second) => second - first);
-  const hasPreviousRanks = Boolean(earlierPoints[0]) && today <= range.lastDate;
-  return rankByPoints(rows).map((row) => ({
-    ...row,
-    previousRank: hasPreviousRanks ? earlierPoints.indexOf(row.earlierPoints) + 1 : null,
-  }));
+  return result?.rows ?? [];
 }
