@@ -6,6 +6,7 @@ import { devBodyMassSource } from './devBodyMassSource';
 import { devClock } from './devClock';
 import { devHealthSource } from './devHealthSource';
 import { apiUrlState, tabStorage } from './deviceState';
+import { devLocalization } from './devLocalization';
 import { devHttpAdapter, devNetwork, openDevSocket } from './devNetwork';
 import { devPhotoFiles, devPhotoPicker } from './devPhotos';
 import { devPushService } from './devPushService';
@@ -17,6 +18,7 @@ export function createDevServices(): Services {
     apiUrl: apiUrlState.get(),
     clock: devClock,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    localization: devLocalization,
     createId: () => crypto.randomUUID(),
     storage: tabStorage,
     secrets: tabStorage,

@@ -6,6 +6,7 @@ import {
 } from '@wayfellow/core/contracts/route';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { activeLocale } from '@/locales/activeLocale';
 import type { ClientServices } from '@/services/clientServices';
 import { parseResponse } from './parseResponse';
 import { createNetworkError, isNotFound, toRequestError } from './requestError';
@@ -71,7 +72,8 @@ export function createPublicApi(services: Pick<ClientServices, 'apiUrl' | 'httpA
   });
   return createApi(async (config) => {
     try {
-      return await http.request(config);
+      const headers = { 'Accept-Language': activeLocale.getState().language, ...config.headers };
+      return await http.request({ ...config, headers });
     } catch (error) {
       throw isAxiosError(error) ? toRequestError(error.response) : error;
     }

@@ -1,4 +1,3 @@
-import '@/locales/setUpTranslations';
 import type { Account } from '@/client/account';
 import type { Client } from '@/client/createClient';
 import { updateChallengeNotices } from '@/client/notifications/challengeNotices';
@@ -31,6 +30,7 @@ export async function runBackgroundSync({
   client,
 }: BackgroundRuntime): Promise<void> {
   await client.restore();
+  client.languageSetting.refresh();
   const { account, user } = client.store.getState();
   if (!account || !hasFullAccess(user)) return;
 

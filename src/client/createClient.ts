@@ -14,6 +14,7 @@ import { createPersistedStore } from '@/lib/persistedStore';
 import { createStoredValue } from '@/lib/storedValue';
 import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
+import { createLanguageSetting, type LanguageSetting } from './languageSetting';
 import { openAccount, type SessionOrigin } from './openAccount';
 import { getPendingInvite } from './pendingInvite';
 import { storedUserSchema } from './storedUserSchema';
@@ -38,6 +39,8 @@ export interface Client {
   store: StoreApi<ClientState>;
   /** Belongs to the phone, so it outlasts a sign-out. */
   appearance: StoreApi<{ appearance: Appearance }>;
+  /** Also belongs to the phone. */
+  languageSetting: LanguageSetting;
   /** Restores the stored sign-in without using the network. Safe to call more than once. */
   restore(): Promise<void>;
   requestCode(email: string): Promise<void>;
@@ -69,6 +72,7 @@ export function createClient(services: ClientServices): Client {
     createStoredValue(services.storage, 'appearance'),
     { appearance: 'system' },
   );
+  const languageSetting = createLanguageSetting(services);
   const store = createStore<ClientState>(() => ({ status: 'loading', user: null, account: null }));
   /** The account whose request to end its session may have succeeded without a response. */
   let endingAccount: Account | undefined;
@@ -126,6 +130,8 @@ export function createClient(services: ClientServices): Client {
   }
 
   async function restoreAccount(): Promise<void> {
+    // First, so that a failure below is reported in the member's language.
+    await languageSetting.restore();
     const wasSignedIn = (await services.storage.getItem(storedUser.key)) !== null;
     const [user, tokens, reason, codeRequest] = await Promise.all([
       storedUser.read(),
@@ -147,6 +153,7 @@ export function createClient(services: ClientServices): Client {
   return {
     store,
     appearance,
+    languageSetting,
     restore() {
       // A locked keychain fails a background launch; the next call must try again.
       pendingRestore ??= restoreAccount().catch((error: unknown) => {

@@ -6,6 +6,7 @@ import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import type { Account } from './account';
 import { startReadMarkerUpload } from './feed/readMarkers';
 import { startIdlePrefetch } from './idlePrefetch';
+import { startLanguageReport } from './languageReport';
 import { startNotifications } from './notifications/startNotifications';
 import { startPrefetching } from './prefetch';
 import { hasFullAccess } from './profile';
@@ -80,6 +81,7 @@ export function startLifecycle(services: ClientServices, account: Account): Unsu
         startReadMarkerUpload(account),
         startNotifications(account, services.clock),
         startRecovery(services, account),
+        startLanguageReport(services, account),
         startForegroundWork(services, account),
       ]);
     } else if (stopMemberWork) {

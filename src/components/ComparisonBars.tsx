@@ -5,7 +5,8 @@ import { Column, Row } from './Flex';
 import { Meter } from './Meter';
 
 interface ComparisonBarsProps {
-  bars: readonly { label: string; value: number }[];
+  /** A bar's `text` replaces its formatted value. */
+  bars: readonly { label: string; value: number; text?: string }[];
   formatValue(value: number): string;
 }
 
@@ -14,14 +15,14 @@ export function ComparisonBars({ bars, formatValue }: ComparisonBarsProps): Reac
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   return (
     <Column gap={space.x3}>
-      {bars.map(({ label, value }) => (
+      {bars.map(({ label, value, text }) => (
         <Column key={label} accessible gap={space.x1}>
           <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
             <AppText variant="note" tone="onAccent">
               {label}
             </AppText>
             <AppText variant="noteStrong" tone="onAccent">
-              {formatValue(value)}
+              {text ?? formatValue(value)}
             </AppText>
           </Row>
           <Meter fraction={value / maxValue} tone="onAccent" />

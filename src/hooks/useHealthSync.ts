@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import type { HealthSync, HealthSyncState } from '@/client/health/healthSync';
-import { formatOwnSteps } from '@/lib/format';
+import { formatList, formatOwnSteps } from '@/lib/format';
 import type { HealthReadOptions } from '@/services/healthSource';
 import { getSourceLabel } from '@/services/healthSourceName';
 import { showToast } from '@/store/toastStore';
@@ -31,7 +31,7 @@ export async function checkHealthStore(healthSync: HealthSync): Promise<void> {
     t(activity.todaySteps > 0 ? 'sources.found' : 'sources.foundNone', {
       ns: 'health',
       steps: formatOwnSteps(activity.todaySteps),
-      sources: [...new Set(sourceLabels)].join(', '),
+      sources: formatList([...new Set(sourceLabels)]),
     }),
   );
 }

@@ -11,35 +11,77 @@ import {
 } from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { t } from 'i18next';
+import { activeLocale } from '@/locales/activeLocale';
 
-// An undefined locale is the phone's own.
-const countFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
-const timeFormat: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+// Hermes has no Intl.ListFormat or RelativeTimeFormat, and no dependable compact or unit notation.
+// Those formats are patterns in the catalogues.
 
-function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+const TIME_STYLE: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+
+const DATE_STYLES = {
+  weekdayInitial: { weekday: 'narrow' },
+  weekday: { weekday: 'short' },
+  month: { month: 'long' },
+  short: { day: 'numeric', month: 'short' },
+  shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  medium: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  withYear: { day: 'numeric', month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+// Keyed by tag and options, because creating a format is slow.
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+const dateFormats: Record<string, Intl.DateTimeFormat> = {};
+
+function formatNumber(value: number, options: Intl.NumberFormatOptions): string {
+  const { formatTag } = activeLocale.getState();
+  const key = `${formatTag} ${JSON.stringify(options)}`;
+  numberFormats[key] ??= new Intl.NumberFormat(formatTag, options);
+  return numberFormats[key].format(value);
 }
 
-const dateFormats = {
-  weekdayInitial: createDateFormat({ weekday: 'narrow' }),
-  weekday: createDateFormat({ weekday: 'short' }),
-  month: createDateFormat({ month: 'long' }),
-  short: createDateFormat({ day: 'numeric', month: 'short' }),
-  shortWithYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
-  medium: createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
-  long: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
-  withYear: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
-};
-
 export function formatCount(count: number): string {
-  return countFormat.format(count);
+  return formatNumber(count, { maximumFractionDigits: 0 });
 }
 
 export function formatDecimal(value: number, fractionDigits: number): string {
-  return value.toLocaleString(undefined, {
+  return formatNumber(value, {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
   });
+}
+
+/** For a text field: no digit grouping, and at most two decimals. */
+export function formatInputNumber(value: number, minimumFractionDigits = 0): string {
+  return formatNumber(value, {
+    minimumFractionDigits,
+    maximumFractionDigits: 2,
+    useGrouping: false,
+  });
+}
+
+export function formatPercent(fraction: number): string {
+  return formatNumber(fraction, { style: 'percent' });
+}
+
+/** "5th", "5.º" or "5.". */
+export function formatOrdinal(position: number): string {
+  return t('position', { count: position, ordinal: true, value: formatCount(position) });
+}
+
+const INITIAL_I_SOUND_PATTERN = /^h?[ií](?![aeou])/i;
+
+/** "Ana, Ben and Cleo". */
+export function formatList([firstItem = '', ...otherItems]: readonly string[]): string {
+  return otherItems.reduce((first, second, index) => {
+    const endKey = INITIAL_I_SOUND_PATTERN.test(second) ? 'list.endBeforeI' : 'list.end';
+    return t(index === otherItems.length - 1 ? endKey : 'list.middle', { first, second });
+  }, firstItem);
+}
+
+/** `name` is a waypoint's name in `core`. */
+export function formatWaypoint(name: string): string {
+  return t(name, { ns: 'waypoints', defaultValue: name });
 }
 
 export function formatDistance(
@@ -90,8 +132,14 @@ export function formatOwnValue(
     : formatMetricValue(value, metric, distanceUnits);
 }
 
-export function formatDate(date: IsoDate, style: keyof typeof dateFormats): string {
-  return dateFormats[style].format(new Date(date));
+export function formatDate(date: IsoDate, style: keyof typeof DATE_STYLES): string {
+  const { formatTag } = activeLocale.getState();
+  const key = `${formatTag} ${style}`;
+  dateFormats[key] ??= new Intl.DateTimeFormat(formatTag, {
+    ...DATE_STYLES[style],
+    timeZone: 'UTC',
+  });
+  return dateFormats[key].format(new Date(date));
 }
 
 /** The phone's calendar date at an instant. For display only: the server defines scoring days. */
@@ -101,7 +149,7 @@ export function toLocalDate(instant: number | string): IsoDate {
 }
 
 export function formatTime(instant: number | string): string {
-  return new Date(instant).toLocaleTimeString(undefined, timeFormat);
+  return new Date(instant).toLocaleTimeString(activeLocale.getState().formatTag, TIME_STYLE);
 }
 
 export function formatTimeAgo(instant: number | string, now: number): string {

@@ -14,7 +14,7 @@ import { GroupGuard } from '@/features/groups/GroupGuard';
 import { ImprovementRow } from '@/features/motivation/improved/ImprovementRow';
 import { OwnImprovementHero } from '@/features/motivation/improved/OwnImprovementHero';
 import { useMostImproved } from '@/hooks/queries';
-import { formatSteps } from '@/lib/format';
+import { formatOwnSteps } from '@/lib/format';
 import { space } from '@/theme';
 
 function ImprovementList({
@@ -65,7 +65,7 @@ function MostImprovedPage({ group }: { group: Group }): ReactElement {
             <OwnImprovementHero mostImproved={mostImproved} />
             <ImprovementList groupId={group.id} mostImproved={mostImproved} />
             <AppText variant="note" tone="textMuted" isCentered>
-              {t('improved.rules', { steps: formatSteps(MIN_BASELINE_STEPS) })}
+              {t('improved.rules', { steps: formatOwnSteps(MIN_BASELINE_STEPS) })}
             </AppText>
           </>
         )}

@@ -2,6 +2,7 @@ import type { Clock } from '@wayfellow/core/clock';
 import type { AxiosAdapter } from 'axios';
 import type { HealthSource } from './healthSource';
 import type { LiveSensors } from './liveSensors';
+import type { Localization } from './localization';
 import type { PhotoFiles } from './photos';
 import type { PushService } from './pushService';
 
@@ -33,6 +34,7 @@ export interface ClientServices {
   clock: Clock;
   /** The phone's IANA zone. */
   getTimeZone(): string;
+  localization: Localization;
   /** A random UUID. */
   createId(): string;
   storage: KeyValueStorage;

@@ -28,6 +28,7 @@ export function addAccountRoutes(addRoute: AddFakeRoute, state: FakeState) {
       timeZone: 'UTC',
       units: 'kg',
       distanceUnits: 'km',
+      locale: null,
       disclaimerAcceptedAt: null,
       healthAccess: 'unknown',
       status: 'active',

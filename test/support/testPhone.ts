@@ -8,6 +8,7 @@ import type { ClientServices } from '@/services/clientServices';
 import { createFakePush } from './fakePush';
 import { createFakeSensors } from './fakeSensors';
 import { createMemoryStorage } from './memoryStorage';
+import { createTestLocalization } from './testLocalization';
 import type { ReachableServer } from './testUsers';
 
 /** The fake, or a real server with `openNodeSocket`. */
@@ -32,6 +33,7 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
   const connectivity = createStore(() => ({ isOnline: true }));
   const isForeground = createStore(() => false);
   const sensors = createFakeSensors();
+  const push = createFakePush();
   const sendRequest = backend.httpAdapter ?? getAdapter('http');
   const requests: InternalAxiosRequestConfig[] = [];
   const oneTimeInterceptorsByUrl: Record<string, Interceptor[]> = {};
@@ -41,6 +43,7 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
     apiUrl: backend.url,
     clock: backend.clock,
     getTimeZone: () => timeZone,
+    localization: createTestLocalization(),
     createId: randomUUID,
     storage: createMemoryStorage(),
     secrets: createMemoryStorage(),
@@ -49,7 +52,7 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
       subscribe: (listener) => connectivity.subscribe(({ isOnline }) => listener(isOnline)),
     },
     foreground: { isActive: isForeground.getState, subscribe: isForeground.subscribe },
-    push: createFakePush(),
+    push,
     liveSensors: sensors.liveSensors,
     openSocket: backend.openSocket,
     httpAdapter(config) {
@@ -101,6 +104,7 @@ export async function createTestPhone(backend: Backend, displayName: string, tim
     /** Calls the API as this member, without the app. */
     call,
     sensors,
+    push,
     setHealthRecords(records: HealthRecord[]) {
       healthRecords = records;
     },

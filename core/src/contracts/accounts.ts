@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createIssue } from '../errors';
+import { LANGUAGES } from '../languages';
 import { createNameSchema, dateSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
@@ -44,6 +45,7 @@ export const displayNameSchema = createNameSchema('displayName', 2, 30).refine(
 
 export const unitsSchema = z.enum(['kg', 'lb', 'st']);
 export const distanceUnitsSchema = z.enum(['km', 'mi']);
+const localeSchema = z.enum(LANGUAGES);
 const healthAccessSchema = z.enum(['granted', 'denied', 'unknown']);
 const userStatusSchema = z.enum(['active', 'suspended', 'blocked', 'deleted']);
 
@@ -59,6 +61,8 @@ export const userSchema = z.object({
   timeZone: z.string(),
   units: unitsSchema.catch('kg'),
   distanceUnits: distanceUnitsSchema.catch('km'),
+  /** The language of mail. While it is null, mail follows the request's `Accept-Language`. */
+  locale: localeSchema.nullable().catch(null),
   disclaimerAcceptedAt: instantSchema.nullable(),
   healthAccess: healthAccessSchema.catch('unknown'),
   status: userStatusSchema.catch('active'),
@@ -148,6 +152,7 @@ export const accountRoutes = {
         timeZone: timeZoneSchema,
         units: unitsSchema,
         distanceUnits: distanceUnitsSchema,
+        locale: localeSchema,
         healthAccess: healthAccessSchema,
       })
       .partial(),

@@ -9,6 +9,7 @@ import { createFakePush } from '../../../test/support/fakePush';
 import { createFakeSensors } from '../../../test/support/fakeSensors';
 import { test as groupTest } from '../../../test/support/feedTest';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { createTestLocalization } from '../../../test/support/testLocalization';
 import { sendChat } from '../../../test/support/testMessages';
 import { createSeason } from '../../../test/support/testSeasons';
 import { TEST_START } from '../../../test/support/testServer';
@@ -41,6 +42,7 @@ const test = groupTest.extend({
   phone: async ({ server, ben, group }, provide) => {
     const phone = {
       push: createFakePush(),
+      localization: createTestLocalization(),
       healthRecords: [],
       isOnline: true,
       groupId: group.id,
@@ -51,6 +53,7 @@ const test = groupTest.extend({
       apiUrl: server.url,
       clock: server.clock,
       getTimeZone: () => 'UTC',
+      localization: phone.localization,
       createId: randomUUID,
       storage: createMemoryStorage(),
       secrets: createMemoryStorage(),
@@ -105,6 +108,15 @@ test("completion cancels today's reminder", async ({ phone }) => {
   await phone.runSync();
 
   expect(phone.push.scheduled).not.toContainEqual(todayReminder);
+});
+
+test("a headless run words its notices in the phone's language", async ({ phone }) => {
+  Object.assign(phone.localization, createTestLocalization('es-ES'));
+  phone.healthRecords = [buildStepRecord(6200, 60)];
+
+  await phone.runSync();
+
+  expect(phone.push.shown).toMatchObject([{ title: 'Reto de hoy completado' }]);
 });
 
 test('an ordinary sync shows no notice', async ({ phone }) => {

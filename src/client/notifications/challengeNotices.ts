@@ -1,6 +1,7 @@
 import type { Clock } from '@wayfellow/core/clock';
 import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
+import { activeLocale } from '@/locales/activeLocale';
 import { getCachedGroups, subscribeToGroups } from '@/queries/groups';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
@@ -36,6 +37,7 @@ export async function updateChallengeNotices(
 export function startChallengeNotices(account: Account, clock: Clock): Unsubscribe {
   const { api, notifier, healthSync, verdicts, queue } = account;
   let latestUpdateNumber = 0;
+  let latestChallenges: readonly GroupChallenges[] | undefined;
 
   async function refreshNotices(): Promise<void> {
     latestUpdateNumber += 1;
@@ -47,13 +49,21 @@ export function startChallengeNotices(account: Account, clock: Clock): Unsubscri
     // The query cache can be older than a background sync, so this asks the server. When that
     // fails, the earlier schedule stays until the next sync.
     const challenges = await fetchGroupChallenges(api, groups).catch(() => undefined);
-    if (challenges && updateNumber === latestUpdateNumber)
-      await updateChallengeNotices(account, challenges, clock.now());
+    if (!challenges || updateNumber !== latestUpdateNumber) return;
+    latestChallenges = challenges;
+    await updateChallengeNotices(account, challenges, clock.now());
+  }
+
+  /** Needs no connection. */
+  async function translateReminders(): Promise<void> {
+    if (latestChallenges) await updateChallengeNotices(account, latestChallenges, clock.now());
+    else if (getCachedGroups(account)?.length) await cancelCurrentReminders(account, clock.now());
   }
 
   return combineSubscriptions([
     subscribeToGroups(account, refreshNotices),
     notifier.permission.subscribe(refreshNotices),
+    activeLocale.subscribe(translateReminders),
     notifier.preferences.store.subscribe((preferences, previous) => {
       if (preferences.challengeReminder !== previous.challengeReminder) void refreshNotices();
     }),

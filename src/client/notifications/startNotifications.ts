@@ -2,6 +2,7 @@ import type { Clock } from '@wayfellow/core/clock';
 import type { Journey } from '@wayfellow/core/contracts/weight';
 import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
+import { activeLocale } from '@/locales/activeLocale';
 import { FEED_SUMMARIES_KEY, getCachedFeedSummaries } from '@/queries/feedSummaries';
 import { getCachedGroups } from '@/queries/groups';
 import {
@@ -46,6 +47,7 @@ function startWeighInReminders(account: Account, clock: Clock): Unsubscribe {
     subscribeToQueryData(queryClient, JOURNEY_KEY_PREFIX, scheduleReminders),
     notifier.permission.subscribe(scheduleReminders),
     notifier.preferences.store.subscribe(scheduleReminders),
+    activeLocale.subscribe(scheduleReminders),
     // The schedule holds instants, which fall at night after a move to another zone.
     profile.store.subscribe(({ timeZone }, previous) => {
       if (timeZone !== previous.timeZone) scheduleReminders();

@@ -3,6 +3,8 @@ import { addDays, DAY_MS, getWeekEnd } from '@wayfellow/core/dates';
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
 import { t } from 'i18next';
 import { formatDate, getLocalInstant, toLocalDate } from '@/lib/format';
+import { combineSubscriptions } from '@/lib/listeners';
+import { activeLocale } from '@/locales/activeLocale';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { ScheduledNotice } from '@/services/pushService';
 import type { Account } from '../account';
@@ -31,8 +33,8 @@ export function buildSyncReminders(lastSyncedAt: number, now: number): Scheduled
 
 /** Each sync moves the reminders on, so they show only on a phone that has stopped syncing. */
 export function startSyncReminders({ healthSync, notifier }: Account, clock: Clock): Unsubscribe {
-  return healthSync.store.subscribe(({ status, access, days, lastSyncedAt }, previous) => {
-    if (status !== 'idle' || previous.status === 'idle') return;
+  function scheduleReminders(): void {
+    const { access, days, lastSyncedAt } = healthSync.store.getState();
     const isSyncExpected = access === 'granted' && days.length > 0 && lastSyncedAt !== null;
     notifier
       .replaceSchedule(
@@ -40,5 +42,12 @@ export function startSyncReminders({ healthSync, notifier }: Account, clock: Clo
         isSyncExpected ? buildSyncReminders(lastSyncedAt, clock.now()) : [],
       )
       .catch((error: unknown) => console.warn('Could not schedule syncReminder', error));
-  });
+  }
+
+  return combineSubscriptions([
+    healthSync.store.subscribe(({ status }, previous) => {
+      if (status === 'idle' && previous.status !== 'idle') scheduleReminders();
+    }),
+    activeLocale.subscribe(scheduleReminders),
+  ]);
 }

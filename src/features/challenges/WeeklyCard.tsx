@@ -12,7 +12,7 @@ import { Tappable } from '@/components/Tappable';
 import { useUser } from '@/hooks/appContext';
 import { useChallengeCelebration } from '@/hooks/useChallengeCelebration';
 import { useChallengeText } from '@/hooks/useChallengeText';
-import { formatMetricValue } from '@/lib/format';
+import { formatOwnValue } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 import { openLiveSession, openReceipt } from './navigation';
 import { useLiveButtonLabel } from './useLiveButtonLabel';
@@ -31,7 +31,7 @@ function WeeklyHint({ challenges }: { challenges: Challenges }): ReactElement | 
       {weekly.isWarmUp
         ? t('warmUp')
         : t('remainingPerDay', {
-            amount: formatMetricValue(dailyPace, weekly.metric, distanceUnits),
+            amount: formatOwnValue(dailyPace, weekly.metric, distanceUnits),
           })}
     </AppText>
   );

@@ -13,7 +13,7 @@ import { QueryView } from '@/components/QueryView';
 import { Sheet } from '@/components/Sheet';
 import { useAccount } from '@/hooks/appContext';
 import { useMemberActivity } from '@/hooks/queries';
-import { formatCount, formatDate, formatSteps } from '@/lib/format';
+import { formatCount, formatDate, formatOwnSteps, formatSteps } from '@/lib/format';
 import type { SafetyAction } from '@/lib/safetyAction';
 import { space, usePalette } from '@/theme';
 
@@ -38,7 +38,12 @@ function ActivityDetails({
   const palette = usePalette();
   const { days, bestDay, streak } = activity;
   const maxSteps = Math.max(1, ...days.map(({ steps }) => steps));
-  const viewerBar = { label: t('common:you'), value: sumBy(days, (day) => day.viewerSteps) };
+  const viewerSteps = sumBy(days, (day) => day.viewerSteps);
+  const viewerBar = {
+    label: t('common:you'),
+    value: viewerSteps,
+    text: formatOwnSteps(viewerSteps),
+  };
 
   return (
     <>
@@ -49,7 +54,7 @@ function ActivityDetails({
         <Row
           accessible
           role="img"
-          aria-label={t('member.chart')}
+          aria-label={t(name === undefined ? 'member.ownChart' : 'member.chart')}
           align="flex-end"
           gap={3}
           style={styles.chart}

@@ -9,13 +9,20 @@ import {
 } from '@wayfellow/core/motivation/trailCatalog';
 import { findNextWaypoint } from '@wayfellow/core/motivation/trailProgress';
 import { t } from 'i18next';
-import { formatCount, formatDate, formatDecimal, formatDistance } from '@/lib/format';
+import {
+  formatCount,
+  formatDate,
+  formatDecimal,
+  formatDistance,
+  formatList,
+  formatWaypoint,
+} from '@/lib/format';
 
 /** Names the first two and counts the rest. */
-export function formatNames([first = '', second, ...others]: readonly string[]): string {
-  if (second === undefined) return first;
-  if (others.length === 0) return t('motivation:names.pair', { first, second });
-  return t('motivation:names.many', { first, second, count: others.length });
+export function formatNames(names: readonly string[]): string {
+  if (names.length <= 2) return formatList(names);
+  const others = t('motivation:names.others', { count: names.length - 2 });
+  return formatList([...names.slice(0, 2), others]);
 }
 
 /** At least 0.1, so that a waypoint that is still ahead never reads as 0.0 away. */
@@ -32,9 +39,12 @@ export function describeTrailPosition(
   distanceUnits: DistanceUnits,
 ): string {
   const next = findNextWaypoint(trailKey, walkedM);
-  if (!next) return t('motivation:trail.arrived', { waypoint: getTrailEndpoints(trailKey).end });
+  if (!next)
+    return t('motivation:trail.arrived', {
+      waypoint: formatWaypoint(getTrailEndpoints(trailKey).end),
+    });
   const distance = formatRemainingDistance(next.distanceM - walkedM, distanceUnits);
-  return t('motivation:trail.toWaypoint', { distance, waypoint: next.name });
+  return t('motivation:trail.toWaypoint', { distance, waypoint: formatWaypoint(next.name) });
 }
 
 const MAX_METRES_WITH_DECIMAL = 100_000;

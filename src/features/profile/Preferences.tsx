@@ -15,6 +15,7 @@ import { MenuGroup, MenuRow } from '@/components/Menu';
 import { useAccount, useClient, useUser } from '@/hooks/appContext';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
+import { LanguageRow } from './LanguageRow';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark', 'frosted'];
 
@@ -70,6 +71,7 @@ export function Preferences(): ReactElement {
           onChange={(value) => client.appearance.setState({ appearance: value })}
         />
       </View>
+      <LanguageRow />
     </MenuGroup>
   );
 }

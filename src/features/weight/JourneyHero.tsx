@@ -11,7 +11,7 @@ import { Icon } from '@/components/Icon';
 import { Ring } from '@/components/Ring';
 import { Tag } from '@/components/Tag';
 import { useUser } from '@/hooks/appContext';
-import { formatDate } from '@/lib/format';
+import { formatDate, formatPercent } from '@/lib/format';
 import { formatSeasonPhase } from '@/lib/seasonLabels';
 import { space } from '@/theme';
 import { formatDifference, formatGrams } from './weightLabels';
@@ -30,7 +30,7 @@ export function JourneyHero({ journey, goal, latestEntry }: JourneyHeroProps): R
   const progress = getGoalProgress(goal, trendGrams);
   const { remainingGrams } = progress;
   const fraction = progress.percent / 100;
-  const percent = fraction.toLocaleString(undefined, { style: 'percent' });
+  const percent = formatPercent(fraction);
 
   return (
     <HeroCard tone="private">

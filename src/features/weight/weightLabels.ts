@@ -10,7 +10,7 @@ import {
 } from '@wayfellow/core/weight/grams';
 import type { DatedWeight } from '@wayfellow/core/weight/trend';
 import { t } from 'i18next';
-import { formatDate, formatDecimal } from '@/lib/format';
+import { formatDate, formatDecimal, formatInputNumber } from '@/lib/format';
 
 /** A difference between weights, which a member who uses stones reads in pounds. */
 export function formatDifference(grams: number, units: Units, fractionDigits = 1): string {
@@ -59,7 +59,7 @@ export function describeConflict(weight: DatedWeight, entry: DatedWeight, units:
 }
 
 export function toInputText(grams: number, units: Units): string {
-  if (units !== 'st') return toDisplayValue(grams, units).toFixed(1);
+  if (units !== 'st') return formatInputNumber(toDisplayValue(grams, units), 1);
   const { stones, pounds } = toStonesAndPounds(grams);
-  return `${stones} st ${pounds.toFixed(1)}`;
+  return `${stones} st ${formatInputNumber(pounds, 1)}`;
 }

@@ -59,6 +59,16 @@ export const commonStrings = {
     action: 'Go home',
   },
   standingLabel: 'Rank {{rank}}: {{name}}, {{points}}',
+  position_ordinal_one: '{{value}}st',
+  position_ordinal_two: '{{value}}nd',
+  position_ordinal_few: '{{value}}rd',
+  position_ordinal_other: '{{value}}th',
+  list: {
+    middle: '{{first}}, {{second}}',
+    end: '{{first}} and {{second}}',
+    // Before the sound "i", where Spanish changes its conjunction.
+    endBeforeI: '{{first}} and {{second}}',
+  },
   units: {
     kilometres: '{{value}} km',
     miles: '{{value}} mi',

@@ -1,3 +1,4 @@
+import type { Catalog } from '../catalog';
 import { adsStrings } from './ads';
 import { challengesStrings } from './challenges';
 import { commonStrings } from './common';
@@ -12,9 +13,11 @@ import { noticesStrings } from './notices';
 import { onboardingStrings } from './onboarding';
 import { profileStrings } from './profile';
 import { progressStrings } from './progress';
+import { pushWording } from './pushWording';
 import { safetyStrings } from './safety';
 import { seasonsStrings } from './seasons';
 import { trackersStrings } from './trackers';
+import { waypointsStrings } from './waypoints';
 import { weightStrings } from './weight';
 
 export const english = {
@@ -35,5 +38,8 @@ export const english = {
   safety: safetyStrings,
   seasons: seasonsStrings,
   trackers: trackersStrings,
+  waypoints: waypointsStrings,
   weight: weightStrings,
 };
+
+export const catalog: Catalog = { strings: english, pushWording };

@@ -15,6 +15,7 @@ export const leaderboardStrings = {
   member: {
     fourWeeks: 'Last four weeks',
     chart: 'Steps on each of the last 28 days',
+    ownChart: 'Your steps on each of the last 28 days',
     bestDay: 'Best day, {{date}}',
     streak: 'Streak (best {{best}})',
     report: 'Report',

@@ -7,9 +7,8 @@ export const motivationStrings = {
   labelled: '{{label}}: {{value}}',
   showAll: 'Show all {{count}}',
   names: {
-    pair: '{{first}} and {{second}}',
-    many_one: '{{first}}, {{second}} and {{count}} other',
-    many_other: '{{first}}, {{second}} and {{count}} others',
+    others_one: '{{count}} other',
+    others_other: '{{count}} others',
   },
   trails: {
     inca_trail: { name: 'Inca Trail', region: 'Peru' },
@@ -77,7 +76,7 @@ export const motivationStrings = {
     finishedDays_one: 'After {{count}} day',
     finishedDays_other: 'After {{count}} days',
     change: '{{from}} → {{to}} a day',
-    row: 'Rank {{rank}}: {{name}}, up {{value}}%, from {{from}} to {{to}} steps a day',
+    row: 'Rank {{rank}}: {{name}}, up {{value}}%, from {{from}} to {{steps}} a day',
     mondayTitle: 'The list opens tomorrow',
     monday: 'Only finished days count, and this week has just begun.',
     emptyTitle: 'The top spot is open',

@@ -21,6 +21,8 @@ export const profileStrings = {
     light: 'Light',
     dark: 'Dark',
     frosted: 'Frosted',
+    language: 'Language',
+    systemLanguage: 'System',
   },
   data: {
     title: 'Privacy and data',

@@ -11,7 +11,6 @@ import { RuntimeContext, type AppRuntime } from '@/hooks/appContext';
 import { createQueryClient } from '@/queries/createQueryClient';
 import { fontAssets, PaletteContext, useChosenPalette } from '@/theme';
 import { CrashPage, ScreenErrorBoundary } from './ScreenErrorBoundary';
-import '@/locales/setUpTranslations';
 
 interface AppProvidersProps {
   runtime: AppRuntime;

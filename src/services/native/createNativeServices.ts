@@ -7,7 +7,7 @@ import * as FileSystem from 'expo-file-system';
 import * as ImageManipulator from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as KeepAwake from 'expo-keep-awake';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
@@ -17,6 +17,7 @@ import * as TaskManager from 'expo-task-manager';
 import { AppState, Linking, NativeModules, Platform, Share } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 import * as HealthConnect from 'react-native-health-connect';
+import { loadBundledCatalog } from '@/locales/loadBundledCatalog';
 import { freeEntitlements } from '../entitlements';
 import type { HealthSource } from '../healthSource';
 import type { Services } from '../services';
@@ -76,6 +77,7 @@ export function createNativeServices(): Services {
     apiUrl,
     clock,
     getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    localization: { getLocales, loadCatalog: loadBundledCatalog },
     createId: randomUUID,
     storage: AsyncStorage,
     secrets: createSecretStorage(SecureStore),

@@ -4,6 +4,7 @@ import type {
   Units,
   UserStatus,
 } from '@wayfellow/core/contracts/accounts';
+import type { Language } from '@wayfellow/core/languages';
 import type { NotNull } from 'drizzle-orm';
 import {
   boolean,
@@ -31,6 +32,7 @@ export const users = pgTable('users', {
   calendar: jsonb().$type<MemberCalendar>().notNull(),
   units: text().$type<Units>().notNull().default('kg'),
   distanceUnits: text().$type<DistanceUnits>().notNull().default('km'),
+  locale: text().$type<Language>(),
   disclaimerAcceptedAt: timestamp({ withTimezone: true }),
   healthAccess: text().$type<HealthAccess>().notNull().default('unknown'),
   status: text().$type<UserStatus>().notNull().default('active'),

@@ -17,6 +17,7 @@ const ANONYMOUS_COLUMNS: Omit<UserRow, 'id'> = {
   calendar: createCalendar('UTC'),
   units: 'kg',
   distanceUnits: 'km',
+  locale: null,
   disclaimerAcceptedAt: null,
   healthAccess: 'unknown',
   status: 'deleted',

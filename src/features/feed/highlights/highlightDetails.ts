@@ -1,19 +1,20 @@
 import type { Highlight } from '@wayfellow/core/contracts/highlights';
 import { t } from 'i18next';
-import { formatDate, formatSteps } from '@/lib/format';
+import { formatDate, formatSteps, formatWaypoint } from '@/lib/format';
 import { getAuthorName } from '../messages/messageDetails';
 
 export function describeHighlight(
   { type, count = 0, date, name }: Highlight,
   authorName: string | null,
 ): string {
+  const subject = name ?? t('feed:highlights.championship');
   return t(`highlights.${type === 'season_result' && authorName === null ? 'seasonEnded' : type}`, {
     ns: 'feed',
     count,
     member: getAuthorName({ authorName }),
     steps: formatSteps(count),
     date: date ? formatDate(date, 'medium') : '',
-    name: name ?? t('feed:highlights.championship'),
+    name: type === 'waypoint' ? formatWaypoint(subject) : subject,
   });
 }
 

@@ -8,6 +8,7 @@ import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { createTypedTargetSchema, type TypedTarget } from '@wayfellow/core/targets';
 import { z } from 'zod';
+import { formatInputNumber } from '@/lib/format';
 
 export type TypedTargets = Record<ChallengePeriod, TypedTarget>;
 
@@ -32,7 +33,7 @@ export function getDefaultTypedTarget(
 ): TypedTarget {
   const amount =
     metric === 'steps' ? DEFAULT_TARGETS[period].target : DEFAULT_DISTANCES[period][distanceUnits];
-  return { metric, target: String(amount) };
+  return { metric, target: formatInputNumber(amount) };
 }
 
 export function toTypedTarget(
@@ -40,5 +41,5 @@ export function toTypedTarget(
   distanceUnits: DistanceUnits,
 ): TypedTarget {
   const amount = metric === 'steps' ? target : target / getMetresPerDistanceUnit(distanceUnits);
-  return { metric, target: String(Math.round(amount * 100) / 100) };
+  return { metric, target: formatInputNumber(amount) };
 }

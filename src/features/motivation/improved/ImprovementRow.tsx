@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
 import { useUser } from '@/hooks/appContext';
-import { formatCount } from '@/lib/format';
+import { formatCount, formatOwnSteps, formatSteps } from '@/lib/format';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, space } from '@/theme';
 import { CheerButton } from '../CheerButton';
 import { Rosette } from '../Rosette';
@@ -26,12 +26,13 @@ export function ImprovementRow({
     from: formatCount(row.baselineSteps),
     to: formatCount(row.averageSteps),
   };
+  const steps = isViewer ? formatOwnSteps(row.averageSteps) : formatSteps(row.averageSteps);
   return (
     <Row gap={space.x1}>
       <Row
         accessible
         role="group"
-        aria-label={t('improved.row', { rank, name, ...figures })}
+        aria-label={t('improved.row', { rank, name, steps, ...figures })}
         fills
         gap={space.x3}
       >

@@ -13,7 +13,7 @@ import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
 import { Tag } from '@/components/Tag';
 import { useUser } from '@/hooks/appContext';
-import { formatCount, formatDate, formatDistance, toLocalDate } from '@/lib/format';
+import { formatCount, formatDate, formatDistance, toLocalDate, formatWaypoint } from '@/lib/format';
 import { space } from '@/theme';
 import { describeTrailPosition, describeWeekChange, formatWeek } from '../summaries';
 import { PanoramaCard } from '../trail/PanoramaCard';
@@ -36,7 +36,7 @@ function TrailMovementCard({ trailKey, fromM, toM }: Recap['trails'][number]): R
       {passedWaypoints.length > 0 && (
         <Row gap={6} wraps>
           {passedWaypoints.map(({ name }) => (
-            <Tag key={name} icon="checkmark" tone="distance" label={name} />
+            <Tag key={name} icon="checkmark" tone="distance" label={formatWaypoint(name)} />
           ))}
         </Row>
       )}

@@ -9,7 +9,7 @@ import { Callout } from '@/components/Callout';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { useTrailState } from '@/hooks/queries';
-import { formatDistance } from '@/lib/format';
+import { formatDistance, formatWaypoint } from '@/lib/format';
 import { startTrail } from '@/queries/motivation';
 
 interface StartTrailSheetProps {
@@ -29,6 +29,7 @@ export function StartTrailSheet({
   const account = useAccount();
   const { distanceUnits } = useUser();
   const currentTrail = useTrailState(groupId).data?.trail;
+  const { start, end } = getTrailEndpoints(trailKey);
 
   async function confirmTrail(): Promise<void> {
     await startTrail(account, groupId, trailKey);
@@ -39,7 +40,8 @@ export function StartTrailSheet({
     <ConfirmSheet
       title={t(`trails.${trailKey}.name`)}
       message={t('picker.confirm', {
-        ...getTrailEndpoints(trailKey),
+        start: formatWaypoint(start),
+        end: formatWaypoint(end),
         distance: formatDistance(getTrailLengthM(trailKey), distanceUnits, 0),
       })}
       confirmLabel={t('picker.start')}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Flex';
 import { useUser } from '@/hooks/appContext';
-import { formatDistance } from '@/lib/format';
+import { formatDistance, formatWaypoint } from '@/lib/format';
 import { radii, space, usePalette } from '@/theme';
 import { isLabelOnRight, type MapWaypoint } from './mapGeometry';
 
@@ -25,7 +25,8 @@ export function WaypointLabel({
 }: WaypointLabelProps): ReactElement {
   const { t } = useTranslation('motivation');
   const palette = usePalette();
-  const { name, x, y, distanceM } = waypoint;
+  const { x, y, distanceM } = waypoint;
+  const name = formatWaypoint(waypoint.name);
   const distance = formatDistance(distanceM, useUser().distanceUnits, 0);
   const isOnRight = isLabelOnRight(waypoint, mapWidth);
   const horizontalBounds = isOnRight

@@ -1,0 +1,22 @@
+/** Each language in its own words. Its catalogues are in `src/locales` and `server/src/locales`. */
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  es: 'Español',
+  de: 'Deutsch',
+} as const;
+
+export type Language = keyof typeof LANGUAGE_NAMES;
+
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+
+export const DEFAULT_LANGUAGE: Language = 'en';
+
+function isLanguage(code: string | undefined): code is Language {
+  return LANGUAGES.some((language) => language === code);
+}
+
+/** The first supported language of `languageTags`, which are BCP 47 tags in order of preference. */
+export function selectLanguage(languageTags: readonly string[]): Language {
+  const codes = languageTags.map((tag) => tag.toLowerCase().split('-')[0]);
+  return codes.find(isLanguage) ?? DEFAULT_LANGUAGE;
+}

@@ -1,0 +1,6 @@
+export const adsStrings = {
+  badge: 'Anzeige',
+  label: 'Werbung',
+  title: 'Nimm den langen Heimweg',
+  message: 'Am besten zu zweit.',
+};

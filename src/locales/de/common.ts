@@ -1,0 +1,91 @@
+export const commonStrings = {
+  appName: 'Wayfellow',
+  actions: {
+    back: 'Zurück',
+    cancel: 'Abbrechen',
+    close: 'Schließen',
+    continue: 'Weiter',
+    discard: 'Verwerfen',
+    done: 'Fertig',
+    retry: 'Nochmal',
+    save: 'Speichern',
+    tryAgain: 'Erneut versuchen',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    unconfirmed:
+      'Wir wissen nicht, ob es gespeichert wurde. Falls ja, erscheint es, sobald du online bist.',
+    saving: 'Wird gespeichert. Einen Moment…',
+    cancel: 'Weiter bearbeiten',
+  },
+  tabs: { index: 'Gruppen', challenges: 'Challenges', season: 'Saison', profile: 'Profil' },
+  you: 'Du',
+  deletedMember: 'Gelöschtes Mitglied',
+  formerMember: 'Früheres Mitglied',
+  loading: 'Wird geladen',
+  lastUpdated: 'Stand: {{timeAgo}}',
+  unreachable: 'Wayfellow ist nicht erreichbar. Stand: {{timeAgo}}',
+  photoPending: 'Dieses Foto ist noch nicht geladen',
+  gone: {
+    title: 'Das gibt es nicht mehr',
+    message: 'Es wurde entfernt, oder du hast keinen Zugriff mehr.',
+  },
+  seasonGone: {
+    title: 'Diese Saison gibt es nicht mehr',
+    message: 'Sie wurde abgesagt, oder du bist nicht mehr in ihrer Gruppe.',
+  },
+  offline: { title: 'Du bist offline', message: 'Das wird geladen, sobald du wieder online bist.' },
+  loadFailed: 'Das Laden hat nicht geklappt',
+  crash: {
+    title: 'Diese Seite ließ sich nicht öffnen',
+    message:
+      'Deine Eingaben sind nicht verloren. Passiert es wieder, such nach einem Update für Wayfellow.',
+  },
+  unreadableData: {
+    title: 'Etwas Ungesendetes war nicht lesbar',
+    writeQueue:
+      'Nachrichten, Messungen oder Runden, die auf Empfang gewartet haben, sind vielleicht nicht angekommen. Prüf bitte die letzten.',
+    liveSession:
+      'Eine Live-Runde wurde auf diesem Handy beschädigt, ein Teil fehlt vielleicht. Schritte aus deiner Health-App zählen trotzdem.',
+    drafts: 'Ein Text, den du noch nicht gesendet hattest, wurde auf diesem Handy beschädigt.',
+    dismiss: 'Alles klar',
+  },
+  notFound: {
+    title: 'Hier endet der Weg',
+    message: 'Der Link führt in Wayfellow nirgendwohin.',
+    action: 'Zum Start',
+  },
+  standingLabel: 'Platz {{rank}}: {{name}}, {{points}}',
+  position: '{{value}}.',
+  list: {
+    middle: '{{first}}, {{second}}',
+    end: '{{first}} und {{second}}',
+    endBeforeI: '{{first}} und {{second}}',
+  },
+  units: {
+    kilometres: '{{value}} km',
+    miles: '{{value}} mi',
+    steps_one: '{{value}} Schritt',
+    steps_other: '{{value}} Schritte',
+    points_one: '{{value}} Punkt',
+    points_other: '{{value}} Punkte',
+  },
+  timeAgo: {
+    now: 'gerade eben',
+    minutes: 'vor {{count}} min',
+    hours_one: 'vor {{count}} Stunde',
+    hours_other: 'vor {{count}} Stunden',
+    days_one: 'vor {{count}} Tag',
+    days_other: 'vor {{count}} Tagen',
+  },
+  rejectReasons: {
+    overlap: 'Ein Teil deckt dieselben Minuten doppelt ab.',
+    cadence: 'Es sind über 250 Schritte pro Minute, so schnell geht niemand.',
+    speed: 'Das Tempo liegt über 15 km/h (etwa 9 mph), das ist kein Gehen mehr.',
+    stride: 'Die Strecke passt nicht zu den Schritten.',
+    outside_window: 'Das liegt außerhalb der Tage deiner Challenges.',
+    late: 'Das kam über 48 Stunden nach dem Ende der Woche an.',
+    other: 'Die Prüfung wurde nicht bestanden.',
+  },
+};

@@ -1,0 +1,41 @@
+export const leaderboardStrings = {
+  periodLabel: 'Zeitraum der Rangliste',
+  periods: { today: 'Heute', week: 'Woche', season: 'Saison' },
+  row: {
+    streak_one: '{{count}} Tag in Serie',
+    streak_other: '{{count}} Tage in Serie',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    points_one: 'Punkt',
+    points_other: 'Punkte',
+    weeklyPoints: '+{{points}} Woche',
+    up: 'Seit gestern {{count}} nach oben',
+    down: 'Seit gestern {{count}} nach unten',
+  },
+  sort: { points: 'Nach Punkten', steps: 'Nach Schritten' },
+  member: {
+    fourWeeks: 'Letzte vier Wochen',
+    chart: 'Schritte an jedem der letzten 28 Tage',
+    ownChart: 'Deine Schritte an jedem der letzten 28 Tage',
+    bestDay: 'Bester Tag, {{date}}',
+    streak: 'Serie (Rekord: {{best}})',
+    report: 'Melden',
+    block: 'Blockieren',
+    cheer: 'Applaus senden',
+  },
+  noPoints: {
+    today: 'Ein neuer Tag',
+    week: 'Eine neue Woche',
+    season: 'Eine neue Saison',
+    message: 'Noch keine Punkte. Die ersten {{steps}} bringen die Führung.',
+  },
+  championshipCaption: '{{dates}} · {{phase}}',
+  noSeason: {
+    title: 'Noch keine Meisterschaft',
+    ownerMessage: 'Starte eine, dann zählt 4 bis 12 Wochen lang jeder Aktivitätspunkt dafür.',
+    memberMessage: 'Sobald der Admin der Gruppe eine startet, zählt jeder Aktivitätspunkt dafür.',
+    action: 'Zur Saison',
+  },
+  scoring:
+    '{{daily}} Punkte für die Tages-Challenge, {{weekly}} für die Wochen-Challenge und 1 für je {{steps}}, bis zu {{cap}} am Tag.',
+};

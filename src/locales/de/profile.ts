@@ -1,0 +1,106 @@
+export const profileStrings = {
+  overline: 'Du und deine Einstellungen',
+  identity: {
+    since: 'Unterwegs seit {{date}}',
+    editName: 'Namen ändern',
+    nameLabel: 'Dein Name',
+    nameHint: 'Deine Gruppen sehen diesen Namen, aber nie deine E-Mail-Adresse.',
+    nameSaved: 'Name gespeichert',
+  },
+  preferences: {
+    title: 'Einstellungen',
+    units: 'Gewicht',
+    kg: 'Kilo',
+    lb: 'Pfund (lb)',
+    st: 'Stone',
+    distanceUnits: 'Strecke',
+    km: 'Kilometer',
+    mi: 'Meilen',
+    appearance: 'Design',
+    system: 'Auto',
+    light: 'Hell',
+    dark: 'Dunkel',
+    frosted: 'Glas',
+    language: 'Sprache',
+    systemLanguage: 'System',
+  },
+  data: {
+    title: 'Datenschutz und Daten',
+    weight: 'Mein Gewicht',
+    weightDetail: 'Dein privater Trend und Verlauf',
+    journeys: 'Meine Gewichtsreisen',
+    journeysDetail: 'Nur für dich',
+    blocked: 'Blockierte Mitglieder',
+    export: 'Daten exportieren',
+  },
+  about: {
+    title: 'Über Wayfellow',
+    disclaimer: 'Gesundheitshinweis',
+    privacy: 'Datenschutz',
+    rules: 'Community-Regeln',
+    contact: 'Kontakt',
+  },
+  account: { title: 'Konto' },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message:
+      'Die Kopie deiner Daten auf diesem Handy wird entfernt. Dein Konto bleibt, wie es ist.',
+    unsent_one:
+      '{{count}} Nachricht, Messung oder Runde ist noch nicht gesendet. Meldest du dich jetzt ab, wird sie verworfen.',
+    unsent_other:
+      '{{count}} Nachrichten, Messungen oder Runden sind noch nicht gesendet. Meldest du dich jetzt ab, werden sie verworfen.',
+    liveSession: 'Eine Live-Runde läuft. Meldest du dich jetzt ab, werden ihre Schritte verworfen.',
+    everywhere: 'Überall abmelden',
+    everywhereDetail: 'Auch auf deinen anderen Handys',
+    discardAndSignOut: 'Verwerfen und abmelden',
+  },
+  deletion: {
+    action: 'Konto löschen',
+    title: 'Dein Konto löschen?',
+    message:
+      'Name, E-Mail, Aktivität, Gewichte, Fotos und Reaktionen werden sofort gelöscht, auch von diesem Handy. Wo du Admin bist, übernimmt, wer am längsten dabei ist. Das ist endgültig.',
+    signInOnlyMessage:
+      'Dein Konto und deine E-Mail-Adresse werden sofort gelöscht. Das ist endgültig.',
+    banStays: 'Das Löschen hebt die Sperre dieser Adresse nicht auf.',
+    eraseMessages: 'Auch meine Texte löschen',
+    eraseMessagesDetail: 'Sonst bleiben deine Nachrichten unter „Gelöschtes Mitglied“',
+    confirm: 'Mein Konto löschen',
+    done: 'Dein Konto wurde gelöscht',
+  },
+  export: {
+    title: 'Daten exportieren',
+    emptyTitle: 'Nimm eine Kopie mit',
+    emptyMessage:
+      'Deine Daten und Fotos in einer ZIP-Datei, Messungen und tägliche Aktivität auch als Tabellen.',
+    request: 'Export erstellen',
+    requestAgain: 'Neuen Export erstellen',
+    share: 'ZIP speichern oder teilen',
+    failedMessage:
+      'Dein Export hat nicht geklappt. Versuch es noch einmal und schreib sonst an {{email}}.',
+    pendingTitle: 'Wir sammeln deine Daten',
+    pendingMessage: 'Das dauert meist ein paar Sekunden. Du kannst später wiederkommen.',
+    readyTitle: 'Dein Export ist fertig',
+    readyMessage:
+      'Erstellt am {{createdDate}} um {{createdTime}}. Am {{expiryDate}} löschen wir ihn von unserem Server.',
+    privateMessage:
+      'Diese Datei kann deine Gewichte enthalten. Teil sie nur dort, wo man sie sehen darf.',
+    files: {
+      everything: { label: 'Alle deine Daten', detail: 'JSON-Datei' },
+      dailyActivity: { label: 'Tägliche Aktivität', detail: 'CSV-Tabelle' },
+      weighIns: { label: 'Messungen', detail: 'CSV-Tabelle' },
+      photos: { label: 'Deine Fotos', detail: 'JPEG-Dateien' },
+    },
+  },
+  suspended: {
+    title: 'Dein Konto ist gesperrt',
+    message: 'Du kannst deine Gruppen vorerst nicht nutzen. Deine Daten gehören weiter dir.',
+    reasonTitle: 'Grund',
+    defaultReason: 'Die Moderation hat einen Verstoß gegen die Community-Regeln festgestellt.',
+    appeal: 'Hältst du das für einen Fehler?',
+    appealDetail: 'Schreib an {{email}}',
+    noMailApp: 'Keine Mail-App eingerichtet. Schreib an {{email}}.',
+    checkAgain: 'Erneut prüfen',
+    unchanged: 'Dein Konto ist noch gesperrt',
+  },
+};

@@ -1,0 +1,36 @@
+export const progressStrings = {
+  title: 'Fortschritt',
+  link: { label: 'Dein Fortschritt', detail: 'Tage, Serien und Freunde' },
+  streak: {
+    current: 'Aktuelle Serie',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    best_one: 'Rekord: {{count}} Tag',
+    best_other: 'Rekord: {{count}} Tage',
+    consistency_one: 'Bisher {{completedCount}} von {{count}} Tag geschafft',
+    consistency_other: '{{completedCount}} der letzten {{count}} Tage geschafft',
+    firstDay: 'Erreiche das Tagesziel und starte deine erste Serie.',
+  },
+  bars: {
+    title: 'Deine Tage',
+    rangeLabel: 'Gezeigte Tage',
+    ranges: { week: '7 Tage', month: '28 Tage' },
+    empty: 'Deine nächste Runde erscheint hier.',
+    target: 'Ziel: {{amount}}',
+    daySummary: '{{date}}: {{value}}, Ziel: {{target}}.',
+    lateSummary: 'Dazu {{value}} verspätet.',
+    late: 'Zu spät angekommen',
+    thousands: '{{value}}k',
+  },
+  calendar: {
+    title: 'Zwölf Wochen',
+    summary_one: 'Kalender der letzten zwölf Wochen: Ziel an {{count}} Tag erreicht.',
+    summary_other: 'Kalender der letzten zwölf Wochen: Ziel an {{count}} Tagen erreicht.',
+    levels: { completed: 'Ziel erreicht', partial: 'Teilweise', late: 'Verspätet', rest: 'Pause' },
+  },
+  friends: {
+    title: 'Alle heute',
+    synced: 'Abgeglichen {{timeAgo}}',
+    neverSynced: 'Noch kein Abgleich',
+  },
+};

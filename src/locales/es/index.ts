@@ -1,0 +1,45 @@
+import type { Catalog } from '../catalog';
+import { adsStrings } from './ads';
+import { challengesStrings } from './challenges';
+import { commonStrings } from './common';
+import { errorStrings } from './errors';
+import { feedStrings } from './feed';
+import { groupsStrings } from './groups';
+import { healthStrings } from './health';
+import { leaderboardStrings } from './leaderboard';
+import { liveSessionStrings } from './liveSession';
+import { motivationStrings } from './motivation';
+import { noticesStrings } from './notices';
+import { onboardingStrings } from './onboarding';
+import { profileStrings } from './profile';
+import { progressStrings } from './progress';
+import { pushWording } from './pushWording';
+import { safetyStrings } from './safety';
+import { seasonsStrings } from './seasons';
+import { trackersStrings } from './trackers';
+import { waypointsStrings } from './waypoints';
+import { weightStrings } from './weight';
+
+const spanish = {
+  common: commonStrings,
+  ads: adsStrings,
+  challenges: challengesStrings,
+  errors: errorStrings,
+  feed: feedStrings,
+  groups: groupsStrings,
+  health: healthStrings,
+  leaderboard: leaderboardStrings,
+  liveSession: liveSessionStrings,
+  motivation: motivationStrings,
+  notices: noticesStrings,
+  onboarding: onboardingStrings,
+  profile: profileStrings,
+  progress: progressStrings,
+  safety: safetyStrings,
+  seasons: seasonsStrings,
+  trackers: trackersStrings,
+  waypoints: waypointsStrings,
+  weight: weightStrings,
+};
+
+export const catalog: Catalog = { strings: spanish, pushWording };

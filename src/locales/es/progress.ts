@@ -1,0 +1,36 @@
+export const progressStrings = {
+  title: 'Progreso',
+  link: { label: 'Tu progreso', detail: 'Días, rachas y amigos' },
+  streak: {
+    current: 'Racha actual',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    best_one: 'Récord: {{count}} día',
+    best_other: 'Récord: {{count}} días',
+    consistency_one: 'Has completado {{completedCount}} de {{count}} día',
+    consistency_other: 'Has completado {{completedCount}} de los últimos {{count}} días',
+    firstDay: 'Logra el objetivo de hoy para empezar tu primera racha.',
+  },
+  bars: {
+    title: 'Tus días',
+    rangeLabel: 'Días mostrados',
+    ranges: { week: '7 días', month: '28 días' },
+    empty: 'Tu próximo paseo aparecerá aquí.',
+    target: 'Objetivo: {{amount}}',
+    daySummary: '{{date}}: {{value}} de {{target}}.',
+    lateSummary: 'Y {{value}} más con retraso.',
+    late: 'Llegó demasiado tarde',
+    thousands: '{{value}}k',
+  },
+  calendar: {
+    title: 'Doce semanas',
+    summary_one: 'Calendario de las últimas doce semanas: objetivo logrado {{count}} día.',
+    summary_other: 'Calendario de las últimas doce semanas: objetivo logrado {{count}} días.',
+    levels: { completed: 'Objetivo logrado', partial: 'En parte', late: 'Tarde', rest: 'Descanso' },
+  },
+  friends: {
+    title: 'El grupo hoy',
+    synced: 'Sincronizado {{timeAgo}}',
+    neverSynced: 'Aún sin sincronizar',
+  },
+};

@@ -1,0 +1,76 @@
+export const safetyStrings = {
+  reasons: {
+    spam: { label: 'Spam', detail: 'Anuncios, estafas o mensajes en masa' },
+    harassment: { label: 'Acoso', detail: 'Intimidación, amenazas o humillación' },
+    inappropriate: { label: 'Inapropiado', detail: 'Sexual, violento o peligroso' },
+    other: { label: 'Otro', detail: 'Cuéntanoslo en la nota' },
+  },
+  report: {
+    messageTitle: 'Denunciar este mensaje',
+    memberTitle: 'Denunciar a {{name}}',
+    reasonLabel: 'Motivo',
+    reasonMissing: 'Elige un motivo.',
+    noteLabel: 'Nota (opcional)',
+    noteHint: 'Tu nota la lee el admin del grupo o nuestro equipo de moderación. No ven tu nombre.',
+    submit: 'Enviar denuncia',
+    thanksTitle: 'Gracias',
+    thanksMessage: 'Tu denuncia se revisará. {{name}} no sabrá quién la hizo.',
+  },
+  block: {
+    title: '¿Bloquear a {{name}}?',
+    message:
+      'No verás sus mensajes, fotos, reacciones ni ánimos en ningún grupo, y no habrá reacciones entre esa persona y tú. No se le avisa. Puedes deshacerlo en Perfil.',
+    confirm: 'Bloquear',
+    done: 'Has bloqueado a {{name}}',
+  },
+  blocked: {
+    title: 'Miembros bloqueados',
+    intro:
+      'No ves lo que publican estos miembros, y no pueden unirse a un grupo que administres. No se les avisa.',
+    since: 'Desde el {{date}}',
+    unblock: 'Desbloquear',
+    unblockLabel: 'Desbloquear a {{name}}',
+    unblocked: 'Has desbloqueado a {{name}}',
+    emptyTitle: 'No has bloqueado a nadie',
+    emptyMessage: 'Si alguna vez lo necesitas, abre el menú de su mensaje o su fila en Miembros.',
+  },
+  review: {
+    title: 'Denuncias',
+    button_zero: 'Denuncias',
+    button_one: '{{count}} denuncia por revisar',
+    button_other: '{{count}} denuncias por revisar',
+    intro:
+      'Las denuncias son anónimas. Las que esperan 24 horas pasan también a la moderación de Wayfellow.',
+    openTitle: 'Por revisar',
+    hiddenTitle: 'Mensajes ocultos',
+    emptyTitle: 'Nada que revisar',
+    emptyMessage: 'Cuando un miembro denuncie un mensaje o a una persona, aparecerá aquí.',
+    messageReported: 'Mensaje denunciado {{timeAgo}}',
+    memberReported: 'Miembro denunciado {{timeAgo}}',
+    photo: 'La foto denunciada',
+    hiddenTag: 'Oculto',
+    erasedTag: 'Ya eliminado',
+    escalatedTag: 'También en moderación',
+    reasonWithNote: '{{reason}}: {{note}}',
+    keepHidden: 'Dejar oculto',
+    actions: {
+      hide: 'Ocultar mensaje',
+      restore: 'Restaurar mensaje',
+      dismiss: 'Desestimar',
+      remove: 'Quitar miembro',
+      escalate: 'Enviar a moderación',
+    },
+    results: {
+      hide: 'El mensaje está oculto',
+      restore: 'El mensaje ha vuelto al muro',
+      dismiss: 'Denuncia desestimada',
+      remove: 'Has quitado al miembro. Esta es tu nueva invitación.',
+      escalate: 'Enviada a moderación',
+    },
+    removeTitle: '¿Quitar a {{name}}?',
+    removeMessage:
+      'Pierde el acceso al instante. La invitación también se sustituye, para que no pueda volver con ella.',
+    removeAndHideMessage:
+      'Pierde el acceso al instante y el mensaje denunciado se oculta. La invitación también se sustituye, para que no pueda volver con ella.',
+  },
+};
