@@ -17,6 +17,7 @@ export const LAYERS = {
     ['modules/groups', 'modules/evidence', 'modules/weight', 'modules/goals'],
     ['modules/scores', 'modules/feed'],
     ['modules/seasons', 'modules/safety', 'modules/motivation'],
+    ['modules/home'],
     ['workflows'],
     ['plugins'],
     ['web'],

@@ -1,10 +1,13 @@
 import type { ChallengePeriod } from './challenges';
 import type { GroupTargets } from './contracts/groups';
+import type { GroupOverview } from './contracts/home';
 import type { Challenge, Challenges, LeaderboardRow, Progress, Streak } from './contracts/scores';
 import {
   addDays,
   countDaysBetween,
   DAY_MS,
+  getWeekEnd,
+  getWeekStart,
   listDates,
   toIsoInstant,
   type DayWindow,
@@ -66,6 +69,31 @@ export function rollOverChallenges(
     daily: rollOverChallenge('daily'),
     weekly: rollOverChallenge('weekly'),
     streak: rollOverStreak(challenges.streak, date),
+  };
+}
+
+/** The standing of a championship that ended earlier in the same week stays, with its past `endDate`. */
+export function rollOverGroupOverview(
+  overview: GroupOverview,
+  day: DayWindow,
+  targets: GroupTargets | undefined,
+): GroupOverview {
+  const { challenges, standing, friends } = overview;
+  const startsEmptyWeek = standing.endDate < day.date && challenges.date < getWeekStart(day.date);
+  return {
+    ...overview,
+    challenges: rollOverChallenges(challenges, day, targets),
+    standing: startsEmptyWeek
+      ? {
+          ...standing,
+          season: null,
+          endDate: getWeekEnd(day.date),
+          rank: 1,
+          points: 0,
+          rival: standing.rival && { ...standing.rival, points: 0 },
+        }
+      : standing,
+    friends: friends.map((friend) => ({ ...friend, value: 0 })),
   };
 }
 

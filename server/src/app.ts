@@ -10,6 +10,7 @@ import { registerExportRoutes } from './modules/exports';
 import { registerFeedRoutes } from './modules/feed';
 import { registerGoalRoutes } from './modules/goals';
 import { registerGroupRoutes } from './modules/groups';
+import { registerHomeRoutes } from './modules/home';
 import { registerImageRoutes } from './modules/images';
 import { registerMotivationRoutes } from './modules/motivation';
 import { registerSafetyRoutes } from './modules/safety';
@@ -54,6 +55,7 @@ const ROUTE_PLUGINS = [
   registerFeedRoutes,
   registerSafetyRoutes,
   registerMotivationRoutes,
+  registerHomeRoutes,
   registerExportRoutes,
   registerWorkflowRoutes,
   registerArchiveRoute,

@@ -3,6 +3,7 @@ import type { Cheers } from '@wayfellow/core/contracts/cheers';
 import type { ExportSummary } from '@wayfellow/core/contracts/dataRights';
 import type { FeedSummary, Message } from '@wayfellow/core/contracts/feed';
 import type { Group, GroupTargets, Member } from '@wayfellow/core/contracts/groups';
+import type { Overview } from '@wayfellow/core/contracts/home';
 import type {
   MostImproved,
   PersonalRecords,
@@ -36,6 +37,7 @@ import {
   createRecordsQuery,
   createTrailQuery,
 } from '@/queries/motivation';
+import { createOverviewQuery } from '@/queries/overview';
 import { createPinnedMessageQuery } from '@/queries/pinnedMessage';
 import { createBlocksQuery, createReviewInboxQuery, type ReviewInbox } from '@/queries/safety';
 import {
@@ -64,6 +66,10 @@ export function useGroup(groupId: string): Group | undefined {
 
 export function useSelectedGroup(): Group | undefined {
   return findSelectedGroup(useGroups().data, useStore(useAccount().selectedGroup));
+}
+
+export function useOverview(): UseQueryResult<Overview> {
+  return useQuery(createOverviewQuery(useAccount(), useLocalDate()));
 }
 
 export function useMembers(groupId: string): UseQueryResult<Member[]> {

@@ -2,6 +2,7 @@ import type { DistanceUnits } from '@wayfellow/core/contracts/accounts';
 import type { Challenge } from '@wayfellow/core/contracts/scores';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
+import { t } from 'i18next';
 import { DISTANCE_FRACTION_DIGITS } from './format';
 
 /** In steps or metres, as the challenge's metric says. */
@@ -28,6 +29,11 @@ export function roundProgress(
     target: targetIncrements * increment,
     remaining: Math.max(0, targetIncrements - valueIncrements) * increment,
   };
+}
+
+/** Rounded down, so that an unreached target is never 100%. */
+export function formatProgressPercent(value: number, target: number): string {
+  return t('percent', { ns: 'challenges', percent: Math.floor((100 * value) / target) });
 }
 
 /** Days include the current one, as people count them; hours are rounded down. */

@@ -1,7 +1,9 @@
 import type { QueryClient, QueryKey, QueryState } from '@tanstack/query-core';
-import type { IsoDate } from '@wayfellow/core/dates';
+import { SECOND_MS, type IsoDate } from '@wayfellow/core/dates';
 import { STALE_TIME_MS } from './createQueryClient';
 import type { QueryDefinition } from './queryContext';
+
+const ROLLOVER_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 interface DatedQuery<Data> {
   baseKey: QueryKey;
@@ -31,6 +33,39 @@ export function getStandInStaleTime({ state }: { state: { dataUpdateCount: numbe
   return state.dataUpdateCount === 0 ? 0 : STALE_TIME_MS;
 }
 
+/** A phone whose clock runs fast reaches midnight before the server does, and polls until then. */
+export function getRollOverPollInterval(
+  data: { date: IsoDate } | undefined,
+  date: IsoDate,
+): number | false {
+  return data !== undefined && data.date < date && ROLLOVER_POLL_INTERVAL_MS;
+}
+
+function evictOtherDates(queryClient: QueryClient, baseKey: QueryKey, date: IsoDate): void {
+  queryClient.removeQueries({
+    queryKey: baseKey,
+    type: 'inactive',
+    predicate: ({ queryKey }) => queryKey.at(-1) !== date,
+  });
+}
+
+/**
+ * Stores `data` from another route's response, unless the query's own is newer. The copy is stale,
+ * because it may predate an event that the query has already handled.
+ */
+export function storeDatedCopy(
+  queryClient: QueryClient,
+  baseKey: QueryKey,
+  data: { date: IsoDate },
+  requestedAt: number,
+): void {
+  const queryKey = [...baseKey, data.date];
+  if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) > requestedAt) return;
+  queryClient.setQueryData(queryKey, data, { updatedAt: requestedAt });
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  evictOtherDates(queryClient, baseKey, data.date);
+}
+
 /**
  * Options for data that is valid for one `date` only, which is part of the key. Until the first
  * response, the query holds an earlier date's data, rolled over. A response evicts the other dates.
@@ -45,11 +80,7 @@ export function createDatedQueryOptions<Data>(
     queryKey: [...baseKey, date],
     async queryFn() {
       const data = await fetchData();
-      queryClient.removeQueries({
-        queryKey: baseKey,
-        type: 'inactive',
-        predicate: ({ queryKey }) => queryKey.at(-1) !== date,
-      });
+      evictOtherDates(queryClient, baseKey, date);
       return data;
     },
     initialData() {

@@ -1,6 +1,7 @@
 import type { QueryKey } from '@tanstack/query-core';
 import { feedRoutes, type FeedSummary } from '@wayfellow/core/contracts/feed';
 import type { RouteInput } from '@wayfellow/core/contracts/route';
+import { fetchHomePart } from '@/api/fetchHomePart';
 import { subscribeToGroups } from './groups';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { refreshQueries } from './refreshQueries';
@@ -10,7 +11,7 @@ export const FEED_SUMMARIES_KEY: QueryKey = ['feedSummaries'];
 export function createFeedSummariesQuery({ api }: QueryContext): QueryDefinition<FeedSummary[]> {
   return {
     queryKey: FEED_SUMMARIES_KEY,
-    queryFn: async () => (await api.call(feedRoutes.listFeedSummaries)).feeds,
+    queryFn: () => fetchHomePart(api, 'feeds'),
   };
 }
 

@@ -10,7 +10,7 @@ import type { ClientServices } from '@/services/clientServices';
 import type { Photo } from '@/services/photos';
 import { getCachedGroups } from './groups';
 import type { QueryContext } from './queryContext';
-import { getGroupKey, GROUP_LIST_KEY } from './queryKeys';
+import { getGroupKey, GROUP_LIST_KEY, OVERVIEW_KEY } from './queryKeys';
 
 type NewGroup = RouteInput<typeof groupRoutes.createGroup>['body'];
 type GroupChanges = RouteInput<typeof groupRoutes.updateGroup>['body'];
@@ -23,6 +23,7 @@ function updateGroupList(
   queryClient.setQueryData<Group[]>(GROUP_LIST_KEY, (groups = []) => update(groups));
   // Also cancels a fetch that began before the change and would overwrite it.
   void queryClient.invalidateQueries({ queryKey: GROUP_LIST_KEY });
+  void queryClient.invalidateQueries({ queryKey: OVERVIEW_KEY });
 }
 
 function cacheGroup(context: QueryContext, group: Group): Group {
@@ -39,6 +40,7 @@ function evictGroup(context: QueryContext, groupId: string): void {
 }
 
 export function invalidateGroup({ queryClient }: QueryContext, groupId: string): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: OVERVIEW_KEY });
   return queryClient.invalidateQueries({ queryKey: getGroupKey(groupId) });
 }
 

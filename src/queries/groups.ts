@@ -7,6 +7,7 @@ import {
 } from '@wayfellow/core/contracts/groups';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { rollOverTargets } from '@wayfellow/core/rollOver';
+import { fetchHomePart } from '@/api/fetchHomePart';
 import type { Unsubscribe } from '@/services/clientServices';
 import { createDatedQueryOptions, findLatestState } from './datedQuery';
 import { subscribeToQueryData, type QueryContext, type QueryDefinition } from './queryContext';
@@ -16,7 +17,7 @@ import { refreshQueries } from './refreshQueries';
 export function createGroupsQuery({ api }: QueryContext): QueryDefinition<Group[]> {
   return {
     queryKey: GROUP_LIST_KEY,
-    queryFn: async () => (await api.call(groupRoutes.listGroups)).groups,
+    queryFn: () => fetchHomePart(api, 'groups'),
   };
 }
 

@@ -10,6 +10,7 @@ import {
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { Badge } from '@wayfellow/core/motivation/badges';
 import type { TrailKey } from '@wayfellow/core/motivation/trailCatalog';
+import { fetchHomePart } from '@/api/fetchHomePart';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey } from './queryKeys';
@@ -57,7 +58,7 @@ export function createRecapQuery(
 }
 
 export function createCheersQuery({ api }: QueryContext): QueryDefinition<Cheers> {
-  return { queryKey: CHEERS_KEY, queryFn: () => api.call(cheerRoutes.getCheers) };
+  return { queryKey: CHEERS_KEY, queryFn: () => fetchHomePart(api, 'cheers') };
 }
 
 export function createBadgesQuery({ api }: QueryContext): QueryDefinition<Badge[]> {

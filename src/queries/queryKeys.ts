@@ -1,6 +1,7 @@
 import type { QueryKey } from '@tanstack/query-core';
 
 export const GROUP_LIST_KEY: QueryKey = ['groups'];
+export const OVERVIEW_KEY: QueryKey = ['overview'];
 
 /** Queries under this key refetch on `group.changed`. */
 export function getGroupKey(groupId: string, ...parts: readonly unknown[]): QueryKey {

@@ -2,6 +2,7 @@ import { registerFeedSummaryInvalidation } from './feedSummaries';
 import { registerGroupInvalidation } from './groups';
 import { registerJourneyInvalidation } from './journeys';
 import { registerMotivationInvalidation } from './motivation';
+import { registerOverviewInvalidation } from './overview';
 import { registerPinInvalidation } from './pinnedMessage';
 import type { QueryContext } from './queryContext';
 import { refreshQueries } from './refreshQueries';
@@ -13,6 +14,7 @@ export function registerInvalidation(context: QueryContext): void {
   registerGroupInvalidation(context);
   registerScoreInvalidation(context);
   registerFeedSummaryInvalidation(context);
+  registerOverviewInvalidation(context);
   registerPinInvalidation(context);
   registerMotivationInvalidation(context);
   registerJourneyInvalidation(context);

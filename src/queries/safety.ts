@@ -1,6 +1,7 @@
 import type { RouteInput, RouteResponse } from '@wayfellow/core/contracts/route';
 import { safetyRoutes, type Block, type OwnerAction } from '@wayfellow/core/contracts/safety';
 import { invalidateAfterRemoval, invalidateGroup } from './groupWrites';
+import { evictMemberFromOverview } from './overview';
 import { evictPinnedMessages } from './pinnedMessage';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getGroupKey } from './queryKeys';
@@ -38,6 +39,7 @@ export async function setBlocked(
   });
   if (isBlocked) {
     evictPinnedMessages(context, ({ authorId }) => authorId === userId);
+    evictMemberFromOverview(context, userId);
     await feeds.hideMember(userId);
   }
   await Promise.all([feeds.reloadAll(), queryClient.invalidateQueries()]);

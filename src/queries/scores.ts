@@ -7,22 +7,24 @@ import {
   type Progress,
   type Receipt,
 } from '@wayfellow/core/contracts/scores';
-import { getWeekStart, SECOND_MS, type IsoDate } from '@wayfellow/core/dates';
+import { getWeekStart, type IsoDate } from '@wayfellow/core/dates';
 import {
   rollOverChallenges,
   rollOverLeaderboard,
   rollOverProgress,
 } from '@wayfellow/core/rollOver';
 import { getLocalDay, getLocalInstant } from '@/lib/format';
-import { createDatedQueryOptions, getStandInStaleTime } from './datedQuery';
+import {
+  createDatedQueryOptions,
+  getRollOverPollInterval,
+  getStandInStaleTime,
+} from './datedQuery';
 import { findCachedTargets, getCachedGroups } from './groups';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey } from './queryKeys';
 import { refreshQueries } from './refreshQueries';
 
 export const LEADERBOARD_PERIODS: readonly LeaderboardPeriod[] = ['today', 'week', 'season'];
-
-const ROLLOVER_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export function createChallengesQuery(
   { api, queryClient }: QueryContext,
@@ -41,9 +43,7 @@ export function createChallengesQuery(
           findCachedTargets(queryClient, id, date),
         ),
     }),
-    // A phone whose clock runs fast reaches midnight before the server does.
-    refetchInterval: ({ state }) =>
-      state.data !== undefined && state.data.date < date && ROLLOVER_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => getRollOverPollInterval(state.data, date),
   };
 }
 

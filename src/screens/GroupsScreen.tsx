@@ -1,7 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { Group } from '@wayfellow/core/contracts/groups';
+import type { GroupOverview, Overview } from '@wayfellow/core/contracts/home';
 import { MINUTE_MS } from '@wayfellow/core/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/Flex';
 import { MenuGroup } from '@/components/Menu';
 import { NoGroupState } from '@/components/NoGroupState';
 import { QueryView } from '@/components/QueryView';
@@ -10,21 +13,88 @@ import { UnreadableDataCallout } from '@/components/UnreadableDataCallout';
 import { TodayHero } from '@/features/challenges/TodayHero';
 import { OrphanedWrites } from '@/features/feed/OrphanedWrites';
 import { UnreadBadge } from '@/features/feed/UnreadBadge';
+import { AddGroupButton } from '@/features/groups/AddGroupButton';
 import { GroupList } from '@/features/groups/GroupList';
+import { GroupRow } from '@/features/groups/GroupRow';
 import { GroupSwitcher } from '@/features/groups/GroupSwitcher';
 import { InviteFriendsLink } from '@/features/groups/invite/InviteFriendsLink';
 import { HealthAccessBanner, useIsHealthBannerVisible } from '@/features/health/HealthAccessBanner';
 import { HealthIssueLink } from '@/features/health/HealthIssueLink';
+import { FriendsStrip } from '@/features/home/FriendsStrip';
+import { DailyRing, LatestMessage } from '@/features/home/GroupSummary';
+import { StandingCard } from '@/features/home/StandingCard';
+import { describeRank } from '@/features/home/standingText';
 import { CheersInbox } from '@/features/motivation/CheersInbox';
 import { TogetherCards } from '@/features/motivation/TogetherCards';
 import { useAccount, useUser } from '@/hooks/appContext';
-import { useGroups, useSelectedGroup } from '@/hooks/queries';
+import { useGroups, useOverview, useSelectedGroup } from '@/hooks/queries';
 import { useNow } from '@/hooks/useNow';
+import { space } from '@/theme';
 
 function getDayPart(now: number): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date(now).getHours();
   if (hour < 4 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
+}
+
+function findGroupOverview(
+  overview: Overview | undefined,
+  { id }: Group,
+): GroupOverview | undefined {
+  return overview?.groups.find(({ groupId }) => groupId === id);
+}
+
+function GroupListRow({ group, overview }: { group: Group; overview?: Overview }): ReactElement {
+  const groupOverview = findGroupOverview(overview, group);
+  return (
+    <GroupRow
+      group={group}
+      rankText={groupOverview && describeRank(groupOverview)}
+      footer={overview && <LatestMessage group={group} overview={overview} />}
+    >
+      <Column align="center" gap={space.x1}>
+        <UnreadBadge groupId={group.id} />
+      </Column>
+      {groupOverview && <DailyRing challenge={groupOverview.challenges.daily} />}
+    </GroupRow>
+  );
+}
+
+interface DashboardProps {
+  groups: Group[];
+  selectedGroup: Group;
+  overviewQuery: UseQueryResult<Overview>;
+}
+
+/** A section takes its data from the overview: a query of its own would add a request to each launch. */
+function Dashboard({ groups, selectedGroup, overviewQuery }: DashboardProps): ReactElement {
+  const overview = findGroupOverview(overviewQuery.data, selectedGroup);
+  return (
+    <>
+      <GroupSwitcher />
+      {overview ? (
+        <>
+          <TodayHero group={selectedGroup} challenges={overview.challenges} />
+          <HealthIssueLink />
+          <StandingCard overview={overview} />
+          <FriendsStrip overview={overview} />
+        </>
+      ) : (
+        <QueryView query={{ ...overviewQuery, data: undefined }}>{() => null}</QueryView>
+      )}
+      <CheersInbox />
+      {selectedGroup.memberCount === 1 && (
+        <MenuGroup>
+          <InviteFriendsLink group={selectedGroup} />
+        </MenuGroup>
+      )}
+      <GroupList
+        groups={groups}
+        renderRow={(group) => <GroupListRow group={group} overview={overviewQuery.data} />}
+      />
+      <TogetherCards group={selectedGroup} />
+    </>
+  );
 }
 
 export function GroupsScreen(): ReactElement {
@@ -33,6 +103,12 @@ export function GroupsScreen(): ReactElement {
   const { healthSync } = useAccount();
   const queryClient = useQueryClient();
   const groupsQuery = useGroups();
+  const overviewQuery = useOverview();
+  // "Last updated" is about the figures, which change more often than the list.
+  const pageQuery =
+    groupsQuery.data && overviewQuery.data
+      ? { ...overviewQuery, data: groupsQuery.data }
+      : groupsQuery;
   const selectedGroup = useSelectedGroup();
   const dayPart = getDayPart(useNow(MINUTE_MS));
   // Below the health banner, the icon would push "Join with code" under the tab bar.
@@ -42,27 +118,20 @@ export function GroupsScreen(): ReactElement {
     <TabPage
       overline={t(`greeting.${dayPart}`, { name: displayName })}
       title={t('title')}
+      actions={selectedGroup && <AddGroupButton />}
       onRefresh={() => Promise.all([healthSync.sync(), queryClient.invalidateQueries()])}
     >
       <UnreadableDataCallout />
       <HealthAccessBanner />
       <OrphanedWrites />
-      <QueryView query={groupsQuery}>
+      <QueryView query={pageQuery}>
         {(groups) =>
           selectedGroup ? (
-            <>
-              <GroupSwitcher />
-              <TodayHero group={selectedGroup} />
-              <HealthIssueLink />
-              <CheersInbox />
-              {selectedGroup.memberCount === 1 && (
-                <MenuGroup>
-                  <InviteFriendsLink group={selectedGroup} />
-                </MenuGroup>
-              )}
-              <GroupList groups={groups} renderBadge={({ id }) => <UnreadBadge groupId={id} />} />
-              <TogetherCards group={selectedGroup} />
-            </>
+            <Dashboard
+              groups={groups}
+              selectedGroup={selectedGroup}
+              overviewQuery={overviewQuery}
+            />
           ) : (
             <NoGroupState
               icon={emptyStateIcon}

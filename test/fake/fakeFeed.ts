@@ -156,6 +156,8 @@ export function addFeedRoutes(addRoute: AddFakeRoute, state: FakeState, emitter:
       saveMessage('message.hidden', { ...message, hidden: true });
     }
   });
+
+  return { getBlockedIds };
 }
 
 /** The message as a viewer who blocks `blockedIds` sees it; null if they must not see it. */

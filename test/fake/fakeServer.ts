@@ -6,9 +6,10 @@ import { addAccountRoutes, FAKE_SIGN_IN_CODE } from './fakeAccounts';
 import { createFakeEmitter } from './fakeEmitter';
 import { addFeedRoutes } from './fakeFeed';
 import { addGroupRoutes } from './fakeGroups';
+import { addHomeRoutes } from './fakeHome';
 import { addScoreRoutes } from './fakeScores';
 import { addSeasonRoutes } from './fakeSeasons';
-import { createFakeState, rejectRequest, type AddFakeRoute } from './fakeState';
+import { createFakeState, rejectRequest, type AddFakeRoute, type ReadFakeRoute } from './fakeState';
 
 function parseInput(schema: RouteContract['body'], input: unknown) {
   const result = schema?.safeParse(input);
@@ -27,11 +28,14 @@ export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
     const pattern = new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
     bindings.unshift({ route, pattern, handle });
   };
+  const readRoute: ReadFakeRoute = (route, request) =>
+    bindings.find((binding) => binding.route === route)?.handle(request as never) as never;
   addAccountRoutes(addRoute, state);
   addGroupRoutes(addRoute, state, emitter);
   const { rankMembers } = addScoreRoutes(addRoute, state, emitter);
   addSeasonRoutes(addRoute, state, rankMembers);
-  addFeedRoutes(addRoute, state, emitter);
+  const { getBlockedIds } = addFeedRoutes(addRoute, state, emitter);
+  addHomeRoutes(addRoute, readRoute, state, getBlockedIds);
 
   function handleRequest({ method, url = '', headers, ...config }: InternalAxiosRequestConfig) {
     const matches = bindings.filter(

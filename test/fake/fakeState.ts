@@ -27,6 +27,12 @@ export type AddFakeRoute = <Route extends RouteContract>(
   handleRequest: (request: ParsedRouteInput<Route> & { viewer: User }) => RouteResponse<Route>,
 ) => void;
 
+/** Calls a route's current handler with parsed input. Undefined if the route has none. */
+export type ReadFakeRoute = <Route extends RouteContract>(
+  route: Route,
+  request: { viewer: User; params?: object; query?: object },
+) => RouteResponse<Route> | undefined;
+
 export type FakeState = ReturnType<typeof createFakeState>;
 
 export function rejectRequest(status: number, code: ErrorCode, params: ErrorParams = {}): never {

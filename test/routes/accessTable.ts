@@ -256,6 +256,8 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     ({ groupId, post }) => ({ params: [groupId], body: { messageId: post.id } }),
   ],
   'GET /me/feeds': [ACTIVE_USER],
+  'GET /me/overview': [ACTIVE_USER],
+  'GET /home': [ACTIVE_USER],
   'PATCH /groups/{id}/feed': [
     GROUP_MEMBER,
     addressGroup({ body: { muted: true, readUpTo: `${TODAY}T15:00:00Z` } }),

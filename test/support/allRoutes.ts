@@ -5,6 +5,7 @@ import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import { homeRoutes } from '@wayfellow/core/contracts/home';
 import { imageRoutes } from '@wayfellow/core/contracts/images';
 import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import type { RouteContract } from '@wayfellow/core/contracts/route';
@@ -21,6 +22,7 @@ export const ALL_ROUTES: RouteContract[] = [
   feedRoutes,
   goalRoutes,
   groupRoutes,
+  homeRoutes,
   imageRoutes,
   motivationRoutes,
   safetyRoutes,

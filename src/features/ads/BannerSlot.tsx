@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { FrostedPanel } from '@/components/FrostedPanel';
-import { IconTile } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { radii, space } from '@/theme';
 
@@ -16,18 +16,10 @@ export function BannerSlot(): ReactElement {
   const { t } = useTranslation('ads');
   return (
     <FrostedPanel role="complementary" aria-label={t('label')} style={styles.banner}>
-      <IconTile name="trail-sign" size={34} />
+      <Icon name="trail-sign" tone="accent" size={16} />
       <Column fills>
         <AppText variant="noteStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('title')}
-        </AppText>
-        <AppText
-          variant="note"
-          tone="textMuted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {t('message')}
         </AppText>
       </Column>
       <Tag label={t('badge')} tone="textMuted" />
@@ -39,9 +31,9 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.x3,
-    borderRadius: radii.bubble,
-    paddingHorizontal: space.x3,
-    paddingVertical: space.x2,
+    gap: space.x2,
+    borderRadius: radii.capsule,
+    padding: space.x1,
+    paddingLeft: space.x4,
   },
 });

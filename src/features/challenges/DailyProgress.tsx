@@ -1,6 +1,5 @@
 import type { Challenge } from '@wayfellow/core/contracts/scores';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Ring } from '@/components/Ring';
 import { Tag } from '@/components/Tag';
 import { useChallengeText } from '@/hooks/useChallengeText';
+import { formatProgressPercent } from '@/lib/challengeFigures';
 import { COMPACT_MAX_FONT_SCALE, space } from '@/theme';
 
 interface DailyProgressProps {
@@ -20,11 +20,10 @@ const NARROW_WINDOW_WIDTH = 360;
 
 /** The top of a hero card: the status, the ring, and the verified figure against the target. */
 export function DailyProgress({ challenge, eyebrow }: DailyProgressProps): ReactElement {
-  const { t } = useTranslation('challenges');
   const text = useChallengeText(challenge);
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { verifiedValue, target, status } = challenge;
-  const percent = t('percent', { percent: Math.floor((100 * verifiedValue) / target) });
+  const percent = formatProgressPercent(verifiedValue, target);
 
   return (
     <Column gap={space.x3}>

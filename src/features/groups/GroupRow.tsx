@@ -8,23 +8,33 @@ import { GroupAvatar } from './GroupAvatar';
 
 interface GroupRowProps {
   group: Group;
+  /** Replaces the member count, which it includes. */
+  rankText?: string;
+  /** The last line of text. */
+  footer?: ReactNode;
   /** Shown at the end of the row. */
   children: ReactNode;
 }
 
-export function GroupRow({ group, children }: GroupRowProps): ReactElement {
+export function GroupRow({ group, rankText, footer, children }: GroupRowProps): ReactElement {
   const { t } = useTranslation('groups');
   const members = t('memberCount', { count: group.memberCount });
   return (
     <Row gap={space.x3}>
-      <GroupAvatar group={group} size={52} />
+      <GroupAvatar group={group} size={48} />
       <Column fills gap={2}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {group.name}
         </AppText>
-        <AppText variant="note" tone="textMuted">
-          {group.role === 'owner' ? t('ownedGroup', { members }) : members}
-        </AppText>
+        {rankText === undefined ? (
+          <AppText variant="note" tone="textMuted">
+            {group.role === 'owner' ? t('ownedGroup', { members }) : members}
+          </AppText>
+        ) : (
+          <AppText variant="noteStrong" tone="accent">
+            {rankText}
+          </AppText>
+        )}
         {group.newOwnerName ? (
           <AppText variant="note" tone="accent">
             {t(group.role === 'owner' ? 'newOwner.self' : 'newOwner.other', {
@@ -32,6 +42,7 @@ export function GroupRow({ group, children }: GroupRowProps): ReactElement {
             })}
           </AppText>
         ) : null}
+        {footer}
       </Column>
       {children}
     </Row>

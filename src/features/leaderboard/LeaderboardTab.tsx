@@ -1,6 +1,6 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -52,7 +52,10 @@ export function LeaderboardTab({
   onSafetyAction(action: SafetyAction): void;
 }): ReactElement {
   const { t } = useTranslation('leaderboard');
-  const [period, setPeriod] = useState<LeaderboardPeriod>('today');
+  const params = useLocalSearchParams<{ period?: string }>();
+  const [period, setPeriod] = useState(
+    LEADERBOARD_PERIODS.find((name) => name === params.period) ?? 'today',
+  );
   const [member, setMember] = useState<LeaderboardRow | null>(null);
   const query = useLeaderboard(group.id, period);
   return (

@@ -27,6 +27,8 @@ export const challengesStrings = {
   openLive: 'Open live session',
   openReceipt: "{{summary}} Open today's receipt",
   todayIn: 'Today · {{group}}',
+  thisWeek: 'This week',
+  valueOfTarget: '{{value}} {{ofTarget}}',
   streak: '{{count}}-day streak',
   noStreak: 'Start a streak',
   links: {

@@ -9,6 +9,7 @@ export const groupsStrings = {
     title: 'Walking is better together',
     message: 'Start a private group for your friends, or join theirs with an invite.',
   },
+  addAction: 'Add a group',
   createAction: 'Create a group',
   joinAction: 'Join with code',
   inviteAction: 'Invite friends',

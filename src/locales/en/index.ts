@@ -6,6 +6,7 @@ import { errorStrings } from './errors';
 import { feedStrings } from './feed';
 import { groupsStrings } from './groups';
 import { healthStrings } from './health';
+import { homeStrings } from './home';
 import { leaderboardStrings } from './leaderboard';
 import { liveSessionStrings } from './liveSession';
 import { motivationStrings } from './motivation';
@@ -28,6 +29,7 @@ export const english = {
   feed: feedStrings,
   groups: groupsStrings,
   health: healthStrings,
+  home: homeStrings,
   leaderboard: leaderboardStrings,
   liveSession: liveSessionStrings,
   motivation: motivationStrings,

@@ -50,8 +50,16 @@ function assertKnownTimeZone(timeZone: string): void {
     throw createFieldError('timeZone', 'Expected an IANA time zone', 'time_zone_unknown');
 }
 
+const getUserQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('get_user'),
+);
+
 export async function getUser(context: ServerContext, userId: string): Promise<User> {
-  const [row] = await context.db.select().from(users).where(eq(users.id, userId));
+  const [row] = await getUserQuery(context.db).execute({ userId });
   return toUser(context, row);
 }
 

@@ -1,5 +1,6 @@
 export { listGroupsDueForHighlights, saveHighlights } from './highlights';
 export { setMessageHidden } from './messageActions';
+export { listFeedSummaries } from './preferences';
 export { getLatestChanges } from './readMessages';
 export { registerFeedRoutes } from './routes';
 export { eraseFeedData, exportFeedData } from './userData';

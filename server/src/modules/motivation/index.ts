@@ -1,5 +1,5 @@
 export { storeGroupAchievements } from './achievements';
-export { deleteExpiredCheers } from './cheerInbox';
+export { deleteExpiredCheers, getCheers } from './cheerInbox';
 export { registerMotivationRoutes } from './routes';
 export { anonymizeTrailSteps } from './trailChanges';
 export { getTrailState } from './trailState';

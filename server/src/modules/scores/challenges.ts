@@ -7,23 +7,17 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { getDayEnd, getDayWindow } from '../../lib/memberCalendar';
-import { getMemberScores } from './memberScores';
+import { getMemberScores, type MemberScores } from './memberScores';
 
 /** Challenges are derived from the group's rules, so they exist without any job having run. */
-export async function getChallenges(
-  context: ServerContext,
+export function buildChallenges(
   viewer: Viewer,
-  { groupId, joinedDate }: ViewerMembership,
+  { groupId, joinedDate }: Pick<ViewerMembership, 'groupId' | 'joinedDate'>,
   date: IsoDate,
-): Promise<Challenges> {
+  { rules, streak, days }: MemberScores,
+): Challenges {
   const weekStart = getWeekStart(date);
   const weekEnd = getWeekEnd(date);
-  const { rules, streak, days } = await getMemberScores(context, {
-    groupId,
-    userId: viewer.id,
-    firstDate: weekStart,
-    lastDate: weekEnd,
-  });
   const day = days.find((score) => score.date === date);
 
   function buildChallenge(
@@ -64,4 +58,19 @@ export async function getChallenges(
     weekly: buildChallenge('weekly', weekStart, weekEnd, weeklyCompletedAt),
     streak,
   };
+}
+
+export async function getChallenges(
+  context: ServerContext,
+  viewer: Viewer,
+  membership: ViewerMembership,
+  date: IsoDate,
+): Promise<Challenges> {
+  const scores = await getMemberScores(context, {
+    groupId: membership.groupId,
+    userId: viewer.id,
+    firstDate: getWeekStart(date),
+    lastDate: getWeekEnd(date),
+  });
+  return buildChallenges(viewer, membership, date, scores);
 }

@@ -2,10 +2,11 @@ import type { ChallengeRule } from '@wayfellow/core/challenges';
 import type { Streak } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { ActivityTotals } from '@wayfellow/core/evidence/dayTotals';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { aggregateArray, defineBatchedQuery, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
 import { dayScores, groups, memberships, streaks } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
@@ -25,58 +26,63 @@ interface ScoredDay extends ActivityTotals {
   weeklyCompletedAt: string | null;
 }
 
-interface MemberScores {
+export interface MemberScores {
   rules: ChallengeRule[];
   streak: Streak;
   days: ScoredDay[];
 }
 
+/** Joins `streaks` to a `memberships` row. */
+export const isMemberStreak = and(
+  eq(streaks.groupId, memberships.groupId),
+  eq(streaks.userId, memberships.userId),
+);
+
+/** For a query on `memberships` that joins `groups` and left-joins `streaks`. */
+export function selectMemberScores(
+  db: Executor,
+  { firstDate, lastDate, now }: Record<'firstDate' | 'lastDate' | 'now', SQL>,
+): SQL<MemberScores> {
+  const day = selectObject({
+    date: dayScores.date,
+    steps: dayScores.steps,
+    distanceM: dayScores.distanceM,
+    dailyValue: dayScores.dailyValue,
+    dailyCompletedAt: formatInstant(dayScores.dailyCompletedAt),
+    weeklyCompletedAt: formatInstant(dayScores.weeklyCompletedAt),
+  });
+  const days = db
+    .select({ days: aggregateArray(day, [dayScores.date]) })
+    .from(dayScores)
+    .where(and(isCountedScore, between(dayScores.date, firstDate, lastDate)));
+  const streak = selectObject({
+    current: selectCurrentStreak(now),
+    best: sql<number>`coalesce(${streaks.best}, 0)`,
+    lastCompletedDate: streaks.lastCompletedDate,
+  });
+  return selectObject({ rules: groups.challengeRules, streak, days: sql<ScoredDay[]>`${days}` });
+}
+
 const findMemberScores = defineBatchedQuery<ScoreRange & { now: Date }, MemberScores>(
   'find_member_scores',
-  (db, readKey) => {
-    const day = selectObject({
-      date: dayScores.date,
-      steps: dayScores.steps,
-      distanceM: dayScores.distanceM,
-      dailyValue: dayScores.dailyValue,
-      dailyCompletedAt: formatInstant(dayScores.dailyCompletedAt),
-      weeklyCompletedAt: formatInstant(dayScores.weeklyCompletedAt),
-    });
-    const days = db
-      .select({ days: aggregateArray(day, [dayScores.date]) })
-      .from(dayScores)
-      .where(
-        and(
-          isCountedScore,
-          between(dayScores.date, readKey('firstDate', 'date'), readKey('lastDate', 'date')),
-        ),
-      );
-    const streak = selectObject({
-      current: selectCurrentStreak(readKey('now', 'timestamptz')),
-      best: sql<number>`coalesce(${streaks.best}, 0)`,
-      lastCompletedDate: streaks.lastCompletedDate,
-    });
-    return db
+  (db, readKey) =>
+    db
       .select({
-        value: selectObject({
-          rules: groups.challengeRules,
-          streak,
-          days: sql<ScoredDay[]>`${days}`,
+        value: selectMemberScores(db, {
+          firstDate: readKey('firstDate', 'date'),
+          lastDate: readKey('lastDate', 'date'),
+          now: readKey('now', 'timestamptz'),
         }),
       })
       .from(memberships)
       .innerJoin(groups, eq(groups.id, memberships.groupId))
-      .leftJoin(
-        streaks,
-        and(eq(streaks.groupId, groups.id), eq(streaks.userId, memberships.userId)),
-      )
+      .leftJoin(streaks, isMemberStreak)
       .where(
         isActiveMembership({
           groupId: readKey('groupId', 'uuid'),
           userId: readKey('userId', 'uuid'),
         }),
-      );
-  },
+      ),
 );
 
 /** A group's rules with one member's streak and counted score rows, in one query. */

@@ -1,0 +1,90 @@
+import type { GroupOverview, Overview, ViewerStanding } from '@wayfellow/core/contracts/home';
+import { getWeekEnd, getWeekStart, toIsoInstant, type IsoDate } from '@wayfellow/core/dates';
+import { listMostActiveFriends, rankViewer, type OverviewMember } from '@wayfellow/core/overview';
+import { and, between, eq, sql } from 'drizzle-orm';
+import type { Viewer } from '../../access/access';
+import type { ServerContext } from '../../context';
+import { aggregateArray, defineBatchedQuery, selectObject } from '../../db/batchedQuery';
+import { isActiveMembership } from '../../db/conditions';
+import { groups, memberships, seasons, streaks } from '../../db/schema';
+import { buildChallenges, isMemberStreak, selectMemberScores, type MemberScores } from '../scores';
+import { selectLatestMessage } from './latestMessage';
+import { selectMembers } from './members';
+
+type OverviewKey = Record<'viewerId' | 'now' | 'today' | 'weekStart' | 'weekEnd', string>;
+
+interface GroupRow
+  extends
+    Pick<GroupOverview, 'groupId' | 'latestMessage'>,
+    Pick<ViewerStanding, 'season' | 'endDate'> {
+  joinedDate: IsoDate;
+  scores: MemberScores;
+  members: OverviewMember[];
+}
+
+/** One statement for all of the viewer's groups. Each part is a subquery on the outer `groups` row. */
+const listGroupRows = defineBatchedQuery<OverviewKey, GroupRow[]>(
+  'list_overviews',
+  (db, readKey) => {
+    const viewerId = readKey('viewerId', 'uuid');
+    const now = readKey('now', 'timestamptz');
+    const today = readKey('today', 'date');
+    const weekStart = readKey('weekStart', 'date');
+    const weekEnd = readKey('weekEnd', 'date');
+    // A group's championships never overlap, so the join adds no rows.
+    const isRunningChampionship = and(
+      eq(seasons.groupId, groups.id),
+      eq(seasons.type, 'championship'),
+      between(today, seasons.startDate, seasons.endDate),
+    );
+    const season = selectObject({ id: seasons.id, name: seasons.name });
+    const firstDate = sql`coalesce(${seasons.startDate}, ${weekStart})`;
+    const lastDate = sql<IsoDate>`coalesce(${seasons.endDate}, ${weekEnd})`;
+
+    const row = selectObject({
+      groupId: groups.id,
+      joinedDate: memberships.joinedDate,
+      season: sql<GroupRow['season']>`case when ${seasons.id} is not null then ${season} end`,
+      endDate: lastDate,
+      scores: selectMemberScores(db, { firstDate: weekStart, lastDate: weekEnd, now }),
+      members: selectMembers(db, { viewerId, today, firstDate, lastDate }),
+      latestMessage: selectLatestMessage(db, viewerId),
+    });
+    return db
+      .select({ value: aggregateArray(row, [memberships.joinedAt, groups.name, groups.id]) })
+      .from(memberships)
+      .innerJoin(groups, eq(groups.id, memberships.groupId))
+      .leftJoin(streaks, isMemberStreak)
+      .leftJoin(seasons, isRunningChampionship)
+      .where(isActiveMembership({ userId: viewerId }));
+  },
+);
+
+function toGroupOverview(viewer: Viewer, row: GroupRow): GroupOverview {
+  const { groupId, season, endDate, members, latestMessage } = row;
+  const challenges = buildChallenges(viewer, row, viewer.today, row.scores);
+  return {
+    groupId,
+    challenges,
+    standing: { season, endDate, ...rankViewer(members, viewer.id) },
+    friends: listMostActiveFriends(members, viewer.id, challenges.daily.metric),
+    latestMessage,
+  };
+}
+
+export async function getOverview({ db, clock }: ServerContext, viewer: Viewer): Promise<Overview> {
+  const { id: viewerId, today } = viewer;
+  const now = toIsoInstant(clock.now());
+  const rows = await listGroupRows(db, {
+    viewerId,
+    now,
+    today,
+    weekStart: getWeekStart(today),
+    weekEnd: getWeekEnd(today),
+  });
+  return {
+    date: today,
+    readAt: now,
+    groups: (rows ?? []).map((row) => toGroupOverview(viewer, row)),
+  };
+}

@@ -1,0 +1,48 @@
+import { accountRoutes } from '@wayfellow/core/contracts/accounts';
+import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
+import { feedRoutes } from '@wayfellow/core/contracts/feed';
+import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import { homeRoutes, type Home } from '@wayfellow/core/contracts/home';
+import type { Api } from './api';
+
+const PART_FETCHERS: { [Part in keyof Home]: (api: Api) => Promise<Home[Part]> } = {
+  user: (api) => api.call(accountRoutes.getMe),
+  groups: async (api) => (await api.call(groupRoutes.listGroups)).groups,
+  feeds: async (api) => (await api.call(feedRoutes.listFeedSummaries)).feeds,
+  cheers: (api) => api.call(cheerRoutes.getCheers),
+  overview: (api) => api.call(homeRoutes.getOverview),
+};
+
+interface Batch {
+  parts: Set<keyof Home>;
+  /** Undefined for a batch of one part. */
+  response: Promise<Home | undefined>;
+}
+
+const openBatchByApi = new WeakMap<Api, Batch>();
+
+function openBatch(api: Api): Batch {
+  const parts = new Set<keyof Home>();
+  // A microtask, because Android does not run timers in the background.
+  const response = Promise.resolve().then(() => {
+    openBatchByApi.delete(api);
+    return parts.size > 1 ? api.call(homeRoutes.getHome) : undefined;
+  });
+  const batch = { parts, response };
+  openBatchByApi.set(api, batch);
+  return batch;
+}
+
+/**
+ * Parts that are requested in the same tick, as at launch, share one `GET /home`. A single part
+ * uses its own route. Either way, the request starts after the call.
+ */
+export async function fetchHomePart<Part extends keyof Home>(
+  api: Api,
+  part: Part,
+): Promise<Home[Part]> {
+  const batch = openBatchByApi.get(api) ?? openBatch(api);
+  batch.parts.add(part);
+  const home = await batch.response;
+  return home ? home[part] : PART_FETCHERS[part](api);
+}

@@ -1,0 +1,88 @@
+import type { GroupOverview, Overview } from '@wayfellow/core/contracts/home';
+import type { IsoDate } from '@wayfellow/core/dates';
+import { rollOverGroupOverview } from '@wayfellow/core/rollOver';
+import { fetchHomePart } from '@/api/fetchHomePart';
+import { getLocalDay, getLocalInstant } from '@/lib/format';
+import { systemClock } from '@/services/systemClock';
+import { createDatedQueryOptions, getRollOverPollInterval, storeDatedCopy } from './datedQuery';
+import { findCachedTargets } from './groups';
+import type { QueryContext, QueryDefinition } from './queryContext';
+import { getScoresKey, OVERVIEW_KEY } from './queryKeys';
+import { refreshQueries } from './refreshQueries';
+
+export function createOverviewQuery(
+  { api, queryClient }: QueryContext,
+  date: IsoDate,
+): QueryDefinition<Overview> {
+  async function fetchOverview(): Promise<Overview> {
+    const requestedAt = systemClock.now();
+    const overview = await fetchHomePart(api, 'overview');
+    // Offline, the Challenges tab then shows the same figures as Home.
+    for (const { groupId, challenges } of overview.groups)
+      storeDatedCopy(queryClient, getScoresKey(groupId, 'challenges'), challenges, requestedAt);
+    return overview;
+  }
+
+  function rollOverGroup(group: GroupOverview): GroupOverview {
+    const targets = findCachedTargets(queryClient, group.groupId, date);
+    return rollOverGroupOverview(group, getLocalDay(getLocalInstant(date, 12)), targets);
+  }
+
+  return {
+    ...createDatedQueryOptions(queryClient, {
+      baseKey: OVERVIEW_KEY,
+      date,
+      fetchData: fetchOverview,
+      rollOver: (overview) => ({ ...overview, date, groups: overview.groups.map(rollOverGroup) }),
+    }),
+    refetchInterval: ({ state }) => getRollOverPollInterval(state.data, date),
+  };
+}
+
+/** Applies a change that must not wait for a response. The data keeps its age, and becomes stale. */
+function updateCachedOverview(
+  { queryClient }: QueryContext,
+  update: (group: GroupOverview) => GroupOverview,
+): void {
+  for (const { queryKey, state } of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: OVERVIEW_KEY })) {
+    queryClient.setQueryData<Overview>(
+      queryKey,
+      (overview) => overview && { ...overview, groups: overview.groups.map(update) },
+      { updatedAt: state.dataUpdatedAt },
+    );
+  }
+  void queryClient.invalidateQueries({ queryKey: OVERVIEW_KEY, refetchType: 'none' });
+}
+
+export function evictMemberFromOverview(context: QueryContext, userId: string): void {
+  updateCachedOverview(context, (group) => ({
+    ...group,
+    friends: group.friends.filter((friend) => friend.userId !== userId),
+    latestMessage: group.latestMessage?.authorId === userId ? null : group.latestMessage,
+  }));
+}
+
+export function registerOverviewInvalidation(context: QueryContext): void {
+  const { socket, verdicts, queryClient } = context;
+  const refreshOverview = (): Promise<void> => refreshQueries(queryClient, OVERVIEW_KEY);
+
+  for (const type of [
+    'joined',
+    'group.changed',
+    'feed.changed',
+    'blocks.changed',
+    'leaderboard.changed',
+  ] as const)
+    socket.subscribe(type, refreshOverview);
+  verdicts.subscribe(refreshOverview);
+  for (const type of ['message.hidden', 'message.changed'] as const) {
+    socket.subscribe(type, ({ id }) => {
+      updateCachedOverview(context, (group) =>
+        group.latestMessage?.id === id ? { ...group, latestMessage: null } : group,
+      );
+      return refreshOverview();
+    });
+  }
+}
