@@ -1,6 +1,6 @@
 import { MIN_BREAK_DAYS } from '@wayfellow/core/motivation/activitySummary';
+import { ACTIVE_DAY_STEPS } from '@wayfellow/core/motivation/awards';
 import { BADGE_RULES, type Badge } from '@wayfellow/core/motivation/badges';
-import { ACTIVE_DAY_STEPS } from '@wayfellow/core/motivation/recap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';

@@ -6,11 +6,12 @@ import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { expect, onTestFinished, test as baseTest } from 'vitest';
 import { createArchive, downloadArchive, parseArchive } from '../support/testExports';
 import { listMessages } from '../support/testMessages';
-import { getHistory, listRanks } from '../support/testSeasons';
+import { getHistory, getStandings, listRanks } from '../support/testSeasons';
 import { signIn, type TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 import { ANA_EMAIL, GROUP_ID, readFixture, startServerOnVersion1 } from './restoreVersion1';
 
+const FINAL_CHAMPIONSHIP_ID = 'dab913b0-5328-4d1d-9392-dacd6dbfd2dd';
 const FINAL_JOURNEY_ID = 'fa22679e-6d98-4a3a-a79c-eeda7230ad3d';
 
 const test = baseTest.extend<{ ana: TestUser }>({
@@ -35,6 +36,18 @@ test('version 1 evidence adds up with a new walk', async ({ ana }) => {
     points: { total: 17 },
     streak: { current: 1 },
   });
+});
+
+test('a version 1 championship keeps its result, without a finale', async ({ ana }) => {
+  const standings = await getStandings(ana, FINAL_CHAMPIONSHIP_ID);
+
+  expect(standings.rows[1]).toEqual({
+    rank: 2,
+    userId: ana.id,
+    displayName: 'Ana Quillfeather',
+    points: 23,
+  });
+  expect(standings).not.toHaveProperty('finale');
 });
 
 test('a version 1 feed keeps its posts, reactions, photos and blocks', async ({ ana }) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_SEASON_WEEKS, MIN_SEASON_WEEKS } from '../seasons';
 import { createTextSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { finaleSchema } from './finale';
 import { defineRoute } from './route';
 
 const seasonTypeSchema = z.enum(['championship', 'weight_journey']);
@@ -45,9 +46,16 @@ const standingSchema = z.object({
   /** Empty for a member who erased their data. */
   displayName: z.string(),
   points: z.int(),
+  /** Only in a championship, and not in results that release 1.0.0 stored. */
+  steps: z.int().optional(),
 });
 
-const standingsSchema = z.object({ season: seasonSchema, rows: z.array(standingSchema) });
+const standingsSchema = z.object({
+  season: seasonSchema,
+  rows: z.array(standingSchema),
+  /** Only for a championship that has ended, and not for results that release 1.0.0 stored. */
+  finale: finaleSchema.optional(),
+});
 
 export type SeasonType = z.infer<typeof seasonTypeSchema>;
 export type NewSeason = z.infer<typeof newSeasonSchema>;

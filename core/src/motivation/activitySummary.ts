@@ -4,7 +4,7 @@ import type { Streak } from '../contracts/scores';
 import { addDays, countDaysBetween, getWeekStart, type IsoDate } from '../dates';
 import { convertStepsToMetres } from '../evidence/sample';
 import { calculateStreak, EMPTY_STREAK } from '../streaks';
-import { ACTIVE_DAY_STEPS } from './recap';
+import { ACTIVE_DAY_STEPS } from './awards';
 import type { DaySteps } from './trailProgress';
 
 export const MIN_BREAK_DAYS = 5;

@@ -1,11 +1,15 @@
 import type { Award, Recap } from '../contracts/motivation';
 import { addDays, countDaysBetween, getWeekEnd, getWeekStart, type IsoDate } from '../dates';
 import { getFinalizationTime } from '../seasons';
+import {
+  calculateConsistency,
+  createAward,
+  createConsistencyAward,
+  type Candidate,
+  type WeekScores,
+} from './awards';
 import { rankImprovements, type MemberWeek } from './improvement';
 import { calculateTrailPosition, type TrailActivity } from './trailProgress';
-
-/** The steps that make a day count as walked, for consistency and for a comeback. */
-export const ACTIVE_DAY_STEPS = 2000;
 
 /** The Monday of the last week that has ended. */
 export function getLatestRecapWeek(today: IsoDate): IsoDate {
@@ -16,43 +20,38 @@ export function isRecapProvisional(weekStart: IsoDate, now: number): boolean {
   return now < getFinalizationTime(getWeekEnd(weekStart));
 }
 
-/** Every item that has the highest score; none when no score is above 0. */
-function listLeaders<Item>(items: readonly Item[], getScore: (item: Item) => number): Item[] {
-  const highestScore = Math.max(0, ...items.map(getScore));
-  return highestScore === 0 ? [] : items.filter((item) => getScore(item) === highestScore);
-}
+export type WeekCandidate = Candidate & WeekScores;
 
-function createAward<Leader extends Award['members'][number]>(
-  candidates: readonly Leader[],
-  getValue: (leader: Leader) => number,
-): Award | null {
-  const leaders = listLeaders(candidates, getValue);
-  if (!leaders[0]) return null;
-  const members = leaders.map(({ userId, displayName }) => ({ userId, displayName }));
-  return { members, value: getValue(leaders[0]) };
-}
-
-function listActiveDaySteps(member: MemberWeek): number[] {
-  return member.dailySteps.filter((steps) => steps >= ACTIVE_DAY_STEPS);
-}
-
-export function countActiveDays(member: MemberWeek): number {
-  return listActiveDaySteps(member).length;
-}
-
-/** The lowest active day as a fraction of the highest, which does not favour high step counts. */
-function calculateEvenness(member: MemberWeek): number {
-  const activeDaySteps = listActiveDaySteps(member);
-  return Math.min(...activeDaySteps) / Math.max(...activeDaySteps);
+export function calculateWeekScores(member: MemberWeek): WeekCandidate {
+  const { userId, displayName, points, dailySteps } = member;
+  const gainPercent = rankImprovements([member], 7)[0]?.gainPercent ?? 0;
+  return { userId, displayName, points, gainPercent, ...calculateConsistency(dailySteps) };
 }
 
 /** Members who tie share an award. */
-export function findWeekAwards(members: readonly MemberWeek[]): Recap['awards'] {
-  const mostEvenMembers = listLeaders(listLeaders(members, countActiveDays), calculateEvenness);
+export function findWeekAwards(candidates: readonly WeekCandidate[]): Recap['awards'] {
   return {
-    winner: createAward(members, (member) => member.points),
-    mostConsistent: createAward(mostEvenMembers, countActiveDays),
-    mostImproved: createAward(rankImprovements(members, 7), (gain) => gain.gainPercent),
+    winner: createAward(candidates, (candidate) => candidate.points),
+    mostConsistent: createConsistencyAward(candidates),
+    mostImproved: createAward(candidates, (candidate) => candidate.gainPercent),
+  };
+}
+
+/** The scores with which `userId` holds awards, and 0 for the rest. Undefined if they hold none. */
+export function findWinningScores(
+  candidates: readonly WeekCandidate[],
+  userId: string,
+): WeekScores | undefined {
+  const isUser = (member: Candidate): boolean => member.userId === userId;
+  const isHeld = (award: Award | null): boolean => award?.members.some(isUser) ?? false;
+  const awards = findWeekAwards(candidates);
+  const scores = candidates.find(isUser);
+  if (!scores || !Object.values(awards).some(isHeld)) return undefined;
+  return {
+    points: isHeld(awards.winner) ? scores.points : 0,
+    activeDayCount: isHeld(awards.mostConsistent) ? scores.activeDayCount : 0,
+    evenness: isHeld(awards.mostConsistent) ? scores.evenness : 0,
+    gainPercent: isHeld(awards.mostImproved) ? scores.gainPercent : 0,
   };
 }
 

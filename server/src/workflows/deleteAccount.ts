@@ -1,5 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { HOUR_MS, toUtcDate } from '@wayfellow/core/dates';
+import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import type { Executor } from '../db/connection';
 import { users } from '../db/schema';
 import { runTransaction, type Locks } from '../db/transaction';
 import { eraseAccount } from '../modules/accounts';
@@ -9,15 +11,27 @@ import { eraseFeedData } from '../modules/feed';
 import { eraseGoals } from '../modules/goals';
 import { clearGroupImages, eraseMemberships, listAllGroupIds } from '../modules/groups';
 import { eraseImages } from '../modules/images';
-import { anonymizeTrailSteps, eraseMotivationData } from '../modules/motivation';
+import {
+  anonymizeTrailSteps,
+  eraseMotivationData,
+  listWeekAwards,
+  saveErasedAwards,
+} from '../modules/motivation';
 import { eraseCounters } from '../modules/rateLimits';
 import { eraseBlocks, eraseReports, listBlockerIds, listCaseGroupIds } from '../modules/safety';
 import { eraseScores } from '../modules/scores';
 import { anonymizeResults } from '../modules/seasons';
 import { eraseWeights } from '../modules/weight';
 
+/** A recap exists once its week has ended in the earliest time zone. */
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+
 interface DeletionOptions {
   eraseMessages?: boolean;
+}
+
+async function isDeletedUser(db: Executor, userId: string): Promise<boolean> {
+  return (await db.$count(users, and(eq(users.id, userId), eq(users.status, 'deleted')))) > 0;
 }
 
 /** Erases the member's part of every module, or nothing if a step fails. */
@@ -27,6 +41,8 @@ export async function deleteAccount(
   { eraseMessages = false }: DeletionOptions,
 ): Promise<void> {
   const { settings } = context;
+  const latestDate = toUtcDate(context.clock.now() + MAX_UTC_OFFSET_MS);
+  const weekAwards = await listWeekAwards(context.db, userId, latestDate);
   const locks: Locks = {
     isBulk: true,
     userIds: [userId, ...(await listBlockerIds(context.db, userId))],
@@ -38,6 +54,8 @@ export async function deleteAccount(
 
   await runTransaction(context, locks, async (tx) => {
     const { db } = tx;
+    // A concurrent deletion of the same account has already stored them.
+    if (!(await isDeletedUser(db, userId))) await saveErasedAwards(tx, weekAwards);
     // These three read the user's scores, messages and images, so they run before those are erased.
     await anonymizeTrailSteps(tx, userId);
     // Reads the blocks, so it comes before their erasure.

@@ -2,12 +2,7 @@ import type { ServerContext } from '../context';
 import type { SeasonRow } from '../db/schema';
 import { runTransaction } from '../db/transaction';
 import { hasPendingRecords } from '../modules/evidence';
-import {
-  calculateStandings,
-  findSeason,
-  listDueSeasons,
-  saveFinalResults,
-} from '../modules/seasons';
+import { calculateResults, findSeason, listDueSeasons, saveFinalResults } from '../modules/seasons';
 
 /** Does nothing if another process has stored the results, or if they must wait for a verdict. */
 function finalizeSeason(context: ServerContext, { id, groupId }: SeasonRow): Promise<void> {
@@ -16,7 +11,7 @@ function finalizeSeason(context: ServerContext, { id, groupId }: SeasonRow): Pro
     if (!season || season.finalizedAt) return;
     if (season.type === 'championship' && (await hasPendingRecords(tx.db, groupId, season.endDate)))
       return;
-    await saveFinalResults(tx, id, await calculateStandings(tx.db, season, tx.now));
+    await saveFinalResults(tx, id, await calculateResults(tx.db, season, tx.now));
     tx.publish('group.changed', { groupId });
   });
 }

@@ -1,11 +1,18 @@
 import { expect, test } from 'vitest';
+import type { MemberWeek } from '../improvement';
 import {
+  calculateWeekScores,
   findWeekAwards,
+  findWinningScores,
   getLatestRecapWeek,
   isRecapProvisional,
   listTrailMovements,
 } from '../recap';
 import { buildMemberWeek } from './buildMemberWeek';
+
+function findAwards(members: MemberWeek[]) {
+  return findWeekAwards(members.map(calculateWeekScores));
+}
 
 test.each([
   ['2026-03-08', '2026-02-23'],
@@ -22,7 +29,7 @@ test.each([
 });
 
 test('members with equal points share the win', () => {
-  const { winner } = findWeekAwards([
+  const { winner } = findAwards([
     buildMemberWeek('Ana', { points: 90 }),
     buildMemberWeek('Ben', { points: 40 }),
     buildMemberWeek('Cleo', { points: 90 }),
@@ -31,8 +38,24 @@ test('members with equal points share the win', () => {
   expect(winner).toMatchObject({ members: [{ userId: 'Ana' }, { userId: 'Cleo' }], value: 90 });
 });
 
+test('only the scores that won an award are winning scores', () => {
+  const candidates = [
+    buildMemberWeek('Ana', { points: 90, dailySteps: [20_000] }),
+    buildMemberWeek('Ben', { points: 40, dailySteps: [3000, 3000] }),
+    buildMemberWeek('Cleo', { points: 10, dailySteps: [3000] }),
+  ].map(calculateWeekScores);
+
+  expect(findWinningScores(candidates, 'Ana')).toEqual({
+    points: 90,
+    activeDayCount: 0,
+    evenness: 0,
+    gainPercent: 0,
+  });
+  expect(findWinningScores(candidates, 'Cleo')).toBeUndefined();
+});
+
 test('the member with the most active days is the most consistent', () => {
-  const { mostConsistent } = findWeekAwards([
+  const { mostConsistent } = findAwards([
     buildMemberWeek('Ana', { dailySteps: [2000, 5000, 3000] }),
     buildMemberWeek('Ben', { dailySteps: [20_000, 20_000, 1999] }),
   ]);
@@ -41,7 +64,7 @@ test('the member with the most active days is the most consistent', () => {
 });
 
 test('the more even week breaks a tie in active days', () => {
-  const { mostConsistent } = findWeekAwards([
+  const { mostConsistent } = findAwards([
     buildMemberWeek('Ana', { dailySteps: [3000, 3200] }),
     buildMemberWeek('Ben', { dailySteps: [12_000, 18_000] }),
   ]);
@@ -50,7 +73,7 @@ test('the more even week breaks a tie in active days', () => {
 });
 
 test('a week without steps has no awards', () => {
-  expect(findWeekAwards([buildMemberWeek('Ana')])).toEqual({
+  expect(findAwards([buildMemberWeek('Ana')])).toEqual({
     winner: null,
     mostConsistent: null,
     mostImproved: null,

@@ -1,5 +1,6 @@
 export { storeGroupAchievements } from './achievements';
 export { deleteExpiredCheers, getCheers } from './cheerInbox';
+export { listWeekAwards, saveErasedAwards } from './erasedAwards';
 export { registerMotivationRoutes } from './routes';
 export { anonymizeTrailSteps } from './trailChanges';
 export { getTrailState } from './trailState';

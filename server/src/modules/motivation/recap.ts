@@ -1,9 +1,10 @@
 import { sumBy } from '@wayfellow/core/collections';
 import type { Recap } from '@wayfellow/core/contracts/motivation';
 import { addDays, getWeekEnd, getWeekStart, listDates, type IsoDate } from '@wayfellow/core/dates';
+import { calculateConsistency } from '@wayfellow/core/motivation/awards';
 import { sumWeekSteps, type MemberWeek } from '@wayfellow/core/motivation/improvement';
 import {
-  countActiveDays,
+  calculateWeekScores,
   findWeekAwards,
   getLatestRecapWeek,
   isRecapProvisional,
@@ -15,6 +16,7 @@ import type { ServerContext } from '../../context';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, groups, memberships, trails } from '../../db/schema';
+import { listErasedCandidates } from './erasedAwards';
 import { listMemberWeeks } from './memberWeeks';
 import { addTrailDays, firstScoredDateSql, isInGroupDateRange } from './trailActivity';
 
@@ -71,7 +73,7 @@ function summarizeViewerWeek(
     steps: sumWeekSteps(member),
     previousSteps: sumBy(groupDays, (day) => (day.date < weekStart ? day.viewerSteps : 0)),
     points: member.points,
-    activeDayCount: countActiveDays(member),
+    activeDayCount: calculateConsistency(member.dailySteps).activeDayCount,
     days: listDates(weekStart, getWeekEnd(weekStart)).map((date) => ({
       date,
       steps: groupDays.find((day) => day.date === date)?.viewerSteps ?? 0,
@@ -91,13 +93,14 @@ export async function getRecap(
   if (weekStart > latestWeekStart) return null;
 
   const week = { groupId, weekStart, lastDate: getWeekEnd(weekStart) };
-  const [groupDays, members, trailRows] = await Promise.all([
+  const [groupDays, members, erasedCandidates, trailRows] = await Promise.all([
     getGroupDaysQuery(db).execute({
       ...week,
       firstDate: addDays(weekStart, -7),
       viewerId: viewer.id,
     }),
     listMemberWeeks(db, { ...week, includesFormerMembers: true }),
+    listErasedCandidates(db, week),
     getWeekTrailsQuery(db).execute(week),
   ]);
   const firstScoredDate = trailRows[0]?.firstScoredDate;
@@ -114,7 +117,7 @@ export async function getRecap(
     isProvisional: isRecapProvisional(weekStart, clock.now()),
     steps: sumBy(groupDays, (day) => (day.date >= weekStart ? day.steps : 0)),
     previousSteps: sumBy(groupDays, (day) => (day.date < weekStart ? day.steps : 0)),
-    awards: findWeekAwards(members),
+    awards: findWeekAwards([...members.map(calculateWeekScores), ...erasedCandidates]),
     trails: listTrailMovements(weekTrails, weekStart),
     viewer: wasMember ? summarizeViewerWeek(viewerWeek, groupDays, weekStart) : null,
   };

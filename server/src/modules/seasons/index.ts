@@ -2,4 +2,4 @@ export { findSeason, listDueSeasons } from './records';
 export { anonymizeResults, exportSeasonResults, saveFinalResults } from './results';
 export { registerSeasonRoutes } from './routes';
 export { deleteScheduledSeason } from './schedule';
-export { calculateStandings } from './standings';
+export { calculateResults } from './standings';

@@ -1,4 +1,5 @@
 import type { Standing } from '@wayfellow/core/contracts/seasons';
+import type { SeasonSummary } from '@wayfellow/core/motivation/finale';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import { isActiveMembership } from '../../db/conditions';
@@ -16,6 +17,10 @@ import {
 import type { Transaction } from '../../db/transaction';
 import { selectCurrentStreak } from '../scores';
 
+export interface SeasonResult extends Standing {
+  summary?: SeasonSummary;
+}
+
 const getResultsQuery = definePreparedQuery((db) =>
   db
     .select({
@@ -23,6 +28,7 @@ const getResultsQuery = definePreparedQuery((db) =>
       userId: sql<string>`coalesce(${seasonResults.userId}, ${seasonResults.id})`,
       displayName: sql<string>`coalesce(${users.displayName}, '')`,
       points: seasonResults.points,
+      summary: seasonResults.summary,
       streak: selectCurrentStreak(sql.placeholder('now')),
     })
     .from(seasonResults)
@@ -38,12 +44,15 @@ const getResultsQuery = definePreparedQuery((db) =>
 );
 
 /** The stored standings, each with the member's streak at `now`. */
-export function listFinalResults(
+export async function listFinalResults(
   db: Executor,
   { id, groupId }: SeasonRow,
   now: number,
-): Promise<(Standing & { streak: number })[]> {
-  return getResultsQuery(db).execute({ seasonId: id, groupId, now: new Date(now) });
+): Promise<(SeasonResult & { streak: number })[]> {
+  const rows = await getResultsQuery(db).execute({ seasonId: id, groupId, now: new Date(now) });
+  return rows.map(({ summary, ...row }) =>
+    summary ? { ...row, summary, steps: summary.steps, distanceM: summary.distanceM } : row,
+  );
 }
 
 /** Unlinks the member from their final result in one season, or in all without `seasonId`. */
@@ -78,9 +87,15 @@ export async function anonymizeResults(
 export async function saveFinalResults(
   { db, now }: Transaction,
   seasonId: string,
-  standings: Standing[],
+  standings: SeasonResult[],
 ): Promise<void> {
-  const results = standings.map(({ userId, rank, points }) => ({ seasonId, userId, rank, points }));
+  const results = standings.map(({ userId, rank, points, summary }) => ({
+    seasonId,
+    userId,
+    rank,
+    points,
+    summary,
+  }));
   if (results.length > 0) await db.insert(seasonResults).values(results);
   await db
     .update(seasons)
@@ -93,9 +108,9 @@ export async function exportSeasonResults(
   userId: string,
 ): Promise<ExportSections> {
   const { groupId, type, startDate, endDate } = seasons;
-  const { seasonId, rank, points } = seasonResults;
+  const { seasonId, rank, points, summary } = seasonResults;
   const rows = await db
-    .select({ seasonId, groupId, type, startDate, endDate, rank, points })
+    .select({ seasonId, groupId, type, startDate, endDate, rank, points, summary })
     .from(seasonResults)
     .innerJoin(seasons, eq(seasons.id, seasonId))
     .where(eq(seasonResults.userId, userId))

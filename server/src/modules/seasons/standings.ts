@@ -1,6 +1,7 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { Standing, Standings } from '@wayfellow/core/contracts/seasons';
 import type { IsoDate } from '@wayfellow/core/dates';
+import { buildFinale } from '@wayfellow/core/motivation/finale';
 import { rankByPoints } from '@wayfellow/core/ranking';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
@@ -11,7 +12,8 @@ import { rankMembers } from '../scores';
 import { listJourneyTotals } from '../weight';
 import { omitBlockers } from './journeyVisibility';
 import { findSeason, toSeason } from './records';
-import { listFinalResults } from './results';
+import { listFinalResults, type SeasonResult } from './results';
+import { addSummaries } from './summaries';
 
 /** A championship lists the active members who had joined by its last day. */
 export function rankChampionship(
@@ -29,7 +31,7 @@ export function rankChampionship(
   });
 }
 
-export async function calculateStandings(
+async function calculateStandings(
   db: Executor,
   season: SeasonRow,
   now: number,
@@ -39,6 +41,25 @@ export async function calculateStandings(
     : rankByPoints(await listJourneyTotals(db, season, now));
 }
 
+/** What would be stored if the season became final at `now`. */
+export async function calculateResults(
+  db: Executor,
+  season: SeasonRow,
+  now: number,
+): Promise<SeasonResult[]> {
+  return addSummaries(db, season, await calculateStandings(db, season, now));
+}
+
+function listStandingRows(
+  db: Executor,
+  season: SeasonRow,
+  { now, today }: { now: number; today: IsoDate },
+): Promise<SeasonResult[]> {
+  if (season.finalizedAt) return listFinalResults(db, season, now);
+  if (today > season.endDate) return calculateResults(db, season, now);
+  return calculateStandings(db, season, now);
+}
+
 export async function getStandings(
   { db, clock }: ServerContext,
   viewer: Viewer,
@@ -46,10 +67,8 @@ export async function getStandings(
 ): Promise<Standings> {
   const season = await findSeason(db, seasonId);
   if (!season) throw createNotFoundError();
-  const rows = season.finalizedAt
-    ? await listFinalResults(db, season, clock.now())
-    : await calculateStandings(db, season, clock.now());
+  const rows = await listStandingRows(db, season, { now: clock.now(), today: viewer.today });
   const visibleRows =
     season.type === 'weight_journey' ? await omitBlockers(db, viewer.id, rows) : rows;
-  return { season: toSeason(season, viewer.today), rows: visibleRows };
+  return { season: toSeason(season, viewer.today), rows: visibleRows, finale: buildFinale(rows) };
 }

@@ -1,5 +1,5 @@
 import type { Recap } from '@wayfellow/core/contracts/motivation';
-import { ACTIVE_DAY_STEPS } from '@wayfellow/core/motivation/recap';
+import { ACTIVE_DAY_STEPS } from '@wayfellow/core/motivation/awards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

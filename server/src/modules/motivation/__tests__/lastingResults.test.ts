@@ -59,6 +59,42 @@ test("a recap's winner who has left is not replaced by the runner-up", async ({ 
   expect(recap!.awards.winner!.members).toEqual([{ userId: ben.id, displayName: '' }]);
 });
 
+test("a recap's winner who deletes their account is not replaced by the runner-up", async ({
+  server,
+}) => {
+  const { ana, ben, group } = await createEstablishedGroup(server, 'kungsleden');
+
+  await ben.request('DELETE', '/me');
+
+  for (const week of ['2026-03-09', '2026-03-16']) {
+    const { recap } = await ana.call(motivationRoutes.getRecap, { params: group, query: { week } });
+    expect(recap!.awards.winner).toMatchObject({ members: [{ displayName: '' }], value: 205 });
+    expect(JSON.stringify(recap)).not.toContain(ben.id);
+  }
+});
+
+test("a deletion leaves a recap's other and shared awards as they were", async ({ server }) => {
+  const { ana, ben, group } = await createEstablishedGroup(server, 'kungsleden');
+
+  await ben.request('DELETE', '/me');
+
+  const { recap } = await ana.call(motivationRoutes.getRecap, { params: group, query: {} });
+  expect(recap!.awards).toMatchObject({
+    mostConsistent: { members: [{ displayName: 'Ana' }, { displayName: '' }], value: 7 },
+    mostImproved: { members: [{ displayName: 'Ana' }], value: 50 },
+  });
+});
+
+test('an account deleted during a week does not win that week', async ({ server }) => {
+  const { ana, ben, group } = await createEstablishedGroup(server, 'kungsleden');
+  await ben.request('DELETE', '/me');
+
+  await server.setTime('2026-03-30T09:00:00Z');
+
+  const { recap } = await ana.call(motivationRoutes.getRecap, { params: group, query: {} });
+  expect(recap!.awards.winner!.members).toEqual([{ userId: ana.id, displayName: 'Ana' }]);
+});
+
 test('after rejoining, trail steps stay and points restart', async ({ server }) => {
   const { ana, ben, group } = await createEstablishedGroup(server, 'kungsleden');
   const getWalkedM = async () =>
