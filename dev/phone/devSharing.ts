@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { captureRef } from 'react-native-view-shot';
 import type { SharedFile, Sharing } from '@/services/sharing';
 import { defineDeviceState } from './deviceState';
 
@@ -27,6 +28,10 @@ export const devSharing: Sharing = {
   },
   async shareFile(file) {
     saveBlob(toBlob(file), file.fileName);
+  },
+  async sharePicture(view, fileName) {
+    const content = await captureRef(view, { format: 'png', result: 'base64' });
+    await devSharing.shareFile({ fileName, mimeType: 'image/png', content, encoding: 'base64' });
   },
   async shareDownload({ url, headers, fileName }) {
     const response = await fetch(url, { headers });

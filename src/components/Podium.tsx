@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatPoints } from '@/lib/format';
+import { useAccount } from '@/hooks/appContext';
+import { formatOwnSteps, formatPoints, formatSteps } from '@/lib/format';
 import { getStandingName } from '@/lib/seasonLabels';
 import { COMPACT_MAX_FONT_SCALE, getTint, radii, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
@@ -14,20 +15,31 @@ interface PodiumEntry {
   userId: string;
   displayName: string;
   points: number;
+  steps?: number;
 }
 
-function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
+interface PodiumStepProps {
+  entry: PodiumEntry;
+  showsSteps: boolean;
+}
+
+function PodiumStep({ entry, showsSteps }: PodiumStepProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { rank, userId } = entry;
   const displayName = getStandingName(entry);
   const points = formatPoints(entry.points);
+  const formatTotal = userId === useAccount().userId ? formatOwnSteps : formatSteps;
+  const steps = showsSteps && entry.steps ? formatTotal(entry.steps) : undefined;
+  const standing = { rank, name: displayName, points };
   const stepStyle = [styles.step, { height: 92 - rank * 16 }];
   return (
     <Column
       accessible
       role="img"
-      aria-label={t('standingLabel', { rank, name: displayName, points })}
+      aria-label={
+        steps ? t('standingWithStepsLabel', { ...standing, steps }) : t('standingLabel', standing)
+      }
       align="center"
       fills
       style={styles.column}
@@ -49,6 +61,16 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
       >
         {points}
       </AppText>
+      {steps && (
+        <AppText
+          variant="tiny"
+          tone="textMuted"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {steps}
+        </AppText>
+      )}
       {rank === 1 ? (
         <GradientFill style={stepStyle}>
           <AppText variant="figure" tone="onAccent">
@@ -79,10 +101,14 @@ export function Podium({ rows }: { rows: readonly PodiumEntry[] }): ReactElement
     leaders.length > PODIUM_SIZE
       ? leaders
       : [rows[1], rows[0], rows[2]].filter((entry) => entry !== undefined);
+  // Equal points share a rank, so only the step totals tell those entries apart.
+  const hasTie = entries.some((entry) =>
+    rows.some((row) => row !== entry && row.rank === entry.rank),
+  );
   return (
     <Row align="flex-end" justify="center" gap={space.x2} wraps>
       {entries.map((entry) => (
-        <PodiumStep key={entry.userId} entry={entry} />
+        <PodiumStep key={entry.userId} entry={entry} showsSteps={hasTie} />
       ))}
     </Row>
   );

@@ -8,6 +8,7 @@ import { Pager } from '@/components/Pager';
 import { QueryView } from '@/components/QueryView';
 import { GroupGuard } from '@/features/groups/GroupGuard';
 import { RecapDetails } from '@/features/motivation/recap/RecapDetails';
+import { ShareRecapButton } from '@/features/motivation/recap/ShareRecapButton';
 import { formatWeek } from '@/features/motivation/summaries';
 import { useRecap } from '@/hooks/queries';
 
@@ -20,7 +21,13 @@ function RecapPage({ group }: { group: Group }): ReactElement {
   const openWeek = (week: IsoDate): void => setPastWeek(week === latestWeek ? undefined : week);
 
   return (
-    <Page title={t('recap.title')} subtitle={group.name}>
+    <Page
+      title={t('recap.title')}
+      subtitle={group.name}
+      actions={
+        recapQuery.data && <ShareRecapButton groupName={group.name} recap={recapQuery.data} />
+      }
+    >
       {visibleWeek !== undefined && (
         <Pager
           title={formatWeek(visibleWeek)}

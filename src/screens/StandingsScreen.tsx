@@ -12,6 +12,8 @@ import { Section } from '@/components/Section';
 import { GroupGuard } from '@/features/groups/GroupGuard';
 import { CancelSeasonButton } from '@/features/seasons/CancelSeasonButton';
 import { ChangeLengthButton } from '@/features/seasons/ChangeLengthButton';
+import { FinaleDetails } from '@/features/seasons/finale/FinaleDetails';
+import { ShareResultButton } from '@/features/seasons/finale/ShareResultButton';
 import { JourneyButton } from '@/features/seasons/JourneyButton';
 import { RematchButton } from '@/features/seasons/RematchButton';
 import { SeasonHero } from '@/features/seasons/SeasonHero';
@@ -39,6 +41,7 @@ function SeasonDetails({ standings }: { standings: Standings }): ReactElement {
           <RematchButton season={season} today={today} />
         </Panel>
       )}
+      <FinaleDetails standings={standings} />
       {season.type === 'weight_journey' && (
         <JourneyButton seasonId={season.id} hasEnded={status === 'ended'} />
       )}
@@ -58,7 +61,11 @@ function StandingsPage({ group, seasonId }: { group: Group; seasonId: string }):
   const query = useStandings(group.id, seasonId);
   const title = query.data ? t(`types.${query.data.season.type}`) : t('title');
   return (
-    <Page title={title} subtitle={group.name}>
+    <Page
+      title={title}
+      subtitle={group.name}
+      actions={query.data && <ShareResultButton groupName={group.name} standings={query.data} />}
+    >
       <QueryView query={query} notFoundText={t('common:seasonGone', { returnObjects: true })}>
         {(standings) => <SeasonDetails standings={standings} />}
       </QueryView>

@@ -1,3 +1,6 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -14,6 +17,8 @@ export interface SharedDownload extends Pick<SharedFile, 'fileName' | 'mimeType'
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Shares what a mounted view shows, as a PNG. */
+  sharePicture(view: RefObject<View | null>, fileName: string): Promise<void>;
   /** Downloads straight to a file, so its size is not limited by the app's memory. */
   shareDownload(download: SharedDownload): Promise<void>;
 }

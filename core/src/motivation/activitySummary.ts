@@ -72,11 +72,7 @@ export function extendActivitySummary(
   const weeklySteps = [...groupBy(days, ({ date }) => getWeekStart(date))].map(
     ([date, weekDays]) => ({ date, value: sumBy(weekDays, ({ steps }) => steps) }),
   );
-  // A day that release 1.0.0 scored has no estimated distance stored.
-  const distances = days.map(({ date, steps, distanceM }) => ({
-    date,
-    value: distanceM || convertStepsToMetres(steps),
-  }));
+  const distances = days.map((day) => ({ date: day.date, value: getDayDistanceM(day) }));
   return {
     records: {
       bestDay: findRecord(records.bestDay, dailySteps),
@@ -90,4 +86,9 @@ export function extendActivitySummary(
     lastActiveDate: activeDates.at(-1) ?? summary.lastActiveDate,
     comebackStreak: extendComebackStreak(summary, activeDates, joinedDate),
   };
+}
+
+/** A day that release 1.0.0 scored has no estimated distance stored. */
+export function getDayDistanceM(day: { steps: number; distanceM: number }): number {
+  return day.distanceM || convertStepsToMetres(day.steps);
 }

@@ -7,9 +7,9 @@ import {
   type SeasonTotals,
 } from '../contracts/finale';
 import { addDays, countDaysBetween, DAY_MS, getWeekEnd, type IsoDate } from '../dates';
-import { convertStepsToMetres } from '../evidence/sample';
 import type { SeasonDates } from '../seasons';
 import { calculateStreak } from '../streaks';
+import { getDayDistanceM } from './activitySummary';
 import {
   calculateConsistency,
   createAward,
@@ -115,8 +115,7 @@ export function summarizeSeason(
     );
     return {
       steps: sumSteps(days),
-      // A day that release 1.0.0 scored has no estimated distance stored.
-      distanceM: Math.round(sumBy(days, (day) => day.distanceM || convertStepsToMetres(day.steps))),
+      distanceM: Math.round(sumBy(days, getDayDistanceM)),
       completedDayCount: listCompletedDates(days).length,
       awards: Object.fromEntries(heldKeys.map((key) => [key, awards[key]?.value])),
     };

@@ -9,16 +9,16 @@ import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { Panel } from '@/components/Panel';
+import { Rosette } from '@/components/Rosette';
 import { Section } from '@/components/Section';
 import { useAccount } from '@/hooks/appContext';
 import { useCheers } from '@/hooks/queries';
 import { useNow } from '@/hooks/useNow';
 import { formatTimeAgo } from '@/lib/format';
+import { formatNames } from '@/lib/memberNames';
 import { dismissCheers } from '@/queries/motivation';
 import { showErrorToast } from '@/store/toastStore';
 import { space } from '@/theme';
-import { Rosette } from './Rosette';
-import { formatNames } from './summaries';
 
 /** Who sent `cheers`, where and when. The list is newest first. */
 function CheerSummary({ cheers }: { cheers: readonly ReceivedCheer[] }): ReactElement {

@@ -14,16 +14,8 @@ import {
   formatDate,
   formatDecimal,
   formatDistance,
-  formatList,
   formatWaypoint,
 } from '@/lib/format';
-
-/** Names the first two and counts the rest. */
-export function formatNames(names: readonly string[]): string {
-  if (names.length <= 2) return formatList(names);
-  const others = t('motivation:names.others', { count: names.length - 2 });
-  return formatList([...names.slice(0, 2), others]);
-}
 
 /** At least 0.1, so that a waypoint that is still ahead never reads as 0.0 away. */
 function formatRemainingDistance(metres: number, distanceUnits: DistanceUnits): string {

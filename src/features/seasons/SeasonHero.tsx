@@ -13,6 +13,7 @@ import { useStandings } from '@/hooks/queries';
 import { formatCount } from '@/lib/format';
 import { formatSeasonDates, formatSeasonPhase } from '@/lib/seasonLabels';
 import { space } from '@/theme';
+import { FinaleHero } from './finale/FinaleHero';
 import { SEASON_SYMBOLS } from './seasonSymbols';
 import { WeekTrack } from './WeekTrack';
 
@@ -21,7 +22,11 @@ export function SeasonHero({ season, today }: { season: Season; today: IsoDate }
   const { userId } = useAccount();
   const { icon, tone } = SEASON_SYMBOLS[season.type];
   const status = getSeasonStatus(season, today);
-  const rows = useStandings(season.groupId, season.id).data?.rows;
+  const standings = useStandings(season.groupId, season.id).data;
+  if (season.type === 'championship' && standings?.season.isFinal)
+    return <FinaleHero standings={standings} today={today} />;
+
+  const rows = standings?.rows;
   const viewerRow = status === 'scheduled' ? undefined : rows?.find((row) => row.userId === userId);
   const hasWon =
     season.isFinal && viewerRow?.rank === 1 && viewerRow.points > 0 && rows?.length !== 1;

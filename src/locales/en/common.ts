@@ -59,6 +59,7 @@ export const commonStrings = {
     action: 'Go home',
   },
   standingLabel: 'Rank {{rank}}: {{name}}, {{points}}',
+  standingWithStepsLabel: 'Rank {{rank}}: {{name}}, {{points}}, {{steps}}',
   position_ordinal_one: '{{value}}st',
   position_ordinal_two: '{{value}}nd',
   position_ordinal_few: '{{value}}rd',

@@ -4,6 +4,7 @@ import { challengesStrings } from './challenges';
 import { commonStrings } from './common';
 import { errorStrings } from './errors';
 import { feedStrings } from './feed';
+import { finaleStrings } from './finale';
 import { groupsStrings } from './groups';
 import { healthStrings } from './health';
 import { homeStrings } from './home';
@@ -27,6 +28,7 @@ export const english = {
   challenges: challengesStrings,
   errors: errorStrings,
   feed: feedStrings,
+  finale: finaleStrings,
   groups: groupsStrings,
   health: healthStrings,
   home: homeStrings,

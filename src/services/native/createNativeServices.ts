@@ -17,6 +17,7 @@ import * as TaskManager from 'expo-task-manager';
 import { AppState, Linking, NativeModules, Platform, Share } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 import * as HealthConnect from 'react-native-health-connect';
+import { captureRef } from 'react-native-view-shot';
 import { loadBundledCatalog } from '@/locales/loadBundledCatalog';
 import { freeEntitlements } from '../entitlements';
 import type { HealthSource } from '../healthSource';
@@ -113,6 +114,7 @@ export function createNativeServices(): Services {
       fileSystem: FileSystem,
       fileSharing: ExpoSharing,
       textSharing: Share,
+      captureView: captureRef,
       platform,
     }),
   };

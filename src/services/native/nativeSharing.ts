@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@wayfellow/core/dates';
 import type * as ExpoSharing from 'expo-sharing';
 import type { Share } from 'react-native';
+import type { captureRef } from 'react-native-view-shot';
 import type { SharedDownload, SharedFile, Sharing } from '../sharing';
 import type { FileSystemLibrary } from './nativePhotos';
 
@@ -8,6 +9,7 @@ interface SharingOptions {
   fileSystem: FileSystemLibrary;
   fileSharing: Pick<typeof ExpoSharing, 'shareAsync'>;
   textSharing: Pick<typeof Share, 'share'>;
+  captureView: typeof captureRef;
   platform: string;
 }
 
@@ -16,7 +18,7 @@ const ANDROID_CLEANUP_DELAY_MS = MINUTE_MS;
 
 /** A shared file can be an export with weights in it, so none outlives its share. */
 export function createNativeSharing(options: SharingOptions): Sharing {
-  const { fileSystem, fileSharing, textSharing, platform } = options;
+  const { fileSystem, fileSharing, textSharing, captureView, platform } = options;
   const shareDirectory = new fileSystem.Directory(fileSystem.Paths.cache, 'shared');
   let cleanupTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -42,6 +44,13 @@ export function createNativeSharing(options: SharingOptions): Sharing {
     }
   }
 
+  function shareFile(sharedFile: SharedFile): Promise<void> {
+    return shareTemporaryFile(sharedFile, (file) => {
+      file.create();
+      file.write(sharedFile.content, { encoding: sharedFile.encoding });
+    });
+  }
+
   // The app may have been killed during the last share.
   deleteSharedFiles();
 
@@ -49,11 +58,12 @@ export function createNativeSharing(options: SharingOptions): Sharing {
     async shareText(text) {
       await textSharing.share({ message: text });
     },
-    shareFile: (sharedFile) =>
-      shareTemporaryFile(sharedFile, (file) => {
-        file.create();
-        file.write(sharedFile.content, { encoding: sharedFile.encoding });
-      }),
+    shareFile,
+    async sharePicture(view, fileName) {
+      // Not `tmpfile`, which would leave a copy in the cache until the app closes.
+      const content = await captureView(view, { format: 'png', result: 'base64' });
+      await shareFile({ fileName, mimeType: 'image/png', content, encoding: 'base64' });
+    },
     shareDownload: (download) =>
       shareTemporaryFile(download, (file) =>
         fileSystem.File.downloadFileAsync(download.url, file, { headers: download.headers }),

@@ -83,7 +83,7 @@ const sections = [
     title: 'Deleting your account',
     paragraphs: [
       'You can delete your account in Profile, or with "Delete your account" at the foot of our site. That at once erases your address, name, birth date, activity, weights, photos and reactions. Your messages stay under "Deleted member" unless you choose to erase them too, and stay hidden from anyone who had blocked you.',
-      'A report that is still open keeps its notes, text and photo until it closes. Records of decisions and group results stay, and no longer name you. For a suspended or under-age account, a scrambled form of the address stays so that the ban holds, with the reason for a suspension in encrypted form, until a moderator lifts the ban.',
+      'A report that is still open keeps its notes, text and photo until it closes. Records of decisions and group results stay, with the totals and awards in them, and no longer name you. For a suspended or under-age account, a scrambled form of the address stays so that the ban holds, with the reason for a suspension in encrypted form, until a moderator lifts the ban.',
     ],
   },
   {

@@ -1,20 +1,6 @@
 import { expect, test } from 'vitest';
 import '@/locales/setUpTranslations';
-import {
-  describeTrailPosition,
-  describeWeekChange,
-  formatDistanceProgress,
-  formatNames,
-} from '../summaries';
-
-test.each([
-  [['Ana'], 'Ana'],
-  [['Ana', 'Ben'], 'Ana and Ben'],
-  [['Ana', 'Ben', 'Cleo'], 'Ana, Ben and 1 other'],
-  [['{{second}}', '$t(you)'], '{{second}} and $t(you)'],
-])('the names %j read "%s"', (names, expected) => {
-  expect(formatNames(names)).toBe(expected);
-});
+import { describeTrailPosition, describeWeekChange, formatDistanceProgress } from '../summaries';
 
 test('a distance just short of its target does not round up to it', () => {
   expect(formatDistanceProgress(499_990, 500_000, 'km')).toBe('499 of 500 km');

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Ring } from '@/components/Ring';
+import { Rosette } from '@/components/Rosette';
 import { BADGE_ARTWORK } from '@/data/badgeArtwork';
 import { useUser } from '@/hooks/appContext';
-import { Rosette } from '../Rosette';
 import { describeBadgeProgress } from './badgeSummaries';
 
 /** A rosette once the badge is earned; until then a ring that shows the progress. */

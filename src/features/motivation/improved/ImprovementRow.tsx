@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
+import { Rosette } from '@/components/Rosette';
 import { useUser } from '@/hooks/appContext';
 import { formatCount, formatOwnSteps, formatSteps } from '@/lib/format';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, space } from '@/theme';
 import { CheerButton } from '../CheerButton';
-import { Rosette } from '../Rosette';
 
 export function ImprovementRow({
   groupId,

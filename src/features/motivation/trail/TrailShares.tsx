@@ -12,8 +12,8 @@ import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
 import { useUser } from '@/hooks/appContext';
 import { formatCount, formatDistance } from '@/lib/format';
+import { moveViewerFirst } from '@/lib/memberNames';
 import { space, type Tone } from '@/theme';
-import { moveViewerFirst } from '../moveViewerFirst';
 
 const COLLAPSED_ROW_COUNT = 8;
 

@@ -12,13 +12,15 @@ const EXPORT_FILE = {
 
 function setUpSharing(platform, { fileSystem, contentsByUri } = createFakeFileSystem()) {
   const shareAsync = vi.fn(async (uri) => contentsByUri.get(uri));
+  const captureView = vi.fn(async () => 'iVBORw0KGgo=');
   const sharing = createNativeSharing({
     fileSystem,
     fileSharing: { shareAsync },
     textSharing: { share: vi.fn() },
+    captureView,
     platform,
   });
-  return { sharing, shareAsync, fileSystem, contentsByUri };
+  return { sharing, shareAsync, captureView, fileSystem, contentsByUri };
 }
 
 afterEach(() => vi.useRealTimers());
@@ -60,6 +62,31 @@ test('a file left by a killed app is deleted at the next launch', async () => {
   const { contentsByUri } = setUpSharing('android', firstLaunch);
 
   expect(contentsByUri.size).toBe(0);
+});
+
+test('a view is captured in memory, shared as a PNG file and then deleted', async () => {
+  const { sharing, shareAsync, captureView, contentsByUri } = setUpSharing('ios');
+  const view = { current: {} };
+
+  await sharing.sharePicture(view, 'result.png');
+
+  expect(captureView).toHaveBeenCalledWith(view, { format: 'png', result: 'base64' });
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/result\.png$/), {
+    mimeType: 'image/png',
+  });
+  expect(shareAsync).toHaveResolvedWith('iVBORw0KGgo=');
+  expect(contentsByUri.size).toBe(0);
+});
+
+test('a failed capture opens no share sheet', async () => {
+  const { sharing, shareAsync, captureView } = setUpSharing('android');
+  captureView.mockRejectedValue(new Error('Failed to capture view snapshot'));
+
+  await expect(sharing.sharePicture({ current: {} }, 'result.png')).rejects.toThrow(
+    'Failed to capture',
+  );
+
+  expect(shareAsync).not.toHaveBeenCalled();
 });
 
 const ARCHIVE_DOWNLOAD = {

@@ -1,8 +1,8 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { Column } from '@/components/Flex';
-import { Icon, type IconName } from '@/components/Icon';
+import { Column } from './Flex';
+import { Icon, type IconName } from './Icon';
 import { fixedColors, usePalette, type Tone } from '@/theme';
 
 const SCALLOP_COUNT = 12;

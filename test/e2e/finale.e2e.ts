@@ -1,0 +1,122 @@
+import { expect, type Page } from '@playwright/test';
+import { HOUR_MS } from '@wayfellow/core/dates';
+import sharp from 'sharp';
+import { setDeviceState, test } from '../support/browserTest';
+import { checkScreen } from '../support/checkScreen';
+import { createPlayedChampionship, FINAL_TIME } from '../support/testFinale';
+import { createEstablishedGroup, LONG_NAME } from '../support/testMotivation';
+import { createJourney, saveWeighIn } from '../support/testSeasons';
+import type { TestServer } from '../support/testServer';
+
+async function createFinalChampionship(server: TestServer, memberCount: number) {
+  const championship = await createPlayedChampionship(server, memberCount);
+  await server.setTime(FINAL_TIME + HOUR_MS);
+  return { ...championship, path: `/seasons/${championship.season.id}` };
+}
+
+function getPreview(page: Page) {
+  return page.getByRole('group', { name: 'Preview of the picture' });
+}
+
+/** The dev stand-in downloads what a phone would hand to its share sheet. */
+async function sharePicture(page: Page) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share picture' }).click();
+  const download = await downloadEvent;
+  const fileName = download.suggestedFilename();
+  if (process.env.SCREENSHOTS) await download.saveAs(`build/screens/${fileName}`);
+  return { fileName, ...(await sharp(await download.path()).metadata()) };
+}
+
+test('a finale shows the winner, the totals, the awards and the steps behind a tie', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, path } = await createFinalChampionship(server, 6);
+
+  const page = await openApp({ user: ana, path });
+
+  await expect(page.getByRole('heading', { name: 'Ben won' })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Rank 2: Cleo, .*, 254,100 steps/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Rank 2: Maxi.*, 276,500 steps/ })).toBeVisible();
+  await expect(page.getByText('1,326,840')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Best day: Dev, 24,000 steps' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Most improved: Ana, +50%' })).toBeVisible();
+  await checkScreen(page, 'finale-6', { height: 2150 });
+});
+
+test('the winner of 50 is told so', async ({ server, openApp }) => {
+  const { ben, path } = await createFinalChampionship(server, 50);
+
+  const page = await openApp({ user: ben, path });
+
+  await expect(page.getByRole('heading', { name: 'You won!' })).toBeVisible();
+  await checkScreen(page, 'finale-50', { height: 1750 });
+});
+
+test('a group of one gets its own bests', async ({ server, openApp }) => {
+  const { ana, path } = await createFinalChampionship(server, 1);
+
+  const page = await openApp({ user: ana, path });
+
+  await expect(page.getByRole('heading', { name: 'You went the distance!' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Best day: Ana, 4,500 steps' })).toBeVisible();
+  await checkScreen(page, 'finale-1', { height: 1450 });
+});
+
+test("a result's picture names friends only while the sharer has turned them on", async ({
+  server,
+  openApp,
+}) => {
+  const { ana, path } = await createFinalChampionship(server, 6);
+  const page = await openApp({ user: ana, path });
+  await page.getByRole('button', { name: 'Share the result' }).click();
+  await expect(getPreview(page)).toContainText(/A friend.*2 friends.*Ana/);
+  await expect(getPreview(page)).not.toContainText(/Ben|Cleo|Maxi/);
+  await checkScreen(page, 'finale-share');
+
+  await page.getByRole('switch', { name: "Show friends' names and photos" }).click();
+
+  await expect(getPreview(page)).toContainText(`Cleo and ${LONG_NAME}`);
+  expect(await sharePicture(page)).toMatchObject({
+    fileName: 'wayfellow-result.png',
+    format: 'png',
+    width: 348,
+  });
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+  await expect(getPreview(page)).toHaveCount(0);
+  await page.getByRole('button', { name: 'Share the result' }).click();
+  await expect(page.getByRole('switch')).not.toBeChecked();
+});
+
+test('a recap is shared as a picture without a connection', async ({ server, openApp }) => {
+  const { ana, group } = await createEstablishedGroup(server, 'kungsleden');
+  const page = await openApp({ user: ana, path: `/group/${group.id}/recap` });
+  await expect(page.getByText('Standouts')).toBeVisible();
+  await setDeviceState(page, 'airplaneMode', true);
+
+  await page.getByRole('button', { name: 'Share the recap' }).click();
+
+  await expect(getPreview(page)).toContainText(/Winner.*A friend.*Ana and a friend/);
+  await expect(getPreview(page)).not.toContainText('Ben');
+  await checkScreen(page, 'recap-share');
+  expect(await sharePicture(page)).toMatchObject({
+    fileName: 'wayfellow-recap.png',
+    format: 'png',
+  });
+});
+
+test("a Weight Journey's result has no awards and cannot be shared", async ({
+  server,
+  openApp,
+}) => {
+  const { ana, seasonId } = await createJourney(server);
+  await saveWeighIn(ana, seasonId, 81.4);
+  await server.setTime(FINAL_TIME + HOUR_MS);
+
+  const page = await openApp({ user: ana, path: `/seasons/${seasonId}` });
+
+  await expect(page.getByText('Final results')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Share/ })).toHaveCount(0);
+  await expect(page.getByText('Awards')).toHaveCount(0);
+});
