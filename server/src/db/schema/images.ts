@@ -20,3 +20,12 @@ export const images = pgTable(
   },
   (table) => [index().on(table.groupId), index().on(table.uploaderId), index().on(table.expiresAt)],
 );
+
+export const profilePhotos = pgTable('profile_photos', {
+  userId: referenceUser().primaryKey(),
+  /** Changes with `content`, so that phones can cache a photo by its URL. */
+  id: uuid().notNull().unique(),
+  /** A small square JPEG, re-encoded without metadata. */
+  content: bytea().notNull(),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});

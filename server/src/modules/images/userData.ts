@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
-import { images } from '../../db/schema';
+import { images, profilePhotos } from '../../db/schema';
 
 export async function exportImages({ db }: ServerContext, userId: string): Promise<ExportSections> {
   const { id, groupId, width, height, createdAt } = images;
@@ -31,4 +31,5 @@ export async function* readOwnImages(
 
 export async function eraseImages(db: Executor, userId: string): Promise<void> {
   await db.delete(images).where(eq(images.uploaderId, userId));
+  await db.delete(profilePhotos).where(eq(profilePhotos.userId, userId));
 }

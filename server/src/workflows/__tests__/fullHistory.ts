@@ -19,6 +19,7 @@ import {
 import type { TestServer } from '../../../../test/support/testServer';
 import { createUser, signIn } from '../../../../test/support/testUsers';
 import { submitWalk } from '../../../../test/support/testWalks';
+import { profilePhotos } from '../../db/schema';
 
 export const ANA = {
   email: 'ana.quill@example.com',
@@ -83,6 +84,12 @@ export async function createFullHistory(server: TestServer) {
   await createSeason(ana, groupId, { type: 'championship' });
   const journey = await createSeason(ana, groupId, { type: 'weight_journey' });
   for (const member of [ana, ben]) {
+    await server.db.insert(profilePhotos).values({
+      userId: member.id,
+      id: crypto.randomUUID(),
+      content: Buffer.alloc(1),
+      createdAt: new Date(0),
+    });
     await submitWalk(member, { steps: member.facts.steps });
     await setStepGoal(member, member.facts.steps);
     await setAbsence(member, '2026-03-10', '2026-03-12');
