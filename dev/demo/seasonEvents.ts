@@ -1,4 +1,5 @@
 import { seasonRoutes, type SeasonType } from '@wayfellow/core/contracts/seasons';
+import { teamRoutes, type NewTeam } from '@wayfellow/core/contracts/teams';
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { addDays, countDaysBetween, listDates, type IsoDate } from '@wayfellow/core/dates';
 import { DEMO_GROUP_ID, type DemoContext, type DemoEvent } from './demoContext';
@@ -25,6 +26,11 @@ const JOURNEY_PLANS: JourneyPlan[] = [
 ];
 const DAILY_FLUCTUATION_KG = 0.4;
 
+const TEAM_PLANS = [
+  { name: 'Early Birds', color: 'blue', people: [WALKERS.ana, WALKERS.devi, WALKERS.elif] },
+  { name: 'Hill Foxes', color: 'red', people: [WALKERS.ben, WALKERS.chloe, WALKERS.femi] },
+] as const;
+
 function getSeasonId(type: SeasonType, { startDate }: SeasonPlan): string {
   return getSeededId(`${type} ${startDate}`);
 }
@@ -35,11 +41,24 @@ function getWeightKg(demo: DemoContext, plan: JourneyPlan, date: IsoDate): numbe
   return Number((plan.initialKg - lossKg + fluctuationKg).toFixed(1));
 }
 
+async function buildTeams(demo: DemoContext): Promise<NewTeam[]> {
+  const { members } = await demo
+    .getApi(WALKERS.ana)
+    .call(teamRoutes.listStepAverages, { params: { id: DEMO_GROUP_ID } });
+  return TEAM_PLANS.map(({ people, ...team }) => ({
+    ...team,
+    userIds: members
+      .filter((member) => people.some(({ displayName }) => displayName === member.displayName))
+      .map(({ userId }) => userId),
+  }));
+}
+
 async function createSeasons(demo: DemoContext, season: SeasonPlan): Promise<void> {
   for (const type of ['championship', 'weight_journey'] as const) {
+    const teams = type === 'championship' ? await buildTeams(demo) : undefined;
     await demo.getApi(WALKERS.ana).call(seasonRoutes.createSeason, {
       params: { id: DEMO_GROUP_ID },
-      body: { id: getSeasonId(type, season), type, ...season },
+      body: { id: getSeasonId(type, season), type, teams, ...season },
     });
   }
 }

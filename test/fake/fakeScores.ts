@@ -100,6 +100,7 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
         previousRank: null,
         goalPercent: null,
         isAway: false,
+        team: null,
       };
     });
     return rankByPoints(rows);

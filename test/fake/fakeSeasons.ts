@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { sumBy } from '@wayfellow/core/collections';
 import type { User } from '@wayfellow/core/contracts/accounts';
 import { seasonRoutes, type Season, type Standing } from '@wayfellow/core/contracts/seasons';
+import type { NewTeam } from '@wayfellow/core/contracts/teams';
 import { weightRoutes, type Goal, type WeighIn } from '@wayfellow/core/contracts/weight';
 import { rankByPoints } from '@wayfellow/core/ranking';
 import {
@@ -9,6 +11,8 @@ import {
   getSeasonStatus,
   getWeekEndDate,
 } from '@wayfellow/core/seasons';
+import { assignColors } from '@wayfellow/core/teams/lineup';
+import { rankTeams } from '@wayfellow/core/teams/teamScore';
 import { toGrams } from '@wayfellow/core/weight/grams';
 import { scoreJourney } from '@wayfellow/core/weight/journeyScore';
 import { rejectRequest, type AddFakeRoute, type FakeGroup, type FakeState } from './fakeState';
@@ -20,12 +24,25 @@ interface FakeJourney {
   weighIns: WeighIn[];
 }
 
+/** For teams whose members never change and are never away. */
+function rankFixedTeams(teams: NewTeam[], rows: Standing[]) {
+  return rankTeams(
+    assignColors(teams).map(({ userIds, ...team }) => {
+      const members = rows
+        .filter(({ userId }) => userIds.includes(userId))
+        .map((row) => ({ ...row, contribution: row.points / userIds.length }));
+      return { ...team, members, score: sumBy(members, (member) => member.contribution) };
+    }),
+  );
+}
+
 export function addSeasonRoutes(
   addRoute: AddFakeRoute,
   state: FakeState,
   rankMembers: (group: FakeGroup, firstDate: string) => Standing[],
 ) {
   const journeysByKey = new Map<string, FakeJourney>();
+  const teamsBySeasonId = new Map<string, NewTeam[] | undefined>();
 
   function getSeason(seasonId: string, viewer: User): Season {
     const season = state.seasons.get(seasonId) ?? rejectRequest(404, 'not_found');
@@ -76,12 +93,14 @@ export function addSeasonRoutes(
       rejectRequest(409, 'season_overlap');
     const endDate = getWeekEndDate(startDate, weeks);
     state.seasons.set(id, { ...body, id, groupId: params.id, endDate, createdAt: state.getNow() });
+    teamsBySeasonId.set(id, body.teams);
     return getSeason(id, viewer);
   });
   addRoute(seasonRoutes.getStandings, ({ viewer, params }) => {
     const season = getSeason(params.id, viewer);
     if (season.type === 'weight_journey') return { season, rows: rankJourneys(season) };
-    return { season, rows: rankMembers(state.getGroup(season.groupId, viewer), season.startDate) };
+    const rows = rankMembers(state.getGroup(season.groupId, viewer), season.startDate);
+    return { season, rows, teams: rankFixedTeams(teamsBySeasonId.get(season.id) ?? [], rows) };
   });
 
   addRoute(weightRoutes.setGoal, ({ viewer, params, body }) => {

@@ -10,7 +10,7 @@ import { sendChat, sendReaction } from '../support/testMessages';
 import { signInModerator } from '../support/testModerator';
 import { startTrail } from '../support/testMotivation';
 import { sendPhotoPost } from '../support/testPhotoPosts';
-import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
+import { buildTeams, createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
@@ -30,6 +30,8 @@ export async function createLockScenario(server: TestServer) {
     type: 'weight_journey',
     startDate: '2026-05-04',
   });
+  const teams = buildTeams({ Foxes: [], Owls: [] });
+  const championship = await createSeason(ana, groupId, { type: 'championship', teams });
   await startTrail(ana, { id: groupId }, 'inca_trail');
   const message = await sendPhotoPost(cleo, groupId, 'Buy my socks');
   await sendReaction(cleo, (await sendChat(ben, groupId, 'No thanks')).id, '👍');
@@ -107,6 +109,7 @@ export async function createLockScenario(server: TestServer) {
     'a member deletes a weigh-in': () => ben.request('DELETE', `${journey}/weigh-ins/${today}`),
     'a member leaves a journey': () => cleo.request('DELETE', `${journey}/goal`),
     'a season is cancelled': () => ana.request('DELETE', `/seasons/${scheduledSeason.id}`),
+    'teams are replaced': () => ana.request('PUT', `/seasons/${championship.id}/teams`, { teams }),
     'a season is finalised': () => runAsRequest(finalizeDueSeasons(laterContext)),
   };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildTeams } from '../support/testSeasons';
 import type { RouteRequest } from './routeRequest';
 import type { Actor, Scenario } from './scenario';
 
@@ -202,6 +203,14 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   ],
   'DELETE /seasons/{id}': [GROUP_OWNER, ({ futureSeasonId }) => ({ params: [futureSeasonId] })],
   'GET /seasons/{id}/standings': [GROUP_MEMBER, addressJourney()],
+  'GET /groups/{id}/step-averages': [GROUP_OWNER, addressGroup()],
+  'PUT /seasons/{id}/teams': [
+    GROUP_OWNER,
+    ({ futureSeasonId, authorId }) => ({
+      params: [futureSeasonId],
+      body: { teams: buildTeams({ Foxes: [{ id: authorId }], Owls: [] }) },
+    }),
+  ],
   'GET /me/journeys': [OWN_DATA],
   'GET /seasons/{id}/journey': [OWN_JOURNEY, addressJourney()],
   'PUT /seasons/{id}/goal': [

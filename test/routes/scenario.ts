@@ -8,7 +8,7 @@ import { createImage } from '../support/testImages';
 import { sendChat } from '../support/testMessages';
 import { createFormClient, signInModerator } from '../support/testModerator';
 import { sendPhotoPost } from '../support/testPhotoPosts';
-import { createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
+import { buildTeams, createSeason, saveWeighIn, setGoal } from '../support/testSeasons';
 import { createTestDatabase, startTestServer, type TestServer } from '../support/testServer';
 import { createUser, signIn, type TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
@@ -53,7 +53,10 @@ async function buildScenario(server: TestServer) {
     await setGoal(user, journey.id);
     await saveWeighIn(user, journey.id, 81.5);
   }
-  await createSeason(owner, groupId, { type: 'championship' });
+  await createSeason(owner, groupId, {
+    type: 'championship',
+    teams: buildTeams({ Foxes: [owner], Owls: [member] }),
+  });
   const futureSeason = await createSeason(owner, groupId, {
     type: 'championship',
     startDate: '2026-06-01',

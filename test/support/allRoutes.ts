@@ -12,6 +12,7 @@ import type { RouteContract } from '@wayfellow/core/contracts/route';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
+import { teamRoutes } from '@wayfellow/core/contracts/teams';
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 
 export const ALL_ROUTES: RouteContract[] = [
@@ -28,5 +29,6 @@ export const ALL_ROUTES: RouteContract[] = [
   safetyRoutes,
   scoreRoutes,
   seasonRoutes,
+  teamRoutes,
   weightRoutes,
 ].flatMap((routes) => Object.values(routes));

@@ -9,7 +9,7 @@ import { createImage, uploadImage } from './testImages';
 import { sendChat } from './testMessages';
 import { createFormClient, signInModerator, type TestModerator } from './testModerator';
 import { sendPhotoPost } from './testPhotoPosts';
-import { createSeason, saveWeighIn, setGoal } from './testSeasons';
+import { buildTeams, createSeason, saveWeighIn, setGoal } from './testSeasons';
 import { createUser, signIn, type ReachableServer, type TestUser } from './testUsers';
 import { buildWalk, submitWalk } from './testWalks';
 import { waitUntil } from './waitUntil';
@@ -33,7 +33,10 @@ async function createSeasons({ server, owner, friend, groupId }: GroupFixture) {
   const laterDate = addDays(toUtcDate(server.clock.now()), 28);
   const seasons = await Promise.all([
     createSeason(owner, groupId, { type: 'weight_journey' }),
-    createSeason(owner, groupId, { type: 'championship' }),
+    createSeason(owner, groupId, {
+      type: 'championship',
+      teams: buildTeams({ Foxes: [owner], Owls: [friend] }),
+    }),
     createSeason(owner, groupId, { type: 'championship', startDate: laterDate }),
   ]);
   await setGoal(friend, seasons[0].id);
@@ -145,6 +148,7 @@ export async function populateGroup(fixture: GroupFixture) {
       emoji: '👍',
       samples: buildWalk(now, { steps: 7000 }).samples,
       startDate: addDays(toUtcDate(now), 56),
+      teams: buildTeams({ Foxes: [subject], Owls: [friend] }),
       startKg: 82,
       goalKg: 77,
       installationId: subject.id,

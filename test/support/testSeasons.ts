@@ -14,6 +14,13 @@ export function createSeason(
   return owner.call(seasonRoutes.createSeason, { params: { id: groupId }, body });
 }
 
+export function buildTeams(membersByTeamName: Record<string, { id: string }[]>) {
+  return Object.entries(membersByTeamName).map(([name, members]) => ({
+    name,
+    userIds: members.map(({ id }) => id),
+  }));
+}
+
 export function setGoal(user: TestUser, seasonId: string, goal: Partial<GoalInput> = {}) {
   const body = { startKg: 82, goalKg: 78, ...goal };
   return user.call(weightRoutes.setGoal, { params: { id: seasonId }, body });
@@ -51,6 +58,12 @@ export function getStandings(viewer: TestUser, seasonId: string) {
 export async function listRanks(viewer: TestUser, seasonId: string) {
   const { rows } = await getStandings(viewer, seasonId);
   return rows.map((row) => [row.rank, row.displayName, row.points]);
+}
+
+/** Resolves with `[rank, name, points]` for each team. */
+export async function listTeamRanks(viewer: TestUser, seasonId: string) {
+  const { teams } = await getStandings(viewer, seasonId);
+  return teams!.map((team) => [team.rank, team.name, team.points]);
 }
 
 /** `date` defaults to the server's UTC date. */

@@ -3,6 +3,7 @@ import { metricSchema } from '../challenges';
 import { dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { evidenceSourceSchema, rejectReasonSchema } from './evidence';
 import { defineRoute } from './route';
+import { teamLabelSchema } from './teams';
 
 const challengeStatusSchema = z.enum(['open', 'completed', 'missed']).catch('open');
 const leaderboardPeriodSchema = z.enum(['today', 'week', 'season']);
@@ -90,6 +91,8 @@ const leaderboardRowSchema = z.object({
   goalPercent: z.int().nullable(),
   /** On the viewer's date. */
   isAway: z.boolean(),
+  /** During a championship with teams. */
+  team: teamLabelSchema.nullish(),
 });
 
 const dayStepsSchema = z.object({ date: dateSchema, steps: z.int() });

@@ -3,6 +3,7 @@ import { MAX_SEASON_WEEKS, MIN_SEASON_WEEKS } from '../seasons';
 import { createTextSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
 import { finaleSchema } from './finale';
 import { defineRoute } from './route';
+import { newTeamsSchema, teamLabelSchema, teamStandingSchema } from './teams';
 
 const seasonTypeSchema = z.enum(['championship', 'weight_journey']);
 
@@ -20,6 +21,8 @@ const newSeasonSchema = seasonTextSchema.extend({
   type: seasonTypeSchema,
   startDate: dateSchema,
   weeks: z.int().min(MIN_SEASON_WEEKS).max(MAX_SEASON_WEEKS),
+  /** For a championship only. */
+  teams: newTeamsSchema.optional(),
 });
 
 const seasonSchema = z.object({
@@ -48,6 +51,8 @@ const standingSchema = z.object({
   points: z.int(),
   /** Only in a championship, and not in results that release 1.0.0 stored. */
   steps: z.int().optional(),
+  /** In a championship with teams. */
+  team: teamLabelSchema.nullish(),
 });
 
 const standingsSchema = z.object({
@@ -55,6 +60,8 @@ const standingsSchema = z.object({
   rows: z.array(standingSchema),
   /** Only for a championship that has ended, and not for results that release 1.0.0 stored. */
   finale: finaleSchema.optional(),
+  /** For a championship; empty if it has no teams. */
+  teams: z.array(teamStandingSchema).optional(),
 });
 
 export type SeasonType = z.infer<typeof seasonTypeSchema>;

@@ -9,7 +9,7 @@ import { exportImages } from '../modules/images';
 import { exportMotivationData } from '../modules/motivation';
 import { exportSafetyData } from '../modules/safety';
 import { exportScores } from '../modules/scores';
-import { exportSeasonResults } from '../modules/seasons';
+import { exportSeasonResults, exportTeamMemberships } from '../modules/seasons';
 import { exportOwnWeights } from '../modules/weight';
 
 const SECTION_READERS = [
@@ -20,6 +20,7 @@ const SECTION_READERS = [
   exportScores,
   exportGoals,
   exportSeasonResults,
+  exportTeamMemberships,
   exportOwnWeights,
   exportFeedData,
   exportSafetyData,

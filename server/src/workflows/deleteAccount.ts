@@ -20,7 +20,7 @@ import {
 import { eraseCounters } from '../modules/rateLimits';
 import { eraseBlocks, eraseReports, listBlockerIds, listCaseGroupIds } from '../modules/safety';
 import { eraseScores } from '../modules/scores';
-import { anonymizeResults } from '../modules/seasons';
+import { anonymizeResults, anonymizeTeamMemberships } from '../modules/seasons';
 import { eraseWeights } from '../modules/weight';
 
 /** A recap exists once its week has ended in the earliest time zone. */
@@ -56,8 +56,9 @@ export async function deleteAccount(
     const { db } = tx;
     // A concurrent deletion of the same account has already stored them.
     if (!(await isDeletedUser(db, userId))) await saveErasedAwards(tx, weekAwards);
-    // These three read the user's scores, messages and images, so they run before those are erased.
+    // These read the user's scores, days away, messages and images, so they precede their erasure.
     await anonymizeTrailSteps(tx, userId);
+    await anonymizeTeamMemberships(tx, userId);
     // Reads the blocks, so it comes before their erasure.
     await anonymizeResults(db, userId);
     await eraseBlocks(db, userId);

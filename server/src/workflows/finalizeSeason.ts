@@ -2,7 +2,13 @@ import type { ServerContext } from '../context';
 import type { SeasonRow } from '../db/schema';
 import { runTransaction } from '../db/transaction';
 import { hasPendingRecords } from '../modules/evidence';
-import { calculateResults, findSeason, listDueSeasons, saveFinalResults } from '../modules/seasons';
+import {
+  calculateResults,
+  findSeason,
+  listDueSeasons,
+  saveFinalResults,
+  saveFinalTeamResults,
+} from '../modules/seasons';
 
 /** Does nothing if another process has stored the results, or if they must wait for a verdict. */
 function finalizeSeason(context: ServerContext, { id, groupId }: SeasonRow): Promise<void> {
@@ -12,6 +18,7 @@ function finalizeSeason(context: ServerContext, { id, groupId }: SeasonRow): Pro
     if (season.type === 'championship' && (await hasPendingRecords(tx.db, groupId, season.endDate)))
       return;
     await saveFinalResults(tx, id, await calculateResults(tx.db, season, tx.now));
+    await saveFinalTeamResults(tx.db, id);
     tx.publish('group.changed', { groupId });
   });
 }

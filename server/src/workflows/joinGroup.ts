@@ -15,6 +15,7 @@ import {
   type NewGroup,
 } from '../modules/groups';
 import { rescoreMemberWeek } from '../modules/scores';
+import { addTeamMemberships } from '../modules/seasons';
 
 /** Today's verified steps count in the group at once. */
 async function addScoredMembership(
@@ -61,6 +62,7 @@ export async function joinGroup(
     if (await isActiveMember(tx.db, groupId, viewer.id)) return;
     await assertCanJoin(tx, invite, viewer.id);
     await addScoredMembership(tx, viewer, groupId, 'member');
+    await addTeamMemberships(tx.db, { groupId, userId: viewer.id, today: viewer.today });
     publishMembersChanged(tx, groupId);
   });
   return getGroup(context, groupId, viewer.id);

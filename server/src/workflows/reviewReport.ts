@@ -3,12 +3,7 @@ import { getStateAfterDecision } from '@wayfellow/core/moderation';
 import type { ServerContext } from '../context';
 import type { CaseRow } from '../db/schema';
 import { runTransaction, type Locks, type Transaction } from '../db/transaction';
-import {
-  endMembership,
-  listActiveGroupIds,
-  runOwnerTransaction,
-  type OwnerRequest,
-} from '../modules/groups';
+import { listActiveGroupIds, runOwnerTransaction, type OwnerRequest } from '../modules/groups';
 import {
   decideCase,
   escalateCase,
@@ -22,6 +17,7 @@ import {
   publishCaseChange,
   recordOwnerAction,
 } from '../modules/safety';
+import { endGroupAndTeamMemberships } from './leaveGroup';
 import { applySuspension } from './moderateAccount';
 
 type ModeratorDecision =
@@ -39,7 +35,7 @@ export function reviewCaseAsOwner(
     if (action === 'escalate') await escalateCase(tx, context.settings, caseId, 'owner_request');
     else await decideCase(tx, reportCase, { reviewer: 'owner', decision: action });
     if (action === 'remove' && reportCase.targetUserId) {
-      await endMembership(tx, group, reportCase.targetUserId, 'removed');
+      await endGroupAndTeamMemberships(tx, group, reportCase.targetUserId, 'removed');
     }
     publishCaseChange(tx, reportCase);
   });

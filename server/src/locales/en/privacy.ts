@@ -19,9 +19,9 @@ const categories: DataCategory[] = [
   {
     title: 'Your activity',
     stored:
-      'Steps and distance with their times and the app or device that measured them, including those that did not count. Also when you last synced, a random number for each phone that syncs, and your points, streaks, season results and cheers. A live session uses your location to measure distance, and the coordinates never leave your phone.',
+      'Steps and distance with their times and the app or device that measured them, including those that did not count. Also when you last synced, a random number for each phone that syncs, and your points, streaks, teams, season results and cheers. A live session uses your location to measure distance, and the coordinates never leave your phone.',
     seenBy:
-      'Your groups see your steps, distance, points, streak and season results, and when you last synced. Their feeds mention your streaks, best days and leads, unless you switch that off. Only you see the times and devices. A cheer is seen by the two of you.',
+      'Your groups see your steps, distance, points, streak, team and season results, and when you last synced. Their feeds mention your streaks, best days and leads, unless you switch that off. Only you see the times and devices. A cheer is seen by the two of you.',
     kept: 'Until you delete your account. Your points and results in a group also go when that group is deleted. Cheers are removed after 30 days.',
   },
   {
@@ -83,7 +83,7 @@ const sections = [
     title: 'Deleting your account',
     paragraphs: [
       'You can delete your account in Profile, or with "Delete your account" at the foot of our site. That at once erases your address, name, birth date, activity, weights, photos and reactions. Your messages stay under "Deleted member" unless you choose to erase them too, and stay hidden from anyone who had blocked you.',
-      'A report that is still open keeps its notes, text and photo until it closes. Records of decisions and group results stay, with the totals and awards in them, and no longer name you. For a suspended or under-age account, a scrambled form of the address stays so that the ban holds, with the reason for a suspension in encrypted form, until a moderator lifts the ban.',
+      'A report that is still open keeps its notes, text and photo until it closes. Records of decisions and group results stay, with the totals and awards in them, and no longer name you. A team keeps an anonymous total of the points that you earned for it. For a suspended or under-age account, a scrambled form of the address stays so that the ban holds, with the reason for a suspension in encrypted form, until a moderator lifts the ban.',
     ],
   },
   {

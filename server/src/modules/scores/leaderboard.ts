@@ -8,6 +8,7 @@ import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, memberships, streaks, users } from '../../db/schema';
 import { selectCurrentStreak } from './currentStreak';
 import { countGoalDays } from './leaderboardGoals';
+import { selectMemberTeam } from './memberTeam';
 
 interface LeaderboardRequest {
   groupId: string;
@@ -48,7 +49,8 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
     .from(dayScores)
     .where(and(isCountedScore, between(date, firstDate, lastDate)))
     .as('totals');
-  const goalDayCount = countGoalDays(firstDate, sql`least(${lastDate}, ${today})`);
+  const lastPlayedDate = sql`least(${lastDate}, ${today})`;
+  const goalDayCount = countGoalDays(firstDate, lastPlayedDate);
   const byEarlierPoints = sql`(order by ${totals.earlierPoints} desc)`;
   const hasPreviousRanks = sql`max(${totals.earlierPoints}) over ${byEarlierPoints} > 0 and ${today} <= ${lastDate}`;
 
@@ -66,6 +68,7 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
         previousRank: sql`case when ${hasPreviousRanks} then rank() over ${byEarlierPoints} end`,
         goalPercent: sql`floor(${totals.goalPercentSum} / nullif(${goalDayCount}, 0) + 0.5)::int`,
         isAway: isAwayOn(users.id, today),
+        team: selectMemberTeam(db, sql.placeholder('groupId'), lastPlayedDate),
       }),
     )
     .from(memberships)

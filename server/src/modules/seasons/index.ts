@@ -3,3 +3,6 @@ export { anonymizeResults, exportSeasonResults, saveFinalResults } from './resul
 export { registerSeasonRoutes } from './routes';
 export { deleteScheduledSeason } from './schedule';
 export { calculateResults } from './standings';
+export { addTeamMemberships, endTeamMemberships } from './teamMemberships';
+export { saveFinalTeamResults } from './teamStandings';
+export { anonymizeTeamMemberships, exportTeamMemberships } from './teamUserData';

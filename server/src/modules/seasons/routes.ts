@@ -1,11 +1,14 @@
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
+import { teamRoutes } from '@wayfellow/core/contracts/teams';
 import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { getLeaderboard } from './leaderboard';
 import { changeSeasonLength, createSeason, listSeasons } from './schedule';
 import { getStandings } from './standings';
+import { listStepAverages } from './teamActivity';
+import { setTeams } from './teamSetup';
 
 export function registerSeasonRoutes(app: FastifyInstance, context: ServerContext): void {
   addRoute(app, seasonRoutes.listSeasons, async ({ viewer, membership }) => ({
@@ -22,5 +25,11 @@ export function registerSeasonRoutes(app: FastifyInstance, context: ServerContex
   );
   addRoute(app, seasonRoutes.getStandings, ({ viewer, params }) =>
     getStandings(context, viewer, params.id),
+  );
+  addRoute(app, teamRoutes.listStepAverages, async ({ viewer, membership }) => ({
+    members: await listStepAverages(context.db, membership.groupId, viewer.today),
+  }));
+  addRoute(app, teamRoutes.setTeams, ({ viewer, membership: { groupId }, params, body }) =>
+    setTeams(context, viewer, { groupId, seasonId: params.id, newTeams: body.teams }),
   );
 }

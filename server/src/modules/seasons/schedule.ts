@@ -21,6 +21,7 @@ import {
 } from '../../lib/apiError';
 import { getLatestMemberDate, runOwnerTransaction } from '../groups';
 import { findSeason, toSeason } from './records';
+import { insertTeams } from './teamSetup';
 
 export async function listSeasons(
   db: Executor,
@@ -86,6 +87,7 @@ export function createSeason(
         .onConflictDoNothing()
         .returning();
       if (!row) throw createIdTakenError(id);
+      if (newSeason.teams) await insertTeams(db, row, newSeason.teams);
       publish('group.changed', { groupId });
       return toSeason(row, viewer.today);
     },

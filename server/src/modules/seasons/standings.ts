@@ -3,6 +3,7 @@ import type { Standing, Standings } from '@wayfellow/core/contracts/seasons';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { buildFinale } from '@wayfellow/core/motivation/finale';
 import { rankByPoints } from '@wayfellow/core/ranking';
+import { findMemberTeam } from '@wayfellow/core/teams/lineup';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
@@ -14,6 +15,7 @@ import { omitBlockers } from './journeyVisibility';
 import { findSeason, toSeason } from './records';
 import { listFinalResults, type SeasonResult } from './results';
 import { addSummaries } from './summaries';
+import { listTeamStandings } from './teamStandings';
 
 /** A championship lists the active members who had joined by its last day. */
 export function rankChampionship(
@@ -68,7 +70,10 @@ export async function getStandings(
   const season = await findSeason(db, seasonId);
   if (!season) throw createNotFoundError();
   const rows = await listStandingRows(db, season, { now: clock.now(), today: viewer.today });
-  const visibleRows =
-    season.type === 'weight_journey' ? await omitBlockers(db, viewer.id, rows) : rows;
-  return { season: toSeason(season, viewer.today), rows: visibleRows, finale: buildFinale(rows) };
+  const viewerSeason = toSeason(season, viewer.today);
+  if (season.type === 'weight_journey')
+    return { season: viewerSeason, rows: await omitBlockers(db, viewer.id, rows) };
+  const teams = await listTeamStandings(db, seasonId);
+  const teamRows = rows.map((row) => ({ ...row, team: findMemberTeam(teams, row.userId) }));
+  return { season: viewerSeason, rows: teamRows, teams, finale: buildFinale(rows) };
 }

@@ -11,6 +11,7 @@ import { sendChat, sendReaction } from '../../../../test/support/testMessages';
 import { signInModerator } from '../../../../test/support/testModerator';
 import { sendPhotoPost } from '../../../../test/support/testPhotoPosts';
 import {
+  buildTeams,
   createSeason,
   saveHistoryEntry,
   saveWeighIn,
@@ -81,7 +82,8 @@ export async function createFullHistory(server: TestServer) {
   await ana.call(safetyRoutes.blockUser, { params: { userId: deletedMember.id } });
   await deletedMember.request('DELETE', '/me');
 
-  await createSeason(ana, groupId, { type: 'championship' });
+  const teams = buildTeams({ Foxes: [ana], Owls: [ben] });
+  await createSeason(ana, groupId, { type: 'championship', teams });
   const journey = await createSeason(ana, groupId, { type: 'weight_journey' });
   for (const member of [ana, ben]) {
     await server.db.insert(profilePhotos).values({

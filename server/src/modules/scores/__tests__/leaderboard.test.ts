@@ -24,6 +24,7 @@ test("a friend sees the walker's points and streak, and themselves on 0", async 
       previousRank: null,
       goalPercent: null,
       isAway: false,
+      team: null,
     },
     {
       rank: 2,
@@ -37,6 +38,7 @@ test("a friend sees the walker's points and streak, and themselves on 0", async 
       previousRank: null,
       goalPercent: null,
       isAway: false,
+      team: null,
     },
   ]);
 });
