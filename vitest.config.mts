@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 /** The suites that need PostgreSQL or a build. All others are unit tests. */
 const INTEGRATION_TESTS = [
-  'server/src/{db,modules,plugins,web,workflows}/**/*.test.ts',
+  'server/src/{commands,db,modules,plugins,web,workflows}/**/*.test.ts',
   'src/background/**/*.test.ts',
   'src/{api,client}/__tests__/{session,socketClient,signOut,lostResponses}.test.ts',
   'src/client/{health,liveSession,queue}/**/*.test.ts',

@@ -10,7 +10,7 @@ export const LAYERS = {
     ['db/schema'],
     ['db'],
     ['context'],
-    ['access'],
+    ['access', 'deletionLog'],
     ['addRoute'],
     ['modules/rateLimits'],
     ['modules/accounts', 'modules/images', 'modules/exports'],
@@ -22,6 +22,7 @@ export const LAYERS = {
     ['plugins'],
     ['web'],
     ['app'],
+    ['commands'],
     ['main'],
   ],
   src: [

@@ -21,7 +21,7 @@ import { registerAuthentication } from './plugins/authentication';
 import { registerErrorHandler, sendError } from './plugins/errors';
 import { registerHeaderHandling } from './plugins/headers';
 import { registerHealth } from './plugins/health';
-import { createJobRunner } from './plugins/jobs';
+import { createJobRunner, type JobRunner } from './plugins/jobs';
 import { registerConcurrencyLimits } from './plugins/limits/concurrencyLimits';
 import { registerDailyQuotas } from './plugins/limits/dailyQuotas';
 import { createLoggingOptions, type LogStream } from './plugins/logging';
@@ -71,9 +71,26 @@ export interface Server {
   context: ServerContext;
 }
 
+/** The job runner is not started. The caller closes `events`. */
+export async function createServerContext(
+  dependencies: Omit<Dependencies, 'logStream'>,
+  log: ServerContext['log'],
+  shutdownSignal: AbortSignal,
+): Promise<ServerContext & { jobs: JobRunner }> {
+  return {
+    ...dependencies,
+    log,
+    events: await connectEventBus(dependencies.db.$client, log),
+    sockets: new SocketRegistry(),
+    exportQueue: new PQueue({ concurrency: 1 }),
+    shutdownSignal,
+    jobs: createJobRunner(log),
+  };
+}
+
 /** Builds the server on a migrated database. The caller listens, and closes the database last. */
 export async function buildServer({ logStream, ...dependencies }: Dependencies): Promise<Server> {
-  const { db, settings } = dependencies;
+  const { settings } = dependencies;
   const app = fastify({
     ...createLoggingOptions(settings, logStream),
     frameworkErrors: sendError,
@@ -82,16 +99,8 @@ export async function buildServer({ logStream, ...dependencies }: Dependencies):
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
   });
-  const jobs = createJobRunner(app.log);
-  const context: ServerContext = {
-    ...dependencies,
-    log: app.log,
-    events: await connectEventBus(db.$client, app.log),
-    sockets: new SocketRegistry(),
-    exportQueue: new PQueue({ concurrency: 1 }),
-    shutdownSignal: registerShutdown(app),
-    jobs,
-  };
+  const context = await createServerContext(dependencies, app.log, registerShutdown(app));
+  const { jobs } = context;
 
   registerErrorHandler(app);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });

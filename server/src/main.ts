@@ -1,32 +1,20 @@
-import { destination } from 'pino';
-import { buildServer } from './app';
-import { connectDatabase, migrateDatabase } from './db/connection';
-import { createSmtpMailer } from './mailer';
-import { parseSettings } from './settings';
-import { systemClock } from './systemClock';
+import { printChecks } from './commands/checkDeployment';
+import { replayDeletionLog } from './commands/replayDeletionLog';
+import { startServer } from './commands/startServer';
+import { parseSettings, type Settings } from './settings';
 
-async function startServer(): Promise<void> {
-  const settings = parseSettings(process.env);
-  const db = connectDatabase(settings);
-  await migrateDatabase(db);
-  const mailer = createSmtpMailer(settings);
-  // Buffered, because a write per request costs as much as a query. It is flushed on exit.
-  const logStream = destination({ sync: false, minLength: 4096, periodicFlush: 250 });
-  const { app } = await buildServer({ db, settings, mailer, clock: systemClock, logStream });
+const COMMANDS = new Map<string, (settings: Settings, argument?: string) => Promise<void>>([
+  ['start', startServer],
+  ['check', printChecks],
+  ['replay-deletions', replayDeletionLog],
+]);
 
-  async function stopServer(): Promise<void> {
-    await app.close();
-    await db.$client.end();
-  }
-  process.once('SIGTERM', stopServer);
-  process.once('SIGINT', stopServer);
-
-  await app.listen({ host: settings.HOST, port: settings.PORT });
-}
-
+const [commandName = 'start', argument] = process.argv.slice(2);
 try {
-  await startServer();
+  const runCommand = COMMANDS.get(commandName);
+  if (!runCommand) throw new Error('Usage: main.js [start | check | replay-deletions BACKUP_TIME]');
+  await runCommand(parseSettings(process.env), argument);
 } catch (error) {
-  console.error(`Wayfellow could not start. ${String(error)}`);
+  console.error(`Wayfellow: ${commandName} failed. ${String(error)}`);
   process.exit(1);
 }

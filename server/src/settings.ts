@@ -53,6 +53,7 @@ const settingsSchema = z.object({
   TRUST_PROXY: commaListSchema,
   CORS_ORIGINS: commaListSchema,
   MODERATOR_EMAILS: commaListSchema.pipe(z.array(emailSchema)),
+  BACKUP_DIRECTORY: z.string().optional(),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: positiveIntegerSchema.optional(),

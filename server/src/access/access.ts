@@ -27,6 +27,9 @@ export interface Viewer {
   tokenExpiresAt: number;
 }
 
+/** The member on whose behalf a write runs, with or without a session. */
+export type Actor = Pick<Viewer, 'id' | 'calendar' | 'today'>;
+
 export interface ViewerMembership {
   groupId: string;
   role: Role;

@@ -5,7 +5,7 @@ import { sendEscalationMails } from '../modules/safety';
 import { buildExport } from '../workflows/buildExport';
 import { verifyPendingEvidence } from '../workflows/verifyEvidence';
 
-interface JobRunner extends JobQueue {
+export interface JobRunner extends JobQueue {
   start(context: ServerContext): Promise<void>;
   stop(): Promise<void>;
 }

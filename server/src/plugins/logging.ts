@@ -4,6 +4,7 @@ import {
   type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify';
+import type { LoggerOptions } from 'pino';
 import type { Settings } from '../settings';
 
 export interface LogStream {
@@ -54,12 +55,16 @@ class RequestLogController extends LogController {
   }
 }
 
+export function createPinoOptions(settings: Settings): LoggerOptions {
+  return { level: settings.LOG_LEVEL, serializers: { err: serializeError } };
+}
+
 export function createLoggingOptions(
   settings: Settings,
   stream?: LogStream,
 ): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
-    logger: { level: settings.LOG_LEVEL, stream, serializers: { err: serializeError } },
+    logger: { ...createPinoOptions(settings), stream },
     logController: new RequestLogController(),
   };
 }

@@ -4,6 +4,7 @@ import type { ServerContext } from '../context';
 import type { Executor } from '../db/connection';
 import { users } from '../db/schema';
 import { runTransaction, type Locks } from '../db/transaction';
+import { logDeletion } from '../deletionLog';
 import { eraseAccount } from '../modules/accounts';
 import { eraseEvidence } from '../modules/evidence';
 import { eraseExports } from '../modules/exports';
@@ -79,6 +80,7 @@ export async function deleteAccount(
     await eraseAccount(tx, settings, userId);
     await eraseCounters(db, settings, userId);
   });
+  await logDeletion(context, { kind: 'account', userId, eraseMessages });
 }
 
 /** Does nothing when `email` has no account. */

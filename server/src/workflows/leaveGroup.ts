@@ -1,8 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { isActiveMembership } from '../db/conditions';
-import { memberships, type GroupRow } from '../db/schema';
+import { groups, memberships, type GroupRow } from '../db/schema';
 import { runTransaction, type Transaction } from '../db/transaction';
+import { logDeletion } from '../deletionLog';
 import { createNotFoundError } from '../lib/apiError';
 import { getMemberDate } from '../lib/memberCalendar';
 import { getCalendar } from '../modules/accounts';
@@ -39,6 +40,8 @@ export async function leaveGroup(
   await runTransaction(context, { groupIds: [groupId], isBulk: true }, async (tx) =>
     endGroupAndTeamMemberships(tx, await getGroupRow(tx.db, groupId), userId, 'left'),
   );
+  if ((await context.db.$count(groups, eq(groups.id, groupId))) === 0)
+    await logDeletion(context, { kind: 'group', groupId });
 }
 
 export function removeMember(

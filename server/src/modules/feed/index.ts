@@ -1,5 +1,5 @@
 export { listGroupsDueForHighlights, saveHighlights } from './highlights';
-export { setMessageHidden } from './messageActions';
+export { eraseMessage, setMessageHidden } from './messageActions';
 export { listFeedSummaries } from './preferences';
 export { getLatestChanges } from './readMessages';
 export { registerFeedRoutes } from './routes';

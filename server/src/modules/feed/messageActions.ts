@@ -5,6 +5,7 @@ import { isBlocking } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { messages, reactions } from '../../db/schema';
 import { runTransaction, type Transaction } from '../../db/transaction';
+import { logDeletion } from '../../deletionLog';
 import { ApiError, createNotFoundError } from '../../lib/apiError';
 import { runOwnerTransaction, type OwnerRequest } from '../groups';
 import { deleteImage } from '../images';
@@ -50,13 +51,13 @@ export function setReaction(
   });
 }
 
-export function eraseMessage(
+export async function eraseMessage(
   context: ServerContext,
   scope: FeedScope,
   messageId: string,
 ): Promise<Message> {
   const { groupId, viewerId } = scope;
-  return runTransaction(context, { groupIds: [groupId] }, async (tx) => {
+  const erasedMessage = await runTransaction(context, { groupIds: [groupId] }, async (tx) => {
     const { db } = tx;
     const message = await getMessage(db, scope, messageId);
     if (message.authorId !== viewerId) {
@@ -74,6 +75,8 @@ export function eraseMessage(
     tx.publish('message.written', { groupId, messageId, frameType: 'message.changed' });
     return getMessage(db, scope, messageId);
   });
+  await logDeletion(context, { kind: 'message', userId: viewerId, groupId, messageId });
+  return erasedMessage;
 }
 
 /** The caller holds the group's lock. Returns false if the message went with its deleted group. */

@@ -6,6 +6,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { groups, memberships } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
+import { logDeletion } from '../../deletionLog';
 import { attachImage, deleteImage } from '../images';
 import { runOwnerTransaction, type OwnerRequest } from './groupRows';
 import { generateInvite } from './invites';
@@ -93,9 +94,9 @@ export function updateGroup(
   });
 }
 
-export function deleteGroup(context: ServerContext, request: OwnerRequest): Promise<void> {
+export async function deleteGroup(context: ServerContext, request: OwnerRequest): Promise<void> {
   const { groupId } = request;
-  return runOwnerTransaction(
+  await runOwnerTransaction(
     context,
     request,
     async ({ db, publish }) => {
@@ -104,4 +105,5 @@ export function deleteGroup(context: ServerContext, request: OwnerRequest): Prom
     },
     { isBulk: true },
   );
+  await logDeletion(context, { kind: 'group', groupId });
 }

@@ -1,4 +1,5 @@
 import type { Units } from '@wayfellow/core/contracts/accounts';
+import type { IsoDate } from '@wayfellow/core/dates';
 import { getFinalizationTime } from '@wayfellow/core/seasons';
 import { fromGrams, toDisplayValue, toStonesAndPounds } from '@wayfellow/core/weight/grams';
 import { and, eq, isNull, sql } from 'drizzle-orm';
@@ -43,6 +44,25 @@ export async function exportOwnWeights(
       isScored,
     })),
   };
+}
+
+/** The member's journeys and weigh-in dates, without any weight. */
+export async function listWeightKeys(
+  db: Executor,
+  userId: string,
+): Promise<{ seasonIds: string[]; dates: IsoDate[] }> {
+  const goals = await listGoals(db, userId);
+  const rows = await db
+    .select({ date: weighIns.date })
+    .from(weighIns)
+    .where(eq(weighIns.userId, userId))
+    .union(
+      db
+        .select({ date: personalWeighIns.date })
+        .from(personalWeighIns)
+        .where(eq(personalWeighIns.userId, userId)),
+    );
+  return { seasonIds: goals.map(({ seasonId }) => seasonId), dates: rows.map(({ date }) => date) };
 }
 
 export async function eraseWeights(db: Executor, userId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { isGoalLocked } from '@wayfellow/core/weight/goal';
 import { getScoringDeadline, scoreJourney } from '@wayfellow/core/weight/journeyScore';
 import type { DatedWeight } from '@wayfellow/core/weight/trend';
 import { and, inArray } from 'drizzle-orm';
-import type { Viewer } from '../../access/access';
+import type { Actor } from '../../access/access';
 import type { Executor } from '../../db/connection';
 import { weighIns, weightGoals, type GoalRow, type WeighInRow } from '../../db/schema/weight';
 import type { Transaction } from '../../db/transaction';
@@ -14,20 +14,20 @@ import { isFinal, listWeighInRows, matchJourney } from './records';
 
 /** A member's journey as it was before the write in progress. */
 interface JourneySnapshot {
-  viewer: Viewer;
+  actor: Actor;
   goal: GoalRow;
   rows: WeighInRow[];
   now: number;
 }
 
-function isWeekClosed({ viewer, goal, now }: JourneySnapshot, date: IsoDate): boolean {
-  return now > getScoringDeadline(goal.startDate, date, (day) => getDayEnd(viewer.calendar, day));
+function isWeekClosed({ actor, goal, now }: JourneySnapshot, date: IsoDate): boolean {
+  return now > getScoringDeadline(goal.startDate, date, (day) => getDayEnd(actor.calendar, day));
 }
 
 /** Taking an entry out of a closed week moves averages, which must not earn a past week points. */
 async function forfeitPastWeeks(db: Executor, snapshot: JourneySnapshot): Promise<void> {
-  const { viewer, goal, rows } = snapshot;
-  const forfeitedWeeks = scoreJourney({ ...goal, weighIns: rows }, viewer.today)
+  const { actor, goal, rows } = snapshot;
+  const forfeitedWeeks = scoreJourney({ ...goal, weighIns: rows }, actor.today)
     .weeks.filter(
       (week) => week.progressPoints === 0 && week.outcome !== 'open' && week.outcome !== 'empty',
     )
@@ -37,9 +37,9 @@ async function forfeitPastWeeks(db: Executor, snapshot: JourneySnapshot): Promis
 
 async function updateFirstWeighInDate(
   db: Executor,
-  { viewer, goal }: JourneySnapshot,
+  { actor, goal }: JourneySnapshot,
 ): Promise<void> {
-  if (isGoalLocked(goal.firstWeighInDate, viewer.today)) return;
+  if (isGoalLocked(goal.firstWeighInDate, actor.today)) return;
   const [firstRow] = await listWeighInRows(db, goal);
   await db
     .update(weightGoals)
@@ -50,16 +50,16 @@ async function updateFirstWeighInDate(
 /** An unranked or former member has no row in the final results, so the goal keeps the total. */
 async function storeFinalPoints(
   db: Executor,
-  { viewer, goal, rows }: JourneySnapshot,
+  { actor, goal, rows }: JourneySnapshot,
 ): Promise<void> {
-  const finalPoints = scoreJourney({ ...goal, weighIns: rows }, viewer.today).total;
+  const finalPoints = scoreJourney({ ...goal, weighIns: rows }, actor.today).total;
   await db.update(weightGoals).set({ finalPoints }).where(matchJourney(weightGoals, goal));
 }
 
 /** The caller has checked that the journey is not final and takes `date`. */
 export async function upsertJourneyWeighIn(
   { db, now }: Transaction,
-  viewer: Viewer,
+  actor: Actor,
   goal: GoalRow,
   { date, grams }: DatedWeight,
 ): Promise<WeighInRow> {
@@ -68,7 +68,7 @@ export async function upsertJourneyWeighIn(
   // A retry is not a change, so it stays scored however late it arrives.
   if (currentRow?.grams === grams) return currentRow;
 
-  const snapshot = { viewer, goal, rows, now };
+  const snapshot = { actor, goal, rows, now };
   const { userId, seasonId } = goal;
   const row = { userId, seasonId, date, grams, isScored: !isWeekClosed(snapshot, date) };
   if (currentRow?.isScored && !row.isScored) await forfeitPastWeeks(db, snapshot);
@@ -82,11 +82,11 @@ export async function upsertJourneyWeighIn(
 
 export async function eraseJourneyWeighIns(
   { db, now }: Transaction,
-  viewer: Viewer,
+  actor: Actor,
   goal: GoalRow,
   shouldErase: (row: WeighInRow) => boolean,
 ): Promise<void> {
-  const snapshot = { viewer, goal, rows: await listWeighInRows(db, goal), now };
+  const snapshot = { actor, goal, rows: await listWeighInRows(db, goal), now };
   const erasedRows = snapshot.rows.filter(shouldErase);
   if (erasedRows.length === 0) return;
 
