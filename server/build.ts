@@ -11,6 +11,8 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
+  // The nearest tsconfig.json extends Expo's, which a host does not install.
+  tsconfig: '../tsconfig.node.json',
   external: Object.keys(manifest.dependencies),
 });
 await copyFile('src/modules/images/shrinkPhoto.mjs', 'dist/shrinkPhoto.mjs');

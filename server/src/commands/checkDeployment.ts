@@ -1,10 +1,13 @@
 import { once } from 'node:events';
-import { access, constants } from 'node:fs/promises';
+import { access, constants, readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY_MS } from '@wayfellow/core/dates';
 import { WebSocket } from 'ws';
 import { connectDatabase } from '../db/connection';
 import { createSmtpMailer } from '../mailer';
 import { HEALTHY_RESPONSE } from '../plugins/health';
 import type { Settings } from '../settings';
+import { systemClock } from '../systemClock';
 
 interface Check {
   name: string;
@@ -80,7 +83,13 @@ async function checkTrustedProxy({ PUBLIC_URL, TRUST_PROXY }: Settings): Promise
 async function checkBackupDirectory({ BACKUP_DIRECTORY }: Settings): Promise<string> {
   if (!BACKUP_DIRECTORY) throw new Error('Deletions are not logged, so a restore would undo them');
   await access(BACKUP_DIRECTORY, constants.W_OK | constants.X_OK);
-  return `${BACKUP_DIRECTORY} is writable`;
+  const dumpNames = (await readdir(BACKUP_DIRECTORY)).filter((name) => name.endsWith('.dump.enc'));
+  const latestName = dumpNames.sort().at(-1);
+  if (!latestName) return `${BACKUP_DIRECTORY} is writable, and has no dump yet`;
+  const { mtimeMs } = await stat(join(BACKUP_DIRECTORY, latestName));
+  const ageDays = Math.floor((systemClock.now() - mtimeMs) / DAY_MS);
+  if (ageDays > 1) throw new Error(`The latest dump is ${ageDays} days old`);
+  return `${BACKUP_DIRECTORY} is writable, and its latest dump is ${latestName}`;
 }
 
 const CHECKS: Check[] = [
@@ -108,7 +117,7 @@ const CHECKS: Check[] = [
   {
     name: 'backups',
     run: checkBackupDirectory,
-    hint: "BACKUP_DIRECTORY must name a directory that the server's user can write.",
+    hint: 'The server and a nightly backup must write to BACKUP_DIRECTORY.',
   },
 ];
 

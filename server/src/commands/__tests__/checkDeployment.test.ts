@@ -1,7 +1,9 @@
 import { once } from 'node:events';
+import { utimes, writeFile } from 'node:fs/promises';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { DAY_MS } from '@wayfellow/core/dates';
 import { expect, onTestFinished } from 'vitest';
 import { runAdminQuery } from '../../../../dev/server/postgresAdmin';
 import { findFreePort } from '../../../../test/support/serverProcess';
@@ -139,3 +141,19 @@ test('a missing backup directory is named', async ({ findFailures }) => {
     backups: expect.stringContaining(`no such file or directory, access '${directory}'`),
   });
 });
+
+test.for([
+  { ageDays: 1.5, failures: {} },
+  { ageDays: 3.5, failures: { backups: expect.stringContaining('latest dump is 3 days old') } },
+])(
+  'the latest dump is judged at $ageDays days',
+  async ({ ageDays, failures }, { findFailures }) => {
+    const directory = await createTemporaryDirectory();
+    const dumpPath = join(directory, 'wayfellow-20260304T031500Z.dump.enc');
+    const modifiedAt = new Date(Date.now() - ageDays * DAY_MS);
+    await writeFile(dumpPath, '');
+    await utimes(dumpPath, modifiedAt, modifiedAt);
+
+    expect(await findFailures({ BACKUP_DIRECTORY: directory })).toEqual(failures);
+  },
+);
