@@ -3,7 +3,7 @@ import { addExampleReads } from '../../test/fake/exampleReads';
 import { buildExample } from '../../test/support/buildExample';
 import { createFakeGroup } from '../../test/support/renderApp';
 import { sendChat } from '../../test/support/testMessages';
-import { createSeason } from '../../test/support/testSeasons';
+import { buildTeams, createSeason } from '../../test/support/testSeasons';
 
 /** A text that each route shows once its data has loaded. */
 export const EXPECTED_TEXTS: Record<string, string | RegExp> = {
@@ -34,8 +34,8 @@ export const EXPECTED_TEXTS: Record<string, string | RegExp> = {
   '/live-session': 'Start walking',
   '/my-weight': 'Trend weight',
   '/profile': 'Sign out',
-  '/season': 'Group Championship',
-  '/seasons/[seasonId]': 'Standings',
+  '/season': 'Team race',
+  '/seasons/[seasonId]': 'Your team',
   '/welcome': /^Walk together/,
   '/welcome/code?email=ana@example.com': /ana@example\.com/,
   '/welcome/email': 'E-mail address',
@@ -46,7 +46,8 @@ export async function setUpScreen(routePath: string) {
   const { server, ana, ben, group } = await createFakeGroup();
   addExampleReads(server);
   await sendChat(ben, group.id, 'Morning!');
-  const season = await createSeason(ana, group.id, { type: 'championship' });
+  const teams = buildTeams({ Foxes: [ana], Owls: [ben] });
+  const season = await createSeason(ana, group.id, { type: 'championship', teams });
   const [journey] = buildExample(weightRoutes.listJourneys.response).value.journeys;
   server.addRoute(weightRoutes.listJourneys, () => ({
     journeys: [{ ...journey, seasonId: season.id, endDate: season.endDate }],

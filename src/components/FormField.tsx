@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ReactElement } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fontFamilies, getInputColorProps, radii, space, usePalette } from '@/theme';
@@ -12,6 +12,8 @@ interface FormFieldProps<Values extends FieldValues, Output> extends TextInputPr
   name: FieldPath<Values>;
   label: string;
   hint?: string;
+  /** A control at the start of the field. */
+  prefix?: ReactNode;
   /** A unit shown at the end of the field. */
   suffix?: string;
 }
@@ -22,6 +24,7 @@ export function FormField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  prefix,
   suffix,
   style,
   ...inputProps
@@ -51,6 +54,7 @@ export function FormField<Values extends FieldValues, Output>({
           },
         ]}
       >
+        {prefix}
         <TextInput
           ref={ref}
           aria-label={label}

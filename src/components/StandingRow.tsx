@@ -12,6 +12,7 @@ import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { TeamName } from './teams/TeamName';
 
 interface StandingRowProps {
   row: Standing & Partial<LeaderboardRow>;
@@ -24,7 +25,7 @@ interface StandingRowProps {
 
 /** One member of a ranked list. Screen readers get it as one sentence. */
 export function StandingRow({ row, isViewer, onPress, children }: StandingRowProps): ReactElement {
-  const { t } = useTranslation(['common', 'leaderboard']);
+  const { t } = useTranslation(['common', 'leaderboard', 'teams']);
   const palette = usePalette();
   const { rank, userId, points, streak = 0, steps = 0, hasWeeklyPoints } = row;
   const displayName = getStandingName(row);
@@ -38,6 +39,7 @@ export function StandingRow({ row, isViewer, onPress, children }: StandingRowPro
     steps > 0 && formatSteps(steps),
     hasWeeklyPoints && weeklyLabel,
     gain !== 0 && t(`leaderboard:row.${direction}`, { count: Math.abs(gain) }),
+    row.team && t('teams:label', { name: row.team.name }),
   ];
 
   const summary = (
@@ -76,6 +78,7 @@ export function StandingRow({ row, isViewer, onPress, children }: StandingRowPro
               {t('you')}
             </AppText>
           )}
+          {row.team && <TeamName team={row.team} />}
           {steps > 0 && (
             <AppText variant="note" tone="textMuted">
               {isViewer ? formatOwnSteps(steps) : formatSteps(steps)}

@@ -20,6 +20,7 @@ import type {
   Receipt,
 } from '@wayfellow/core/contracts/scores';
 import type { Season, Standings } from '@wayfellow/core/contracts/seasons';
+import type { StepAverage } from '@wayfellow/core/contracts/teams';
 import type { Journey, JourneySummary } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { Badge } from '@wayfellow/core/motivation/badges';
@@ -51,6 +52,7 @@ import {
   createSeasonGroupIdQuery,
   createSeasonsQuery,
   createStandingsQuery,
+  createStepAveragesQuery,
 } from '@/queries/seasons';
 import { createWeightHistoryQuery, type CachedEntry } from '@/queries/weightHistory';
 import { useAccount } from './appContext';
@@ -156,6 +158,10 @@ export function useSeasons(groupId: string): UseQueryResult<Season[]> {
 
 export function useStandings(groupId: string, seasonId: string): UseQueryResult<Standings> {
   return useQuery(createStandingsQuery(useAccount(), groupId, seasonId));
+}
+
+export function useStepAverages(groupId: string): UseQueryResult<StepAverage[]> {
+  return useQuery(createStepAveragesQuery(useAccount(), groupId));
 }
 
 export function useSeasonGroupId(seasonId: string, knownGroupId?: string): UseQueryResult<string> {

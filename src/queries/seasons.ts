@@ -5,6 +5,7 @@ import {
   type Season,
   type Standings,
 } from '@wayfellow/core/contracts/seasons';
+import { teamRoutes, type NewTeam, type StepAverage } from '@wayfellow/core/contracts/teams';
 import { getCachedGroups } from './groups';
 import { invalidateGroup } from './groupWrites';
 import type { QueryContext, QueryDefinition } from './queryContext';
@@ -81,5 +82,24 @@ export async function changeSeasonLength(
   weeks: number,
 ): Promise<void> {
   await context.api.call(seasonRoutes.updateSeason, { params: { id }, body: { weeks } });
+  await invalidateGroup(context, groupId);
+}
+
+export function createStepAveragesQuery(
+  { api }: QueryContext,
+  id: string,
+): QueryDefinition<StepAverage[]> {
+  return {
+    queryKey: getGroupKey(id, 'stepAverages'),
+    queryFn: async () => (await api.call(teamRoutes.listStepAverages, { params: { id } })).members,
+  };
+}
+
+export async function setTeams(
+  context: QueryContext,
+  { id, groupId }: Season,
+  teams: NewTeam[] | null,
+): Promise<void> {
+  await context.api.call(teamRoutes.setTeams, { params: { id }, body: { teams } });
   await invalidateGroup(context, groupId);
 }

@@ -20,6 +20,8 @@ import { SeasonHero } from '@/features/seasons/SeasonHero';
 import { SeasonResult } from '@/features/seasons/SeasonResult';
 import { SEASON_SYMBOLS } from '@/features/seasons/seasonSymbols';
 import { StandingList } from '@/features/seasons/StandingList';
+import { EditTeamsButton } from '@/features/seasons/teams/EditTeamsButton';
+import { TeamStandings } from '@/features/seasons/teams/TeamStandings';
 import { useSeasonGroupId, useStandings } from '@/hooks/queries';
 import { useLocalDate } from '@/hooks/useNow';
 
@@ -35,6 +37,8 @@ function SeasonDetails({ standings }: { standings: Standings }): ReactElement {
       {status === 'scheduled' && (
         <Callout {...SEASON_SYMBOLS[season.type]} message={t(`typeDetails.${season.type}`)} />
       )}
+      <TeamStandings standings={standings} />
+      <EditTeamsButton standings={standings} />
       {status === 'ended' && (
         <Panel>
           <SeasonResult standings={standings} />

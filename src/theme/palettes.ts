@@ -1,8 +1,18 @@
+import type { TeamColor } from '@wayfellow/core/teams/lineup';
+
 export type Gradient = readonly [start: string, end: string];
 
 /** Colours that text and icons may take. Each has AA contrast on `page` and `panel`. */
 export type Tone =
-  'textPrimary' | 'textMuted' | 'textFaint' | 'accent' | 'done' | 'distance' | 'private' | 'danger';
+  | 'textPrimary'
+  | 'textMuted'
+  | 'textFaint'
+  | 'accent'
+  | 'done'
+  | 'distance'
+  | 'private'
+  | 'danger'
+  | `${TeamColor}Team`;
 
 export interface Palette extends Record<Tone, string> {
   isDark: boolean;
@@ -49,6 +59,12 @@ const light: Palette = {
   distance: '#1B7562',
   private: '#6454A4',
   danger: '#B3372C',
+  blueTeam: '#1D5BB5',
+  redTeam: '#B42318',
+  greenTeam: '#2F6B1A',
+  goldTeam: '#7F5A00',
+  pinkTeam: '#A82380',
+  slateTeam: '#475569',
   panelShadow: '0 6px 20px #2925240F',
 };
 
@@ -75,6 +91,12 @@ const dark: Palette = {
   distance: '#66C9B2',
   private: '#AE9FE0',
   danger: '#EC8B82',
+  blueTeam: '#93C5FD',
+  redTeam: '#FFA99C',
+  greenTeam: '#9BDB7C',
+  goldTeam: '#F7D154',
+  pinkTeam: '#F7A8E0',
+  slateTeam: '#C3CEDD',
   panelShadow: '0 6px 20px #00000040',
 };
 

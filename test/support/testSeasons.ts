@@ -60,6 +60,14 @@ export async function listRanks(viewer: TestUser, seasonId: string) {
   return rows.map((row) => [row.rank, row.displayName, row.points]);
 }
 
+/** Resolves with the sorted names of each team's members, by team name. */
+export async function getLineups(viewer: TestUser, seasonId: string) {
+  const { teams = [] } = await getStandings(viewer, seasonId);
+  return Object.fromEntries(
+    teams.map(({ name, members }) => [name, members.map((member) => member.displayName).sort()]),
+  );
+}
+
 /** Resolves with `[rank, name, points]` for each team. */
 export async function listTeamRanks(viewer: TestUser, seasonId: string) {
   const { teams } = await getStandings(viewer, seasonId);

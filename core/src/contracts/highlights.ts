@@ -24,6 +24,8 @@ export const highlightSchema = z.object({
   /** The name of a waypoint, or of a championship that has one. */
   name: z.string().optional(),
   seasonId: idSchema.optional(),
+  /** The winning teams of a `season_result`, if it had teams. */
+  teamNames: z.array(z.string()).optional(),
 });
 
 export type Highlight = z.infer<typeof highlightSchema>;

@@ -6,6 +6,7 @@ import { feedRoutes } from './feed';
 import { groupRoutes } from './groups';
 import { defineRoute } from './route';
 import { scoreRoutes } from './scores';
+import { teamScoreSchema } from './teams';
 
 /** The viewer's row on the running championship's leaderboard, or without one on the week's. */
 const viewerStandingSchema = z.object({
@@ -20,6 +21,8 @@ const viewerStandingSchema = z.object({
    * A member whom the viewer blocks has no name.
    */
   rival: z.object({ displayName: z.string().nullable(), points: z.int() }).nullable(),
+  /** In a championship with teams: the viewer's, and the best of the others. */
+  teamRace: z.object({ ownTeam: teamScoreSchema, rival: teamScoreSchema }).optional(),
 });
 
 const friendProgressSchema = z.object({

@@ -43,14 +43,22 @@ export const teamLabelSchema = z.object({
   color: z.enum(TEAM_COLORS).catch('slate'),
 });
 
-export const teamStandingSchema = teamLabelSchema.extend({
+export const teamScoreSchema = teamLabelSchema.extend({
   rank: z.int(),
   /** The sum of each day's average points, rounded. */
   points: z.int(),
+});
+
+export const teamStandingSchema = teamScoreSchema.extend({
   /** The largest share of `points` first. */
   members: z.array(z.object({ userId: idSchema, displayName: z.string(), sharePercent: z.int() })),
   /** The share of those who left the group or deleted their account. */
   formerSharePercent: z.int(),
+});
+
+export const teamResultSchema = z.object({
+  winnerNames: z.array(z.string()),
+  hasOwnTeamWon: z.boolean(),
 });
 
 const stepAverageSchema = z.object({
@@ -62,7 +70,9 @@ const stepAverageSchema = z.object({
 
 export type NewTeam = z.infer<typeof newTeamSchema>;
 export type TeamLabel = z.infer<typeof teamLabelSchema>;
+export type TeamScore = z.infer<typeof teamScoreSchema>;
 export type TeamStanding = z.infer<typeof teamStandingSchema>;
+export type TeamResult = z.infer<typeof teamResultSchema>;
 export type StepAverage = z.infer<typeof stepAverageSchema>;
 
 export const teamRoutes = {

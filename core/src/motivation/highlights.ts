@@ -29,6 +29,8 @@ export interface ChampionshipFacts extends SeasonDates {
   isFinal: boolean;
   /** Those who share first place with points: at the end of yesterday, or in the final result. */
   leaders: { userId: string; previousRank?: number | null }[];
+  /** Empty until the result is final, and without teams. */
+  winningTeamNames: string[];
   /** The member whom this championship's latest `new_leader` named. */
   announcedLeaderId: string | null;
 }
@@ -93,7 +95,7 @@ function* deriveChampionshipHighlights(
   championship: ChampionshipFacts,
   today: IsoDate,
 ): Generator<DerivedHighlight> {
-  const { id, startDate, endDate, leaders } = championship;
+  const { id, startDate, endDate, leaders, winningTeamNames } = championship;
   const details = { seasonId: id, name: championship.name ?? undefined };
   const leader = leaders.length === 1 ? leaders[0] : undefined;
   yield {
@@ -104,11 +106,12 @@ function* deriveChampionshipHighlights(
 
   if (championship.isFinal) {
     const date = toUtcDate(getFinalizationTime(endDate));
+    const teamNames = winningTeamNames.length > 0 ? winningTeamNames : undefined;
     yield {
       key: `season_result ${id}`,
       date,
       userId: leader?.userId,
-      highlight: { type: 'season_result', ...details },
+      highlight: { type: 'season_result', ...details, teamNames },
     };
   } else if (
     leader &&

@@ -1,3 +1,4 @@
+import type { NewTeam, TeamStanding } from '../contracts/teams';
 import type { IsoDate } from '../dates';
 
 export const MIN_TEAM_COUNT = 2;
@@ -19,11 +20,22 @@ export function canChangeTeams(
   return type === 'championship' && today <= startDate;
 }
 
-export function findMemberTeam<Team extends { members: readonly { userId: string }[] }>(
-  teams: readonly Team[],
+export function findMemberTeam(
+  teams: readonly TeamStanding[],
   userId: string,
-): Team | undefined {
+): TeamStanding | undefined {
   return teams.find(({ members }) => members.some((member) => member.userId === userId));
+}
+
+export function toNewTeam({ name, color, members }: TeamStanding): NewTeam {
+  return { name, color, userIds: members.map(({ userId }) => userId) };
+}
+
+export function listLineupMembers<Member extends { userId: string }>(
+  { userIds }: Lineup,
+  members: readonly Member[],
+): Member[] {
+  return members.filter(({ userId }) => userIds.includes(userId));
 }
 
 /** The first of several that are equally small. */

@@ -1,9 +1,10 @@
 import { sumBy } from '../collections';
-import type { TeamStanding } from '../contracts/teams';
+import type { TeamResult, TeamStanding } from '../contracts/teams';
 import { listDates, type IsoDate } from '../dates';
+import { listChampions } from '../motivation/finale';
 import { rankByPoints } from '../ranking';
 import type { SeasonDates } from '../seasons';
-import type { TeamColor } from './lineup';
+import { findMemberTeam, type TeamColor } from './lineup';
 
 /** Both dates are the member's own, and inclusive. `lastDate` is null until they leave. */
 export interface MembershipPeriod {
@@ -112,4 +113,27 @@ export function rankTeams(teams: readonly ScoredTeam[]): TeamStanding[] {
       };
     }),
   );
+}
+
+/** The member's team and the best of the others. `teams` are in rank order. */
+export function findTeamRace(
+  teams: readonly TeamStanding[],
+  userId: string,
+): { ownTeam: TeamStanding; rival: TeamStanding } | undefined {
+  const ownTeam = findMemberTeam(teams, userId);
+  const rival = teams.find((team) => team !== ownTeam);
+  return ownTeam && rival && { ownTeam, rival };
+}
+
+/** Undefined unless a team has points. */
+export function findTeamResult(
+  teams: readonly TeamStanding[],
+  userId: string,
+): TeamResult | undefined {
+  const winners = listChampions(teams);
+  if (winners.length === 0) return undefined;
+  return {
+    winnerNames: winners.map(({ name }) => name),
+    hasOwnTeamWon: findMemberTeam(winners, userId) !== undefined,
+  };
 }

@@ -1,4 +1,5 @@
 import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
+import { listChampions } from '@wayfellow/core/motivation/finale';
 import {
   HIGHLIGHT_WINDOW_DAYS,
   type ChampionshipFacts,
@@ -25,6 +26,7 @@ import { getMemberDate } from '../lib/memberCalendar';
 import { getCalendar } from '../modules/accounts';
 import { getTrailState } from '../modules/motivation';
 import { rankMembers } from '../modules/scores';
+import { listTeamStandings } from '../modules/seasons';
 
 function listMemberFacts(db: Executor, groupId: string, today: IsoDate): Promise<MemberFacts[]> {
   const completedDates = db
@@ -95,10 +97,12 @@ async function getChampionshipFacts(
     )
     .orderBy(desc(messages.createdAt))
     .limit(1);
+  const teams = season.finalizedAt ? await listTeamStandings(db, id) : [];
   return {
     ...season,
     isFinal: season.finalizedAt !== null,
     leaders: rows.filter(({ rank, points }) => rank === 1 && points > 0),
+    winningTeamNames: listChampions(teams).map(({ name }) => name),
     announcedLeaderId: announcement?.userId ?? null,
   };
 }

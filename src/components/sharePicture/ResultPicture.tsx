@@ -1,4 +1,5 @@
 import type { Award } from '@wayfellow/core/contracts/motivation';
+import type { TeamLabel } from '@wayfellow/core/contracts/teams';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,11 +12,16 @@ import { BrandMark } from '../BrandMark';
 import { Column, Row } from '../Flex';
 import { GradientFill } from '../GradientFill';
 import { IconTile } from '../Icon';
+import { TeamTile } from '../teams/TeamName';
 
 interface PictureRow {
   title: string;
   value: string;
   members: Award['members'];
+}
+
+interface TeamPictureRow extends Omit<PictureRow, 'members'> {
+  team: TeamLabel;
 }
 
 export interface PictureContent {
@@ -24,7 +30,7 @@ export interface PictureContent {
   dates: string;
   isProvisional: boolean;
   total?: { figure: string; label: string };
-  rows: readonly PictureRow[];
+  rows: readonly (PictureRow | TeamPictureRow)[];
 }
 
 const AVATAR_SIZE = 34;
@@ -32,6 +38,39 @@ const AVATAR_SIZE = 34;
 /** The picture is for other people, so it ignores the sharer's text size. */
 function PictureText(props: ComponentProps<typeof AppText>): ReactElement {
   return <AppText allowFontScaling={false} {...props} />;
+}
+
+function RowText({
+  row,
+  names,
+}: {
+  row: PictureRow | TeamPictureRow;
+  names: string;
+}): ReactElement {
+  return (
+    <Column fills>
+      <Row justify="space-between" wraps style={styles.labels}>
+        <PictureText variant="note" tone="textMuted">
+          {row.title}
+        </PictureText>
+        <PictureText variant="noteStrong" tone="accent">
+          {row.value}
+        </PictureText>
+      </Row>
+      <PictureText variant="smallStrong" numberOfLines={2}>
+        {names}
+      </PictureText>
+    </Column>
+  );
+}
+
+function TeamRow({ row }: { row: TeamPictureRow }): ReactElement {
+  return (
+    <Row gap={space.x3}>
+      <TeamTile color={row.team.color} size={AVATAR_SIZE} />
+      <RowText row={row} names={row.team.name} />
+    </Row>
+  );
 }
 
 function ResultRow({ row, showsOthers }: { row: PictureRow; showsOthers: boolean }): ReactElement {
@@ -56,19 +95,7 @@ function ResultRow({ row, showsOthers }: { row: PictureRow; showsOthers: boolean
           <IconTile name="person" size={AVATAR_SIZE} />
         </Column>
       )}
-      <Column fills>
-        <Row justify="space-between" wraps style={styles.labels}>
-          <PictureText variant="note" tone="textMuted">
-            {row.title}
-          </PictureText>
-          <PictureText variant="noteStrong" tone="accent">
-            {row.value}
-          </PictureText>
-        </Row>
-        <PictureText variant="smallStrong" numberOfLines={2}>
-          {getNames()}
-        </PictureText>
-      </Column>
+      <RowText row={row} names={getNames()} />
     </Row>
   );
 }
@@ -109,9 +136,13 @@ export function ResultPicture({ content, showsOthers }: ResultPictureProps): Rea
         )}
       </GradientFill>
       <Column style={styles.section}>
-        {rows.map((row) => (
-          <ResultRow key={row.title} row={row} showsOthers={showsOthers} />
-        ))}
+        {rows.map((row, index) =>
+          'team' in row ? (
+            <TeamRow key={index} row={row} />
+          ) : (
+            <ResultRow key={index} row={row} showsOthers={showsOthers} />
+          ),
+        )}
         <Row gap={space.x2} justify="flex-end">
           <Column aria-hidden>
             <BrandMark size={20} />

@@ -26,8 +26,8 @@ function SharePictureForm({ content, fileName }: SharePictureProps): ReactElemen
   const pictureRef = useRef<View>(null);
   const [showsOthers, setShowsOthers] = useState(false);
   const share = useMutation({ mutationFn: () => sharing.sharePicture(pictureRef, fileName) });
-  const hasOthers = content.rows.some((row) =>
-    row.members.some((member) => member.userId !== userId),
+  const hasOthers = content.rows.some(
+    (row) => 'members' in row && row.members.some((member) => member.userId !== userId),
   );
 
   return (

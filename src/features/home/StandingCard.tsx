@@ -10,6 +10,7 @@ import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
 import { space } from '@/theme';
 import { describeGap, describePosition, isStandingCurrent } from './standingText';
+import { TeamRaceCard } from './TeamRaceCard';
 
 /** The viewer's rank in the running championship or the week. A tap opens that leaderboard. */
 export function StandingCard({ overview }: { overview: GroupOverview }): ReactElement | null {
@@ -51,6 +52,7 @@ export function StandingCard({ overview }: { overview: GroupOverview }): ReactEl
           </Row>
         </Panel>
       </Tappable>
+      <TeamRaceCard overview={overview} />
     </Section>
   );
 }

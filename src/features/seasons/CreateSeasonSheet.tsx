@@ -4,6 +4,7 @@ import {
   type Season,
   type SeasonType,
 } from '@wayfellow/core/contracts/seasons';
+import type { NewTeam } from '@wayfellow/core/contracts/teams';
 import { addDays, listDates } from '@wayfellow/core/dates';
 import {
   findFreeStartDate,
@@ -18,7 +19,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Callout, ErrorCallout } from '@/components/Callout';
 import { FormField } from '@/components/FormField';
-import { MenuGroup, MenuRow } from '@/components/Menu';
+import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
 import { useLocalDate } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
@@ -28,6 +29,8 @@ import { LengthPicker } from './LengthPicker';
 import { SEASON_SYMBOLS } from './seasonSymbols';
 import { SeasonTypePicker } from './SeasonTypePicker';
 import { StartDatePicker } from './StartDatePicker';
+import { getTeamsRowProps } from './teams/getTeamsRowProps';
+import { TeamsSheet } from './teams/TeamsSheet';
 import { useCreateSeason } from './useCreateSeason';
 
 interface CreateSeasonSheetProps {
@@ -48,7 +51,7 @@ const OFFERED_DAY_COUNT = 60;
 
 function SeasonReview({ season, creation, onEdit, onClose }: ReviewProps): ReactElement {
   const { t } = useTranslation('seasons');
-  const { type, name, prize, startDate, weeks } = season;
+  const { type, name, prize, startDate, weeks, teams } = season;
   const typeLabel = t(`types.${type}`);
   const summary = t('create.summary', {
     start: formatDate(startDate, 'long'),
@@ -65,6 +68,7 @@ function SeasonReview({ season, creation, onEdit, onClose }: ReviewProps): React
           detail={name ? typeLabel : undefined}
         />
         <MenuRow icon="calendar" label={t('weeks', { count: weeks })} detail={summary} />
+        {teams && <MenuRow {...getTeamsRowProps(teams)} />}
         {prize ? <MenuRow icon="gift" label={t('prize', { prize })} /> : null}
       </MenuGroup>
       {startsToday && <Callout icon="flash" message={t('create.startsToday')} />}
@@ -85,7 +89,7 @@ export function CreateSeasonSheet({
   seasons,
   onClose,
 }: CreateSeasonSheetProps): ReactElement {
-  const { t } = useTranslation('seasons');
+  const { t } = useTranslation(['seasons', 'common']);
   const today = useLocalDate();
   const creation = useCreateSeason(groupId);
   const form = useForm({
@@ -97,10 +101,27 @@ export function CreateSeasonSheet({
   const seasonsOfType = seasons.filter((season) => season.type === type);
   const [startDate, setStartDate] = useState(() => findFreeStartDate(seasonsOfType, today, weeks));
   const [reviewedSeason, setReviewedSeason] = useState<NewSeason | null>(null);
+  const [teams, setTeams] = useState<NewTeam[]>();
+  const [isEditingTeams, setIsEditingTeams] = useState(false);
+  const isChampionship = type === 'championship';
+  const hasChanges = form.formState.isDirty || teams !== undefined;
+
+  if (isEditingTeams) {
+    return (
+      <TeamsSheet
+        groupId={groupId}
+        initialTeams={teams}
+        isRemovable
+        submitLabel={t('common:actions.done')}
+        onSubmit={(newTeams) => setTeams(newTeams ?? undefined)}
+        onClose={() => setIsEditingTeams(false)}
+      />
+    );
+  }
 
   if (reviewedSeason) {
     return (
-      <Sheet title={t('create.reviewTitle')} onClose={onClose}>
+      <Sheet title={t('create.reviewTitle')} hasChanges={hasChanges} onClose={onClose}>
         <SeasonReview
           season={reviewedSeason}
           creation={creation}
@@ -118,8 +139,13 @@ export function CreateSeasonSheet({
   const overlappingSeason = findOverlappingSeason(seasonsOfType, startDate, weeks);
 
   return (
-    <Sheet title={t('create.title')} hasChanges={form.formState.isDirty} onClose={onClose}>
+    <Sheet title={t('create.title')} hasChanges={hasChanges} onClose={onClose}>
       <SeasonTypePicker value={type} onChange={setType} />
+      {isChampionship && (
+        <MenuGroup>
+          <MenuLink {...getTeamsRowProps(teams)} onPress={() => setIsEditingTeams(true)} />
+        </MenuGroup>
+      )}
       <StartDatePicker dates={dates} today={today} value={startDate} onChange={setStartDate} />
       <LengthPicker weeks={weeks} onChange={setWeeks} />
       {overlappingSeason ? (
@@ -153,7 +179,13 @@ export function CreateSeasonSheet({
         label={t('create.review')}
         isDisabled={overlappingSeason !== undefined}
         onPress={form.handleSubmit((text) =>
-          setReviewedSeason({ ...text, type, startDate, weeks }),
+          setReviewedSeason({
+            ...text,
+            type,
+            startDate,
+            weeks,
+            teams: isChampionship ? teams : undefined,
+          }),
         )}
       />
     </Sheet>

@@ -1,10 +1,7 @@
 import { MAX_SEASON_WEEKS, MIN_SEASON_WEEKS } from '@wayfellow/core/seasons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { Column, Row } from '@/components/Flex';
-import { IconButton } from '@/components/IconButton';
-import { space } from '@/theme';
+import { CountPicker } from './CountPicker';
 
 export function LengthPicker({
   weeks,
@@ -15,27 +12,17 @@ export function LengthPicker({
 }): ReactElement {
   const { t } = useTranslation('seasons');
   return (
-    <Row gap={space.x2}>
-      <Column fills>
-        <AppText variant="noteStrong" tone="textMuted">
-          {t('create.length')}
-        </AppText>
-        <AppText variant="figureSmall" aria-live="polite">
-          {t('weeks', { count: weeks })}
-        </AppText>
-      </Column>
-      <IconButton
-        icon="remove"
-        label={t('create.shorter')}
-        isDisabled={weeks === MIN_SEASON_WEEKS}
-        onPress={() => onChange(weeks - 1)}
-      />
-      <IconButton
-        icon="add"
-        label={t('create.longer')}
-        isDisabled={weeks === MAX_SEASON_WEEKS}
-        onPress={() => onChange(weeks + 1)}
-      />
-    </Row>
+    <CountPicker
+      count={weeks}
+      min={MIN_SEASON_WEEKS}
+      max={MAX_SEASON_WEEKS}
+      labels={{
+        title: t('create.length'),
+        count: t('weeks', { count: weeks }),
+        decrease: t('create.shorter'),
+        increase: t('create.longer'),
+      }}
+      onChange={onChange}
+    />
   );
 }

@@ -13,6 +13,7 @@ import { partitionSeasons } from './partitionSeasons';
 import { SeasonHero } from './SeasonHero';
 import { SeasonPanel } from './SeasonPanel';
 import { SEASON_SYMBOLS } from './seasonSymbols';
+import { TeamRacePanel } from './teams/TeamRacePanel';
 
 interface SeasonLinksProps {
   title: string;
@@ -71,6 +72,7 @@ export function SeasonOverview({ seasons }: { seasons: readonly Season[] }): Rea
             />
           }
         >
+          <TeamRacePanel season={season} />
           <SeasonPanel season={season} today={today} showsDates={season !== featuredSeason} />
         </Section>
       ))}

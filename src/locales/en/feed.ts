@@ -91,6 +91,8 @@ export const feedStrings = {
     season_result: '{{member}} won {{name}}',
     other: 'Update Wayfellow to see this highlight',
     seasonEnded: 'The results of {{name}} are in',
+    teamResult: '{{teams}} won {{name}}',
+    teamAndMemberResult: '{{teams}} won {{name}}, and {{member}} earned the most points',
     championship: 'the championship',
     more_one: '{{count}} more highlight',
     more_other: '{{count}} more highlights',

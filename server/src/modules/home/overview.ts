@@ -1,13 +1,16 @@
 import type { GroupOverview, Overview, ViewerStanding } from '@wayfellow/core/contracts/home';
+import type { TeamStanding } from '@wayfellow/core/contracts/teams';
 import { getWeekEnd, getWeekStart, toIsoInstant, type IsoDate } from '@wayfellow/core/dates';
 import { listMostActiveFriends, rankViewer, type OverviewMember } from '@wayfellow/core/overview';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { findTeamRace } from '@wayfellow/core/teams/teamScore';
+import { and, between, eq, exists, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { aggregateArray, defineBatchedQuery, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
-import { groups, memberships, seasons, streaks } from '../../db/schema';
+import { groups, memberships, seasons, streaks, teams } from '../../db/schema';
 import { buildChallenges, isMemberStreak, selectMemberScores, type MemberScores } from '../scores';
+import { getTeamStandingsBySeasonId } from '../seasons';
 import { selectLatestMessage } from './latestMessage';
 import { selectMembers } from './members';
 
@@ -20,6 +23,8 @@ interface GroupRow
   joinedDate: IsoDate;
   scores: MemberScores;
   members: OverviewMember[];
+  /** In any of the group's seasons. */
+  hasTeams: boolean;
 }
 
 /** One statement for all of the viewer's groups. Each part is a subquery on the outer `groups` row. */
@@ -40,12 +45,18 @@ const listGroupRows = defineBatchedQuery<OverviewKey, GroupRow[]>(
     const season = selectObject({ id: seasons.id, name: seasons.name });
     const firstDate = sql`coalesce(${seasons.startDate}, ${weekStart})`;
     const lastDate = sql<IsoDate>`coalesce(${seasons.endDate}, ${weekEnd})`;
+    const groupTeams = db
+      .select({ id: teams.id })
+      .from(teams)
+      .innerJoin(seasons, eq(seasons.id, teams.seasonId))
+      .where(eq(seasons.groupId, groups.id));
 
     const row = selectObject({
       groupId: groups.id,
       joinedDate: memberships.joinedDate,
       season: sql<GroupRow['season']>`case when ${seasons.id} is not null then ${season} end`,
       endDate: lastDate,
+      hasTeams: sql<boolean>`${exists(groupTeams)}`,
       scores: selectMemberScores(db, { firstDate: weekStart, lastDate: weekEnd, now }),
       members: selectMembers(db, { viewerId, today, firstDate, lastDate }),
       latestMessage: selectLatestMessage(db, viewerId),
@@ -60,13 +71,18 @@ const listGroupRows = defineBatchedQuery<OverviewKey, GroupRow[]>(
   },
 );
 
-function toGroupOverview(viewer: Viewer, row: GroupRow): GroupOverview {
+function toGroupOverview(
+  viewer: Viewer,
+  row: GroupRow,
+  teamsBySeasonId: Map<string, TeamStanding[]>,
+): GroupOverview {
   const { groupId, season, endDate, members, latestMessage } = row;
   const challenges = buildChallenges(viewer, row, viewer.today, row.scores);
+  const teamRace = findTeamRace((season && teamsBySeasonId.get(season.id)) ?? [], viewer.id);
   return {
     groupId,
     challenges,
-    standing: { season, endDate, ...rankViewer(members, viewer.id) },
+    standing: { season, endDate, teamRace, ...rankViewer(members, viewer.id) },
     friends: listMostActiveFriends(members, viewer.id, challenges.daily.metric),
     latestMessage,
   };
@@ -75,16 +91,21 @@ function toGroupOverview(viewer: Viewer, row: GroupRow): GroupOverview {
 export async function getOverview({ db, clock }: ServerContext, viewer: Viewer): Promise<Overview> {
   const { id: viewerId, today } = viewer;
   const now = toIsoInstant(clock.now());
-  const rows = await listGroupRows(db, {
-    viewerId,
-    now,
-    today,
-    weekStart: getWeekStart(today),
-    weekEnd: getWeekEnd(today),
-  });
+  const rows =
+    (await listGroupRows(db, {
+      viewerId,
+      now,
+      today,
+      weekStart: getWeekStart(today),
+      weekEnd: getWeekEnd(today),
+    })) ?? [];
+  const teamsBySeasonId = await getTeamStandingsBySeasonId(
+    db,
+    rows.filter((row) => row.hasTeams).flatMap((row) => row.season?.id ?? []),
+  );
   return {
     date: today,
     readAt: now,
-    groups: (rows ?? []).map((row) => toGroupOverview(viewer, row)),
+    groups: rows.map((row) => toGroupOverview(viewer, row, teamsBySeasonId)),
   };
 }

@@ -4,5 +4,9 @@ export { registerSeasonRoutes } from './routes';
 export { deleteScheduledSeason } from './schedule';
 export { calculateResults } from './standings';
 export { addTeamMemberships, endTeamMemberships } from './teamMemberships';
-export { saveFinalTeamResults } from './teamStandings';
+export {
+  getTeamStandingsBySeasonId,
+  listTeamStandings,
+  saveFinalTeamResults,
+} from './teamStandings';
 export { anonymizeTeamMemberships, exportTeamMemberships } from './teamUserData';

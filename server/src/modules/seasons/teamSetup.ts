@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { NewTeam } from '@wayfellow/core/contracts/teams';
 import { getLaterDate } from '@wayfellow/core/dates';
-import { assignColors, assignMembers, canChangeTeams } from '@wayfellow/core/teams/lineup';
+import {
+  assignColors,
+  assignMembers,
+  canChangeTeams,
+  listLineupMembers,
+} from '@wayfellow/core/teams/lineup';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
@@ -38,16 +43,16 @@ export async function insertTeams(
   }
 
   const assignedTeams = assignMembers(assignColors(newTeams), memberIds);
-  for (const [position, { name, color, userIds }] of assignedTeams.entries()) {
+  for (const [position, team] of assignedTeams.entries()) {
     const teamId = randomUUID();
-    await db.insert(teams).values({ id: teamId, seasonId, position, name, color });
-    const rows = members
-      .filter(({ userId }) => userIds.includes(userId))
-      .map(({ userId, joinedDate }) => ({
-        teamId,
-        userId,
-        periods: [{ firstDate: getLaterDate(joinedDate, startDate), lastDate: null }],
-      }));
+    await db
+      .insert(teams)
+      .values({ id: teamId, seasonId, position, name: team.name, color: team.color });
+    const rows = listLineupMembers(team, members).map(({ userId, joinedDate }) => ({
+      teamId,
+      userId,
+      periods: [{ firstDate: getLaterDate(joinedDate, startDate), lastDate: null }],
+    }));
     if (rows.length > 0) await db.insert(teamMembers).values(rows);
   }
 }

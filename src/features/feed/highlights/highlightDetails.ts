@@ -1,13 +1,24 @@
 import type { Highlight } from '@wayfellow/core/contracts/highlights';
 import { t } from 'i18next';
 import { formatDate, formatSteps, formatWaypoint } from '@/lib/format';
+import { formatNames } from '@/lib/memberNames';
 import { getAuthorName } from '../messages/messageDetails';
 
 export function describeHighlight(
-  { type, count = 0, date, name }: Highlight,
+  { type, count = 0, date, name, teamNames }: Highlight,
   authorName: string | null,
 ): string {
   const subject = name ?? t('feed:highlights.championship');
+  if (teamNames) {
+    return t(
+      authorName === null ? 'feed:highlights.teamResult' : 'feed:highlights.teamAndMemberResult',
+      {
+        teams: formatNames(teamNames),
+        member: getAuthorName({ authorName }),
+        name: subject,
+      },
+    );
+  }
   return t(`highlights.${type === 'season_result' && authorName === null ? 'seasonEnded' : type}`, {
     ns: 'feed',
     count,

@@ -1,6 +1,7 @@
 import type { Standings } from '@wayfellow/core/contracts/seasons';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { listChampions } from '@wayfellow/core/motivation/finale';
+import { findTeamResult } from '@wayfellow/core/teams/teamScore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
@@ -12,7 +13,7 @@ import { useCelebration } from '@/hooks/useCelebration';
 import { formatCount } from '@/lib/format';
 import { formatSeasonDates } from '@/lib/seasonLabels';
 import { space } from '@/theme';
-import { describeOutcome } from './describeOutcome';
+import { describeOutcome, describeTopScorers } from './describeOutcome';
 import { Trophy } from './Trophy';
 
 interface FinaleHeroProps {
@@ -21,11 +22,15 @@ interface FinaleHeroProps {
 }
 
 /** Leads a championship whose results are final. A winner's card has its own colour. */
-export function FinaleHero({ standings: { season, rows }, today }: FinaleHeroProps): ReactElement {
+export function FinaleHero({
+  standings: { season, rows, teams = [] },
+  today,
+}: FinaleHeroProps): ReactElement {
   const { t } = useTranslation('seasons');
   const { userId } = useAccount();
   const champions = listChampions(rows);
-  const hasWon = champions.some((row) => row.userId === userId);
+  const teamResult = findTeamResult(teams, userId);
+  const hasWon = teamResult?.hasOwnTeamWon || champions.some((row) => row.userId === userId);
   const viewerRow = rows.find((row) => row.userId === userId);
   const isCelebrating = useCelebration(hasWon ? `championship.${season.id}` : null);
 
@@ -37,8 +42,13 @@ export function FinaleHero({ standings: { season, rows }, today }: FinaleHeroPro
           {season.name ?? t('types.championship')}
         </AppText>
         <AppText variant={hasWon ? 'display' : 'heading'} role="heading" tone="onAccent" isCentered>
-          {describeOutcome({ champions, memberCount: rows.length }, userId)}
+          {describeOutcome({ champions, memberCount: rows.length, teamResult }, userId)}
         </AppText>
+        {teamResult && champions.length > 0 && (
+          <AppText variant="bodyStrong" tone="onAccent" isCentered>
+            {describeTopScorers(champions, userId)}
+          </AppText>
+        )}
         <AppText variant="smallStrong" tone="onAccent" isCentered>
           {formatSeasonDates(season, today)}
         </AppText>

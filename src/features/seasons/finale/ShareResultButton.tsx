@@ -1,6 +1,7 @@
 import { groupBy } from '@wayfellow/core/collections';
 import type { Standings } from '@wayfellow/core/contracts/seasons';
 import { getSeasonStatus } from '@wayfellow/core/seasons';
+import { findMemberTeam } from '@wayfellow/core/teams/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PODIUM_SIZE } from '@/components/Podium';
@@ -23,10 +24,10 @@ export function ShareResultButton({
   groupName,
   standings,
 }: ShareResultButtonProps): ReactElement | null {
-  const { t } = useTranslation(['finale', 'seasons']);
+  const { t } = useTranslation(['finale', 'seasons', 'teams']);
   const { id: viewerId, distanceUnits } = useUser();
   const today = useLocalDate();
-  const { season, rows, finale } = standings;
+  const { season, rows, finale, teams = [] } = standings;
   const listedRows = rows.filter(
     ({ rank, points, userId }) => points > 0 && (rank <= PODIUM_SIZE || userId === viewerId),
   );
@@ -41,6 +42,17 @@ export function ShareResultButton({
       members,
     }),
   );
+  const ownTeam = findMemberTeam(teams, viewerId);
+  const teamRows = teams
+    .filter((team) => team.points > 0 && (team.rank === 1 || team === ownTeam))
+    .map((team) => ({
+      title:
+        team.rank === 1
+          ? t('teams:result.winningTeam')
+          : t('teams:result.rank', { rank: team.rank }),
+      value: formatPoints(team.points),
+      team,
+    }));
   const ownAwards = finale ? listSeasonAwards(finale, viewerId).filter(({ isOwn }) => isOwn) : [];
   return (
     <SharePictureButton
@@ -57,7 +69,7 @@ export function ShareResultButton({
             distance: formatDistance(finale.distanceM, distanceUnits, 0),
           }),
         },
-        rows: [...rankRows, ...ownAwards].slice(0, MAX_PICTURE_ROWS),
+        rows: [...teamRows, ...rankRows, ...ownAwards].slice(0, MAX_PICTURE_ROWS),
       }}
     />
   );

@@ -1,15 +1,17 @@
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import { homeRoutes } from '@wayfellow/core/contracts/home';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { teamRoutes } from '@wayfellow/core/contracts/teams';
 import { eq } from 'drizzle-orm';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { test } from '../../../../../test/support/serverTest';
 import { createArchive } from '../../../../../test/support/testExports';
 import { createGroup } from '../../../../../test/support/testGroups';
 import {
   buildTeams,
   createSeason,
+  getLineups,
   getStandings,
   listTeamRanks,
 } from '../../../../../test/support/testSeasons';
@@ -48,13 +50,6 @@ async function createTeamSeason(server: TestServer, startDate = '2026-03-04') {
   const teams = buildTeams({ Foxes: [ana, ben], Owls: [cleo] });
   const { id } = await createSeason(ana, groupId, { type: 'championship', startDate, teams });
   return { ...members, seasonId: id };
-}
-
-async function getLineups(viewer: TestUser, seasonId: string) {
-  const { teams = [] } = await getStandings(viewer, seasonId);
-  return Object.fromEntries(
-    teams.map(({ name, members }) => [name, members.map((member) => member.displayName).sort()]),
-  );
 }
 
 test('members who are left out go to the smallest team', async ({ server }) => {
@@ -284,4 +279,39 @@ test("an export holds the member's own team", async ({ server }) => {
       finalContribution: null,
     },
   ]);
+});
+
+test("Home has the viewer's team and the best of the others", async ({ server }) => {
+  const { ana, ben, cleo, groupId } = await createMembers(server);
+  const teams = buildTeams({ Foxes: [ana], Owls: [ben], Suns: [cleo] });
+  await createSeason(ana, groupId, { type: 'championship', teams });
+  await submitWalk(ben, { steps: 2000 });
+  await submitWalk(cleo, { steps: 5000 });
+
+  const { overview } = await ana.call(homeRoutes.getHome);
+
+  expect(overview.groups[0]?.standing.teamRace).toEqual({
+    ownTeam: { rank: 3, name: 'Foxes', color: 'blue', points: 0 },
+    rival: { rank: 1, name: 'Suns', color: 'green', points: 5 },
+  });
+});
+
+test("Home reads all groups' teams in one statement, and in none without teams", async ({
+  server,
+}) => {
+  const { ana, groupId } = await createMembers(server);
+  await createSeason(ana, groupId, { type: 'championship' });
+  const querySpy = vi.spyOn(server.db.$client, 'query');
+  async function countTeamStatements() {
+    querySpy.mockClear();
+    await ana.call(homeRoutes.getHome);
+    return querySpy.mock.calls.filter(([query]) => query.name === 'list_team_activity').length;
+  }
+  expect(await countTeamStatements()).toBe(0);
+
+  const teams = buildTeams({ Foxes: [ana], Owls: [] });
+  for (const name of ['Second Group', 'Third Group'])
+    await createSeason(ana, (await createGroup(ana, [], name)).id, { type: 'championship', teams });
+
+  expect(await countTeamStatements()).toBe(1);
 });
