@@ -1,7 +1,9 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
+import { LANGUAGES } from '@wayfellow/core/languages';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { buildLocales } from './plugins/buildLocales';
 import { parseBuildSettings } from './plugins/buildSettings';
 import { BLOCKED_ANDROID_PERMISSIONS, ANDROID_PERMISSIONS, PURPOSES } from './plugins/permissions';
 import { parseServerUrl } from './plugins/serverUrl';
@@ -12,6 +14,8 @@ function listPlugins(serverUrl: URL): ExpoConfig['plugins'] {
   return [
     ['expo-router', { sitemap: false }],
     'expo-background-task',
+    // Lists the app in both systems' per-app language settings.
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     // Its Android backup rules leave out databases and files, in device transfers too.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
@@ -85,6 +89,7 @@ export default function createConfig(): ExpoConfig {
     icon: './assets/icon.png',
     primaryColor: palettes.light.accent,
     extra: { serverUrl: serverUrl.origin },
+    locales: buildLocales(),
     ios: {
       bundleIdentifier: settings.WAYFELLOW_APP_ID,
       buildNumber: String(settings.WAYFELLOW_BUILD_NUMBER),

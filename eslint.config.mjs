@@ -3,6 +3,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 
 import { layerRule } from './lint/layerRule.mjs';
+import { literalTextRule } from './lint/literalTextRule.mjs';
 
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
 
@@ -115,8 +116,8 @@ export default defineConfig([
   {
     files: ['{src,server/src}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    plugins: { wayfellow: { rules: { layers: layerRule } } },
-    rules: { 'wayfellow/layers': 'error' },
+    plugins: { wayfellow: { rules: { layers: layerRule, 'literal-text': literalTextRule } } },
+    rules: { 'wayfellow/layers': 'error', 'wayfellow/literal-text': 'error' },
   },
   restrictSyntax(['{src,core/src}/**'], []),
   restrictSyntax(['server/src/**'], [transactionInternals]),

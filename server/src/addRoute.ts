@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { Viewer, ViewerMembership } from './access/access';
 
 type Caller<Route extends RouteContract> = Route['access'] extends 'public'
-  ? { ip: string }
+  ? { ip: string; acceptLanguage: string | undefined }
   : Route['access'] extends 'groupMember' | 'groupOwner'
     ? { viewer: Viewer; membership: ViewerMembership }
     : { viewer: Viewer };
@@ -43,7 +43,8 @@ export function addRoute<Route extends RouteContract>(
     },
     async handler(request, reply) {
       const { params, query, body, ip, viewer, membership } = request;
-      const input: unknown = { params, query, body, ip, viewer, membership };
+      const acceptLanguage = request.headers['accept-language'];
+      const input: unknown = { params, query, body, ip, acceptLanguage, viewer, membership };
       const response = await handleRequest(input as RouteRequest<Route>);
       return reply.code(status).send(response);
     },

@@ -1,8 +1,8 @@
-import { readdirSync } from 'node:fs';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { english } from '@/locales/en/index';
 import { createFakeGroup, renderApp, runAndSettle } from '../../test/support/renderApp';
+import { listRoutePaths } from '../../test/support/routePaths';
 import { EXPECTED_TEXTS, setUpScreen } from './screenTable';
 
 /** Each screen that follows from the user record instead of from a route. */
@@ -22,17 +22,9 @@ const STAGES = [
   { stage: 'suspended', changes: { status: 'suspended' }, text: english.profile.suspended.title },
 ];
 
-function toRoutePath(fileName: string) {
-  return `/${fileName}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/';
-}
-
 test('every route file has an expected text', () => {
-  const routePaths = readdirSync('app', { recursive: true, encoding: 'utf8' })
-    .filter((name) => name.endsWith('.tsx') && !name.includes('_layout'))
-    .map(toRoutePath);
-
   expect(new Set(Object.keys(EXPECTED_TEXTS).map((path) => path.split('?')[0]))).toEqual(
-    new Set(routePaths),
+    new Set(listRoutePaths()),
   );
 });
 

@@ -3,6 +3,7 @@ import { test, type OpenApp } from '../support/browserTest';
 import { buildHealthRecords, getChallengeCard } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
+import { createEstablishedGroup } from '../support/testMotivation';
 import { createUser, type TestUser } from '../support/testUsers';
 
 const PUSH_RECORDS = buildHealthRecords(2400, { source: 'Health · Watch' }).slice(0, 1);
@@ -43,6 +44,28 @@ test("the member's own receipt never says steps", async ({ server, openApp }) =>
   await expect(page.getByText('3,000 pushes rejected')).toBeVisible();
   await checkScreen(page, 'pushes-receipt', { height: 1500 });
   await expect(page.getByText(/\bsteps?\b/i).filter({ visible: true })).toHaveCount(0);
+});
+
+test('the trail, recap, badges and most improved say steps only of others', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, group } = await createEstablishedGroup(server, 'camino_frances');
+  const start = '2026-03-24T07:00:00Z';
+  const pushRecords = buildHealthRecords(2400, { source: 'Health · Watch', start }).slice(0, 1);
+  const page = await enablePushes(openApp, ana, pushRecords);
+
+  for (const [path, ownText, stepTexts] of [
+    [`/group/${group.id}/trail`, 'Your verified pushes', [/your friends' steps/]],
+    [`/group/${group.id}/recap`, /Days of .* pushes/, ['Steps together']],
+    [`/group/${group.id}/most-improved`, '4,500 pushes a day', []],
+    ['/badges', /Reach .* pushes/, []],
+  ] as const) {
+    await page.goto(path);
+
+    await expect(page.getByText(ownText)).toBeVisible();
+    await expect(page.getByText(/\bsteps?\b/i).filter({ visible: true })).toHaveText(stepTexts);
+  }
 });
 
 test('a friend sees pushes as steps', async ({ server, openApp }) => {

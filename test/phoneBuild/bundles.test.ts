@@ -39,12 +39,13 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(bundle.length).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
   });
 
-  test('contains the phone entry, the native services and the routes', () => {
+  test('contains the phone entry, the native services, the catalogues and the routes', () => {
     expect(sources).toEqual(
       expect.arrayContaining([
         '/index.ts',
         '/src/services/native/createNativeServices.ts',
         '/src/background/runBackgroundSync.ts',
+        '/src/locales/de/index.ts',
         '/app/_layout.tsx',
       ]),
     );

@@ -1,6 +1,7 @@
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { LANGUAGES } from '@wayfellow/core/languages';
 import plist from 'plist';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { listLibraryApiReasons, parseApiReasons } from './privacyManifests';
@@ -17,6 +18,7 @@ const CONFIG_INPUTS = [
   'assets',
   'plugins',
   'release/iosPrivacyManifest.json',
+  'src/locales',
   'src/theme',
 ];
 
@@ -68,6 +70,13 @@ beforeAll(async () => {
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 describe('Android', () => {
+  test('offers every language in its per-app language setting', () => {
+    const localeConfig = readProjectFile('android/app/src/main/res/xml/locales_config.xml');
+
+    expect(nativeConfig.application.$['android:localeConfig']).toBe('@xml/locales_config');
+    expect(localeConfig.match(/(?<=android:name=")\w+/g)).toEqual(LANGUAGES);
+  });
+
   test('takes its package and version code from the settings', () => {
     const buildScript = readProjectFile('android/app/build.gradle');
 
@@ -239,6 +248,23 @@ describe('iOS', () => {
       NSPhotoLibraryAddUsageDescription: ownPurpose,
       NSPhotoLibraryUsageDescription: ownPurpose,
     });
+  });
+
+  test('offers every language in its settings', () => {
+    expect(nativeConfig.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
+  });
+
+  test.each(LANGUAGES)('has every purpose string in %s', (language) => {
+    const { NSLocalNetworkUsageDescription, ...infoPlist } = nativeConfig.infoPlist;
+    const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+    const path = `${language}.lproj/InfoPlist.strings`;
+
+    const strings = readProjectFile(`ios/Wayfellow/Supporting/${path}`);
+
+    // Expo does not escape a quotation mark in a value.
+    expect(strings.match(/^\w+(?= = "[^"]+";$)/gm)!.sort()).toEqual(keys.sort());
+    expect(strings.includes(infoPlist.NSMotionUsageDescription)).toBe(language === 'en');
+    expect(readProjectFile('ios/Wayfellow.xcodeproj/project.pbxproj')).toContain(path);
   });
 
   test('permits background sync and a live session behind the lock screen', () => {

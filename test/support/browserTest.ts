@@ -9,6 +9,8 @@ interface OpenAppOptions {
   user?: TestUser;
   path?: string;
   timeZone?: string;
+  /** The phone's BCP 47 tag. */
+  locale?: string;
   /** Initial values of the simulated phone's state, by name. */
   deviceState?: Record<string, unknown>;
   /** What the app has stored before this launch, by key. */
@@ -57,7 +59,7 @@ export const test = baseTest.extend<{ server: TestServer; openApp: OpenApp }>({
       const context = await browser.newContext({
         baseURL: process.env.APP_URL,
         viewport: { width: 390, height: 844 },
-        locale: 'en-GB',
+        locale: options.locale ?? 'en-GB',
         timezoneId: options.timeZone ?? 'UTC',
         reducedMotion: 'reduce',
         permissions: ['clipboard-read', 'clipboard-write'],

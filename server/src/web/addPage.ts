@@ -1,6 +1,8 @@
 import type { ParsedRouteInput, RouteContract } from '@wayfellow/core/contracts/route';
+import type { Language } from '@wayfellow/core/languages';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Moderator } from '../access/access';
+import { getPageLanguage } from './pageLanguage';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -14,7 +16,9 @@ interface PageContract extends RouteContract {
 }
 
 type PageRequest<Route extends PageContract> = ParsedRouteInput<Route> &
-  (Route['access'] extends 'moderator' ? { moderator: Moderator } : { ip: string });
+  (Route['access'] extends 'moderator'
+    ? { moderator: Moderator }
+    : { ip: string; language: Language });
 
 /** Like `addRoute`, for a route that replies with a page, a file or a redirect. */
 export function addPage<const Route extends PageContract>(
@@ -34,8 +38,10 @@ export function addPage<const Route extends PageContract>(
       ...(route.query && { querystring: route.query }),
       ...(route.body && { body: route.body, consumes: ['application/x-www-form-urlencoded'] }),
     },
-    handler({ params, query, body, ip, moderator }, reply) {
-      const input: unknown = { params, query, body, ip, moderator };
+    handler(request, reply) {
+      const { params, query, body, ip, moderator } = request;
+      const language = getPageLanguage(request);
+      const input: unknown = { params, query, body, ip, moderator, language };
       return handleRequest(input as PageRequest<Route>, reply);
     },
   });

@@ -32,8 +32,8 @@ export async function registerDeletionPages(
       body: accountRoutes.requestCode.body,
       formTemplate: 'deletion/address',
     },
-    async ({ body, ip }, reply) => {
-      await sendSignInCode(context, { email: body.email, ip, purpose: 'deletion' });
+    async ({ body, ip, language }, reply) => {
+      await sendSignInCode(context, { email: body.email, ip, purpose: 'deletion' }, language);
       return reply.viewAsync('deletion/confirm', { form: body });
     },
   );

@@ -1,12 +1,33 @@
+import type { ErrorCode, ErrorParams } from '@wayfellow/core/errors';
+import type { Language } from '@wayfellow/core/languages';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { describePageError } from '../locales/en/pageErrors';
+import { fillPlaceholders, loadCatalog } from '../locales/catalog';
+import { consoleErrors } from '../locales/en/console';
 import { toApiError } from '../plugins/errors';
+import { applyPageLanguage, getPageLanguage } from './pageLanguage';
 
 const formValuesSchema = z.record(z.string(), z.string()).catch({});
 
 export function acceptsHtml({ headers }: FastifyRequest): boolean {
   return headers.accept?.includes('text/html') ?? false;
+}
+
+async function describePageError(
+  code: ErrorCode,
+  params: ErrorParams,
+  language: Language,
+): Promise<string> {
+  const { pageErrors } = await loadCatalog(language);
+  const texts: Record<string, string> = { ...consoleErrors, ...pageErrors };
+  const minuteCount = Math.ceil(Number(params.retryAfterSeconds) / 60);
+  const pluralKey = `${code}_${new Intl.PluralRules(language).select(minuteCount)}`;
+  const text =
+    (params.reason && texts[params.reason]) ??
+    texts[pluralKey] ??
+    texts[code] ??
+    pageErrors.internal;
+  return fillPlaceholders(text, { ...params, count: minuteCount });
 }
 
 /** Shows a browser its error as a page. Other clients get the API's JSON error. */
@@ -18,8 +39,10 @@ export function registerPageErrorHandler(scope: FastifyInstance): void {
     if (statusCode === 401 && access === 'moderator') return reply.redirect('/console', 303);
     if (statusCode === 500) request.log.error({ err: error }, 'Request failed');
     if (params.retryAfterSeconds) reply.header('retry-after', params.retryAfterSeconds);
+    // An error can precede the hook that does this.
+    await applyPageLanguage(request, reply);
     return reply.code(statusCode).viewAsync(formTemplate ?? 'error', {
-      errorMessage: describePageError(code, params),
+      errorMessage: await describePageError(code, params, getPageLanguage(request)),
       form: formValuesSchema.parse(request.body),
     });
   });

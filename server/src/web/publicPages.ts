@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { createNotFoundError } from '../lib/apiError';
-import { privacyNotice } from '../locales/en/privacy';
 import { addPage } from './addPage';
 import { getAppDownloads } from './appDownloads';
 import { acceptsHtml } from './pageErrors';
@@ -28,7 +27,7 @@ export async function registerPublicPages(
   const appDownloads = getAppDownloads(context.settings);
   for (const { template, ...page } of PUBLIC_PAGES) {
     addPage(scope, { method: 'GET', access: 'public', ...page }, (_request, reply) =>
-      reply.viewAsync(template, { appDownloads, privacyNotice }),
+      reply.viewAsync(template, { appDownloads }),
     );
   }
 }

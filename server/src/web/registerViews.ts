@@ -3,8 +3,10 @@ import view from '@fastify/view';
 import { Eta } from 'eta';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { fillPlaceholders } from '../locales/catalog';
 import { VIEWS_DIRECTORY } from '../paths';
 import { registerPageErrorHandler } from './pageErrors';
+import { applyPageLanguage } from './pageLanguage';
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: "'none'",
@@ -23,12 +25,15 @@ export async function registerViews(
   await scope.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
   });
+  const eta = new Eta({ autoEscape: true });
   await scope.register(view, {
-    engine: { eta: new Eta({ autoEscape: true }) },
+    engine: { eta },
     root: VIEWS_DIRECTORY,
     production: true,
     defaultContext: {
       supportEmail: settings.SUPPORT_EMAIL,
+      fillHtml: (html: string, values: Record<string, unknown>) =>
+        fillPlaceholders(html, values, eta.config.escapeFunction),
       timeFormat: new Intl.DateTimeFormat('en-GB', {
         dateStyle: 'medium',
         timeStyle: 'short',
@@ -36,5 +41,6 @@ export async function registerViews(
       }),
     },
   });
+  scope.addHook('preHandler', applyPageLanguage);
   registerPageErrorHandler(scope);
 }

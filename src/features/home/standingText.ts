@@ -2,7 +2,7 @@ import type { GroupOverview, ViewerStanding } from '@wayfellow/core/contracts/ho
 import { countDaysBetween } from '@wayfellow/core/dates';
 import { findStepsToEarn } from '@wayfellow/core/overview';
 import { t } from 'i18next';
-import { formatCount, formatOwnSteps, formatPoints } from '@/lib/format';
+import { formatCount, formatOrdinal, formatOwnSteps, formatPoints } from '@/lib/format';
 
 /** False without a rival, and while the best member has no points. */
 function hasMeaningfulRank({ rival, rank, points }: ViewerStanding): boolean {
@@ -11,7 +11,7 @@ function hasMeaningfulRank({ rival, rank, points }: ViewerStanding): boolean {
 
 function formatRankParts({ rank, memberCount }: ViewerStanding): { rank: string; total: string } {
   return {
-    rank: t('standing.rank', { ns: 'home', count: rank, ordinal: true }),
+    rank: formatOrdinal(rank),
     total: formatCount(memberCount),
   };
 }

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@wayfellow/core/languages';
 import { listWaypoints, TRAIL_KEYS } from '@wayfellow/core/motivation/trailCatalog';
 import { describe, expect, test } from 'vitest';
+import { PURPOSES } from '../../../plugins/permissions';
 import { compareCatalogs, flattenStrings } from '../../../test/support/compareCatalogs';
 import type { Catalog } from '../catalog';
 import { catalog as englishCatalog, english } from '../en/index';
@@ -27,6 +28,15 @@ describe.each(LANGUAGES)('the %s catalogue', (language) => {
     expect(compareCatalogs(englishCatalog.pushWording, pushWording, language)).toEqual([]);
   });
 });
+
+test.each(LANGUAGES.filter((language) => language !== 'en'))(
+  'the %s permission prompts have the keys of English',
+  async (language) => {
+    const { default: purposes } = await import(`../${language}/purposes.json`);
+
+    expect(compareCatalogs(PURPOSES, purposes, language)).toEqual([]);
+  },
+);
 
 test('push wording overrides existing keys and keeps their placeholders', () => {
   const problems = compareCatalogs(english, englishCatalog.pushWording, 'en');

@@ -1,6 +1,1 @@
-export const adsStrings = {
-  badge: 'Anzeige',
-  label: 'Werbung',
-  title: 'Nimm den langen Heimweg',
-  message: 'Am besten zu zweit.',
-};
+export const adsStrings = { badge: 'Anzeige', label: 'Werbung', title: 'Nimm den langen Heimweg' };

@@ -27,6 +27,8 @@ export const challengesStrings = {
   openLive: 'Live-Runde öffnen',
   openReceipt: '{{summary}} Heutige Bilanz öffnen',
   todayIn: 'Heute · {{group}}',
+  thisWeek: 'Diese Woche',
+  valueOfTarget: '{{value}} · {{ofTarget}}',
   streak_one: '{{count}} Tag in Serie',
   streak_other: '{{count}} Tage in Serie',
   noStreak: 'Starte eine Serie',

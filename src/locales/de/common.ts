@@ -57,6 +57,7 @@ export const commonStrings = {
     action: 'Zum Start',
   },
   standingLabel: 'Platz {{rank}}: {{name}}, {{points}}',
+  standingWithStepsLabel: 'Platz {{rank}}: {{name}}, {{points}}, {{steps}}',
   position: '{{value}}.',
   list: {
     middle: '{{first}}, {{second}}',

@@ -38,6 +38,7 @@ export const errorStrings = {
     season_overlap: 'An einigen dieser Tage hat die Gruppe schon eine Saison dieser Art.',
     status_changed: 'Der Status dieses Kontos hat sich geändert.',
     suspended: 'Dieses Konto ist gesperrt.',
+    teams_fixed: 'Nach dem ersten Tag einer Saison lassen sich die Teams nicht mehr ändern.',
     too_large: 'Das ist zu groß zum Senden.',
     too_many_groups: 'Du kannst in höchstens {{maxGroups}} Gruppen sein. Verlass zuerst eine.',
     too_many_sources: 'Dieser Tag nimmt keine Schritte von weiteren Geräten und Apps mehr an.',
@@ -49,6 +50,8 @@ export const errorStrings = {
       'Dafür brauchst du eine neuere Version von Wayfellow. Bitte aktualisiere die App.',
   },
   reasons: {
+    away_in_past: 'Eine Abwesenheit beginnt heute oder später.',
+    away_length: 'Du kannst bis zu {{maxDays}} Tage auf einmal markieren.',
     block_self: 'Du kannst dich nicht selbst blockieren.',
     case_closed: 'Diese Meldung ist nicht mehr offen.',
     cheer_self: 'Applaus ist für die anderen. Such dir jemanden aus.',
@@ -77,9 +80,13 @@ export const errorStrings = {
     season_start_in_past: 'Eine Saison beginnt heute oder später.',
     season_start_too_late: 'Eine Saison kann spätestens in einem Jahr beginnen.',
     sign_in_code_format: 'Gib die acht Ziffern aus der E-Mail ein.',
+    step_goal_range: 'Wähl ein Ziel von 1.000 bis 40.000.',
     target_distance_format: 'Gib eine Strecke ein, etwa 4,5.',
     target_range: '{{rangeText}}',
     target_steps_format: 'Gib eine ganze Schrittzahl ein, etwa 10.000.',
+    team_member_unknown:
+      'Jemand aus diesen Teams hat die Gruppe verlassen. Prüf die Teams noch einmal.',
+    team_name_taken: 'Ein anderes Team heißt schon so.',
     text_empty: '{{label}} darf nicht leer sein.',
     text_too_long: '{{label}} darf höchstens {{maxLength}} Zeichen haben.',
     text_too_short: '{{label}} braucht mindestens {{minLength}} Zeichen.',
@@ -96,6 +103,7 @@ export const errorStrings = {
     other: 'Der Text',
     prize: 'Der Preis',
     seasonName: 'Der Name',
+    teamName: 'Ein Teamname',
   },
   targetRanges: {
     daily: {

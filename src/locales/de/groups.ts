@@ -10,6 +10,7 @@ export const groupsStrings = {
     message:
       'Gründe eine private Gruppe für deine Freunde oder tritt ihrer mit einer Einladung bei.',
   },
+  addAction: 'Gruppe hinzufügen',
   createAction: 'Gruppe gründen',
   joinAction: 'Mit Code beitreten',
   inviteAction: 'Freunde einladen',
@@ -73,6 +74,8 @@ export const groupsStrings = {
     paste: 'Einfügen',
     nothingToPaste: 'Kopier zuerst die Einladung und füg sie dann hier ein.',
     submit: 'Beitreten',
+    invited: 'Du bist eingeladen zu',
+    alreadyMember: 'Du bist schon in',
   },
   invite: {
     newTitle: 'Deine Gruppe steht',
@@ -92,10 +95,15 @@ export const groupsStrings = {
     full: 'Die Gruppe ist voll. Erst wenn jemand geht, wird ein Platz frei.',
     expiredTitle: 'Diese Einladung ist abgelaufen',
     expiredMessage:
-      'Eine Einladung gilt {{count}} Tage. Erstell eine neue, um weitere Freunde zu holen.',
+      'Eine Einladung gilt {{count}} Tage. Erstell eine neue oder verlängere die, die deine Freunde schon haben.',
     ownerOnlyTitle: 'Einladungen kommen vom Admin',
     ownerOnlyMessage:
       'Soll jemand dazukommen, bitte den Admin der Gruppe, die Einladung zu schicken.',
+    expiring: 'Die Einladung zu {{name}} läuft am {{date}} ab.',
+    extend: 'Einladung verlängern',
+    extended_one: 'Code und Link gelten noch {{count}} Tag',
+    extended_other: 'Code und Link gelten noch {{count}} Tage',
+    letExpire: 'Ablaufen lassen',
     regenerate: 'Einladung ersetzen',
     regenerateTitle: 'Einladung ersetzen?',
     regenerateMessage:

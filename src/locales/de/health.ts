@@ -1,5 +1,17 @@
 export const healthStrings = {
-  rowLabel: 'Health-Zugriff',
+  rowLabel: { ios: 'Apple Health', android: 'Health Connect' },
+  syncTiming: {
+    ios: {
+      title: 'Schritte werden beim Öffnen der App abgeglichen',
+      message:
+        'Öffne Wayfellow alle ein bis zwei Tage, damit die Schritte jedes Tages für seine Challenge zählen.',
+    },
+    android: {
+      title: 'Auch im Hintergrund',
+      message:
+        'Wayfellow liest und sendet deine Schritte und Strecke auch bei geschlossener App, damit deine Challenges aktuell bleiben.',
+    },
+  },
   liveOnly: 'Nur Live-Runden nutzen',
   liveOnlyToast: 'Dann also Live-Runden. Deine Schritte kannst du jederzeit im Profil verbinden.',
   sources: {

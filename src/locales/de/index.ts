@@ -4,8 +4,10 @@ import { challengesStrings } from './challenges';
 import { commonStrings } from './common';
 import { errorStrings } from './errors';
 import { feedStrings } from './feed';
+import { finaleStrings } from './finale';
 import { groupsStrings } from './groups';
 import { healthStrings } from './health';
+import { homeStrings } from './home';
 import { leaderboardStrings } from './leaderboard';
 import { liveSessionStrings } from './liveSession';
 import { motivationStrings } from './motivation';
@@ -26,8 +28,10 @@ const german = {
   challenges: challengesStrings,
   errors: errorStrings,
   feed: feedStrings,
+  finale: finaleStrings,
   groups: groupsStrings,
   health: healthStrings,
+  home: homeStrings,
   leaderboard: leaderboardStrings,
   liveSession: liveSessionStrings,
   motivation: motivationStrings,

@@ -122,6 +122,17 @@ export const motivationStrings = {
     dismiss: 'Applaus ausblenden',
     showSenders: 'Zeigen, wer applaudiert hat',
   },
+  records: {
+    title: 'Deine Rekorde',
+    bestDay: 'Bester Tag',
+    bestWeek: 'Beste Woche',
+    longestDay: 'Weitester Tag',
+    bestStreak: 'Längste Serie',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    totals: 'Bisher: {{steps}} und {{distance}}',
+  },
+  milestones: { badge: 'Neues Abzeichen', waypoint: '{{group}} erreicht' },
   badges: {
     title: 'Abzeichen',
     earnedCount: '{{count}} von {{total}} verdient',

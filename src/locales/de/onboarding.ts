@@ -77,14 +77,16 @@ export const onboardingStrings = {
   health: {
     eyebrow: 'Letzter Schritt',
     title: 'Lass jede Runde zählen',
-    intro: 'Wayfellow wertet deine Challenges mit den Health-Daten deines Handys.',
+    intro: {
+      ios: 'Wayfellow wertet deine Challenges mit den Schritten aus Apple Health.',
+      android: 'Wayfellow wertet deine Challenges mit den Schritten aus Health Connect.',
+    },
     readsTitle: 'Nur Schritte und Strecke',
     reads: 'Sonst wird nichts gelesen und nichts geschrieben.',
     groupsTitle: 'Nur für deine Gruppen',
     groups: 'Kein Schritt verlässt dein Handy, bevor du in einer Gruppe bist.',
     adsTitle: 'Nie für Werbung',
     ads: 'Deine Health-Daten werden weder verkauft noch für Werbung genutzt.',
-    allow: 'Health-Zugriff erlauben',
     skip: 'Jetzt nicht',
   },
 };

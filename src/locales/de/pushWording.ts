@@ -77,6 +77,17 @@ export const pushWording = {
       },
       unavailable: { title: 'Dieses Handy kann keine Schübe teilen' },
     },
+    syncTiming: {
+      ios: {
+        title: 'Schübe werden beim Öffnen der App abgeglichen',
+        message:
+          'Öffne Wayfellow alle ein bis zwei Tage, damit die Schübe jedes Tages für seine Challenge zählen.',
+      },
+      android: {
+        message:
+          'Wayfellow liest und sendet deine Schübe und Strecke auch bei geschlossener App, damit deine Challenges aktuell bleiben.',
+      },
+    },
   },
   leaderboard: { member: { ownChart: 'Deine Schübe an jedem der letzten 28 Tage' } },
   motivation: {

@@ -8,7 +8,7 @@ export const trackersStrings = {
     garmin: 'Garmin',
     other: 'Anderer Tracker',
   },
-  openStore: { ios: 'Health öffnen', android: 'Health Connect öffnen' },
+  openStore: { ios: 'Apple Health öffnen', android: 'Health Connect öffnen' },
   lastInstruction: 'Geh ein Stück und tipp dann auf „Erneut prüfen“.',
   checkAgain: 'Erneut prüfen',
   guides: {
@@ -19,7 +19,7 @@ export const trackersStrings = {
         'Tipp in der Health-App auf dein Bild, „Apps“ und „Wayfellow“ und schalte alles ein.',
       ],
       appleWatch: [
-        'Öffne in der Watch-App „Meine Watch“ und „Datenschutz“ und schalte „Fitnessprotokoll“ ein.',
+        'Tipp in der Health-App auf dein Bild, „Geräte“ und deine Uhr. Schalte in den Einstellungen zum Datenschutz „Fitnessprotokoll“ ein.',
         'Lass die Uhr nah bei diesem Handy und Bluetooth an. Sie füllt die Health-App von selbst.',
         'Tipp in der Health-App auf dein Bild, „Apps“ und „Wayfellow“ und schalte alles ein.',
       ],
@@ -28,13 +28,13 @@ export const trackersStrings = {
         'Öffne „Einstellungen“, „Datenschutz & Sicherheit“ und „Bewegung & Fitness“ und schalte „Fitnessprotokoll“ ein.',
       ],
       fitbit: [
-        'Öffne die Fitbit-App, die jetzt auch Google Health heißt, und such unter den Verbindungen nach Apple Health.',
-        'Kann sie mit Apple Health teilen, erlaube Schritte und Strecke. Nicht jede Version kann das.',
-        'Falls nicht, nimm dieses iPhone auf deine Runden mit und lass es zählen.',
+        'Aktualisiere Google Health, früher Fitbit. Tipp auf „Verbindungen“, „Apps und Dienste“ und „Apple Health“.',
+        'Starte die Einrichtung und erlaube Schritte und Strecke.',
+        'Eine Pixel Watch koppelt sich nur mit Android. Nimm also dieses iPhone mit und lass es zählen.',
       ],
       garmin: [
-        'Öffne in Garmin Connect „Mehr“, „Einstellungen“ und „Verbundene Apps“.',
-        'Wähl Apple Health und erlaube Schritte und Strecke.',
+        'Öffne in Garmin Connect „Mehr“, „Einstellungen“ und „Apps verbinden“.',
+        'Wähl Apple Health, verbinde es und erlaube Schritte und Strecke.',
         'Lass Garmin Connect offen, während deine Uhr abgleicht.',
       ],
       other: [
@@ -44,9 +44,9 @@ export const trackersStrings = {
     },
     android: {
       phone: [
-        'Installiere alle Google Play-Systemupdates. Ab Android 14 zählt das Handy dann von selbst.',
-        'Nutz auf einem älteren Handy eine Schrittzähler-App und schalte dort Health Connect ein.',
         'Öffne in Health Connect „App-Berechtigungen“ und „Wayfellow“ und erlaube alles.',
+        'Ab Android 14 zählt ein aktuelles Handy von da an selbst.',
+        'Nutz auf einem älteren Handy eine Schrittzähler-App und schalte dort Health Connect ein.',
       ],
       appleWatch: [
         'Eine Apple Watch teilt nur mit ihrem iPhone. Melde dich dort mit derselben E-Mail-Adresse bei Wayfellow an.',
@@ -58,13 +58,13 @@ export const trackersStrings = {
         'Zieh zum Abgleichen die Startseite von Samsung Health nach unten.',
       ],
       fitbit: [
-        'Öffne in der Fitbit-App, die jetzt auch Google Health heißt, deine Geräte und dann „Health Connect“.',
-        'Schalte den Abgleich ein und erlaube Schritte und Strecke.',
-        'Zieh zum Abgleichen den Tab „Heute“ nach unten.',
+        'Tipp in Google Health, früher Fitbit, auf „Verbindungen“ und „Partner-Apps“.',
+        'Richte den Abgleich mit deinen Health-Apps ein und erlaube Schritte und Strecke.',
+        'Öffne Google Health zum Abgleichen in der Nähe deines Trackers.',
       ],
       garmin: [
-        'Öffne in Garmin Connect „Mehr“ und „Einstellungen“ und such nach Health Connect.',
-        'Erlaube Schritte und Strecke und gleich deine Uhr ab.',
+        'Öffne in Health Connect „App-Berechtigungen“ und „Garmin Connect“. Garmin braucht dafür Android 14 oder neuer.',
+        'Erlaube Schritte und Strecke und gleich deine Uhr in Garmin Connect ab.',
       ],
       other: [
         'Öffne die App deines Trackers und such in den Einstellungen nach Health Connect.',

@@ -52,6 +52,10 @@ export const weightStrings = {
     message: 'Das weicht um {{difference}} von deinen {{weight}} am {{date}} ab.',
     confirm: 'Ja, behalten',
   },
+  goalReached: {
+    title: 'Du hast dein Ziel erreicht',
+    message: 'Das bringt {{points}}. Dein Trend folgt langsamer als die Waage.',
+  },
   hero: {
     trend: 'Trend, {{date}}',
     rate: 'Pro Woche',
@@ -140,6 +144,8 @@ export const weightStrings = {
       final:
         'Die Messung ({{date}}) wird aus deinem Verlauf und allen Reisen gelöscht. Endergebnisse bleiben, wie sie sind.',
     },
+    deleteSeveralMessage:
+      '{{message}} Dieser Tag hat mehrere Werte, und „Rückgängig“ holt nur {{weight}} zurück.',
     deleted: '{{date}} gelöscht',
     undo: 'Rückgängig',
     dismiss: 'Schließen',
@@ -202,6 +208,10 @@ export const weightStrings = {
     importTitle_other: '{{count}} Messungen übernehmen?',
     importMessage:
       '{{store}} hat ab dem {{date}} Tage, die in deinem Verlauf fehlen. Sie werden auf unserem Server gespeichert, sind nur für dich sichtbar und bringen keine Punkte.',
+    importOutliers_one:
+      '{{message}} {{count}} Messung, die von jemand anderem zu sein scheint, bleibt außen vor.',
+    importOutliers_other:
+      '{{message}} {{count}} Messungen, die von jemand anderem zu sein scheinen, bleiben außen vor.',
     importConfirm: 'In meinen Verlauf',
     problems: {
       denied:

@@ -2,10 +2,6 @@ export const homeStrings = {
   standing: {
     week: "This week's leaderboard",
     championship: 'Championship',
-    rank_ordinal_one: '{{count}}st',
-    rank_ordinal_two: '{{count}}nd',
-    rank_ordinal_few: '{{count}}rd',
-    rank_ordinal_other: '{{count}}th',
     position_one: '{{rank}} of {{total}}, last day',
     position_other: '{{rank}} of {{total}}, {{count}} days left',
     points_one: '{{points}}, last day',

@@ -80,6 +80,17 @@ export const pushWording = {
       },
       unavailable: { title: "This phone can't share its pushes" },
     },
+    syncTiming: {
+      ios: {
+        title: 'Pushes sync when you open the app',
+        message:
+          "Open Wayfellow every day or two, so that each day's pushes count for its challenge.",
+      },
+      android: {
+        message:
+          'Wayfellow reads and sends your pushes and distance to keep your challenges current, even when the app is closed.',
+      },
+    },
   },
   leaderboard: { member: { ownChart: 'Your pushes on each of the last 28 days' } },
   motivation: {

@@ -2,5 +2,4 @@ export const adsStrings = {
   badge: 'Anuncio',
   label: 'Publicidad',
   title: 'Vuelve a casa por el camino largo',
-  message: 'Y que alguien te acompañe.',
 };

@@ -29,6 +29,8 @@ export const challengesStrings = {
   openLive: 'Abrir sesión en vivo',
   openReceipt: '{{summary}} Abrir el desglose de hoy',
   todayIn: 'Hoy · {{group}}',
+  thisWeek: 'Esta semana',
+  valueOfTarget: '{{value}} {{ofTarget}}',
   streak_one: 'Racha de {{count}} día',
   streak_other: 'Racha de {{count}} días',
   noStreak: 'Empieza una racha',

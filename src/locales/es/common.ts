@@ -54,6 +54,7 @@ export const commonStrings = {
     action: 'Ir al inicio',
   },
   standingLabel: 'Puesto {{rank}}: {{name}}, {{points}}',
+  standingWithStepsLabel: 'Puesto {{rank}}: {{name}}, {{points}}, {{steps}}',
   position: '{{value}}.º',
   list: {
     middle: '{{first}}, {{second}}',

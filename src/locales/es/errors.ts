@@ -38,6 +38,7 @@ export const errorStrings = {
     season_overlap: 'El grupo ya tiene una temporada de este tipo en algunos de esos días.',
     status_changed: 'El estado de esa cuenta ha cambiado.',
     suspended: 'Esta cuenta está suspendida.',
+    teams_fixed: 'Los equipos no se pueden cambiar tras el primer día de la temporada.',
     too_large: 'Es demasiado grande para enviarlo.',
     too_many_groups: 'Puedes estar en {{maxGroups}} grupos como máximo. Sal antes de alguno.',
     too_many_sources: 'Ese día ya no admite pasos de más dispositivos ni apps.',
@@ -48,6 +49,8 @@ export const errorStrings = {
     unsupported_response: 'Hace falta una versión más reciente de Wayfellow. Actualiza la app.',
   },
   reasons: {
+    away_in_past: 'Una ausencia empieza hoy o más adelante.',
+    away_length: 'Puedes marcar hasta {{maxDays}} días cada vez.',
     block_self: 'No puedes bloquearte.',
     case_closed: 'Esa denuncia ya no está pendiente.',
     cheer_self: 'Los ánimos son para tus amigos. Elige a alguien.',
@@ -75,9 +78,12 @@ export const errorStrings = {
     season_start_in_past: 'Una temporada empieza hoy o más adelante.',
     season_start_too_late: 'Una temporada puede empezar como mucho dentro de un año.',
     sign_in_code_format: 'Escribe los ocho dígitos del correo.',
+    step_goal_range: 'Elige una meta de 1000 a 40.000.',
     target_distance_format: 'Escribe una distancia, como 4,5.',
     target_range: '{{rangeText}}',
     target_steps_format: 'Escribe un número entero de pasos, como 10.000.',
+    team_member_unknown: 'Alguien de estos equipos ha salido del grupo. Revísalos.',
+    team_name_taken: 'Otro equipo ya tiene este nombre.',
     text_empty: '{{label}} no puede quedar en blanco.',
     text_too_long: '{{label}} puede tener {{maxLength}} caracteres como máximo.',
     text_too_short: '{{label}} necesita al menos {{minLength}} caracteres.',
@@ -94,6 +100,7 @@ export const errorStrings = {
     other: 'El texto',
     prize: 'El premio',
     seasonName: 'El nombre',
+    teamName: 'El nombre de un equipo',
   },
   targetRanges: {
     daily: {

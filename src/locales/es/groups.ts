@@ -9,6 +9,7 @@ export const groupsStrings = {
     title: 'En compañía se camina mejor',
     message: 'Crea un grupo privado para tus amigos o únete al suyo con una invitación.',
   },
+  addAction: 'Añadir un grupo',
   createAction: 'Crear un grupo',
   joinAction: 'Unirse con código',
   inviteAction: 'Invitar a amigos',
@@ -65,6 +66,8 @@ export const groupsStrings = {
     paste: 'Pegar',
     nothingToPaste: 'Copia primero la invitación y pégala aquí.',
     submit: 'Unirme al grupo',
+    invited: 'Te han invitado a',
+    alreadyMember: 'Ya estás en',
   },
   invite: {
     newTitle: 'Tu grupo está listo',
@@ -82,9 +85,15 @@ export const groupsStrings = {
     openGroup: 'Abrir grupo',
     full: 'El grupo está lleno: nadie puede unirse hasta que salga alguien.',
     expiredTitle: 'Esta invitación ha caducado',
-    expiredMessage: 'Una invitación dura {{count}} días. Crea otra para traer a más amigos.',
+    expiredMessage:
+      'Una invitación dura {{count}} días. Crea otra o prolonga la que ya tienen tus amigos.',
     ownerOnlyTitle: 'Las invitaciones las envía el admin',
     ownerOnlyMessage: 'Para traer a alguien, pide al admin del grupo que le envíe la invitación.',
+    expiring: 'La invitación a {{name}} caduca el {{date}}.',
+    extend: 'Prolongar invitación',
+    extended_one: 'El mismo código y enlace valen {{count}} día más',
+    extended_other: 'El mismo código y enlace valen {{count}} días más',
+    letExpire: 'Dejar que caduque',
     regenerate: 'Sustituir invitación',
     regenerateTitle: '¿Sustituir la invitación?',
     regenerateMessage:

@@ -1,5 +1,17 @@
 export const healthStrings = {
-  rowLabel: 'Acceso a salud',
+  rowLabel: { ios: 'Salud de Apple', android: 'Health Connect' },
+  syncTiming: {
+    ios: {
+      title: 'Los pasos se sincronizan al abrir la app',
+      message:
+        'Abre Wayfellow cada uno o dos días para que los pasos de cada día cuenten en su reto.',
+    },
+    android: {
+      title: 'También en segundo plano',
+      message:
+        'Wayfellow lee y envía tus pasos y tu distancia para tener tus retos al día, incluso con la app cerrada.',
+    },
+  },
   liveOnly: 'Usar solo sesiones en vivo',
   liveOnlyToast: 'Usarás sesiones en vivo. Puedes conectar tus pasos en Perfil cuando quieras.',
   sources: {

@@ -124,6 +124,17 @@ export const motivationStrings = {
     dismiss: 'Cerrar los ánimos',
     showSenders: 'Ver quién te anima',
   },
+  records: {
+    title: 'Récords personales',
+    bestDay: 'Mejor día',
+    bestWeek: 'Mejor semana',
+    longestDay: 'Mayor distancia',
+    bestStreak: 'Racha más larga',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    totals: 'Hasta ahora: {{steps}} y {{distance}}',
+  },
+  milestones: { badge: 'Nueva insignia', waypoint: '{{group}} llega a una parada' },
   badges: {
     title: 'Insignias',
     earnedCount: 'Tienes {{count}} de {{total}}',

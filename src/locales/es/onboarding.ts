@@ -77,14 +77,16 @@ export const onboardingStrings = {
   health: {
     eyebrow: 'Último paso',
     title: 'Que cada paseo cuente',
-    intro: 'Wayfellow completa tus retos con los datos de salud de tu teléfono.',
+    intro: {
+      ios: 'Wayfellow completa tus retos con los pasos de Salud de Apple.',
+      android: 'Wayfellow completa tus retos con los pasos de Health Connect.',
+    },
     readsTitle: 'Solo pasos y distancia',
     reads: 'No se lee nada más ni se escribe nada.',
     groupsTitle: 'Solo para tus grupos',
     groups: 'Ningún paso sale de tu teléfono hasta que te unes a un grupo.',
     adsTitle: 'Nunca para publicidad',
     ads: 'Tus datos de salud no se venden ni se usan para anuncios.',
-    allow: 'Permitir acceso a salud',
     skip: 'Ahora no',
   },
 };

@@ -78,6 +78,17 @@ export const pushWording = {
       },
       unavailable: { title: 'Este teléfono no puede compartir sus impulsos' },
     },
+    syncTiming: {
+      ios: {
+        title: 'Los impulsos se sincronizan al abrir la app',
+        message:
+          'Abre Wayfellow cada uno o dos días para que los impulsos de cada día cuenten en su reto.',
+      },
+      android: {
+        message:
+          'Wayfellow lee y envía tus impulsos y tu distancia para tener tus retos al día, incluso con la app cerrada.',
+      },
+    },
   },
   leaderboard: { member: { ownChart: 'Tus impulsos de cada uno de los últimos 28 días' } },
   motivation: {

@@ -19,7 +19,7 @@ export const trackersStrings = {
         'En la app Salud, toca tu foto, Apps y Wayfellow, y actívalo todo.',
       ],
       appleWatch: [
-        'Abre la app Watch, Mi reloj y Privacidad, y activa el registro de actividad.',
+        'En la app Salud, toca tu foto, Dispositivos y tu reloj. En los ajustes de privacidad, activa el registro de actividad.',
         'Ten el reloj cerca de este teléfono, con Bluetooth activado. Envía los datos a Salud por sí solo.',
         'En la app Salud, toca tu foto, Apps y Wayfellow, y actívalo todo.',
       ],
@@ -28,13 +28,13 @@ export const trackersStrings = {
         'Abre Ajustes, Privacidad y seguridad, y Movimiento y forma física, y activa el registro de actividad.',
       ],
       fitbit: [
-        'Abre la app Fitbit, ahora también llamada Google Health, y busca Salud de Apple entre sus conexiones.',
-        'Si puede compartir con Salud, permite los pasos y la distancia. No todas las versiones pueden.',
-        'Si no puede, lleva este iPhone en tus paseos y deja que cuente.',
+        'Actualiza Google Health, antes Fitbit. Toca Conexiones, Aplicaciones y servicios, y Salud de Apple.',
+        'Toca Empezar y permite los pasos y la distancia.',
+        'Un Pixel Watch solo se enlaza con Android, así que lleva este iPhone y deja que cuente.',
       ],
       garmin: [
-        'En Garmin Connect, abre Más, Configuración y Aplicaciones conectadas.',
-        'Elige Salud de Apple y permite los pasos y la distancia.',
+        'En Garmin Connect, abre Más, Configuración y Conectar aplicaciones.',
+        'Elige Salud de Apple, conéctala y permite los pasos y la distancia.',
         'Deja Garmin Connect abierto mientras se sincroniza tu reloj.',
       ],
       other: [
@@ -44,9 +44,9 @@ export const trackersStrings = {
     },
     android: {
       phone: [
-        'Instala las actualizaciones del sistema de Google Play. Desde Android 14, el teléfono cuenta por sí solo.',
-        'En un teléfono más antiguo, usa una app de pasos y activa Health Connect en sus ajustes.',
         'En Health Connect, abre Permisos de aplicaciones y Wayfellow, y permítelo todo.',
+        'Con Android 14 o posterior, un teléfono actualizado cuenta por sí solo desde ese momento.',
+        'En un teléfono más antiguo, usa una app de pasos y activa Health Connect en sus ajustes.',
       ],
       appleWatch: [
         'Un Apple Watch solo comparte con su iPhone. Entra allí en Wayfellow con el mismo correo.',
@@ -58,13 +58,13 @@ export const trackersStrings = {
         'Desliza hacia abajo en el inicio de Samsung Health para sincronizar.',
       ],
       fitbit: [
-        'En la app Fitbit, ahora también llamada Google Health, abre tus dispositivos y Health Connect.',
-        'Activa la sincronización y permite los pasos y la distancia.',
-        'Desliza hacia abajo en la pestaña Hoy para sincronizar.',
+        'En Google Health, antes Fitbit, toca Conexiones y Aplicaciones de partners.',
+        'Configura la sincronización con tus apps de salud y permite los pasos y la distancia.',
+        'Abre Google Health cerca de tu dispositivo para sincronizar.',
       ],
       garmin: [
-        'En Garmin Connect, abre Más y Configuración, y busca Health Connect.',
-        'Permite los pasos y la distancia, y sincroniza tu reloj.',
+        'En Health Connect, abre Permisos de aplicaciones y Garmin Connect. Garmin necesita Android 14 o posterior.',
+        'Permite los pasos y la distancia, y sincroniza tu reloj en Garmin Connect.',
       ],
       other: [
         'Abre la app de tu dispositivo y busca Health Connect en sus ajustes.',

@@ -51,6 +51,10 @@ export const weightStrings = {
     message: 'Hay {{difference}} de diferencia con tus {{weight}} del {{date}}.',
     confirm: 'Sí, guardarlo',
   },
+  goalReached: {
+    title: 'Has alcanzado tu meta',
+    message: 'Has ganado {{points}}. Tu tendencia va más despacio que la báscula.',
+  },
   hero: {
     trend: 'Tendencia, {{date}}',
     rate: 'Por semana',
@@ -137,6 +141,8 @@ export const weightStrings = {
       final:
         'El pesaje ({{date}}) se borra de tu historial y de todos los planes. Los resultados definitivos no cambian.',
     },
+    deleteSeveralMessage:
+      '{{message}} Este día tiene más de un valor, y al deshacer solo vuelve {{weight}}.',
     deleted: 'Eliminado: {{date}}',
     undo: 'Deshacer',
     dismiss: 'Cerrar',
@@ -200,6 +206,8 @@ export const weightStrings = {
     importTitle_other: '¿Importar {{count}} pesajes?',
     importMessage:
       '{{store}} tiene días que faltan en tu historial, desde el {{date}}. Se guardan en nuestro servidor, solo los ves tú y no dan puntos.',
+    importOutliers_one: '{{message}} Se omite {{count}} pesaje que parece de otra persona.',
+    importOutliers_other: '{{message}} Se omiten {{count}} pesajes que parecen de otra persona.',
     importConfirm: 'Añadir a mi historial',
     problems: {
       denied:

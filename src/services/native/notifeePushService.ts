@@ -1,8 +1,15 @@
 import type * as Notifee from '@notifee/react-native';
 import type { Clock } from '@wayfellow/core/clock';
 import { t } from 'i18next';
+import { activeLocale } from '@/locales/activeLocale';
 import { palettes } from '@/theme';
-import type { Notice, NoticeKey, NoticeKind, PushService } from '../pushService';
+import {
+  NOTICE_KINDS,
+  type Notice,
+  type NoticeKey,
+  type NoticeKind,
+  type PushService,
+} from '../pushService';
 import { listenForTaps } from './notifeeTaps';
 
 type NotifeeLibrary = Pick<
@@ -51,6 +58,14 @@ export function createNotifeePushService(options: NotifeeOptions): PushService {
     return notifee.createChannel({ id: kind, name, sound: 'default' });
   }
 
+  /** Android's settings show the names. Creating a channel again renames it. */
+  async function renameChannels(): Promise<void> {
+    for (const { id } of await notifee.getChannels()) {
+      const kind = NOTICE_KINDS.find((noticeKind) => noticeKind === id);
+      if (kind) await createChannel(kind);
+    }
+  }
+
   function toNotification(notice: Notice): Notifee.Notification {
     const body = toDisplayText(notice.body);
     return {
@@ -69,6 +84,10 @@ export function createNotifeePushService(options: NotifeeOptions): PushService {
       },
     };
   }
+
+  activeLocale.subscribe(() =>
+    renameChannels().catch((error: unknown) => console.warn('Could not rename channels', error)),
+  );
 
   return {
     register: async () => isAuthorized(await notifee.requestPermission()),

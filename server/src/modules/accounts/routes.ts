@@ -3,14 +3,16 @@ import { SECOND_MS } from '@wayfellow/core/dates';
 import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
+import { negotiateLanguage } from '../../lib/negotiateLanguage';
 import { consumeSignInCode } from './consumeSignInCode';
 import { endSessions, refreshSession, startSession } from './sessions';
 import { CODE_LIFETIME_MS, sendSignInCode } from './signInCodes';
 import { acceptDisclaimer, findOrCreateUser, getUser, submitBirthDate } from './users';
 
 export function registerAccountRoutes(app: FastifyInstance, context: ServerContext): void {
-  addRoute(app, accountRoutes.requestCode, async ({ body, ip }) => {
-    await sendSignInCode(context, { email: body.email, ip, purpose: 'app' });
+  addRoute(app, accountRoutes.requestCode, async ({ body, ip, acceptLanguage }) => {
+    const language = negotiateLanguage(acceptLanguage);
+    await sendSignInCode(context, { email: body.email, ip, purpose: 'app' }, language);
     return { expiresInSeconds: CODE_LIFETIME_MS / SECOND_MS };
   });
   addRoute(app, accountRoutes.createSession, async ({ body, ip }) => {

@@ -1,13 +1,15 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@wayfellow/core/dates';
+import type { Language } from '@wayfellow/core/languages';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { signInCodes, type CodePurpose } from '../../db/schema';
+import { signInCodes, users, type CodePurpose } from '../../db/schema';
 import { ApiError } from '../../lib/apiError';
 import { normalizeIp } from '../../lib/normalizeIp';
 import { hashWithKey } from '../../lib/secrets';
-import { codeMailFooter, codeMails } from '../../locales/en/mail';
+import { loadCatalog } from '../../locales/catalog';
+import { consoleCodeMail } from '../../locales/en/console';
 import { MailError, type Mail } from '../../mailer';
 import type { Settings } from '../../settings';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rateLimits';
@@ -40,10 +42,27 @@ export function hashSignInCode({ SECRET_KEY }: Settings, email: string, code: st
   return hashWithKey(SECRET_KEY, `${email} ${code}`);
 }
 
+/** The account's language takes precedence over the request's, except for the console. */
+async function buildCodeMail(
+  { db }: ServerContext,
+  { email, purpose }: CodeRequest,
+  code: string,
+  requestLanguage: Language,
+): Promise<Mail> {
+  const [user] =
+    purpose === 'console'
+      ? []
+      : await db.select({ locale: users.locale }).from(users).where(eq(users.authId, email));
+  const { mail } = await loadCatalog(user?.locale ?? requestLanguage);
+  const { subject, lead } = purpose === 'console' ? consoleCodeMail : mail[purpose];
+  return { to: email, subject, text: `${lead}\n\n${code}\n\n${mail.footer}\n` };
+}
+
 /** Returns the mail to send. Earlier codes stay valid, since their mail may arrive later. */
 export async function issueSignInCode(
   context: ServerContext,
   request: CodeRequest,
+  language: Language,
 ): Promise<{ mail: Mail; codeHash: string }> {
   const { db, clock, settings } = context;
   const { email, ip, purpose } = request;
@@ -63,16 +82,16 @@ export async function issueSignInCode(
     })
     .onConflictDoNothing();
 
-  const { subject, lead } = codeMails[purpose];
-  return {
-    mail: { to: email, subject, text: `${lead}\n\n${code}\n\n${codeMailFooter}\n` },
-    codeHash,
-  };
+  return { mail: await buildCodeMail(context, request, code, language), codeHash };
 }
 
-export async function sendSignInCode(context: ServerContext, request: CodeRequest): Promise<void> {
+export async function sendSignInCode(
+  context: ServerContext,
+  request: CodeRequest,
+  language: Language,
+): Promise<void> {
   const { db, mailer, log } = context;
-  const { mail, codeHash } = await issueSignInCode(context, request);
+  const { mail, codeHash } = await issueSignInCode(context, request, language);
 
   async function handleMailError(error: unknown): Promise<void> {
     log.error({ err: error }, 'Could not send a sign-in code');

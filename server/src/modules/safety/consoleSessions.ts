@@ -16,7 +16,7 @@ export async function requestConsoleCode(
   ip: string,
 ): Promise<void> {
   const { mailer, settings, log } = context;
-  const { mail } = await issueSignInCode(context, { email, ip, purpose: 'console' });
+  const { mail } = await issueSignInCode(context, { email, ip, purpose: 'console' }, 'en');
   if (!settings.MODERATOR_EMAILS.includes(email)) return;
   mailer
     .send(mail)

@@ -9,13 +9,6 @@ import { CONSOLE_COOKIE_OPTIONS } from './cookieOptions';
 import { registerReportPages } from './reportPages';
 import { registerSessionPages } from './sessionPages';
 
-declare module 'fastify' {
-  interface FastifyReply {
-    /** Values that @fastify/view adds to each template's data. */
-    locals: { csrfToken: string; moderatorEmail?: string };
-  }
-}
-
 export async function registerConsole(
   scope: FastifyInstance,
   context: ServerContext,

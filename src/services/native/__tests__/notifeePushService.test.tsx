@@ -27,6 +27,7 @@ function setUpPushService(
     getNotificationSettings: async () => settings,
     getInitialNotification: async () => initialNotification,
     getTriggerNotificationIds: async () => scheduledIds,
+    getChannels: async () => [{ id: 'chat' }, { id: 'location' }],
     createChannel: jest.fn(async () => undefined),
     displayNotification: jest.fn(async () => undefined),
     createTriggerNotification: jest.fn(async () => undefined),
@@ -156,4 +157,15 @@ test('a dismissal is not delivered as a tap', () => {
   emitEvent(DISMISS_EVENT);
 
   expect(handler).not.toHaveBeenCalled();
+});
+
+test("a change of language renames the app's Android channels", async () => {
+  const { nativeModule } = setUpPushService('android');
+
+  jest.requireActual('../../../../test/support/testLocalization').activateTestLocale('de-DE');
+  await flushPromises();
+
+  expect(nativeModule.createChannel.mock.calls).toMatchObject([
+    [{ id: 'chat', name: 'Nachrichten' }],
+  ]);
 });

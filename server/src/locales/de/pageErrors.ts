@@ -1,0 +1,17 @@
+export const pageErrors = {
+  code_attempts_exhausted: 'Bei diesem Code gab es zu viele Fehlversuche. Fordere einen neuen an.',
+  code_invalid: 'Der Code ist falsch oder abgelaufen. Prüf ihn oder fordere einen neuen an.',
+  email_format: 'Gib eine E-Mail-Adresse wie name@example.com ein.',
+  email_too_long: 'Diese E-Mail-Adresse ist zu lang.',
+  internal: 'Bei uns ist etwas schiefgegangen. Versuch es noch einmal.',
+  invalid: '„{{field}}“ fehlt oder ist ungültig.',
+  mail_rejected: 'Diese Adresse nimmt keine E-Mails an. Prüf sie auf Tippfehler.',
+  mail_unavailable: 'Wir konnten die E-Mail nicht senden. Versuch es gleich noch einmal.',
+  not_found: 'Das haben wir nicht gefunden. Vielleicht wurde es entfernt.',
+  rate_limited_one: 'Das waren zu viele Versuche. Versuch es in einer Minute wieder.',
+  rate_limited_other: 'Das waren zu viele Versuche. Versuch es in {{count}} Minuten wieder.',
+  sign_in_code_format: 'Gib die acht Ziffern aus der E-Mail ein.',
+  too_large: 'Das ist zu groß zum Senden.',
+  unavailable: 'Wayfellow ist gerade ausgelastet. Versuch es gleich noch einmal.',
+  unreadable: 'Das Format der Anfrage war nicht lesbar.',
+};

@@ -1,0 +1,17 @@
+export const pageErrors = {
+  code_attempts_exhausted: 'Ese código lleva demasiados intentos fallidos. Pide uno nuevo.',
+  code_invalid: 'El código es incorrecto o ha caducado. Revísalo o pide uno nuevo.',
+  email_format: 'Escribe un correo como nombre@example.com.',
+  email_too_long: 'Esa dirección de correo es demasiado larga.',
+  internal: 'Algo ha fallado por nuestra parte. Inténtalo de nuevo.',
+  invalid: 'Falta «{{field}}» o no es válido.',
+  mail_rejected: 'Esa dirección no recibe correo. Comprueba que esté bien escrita.',
+  mail_unavailable: 'No hemos podido enviar el correo. Inténtalo en un momento.',
+  not_found: 'No lo encontramos. Puede que se haya eliminado.',
+  rate_limited_one: 'Demasiados intentos. Vuelve a probar en un minuto.',
+  rate_limited_other: 'Demasiados intentos. Vuelve a probar en {{count}} minutos.',
+  sign_in_code_format: 'Escribe los ocho dígitos del correo.',
+  too_large: 'Es demasiado grande para enviarlo.',
+  unavailable: 'Wayfellow está saturado. Inténtalo en un momento.',
+  unreadable: 'No se ha podido leer el formato de la solicitud.',
+};
