@@ -26,6 +26,9 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** A longer title, such as a group's name, is truncated so that it stays readable. */
+const MAX_SHRINKING_TITLE_LENGTH = 24;
+
 export interface PageHeaderProps {
   title: string;
   subtitle?: string;
@@ -49,6 +52,7 @@ export function PageHeader({
           variant="subheading"
           role="heading"
           numberOfLines={1}
+          adjustsFontSizeToFit={title.length <= MAX_SHRINKING_TITLE_LENGTH}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {title}

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { LANGUAGES } from '@wayfellow/core/languages';
 import { PSEUDO_LOCALE } from '../../dev/pseudoLocale';
@@ -70,6 +71,7 @@ async function createActiveGroup(server: TestServer) {
 
   await server.setTime('2026-03-24T12:00:00Z');
   await saveWeighIn(owner, journey.id, 81.4);
+  await owner.call(groupRoutes.extendInvite, { params: { id: groupId } });
   await sendCheer(friend, group, owner);
   const { id: messageId } = await sendChat(friend, groupId, 'Καλημέρα!');
   await blockedUser.call(safetyRoutes.createReport, {

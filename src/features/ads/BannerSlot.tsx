@@ -18,7 +18,12 @@ export function BannerSlot(): ReactElement {
     <FrostedPanel role="complementary" aria-label={t('label')} style={styles.banner}>
       <Icon name="trail-sign" tone="accent" size={16} />
       <Column fills>
-        <AppText variant="noteStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText
+          variant="noteStrong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {t('title')}
         </AppText>
       </Column>

@@ -35,7 +35,7 @@ function FriendRing({ friend, target }: { friend: FriendProgress; target: number
   const { userId, displayName, value } = friend;
   const [firstName = displayName] = displayName.split(' ');
   return (
-    <Column accessible style={styles.item}>
+    <Column accessible style={[styles.item, styles.friend]}>
       <Ring
         fraction={value / target}
         size={RING_SIZE}
@@ -91,7 +91,8 @@ export function FriendsStrip({ overview }: { overview: GroupOverview }): ReactEl
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -GUTTER },
   content: { paddingHorizontal: GUTTER, gap: space.x2 },
-  item: { maxWidth: RING_SIZE * COMPACT_MAX_FONT_SCALE, alignItems: 'center', gap: space.x1 },
+  friend: { maxWidth: RING_SIZE * COMPACT_MAX_FONT_SCALE },
+  item: { alignItems: 'center', gap: space.x1 },
   caption: { maxWidth: '100%' },
   link: { width: RING_SIZE, height: RING_SIZE, borderRadius: radii.capsule },
 });

@@ -91,6 +91,8 @@ export const feedStrings = {
     season_result: '{{name}}: {{member}} hat gewonnen',
     other: 'Aktualisiere Wayfellow, um dieses Highlight zu sehen',
     seasonEnded: '{{name}}: Das Ergebnis steht fest',
+    teamResult: '{{name}}: Sieg für {{teams}}',
+    teamAndMemberResult: '{{name}}: Sieg für {{teams}}, die meisten Punkte holte {{member}}',
     championship: 'Meisterschaft',
     more_one: '{{count}} weiteres Highlight',
     more_other: '{{count}} weitere Highlights',

@@ -1,5 +1,5 @@
 export const adsStrings = {
   badge: 'Anuncio',
   label: 'Publicidad',
-  title: 'Vuelve a casa por el camino largo',
+  title: 'Vuelve por el camino largo',
 };

@@ -91,6 +91,8 @@ export const feedStrings = {
     season_result: '{{member}} ha ganado {{name}}',
     other: 'Actualiza Wayfellow para ver este destacado',
     seasonEnded: 'Ya hay resultados en {{name}}',
+    teamResult: '{{teams}} ganan {{name}}',
+    teamAndMemberResult: '{{teams}} ganan {{name}}, y {{member}} suma más puntos que nadie',
     championship: 'el campeonato',
     more_one: '{{count}} destacado más',
     more_other: '{{count}} destacados más',

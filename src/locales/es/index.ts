@@ -18,6 +18,7 @@ import { progressStrings } from './progress';
 import { pushWording } from './pushWording';
 import { safetyStrings } from './safety';
 import { seasonsStrings } from './seasons';
+import { teamsStrings } from './teams';
 import { trackersStrings } from './trackers';
 import { waypointsStrings } from './waypoints';
 import { weightStrings } from './weight';
@@ -41,6 +42,7 @@ const spanish = {
   progress: progressStrings,
   safety: safetyStrings,
   seasons: seasonsStrings,
+  teams: teamsStrings,
   trackers: trackersStrings,
   waypoints: waypointsStrings,
   weight: weightStrings,

@@ -60,6 +60,7 @@ export function TabOverlay({
                 variant="tiny"
                 tone={tone}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.1}
                 style={styles.label}
               >

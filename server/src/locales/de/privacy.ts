@@ -10,9 +10,9 @@ const categories = [
   {
     title: 'Deine Aktivität',
     stored:
-      'Schritte und Strecke mit ihren Zeiten und der App oder dem Gerät, das sie gemessen hat, auch wenn sie nicht gezählt haben. Außerdem dein letzter Abgleich, eine Zufallszahl für jedes Handy, das abgleicht, sowie deine Punkte, Serien, Saisonergebnisse und Applaus. Eine Live-Runde misst die Strecke mit deinem Standort, und die Koordinaten verlassen dein Handy nie.',
+      'Schritte und Strecke mit ihren Zeiten und der App oder dem Gerät, das sie gemessen hat, auch wenn sie nicht gezählt haben. Außerdem dein letzter Abgleich, eine Zufallszahl für jedes Handy, das abgleicht, sowie deine Punkte, Serien, Teams, Saisonergebnisse und Applaus. Eine Live-Runde misst die Strecke mit deinem Standort, und die Koordinaten verlassen dein Handy nie.',
     seenBy:
-      'Deine Gruppen sehen Schritte, Strecke, Punkte, Serie, Saisonergebnisse und deinen letzten Abgleich. Ihre Feeds erwähnen deine Serien, besten Tage und Führungen, außer du schaltest das aus. Zeiten und Geräte siehst nur du. Applaus sehen nur die beiden Beteiligten.',
+      'Deine Gruppen sehen Schritte, Strecke, Punkte, Serie, Team, Saisonergebnisse und deinen letzten Abgleich. Ihre Feeds erwähnen deine Serien, besten Tage und Führungen, außer du schaltest das aus. Zeiten und Geräte siehst nur du. Applaus sehen nur die beiden Beteiligten.',
     kept: 'Bis du dein Konto löschst. Deine Punkte und Ergebnisse in einer Gruppe verschwinden auch, wenn die Gruppe gelöscht wird. Applaus wird nach 30 Tagen entfernt.',
   },
   {
@@ -74,7 +74,7 @@ const sections = [
     title: 'Dein Konto löschen',
     paragraphs: [
       'Du kannst dein Konto im Profil löschen oder über „Konto löschen“ am Fuß unserer Website. Das löscht sofort Adresse, Name, Geburtsdatum, Aktivität, Gewichte, Fotos und Reaktionen. Deine Nachrichten bleiben unter „Gelöschtes Mitglied“, außer du löschst sie mit, und bleiben für alle verborgen, die dich blockiert hatten.',
-      'Eine noch offene Meldung behält Notizen, Text und Foto, bis sie abgeschlossen ist. Entscheidungen und Gruppenergebnisse bleiben samt Summen und Auszeichnungen gespeichert, nennen dich aber nicht mehr. Bei einem gesperrten oder minderjährigen Konto bleibt eine unkenntlich gemachte Form der Adresse, damit die Sperre hält, dazu verschlüsselt der Grund der Sperre, bis die Moderation sie aufhebt.',
+      'Eine noch offene Meldung behält Notizen, Text und Foto, bis sie abgeschlossen ist. Entscheidungen und Gruppenergebnisse bleiben samt Summen und Auszeichnungen gespeichert, nennen dich aber nicht mehr. Ein Team behält eine anonyme Summe der Punkte, die du ihm gebracht hast. Bei einem gesperrten oder minderjährigen Konto bleibt eine unkenntlich gemachte Form der Adresse, damit die Sperre hält, dazu verschlüsselt der Grund der Sperre, bis die Moderation sie aufhebt.',
     ],
   },
   {

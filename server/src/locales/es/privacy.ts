@@ -10,9 +10,9 @@ const categories = [
   {
     title: 'Tu actividad',
     stored:
-      'Los pasos y la distancia, con sus horas y la app o el dispositivo que los midió, incluidos los que no contaron. También cuándo sincronizaste por última vez, un número aleatorio por cada teléfono que sincroniza, y tus puntos, rachas, resultados de temporada y ánimos. Una sesión en vivo usa tu ubicación para medir la distancia, y las coordenadas nunca salen de tu teléfono.',
+      'Los pasos y la distancia, con sus horas y la app o el dispositivo que los midió, incluidos los que no contaron. También cuándo sincronizaste por última vez, un número aleatorio por cada teléfono que sincroniza, y tus puntos, rachas, equipos, resultados de temporada y ánimos. Una sesión en vivo usa tu ubicación para medir la distancia, y las coordenadas nunca salen de tu teléfono.',
     seenBy:
-      'Tus grupos ven tus pasos, distancia, puntos, racha y resultados de temporada, y cuándo sincronizaste por última vez. Sus muros mencionan tus rachas, tus mejores días y cuándo te pones en cabeza, salvo que lo desactives. Solo tú ves las horas y los dispositivos. Un ánimo lo ven quien lo envía y quien lo recibe.',
+      'Tus grupos ven tus pasos, distancia, puntos, racha, equipo y resultados de temporada, y cuándo sincronizaste por última vez. Sus muros mencionan tus rachas, tus mejores días y cuándo te pones en cabeza, salvo que lo desactives. Solo tú ves las horas y los dispositivos. Un ánimo lo ven quien lo envía y quien lo recibe.',
     kept: 'Hasta que elimines tu cuenta. Tus puntos y resultados de un grupo también desaparecen si se elimina ese grupo. Los ánimos se borran a los 30 días.',
   },
   {
@@ -74,7 +74,7 @@ const sections = [
     title: 'Eliminar tu cuenta',
     paragraphs: [
       'Puedes eliminar tu cuenta en Perfil o con «Eliminar tu cuenta», al pie de nuestro sitio. Eso borra al instante tu dirección, nombre, fecha de nacimiento, actividad, pesos, fotos y reacciones. Tus mensajes quedan como de «Miembro eliminado», salvo que elijas borrarlos también, y siguen ocultos para quien te hubiera bloqueado.',
-      'Una denuncia aún abierta conserva sus notas, su texto y su foto hasta que se cierra. Los registros de decisiones y los resultados de los grupos se conservan, con sus totales y distinciones, pero ya no te nombran. De una cuenta suspendida o de un menor queda una forma codificada de la dirección, para que se mantenga la restricción, junto con el motivo cifrado de la suspensión, hasta que el equipo de moderación la levante.',
+      'Una denuncia aún abierta conserva sus notas, su texto y su foto hasta que se cierra. Los registros de decisiones y los resultados de los grupos se conservan, con sus totales y distinciones, pero ya no te nombran. Un equipo conserva un total anónimo de los puntos que le diste. De una cuenta suspendida o de un menor queda una forma codificada de la dirección, para que se mantenga la restricción, junto con el motivo cifrado de la suspensión, hasta que el equipo de moderación la levante.',
     ],
   },
   {
