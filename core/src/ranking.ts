@@ -12,9 +12,12 @@ export function rankByPoints<Row extends { points: number }>(
   });
 }
 
-/** The same rows, ranked by steps instead. */
-export function rankBySteps(rows: readonly LeaderboardRow[]): LeaderboardRow[] {
-  return rankByPoints(rows.map((row) => ({ row, points: row.steps }))).map(({ row, rank }) => ({
+/** The same rows, ranked by another value instead. */
+export function rankByValue(
+  rows: readonly LeaderboardRow[],
+  getValue: (row: LeaderboardRow) => number,
+): LeaderboardRow[] {
+  return rankByPoints(rows.map((row) => ({ row, points: getValue(row) }))).map(({ row, rank }) => ({
     ...row,
     rank,
     previousRank: null,

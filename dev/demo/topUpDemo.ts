@@ -11,6 +11,7 @@ import {
   type DemoTimeline,
 } from './demoContext';
 import { listFeedEvents } from './feedEvents';
+import { listGoalEvents } from './goalEvents';
 import { listGroupEvents } from './groupEvents';
 import { createTrailEvent, listCheerEvents } from './motivationEvents';
 import { listSeasonEvents } from './seasonEvents';
@@ -31,6 +32,7 @@ function listEvents(demo: DemoContext, { start, end }: Interval): DemoEvent[] {
   const dates = listDates(demo.getDate(start), demo.getDate(end));
   return [
     ...listGroupEvents(demo),
+    ...listGoalEvents(demo),
     ...listSeasonEvents(demo),
     createTrailEvent(demo),
     ...dates.flatMap((date) => listWalkEvents(demo, date, end)),

@@ -2,6 +2,7 @@ import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { addExampleReads } from '../../test/fake/exampleReads';
 import { buildExample } from '../../test/support/buildExample';
 import { createFakeGroup } from '../../test/support/renderApp';
+import { setStepGoal } from '../../test/support/testGoals';
 import { sendChat } from '../../test/support/testMessages';
 import { buildTeams, createSeason } from '../../test/support/testSeasons';
 
@@ -32,6 +33,7 @@ export const EXPECTED_TEXTS: Record<string, string | RegExp> = {
   '/journey/[seasonId]': /80\.0 kg/,
   '/journeys': 'Example',
   '/live-session': 'Start walking',
+  '/my-goal': 'Change my goal',
   '/my-weight': 'Trend weight',
   '/profile': 'Sign out',
   '/season': 'Team race',
@@ -45,6 +47,7 @@ export const EXPECTED_TEXTS: Record<string, string | RegExp> = {
 export async function setUpScreen(routePath: string) {
   const { server, ana, ben, group } = await createFakeGroup();
   addExampleReads(server);
+  await setStepGoal(ana, 3000);
   await sendChat(ben, group.id, 'Morning!');
   const teams = buildTeams({ Foxes: [ana], Owls: [ben] });
   const season = await createSeason(ana, group.id, { type: 'championship', teams });

@@ -17,8 +17,12 @@ export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
     }));
   }
   if (queryKey.includes('progress')) {
-    const progress = data as { days: object[] };
-    return { ...progress, days: progress.days.map((day) => ({ lateValue: 0, ...day })) };
+    const progress = data as Record<'days' | 'friends', object[]>;
+    return {
+      ...progress,
+      days: progress.days.map((day) => ({ lateValue: 0, ...day })),
+      friends: progress.friends.map((friend) => ({ isAway: false, ...friend })),
+    };
   }
   return data;
 }

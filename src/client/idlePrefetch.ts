@@ -3,6 +3,7 @@ import { HOUR_MS, SECOND_MS, type IsoDate } from '@wayfellow/core/dates';
 import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
 import { createLatestExportQuery } from '@/queries/exports';
+import { createStepGoalQuery } from '@/queries/goals';
 import {
   createMembersQuery,
   createTargetsQuery,
@@ -62,8 +63,9 @@ function* listGroupQueries(
   if (role === 'owner') yield createReviewInboxQuery(account, id);
 }
 
-function listAccountQueries(account: Account): unknown[] {
+function listAccountQueries(account: Account, today: IsoDate): unknown[] {
   return [
+    createStepGoalQuery(account, today),
     createBadgesQuery(account),
     createRecordsQuery(account),
     createBlocksQuery(account),
@@ -105,7 +107,7 @@ export function startIdlePrefetch(
     const groups = getCachedGroups(account) ?? [];
     currentBatches = [
       ...groups.map((group) => listGroupQueries(account, group, today)),
-      listAccountQueries(account),
+      listAccountQueries(account, today),
     ];
     timer = setTimeout(fetchNextBatch, IDLE_DELAY_MS, currentBatches);
   }

@@ -18,25 +18,58 @@ interface StandingRowProps {
   row: Standing & Partial<LeaderboardRow>;
   /** Highlights the row and marks it "You". */
   isViewer: boolean;
+  /** Shows the percent of the member's own goal in place of the points. */
+  showsGoal?: boolean;
   onPress?(): void;
   /** A control at the end of the row. */
   children?: ReactNode;
 }
 
+function Score({ value, unit }: { value: string; unit: string }): ReactElement {
+  return (
+    <Column align="flex-end">
+      <AppText variant="figureSmall" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {value}
+      </AppText>
+      <AppText variant="tiny" tone="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {unit}
+      </AppText>
+    </Column>
+  );
+}
+
 /** One member of a ranked list. Screen readers get it as one sentence. */
-export function StandingRow({ row, isViewer, onPress, children }: StandingRowProps): ReactElement {
+export function StandingRow({
+  row,
+  isViewer,
+  showsGoal,
+  onPress,
+  children,
+}: StandingRowProps): ReactElement {
   const { t } = useTranslation(['common', 'leaderboard', 'teams']);
   const palette = usePalette();
-  const { rank, userId, points, streak = 0, steps = 0, hasWeeklyPoints } = row;
+  const {
+    rank,
+    userId,
+    points,
+    streak = 0,
+    steps = 0,
+    hasWeeklyPoints,
+    isAway,
+    goalPercent = null,
+  } = row;
   const displayName = getStandingName(row);
   const gain = (row.previousRank ?? rank) - rank;
   const direction = gain > 0 ? 'up' : 'down';
   const weeklyLabel = t('leaderboard:row.weeklyPoints', { points: WEEKLY_CHALLENGE_POINTS });
+  const goalLabel = goalPercent !== null && t('leaderboard:row.ofGoal', { percent: goalPercent });
   const labelParts = [
     t('standingLabel', { rank, name: displayName, points: formatPoints(points) }),
     streak > 0 && t('leaderboard:row.streak', { count: streak }),
     isViewer && t('you'),
     steps > 0 && formatSteps(steps),
+    goalLabel,
+    isAway && t('away'),
     hasWeeklyPoints && weeklyLabel,
     gain !== 0 && t(`leaderboard:row.${direction}`, { count: Math.abs(gain) }),
     row.team && t('teams:label', { name: row.team.name }),
@@ -79,6 +112,11 @@ export function StandingRow({ row, isViewer, onPress, children }: StandingRowPro
             </AppText>
           )}
           {row.team && <TeamName team={row.team} />}
+          {isAway && (
+            <AppText variant="noteStrong" tone="distance">
+              {t('away')}
+            </AppText>
+          )}
           {steps > 0 && (
             <AppText variant="note" tone="textMuted">
               {isViewer ? formatOwnSteps(steps) : formatSteps(steps)}
@@ -92,6 +130,11 @@ export function StandingRow({ row, isViewer, onPress, children }: StandingRowPro
               </AppText>
             </Row>
           )}
+          {isViewer && !showsGoal && goalPercent !== null && goalPercent >= 100 && (
+            <AppText variant="noteStrong" tone="done">
+              {goalLabel}
+            </AppText>
+          )}
           {hasWeeklyPoints && (
             <AppText variant="noteStrong" tone="done">
               {weeklyLabel}
@@ -99,14 +142,20 @@ export function StandingRow({ row, isViewer, onPress, children }: StandingRowPro
           )}
         </Row>
       </Column>
-      <Column align="flex-end">
-        <AppText variant="figureSmall" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {formatCount(points)}
+      {!showsGoal && (
+        <Score value={formatCount(points)} unit={t('leaderboard:row.points', { count: points })} />
+      )}
+      {showsGoal && goalPercent !== null && (
+        <Score
+          value={t('leaderboard:row.percent', { percent: goalPercent })}
+          unit={t('leaderboard:row.goalUnit')}
+        />
+      )}
+      {showsGoal && goalPercent === null && !isAway && (
+        <AppText variant="note" tone="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {t('leaderboard:row.noGoal')}
         </AppText>
-        <AppText variant="tiny" tone="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {t('leaderboard:row.points', { count: points })}
-        </AppText>
-      </Column>
+      )}
     </Row>
   );
 

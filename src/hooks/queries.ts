@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Cheers } from '@wayfellow/core/contracts/cheers';
 import type { ExportSummary } from '@wayfellow/core/contracts/dataRights';
 import type { FeedSummary, Message } from '@wayfellow/core/contracts/feed';
+import type { GoalStatus, StepGoal } from '@wayfellow/core/contracts/goals';
 import type { Group, GroupTargets, Member } from '@wayfellow/core/contracts/groups';
 import type { Overview } from '@wayfellow/core/contracts/home';
 import type {
@@ -28,6 +29,7 @@ import { useStore } from 'zustand';
 import { findSelectedGroup } from '@/client/localStores';
 import { createLatestExportQuery } from '@/queries/exports';
 import { createFeedSummariesQuery } from '@/queries/feedSummaries';
+import { createStepGoalQuery } from '@/queries/goals';
 import { createGroupsQuery, createMembersQuery, createTargetsQuery } from '@/queries/groups';
 import { createJourneyListQuery, createJourneyQuery } from '@/queries/journeys';
 import {
@@ -98,6 +100,14 @@ export function useReceipt(groupId: string, date: IsoDate): UseQueryResult<Recei
 
 export function useProgress(groupId: string): UseQueryResult<Progress> {
   return useQuery(createProgressQuery(useAccount(), groupId, useLocalDate()));
+}
+
+export function useGoalStatus(): GoalStatus | undefined {
+  return useOverview().data?.goal;
+}
+
+export function useStepGoal(): UseQueryResult<StepGoal> {
+  return useQuery(createStepGoalQuery(useAccount(), useLocalDate()));
 }
 
 export function useLeaderboard(

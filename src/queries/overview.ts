@@ -1,5 +1,6 @@
 import type { GroupOverview, Overview } from '@wayfellow/core/contracts/home';
 import type { IsoDate } from '@wayfellow/core/dates';
+import { rollOverGoalStatus } from '@wayfellow/core/goals/goalStatus';
 import { rollOverGroupOverview } from '@wayfellow/core/rollOver';
 import { fetchHomePart } from '@/api/fetchHomePart';
 import { getLocalDay, getLocalInstant } from '@/lib/format';
@@ -33,7 +34,12 @@ export function createOverviewQuery(
       baseKey: OVERVIEW_KEY,
       date,
       fetchData: fetchOverview,
-      rollOver: (overview) => ({ ...overview, date, groups: overview.groups.map(rollOverGroup) }),
+      rollOver: (overview) => ({
+        ...overview,
+        date,
+        goal: rollOverGoalStatus(overview.goal, date),
+        groups: overview.groups.map(rollOverGroup),
+      }),
     }),
     refetchInterval: ({ state }) => getRollOverPollInterval(state.data, date),
   };

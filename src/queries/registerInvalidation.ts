@@ -1,4 +1,5 @@
 import { registerFeedSummaryInvalidation } from './feedSummaries';
+import { registerGoalInvalidation } from './goals';
 import { registerGroupInvalidation } from './groups';
 import { registerJourneyInvalidation } from './journeys';
 import { registerMotivationInvalidation } from './motivation';
@@ -13,6 +14,7 @@ export function registerInvalidation(context: QueryContext): void {
   context.socket.subscribe('resync', () => refreshQueries(context.queryClient, []));
   registerGroupInvalidation(context);
   registerScoreInvalidation(context);
+  registerGoalInvalidation(context);
   registerFeedSummaryInvalidation(context);
   registerOverviewInvalidation(context);
   registerPinInvalidation(context);

@@ -7,13 +7,15 @@ import { QueryView } from '@/components/QueryView';
 import { TabPage } from '@/components/TabPage';
 import { GroupChallenges } from '@/features/challenges/GroupChallenges';
 import { SyncStatus } from '@/features/challenges/SyncStatus';
+import { GoalCard } from '@/features/goals/GoalCard';
+import { GoalLink } from '@/features/goals/GoalLinks';
 import { GroupSwitcher } from '@/features/groups/GroupSwitcher';
 import { HealthAccessBanner } from '@/features/health/HealthAccessBanner';
 import { HealthIssueLink } from '@/features/health/HealthIssueLink';
 import { QueuedWalkCallout } from '@/features/liveSession/QueuedWalkCallout';
 import { ProgressLink } from '@/features/progress/ProgressLink';
 import { useAccount } from '@/hooks/appContext';
-import { useGroups, useSelectedGroup } from '@/hooks/queries';
+import { useGoalStatus, useGroups, useSelectedGroup } from '@/hooks/queries';
 import { useQueuedWalks } from '@/hooks/useLiveSession';
 import { useLocalDate } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
@@ -25,6 +27,8 @@ export function ChallengesScreen(): ReactElement {
   const queryClient = useQueryClient();
   const groupsQuery = useGroups();
   const group = useSelectedGroup();
+  const goalStatus = useGoalStatus();
+  const countsSteps = group !== undefined || Boolean(goalStatus?.today.goalSteps);
   const localDate = useLocalDate();
   const queuedWalks = useQueuedWalks().filter(({ failure }) => !failure);
 
@@ -41,20 +45,26 @@ export function ChallengesScreen(): ReactElement {
       title={t('title')}
       onRefresh={syncAndRefetch}
       actions={
-        group && <IconButton icon="sync" label={t('sync.action')} onPress={syncAndRefetch} />
+        countsSteps && <IconButton icon="sync" label={t('sync.action')} onPress={syncAndRefetch} />
       }
     >
-      {group ? (
+      <GoalCard status={goalStatus} />
+      {group && <GroupSwitcher />}
+      {countsSteps && (
         <>
-          <GroupSwitcher />
           <SyncStatus />
           <HealthAccessBanner />
           <HealthIssueLink includesBackground />
           {queuedWalks.map((write) => (
             <QueuedWalkCallout key={write.id} write={write} showsWalk />
           ))}
-          <GroupChallenges groupId={group.id} links={<ProgressLink groupId={group.id} />} />
         </>
+      )}
+      {group ? (
+        <GroupChallenges groupId={group.id}>
+          <ProgressLink groupId={group.id} />
+          <GoalLink status={goalStatus} />
+        </GroupChallenges>
       ) : (
         <QueryView query={groupsQuery}>
           {() => (

@@ -13,6 +13,7 @@ import { UnreadableDataCallout } from '@/components/UnreadableDataCallout';
 import { TodayHero } from '@/features/challenges/TodayHero';
 import { OrphanedWrites } from '@/features/feed/OrphanedWrites';
 import { UnreadBadge } from '@/features/feed/UnreadBadge';
+import { GoalCard } from '@/features/goals/GoalCard';
 import { AddGroupButton } from '@/features/groups/AddGroupButton';
 import { GroupList } from '@/features/groups/GroupList';
 import { GroupRow } from '@/features/groups/GroupRow';
@@ -124,6 +125,7 @@ export function GroupsScreen(): ReactElement {
       <UnreadableDataCallout />
       <HealthAccessBanner />
       <OrphanedWrites />
+      <GoalCard status={overviewQuery.data?.goal} />
       <QueryView query={pageQuery}>
         {(groups) =>
           selectedGroup ? (

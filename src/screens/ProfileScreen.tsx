@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Section } from '@/components/Section';
 import { TabPage } from '@/components/TabPage';
+import { AwayLink, GoalLink } from '@/features/goals/GoalLinks';
 import { HealthSettingsMenu } from '@/features/health/HealthSettingsMenu';
 import { BadgesSection } from '@/features/motivation/BadgesSection';
 import { RecordsSection } from '@/features/motivation/RecordsSection';
@@ -12,14 +13,20 @@ import { AboutMenu } from '@/features/profile/AboutMenu';
 import { AccountMenu } from '@/features/profile/AccountMenu';
 import { IdentityCard } from '@/features/profile/IdentityCard';
 import { Preferences } from '@/features/profile/Preferences';
+import { useGoalStatus } from '@/hooks/queries';
 import { useLiveSessionState } from '@/hooks/useLiveSession';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const hasLiveSession = useLiveSessionState((state) => state.session !== null);
+  const goalStatus = useGoalStatus();
   return (
     <TabPage overline={t('overline')} title={t('common:tabs.profile')}>
       <IdentityCard />
+      <MenuGroup>
+        <GoalLink status={goalStatus} />
+        {goalStatus && <AwayLink status={goalStatus} />}
+      </MenuGroup>
       <RecordsSection />
       <BadgesSection />
       <Section title={t('preferences.title')} index={2}>

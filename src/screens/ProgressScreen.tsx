@@ -1,15 +1,61 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
-import type { ReactElement } from 'react';
+import type { Progress } from '@wayfellow/core/contracts/scores';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CapsuleToggle } from '@/components/CapsuleToggle';
+import { MenuGroup } from '@/components/Menu';
 import { Page } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
+import { GoalHero } from '@/features/goals/GoalHero';
+import { GoalLink } from '@/features/goals/GoalLinks';
 import { GroupGuard } from '@/features/groups/GroupGuard';
-import { DayBars } from '@/features/progress/DayBars';
 import { FriendsToday } from '@/features/progress/FriendsToday';
-import { HistoryCalendar } from '@/features/progress/HistoryCalendar';
+import { HISTORY_KINDS, toGoalHistory, type HistoryKind } from '@/features/progress/history';
+import { HistorySections } from '@/features/progress/HistorySections';
 import { StreakHero } from '@/features/progress/StreakHero';
-import { useProgress } from '@/hooks/queries';
+import { useGoalStatus, useProgress, useStepGoal } from '@/hooks/queries';
+
+function GoalHistory(): ReactElement | null {
+  const goal = useStepGoal().data;
+  return goal ? <HistorySections history={toGoalHistory(goal)} /> : null;
+}
+
+/** A member with a goal of their own sees it first, and can switch to the group's target. */
+function OwnProgress({ progress }: { progress: Progress }): ReactElement {
+  const { t } = useTranslation('progress');
+  const status = useGoalStatus();
+  const [kind, setKind] = useState<HistoryKind>('goal');
+  const hasGoal = status !== undefined && status.today.goalSteps !== null;
+  return (
+    <>
+      {hasGoal && (
+        <CapsuleToggle<HistoryKind>
+          label={t('kindLabel')}
+          options={HISTORY_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      {hasGoal && kind === 'goal' ? (
+        <>
+          <GoalHero status={status} />
+          <GoalHistory />
+        </>
+      ) : (
+        <>
+          <StreakHero progress={progress} />
+          {status && !hasGoal && progress.streak.current === 0 && (
+            <MenuGroup>
+              <GoalLink status={status} />
+            </MenuGroup>
+          )}
+          <HistorySections history={{ ...progress, kind: 'target' }} />
+        </>
+      )}
+    </>
+  );
+}
 
 function ProgressPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('progress');
@@ -19,13 +65,7 @@ function ProgressPage({ group }: { group: Group }): ReactElement {
       <QueryView query={query}>
         {(progress) => (
           <>
-            <StreakHero progress={progress} />
-            <Section index={1} title={t('bars.title')}>
-              <DayBars progress={progress} />
-            </Section>
-            <Section index={2} title={t('calendar.title')}>
-              <HistoryCalendar progress={progress} />
-            </Section>
+            <OwnProgress progress={progress} />
             <Section index={3} title={t('friends.title')}>
               <FriendsToday progress={progress} />
             </Section>

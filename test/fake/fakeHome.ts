@@ -1,6 +1,7 @@
 import { accountRoutes, type User } from '@wayfellow/core/contracts/accounts';
 import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import { feedRoutes, MAX_FEED_PAGE_SIZE } from '@wayfellow/core/contracts/feed';
+import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { homeRoutes, type GroupOverview } from '@wayfellow/core/contracts/home';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
@@ -53,6 +54,7 @@ export function addHomeRoutes(
   addRoute(homeRoutes.getOverview, ({ viewer }) => ({
     date: state.getToday(),
     readAt: state.getNow(),
+    goal: readRoute(goalRoutes.getStepGoal, { viewer })!,
     groups: [...state.groups.values()]
       .filter(({ joinedAtByUserId }) => joinedAtByUserId.has(viewer.id))
       .map(({ id }) => getGroupOverview(id, viewer)),

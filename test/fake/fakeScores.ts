@@ -212,5 +212,9 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
     return { rows: firstDate ? rankMembers(group, firstDate) : [] };
   });
 
-  return { rankMembers };
+  function getVerifiedSteps(userId: string, date: string) {
+    return calculateVerifiedTotals(listVerifiedRecords(userId, date)).steps;
+  }
+
+  return { rankMembers, getVerifiedSteps };
 }

@@ -5,6 +5,7 @@ import { createMovableClock } from '../../dev/server/movableClock';
 import { addAccountRoutes, FAKE_SIGN_IN_CODE } from './fakeAccounts';
 import { createFakeEmitter } from './fakeEmitter';
 import { addFeedRoutes } from './fakeFeed';
+import { addGoalRoutes } from './fakeGoals';
 import { addGroupRoutes } from './fakeGroups';
 import { addHomeRoutes } from './fakeHome';
 import { addScoreRoutes } from './fakeScores';
@@ -32,7 +33,8 @@ export function createFakeServer(startTime = '2026-03-04T15:00:00Z') {
     bindings.find((binding) => binding.route === route)?.handle(request as never) as never;
   addAccountRoutes(addRoute, state);
   addGroupRoutes(addRoute, state, emitter);
-  const { rankMembers } = addScoreRoutes(addRoute, state, emitter);
+  const { rankMembers, getVerifiedSteps } = addScoreRoutes(addRoute, state, emitter);
+  addGoalRoutes(addRoute, state, getVerifiedSteps);
   addSeasonRoutes(addRoute, state, rankMembers);
   const { getBlockedIds } = addFeedRoutes(addRoute, state, emitter);
   addHomeRoutes(addRoute, readRoute, state, getBlockedIds);

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { cheerRoutes } from './cheers';
 import { dateSchema, idSchema, instantSchema } from './common';
 import { feedRoutes } from './feed';
+import { goalStatusSchema } from './goals';
 import { groupRoutes } from './groups';
 import { defineRoute } from './route';
 import { scoreRoutes } from './scores';
@@ -30,6 +31,7 @@ const friendProgressSchema = z.object({
   displayName: z.string(),
   /** On the viewer's date, in the daily challenge's metric. */
   value: z.int(),
+  isAway: z.boolean(),
 });
 
 const messagePreviewSchema = z.object({
@@ -54,6 +56,7 @@ const overviewSchema = z.object({
   /** The viewer's date. */
   date: dateSchema,
   readAt: instantSchema,
+  goal: goalStatusSchema,
   groups: z.array(groupOverviewSchema),
 });
 

@@ -130,6 +130,7 @@ const progressSchema = z.object({
       steps: z.int(),
       distanceM: z.int(),
       lastSyncedAt: instantSchema.nullable(),
+      isAway: z.boolean(),
     }),
   ),
 });

@@ -67,6 +67,13 @@ test('the demo group has verified steps for every day of six weeks, up to today'
   expect(await getAnaHistory()).toEqual({ today: '2026-04-01', dayCount: 45, emptyDays: [] });
 });
 
+test('the demo group has members with a goal, and one who is away', async () => {
+  const { rows } = await getAs(WALKERS.ana.email, `${GROUP_PATH}/leaderboard`);
+
+  expect(rows.filter((row) => row.goalPercent !== null)).toHaveLength(3);
+  expect(rows.filter((row) => row.isAway)).toMatchObject([{ displayName: 'Devi Demo' }]);
+});
+
 test('the demo group has a final and an active season of each type', async () => {
   const { seasons } = await getAs(WALKERS.ana.email, `${GROUP_PATH}/seasons`);
 

@@ -15,10 +15,10 @@ import { WeeklyCard } from './WeeklyCard';
 interface GroupChallengesProps {
   groupId: string;
   /** Menu rows above the link to the receipt. */
-  links: ReactNode;
+  children: ReactNode;
 }
 
-export function GroupChallenges({ groupId, links }: GroupChallengesProps): ReactElement {
+export function GroupChallenges({ groupId, children }: GroupChallengesProps): ReactElement {
   const { t } = useTranslation('challenges');
   return (
     <QueryView query={useChallenges(groupId)}>
@@ -38,7 +38,7 @@ export function GroupChallenges({ groupId, links }: GroupChallengesProps): React
           </Section>
           <Section index={3}>
             <MenuGroup>
-              {links}
+              {children}
               <MenuLink
                 icon="receipt"
                 tone="distance"

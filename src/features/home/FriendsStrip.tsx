@@ -31,8 +31,8 @@ function Caption({ text }: { text: string }): ReactElement {
 }
 
 function FriendRing({ friend, target }: { friend: FriendProgress; target: number }): ReactElement {
-  const { t } = useTranslation('home');
-  const { userId, displayName, value } = friend;
+  const { t } = useTranslation(['home', 'common']);
+  const { userId, displayName, value, isAway } = friend;
   const [firstName = displayName] = displayName.split(' ');
   return (
     <Column accessible style={[styles.item, styles.friend]}>
@@ -48,6 +48,7 @@ function FriendRing({ friend, target }: { friend: FriendProgress; target: number
         <Avatar id={userId} name={displayName} size={AVATAR_SIZE} />
       </Ring>
       <Caption text={firstName} />
+      {isAway && <Caption text={t('common:away')} />}
     </Column>
   );
 }
@@ -92,7 +93,7 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -GUTTER },
   content: { paddingHorizontal: GUTTER, gap: space.x2 },
   friend: { maxWidth: RING_SIZE * COMPACT_MAX_FONT_SCALE },
-  item: { alignItems: 'center', gap: space.x1 },
+  item: { justifyContent: 'flex-start', alignItems: 'center', gap: space.x1 },
   caption: { maxWidth: '100%' },
   link: { width: RING_SIZE, height: RING_SIZE, borderRadius: radii.capsule },
 });

@@ -1,3 +1,4 @@
+import { MAX_GOAL_PERCENT } from '@wayfellow/core/goals/goalDays';
 import {
   DAILY_CHALLENGE_POINTS,
   MAX_STEP_POINTS_PER_DAY,
@@ -10,19 +11,28 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';
+import type { SortKey } from './sortRows';
 
-export function LeaderboardFooter({ children }: { children: ReactNode }): ReactElement {
+export function LeaderboardFooter({
+  sortKey,
+  children,
+}: {
+  sortKey: SortKey;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('leaderboard');
   return (
     <Column gap={space.x4} style={{ paddingTop: space.x4 }}>
       {children}
       <AppText variant="note" tone="textMuted" isCentered>
-        {t('scoring', {
-          daily: DAILY_CHALLENGE_POINTS,
-          weekly: WEEKLY_CHALLENGE_POINTS,
-          steps: formatSteps(STEPS_PER_POINT),
-          cap: MAX_STEP_POINTS_PER_DAY,
-        })}
+        {sortKey === 'goal'
+          ? t('goalScoring', { percent: MAX_GOAL_PERCENT })
+          : t('scoring', {
+              daily: DAILY_CHALLENGE_POINTS,
+              weekly: WEEKLY_CHALLENGE_POINTS,
+              steps: formatSteps(STEPS_PER_POINT),
+              cap: MAX_STEP_POINTS_PER_DAY,
+            })}
       </AppText>
     </Column>
   );

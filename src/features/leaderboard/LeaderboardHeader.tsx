@@ -8,11 +8,13 @@ import { Podium, PODIUM_SIZE } from '@/components/Podium';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';
 import { ChampionshipCaption } from './ChampionshipCaption';
+import { sortRows, type SortKey } from './sortRows';
 
 interface LeaderboardHeaderProps {
   groupId: string;
   period: LeaderboardPeriod;
   rows: readonly LeaderboardRow[];
+  sortKey: SortKey;
   /** Controls for the list, shown once there is something to rank. */
   children: ReactNode;
 }
@@ -22,17 +24,24 @@ export function LeaderboardHeader({
   groupId,
   period,
   rows,
+  sortKey,
   children,
 }: LeaderboardHeaderProps): ReactElement {
   const { t } = useTranslation('leaderboard');
   const scoringRows = rows.filter((row) => row.points > 0);
   const isRanked = scoringRows.length > 0 && rows.length > 1;
+  const podiumRows =
+    sortKey === 'goal'
+      ? sortRows(rows, sortKey)
+          .filter((row) => row.goalPercent)
+          .map((row) => ({ ...row, score: t('row.ofGoal', { percent: row.goalPercent ?? 0 }) }))
+      : scoringRows;
   // The list already shows a larger tie for first.
-  const hasPodium = isRanked && scoringRows[PODIUM_SIZE]?.rank !== 1;
+  const hasPodium = isRanked && podiumRows[PODIUM_SIZE]?.rank !== 1;
   return (
     <View style={{ paddingTop: space.x2, paddingBottom: isRanked ? 0 : space.x4, gap: space.x3 }}>
       {period === 'season' && <ChampionshipCaption groupId={groupId} />}
-      {hasPodium && <Podium rows={scoringRows} />}
+      {hasPodium && <Podium rows={podiumRows} />}
       {isRanked && children}
       {scoringRows.length === 0 && (
         <Callout

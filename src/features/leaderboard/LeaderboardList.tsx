@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
-import { rankBySteps } from '@wayfellow/core/ranking';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { useMembers } from '@/hooks/queries';
 import { GUTTER, MIN_TOUCH_SIZE, space, usePalette } from '@/theme';
 import { LeaderboardFooter } from './LeaderboardFooter';
 import { LeaderboardHeader } from './LeaderboardHeader';
+import { listSortKeys, sortRows, type SortKey } from './sortRows';
 
 /** Components of other features, which the screen supplies. */
 export interface LeaderboardSlots {
@@ -26,12 +26,14 @@ interface ListRowProps {
   group: Group;
   slots: LeaderboardSlots;
   row: LeaderboardRow;
+  sortKey: SortKey;
   onSelect(row: LeaderboardRow): void;
 }
 
 interface LeaderboardListProps extends Omit<ListRowProps, 'row'> {
   period: LeaderboardPeriod;
   rows: readonly LeaderboardRow[];
+  onSort(sortKey: SortKey): void;
 }
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
@@ -39,12 +41,17 @@ const PINNED_ROW_CLEARANCE = 80;
 // Off-screen rows are most of the cost of opening a long leaderboard.
 const DRAW_DISTANCE = 120;
 
-function ListRow({ group, slots, row, onSelect }: ListRowProps): ReactElement {
+function ListRow({ group, slots, row, sortKey, onSelect }: ListRowProps): ReactElement {
   const isViewer = row.userId === useAccount().userId;
   // A finished championship still lists those who have left since.
   const hasLeft = useMembers(group.id).data?.every((member) => member.userId !== row.userId);
   return (
-    <StandingRow row={row} isViewer={isViewer} onPress={hasLeft ? undefined : () => onSelect(row)}>
+    <StandingRow
+      row={row}
+      isViewer={isViewer}
+      showsGoal={sortKey === 'goal'}
+      onPress={hasLeft ? undefined : () => onSelect(row)}
+    >
       {group.memberCount > 1 && (
         <View style={styles.cheerSlot}>
           {!isViewer && !hasLeft && (
@@ -68,13 +75,17 @@ export function LeaderboardList({
   slots,
   period,
   rows: rowsByPoints,
+  sortKey: chosenSortKey,
+  onSort,
   onSelect,
 }: LeaderboardListProps): ReactElement {
   const { t } = useTranslation('leaderboard');
-  const [sortKey, setSortKey] = useState<'points' | 'steps'>('points');
+  const sortKeys = listSortKeys(rowsByPoints);
+  const sortKey = sortKeys.includes(chosenSortKey) ? chosenSortKey : 'points';
+  const nextSortKey = sortKeys[sortKeys.indexOf(sortKey) + 1] ?? 'points';
   const rows = useMemo(
     () =>
-      (sortKey === 'steps' ? rankBySteps(rowsByPoints) : rowsByPoints)
+      sortRows(rowsByPoints, sortKey)
         // A season holds several weekly challenges, so the tag would explain nothing.
         .map((row) => (period === 'season' ? { ...row, hasWeeklyPoints: false } : row)),
     [rowsByPoints, sortKey, period],
@@ -95,22 +106,27 @@ export function LeaderboardList({
         drawDistance={DRAW_DISTANCE}
         keyExtractor={(row) => row.userId}
         renderItem={({ item }) => (
-          <ListRow group={group} slots={slots} row={item} onSelect={onSelect} />
+          <ListRow group={group} slots={slots} row={item} sortKey={sortKey} onSelect={onSelect} />
         )}
         ListHeaderComponent={
-          <LeaderboardHeader groupId={group.id} period={period} rows={rowsByPoints}>
+          <LeaderboardHeader
+            groupId={group.id}
+            period={period}
+            rows={rowsByPoints}
+            sortKey={sortKey}
+          >
             <Button
               label={t(`sort.${sortKey}`)}
               icon="swap-vertical"
               variant="plain"
               isCompact
               style={styles.sortButton}
-              onPress={() => setSortKey(sortKey === 'points' ? 'steps' : 'points')}
+              onPress={() => onSort(nextSortKey)}
             />
           </LeaderboardHeader>
         }
         ListFooterComponent={
-          <LeaderboardFooter>
+          <LeaderboardFooter sortKey={sortKey}>
             <slots.Links group={group} />
           </LeaderboardFooter>
         }
@@ -126,7 +142,19 @@ export function LeaderboardList({
         }}
       />
     ),
-    [bottomInset, group, slots, period, rows, rowsByPoints, sortKey, onSelect, t],
+    [
+      bottomInset,
+      group,
+      slots,
+      period,
+      rows,
+      rowsByPoints,
+      sortKey,
+      nextSortKey,
+      onSort,
+      onSelect,
+      t,
+    ],
   );
 
   return (
@@ -134,7 +162,13 @@ export function LeaderboardList({
       {list}
       {pinnedRow && (
         <View style={[styles.pinnedRow, pinnedRowColors, { paddingBottom: bottomInset }]}>
-          <ListRow group={group} slots={slots} row={pinnedRow} onSelect={onSelect} />
+          <ListRow
+            group={group}
+            slots={slots}
+            row={pinnedRow}
+            sortKey={sortKey}
+            onSelect={onSelect}
+          />
         </View>
       )}
     </View>

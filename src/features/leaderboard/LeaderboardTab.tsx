@@ -17,6 +17,7 @@ import { LEADERBOARD_PERIODS } from '@/queries/scores';
 import { GUTTER, space } from '@/theme';
 import { LeaderboardList, type LeaderboardSlots } from './LeaderboardList';
 import { MemberSheet } from './MemberSheet';
+import type { SortKey } from './sortRows';
 
 function NoChampionshipState({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('leaderboard');
@@ -57,6 +58,7 @@ export function LeaderboardTab({
     LEADERBOARD_PERIODS.find((name) => name === params.period) ?? 'today',
   );
   const [member, setMember] = useState<LeaderboardRow | null>(null);
+  const [sortKey, setSortKey] = useState<SortKey>('points');
   const query = useLeaderboard(group.id, period);
   return (
     <Column fills gap={space.x2}>
@@ -79,6 +81,8 @@ export function LeaderboardTab({
               slots={slots}
               period={period}
               rows={rows}
+              sortKey={sortKey}
+              onSort={setSortKey}
               onSelect={setMember}
             />
           )

@@ -11,6 +11,7 @@ import { HeroCard } from '@/components/HeroCard';
 import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
 import { QueryView } from '@/components/QueryView';
 import { Sheet } from '@/components/Sheet';
+import { Tag } from '@/components/Tag';
 import { useAccount } from '@/hooks/appContext';
 import { useMemberActivity } from '@/hooks/queries';
 import { formatCount, formatDate, formatOwnSteps, formatSteps } from '@/lib/format';
@@ -19,7 +20,7 @@ import { space, usePalette } from '@/theme';
 
 interface MemberSheetProps {
   groupId: string;
-  member: Pick<LeaderboardRow, 'userId' | 'displayName'>;
+  member: Pick<LeaderboardRow, 'userId' | 'displayName' | 'isAway'>;
   cheerButton: ReactNode;
   onSafetyAction(action: SafetyAction): void;
   onClose(): void;
@@ -34,9 +35,9 @@ function ActivityDetails({
   activity: MemberActivity;
   name: string | undefined;
 }): ReactElement {
-  const { t } = useTranslation(['leaderboard', 'common']);
+  const { t } = useTranslation(['leaderboard', 'common', 'goals']);
   const palette = usePalette();
-  const { days, bestDay, streak } = activity;
+  const { days, bestDay, streak, goal } = activity;
   const maxSteps = Math.max(1, ...days.map(({ steps }) => steps));
   const viewerSteps = sumBy(days, (day) => day.viewerSteps);
   const viewerBar = {
@@ -81,6 +82,18 @@ function ActivityDetails({
           formatValue={formatSteps}
         />
       </HeroCard>
+      {goal && (
+        <MenuGroup>
+          <MenuRow
+            icon="flag"
+            tone="done"
+            label={t('member.goal', {
+              steps: name === undefined ? formatOwnSteps(goal.steps) : formatSteps(goal.steps),
+            })}
+            detail={goal.streak > 0 ? t('goals:streak.current', { count: goal.streak }) : undefined}
+          />
+        </MenuGroup>
+      )}
       <Row gap={space.x3} align="stretch">
         {bestDay && (
           <FigureTile
@@ -89,11 +102,13 @@ function ActivityDetails({
             label={t('member.bestDay', { date: formatDate(bestDay.date, 'short') })}
           />
         )}
-        <FigureTile
-          icon="flame"
-          figure={t('row.days', { count: streak.current })}
-          label={t('member.streak', { best: streak.best })}
-        />
+        {streak.best > 0 && (
+          <FigureTile
+            icon="flame"
+            figure={t('row.days', { count: streak.current })}
+            label={t('member.streak', { best: streak.best })}
+          />
+        )}
       </Row>
     </>
   );
@@ -101,12 +116,12 @@ function ActivityDetails({
 
 export function MemberSheet({
   groupId,
-  member: { userId, displayName },
+  member: { userId, displayName, isAway },
   cheerButton,
   onSafetyAction,
   onClose,
 }: MemberSheetProps): ReactElement {
-  const { t } = useTranslation('leaderboard');
+  const { t } = useTranslation(['leaderboard', 'common']);
   const query = useMemberActivity(groupId, userId);
   const isViewer = userId === useAccount().userId;
 
@@ -117,6 +132,11 @@ export function MemberSheet({
 
   return (
     <Sheet title={displayName} onClose={onClose}>
+      {isAway && (
+        <Row>
+          <Tag icon="pause" tone="distance" label={t('common:away')} />
+        </Row>
+      )}
       <QueryView query={query}>
         {(activity) => (
           <ActivityDetails activity={activity} name={isViewer ? undefined : displayName} />

@@ -1,4 +1,3 @@
-import type { Progress } from '@wayfellow/core/contracts/scores';
 import { addDays, listDates, type IsoDate } from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { useState, type ReactElement } from 'react';
@@ -16,7 +15,7 @@ import { formatCount, formatDate, formatDecimal, formatOwnValue } from '@/lib/fo
 import { space, usePalette } from '@/theme';
 import { DayBar } from './DayBar';
 import { getDayLevel, getLevelColors } from './dayLevel';
-import { getWalkedValue, type ProgressDay } from './history';
+import { getWalkedValue, type DayHistory, type ProgressDay } from './history';
 
 type ChartRange = 'week' | 'month';
 
@@ -61,21 +60,29 @@ function DayCaption({ date, day }: { date: IsoDate; day: ProgressDay | undefined
 }
 
 /** Recent days as bars. Each is scaled to its own target, so a changed target keeps one line. */
-export function DayBars({ progress }: { progress: Progress }): ReactElement {
+export function DayBars({ history }: { history: DayHistory }): ReactElement {
   const { t } = useTranslation('progress');
   const { distanceUnits } = useUser();
   const levelColors = getLevelColors(usePalette());
   const [range, setRange] = useState<ChartRange>('week');
   const { dayCount, gap } = RANGE_LAYOUTS[range];
-  const firstDate = addDays(progress.today, 1 - dayCount);
-  const dates = listDates(firstDate, progress.today);
-  const days = progress.days.slice(-dayCount);
+  const firstDate = addDays(history.today, 1 - dayCount);
+  const dates = listDates(firstDate, history.today);
+  const days = history.days.filter((day) => day.date >= firstDate);
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   const currentDay = days.at(-1);
   const fractions = days.map((day) => getWalkedValue(day) / day.target);
   const targetHeight = CHART_HEIGHT / Math.max(MIN_TOP_FRACTION, ...fractions);
 
-  function describeDay({ date, metric, target, verifiedValue, lateValue }: ProgressDay): string {
+  function describeDay({
+    date,
+    metric,
+    target,
+    verifiedValue,
+    lateValue,
+    isAway,
+  }: ProgressDay): string {
+    if (isAway) return t('bars.awaySummary', { date: formatDate(date, 'long') });
     const summary = t('bars.daySummary', {
       date: formatDate(date, 'long'),
       value: formatOwnValue(verifiedValue, metric, distanceUnits),
@@ -116,7 +123,7 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
         ) : (
           <Row justify="space-between">
             <AxisLabel>{formatDate(firstDate, 'short')}</AxisLabel>
-            <AxisLabel>{formatDate(progress.today, 'short')}</AxisLabel>
+            <AxisLabel>{formatDate(history.today, 'short')}</AxisLabel>
           </Row>
         )}
       </Column>
@@ -126,7 +133,7 @@ export function DayBars({ progress }: { progress: Progress }): ReactElement {
             <TargetLine />
           </View>
           <AppText variant="note" tone="textMuted">
-            {t('bars.target', {
+            {t(`bars.${history.kind}`, {
               amount: formatOwnValue(currentDay.target, currentDay.metric, distanceUnits),
             })}
           </AppText>

@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { MenuGroup } from '@/components/Menu';
 import { Meter } from '@/components/Meter';
+import { Tag } from '@/components/Tag';
 import { useUser } from '@/hooks/appContext';
 import { useHealthState } from '@/hooks/useHealthSync';
 import { useNow } from '@/hooks/useNow';
@@ -43,6 +44,7 @@ function FriendRow({ friend, challenge, now }: FriendRowProps): ReactElement {
             {userId === viewer.id ? t('common:you') : displayName}
           </AppText>
           {isCompleted && <Icon name="checkmark-circle" tone="done" size={16} />}
+          {friend.isAway && <Tag label={t('common:away')} tone="distance" />}
         </Row>
         <Meter fraction={value / challenge.target} tone={isCompleted ? 'done' : 'accent'} />
         <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>

@@ -1,4 +1,3 @@
-import type { Progress } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,28 +9,33 @@ import { Panel } from '@/components/Panel';
 import { formatDate } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 import { DAY_LEVELS, getDayLevel, getLevelColors } from './dayLevel';
-import { countCompletedDays, listCalendarWeeks } from './history';
+import { countCompletedDays, listCalendarWeeks, type DayHistory } from './history';
 
 const WEEKS_PER_LABEL = 3;
 const WEEKDAY_COLUMN_WIDTH = 14;
 
 /** A column a week and a cell a day. Days outside the membership are only outlined. */
-export function HistoryCalendar({ progress }: { progress: Progress }): ReactElement {
+export function HistoryCalendar({ history }: { history: DayHistory }): ReactElement {
   const { t } = useTranslation('progress');
   const palette = usePalette();
   const levelColors = getLevelColors(palette);
-  const weeks = listCalendarWeeks(progress.today);
+  const weeks = listCalendarWeeks(history.today);
   const labelledWeeks = weeks.filter((_, index) => index % WEEKS_PER_LABEL === 0);
-  const daysByDate = new Map(progress.days.map((day) => [day.date, day]));
-  const hasLateDay = progress.days.some((day) => getDayLevel(day) === 'late');
-  const legendLevels = DAY_LEVELS.filter((level) => level !== 'late' || hasLateDay);
-  const summary = t('calendar.summary', { count: countCompletedDays(progress.days) });
+  const daysByDate = new Map(history.days.map((day) => [day.date, day]));
+  const usedLevels = new Set(history.days.map(getDayLevel));
+  const legendLevels = DAY_LEVELS.filter(
+    (level) => usedLevels.has(level) || (level !== 'late' && level !== 'away'),
+  );
+  const isGoal = history.kind === 'goal';
+  const summary = t(isGoal ? 'calendar.goalSummary' : 'calendar.summary', {
+    count: countCompletedDays(history.days),
+  });
 
   function getCellStyle(date: IsoDate): ViewStyle {
     const day = daysByDate.get(date);
     if (!day) return { borderWidth: 1, borderColor: palette.border };
     const backgroundColor = levelColors[getDayLevel(day)];
-    if (date !== progress.today) return { backgroundColor };
+    if (date !== history.today) return { backgroundColor };
     return { backgroundColor, borderWidth: 2, borderColor: palette.textPrimary };
   }
 
@@ -62,7 +66,7 @@ export function HistoryCalendar({ progress }: { progress: Progress }): ReactElem
       </Column>
       <ChartLegend
         entries={legendLevels.map((level) => ({
-          label: t(`calendar.levels.${level}`),
+          label: t(`calendar.levels.${isGoal && level === 'completed' ? 'goalMet' : level}`),
           style: { backgroundColor: levelColors[level] },
         }))}
       />

@@ -1,10 +1,44 @@
+import type { StepGoal } from '@wayfellow/core/contracts/goals';
 import type { Progress } from '@wayfellow/core/contracts/scores';
 import { addDays, getWeekStart, listDates, type IsoDate } from '@wayfellow/core/dates';
+import { isGoalMet } from '@wayfellow/core/goals/goalDays';
+import { getChallengeStatus } from '@wayfellow/core/points';
 
-export type ProgressDay = Progress['days'][number];
+/** What days are measured against: the member's own goal, or a group's target. */
+export const HISTORY_KINDS = ['goal', 'target'] as const;
+
+export type HistoryKind = (typeof HISTORY_KINDS)[number];
+export type ProgressDay = Progress['days'][number] & { isAway?: boolean };
+
+export interface DayHistory {
+  kind: HistoryKind;
+  today: IsoDate;
+  days: readonly ProgressDay[];
+}
 
 const CONSISTENCY_DAY_COUNT = 28;
 const CALENDAR_WEEK_COUNT = 12;
+
+export function toGoalHistory({ today, days }: StepGoal): DayHistory {
+  return {
+    kind: 'goal',
+    today: today.date,
+    days: days.map((day) => ({
+      date: day.date,
+      metric: 'steps',
+      target: day.goalSteps ?? Infinity,
+      verifiedValue: day.steps,
+      lateValue: 0,
+      status: getChallengeStatus(isGoalMet(day), day.date < today.date),
+      isAway: day.isAway,
+    })),
+  };
+}
+
+/** Of the last 28 days. */
+export function countWalkedDays(days: readonly ProgressDay[]): number {
+  return days.slice(-CONSISTENCY_DAY_COUNT).filter((day) => getWalkedValue(day) > 0).length;
+}
 
 export function countCompletedDays(days: readonly ProgressDay[]): number {
   return days.filter((day) => day.status === 'completed').length;

@@ -18,6 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Callout, ErrorCallout } from '@/components/Callout';
+import { DayPicker } from '@/components/DayPicker';
 import { FormField } from '@/components/FormField';
 import { MenuGroup, MenuLink, MenuRow } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
@@ -28,7 +29,6 @@ import { formatSeasonDates } from '@/lib/seasonLabels';
 import { LengthPicker } from './LengthPicker';
 import { SEASON_SYMBOLS } from './seasonSymbols';
 import { SeasonTypePicker } from './SeasonTypePicker';
-import { StartDatePicker } from './StartDatePicker';
 import { getTeamsRowProps } from './teams/getTeamsRowProps';
 import { TeamsSheet } from './teams/TeamsSheet';
 import { useCreateSeason } from './useCreateSeason';
@@ -146,7 +146,13 @@ export function CreateSeasonSheet({
           <MenuLink {...getTeamsRowProps(teams)} onPress={() => setIsEditingTeams(true)} />
         </MenuGroup>
       )}
-      <StartDatePicker dates={dates} today={today} value={startDate} onChange={setStartDate} />
+      <DayPicker
+        label={t('create.startDate')}
+        dates={dates}
+        today={today}
+        value={startDate}
+        onChange={setStartDate}
+      />
       <LengthPicker weeks={weeks} onChange={setWeeks} />
       {overlappingSeason ? (
         <Callout

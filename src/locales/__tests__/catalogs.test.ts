@@ -7,7 +7,7 @@ import type { Catalog } from '../catalog';
 import { catalog as englishCatalog, english } from '../en/index';
 
 /** Their text is about the member's own activity. */
-const OWN_ACTIVITY_NAMESPACES = ['challenges', 'health', 'notices', 'progress'];
+const OWN_ACTIVITY_NAMESPACES = ['challenges', 'goals', 'health', 'notices', 'progress'];
 /** Not the placeholder `{{steps}}`. */
 const STEP_WORD_PATTERN = /\bsteps?\b(?!\}\})/i;
 

@@ -21,6 +21,7 @@ export const commonStrings = {
   },
   tabs: { index: 'Gruppen', challenges: 'Challenges', season: 'Saison', profile: 'Profil' },
   you: 'Du',
+  today: 'Heute',
   deletedMember: 'Gelöschtes Mitglied',
   formerMember: 'Früheres Mitglied',
   loading: 'Wird geladen',

@@ -54,7 +54,6 @@ export const seasonsStrings = {
     title: 'Neue Saison',
     type: 'Art der Saison',
     startDate: 'Beginn',
-    today: 'Heute',
     length: 'Dauer',
     shorter: 'Eine Woche kürzer',
     longer: 'Eine Woche länger',

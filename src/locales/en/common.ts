@@ -21,6 +21,8 @@ export const commonStrings = {
   },
   tabs: { index: 'Groups', challenges: 'Challenges', season: 'Season', profile: 'Profile' },
   you: 'You',
+  today: 'Today',
+  away: 'Away',
   deletedMember: 'Deleted member',
   formerMember: 'Former member',
   loading: 'Loading',

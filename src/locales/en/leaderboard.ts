@@ -7,17 +7,22 @@ export const leaderboardStrings = {
     days_other: '{{count}} days',
     points_one: 'point',
     points_other: 'points',
+    ofGoal: '{{percent}}% of goal',
+    percent: '{{percent}}%',
+    goalUnit: 'of goal',
+    noGoal: 'No goal',
     weeklyPoints: '+{{points}} weekly',
     up: 'Up {{count}} since yesterday',
     down: 'Down {{count}} since yesterday',
   },
-  sort: { points: 'Sorted by points', steps: 'Sorted by steps' },
+  sort: { points: 'Sorted by points', goal: 'Sorted by own goal', steps: 'Sorted by steps' },
   member: {
     fourWeeks: 'Last four weeks',
     chart: 'Steps on each of the last 28 days',
     ownChart: 'Your steps on each of the last 28 days',
     bestDay: 'Best day, {{date}}',
     streak: 'Streak (best {{best}})',
+    goal: 'Own goal: {{steps}} a day',
     report: 'Report',
     block: 'Block',
     cheer: 'Cheer them on',
@@ -35,6 +40,8 @@ export const leaderboardStrings = {
     memberMessage: "Once the group's owner starts one, every activity point counts towards it.",
     action: 'Go to Season',
   },
+  goalScoring:
+    "Each member's average percent of their own goal. A day counts for up to {{percent}}%, and days away are left out.",
   scoring:
     '{{daily}} points for the daily challenge, {{weekly}} for the weekly one, and 1 for every {{steps}}, up to {{cap}} a day.',
 } as const;

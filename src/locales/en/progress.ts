@@ -1,6 +1,8 @@
 export const progressStrings = {
   title: 'Progress',
   link: { label: 'Your progress', detail: 'Days, streaks and friends' },
+  kindLabel: 'Measure against',
+  kinds: { goal: 'My goal', target: 'Group target' },
   streak: {
     current: 'Current streak',
     days_one: '{{count}} day',
@@ -9,7 +11,8 @@ export const progressStrings = {
     best_other: 'Best: {{count}} days',
     consistency_one: 'Completed {{completedCount}} of {{count}} day so far',
     consistency_other: 'Completed {{completedCount}} of the last {{count}} days',
-    firstDay: "Reach today's target to start your first streak.",
+    walked: 'On the move lately',
+    firstDay: "Reach today's target to start a streak.",
   },
   bars: {
     title: 'Your days',
@@ -17,6 +20,8 @@ export const progressStrings = {
     ranges: { week: '7 days', month: '28 days' },
     empty: 'Your next walk will show here.',
     target: 'Target: {{amount}}',
+    goal: 'My goal: {{amount}}',
+    awaySummary: '{{date}}: away.',
     daySummary: '{{date}}: {{value}} of {{target}}.',
     lateSummary: 'Another {{value}} arrived late.',
     late: 'Arrived too late',
@@ -26,7 +31,16 @@ export const progressStrings = {
     title: 'Twelve weeks',
     summary_one: 'Calendar of the last twelve weeks: target reached on {{count}} day.',
     summary_other: 'Calendar of the last twelve weeks: target reached on {{count}} days.',
-    levels: { completed: 'Target reached', partial: 'Part-way', late: 'Late', rest: 'Rest' },
+    goalSummary_one: 'Calendar of the last twelve weeks: goal reached on {{count}} day.',
+    goalSummary_other: 'Calendar of the last twelve weeks: goal reached on {{count}} days.',
+    levels: {
+      completed: 'Target reached',
+      goalMet: 'Goal reached',
+      away: 'Away',
+      partial: 'Part-way',
+      late: 'Late',
+      rest: 'Rest',
+    },
   },
   friends: {
     title: 'Everyone today',

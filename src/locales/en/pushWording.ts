@@ -43,6 +43,7 @@ export const pushWording = {
       stride: "Its distance doesn't fit its pushes.",
     },
   },
+  goals: { sheet: { unit: 'pushes' } },
   health: {
     liveOnlyToast: 'Live sessions it is. You can connect your pushes in Profile at any time.',
     sources: {

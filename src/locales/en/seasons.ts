@@ -52,7 +52,6 @@ export const seasonsStrings = {
     title: 'New season',
     type: 'Kind of season',
     startDate: 'Start date',
-    today: 'Today',
     length: 'Length',
     shorter: 'One week shorter',
     longer: 'One week longer',

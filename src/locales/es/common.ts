@@ -21,6 +21,7 @@ export const commonStrings = {
   },
   tabs: { index: 'Grupos', challenges: 'Retos', season: 'Temporada', profile: 'Perfil' },
   you: 'Tú',
+  today: 'Hoy',
   deletedMember: 'Miembro eliminado',
   formerMember: 'Antiguo miembro',
   loading: 'Cargando',

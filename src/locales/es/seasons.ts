@@ -53,7 +53,6 @@ export const seasonsStrings = {
     title: 'Nueva temporada',
     type: 'Tipo de temporada',
     startDate: 'Fecha de inicio',
-    today: 'Hoy',
     length: 'Duración',
     shorter: 'Una semana menos',
     longer: 'Una semana más',

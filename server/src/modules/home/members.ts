@@ -1,7 +1,7 @@
 import type { OverviewMember } from '@wayfellow/core/overview';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
-import { isActiveMembership, isBlocking, isCountedScore } from '../../db/conditions';
+import { isActiveMembership, isAwayOn, isBlocking, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { dayScores, groups, memberships, users } from '../../db/schema';
 
@@ -25,6 +25,7 @@ export function selectMembers(
     points: sql<number>`${points}`,
     steps: sql<number>`coalesce(${dayScores.steps}, 0)`,
     distanceM: sql<number>`coalesce(${dayScores.distanceM}, 0)`,
+    isAway: isAwayOn(users.id, today),
     isBlocked: isBlocking(viewerId, users.id),
   });
   const members = db

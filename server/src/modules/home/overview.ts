@@ -9,6 +9,7 @@ import type { ServerContext } from '../../context';
 import { aggregateArray, defineBatchedQuery, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import { groups, memberships, seasons, streaks, teams } from '../../db/schema';
+import { getGoalStatus } from '../goals';
 import { buildChallenges, isMemberStreak, selectMemberScores, type MemberScores } from '../scores';
 import { getTeamStandingsBySeasonId } from '../seasons';
 import { selectLatestMessage } from './latestMessage';
@@ -91,14 +92,17 @@ function toGroupOverview(
 export async function getOverview({ db, clock }: ServerContext, viewer: Viewer): Promise<Overview> {
   const { id: viewerId, today } = viewer;
   const now = toIsoInstant(clock.now());
-  const rows =
-    (await listGroupRows(db, {
+  const [groupRows, goal] = await Promise.all([
+    listGroupRows(db, {
       viewerId,
       now,
       today,
       weekStart: getWeekStart(today),
       weekEnd: getWeekEnd(today),
-    })) ?? [];
+    }),
+    getGoalStatus(db, viewerId, today),
+  ]);
+  const rows = groupRows ?? [];
   const teamsBySeasonId = await getTeamStandingsBySeasonId(
     db,
     rows.filter((row) => row.hasTeams).flatMap((row) => row.season?.id ?? []),
@@ -106,6 +110,7 @@ export async function getOverview({ db, clock }: ServerContext, viewer: Viewer):
   return {
     date: today,
     readAt: now,
+    goal,
     groups: rows.map((row) => toGroupOverview(viewer, row, teamsBySeasonId)),
   };
 }

@@ -6,7 +6,7 @@ import { getChallengeStatus, getMetricValue } from '@wayfellow/core/points';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { isActiveMembership, isCountedScore } from '../../db/conditions';
+import { isActiveMembership, isAwayOn, isCountedScore } from '../../db/conditions';
 import { formatInstant } from '../../db/formatInstant';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, memberships, syncTimes, users } from '../../db/schema';
@@ -24,6 +24,7 @@ const getFriendsQuery = definePreparedQuery((db) => {
       steps,
       distanceM: sql<number>`coalesce(${dayScores.distanceM}, 0)`,
       lastSyncedAt: formatInstant(syncTimes.syncedAt),
+      isAway: isAwayOn(users.id, sql.placeholder('today')),
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))

@@ -1,14 +1,15 @@
 import type { IsoDate } from '@wayfellow/core/dates';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Column } from '@/components/Flex';
-import { Tappable } from '@/components/Tappable';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { formatDate } from '@/lib/format';
 import { radii, GUTTER, space, usePalette } from '@/theme';
+import { AppText } from './AppText';
+import { Column } from './Flex';
+import { Tappable } from './Tappable';
 
-interface StartDatePickerProps {
+interface DayPickerProps {
+  label: string;
   dates: readonly IsoDate[];
   today: IsoDate;
   value: IsoDate;
@@ -16,24 +17,26 @@ interface StartDatePickerProps {
 }
 
 /** A strip of days that scrolls sideways. */
-export function StartDatePicker({
-  dates,
-  today,
-  value,
-  onChange,
-}: StartDatePickerProps): ReactElement {
-  const { t } = useTranslation('seasons');
+export function DayPicker({ label, dates, today, value, onChange }: DayPickerProps): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
+  const stripRef = useRef<ScrollView>(null);
+
+  function revealDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    stripRef.current?.scrollTo({ x: Math.max(0, layout.x - 2 * layout.width), animated: false });
+  }
+
   return (
     <Column gap={6}>
       <AppText variant="noteStrong" tone="textMuted">
-        {t('create.startDate')}
+        {label}
       </AppText>
       <ScrollView
+        ref={stripRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         role="radiogroup"
-        aria-label={t('create.startDate')}
+        aria-label={label}
         style={styles.strip}
         contentContainerStyle={styles.stripContent}
       >
@@ -46,10 +49,11 @@ export function StartDatePicker({
               aria-checked={isSelected}
               aria-label={formatDate(date, 'long')}
               onPress={() => onChange(date)}
+              onLayout={(event) => isSelected && revealDay(event)}
               style={[styles.day, { backgroundColor: isSelected ? palette.accent : palette.fill }]}
             >
               <AppText variant="note" tone={isSelected ? 'onAccent' : 'textMuted'}>
-                {date === today ? t('create.today') : formatDate(date, 'weekday')}
+                {date === today ? t('today') : formatDate(date, 'weekday')}
               </AppText>
               <AppText variant="smallStrong" tone={isSelected ? 'onAccent' : 'textPrimary'}>
                 {formatDate(date, 'short')}

@@ -1,0 +1,1 @@
+export { MyGoalScreen as default } from '@/screens/MyGoalScreen';

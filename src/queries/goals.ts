@@ -1,0 +1,54 @@
+import { goalRoutes, type Absence, type StepGoal } from '@wayfellow/core/contracts/goals';
+import type { Overview } from '@wayfellow/core/contracts/home';
+import type { IsoDate } from '@wayfellow/core/dates';
+import { rollOverStepGoal } from '@wayfellow/core/goals/goalStatus';
+import { createDatedQueryOptions } from './datedQuery';
+import type { QueryContext, QueryDefinition } from './queryContext';
+import { OVERVIEW_KEY } from './queryKeys';
+import { refreshQueries } from './refreshQueries';
+
+const GOAL_KEY = ['stepGoal'];
+
+export function createStepGoalQuery(
+  { api, queryClient }: QueryContext,
+  date: IsoDate,
+): QueryDefinition<StepGoal> {
+  return createDatedQueryOptions(queryClient, {
+    baseKey: GOAL_KEY,
+    date,
+    fetchData: () => api.call(goalRoutes.getStepGoal),
+    rollOver: (goal) => rollOverStepGoal(goal, date),
+  });
+}
+
+async function cacheStepGoal({ queryClient }: QueryContext, goal: StepGoal): Promise<void> {
+  const { days, suggestedSteps, ...status } = goal;
+  const { date } = goal.today;
+  // A read in flight may predate the write.
+  await queryClient.cancelQueries({ queryKey: GOAL_KEY });
+  queryClient.setQueryData([...GOAL_KEY, date], goal);
+  queryClient.setQueryData<Overview>(
+    [...OVERVIEW_KEY, date],
+    (overview) => overview && { ...overview, goal: status },
+  );
+  void refreshQueries(queryClient, OVERVIEW_KEY);
+}
+
+/** A null `steps` removes the goal. */
+export async function updateStepGoal(context: QueryContext, steps: number | null): Promise<void> {
+  const goal = await (steps === null
+    ? context.api.call(goalRoutes.removeStepGoal)
+    : context.api.call(goalRoutes.setStepGoal, { body: { steps } }));
+  await cacheStepGoal(context, goal);
+}
+
+/** A null `absence` ends the present or planned one. */
+export async function updateAbsence(context: QueryContext, absence: Absence | null): Promise<void> {
+  if (absence) await context.api.call(goalRoutes.setAbsence, { body: absence });
+  else await context.api.call(goalRoutes.endAbsence);
+  await cacheStepGoal(context, await context.api.call(goalRoutes.getStepGoal));
+}
+
+export function registerGoalInvalidation({ verdicts, queryClient }: QueryContext): void {
+  verdicts.subscribe(() => refreshQueries(queryClient, GOAL_KEY));
+}
