@@ -1,8 +1,13 @@
-import { goalRoutes, type Absence, type StepGoal } from '@wayfellow/core/contracts/goals';
+import {
+  goalRoutes,
+  type Absence,
+  type GoalStatus,
+  type StepGoal,
+} from '@wayfellow/core/contracts/goals';
 import type { Overview } from '@wayfellow/core/contracts/home';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { rollOverStepGoal } from '@wayfellow/core/goals/goalStatus';
-import { createDatedQueryOptions } from './datedQuery';
+import { rollOverGoalStatus, rollOverStepGoal } from '@wayfellow/core/goals/goalStatus';
+import { createDatedQueryOptions, findLatestState } from './datedQuery';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { OVERVIEW_KEY } from './queryKeys';
 import { refreshQueries } from './refreshQueries';
@@ -19,6 +24,15 @@ export function createStepGoalQuery(
     fetchData: () => api.call(goalRoutes.getStepGoal),
     rollOver: (goal) => rollOverStepGoal(goal, date),
   });
+}
+
+/** From the latest cached overview, rolled over to `date`. */
+export function findCachedGoalStatus(
+  { queryClient }: QueryContext,
+  date: IsoDate,
+): GoalStatus | undefined {
+  const overview = findLatestState<Overview>(queryClient, OVERVIEW_KEY, date)?.data;
+  return overview && rollOverGoalStatus(overview.goal, date);
 }
 
 async function cacheStepGoal({ queryClient }: QueryContext, goal: StepGoal): Promise<void> {

@@ -14,6 +14,7 @@ import {
 import { subscribeToQueryData } from '@/queries/queryContext';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
+import { omitAwayReminders, subscribeToAbsence } from './awayReminders';
 import { startChallengeNotices } from './challengeNotices';
 import { dismissReadChat } from './groupAnnouncements';
 import { startSyncReminders } from './syncReminders';
@@ -37,8 +38,9 @@ function startWeighInReminders(account: Account, clock: Clock): Unsubscribe {
       endDate,
       lastWeighInDate: weighIns.at(-1)?.date ?? null,
     }));
+    const reminders = buildWeighInReminders(reminderJourneys, clock.now());
     notifier
-      .replaceSchedule('weighInReminder', buildWeighInReminders(reminderJourneys, clock.now()))
+      .replaceSchedule('weighInReminder', omitAwayReminders(account, reminders, clock.now()))
       .catch((error: unknown) => console.warn('Could not schedule weighInReminder', error));
   }
 
@@ -47,6 +49,7 @@ function startWeighInReminders(account: Account, clock: Clock): Unsubscribe {
     subscribeToQueryData(queryClient, JOURNEY_KEY_PREFIX, scheduleReminders),
     notifier.permission.subscribe(scheduleReminders),
     notifier.preferences.store.subscribe(scheduleReminders),
+    subscribeToAbsence(account, clock, scheduleReminders),
     activeLocale.subscribe(scheduleReminders),
     // The schedule holds instants, which fall at night after a move to another zone.
     profile.store.subscribe(({ timeZone }, previous) => {

@@ -8,6 +8,7 @@ import { activeLocale } from '@/locales/activeLocale';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { ScheduledNotice } from '@/services/pushService';
 import type { Account } from '../account';
+import { omitAwayReminders, subscribeToAbsence } from './awayReminders';
 import { isSchedulable } from './noticeTimes';
 
 const GRACE_DAY_COUNT = SUBMISSION_GRACE_MS / DAY_MS;
@@ -32,15 +33,15 @@ export function buildSyncReminders(lastSyncedAt: number, now: number): Scheduled
 }
 
 /** Each sync moves the reminders on, so they show only on a phone that has stopped syncing. */
-export function startSyncReminders({ healthSync, notifier }: Account, clock: Clock): Unsubscribe {
+export function startSyncReminders(account: Account, clock: Clock): Unsubscribe {
+  const { healthSync, notifier } = account;
+
   function scheduleReminders(): void {
     const { access, days, lastSyncedAt } = healthSync.store.getState();
     const isSyncExpected = access === 'granted' && days.length > 0 && lastSyncedAt !== null;
+    const reminders = isSyncExpected ? buildSyncReminders(lastSyncedAt, clock.now()) : [];
     notifier
-      .replaceSchedule(
-        'syncReminder',
-        isSyncExpected ? buildSyncReminders(lastSyncedAt, clock.now()) : [],
-      )
+      .replaceSchedule('syncReminder', omitAwayReminders(account, reminders, clock.now()))
       .catch((error: unknown) => console.warn('Could not schedule syncReminder', error));
   }
 
@@ -48,6 +49,7 @@ export function startSyncReminders({ healthSync, notifier }: Account, clock: Clo
     healthSync.store.subscribe(({ status }, previous) => {
       if (status === 'idle' && previous.status !== 'idle') scheduleReminders();
     }),
+    subscribeToAbsence(account, clock, scheduleReminders),
     activeLocale.subscribe(scheduleReminders),
   ]);
 }

@@ -37,6 +37,7 @@ export const noticesStrings = {
     daily: "There's still time today",
     weekly: 'The weekly challenge ends tonight',
     current: 'Open Wayfellow to sync, and see how close you are in {{groupName}}.',
+    goal: 'See how close you are to your goal.',
     upcoming: "See how close you are to today's target.",
   },
   checkIn: { title: 'Good morning', body: 'Have a moment for your check-in?' },

@@ -41,6 +41,50 @@ function listCheckInTimes(journeys) {
   );
 }
 
+describe('reminders with a goal', () => {
+  const GOAL_BODY = 'See how close you are to your goal.';
+  const GROUP_BODY = 'Open Wayfellow to sync, and see how close you are in Lunch Walkers.';
+
+  function findBody(date, groups, goalSteps, steps) {
+    const goal = {
+      steps: goalSteps,
+      today: { date: '2026-03-04', goalSteps, steps, isAway: false },
+    };
+    const reminders = buildChallengeReminders(groups, WEDNESDAY_MORNING, goal);
+    return reminders.find(({ id }) => id === `daily.${date}`)?.body;
+  }
+
+  test.each([
+    ['follows a lower goal', {}, 3000, 1000, GOAL_BODY],
+    ['is dropped once a lower goal is met', {}, 3000, 3500, undefined],
+    ['follows the target under a higher goal', {}, 9000, 1000, GROUP_BODY],
+    [
+      'is dropped once the target under a higher goal is met',
+      { status: 'completed' },
+      9000,
+      7000,
+      undefined,
+    ],
+    [
+      'compares a distance target with the goal in metres',
+      { metric: 'distance_m', target: 4000 },
+      5000,
+      0,
+      GOAL_BODY,
+    ],
+  ])("today's %s", (_name, daily, goalSteps, steps, expected) => {
+    expect(findBody('2026-03-04', [buildGroup({ daily })], goalSteps, steps)).toBe(expected);
+  });
+
+  test.each(['2026-03-04', '2026-03-05'])(
+    'without a group, %s has one only with a goal',
+    (date) => {
+      expect(findBody(date, [], 3000, 0)).toBe(GOAL_BODY);
+      expect(findBody(date, [], null, 0)).toBeUndefined();
+    },
+  );
+});
+
 describe('challenge reminders', () => {
   test("today's is at 19:00 and names the group closest to its target", () => {
     const groups = [
