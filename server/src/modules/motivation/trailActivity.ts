@@ -1,6 +1,8 @@
 import type { IsoDate } from '@wayfellow/core/dates';
+import { METRES_PER_STEP } from '@wayfellow/core/evidence/sample';
+import { getTrailLengthM } from '@wayfellow/core/motivation/trailCatalog';
 import { MAX_TRAIL_STEPS_PER_DAY, type DaySteps } from '@wayfellow/core/motivation/trailProgress';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, gte, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, type trails } from '../../db/schema';
@@ -17,26 +19,44 @@ export const isInGroupDateRange = and(
   between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
 );
 
-const getDayStepsQuery = definePreparedQuery((db) =>
-  db
-    .select({ date: dayScores.date, steps: trailStepsSql })
+const getDayStepsQuery = definePreparedQuery((db) => {
+  const runningTotals = db
+    .select({
+      date: dayScores.date,
+      steps: sql<number>`sum(${trailStepsSql}) over (order by ${dayScores.date})`.as('steps'),
+    })
     .from(dayScores)
     .where(isInGroupDateRange)
     .groupBy(dayScores.date)
+    .as('running_totals');
+  // The limit ends the index scan, so a trail that finished years ago reads no later rows.
+  const finishDate = db
+    .select({ date: sql`greatest(${runningTotals.date}, ${sql.placeholder('erasedUpToDate')})` })
+    .from(runningTotals)
+    .where(gte(runningTotals.steps, sql.placeholder('trailSteps')))
+    .orderBy(runningTotals.date)
+    .limit(1);
+  return db
+    .select({ date: dayScores.date, steps: trailStepsSql })
+    .from(dayScores)
+    .where(and(isInGroupDateRange, sql`${dayScores.date} <= coalesce(${finishDate}, 'infinity')`))
+    .groupBy(dayScores.date)
     .orderBy(dayScores.date)
-    .prepare('list_trail_days'),
-);
+    .prepare('list_trail_days');
+});
 
-/** Adds the group's capped steps on each of the trail's dates, former members' included. */
+/** Adds the group's capped steps on each date until the trail is covered, former members' included. */
 export async function addTrailDays(
   db: Executor,
   trail: TrailRow,
 ): Promise<TrailRow & { days: DaySteps[] }> {
-  const { groupId, startDate, endDate } = trail;
+  const { groupId, trailKey, startDate, endDate, erasedUpToDate } = trail;
   const days = await getDayStepsQuery(db).execute({
     groupId,
     firstDate: startDate,
     lastDate: endDate ?? 'infinity',
+    erasedUpToDate,
+    trailSteps: Math.ceil(getTrailLengthM(trailKey) / METRES_PER_STEP),
   });
   return { ...trail, days };
 }
