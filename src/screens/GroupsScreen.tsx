@@ -5,7 +5,6 @@ import { MINUTE_MS } from '@wayfellow/core/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/Flex';
-import { MenuGroup } from '@/components/Menu';
 import { NoGroupState } from '@/components/NoGroupState';
 import { QueryView } from '@/components/QueryView';
 import { TabPage } from '@/components/TabPage';
@@ -18,7 +17,8 @@ import { AddGroupButton } from '@/features/groups/AddGroupButton';
 import { GroupList } from '@/features/groups/GroupList';
 import { GroupRow } from '@/features/groups/GroupRow';
 import { GroupSwitcher } from '@/features/groups/GroupSwitcher';
-import { InviteFriendsLink } from '@/features/groups/invite/InviteFriendsLink';
+import { InviteExpiryNotice } from '@/features/groups/invite/InviteExpiryNotice';
+import { OwnerChecklist } from '@/features/groups/OwnerChecklist';
 import { HealthAccessBanner, useIsHealthBannerVisible } from '@/features/health/HealthAccessBanner';
 import { HealthIssueLink } from '@/features/health/HealthIssueLink';
 import { FriendsStrip } from '@/features/home/FriendsStrip';
@@ -84,11 +84,10 @@ function Dashboard({ groups, selectedGroup, overviewQuery }: DashboardProps): Re
         <QueryView query={{ ...overviewQuery, data: undefined }}>{() => null}</QueryView>
       )}
       <CheersInbox />
-      {selectedGroup.memberCount === 1 && (
-        <MenuGroup>
-          <InviteFriendsLink group={selectedGroup} />
-        </MenuGroup>
-      )}
+      <OwnerChecklist group={selectedGroup} />
+      {groups.map((group) => (
+        <InviteExpiryNotice key={group.id} group={group} />
+      ))}
       <GroupList
         groups={groups}
         renderRow={(group) => <GroupListRow group={group} overview={overviewQuery.data} />}

@@ -39,7 +39,7 @@ export function TodayHero({
 }): ReactElement {
   const { t } = useTranslation('challenges');
   return (
-    <HeroCard>
+    <HeroCard tone={challenges.daily.status === 'completed' ? 'done' : 'accent'}>
       <DailySummary
         challenges={challenges}
         eyebrow={t('todayIn', { group: group.name })}

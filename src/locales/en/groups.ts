@@ -31,6 +31,26 @@ export const groupsStrings = {
     title: 'What the group will see',
     message: 'Your name, steps, distance, points and streak. Never your weight or where you walk.',
   },
+  checklist: {
+    title: 'Get started',
+    hide: 'Hide',
+    hideLabel: 'Hide this checklist',
+    invite: {
+      label: 'Invite friends',
+      detail: "It's just you here so far",
+      done: 'A friend has joined',
+    },
+    season: {
+      label: 'Plan a season',
+      detail: 'A few weeks with a winner at the end',
+      done: 'A season is set',
+    },
+    trail: {
+      label: 'Pick a trail',
+      detail: "Everyone's steps move the group along it",
+      done: 'A trail is picked',
+    },
+  },
   nameLabel: 'Group name',
   picture: {
     add: 'Add a picture',

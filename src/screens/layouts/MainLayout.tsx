@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { goBack } from '@/components/PageFrame';
 import { usePendingInviteRedirect } from '@/features/groups/invite/usePendingInviteRedirect';
+import { MilestoneBanner } from '@/features/motivation/milestones/MilestoneBanner';
 import { useCheerToasts } from '@/features/motivation/useCheerToasts';
 import { useNoticePrompt } from '@/features/notices/useNoticePrompt';
 import { useNoticeTaps } from '@/features/notices/useNoticeTaps';
@@ -29,6 +30,7 @@ export function MainLayout(): ReactElement {
           <ScreenErrorBoundary onBack={goBack}>{children}</ScreenErrorBoundary>
         )}
       />
+      <MilestoneBanner />
     </AccountProvider>
   );
 }
