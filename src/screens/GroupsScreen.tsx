@@ -84,10 +84,10 @@ function Dashboard({ groups, selectedGroup, overviewQuery }: DashboardProps): Re
         <QueryView query={{ ...overviewQuery, data: undefined }}>{() => null}</QueryView>
       )}
       <CheersInbox />
-      <OwnerChecklist group={selectedGroup} />
       {groups.map((group) => (
         <InviteExpiryNotice key={group.id} group={group} />
       ))}
+      <OwnerChecklist group={selectedGroup} />
       <GroupList
         groups={groups}
         renderRow={(group) => <GroupListRow group={group} overview={overviewQuery.data} />}
