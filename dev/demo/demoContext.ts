@@ -10,6 +10,7 @@ import type { DemoPerson } from './people';
 import { getSeededId } from './seededValues';
 
 export const DEMO_GROUP_ID = getSeededId('main group');
+export const DISTANCE_GROUP_ID = getSeededId('distance group');
 
 /** Something that demo people do, and the instant at which they do it. */
 export interface DemoEvent {

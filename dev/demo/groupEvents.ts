@@ -2,7 +2,7 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import type { RouteInput } from '@wayfellow/core/contracts/route';
 import { addDays } from '@wayfellow/core/dates';
-import { DEMO_GROUP_ID, type DemoContext, type DemoEvent } from './demoContext';
+import { DEMO_GROUP_ID, DISTANCE_GROUP_ID, type DemoContext, type DemoEvent } from './demoContext';
 import { NEWCOMERS, WALKERS, type DemoPerson } from './people';
 
 interface GroupPlan {
@@ -23,6 +23,7 @@ const DISTANCE_GROUP: GroupPlan = {
   owner: WALKERS.chloe,
   members: [ana, WALKERS.elif],
   body: {
+    id: DISTANCE_GROUP_ID,
     name: 'Hill Ramblers',
     daily: { metric: 'distance_m', target: 5000 },
     weekly: { metric: 'distance_m', target: 42_000 },
@@ -59,7 +60,7 @@ export function listGroupEvents(demo: DemoContext): DemoEvent[] {
     { instant: getInstant(firstDate, 5), run: () => createAccounts(demo) },
     { instant: getInstant(firstDate, 6), run: () => createGroup(demo, MAIN_GROUP) },
     {
-      instant: getInstant(addDays(firstDate, 35), 6),
+      instant: getInstant(addDays(firstDate, 9), 6),
       run: () => createGroup(demo, DISTANCE_GROUP),
     },
     { instant: getInstant(addDays(firstDate, 41), 6), run: () => regenerateInvite(demo) },

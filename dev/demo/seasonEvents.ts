@@ -2,7 +2,7 @@ import { seasonRoutes, type SeasonType } from '@wayfellow/core/contracts/seasons
 import { teamRoutes, type NewTeam } from '@wayfellow/core/contracts/teams';
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { addDays, countDaysBetween, listDates, type IsoDate } from '@wayfellow/core/dates';
-import { DEMO_GROUP_ID, type DemoContext, type DemoEvent } from './demoContext';
+import { DEMO_GROUP_ID, DISTANCE_GROUP_ID, type DemoContext, type DemoEvent } from './demoContext';
 import { WALKERS, type DemoPerson } from './people';
 import { getSeededFraction, getSeededId } from './seededValues';
 
@@ -97,4 +97,23 @@ export function listSeasonEvents(demo: DemoContext): DemoEvent[] {
     { instant: demo.getInstant(season.startDate, 6.1), run: () => createSeasons(demo, season) },
     ...JOURNEY_PLANS.flatMap((plan) => listJourneyEvents(demo, season, plan)),
   ]);
+}
+
+/** A championship that ended five days before `now`, so that its finale is on Home. */
+export function createFinaleEvent(demo: DemoContext, now: number): DemoEvent {
+  const startDate = addDays(demo.getDate(now), -32);
+  return {
+    instant: demo.getInstant(startDate, 6.1),
+    run: () =>
+      demo.getApi(WALKERS.chloe).call(seasonRoutes.createSeason, {
+        params: { id: DISTANCE_GROUP_ID },
+        body: {
+          type: 'championship',
+          name: 'Ridge Cup',
+          prize: 'The winner picks the next hill',
+          startDate,
+          weeks: 4,
+        },
+      }),
+  };
 }

@@ -14,7 +14,7 @@ import { listFeedEvents } from './feedEvents';
 import { listGoalEvents } from './goalEvents';
 import { listGroupEvents } from './groupEvents';
 import { createTrailEvent, listCheerEvents } from './motivationEvents';
-import { listSeasonEvents } from './seasonEvents';
+import { createFinaleEvent, listSeasonEvents } from './seasonEvents';
 import { listWalkEvents } from './walkEvents';
 
 const HISTORY_WEEK_COUNT = 6;
@@ -34,6 +34,7 @@ function listEvents(demo: DemoContext, { start, end }: Interval): DemoEvent[] {
     ...listGroupEvents(demo),
     ...listGoalEvents(demo),
     ...listSeasonEvents(demo),
+    createFinaleEvent(demo, end),
     createTrailEvent(demo),
     ...dates.flatMap((date) => listWalkEvents(demo, date, end)),
     ...dates.flatMap((date) => listFeedEvents(demo, date)),

@@ -27,6 +27,7 @@ import { StandingCard } from '@/features/home/StandingCard';
 import { describeRank } from '@/features/home/standingText';
 import { CheersInbox } from '@/features/motivation/CheersInbox';
 import { TogetherCards } from '@/features/motivation/TogetherCards';
+import { FinaleCard } from '@/features/seasons/finale/FinaleCard';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { useGroups, useOverview, useSelectedGroup } from '@/hooks/queries';
 import { useNow } from '@/hooks/useNow';
@@ -77,6 +78,10 @@ function Dashboard({ groups, selectedGroup, overviewQuery }: DashboardProps): Re
         <>
           <TodayHero group={selectedGroup} challenges={overview.challenges} />
           <HealthIssueLink />
+          {groups.map((group) => {
+            const result = findGroupOverview(overviewQuery.data, group)?.recentResult;
+            return result && <FinaleCard key={group.id} group={group} result={result} />;
+          })}
           <StandingCard overview={overview} />
           <FriendsStrip overview={overview} />
         </>

@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { HOUR_MS } from '@wayfellow/core/dates';
 import sharp from 'sharp';
-import { setDeviceState, test } from '../support/browserTest';
+import { setBrowserTime, setDeviceState, test } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createPlayedChampionship, FINAL_TIME } from '../support/testFinale';
 import { createEstablishedGroup, LONG_NAME } from '../support/testMotivation';
-import { createJourney, saveWeighIn } from '../support/testSeasons';
+import { createJourney, createSeason, saveWeighIn } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
 
 async function createFinalChampionship(server: TestServer, memberCount: number) {
@@ -119,4 +119,36 @@ test("a Weight Journey's result has no awards and cannot be shared", async ({
   await expect(page.getByText('Final results')).toBeVisible();
   await expect(page.getByRole('button', { name: /Share/ })).toHaveCount(0);
   await expect(page.getByText('Awards')).toHaveCount(0);
+});
+
+test("Home's card opens the finale after a rematch has begun", async ({ server, openApp }) => {
+  const { ana, group } = await createFinalChampionship(server, 6);
+  await createSeason(ana, group.id, { type: 'championship' });
+  const page = await openApp({ user: ana });
+  await expect(page.getByText('You finished 6th of 6')).toBeVisible();
+  await checkScreen(page, 'finale-home');
+
+  await page.getByRole('button', { name: /Ben won/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Awards' })).toBeVisible();
+});
+
+test("offline, the finale opens from the phone's copy and its card still expires", async ({
+  server,
+  openApp,
+}) => {
+  const { ben } = await createFinalChampionship(server, 2);
+  const page = await openApp({ user: ben });
+  const card = page.getByRole('button', { name: /You won!/ });
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('mostSteps'));
+  await setDeviceState(page, 'airplaneMode', true);
+  await page.reload();
+
+  await card.click();
+  await expect(page.getByRole('group', { name: 'Most steps: Ben' })).toBeVisible();
+
+  await setBrowserTime(server, [page], '2026-04-09T09:00:00Z');
+  await page.goto('/');
+  await expect(page.getByText('Your groups')).toBeVisible();
+  await expect(card).toHaveCount(0);
 });

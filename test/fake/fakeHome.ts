@@ -47,6 +47,7 @@ export function addHomeRoutes(
         ...rankViewer(members, viewer.id),
       },
       friends: listMostActiveFriends(members, viewer.id, challenges.daily.metric),
+      recentResult: null,
       latestMessage: messages.find(({ hidden }) => !hidden) ?? null,
     };
   }

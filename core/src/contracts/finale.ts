@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema, instantSchema } from './common';
 import { awardSchema } from './motivation';
 
 /** Their values are steps, steps, days, days, a percentage and a percentage, in this order. */
@@ -23,6 +24,19 @@ export const finaleSchema = seasonTotalsSchema.extend({
   awards: z.array(awardSchema.extend({ key: z.enum(SEASON_AWARD_KEYS) })),
 });
 
+/** A championship whose results have just become final. */
+export const recentResultSchema = z.object({
+  seasonId: idSchema,
+  name: z.string().nullable(),
+  champions: awardSchema.shape.members,
+  memberCount: z.int(),
+  /** Null for a viewer who is not in the standings. */
+  viewerRank: z.int().nullable(),
+  /** When Home stops showing it. */
+  expiresAt: instantSchema,
+});
+
+export type RecentResult = z.infer<typeof recentResultSchema>;
 export type SeasonAwardKey = (typeof SEASON_AWARD_KEYS)[number];
 export type SeasonTotals = z.infer<typeof seasonTotalsSchema>;
 export type Finale = z.infer<typeof finaleSchema>;

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { cheerRoutes } from './cheers';
 import { dateSchema, idSchema, instantSchema } from './common';
 import { feedRoutes } from './feed';
+import { recentResultSchema } from './finale';
 import { goalStatusSchema } from './goals';
 import { groupRoutes } from './groups';
 import { defineRoute } from './route';
@@ -50,6 +51,7 @@ const groupOverviewSchema = z.object({
   friends: z.array(friendProgressSchema),
   /** The newest chat message or post that the viewer may see. */
   latestMessage: messagePreviewSchema.nullable(),
+  recentResult: recentResultSchema.nullable(),
 });
 
 const overviewSchema = z.object({

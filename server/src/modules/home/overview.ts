@@ -14,12 +14,13 @@ import { buildChallenges, isMemberStreak, selectMemberScores, type MemberScores 
 import { getTeamStandingsBySeasonId } from '../seasons';
 import { selectLatestMessage } from './latestMessage';
 import { selectMembers } from './members';
+import { selectRecentResult } from './recentResult';
 
 type OverviewKey = Record<'viewerId' | 'now' | 'today' | 'weekStart' | 'weekEnd', string>;
 
 interface GroupRow
   extends
-    Pick<GroupOverview, 'groupId' | 'latestMessage'>,
+    Pick<GroupOverview, 'groupId' | 'latestMessage' | 'recentResult'>,
     Pick<ViewerStanding, 'season' | 'endDate'> {
   joinedDate: IsoDate;
   scores: MemberScores;
@@ -61,6 +62,7 @@ const listGroupRows = defineBatchedQuery<OverviewKey, GroupRow[]>(
       scores: selectMemberScores(db, { firstDate: weekStart, lastDate: weekEnd, now }),
       members: selectMembers(db, { viewerId, today, firstDate, lastDate }),
       latestMessage: selectLatestMessage(db, viewerId),
+      recentResult: selectRecentResult(db, { viewerId, now }),
     });
     return db
       .select({ value: aggregateArray(row, [memberships.joinedAt, groups.name, groups.id]) })
@@ -86,6 +88,7 @@ function toGroupOverview(
     standing: { season, endDate, teamRace, ...rankViewer(members, viewer.id) },
     friends: listMostActiveFriends(members, viewer.id, challenges.daily.metric),
     latestMessage,
+    recentResult: row.recentResult,
   };
 }
 
