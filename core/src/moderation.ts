@@ -45,12 +45,13 @@ export function getStateAfterExpiry(hiddenBy: HiddenBy): CaseState {
 }
 
 export function listOwnerActions(
-  { message, target, isEscalated }: ReportCase,
+  { message, profilePhotoUrl, target, isEscalated }: ReportCase,
   isOpen: boolean,
 ): OwnerAction[] {
   if (!isOpen) return ['restore'];
   const actions: OwnerAction[] =
     message && !message.erased ? ['hide', message.hidden ? 'restore' : 'dismiss'] : ['dismiss'];
+  if (!message && profilePhotoUrl) actions.unshift('hide');
   if (!isEscalated) actions.push('escalate');
   if (target?.isMember) actions.push('remove');
   return actions;

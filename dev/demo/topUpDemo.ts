@@ -14,6 +14,7 @@ import { listFeedEvents } from './feedEvents';
 import { listGoalEvents } from './goalEvents';
 import { listGroupEvents } from './groupEvents';
 import { createTrailEvent, listCheerEvents } from './motivationEvents';
+import { listProfilePhotoEvents } from './profilePhotos';
 import { createFinaleEvent, listSeasonEvents } from './seasonEvents';
 import { listWalkEvents } from './walkEvents';
 
@@ -32,6 +33,7 @@ function listEvents(demo: DemoContext, { start, end }: Interval): DemoEvent[] {
   const dates = listDates(demo.getDate(start), demo.getDate(end));
   return [
     ...listGroupEvents(demo),
+    ...listProfilePhotoEvents(demo),
     ...listGoalEvents(demo),
     ...listSeasonEvents(demo),
     createFinaleEvent(demo, end),

@@ -17,7 +17,7 @@ type SendRequest = (config: AxiosRequestConfig) => Promise<Pick<AxiosResponse, '
 
 /** `config` is for a request whose body is not JSON. */
 type InputArguments<Route extends RouteContract> = keyof RouteInput<Route> extends never
-  ? []
+  ? [input?: Record<string, never>, config?: AxiosRequestConfig]
   : [input: RouteInput<Route>, config?: AxiosRequestConfig];
 
 /** Both methods reject with a RequestError. */

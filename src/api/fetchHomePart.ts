@@ -3,6 +3,7 @@ import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { homeRoutes, type Home } from '@wayfellow/core/contracts/home';
+import { imageRoutes } from '@wayfellow/core/contracts/images';
 import type { Api } from './api';
 
 const PART_FETCHERS: { [Part in keyof Home]: (api: Api) => Promise<Home[Part]> } = {
@@ -10,6 +11,7 @@ const PART_FETCHERS: { [Part in keyof Home]: (api: Api) => Promise<Home[Part]> }
   groups: async (api) => (await api.call(groupRoutes.listGroups)).groups,
   feeds: async (api) => (await api.call(feedRoutes.listFeedSummaries)).feeds,
   cheers: (api) => api.call(cheerRoutes.getCheers),
+  photos: async (api) => (await api.call(imageRoutes.listProfilePhotos)).photos,
   overview: (api) => api.call(homeRoutes.getOverview),
 };
 

@@ -1,5 +1,10 @@
-import { imageRoutes, type UploadedImage } from '@wayfellow/core/contracts/images';
+import {
+  imageRoutes,
+  type ProfilePhoto,
+  type UploadedImage,
+} from '@wayfellow/core/contracts/images';
 import { MINUTE_MS } from '@wayfellow/core/dates';
+import type { AxiosRequestConfig } from 'axios';
 import type { PhotoFiles } from '@/services/photos';
 import type { Api } from './api';
 
@@ -12,18 +17,30 @@ interface PhotoUpload {
   fileName: string;
 }
 
+async function buildUploadConfig(
+  photoFiles: PhotoFiles,
+  fileName: string,
+): Promise<AxiosRequestConfig> {
+  return {
+    headers: { 'Content-Type': 'image/jpeg' },
+    data: await photoFiles.readBytes(fileName),
+    timeout: UPLOAD_TIMEOUT_MS,
+  };
+}
+
 export async function uploadPhoto(
   api: Api,
   photoFiles: PhotoFiles,
   { groupId, imageId, fileName }: PhotoUpload,
 ): Promise<UploadedImage> {
-  return api.call(
-    imageRoutes.uploadImage,
-    { params: { id: groupId, imageId } },
-    {
-      headers: { 'Content-Type': 'image/jpeg' },
-      data: await photoFiles.readBytes(fileName),
-      timeout: UPLOAD_TIMEOUT_MS,
-    },
-  );
+  const input = { params: { id: groupId, imageId } };
+  return api.call(imageRoutes.uploadImage, input, await buildUploadConfig(photoFiles, fileName));
+}
+
+export async function uploadProfilePhoto(
+  api: Api,
+  photoFiles: PhotoFiles,
+  fileName: string,
+): Promise<ProfilePhoto> {
+  return api.call(imageRoutes.setProfilePhoto, {}, await buildUploadConfig(photoFiles, fileName));
 }

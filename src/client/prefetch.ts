@@ -13,6 +13,7 @@ import {
   listUnfinishedJourneyIds,
 } from '@/queries/journeys';
 import { createCheersQuery, invalidateMotivation } from '@/queries/motivation';
+import { createProfilePhotosQuery } from '@/queries/profilePhotos';
 import { subscribeToQueryData, type QueryDefinition } from '@/queries/queryContext';
 import { createLeaderboardQuery, LEADERBOARD_PERIODS } from '@/queries/scores';
 import { createWeightHistoryQuery } from '@/queries/weightHistory';
@@ -37,6 +38,7 @@ export function startPrefetching(
       createGroupsQuery(account),
       createFeedSummariesQuery(account),
       createCheersQuery(account),
+      createProfilePhotosQuery(account),
       createJourneyListQuery(account),
       createWeightHistoryQuery(account),
       ...journeyIds.map((seasonId) => createJourneyQuery(account, seasonId)),

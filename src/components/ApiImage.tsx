@@ -14,10 +14,18 @@ interface ApiImageProps extends Pick<ImageProps, 'contentFit' | 'cachePolicy'> {
   path: string;
   alt: string;
   style: StyleProp<ViewStyle>;
+  /** False leaves what is behind the image visible after a failed download. */
+  hasPlaceholder?: boolean;
 }
 
 /** An image that only members may fetch. After a failed download it shows a placeholder and tries again. */
-export function ApiImage({ path, alt, style, ...imageProps }: ApiImageProps): ReactElement {
+export function ApiImage({
+  path,
+  alt,
+  style,
+  hasPlaceholder = true,
+  ...imageProps
+}: ApiImageProps): ReactElement {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
   const palette = usePalette();
@@ -42,7 +50,7 @@ export function ApiImage({ path, alt, style, ...imageProps }: ApiImageProps): Re
 
   return (
     <View style={[style, styles.frame]}>
-      {failure?.path === path && (
+      {hasPlaceholder && failure?.path === path && (
         <View
           accessible
           role="img"

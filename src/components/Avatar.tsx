@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { avatarColors, fixedColors, fontFamilies } from '@/theme';
+import { ApiImage } from './ApiImage';
 import { Column } from './Flex';
+import { useProfilePhotoUrl } from './ProfilePhotoProvider';
 
 interface AvatarProps {
   /** A UUID; it picks the colour, so a rename keeps it. */
@@ -10,6 +12,8 @@ interface AvatarProps {
   size?: number;
   /** Groups are rounded squares; people are circles. */
   isSquare?: boolean;
+  /** Defaults to the profile photo of the member with this `id`. */
+  imageUrl?: string | null;
 }
 
 function getInitials(name: string): string {
@@ -21,8 +25,13 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-/** Initials on a stable colour. Decorative: the name stands beside it. */
-export function Avatar({ id, name, size = 40, isSquare }: AvatarProps): ReactElement {
+/**
+ * A photo over initials on a stable colour, which show while the photo loads or is unreachable.
+ * Decorative: the name stands beside it.
+ */
+export function Avatar({ id, name, size = 40, isSquare, imageUrl }: AvatarProps): ReactElement {
+  const profilePhotoUrl = useProfilePhotoUrl(id);
+  const path = imageUrl ?? profilePhotoUrl;
   const backgroundColor = avatarColors[parseInt(id.slice(-4), 16) % avatarColors.length];
   const borderRadius = size * (isSquare ? 0.3 : 0.5);
   return (
@@ -38,6 +47,15 @@ export function Avatar({ id, name, size = 40, isSquare }: AvatarProps): ReactEle
       >
         {getInitials(name)}
       </Text>
+      {path !== undefined && (
+        <ApiImage
+          path={path}
+          alt={name}
+          cachePolicy="memory-disk"
+          hasPlaceholder={false}
+          style={[StyleSheet.absoluteFill, { borderRadius }]}
+        />
+      )}
     </Column>
   );
 }

@@ -58,7 +58,7 @@ function PodiumStep({ entry, showsSteps }: PodiumStepProps): ReactElement {
       <AppText
         variant="note"
         tone="textMuted"
-        numberOfLines={1}
+        isCentered
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {points}

@@ -5,6 +5,7 @@ import { registerJourneyInvalidation } from './journeys';
 import { registerMotivationInvalidation } from './motivation';
 import { registerOverviewInvalidation } from './overview';
 import { registerPinInvalidation } from './pinnedMessage';
+import { registerProfilePhotoInvalidation } from './profilePhotos';
 import type { QueryContext } from './queryContext';
 import { refreshQueries } from './refreshQueries';
 import { registerScoreInvalidation } from './scores';
@@ -18,6 +19,7 @@ export function registerInvalidation(context: QueryContext): void {
   registerFeedSummaryInvalidation(context);
   registerOverviewInvalidation(context);
   registerPinInvalidation(context);
+  registerProfilePhotoInvalidation(context);
   registerMotivationInvalidation(context);
   registerJourneyInvalidation(context);
 }

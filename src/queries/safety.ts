@@ -3,6 +3,7 @@ import { safetyRoutes, type Block, type OwnerAction } from '@wayfellow/core/cont
 import { invalidateAfterRemoval, invalidateGroup } from './groupWrites';
 import { evictMemberFromOverview } from './overview';
 import { evictPinnedMessages } from './pinnedMessage';
+import { cacheProfilePhoto } from './profilePhotos';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getGroupKey } from './queryKeys';
 
@@ -40,6 +41,7 @@ export async function setBlocked(
   if (isBlocked) {
     evictPinnedMessages(context, ({ authorId }) => authorId === userId);
     evictMemberFromOverview(context, userId);
+    cacheProfilePhoto(context, userId, null);
     await feeds.hideMember(userId);
   }
   await Promise.all([feeds.reloadAll(), queryClient.invalidateQueries()]);

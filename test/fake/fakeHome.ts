@@ -4,6 +4,7 @@ import { feedRoutes, MAX_FEED_PAGE_SIZE } from '@wayfellow/core/contracts/feed';
 import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { homeRoutes, type GroupOverview } from '@wayfellow/core/contracts/home';
+import { imageRoutes } from '@wayfellow/core/contracts/images';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { getWeekEnd } from '@wayfellow/core/dates';
 import { listMostActiveFriends, rankViewer } from '@wayfellow/core/overview';
@@ -60,11 +61,13 @@ export function addHomeRoutes(
       .filter(({ joinedAtByUserId }) => joinedAtByUserId.has(viewer.id))
       .map(({ id }) => getGroupOverview(id, viewer)),
   }));
+  addRoute(imageRoutes.listProfilePhotos, () => ({ photos: [] }));
   addRoute(homeRoutes.getHome, (request) => ({
     user: readRoute(accountRoutes.getMe, request)!,
     groups: readRoute(groupRoutes.listGroups, request)!.groups,
     feeds: readRoute(feedRoutes.listFeedSummaries, request)!.feeds,
     cheers: readRoute(cheerRoutes.getCheers, request) ?? { received: [], cheeredUserIds: [] },
+    photos: readRoute(imageRoutes.listProfilePhotos, request)!.photos,
     overview: readRoute(homeRoutes.getOverview, request)!,
   }));
 }

@@ -96,6 +96,7 @@ export async function createLockScenario(server: TestServer) {
     'a member deletes a message': () => cleo.request('DELETE', `/messages/${message.id}`),
     'a member mutes the group': () => ben.request('PATCH', `${group}/feed`, { muted: true }),
     'a member uploads a photo': uploadPhoto,
+    'a member removes their profile photo': () => cleo.request('DELETE', '/me/photo'),
     'a member changes time zone': () => cleo.request('PATCH', '/me', { timeZone: 'Europe/Berlin' }),
     'a member sets a step goal': () => cleo.request('PUT', '/me/step-goal', { steps: 5000 }),
     'evidence is verified': () =>

@@ -162,6 +162,10 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
     GROUP_MEMBER,
     ({ post }) => ({ params: [post.imageUrl!.split('/').at(-1)] }),
   ],
+  'PUT /me/photo': [ACTIVE_USER, ({ jpeg }) => ({ body: jpeg })],
+  'DELETE /me/photo': [ACTIVE_USER],
+  'GET /profile-photos': [ACTIVE_USER],
+  'GET /profile-photos/{id}': [GROUP_MEMBER, ({ authorPhotoId }) => ({ params: [authorPhotoId] })],
 
   'GET /evidence/days': [ACTIVE_USER],
   'GET /evidence/samples': [

@@ -4,7 +4,7 @@ import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { createTemporaryDatabase } from '../../dev/server/postgresAdmin';
 import { createExport } from '../support/testExports';
 import { createGroup } from '../support/testGroups';
-import { createImage } from '../support/testImages';
+import { createImage, setProfilePhoto } from '../support/testImages';
 import { sendChat } from '../support/testMessages';
 import { createFormClient, signInModerator } from '../support/testModerator';
 import { sendPhotoPost } from '../support/testPhotoPosts';
@@ -86,6 +86,7 @@ async function buildScenario(server: TestServer) {
     groupId,
     inviteCode,
     authorId: author.id,
+    authorPhotoId: (await setProfilePhoto(author)).imageUrl.split('/').at(-1),
     suspendedId: suspended.id,
     underAgeId: underAge.id,
     journeyId: journey.id,

@@ -5,7 +5,7 @@ import type { RequestExamples } from './apiOperations';
 import { createExport } from './testExports';
 import { setAbsence, setStepGoal } from './testGoals';
 import { createGroup } from './testGroups';
-import { createImage, uploadImage } from './testImages';
+import { createImage, setProfilePhoto, uploadImage } from './testImages';
 import { sendChat } from './testMessages';
 import { createFormClient, signInModerator, type TestModerator } from './testModerator';
 import { sendPhotoPost } from './testPhotoPosts';
@@ -113,6 +113,7 @@ export async function populateGroup(fixture: GroupFixture) {
     body: { action: 'escalate' },
   });
   const image = await uploadImage(owner, groupId);
+  const profilePhoto = await setProfilePhoto(subject);
   const dataExports = await Promise.all(
     [friend, subject, owner, stranger].map((user) => createExport(user)),
   );
@@ -128,6 +129,7 @@ export async function populateGroup(fixture: GroupFixture) {
       messages: messages.map(({ id }) => id),
       reports: caseIds,
       images: [image.id],
+      'profile-photos': [profilePhoto.imageUrl.split('/').at(-1)!],
       export: dataExports.map(({ id }) => id),
       accounts: [subject.id, ...(await createBannedAccounts(server, moderator))],
     },
@@ -162,6 +164,7 @@ export async function populateGroup(fixture: GroupFixture) {
       'POST /groups/{id}/messages': { imageId: undefined },
     },
     uploadsByOperation: {
+      'PUT /me/photo': await createImage().jpeg().toBuffer(),
       'PUT /groups/{id}/images/{imageId}': await createImage().jpeg().toBuffer(),
     },
   };

@@ -22,3 +22,23 @@ export async function uploadImage(
     },
   );
 }
+
+export async function setProfilePhoto(user: TestUser, bytes?: Buffer) {
+  return user.call(
+    imageRoutes.setProfilePhoto,
+    {},
+    {
+      headers: { 'Content-Type': 'image/jpeg' },
+      data: bytes ?? (await createImage().jpeg().toBuffer()),
+    },
+  );
+}
+
+export async function downloadImage(user: TestUser, imageUrl: string) {
+  const { token } = await user.getTokens();
+  const response = await fetch(user.server.url + imageUrl, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  if (!response.ok) throw new Error(`GET ${imageUrl} returned ${response.status}`);
+  return Buffer.from(await response.arrayBuffer());
+}

@@ -6,6 +6,7 @@ import { feedRoutes } from './feed';
 import { recentResultSchema } from './finale';
 import { goalStatusSchema } from './goals';
 import { groupRoutes } from './groups';
+import { imageRoutes } from './images';
 import { defineRoute } from './route';
 import { scoreRoutes } from './scores';
 import { teamScoreSchema } from './teams';
@@ -67,6 +68,7 @@ const homeSchema = z.object({
   groups: groupRoutes.listGroups.response.shape.groups,
   feeds: feedRoutes.listFeedSummaries.response.shape.feeds,
   cheers: cheerRoutes.getCheers.response,
+  photos: imageRoutes.listProfilePhotos.response.shape.photos,
   overview: overviewSchema,
 });
 
@@ -82,7 +84,8 @@ export const homeRoutes = {
     method: 'GET',
     path: '/home',
     access: 'user',
-    summary: 'Read the viewer, their groups, unread counts, cheers and overview in one request',
+    summary:
+      'Read the viewer, their groups, unread counts, cheers, profile photos and overview in one request',
     response: homeSchema,
   }),
   getOverview: defineRoute({

@@ -26,6 +26,8 @@ const reportCaseSchema = z.object({
       erased: z.boolean(),
     })
     .nullable(),
+  /** A reported member's profile photo at the time of the latest report. The action `hide` removes it. */
+  profilePhotoUrl: z.string().optional(),
   reports: z.array(
     z.object({ reason: reportReasonSchema.catch('other'), note: z.string().nullable() }),
   ),

@@ -85,6 +85,13 @@ test('the demo group has a final and an active season of each type', async () =>
   ]);
 });
 
+test("Ana's Home has a finale and four profile photos", async () => {
+  const { overview, photos } = await getAs(WALKERS.ana.email, '/home');
+
+  expect(overview.groups.map(({ recentResult }) => recentResult?.name)).toContain('Ridge Cup');
+  expect(photos).toHaveLength(4);
+});
+
 test("the demo group's invite is still valid", async () => {
   const { groups } = await getAs(WALKERS.ana.email, '/groups');
 

@@ -16,8 +16,8 @@ async function* listArchiveEntries(
   userId: string,
 ): AsyncGenerator<ZipEntry> {
   for (const file of files) yield { ...file, compress: true };
-  for await (const { id, content } of readOwnImages(db, userId)) {
-    yield { fileName: `photos/${id}.jpg`, chunks: [content], compress: false };
+  for await (const { fileName, content } of readOwnImages(db, userId)) {
+    yield { fileName, chunks: [content], compress: false };
   }
 }
 

@@ -1,7 +1,7 @@
 import type { OwnerAction } from '@wayfellow/core/contracts/safety';
 import { getStateAfterDecision } from '@wayfellow/core/moderation';
 import type { ServerContext } from '../context';
-import type { CaseRow } from '../db/schema';
+import type { CaseRow, GroupRow } from '../db/schema';
 import { runTransaction, type Locks, type Transaction } from '../db/transaction';
 import { listActiveGroupIds, runOwnerTransaction, type OwnerRequest } from '../modules/groups';
 import {
@@ -23,12 +23,12 @@ import { applySuspension } from './moderateAccount';
 type ModeratorDecision =
   { action: 'hide' | 'restore' | 'dismiss' } | { action: 'suspend'; reason: string };
 
-export function reviewCaseAsOwner(
+export async function reviewCaseAsOwner(
   context: ServerContext,
   request: OwnerRequest,
   { caseId, action }: { caseId: string; action: OwnerAction },
 ): Promise<void> {
-  return runOwnerTransaction(context, request, async (tx, group) => {
+  async function applyAction(tx: Transaction, group: GroupRow): Promise<void> {
     if (await isRepeatedOwnerAction(tx.db, caseId, action)) return;
     const reportCase = await getReviewableCase(tx.db, caseId, isReviewableByOwner(request));
     await recordOwnerAction(tx.db, caseId, action);
@@ -38,7 +38,12 @@ export function reviewCaseAsOwner(
       await endGroupAndTeamMemberships(tx, group, reportCase.targetUserId, 'removed');
     }
     publishCaseChange(tx, reportCase);
-  });
+  }
+
+  // Removing a profile photo writes the target's row.
+  const { targetUserId } = await getReviewableCase(context.db, caseId, undefined);
+  const userIds = targetUserId ? [targetUserId] : [];
+  await runOwnerTransaction(context, request, applyAction, { userIds });
 }
 
 /** Whether this moderator has just closed the case in the same way. */
@@ -58,7 +63,7 @@ async function isRepeatedDecision(
   return isRepeatedAction(tx, { moderatorEmail, action, targetUserId });
 }
 
-/** Suspending also hides the reported message. */
+/** Suspending also hides the reported message, or removes the reported profile photo. */
 export async function reviewCaseAsModerator(
   context: ServerContext,
   { moderatorEmail, caseId }: { moderatorEmail: string; caseId: string },

@@ -29,13 +29,24 @@ const ACTION_VARIANTS = {
 
 export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactElement {
   const { t } = useTranslation('safety');
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [unconfirmedAction, setUnconfirmedAction] = useState<OwnerAction>();
   const account = useAccount();
   const { target, message } = reportCase;
 
+  function isPhotoRemoval(action: OwnerAction): boolean {
+    return action === 'hide' && !message;
+  }
+
+  function getLabel(action: OwnerAction): string {
+    if (isPhotoRemoval(action)) return t('review.removePhoto');
+    return t(
+      action === 'hide' && message?.hidden ? 'review.keepHidden' : `review.actions.${action}`,
+    );
+  }
+
   async function applyAction(action: OwnerAction): Promise<void> {
     await reviewCase(account, { groupId, caseId: reportCase.id }, action);
-    showToast(t(`review.results.${action}`));
+    showToast(t(isPhotoRemoval(action) ? 'review.photoRemoved' : `review.results.${action}`));
     if (action === 'remove') router.navigate(`/group/${groupId}/invite`);
   }
   const review = useMutation({ mutationFn: applyAction, onError: showErrorToast });
@@ -45,9 +56,7 @@ export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactEl
       {listOwnerActions(reportCase, isOpen).map((action) => (
         <Button
           key={action}
-          label={t(
-            action === 'hide' && message?.hidden ? 'review.keepHidden' : `review.actions.${action}`,
-          )}
+          label={getLabel(action)}
           variant={ACTION_VARIANTS[action]}
           tone={action === 'remove' ? 'danger' : 'accent'}
           isCompact
@@ -55,18 +64,30 @@ export function CaseActions({ groupId, reportCase, isOpen }: CaseProps): ReactEl
           isDisabled={review.isPending}
           style={{ flexGrow: 1 }}
           onPress={() =>
-            action === 'remove' ? setIsConfirmingRemoval(true) : review.mutate(action)
+            action === 'remove' || isPhotoRemoval(action)
+              ? setUnconfirmedAction(action)
+              : review.mutate(action)
           }
         />
       ))}
-      {isConfirmingRemoval && target && (
+      {unconfirmedAction === 'remove' && target && (
         <ConfirmSheet
           title={t('review.removeTitle', { name: target.displayName })}
           message={t(message ? 'review.removeAndHideMessage' : 'review.removeMessage')}
           confirmLabel={t('review.actions.remove')}
           isDestructive
           onConfirm={() => applyAction('remove')}
-          onClose={() => setIsConfirmingRemoval(false)}
+          onClose={() => setUnconfirmedAction(undefined)}
+        />
+      )}
+      {unconfirmedAction === 'hide' && (
+        <ConfirmSheet
+          title={t('review.removePhotoTitle')}
+          message={t('review.removePhotoMessage')}
+          confirmLabel={t('review.removePhoto')}
+          isDestructive
+          onConfirm={() => applyAction('hide')}
+          onClose={() => setUnconfirmedAction(undefined)}
         />
       )}
     </Row>

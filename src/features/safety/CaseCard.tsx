@@ -18,7 +18,7 @@ export function CaseCard(props: CaseProps): ReactElement {
   const { t } = useTranslation(['safety', 'common']);
   const palette = usePalette();
   const now = useNow();
-  const { target, message, reports, isEscalated, createdAt } = props.reportCase;
+  const { target, message, profilePhotoUrl, reports, isEscalated, createdAt } = props.reportCase;
   const wellStyle = { backgroundColor: palette.fill };
 
   return (
@@ -59,6 +59,14 @@ export function CaseCard(props: CaseProps): ReactElement {
           style={[styles.photo, wellStyle]}
         />
       ) : null}
+      {profilePhotoUrl ? (
+        <ApiImage
+          path={profilePhotoUrl}
+          alt={t('review.profilePhoto')}
+          cachePolicy="none"
+          style={[styles.profilePhoto, wellStyle]}
+        />
+      ) : null}
       {reports.map(({ reason, note }, index) => {
         const reasonLabel = t(`reasons.${reason}.label`);
         return (
@@ -78,5 +86,6 @@ export function CaseCard(props: CaseProps): ReactElement {
 const styles = StyleSheet.create({
   quote: { borderRadius: radii.field, padding: space.x3 },
   photo: { height: 200, borderRadius: radii.field },
+  profilePhoto: { width: 160, height: 160, alignSelf: 'center', borderRadius: radii.field },
   report: { flex: 1 },
 });

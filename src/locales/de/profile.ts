@@ -7,6 +7,16 @@ export const profileStrings = {
     nameHint: 'Deine Gruppen sehen diesen Namen, aber nie deine E-Mail-Adresse.',
     nameSaved: 'Name gespeichert',
   },
+  photo: {
+    edit: 'Dein Foto ändern',
+    title: 'Dein Foto',
+    hint: 'Alle in deinen Gruppen sehen es, außer Personen, die du blockiert hast.',
+    pick: 'Foto auswählen',
+    pickAnother: 'Anderes Foto auswählen',
+    remove: 'Foto entfernen',
+    saved: 'Foto gespeichert',
+    removed: 'Foto entfernt',
+  },
   preferences: {
     title: 'Einstellungen',
     units: 'Gewicht',

@@ -50,6 +50,12 @@ export const safetyStrings = {
     messageReported: 'Nachricht {{timeAgo}} gemeldet',
     memberReported: 'Mitglied {{timeAgo}} gemeldet',
     photo: 'Das gemeldete Foto',
+    profilePhoto: 'Das Profilfoto zum Zeitpunkt der Meldung',
+    removePhoto: 'Foto entfernen',
+    removePhotoTitle: 'Dieses Profilfoto entfernen?',
+    removePhotoMessage:
+      'Es wird in allen Gruppen der Person endgültig gelöscht. Sie kann ein neues hinzufügen.',
+    photoRemoved: 'Das gemeldete Foto ist entfernt',
     hiddenTag: 'Verborgen',
     erasedTag: 'Schon gelöscht',
     escalatedTag: 'Auch bei der Moderation',

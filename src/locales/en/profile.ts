@@ -7,6 +7,16 @@ export const profileStrings = {
     nameHint: 'Your groups see this name. They never see your e-mail address.',
     nameSaved: 'Name saved',
   },
+  photo: {
+    edit: 'Change your photo',
+    title: 'Your photo',
+    hint: "People in your groups see it, except anyone you've blocked.",
+    pick: 'Choose a photo',
+    pickAnother: 'Choose another photo',
+    remove: 'Remove photo',
+    saved: 'Photo saved',
+    removed: 'Photo removed',
+  },
   preferences: {
     title: 'Preferences',
     units: 'Weight',

@@ -47,6 +47,12 @@ export const safetyStrings = {
     messageReported: 'Message reported {{timeAgo}}',
     memberReported: 'Member reported {{timeAgo}}',
     photo: 'The reported photo',
+    profilePhoto: 'Their profile photo when they were reported',
+    removePhoto: 'Remove photo',
+    removePhotoTitle: 'Remove this profile photo?',
+    removePhotoMessage:
+      "It's deleted in all their groups, and can't be restored. They can add another.",
+    photoRemoved: 'The reported photo is removed',
     hiddenTag: 'Hidden',
     erasedTag: 'Since deleted',
     escalatedTag: 'Also with moderators',

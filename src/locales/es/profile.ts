@@ -7,6 +7,16 @@ export const profileStrings = {
     nameHint: 'Tus grupos ven este nombre. Nunca ven tu correo.',
     nameSaved: 'Nombre guardado',
   },
+  photo: {
+    edit: 'Cambiar tu foto',
+    title: 'Tu foto',
+    hint: 'La ven las personas de tus grupos, salvo las que hayas bloqueado.',
+    pick: 'Elegir una foto',
+    pickAnother: 'Elegir otra foto',
+    remove: 'Quitar foto',
+    saved: 'Foto guardada',
+    removed: 'Foto quitada',
+  },
   preferences: {
     title: 'Preferencias',
     units: 'Peso',

@@ -48,6 +48,12 @@ export const safetyStrings = {
     messageReported: 'Mensaje denunciado {{timeAgo}}',
     memberReported: 'Miembro denunciado {{timeAgo}}',
     photo: 'La foto denunciada',
+    profilePhoto: 'Su foto de perfil en el momento de la denuncia',
+    removePhoto: 'Quitar foto',
+    removePhotoTitle: '¿Quitar esta foto de perfil?',
+    removePhotoMessage:
+      'Se elimina en todos sus grupos y no se puede recuperar. Podrá añadir otra.',
+    photoRemoved: 'Se ha quitado la foto denunciada',
     hiddenTag: 'Oculto',
     erasedTag: 'Ya eliminado',
     escalatedTag: 'También en moderación',

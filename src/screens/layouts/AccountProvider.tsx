@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { ProfilePhotoProvider } from '@/components/ProfilePhotoProvider';
 import { SheetProvider } from '@/components/sheet/SheetProvider';
 import { AccountContext, useClientState } from '@/hooks/appContext';
 
@@ -10,7 +11,9 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactEle
     account && (
       <AccountContext key={account.userId} value={account}>
         <QueryClientProvider client={account.queryClient}>
-          <SheetProvider>{children}</SheetProvider>
+          <ProfilePhotoProvider>
+            <SheetProvider>{children}</SheetProvider>
+          </ProfilePhotoProvider>
         </QueryClientProvider>
       </AccountContext>
     )

@@ -32,6 +32,13 @@ const categories = [
     kept: 'Bis du dein Konto löschst. Ein Code gilt zehn Minuten, eine Anmeldung 90 Tage ab der letzten Nutzung. Gegen Missbrauch zählen wir eine Stunde lang Anfragen unter unkenntlich gemachten Formen deiner Adresse und IP-Adresse und einen Tag lang, wie viel du hochlädst.',
   },
   {
+    title: 'Dein Profilfoto',
+    stored: 'Wenn du eins hinzufügst: eine kleine Kopie ohne Standort- und Kameradaten.',
+    seenBy:
+      'Alle, die gerade mit dir in einer Gruppe sind, außer eine Seite hat die andere blockiert. Wirst du gemeldet, sehen es auch der Admin der Gruppe und die Moderation, die das prüfen. Wer ein Ergebnis oder einen Rückblick als Bild teilt, kann deinen Namen und dein Foto neben deine Zahlen setzen.',
+    kept: 'Bis du es änderst oder entfernst, es nach einer Meldung entfernt wird oder du dein Konto löschst. Eine Meldung behält eine Kopie, bis sie abgeschlossen ist oder du dein Konto löschst.',
+  },
+  {
     title: 'Nachrichten und Fotos',
     stored:
       'Was du schreibst, deine Reaktionen, wie weit du gelesen hast, und deine Fotos ohne Standort und Kameradaten.',
@@ -74,7 +81,7 @@ const sections = [
     title: 'Dein Konto löschen',
     paragraphs: [
       'Du kannst dein Konto im Profil löschen oder über „Konto löschen“ am Fuß unserer Website. Das löscht sofort Adresse, Name, Geburtsdatum, Aktivität, Gewichte, Fotos und Reaktionen. Deine Nachrichten bleiben unter „Gelöschtes Mitglied“, außer du löschst sie mit, und bleiben für alle verborgen, die dich blockiert hatten.',
-      'Eine noch offene Meldung behält Notizen, Text und Foto, bis sie abgeschlossen ist. Entscheidungen und Gruppenergebnisse bleiben samt Summen und Auszeichnungen gespeichert, nennen dich aber nicht mehr. Ein Team behält eine anonyme Summe der Punkte, die du ihm gebracht hast. Bei einem gesperrten oder minderjährigen Konto bleibt eine unkenntlich gemachte Form der Adresse, damit die Sperre hält, dazu verschlüsselt der Grund der Sperre, bis die Moderation sie aufhebt.',
+      'Eine noch offene Meldung behält ihre Notizen und die gemeldete Nachricht samt Foto, bis sie abgeschlossen ist. Entscheidungen und Gruppenergebnisse bleiben samt Summen und Auszeichnungen gespeichert, nennen dich aber nicht mehr. Ein Team behält eine anonyme Summe der Punkte, die du ihm gebracht hast. Bei einem gesperrten oder minderjährigen Konto bleibt eine unkenntlich gemachte Form der Adresse, damit die Sperre hält, dazu verschlüsselt der Grund der Sperre, bis die Moderation sie aufhebt.',
     ],
   },
   {

@@ -41,6 +41,13 @@ const categories: DataCategory[] = [
     kept: 'Until you delete your account. A code lasts ten minutes, and a sign-in 90 days after its last use. To limit abuse, we count requests under scrambled forms of your address and IP address for an hour, and how much you upload for a day.',
   },
   {
+    title: 'Your profile photo',
+    stored: 'If you add one: a small copy, with its location and camera details removed.',
+    seenBy:
+      "People who are in a group with you now, unless either of you blocks the other. If you are reported, the group's owner and the moderators who review that see it too. A member who shares a result or a recap as a picture can choose to put your name and photo beside your figures.",
+    kept: 'Until you change or remove it, a reviewer removes it, or you delete your account. A report has a copy until it closes or you delete your account.',
+  },
+  {
     title: 'Messages and photos',
     stored:
       'What you write, your reactions, how far you have read, and your photos with their location and camera details removed.',
@@ -83,7 +90,7 @@ const sections = [
     title: 'Deleting your account',
     paragraphs: [
       'You can delete your account in Profile, or with "Delete your account" at the foot of our site. That at once erases your address, name, birth date, activity, weights, photos and reactions. Your messages stay under "Deleted member" unless you choose to erase them too, and stay hidden from anyone who had blocked you.',
-      'A report that is still open keeps its notes, text and photo until it closes. Records of decisions and group results stay, with the totals and awards in them, and no longer name you. A team keeps an anonymous total of the points that you earned for it. For a suspended or under-age account, a scrambled form of the address stays so that the ban holds, with the reason for a suspension in encrypted form, until a moderator lifts the ban.',
+      'A report that is still open keeps its notes and the reported message, with its photo, until it closes. Records of decisions and group results stay, with their totals and awards, and no longer name you. A team keeps an anonymous total of the points that you earned for it. For a suspended or under-age account, a scrambled form of the address stays so that the ban holds, with the reason for a suspension in encrypted form, until a moderator lifts the ban.',
     ],
   },
   {

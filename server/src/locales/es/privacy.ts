@@ -32,6 +32,13 @@ const categories = [
     kept: 'Hasta que elimines tu cuenta. Un código dura diez minutos, y una sesión, 90 días desde su último uso. Para limitar los abusos, contamos durante una hora las solicitudes bajo formas codificadas de tu dirección y tu dirección IP, y durante un día cuánto subes.',
   },
   {
+    title: 'Tu foto de perfil',
+    stored: 'Si añades una: una copia pequeña, sin la ubicación ni los datos de la cámara.',
+    seenBy:
+      'Quienes están ahora en un grupo contigo, salvo que haya un bloqueo en cualquier sentido. Si te denuncian, también la ven el admin del grupo y el equipo de moderación al revisarlo. Quien comparte un resultado o un resumen como imagen puede poner tu nombre y tu foto junto a tus cifras.',
+    kept: 'Hasta que la cambies o la quites, se retire tras una denuncia o elimines tu cuenta. Una denuncia conserva una copia hasta que se cierra o eliminas tu cuenta.',
+  },
+  {
     title: 'Mensajes y fotos',
     stored:
       'Lo que escribes, tus reacciones, hasta dónde has leído y tus fotos, sin su ubicación ni los datos de la cámara.',
@@ -74,7 +81,7 @@ const sections = [
     title: 'Eliminar tu cuenta',
     paragraphs: [
       'Puedes eliminar tu cuenta en Perfil o con «Eliminar tu cuenta», al pie de nuestro sitio. Eso borra al instante tu dirección, nombre, fecha de nacimiento, actividad, pesos, fotos y reacciones. Tus mensajes quedan como de «Miembro eliminado», salvo que elijas borrarlos también, y siguen ocultos para quien te hubiera bloqueado.',
-      'Una denuncia aún abierta conserva sus notas, su texto y su foto hasta que se cierra. Los registros de decisiones y los resultados de los grupos se conservan, con sus totales y distinciones, pero ya no te nombran. Un equipo conserva un total anónimo de los puntos que le diste. De una cuenta suspendida o de un menor queda una forma codificada de la dirección, para que se mantenga la restricción, junto con el motivo cifrado de la suspensión, hasta que el equipo de moderación la levante.',
+      'Una denuncia aún abierta conserva sus notas y el mensaje denunciado, con su foto, hasta que se cierra. Los registros de decisiones y los resultados de los grupos se conservan, con sus totales y distinciones, pero ya no te nombran. Un equipo conserva un total anónimo de los puntos que le diste. De una cuenta suspendida o de un menor queda una forma codificada de la dirección, para que se mantenga la restricción, junto con el motivo cifrado de la suspensión, hasta que el equipo de moderación la levante.',
     ],
   },
   {

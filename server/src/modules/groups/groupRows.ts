@@ -22,9 +22,9 @@ export function runOwnerTransaction<Result>(
   context: ServerContext,
   { groupId, ownerId }: OwnerRequest,
   runStatements: (tx: Transaction, group: GroupRow) => Promise<Result>,
-  { isBulk }: Pick<Locks, 'isBulk'> = {},
+  locks: Pick<Locks, 'isBulk' | 'userIds'> = {},
 ): Promise<Result> {
-  return runTransaction(context, { groupIds: [groupId], isBulk }, async (tx) => {
+  return runTransaction(context, { ...locks, groupIds: [groupId] }, async (tx) => {
     const group = await getGroupRow(tx.db, groupId);
     if (group.ownerId !== ownerId) throw createOwnerOnlyError();
     return runStatements(tx, group);

@@ -3,10 +3,16 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { MAX_IMAGE_PIXELS } from '@wayfellow/core/limits';
 import PQueue from 'p-queue';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 import { ApiError } from '../../lib/apiError';
 
 const MAX_EDGE_PIXELS = 1600;
+const FULL_SIZE: ResizeOptions = {
+  width: MAX_EDGE_PIXELS,
+  height: MAX_EDGE_PIXELS,
+  fit: 'inside',
+  withoutEnlargement: true,
+};
 const JPEG_QUALITY = 80;
 
 /** JPEG, PNG or WebP, in hexadecimal. Checked first, so that no other decoder sees an upload. */
@@ -71,7 +77,7 @@ function assertDecodableSize(metadata: Metadata): void {
 }
 
 /** Re-encodes an upload as an upright JPEG. sharp drops all metadata, the location included. */
-export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
+export async function encodePhoto(upload: Buffer, size = FULL_SIZE): Promise<EncodedPhoto> {
   if (!PHOTO_SIGNATURE_PATTERN.test(upload.toString('hex', 0, SIGNATURE_BYTES))) {
     throwUnreadablePhotoError();
   }
@@ -85,7 +91,7 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   const smallPhoto = isLarge
     ? await largePhotoQueue.add(() => shrinkPhoto(upload), { throwOnTimeout: true })
     : upload;
-  return smallPhotoQueue.add(() => convertToJpeg(smallPhoto), { throwOnTimeout: true });
+  return smallPhotoQueue.add(() => convertToJpeg(smallPhoto, size), { throwOnTimeout: true });
 }
 
 /** In a child process, because glibc never returns the memory of large decodes to the system. */
@@ -105,9 +111,9 @@ async function shrinkPhoto(upload: Buffer): Promise<Buffer> {
   }
 }
 
-async function convertToJpeg(upload: Buffer): Promise<EncodedPhoto> {
+async function convertToJpeg(upload: Buffer, size: ResizeOptions): Promise<EncodedPhoto> {
   const { data, info } = await sharp(upload, { autoOrient: true })
-    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .resize(size)
     .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer({ resolveWithObject: true })

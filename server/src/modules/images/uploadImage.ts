@@ -19,23 +19,26 @@ async function findUpload(db: Executor, upload: ImageUpload): Promise<UploadedIm
   return image && { ...image, imageUrl: getImageUrl(image.id) };
 }
 
+export function consumeUploadLimit(context: ServerContext, uploaderId: string): Promise<void> {
+  return consumeRateLimit(context, {
+    name: 'image_upload',
+    subject: uploaderId,
+    maxCount: context.settings.MESSAGES_PER_MINUTE,
+    windowMs: MINUTE_MS,
+  });
+}
+
 /** Repeating an upload returns the first result. */
 export async function uploadImage(
   context: ServerContext,
   upload: ImageUpload,
   bytes: Buffer,
 ): Promise<UploadedImage> {
-  const { settings } = context;
   const { imageId, groupId, uploaderId } = upload;
   const existingImage = await findUpload(context.db, upload);
   if (existingImage) return existingImage;
 
-  await consumeRateLimit(context, {
-    name: 'image_upload',
-    subject: uploaderId,
-    maxCount: settings.MESSAGES_PER_MINUTE,
-    windowMs: MINUTE_MS,
-  });
+  await consumeUploadLimit(context, uploaderId);
   const photo = await encodePhoto(bytes);
   // The account or the group can be deleted while the photo is received and encoded.
   const locks = getMemberLocks(uploaderId, groupId);

@@ -69,7 +69,7 @@ export function defineCaseReader(name: string, condition: SQL | undefined, order
   return (db, placeholders) => getQuery(db).execute(placeholders);
 }
 
-/** Returns the reported message's JPEG, provided that the case meets `isReviewable`. */
+/** Returns the reported JPEG, provided that the case meets `isReviewable`. */
 export async function readCaseImage(
   db: Executor,
   caseId: string,

@@ -20,6 +20,7 @@ import { isActiveMember } from '../groups';
 import { consumeRateLimit } from '../rateLimits';
 import { publishCaseChange, setHiddenBy } from './decideCase';
 import { escalateCase } from './escalation';
+import { copyProfilePhoto } from './reportedPhotos';
 
 type ReportInput = ParsedRouteInput<typeof safetyRoutes.createReport>['body'];
 
@@ -142,6 +143,8 @@ export async function createReport(
     const reportCase = await findOrOpenCase(db, input, createdAt);
     if (!reportCase) return;
 
+    if (!messageId && target?.status === 'active')
+      await copyProfilePhoto(db, { caseId: reportCase.id, userId: target.userId, reporterId });
     await flagNewReport(db, reportCase, reporterId);
     const wasBelowThreshold = (await countReporters(db, reportCase)) < AUTO_HIDE_REPORTER_COUNT;
     const details = { reason: input.reason, note: input.note || undefined };

@@ -15,6 +15,7 @@ import { reportCaseImages, reportCases, reports, type CaseRow } from '../../db/s
 import { runTransaction, type Transaction } from '../../db/transaction';
 import { ApiError } from '../../lib/apiError';
 import { setMessageHidden } from '../feed';
+import { removeReportedPhoto } from './reportedPhotos';
 
 export async function getReviewableCase(
   db: Executor,
@@ -44,7 +45,7 @@ export async function setHiddenBy(
   }
 }
 
-/** The caller holds the lock on the case's group. */
+/** The caller holds the locks on the case's group and on its target. */
 export async function decideCase(
   tx: Transaction,
   reportCase: CaseRow,
@@ -56,6 +57,7 @@ export async function decideCase(
     reviewer,
     decision,
   );
+  if (decision === 'hide' || decision === 'suspend') await removeReportedPhoto(tx, reportCase);
   await saveCaseState(tx, reportCase, state);
 }
 

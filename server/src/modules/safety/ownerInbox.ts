@@ -47,9 +47,10 @@ const readHiddenCases = defineCaseReader(
 
 function toReportCase(row: CaseDetails): ReportCase {
   const { id, targetUserId, targetName } = row;
+  const imageUrl = row.hasImage ? `/reports/${id}/image` : undefined;
   const message = {
     body: row.messageBody ?? '',
-    imageUrl: row.hasImage ? `/reports/${id}/image` : null,
+    imageUrl: imageUrl ?? null,
     hidden: row.hiddenBy !== null,
     erased: row.isMessageErased,
   };
@@ -60,6 +61,7 @@ function toReportCase(row: CaseDetails): ReportCase {
         ? { userId: targetUserId, displayName: targetName, isMember: row.isTargetMember }
         : null,
     message: row.messageId ? message : null,
+    profilePhotoUrl: row.messageId ? undefined : imageUrl,
     reports: row.reports,
     isEscalated: row.escalationCause !== null && row.status === 'open',
     createdAt: row.createdAt.toISOString(),

@@ -34,7 +34,7 @@ export function registerSafetyRoutes(app: FastifyInstance, context: ServerContex
     {
       config: { access: 'groupOwner' },
       schema: {
-        summary: "Download a reported message's image as a JPEG",
+        summary: "Download a reported message's image or member's profile photo as a JPEG",
         description: 'Access: groupOwner',
         security: [{ bearer: [] }],
         params: idParamsSchema,

@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import {
@@ -6,6 +6,7 @@ import {
   blocks,
   messages,
   moderationLog,
+  reportCaseImages,
   reportCases,
   reports,
 } from '../../db/schema';
@@ -68,6 +69,12 @@ export async function eraseReports(db: Executor, userId: string): Promise<void> 
   await db
     .delete(reportCases)
     .where(and(isAboutUser, isNull(reportCases.messageId), ne(reportCases.status, 'open')));
+  // Their images are copies of the profile photo.
+  const memberCaseIds = db
+    .select({ id: reportCases.id })
+    .from(reportCases)
+    .where(and(isAboutUser, isNull(reportCases.messageId)));
+  await db.delete(reportCaseImages).where(inArray(reportCaseImages.caseId, memberCaseIds));
   await db.update(reportCases).set({ targetUserId: null }).where(isAboutUser);
   // An open case keeps the note, whose disappearance would reveal who wrote it.
   await db.update(reports).set({ reporterId: null }).where(eq(reports.reporterId, userId));

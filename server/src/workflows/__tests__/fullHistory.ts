@@ -7,6 +7,7 @@ import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { setAbsence, setStepGoal } from '../../../../test/support/testGoals';
 import { createGroup } from '../../../../test/support/testGroups';
+import { setProfilePhoto } from '../../../../test/support/testImages';
 import { sendChat, sendReaction } from '../../../../test/support/testMessages';
 import { signInModerator } from '../../../../test/support/testModerator';
 import { sendPhotoPost } from '../../../../test/support/testPhotoPosts';
@@ -20,7 +21,6 @@ import {
 import type { TestServer } from '../../../../test/support/testServer';
 import { createUser, signIn } from '../../../../test/support/testUsers';
 import { submitWalk } from '../../../../test/support/testWalks';
-import { profilePhotos } from '../../db/schema';
 
 export const ANA = {
   email: 'ana.quill@example.com',
@@ -86,12 +86,7 @@ export async function createFullHistory(server: TestServer) {
   await createSeason(ana, groupId, { type: 'championship', teams });
   const journey = await createSeason(ana, groupId, { type: 'weight_journey' });
   for (const member of [ana, ben]) {
-    await server.db.insert(profilePhotos).values({
-      userId: member.id,
-      id: crypto.randomUUID(),
-      content: Buffer.alloc(1),
-      createdAt: new Date(0),
-    });
+    await setProfilePhoto(member);
     await submitWalk(member, { steps: member.facts.steps });
     await setStepGoal(member, member.facts.steps);
     await setAbsence(member, '2026-03-10', '2026-03-12');
