@@ -44,9 +44,12 @@ export async function preparePrivacyScan(server: TestServer) {
   const fixture = await createGroupFixture(server);
   const { owner, subject, groupId } = fixture;
   const recorder = await createOutputRecorder(server, fixture);
+  // It ends with the journey, so the scan also covers its finale and its card on Home.
+  const championship = await createSeason(owner, groupId, { type: 'championship' });
+  await submitWalk(subject, { steps: 7000 });
   const finishedJourneyId = await createFinishedJourney(server, owner, subject, groupId);
   const { examples, headersByCaller, journeyId } = await populateGroup(fixture);
-  examples.idsByCollection.seasons!.push(finishedJourneyId);
+  examples.idsByCollection.seasons!.push(finishedJourneyId, championship.id);
 
   await recorder.connectSockets();
   await saveHistoryEntry(subject, SECRET_PERSONAL_KG, toUtcDate(server.clock.now() - DAY_MS));

@@ -15,6 +15,8 @@ import { SheetBody } from './SheetBody';
 
 export interface SheetProps {
   title: string;
+  /** Shown before the title. */
+  avatar?: ReactNode;
   onClose(): void;
   /** While true, closing the sheet first asks whether to discard its input. */
   hasChanges?: boolean;
@@ -37,6 +39,7 @@ export function SheetModal({
   isOpen,
   onExited,
   title,
+  avatar,
   onClose,
   hasChanges,
   children,
@@ -111,6 +114,7 @@ export function SheetModal({
               <View collapsable={false}>
                 <View style={[styles.handle, { backgroundColor: palette.textFaint }]} />
                 <Row gap={space.x3} style={styles.header}>
+                  {avatar}
                   <AppText variant="heading" role="heading" style={styles.title}>
                     {heading}
                   </AppText>

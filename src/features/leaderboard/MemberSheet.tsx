@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
 import { ComparisonBars } from '@/components/ComparisonBars';
 import { FigureTile } from '@/components/FigureTile';
 import { Row } from '@/components/Flex';
@@ -131,7 +132,11 @@ export function MemberSheet({
   }
 
   return (
-    <Sheet title={displayName} onClose={onClose}>
+    <Sheet
+      title={displayName}
+      avatar={<Avatar id={userId} name={displayName} size={44} />}
+      onClose={onClose}
+    >
       {isAway && (
         <Row>
           <Tag icon="pause" tone="distance" label={t('common:away')} />

@@ -2,6 +2,7 @@ import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/Avatar';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Sheet } from '@/components/Sheet';
@@ -69,7 +70,11 @@ export function MemberActionsSheet({
     );
   }
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet
+      title={name}
+      avatar={<Avatar id={member.userId} name={name} size={44} />}
+      onClose={onClose}
+    >
       <MenuGroup>
         {isOwner && (
           <MenuLink
