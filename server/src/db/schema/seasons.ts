@@ -1,3 +1,4 @@
+import type { SeasonTotals } from '@wayfellow/core/contracts/finale';
 import type { SeasonType } from '@wayfellow/core/contracts/seasons';
 import type { SeasonSummary } from '@wayfellow/core/motivation/finale';
 import { sql } from 'drizzle-orm';
@@ -28,6 +29,8 @@ export const seasons = pgTable(
     createdAt: timestamp({ withTimezone: true }).notNull(),
     /** Set in the transaction that writes `seasonResults`. */
     finalizedAt: timestamp({ withTimezone: true }),
+    /** A final championship's. They outlast the erasure of a member's own figures. */
+    totals: jsonb().$type<SeasonTotals>(),
   },
   (table) => [
     index().on(table.groupId, table.type, table.startDate),
