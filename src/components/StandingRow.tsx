@@ -63,11 +63,12 @@ export function StandingRow({
   const direction = gain > 0 ? 'up' : 'down';
   const weeklyLabel = t('leaderboard:row.weeklyPoints', { points: WEEKLY_CHALLENGE_POINTS });
   const goalLabel = goalPercent !== null && t('leaderboard:row.ofGoal', { percent: goalPercent });
+  const stepsLabel = isViewer ? formatOwnSteps(steps) : formatSteps(steps);
   const labelParts = [
     t('standingLabel', { rank, name: displayName, points: formatPoints(points) }),
     streak > 0 && t('leaderboard:row.streak', { count: streak }),
     isViewer && t('you'),
-    steps > 0 && formatSteps(steps),
+    steps > 0 && stepsLabel,
     goalLabel,
     isAway && t('away'),
     hasWeeklyPoints && weeklyLabel,
@@ -119,7 +120,7 @@ export function StandingRow({
           )}
           {steps > 0 && (
             <AppText variant="note" tone="textMuted">
-              {isViewer ? formatOwnSteps(steps) : formatSteps(steps)}
+              {stepsLabel}
             </AppText>
           )}
           {streak > 0 && (

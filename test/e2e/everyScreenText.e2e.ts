@@ -8,6 +8,7 @@ import { buildHealthRecords } from '../support/challengePage';
 import { checkText, loadStrings } from '../support/checkText';
 import { flattenStrings } from '../support/compareCatalogs';
 import { listRoutePaths } from '../support/routePaths';
+import { setStepGoal } from '../support/testGoals';
 import { createGroup } from '../support/testGroups';
 import { sendChat } from '../support/testMessages';
 import { sendCheer, startTrail } from '../support/testMotivation';
@@ -42,6 +43,7 @@ const LOADED_TEXT_KEYS: Record<string, string> = {
   '/journey/[seasonId]': 'weight.points.title',
   '/journeys': 'weight.list.note',
   '/live-session': 'liveSession.ready.start',
+  '/my-goal': 'goals.sheet.change',
   '/my-weight': 'weight.history.trendWeight',
   '/profile': 'motivation.badges.open',
   '/season': 'seasons.hero.points',
@@ -62,6 +64,7 @@ async function createActiveGroup(server: TestServer) {
   await startTrail(owner, group, 'camino_frances');
   const championship = await createSeason(owner, groupId, { type: 'championship' });
   const journey = await createSeason(owner, groupId, { type: 'weight_journey' });
+  await setStepGoal(owner, 5000);
   await setGoal(owner, journey.id);
   await saveWeighIn(owner, journey.id, 82);
   for (const { id: userId } of [owner, friend]) {

@@ -22,6 +22,7 @@ export const commonStrings = {
   tabs: { index: 'Gruppen', challenges: 'Challenges', season: 'Saison', profile: 'Profil' },
   you: 'Du',
   today: 'Heute',
+  away: 'Abwesend',
   deletedMember: 'Gelöschtes Mitglied',
   formerMember: 'Früheres Mitglied',
   loading: 'Wird geladen',

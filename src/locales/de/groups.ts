@@ -38,6 +38,26 @@ export const groupsStrings = {
     message:
       'Deinen Namen, Schritte, Strecke, Punkte und Serie. Nie dein Gewicht oder wo du unterwegs bist.',
   },
+  checklist: {
+    title: 'Für den Start',
+    hide: 'Ausblenden',
+    hideLabel: 'Diese Liste ausblenden',
+    invite: {
+      label: 'Freunde einladen',
+      detail: 'Noch bist du hier allein',
+      done: 'Jemand ist beigetreten',
+    },
+    season: {
+      label: 'Saison planen',
+      detail: 'Ein paar Wochen, und am Ende gewinnt jemand',
+      done: 'Eine Saison ist geplant',
+    },
+    trail: {
+      label: 'Wanderweg wählen',
+      detail: 'Die Schritte aller bringen die Gruppe voran',
+      done: 'Ein Weg ist gewählt',
+    },
+  },
   nameLabel: 'Gruppenname',
   picture: {
     add: 'Bild hinzufügen',

@@ -8,17 +8,22 @@ export const leaderboardStrings = {
     days_other: '{{count}} Tage',
     points_one: 'Punkt',
     points_other: 'Punkte',
+    ofGoal: '{{percent}}\u00A0% vom Ziel',
+    percent: '{{percent}}\u00A0%',
+    goalUnit: 'vom Ziel',
+    noGoal: 'Kein Ziel',
     weeklyPoints: '+{{points}} Woche',
     up: 'Seit gestern {{count}} nach oben',
     down: 'Seit gestern {{count}} nach unten',
   },
-  sort: { points: 'Nach Punkten', steps: 'Nach Schritten' },
+  sort: { points: 'Nach Punkten', goal: 'Nach eigenem Ziel', steps: 'Nach Schritten' },
   member: {
     fourWeeks: 'Letzte vier Wochen',
     chart: 'Schritte an jedem der letzten 28 Tage',
     ownChart: 'Deine Schritte an jedem der letzten 28 Tage',
     bestDay: 'Bester Tag, {{date}}',
     streak: 'Serie (Rekord: {{best}})',
+    goal: 'Eigenes Ziel: {{steps}} am Tag',
     report: 'Melden',
     block: 'Blockieren',
     cheer: 'Applaus senden',
@@ -36,6 +41,8 @@ export const leaderboardStrings = {
     memberMessage: 'Sobald der Admin der Gruppe eine startet, zählt jeder Aktivitätspunkt dafür.',
     action: 'Zur Saison',
   },
+  goalScoring:
+    'Wie viel Prozent vom eigenen Ziel jedes Mitglied im Schnitt schafft. Ein Tag zählt bis zu {{percent}}\u00A0%, Tage der Abwesenheit zählen nicht.',
   scoring:
     '{{daily}} Punkte für die Tages-Challenge, {{weekly}} für die Wochen-Challenge und 1 für je {{steps}}, bis zu {{cap}} am Tag.',
 };

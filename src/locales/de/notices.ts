@@ -37,6 +37,7 @@ export const noticesStrings = {
     daily: 'Heute ist noch Zeit',
     weekly: 'Die Wochen-Challenge endet heute Nacht',
     current: 'Öffne Wayfellow zum Abgleich und sieh, wie weit du in {{groupName}} bist.',
+    goal: 'Sieh nach, wie nah du deinem Ziel bist.',
     upcoming: 'Sieh nach, wie nah du dem Tagesziel bist.',
   },
   checkIn: { title: 'Guten Morgen', body: 'Kurz Zeit für deinen Check-in?' },

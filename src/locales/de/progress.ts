@@ -1,6 +1,8 @@
 export const progressStrings = {
   title: 'Fortschritt',
   link: { label: 'Dein Fortschritt', detail: 'Tage, Serien und Freunde' },
+  kindLabel: 'Vergleichen mit',
+  kinds: { goal: 'Mein Ziel', target: 'Gruppenziel' },
   streak: {
     current: 'Aktuelle Serie',
     days_one: '{{count}} Tag',
@@ -9,7 +11,8 @@ export const progressStrings = {
     best_other: 'Rekord: {{count}} Tage',
     consistency_one: 'Bisher {{completedCount}} von {{count}} Tag geschafft',
     consistency_other: '{{completedCount}} der letzten {{count}} Tage geschafft',
-    firstDay: 'Erreiche das Tagesziel und starte deine erste Serie.',
+    walked: 'Zuletzt unterwegs',
+    firstDay: 'Erreiche das Tagesziel und starte eine Serie.',
   },
   bars: {
     title: 'Deine Tage',
@@ -17,6 +20,8 @@ export const progressStrings = {
     ranges: { week: '7 Tage', month: '28 Tage' },
     empty: 'Deine nächste Runde erscheint hier.',
     target: 'Ziel: {{amount}}',
+    goal: 'Mein Ziel: {{amount}}',
+    awaySummary: '{{date}}: abwesend.',
     daySummary: '{{date}}: {{value}}, Ziel: {{target}}.',
     lateSummary: 'Dazu {{value}} verspätet.',
     late: 'Zu spät angekommen',
@@ -26,7 +31,17 @@ export const progressStrings = {
     title: 'Zwölf Wochen',
     summary_one: 'Kalender der letzten zwölf Wochen: Ziel an {{count}} Tag erreicht.',
     summary_other: 'Kalender der letzten zwölf Wochen: Ziel an {{count}} Tagen erreicht.',
-    levels: { completed: 'Ziel erreicht', partial: 'Teilweise', late: 'Verspätet', rest: 'Pause' },
+    goalSummary_one: 'Kalender der letzten zwölf Wochen: eigenes Ziel an {{count}} Tag erreicht.',
+    goalSummary_other:
+      'Kalender der letzten zwölf Wochen: eigenes Ziel an {{count}} Tagen erreicht.',
+    levels: {
+      completed: 'Ziel erreicht',
+      goalMet: 'Mein Ziel erreicht',
+      away: 'Abwesend',
+      partial: 'Teilweise',
+      late: 'Verspätet',
+      rest: 'Pause',
+    },
   },
   friends: {
     title: 'Alle heute',

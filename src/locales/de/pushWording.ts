@@ -39,6 +39,7 @@ export const pushWording = {
       stride: 'Die Strecke passt nicht zu den Schüben.',
     },
   },
+  goals: { sheet: { unit: 'Schübe' } },
   health: {
     liveOnlyToast: 'Dann also Live-Runden. Deine Schübe kannst du jederzeit im Profil verbinden.',
     sources: {

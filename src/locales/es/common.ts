@@ -22,6 +22,7 @@ export const commonStrings = {
   tabs: { index: 'Grupos', challenges: 'Retos', season: 'Temporada', profile: 'Perfil' },
   you: 'Tú',
   today: 'Hoy',
+  away: 'Ausente',
   deletedMember: 'Miembro eliminado',
   formerMember: 'Antiguo miembro',
   loading: 'Cargando',

@@ -31,6 +31,26 @@ export const groupsStrings = {
     title: 'Lo que verá el grupo',
     message: 'Tu nombre, pasos, distancia, puntos y racha. Nunca tu peso ni por dónde caminas.',
   },
+  checklist: {
+    title: 'Para empezar',
+    hide: 'Ocultar',
+    hideLabel: 'Ocultar esta lista',
+    invite: {
+      label: 'Invita a tus amigos',
+      detail: 'De momento solo estás tú',
+      done: 'Ya se ha unido alguien',
+    },
+    season: {
+      label: 'Planea una temporada',
+      detail: 'Unas semanas, y al final alguien gana',
+      done: 'Ya hay temporada',
+    },
+    trail: {
+      label: 'Elige una ruta',
+      detail: 'El grupo avanza con los pasos de cada miembro',
+      done: 'Ya hay ruta',
+    },
+  },
   nameLabel: 'Nombre del grupo',
   picture: {
     add: 'Añadir imagen',

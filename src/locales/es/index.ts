@@ -5,6 +5,7 @@ import { commonStrings } from './common';
 import { errorStrings } from './errors';
 import { feedStrings } from './feed';
 import { finaleStrings } from './finale';
+import { goalsStrings } from './goals';
 import { groupsStrings } from './groups';
 import { healthStrings } from './health';
 import { homeStrings } from './home';
@@ -30,6 +31,7 @@ const spanish = {
   errors: errorStrings,
   feed: feedStrings,
   finale: finaleStrings,
+  goals: goalsStrings,
   groups: groupsStrings,
   health: healthStrings,
   home: homeStrings,

@@ -8,17 +8,22 @@ export const leaderboardStrings = {
     days_other: '{{count}} días',
     points_one: 'punto',
     points_other: 'puntos',
+    ofGoal: '{{percent}}\u00A0% de la meta',
+    percent: '{{percent}}\u00A0%',
+    goalUnit: 'de la meta',
+    noGoal: 'Sin meta',
     weeklyPoints: '+{{points}} semanal',
     up: 'Sube {{count}} desde ayer',
     down: 'Baja {{count}} desde ayer',
   },
-  sort: { points: 'Por puntos', steps: 'Por pasos' },
+  sort: { points: 'Por puntos', goal: 'Por meta propia', steps: 'Por pasos' },
   member: {
     fourWeeks: 'Últimas cuatro semanas',
     chart: 'Pasos de cada uno de los últimos 28 días',
     ownChart: 'Tus pasos de cada uno de los últimos 28 días',
     bestDay: 'Mejor día, {{date}}',
     streak: 'Racha (récord: {{best}})',
+    goal: 'Meta propia: {{steps}} al día',
     report: 'Denunciar',
     block: 'Bloquear',
     cheer: 'Dale ánimos',
@@ -36,6 +41,8 @@ export const leaderboardStrings = {
     memberMessage: 'Cuando el admin del grupo cree uno, cada punto de actividad contará.',
     action: 'Ir a Temporada',
   },
+  goalScoring:
+    'El porcentaje medio que cada miembro logra de su propia meta. Un día cuenta hasta un {{percent}}\u00A0%, y los días de ausencia quedan fuera.',
   scoring:
     '{{daily}} puntos por el reto diario, {{weekly}} por el semanal y 1 por cada {{steps}}, hasta {{cap}} al día.',
 };

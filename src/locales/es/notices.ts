@@ -40,6 +40,7 @@ export const noticesStrings = {
     daily: 'Hoy aún estás a tiempo',
     weekly: 'El reto semanal acaba esta noche',
     current: 'Abre Wayfellow para sincronizar y ver cuánto te falta en {{groupName}}.',
+    goal: 'Mira cuánto te falta para tu meta.',
     upcoming: 'Mira cuánto te falta para el objetivo de hoy.',
   },
   checkIn: { title: 'Buenos días', body: '¿Tienes un momento para tu registro?' },

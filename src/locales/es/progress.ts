@@ -1,6 +1,8 @@
 export const progressStrings = {
   title: 'Progreso',
   link: { label: 'Tu progreso', detail: 'Días, rachas y amigos' },
+  kindLabel: 'Comparar con',
+  kinds: { goal: 'Mi meta', target: 'Objetivo grupal' },
   streak: {
     current: 'Racha actual',
     days_one: '{{count}} día',
@@ -9,7 +11,8 @@ export const progressStrings = {
     best_other: 'Récord: {{count}} días',
     consistency_one: 'Has completado {{completedCount}} de {{count}} día',
     consistency_other: 'Has completado {{completedCount}} de los últimos {{count}} días',
-    firstDay: 'Logra el objetivo de hoy para empezar tu primera racha.',
+    walked: 'Tu actividad reciente',
+    firstDay: 'Logra el objetivo de hoy para empezar una racha.',
   },
   bars: {
     title: 'Tus días',
@@ -17,6 +20,8 @@ export const progressStrings = {
     ranges: { week: '7 días', month: '28 días' },
     empty: 'Tu próximo paseo aparecerá aquí.',
     target: 'Objetivo: {{amount}}',
+    goal: 'Mi meta: {{amount}}',
+    awaySummary: '{{date}}: ausente.',
     daySummary: '{{date}}: {{value}} de {{target}}.',
     lateSummary: 'Y {{value}} más con retraso.',
     late: 'Llegó demasiado tarde',
@@ -26,7 +31,16 @@ export const progressStrings = {
     title: 'Doce semanas',
     summary_one: 'Calendario de las últimas doce semanas: objetivo logrado {{count}} día.',
     summary_other: 'Calendario de las últimas doce semanas: objetivo logrado {{count}} días.',
-    levels: { completed: 'Objetivo logrado', partial: 'En parte', late: 'Tarde', rest: 'Descanso' },
+    goalSummary_one: 'Calendario de las últimas doce semanas: meta alcanzada {{count}} día.',
+    goalSummary_other: 'Calendario de las últimas doce semanas: meta alcanzada {{count}} días.',
+    levels: {
+      completed: 'Objetivo logrado',
+      goalMet: 'Meta alcanzada',
+      away: 'Ausente',
+      partial: 'En parte',
+      late: 'Tarde',
+      rest: 'Descanso',
+    },
   },
   friends: {
     title: 'El grupo hoy',

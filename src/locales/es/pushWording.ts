@@ -40,6 +40,7 @@ export const pushWording = {
       stride: 'Su distancia no cuadra con sus impulsos.',
     },
   },
+  goals: { sheet: { unit: 'impulsos' } },
   health: {
     liveOnlyToast:
       'Usarás sesiones en vivo. Puedes conectar tus impulsos en Perfil cuando quieras.',

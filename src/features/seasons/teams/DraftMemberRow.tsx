@@ -9,7 +9,8 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { TeamName } from '@/components/teams/TeamName';
 import { TEAM_SYMBOLS } from '@/components/teams/teamSymbols';
-import { formatSteps } from '@/lib/format';
+import { useAccount } from '@/hooks/appContext';
+import { formatOwnSteps, formatSteps } from '@/lib/format';
 import { getTint, radii, space, usePalette } from '@/theme';
 import type { DraftTeam } from './useTeamsForm';
 
@@ -29,10 +30,11 @@ export function DraftMemberRow({ member, otherTeams, onMove }: DraftMemberRowPro
   const action = onlyTeam
     ? t('editor.moveTo', { name, team: onlyTeam.name })
     : t('editor.move', { name });
+  const formatAverage = userId === useAccount().userId ? formatOwnSteps : formatSteps;
   const average =
     averageSteps === null
       ? t('editor.noAverage')
-      : t('editor.average', { steps: formatSteps(averageSteps) });
+      : t('editor.average', { steps: formatAverage(averageSteps) });
 
   return (
     <Column gap={space.x1}>
