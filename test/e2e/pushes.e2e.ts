@@ -57,7 +57,11 @@ test('the trail, recap, badges and most improved say steps only of others', asyn
 
   for (const [path, ownText, stepTexts] of [
     [`/group/${group.id}/trail`, 'Your verified pushes', [/your friends' steps/]],
-    [`/group/${group.id}/recap`, /Days of .* pushes/, ['Steps together']],
+    [
+      `/group/${group.id}/recap`,
+      /Days of .* pushes/,
+      ['Steps together', /^Late steps can still arrive/],
+    ],
     [`/group/${group.id}/most-improved`, '4,500 pushes a day', []],
     ['/badges', /Reach .* pushes/, []],
   ] as const) {

@@ -43,9 +43,5 @@ export const progressStrings = {
       rest: 'Pause',
     },
   },
-  friends: {
-    title: 'Alle heute',
-    synced: 'Abgeglichen {{timeAgo}}',
-    neverSynced: 'Noch kein Abgleich',
-  },
+  friends: { title: 'Alle heute', synced: 'Stand: {{timeAgo}}', neverSynced: 'Noch kein Abgleich' },
 };

@@ -8,7 +8,7 @@ export const pushWording = {
       action: 'Schübe abgleichen',
       syncing: 'Deine Schübe werden abgeglichen…',
       verifying: 'Ausstehend: Deine Schübe werden geprüft…',
-      noneToday: 'Nachgesehen {{timeAgo}}. Heute noch keine Schübe aus deiner Health-App.',
+      noneToday: 'Heute noch keine Schübe aus deiner Health-App. Stand: {{timeAgo}}.',
       offline: 'Deine Schübe werden abgeglichen, sobald du online bist.',
       failedTitle: 'Deine Schübe wurden nicht abgeglichen',
     },

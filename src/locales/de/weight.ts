@@ -57,7 +57,7 @@ export const weightStrings = {
     message: 'Das bringt {{points}}. Dein Trend folgt langsamer als die Waage.',
   },
   hero: {
-    trend: 'Trend, {{date}}',
+    trend: 'Trend am {{date}}',
     rate: 'Pro Woche',
     goalDate: 'Etwa dann bist du in diesem Tempo am Ziel',
     noWeighIn: 'Dein Startgewicht',

@@ -56,7 +56,7 @@ export const weightStrings = {
     message: 'Has ganado {{points}}. Tu tendencia va más despacio que la báscula.',
   },
   hero: {
-    trend: 'Tendencia, {{date}}',
+    trend: 'Tendencia del {{date}}',
     rate: 'Por semana',
     goalDate: 'Tu meta, más o menos, a este ritmo',
     noWeighIn: 'Tu peso inicial',
@@ -77,7 +77,7 @@ export const weightStrings = {
     weighIns: 'Pesajes',
     trend: 'Tendencia',
     range: 'Periodo',
-    ranges: { fortnight: '2 s', month: '1 m', quarter: '3 m', year: '1 a', all: 'Todo' },
+    ranges: { fortnight: '2 sem', month: '1 m', quarter: '3 m', year: '1 a', all: 'Todo' },
     readout: 'Peso {{weight}} · Tendencia {{trend}}',
     stonesAxis: '{{stones}} st {{pounds}}',
     goal: 'Meta',

@@ -47,6 +47,13 @@ const categories = [
     kept: 'Bis du die Nachricht löschst oder die Gruppe gelöscht wird. Ein Foto, das du nie postest, wird nach 24 Stunden entfernt. Von einer gemeldeten Nachricht bleibt eine Kopie, bis die Meldung abgeschlossen ist.',
   },
   {
+    title: 'Dein Profilbild',
+    stored: 'Wenn du eines hinzufügst: eine kleine Kopie ohne Standort und Kameradaten.',
+    seenBy:
+      'Wer gerade mit dir in einer Gruppe ist, außer eine Seite blockiert die andere. Wirst du gemeldet, sehen es auch der Admin der Gruppe und die Moderation, die das prüft. Wer ein Ergebnis oder einen Rückblick als Bild teilt, kann deinen Namen und dein Profilbild neben deine Zahlen setzen.',
+    kept: 'Bis du es änderst oder entfernst, es bei einer Prüfung entfernt wird oder du dein Konto löschst. Eine Meldung behält eine Kopie, bis sie abgeschlossen ist oder du dein Konto löschst.',
+  },
+  {
     title: 'Blockierungen und Meldungen',
     stored:
       'Wen du blockierst. Bei einer Meldung: von wem sie kommt, ihr Grund, ihre Notiz und eine Kopie des gemeldeten Texts und Fotos.',
