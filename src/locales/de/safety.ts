@@ -50,9 +50,9 @@ export const safetyStrings = {
     messageReported: 'Nachricht {{timeAgo}} gemeldet',
     memberReported: 'Mitglied {{timeAgo}} gemeldet',
     photo: 'Das gemeldete Foto',
-    profilePhoto: 'Das Profilfoto zum Zeitpunkt der Meldung',
+    profilePhoto: 'Das Profilbild zum Zeitpunkt der Meldung',
     removePhoto: 'Foto entfernen',
-    removePhotoTitle: 'Dieses Profilfoto entfernen?',
+    removePhotoTitle: 'Dieses Profilbild entfernen?',
     removePhotoMessage:
       'Es wird in allen Gruppen der Person endgültig gelöscht. Sie kann ein neues hinzufügen.',
     photoRemoved: 'Das gemeldete Foto ist entfernt',

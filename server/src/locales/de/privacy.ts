@@ -32,7 +32,7 @@ const categories = [
     kept: 'Bis du dein Konto löschst. Ein Code gilt zehn Minuten, eine Anmeldung 90 Tage ab der letzten Nutzung. Gegen Missbrauch zählen wir eine Stunde lang Anfragen unter unkenntlich gemachten Formen deiner Adresse und IP-Adresse und einen Tag lang, wie viel du hochlädst.',
   },
   {
-    title: 'Dein Profilfoto',
+    title: 'Dein Profilbild',
     stored: 'Wenn du eins hinzufügst: eine kleine Kopie ohne Standort- und Kameradaten.',
     seenBy:
       'Alle, die gerade mit dir in einer Gruppe sind, außer eine Seite hat die andere blockiert. Wirst du gemeldet, sehen es auch der Admin der Gruppe und die Moderation, die das prüfen. Wer ein Ergebnis oder einen Rückblick als Bild teilt, kann deinen Namen und dein Foto neben deine Zahlen setzen.',
@@ -45,13 +45,6 @@ const categories = [
     seenBy:
       'Die Mitglieder der Gruppe. Die Moderation sieht eine Nachricht nur, wenn eine Meldung dazu bei ihr ankommt. Eine verborgene Nachricht sieht nur, wer sie prüft.',
     kept: 'Bis du die Nachricht löschst oder die Gruppe gelöscht wird. Ein Foto, das du nie postest, wird nach 24 Stunden entfernt. Von einer gemeldeten Nachricht bleibt eine Kopie, bis die Meldung abgeschlossen ist.',
-  },
-  {
-    title: 'Dein Profilbild',
-    stored: 'Wenn du eines hinzufügst: eine kleine Kopie ohne Standort und Kameradaten.',
-    seenBy:
-      'Wer gerade mit dir in einer Gruppe ist, außer eine Seite blockiert die andere. Wirst du gemeldet, sehen es auch der Admin der Gruppe und die Moderation, die das prüft. Wer ein Ergebnis oder einen Rückblick als Bild teilt, kann deinen Namen und dein Profilbild neben deine Zahlen setzen.',
-    kept: 'Bis du es änderst oder entfernst, es bei einer Prüfung entfernt wird oder du dein Konto löschst. Eine Meldung behält eine Kopie, bis sie abgeschlossen ist oder du dein Konto löschst.',
   },
   {
     title: 'Blockierungen und Meldungen',

@@ -47,13 +47,6 @@ const categories = [
     kept: 'Hasta que elimines el mensaje o se elimine el grupo. Una foto que no llegas a publicar se borra a las 24 horas. De un mensaje denunciado queda una copia hasta que se cierra la denuncia.',
   },
   {
-    title: 'Tu foto de perfil',
-    stored: 'Si añades una: una copia pequeña, sin su ubicación ni los datos de la cámara.',
-    seenBy:
-      'Quien está ahora en un grupo contigo, salvo que haya un bloqueo entre esa persona y tú. Si te denuncian, también la ven el admin del grupo y el equipo de moderación que lo revise. Un miembro que comparte un resultado o un resumen como imagen puede elegir poner tu nombre y tu foto junto a tus cifras.',
-    kept: 'Hasta que la cambies o la quites, la quite quien revisa una denuncia o elimines tu cuenta. Una denuncia guarda una copia hasta que se cierra o eliminas tu cuenta.',
-  },
-  {
     title: 'Bloqueos y denuncias',
     stored:
       'A quién bloqueas. De una denuncia: quién la hizo, su motivo, su nota y una copia del texto y la foto denunciados.',
