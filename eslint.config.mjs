@@ -50,6 +50,14 @@ const systemTime = {
     "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
   message: 'Read the time from the injected clock.',
 };
+const processTimeZone = {
+  selector: [
+    'CallExpression[callee.property.name=/^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|to(Locale)?(Date|Time)String|toLocaleString)$/]',
+    "NewExpression[callee.name='Date'][arguments.length>1]",
+    "[callee.property.name='DateTimeFormat']:not(:has(Property[key.name='timeZone']))",
+  ].join(),
+  message: 'Hermes keeps its first time zone. Use src/lib/format or src/lib/timeZone.',
+};
 const transactionInternals = {
   selector: [
     'CallExpression[callee.property.name=/^(transaction|for)$/]',
@@ -119,10 +127,13 @@ export default defineConfig([
     plugins: { wayfellow: { rules: { layers: layerRule, 'literal-text': literalTextRule } } },
     rules: { 'wayfellow/layers': 'error', 'wayfellow/literal-text': 'error' },
   },
-  restrictSyntax(['{src,core/src}/**'], []),
+  restrictSyntax(['{src,core/src}/**'], [processTimeZone]),
   restrictSyntax(['server/src/**'], [transactionInternals]),
   restrictSyntax(['server/src/db/transaction.ts'], []),
-  restrictSyntax(['src/{hooks,components,features,screens}/**'], [directApiAccess]),
+  restrictSyntax(
+    ['src/{hooks,components,features,screens}/**'],
+    [processTimeZone, directApiAccess],
+  ),
   restrictImports(['index.ts', 'app/**', 'src/**'], [serverImports]),
   restrictImports(['src/{api,queries,client}/**'], [serverImports, reactImports]),
   restrictImports(['server/src/**'], [appImports, weightTableImports, ownWeightImports]),

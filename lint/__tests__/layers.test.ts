@@ -63,3 +63,14 @@ test.each([
     expect.stringContaining(expectedMessage),
   );
 });
+
+test.each([
+  'new Date(now).getHours();',
+  'new Date(now).toLocaleTimeString();',
+  'new Date(2026, 2, 4);',
+  "new Intl.DateTimeFormat('en', { hour: 'numeric' });",
+])("the app cannot use the process's time zone in %s", async (code) => {
+  expect(await listMessages('src/screens/example.ts', code)).toEqual([
+    expect.stringContaining('time zone'),
+  ]);
+});

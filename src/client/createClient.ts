@@ -12,6 +12,7 @@ import { isTransient, isUnauthorized } from '@/api/requestError';
 import { createSession } from '@/api/session';
 import { createPersistedStore } from '@/lib/persistedStore';
 import { createStoredValue } from '@/lib/storedValue';
+import { setLocalZone } from '@/lib/timeZone';
 import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
 import { createLanguageSetting, type LanguageSetting } from './languageSetting';
@@ -41,7 +42,7 @@ export interface Client {
   appearance: StoreApi<{ appearance: Appearance }>;
   /** Also belongs to the phone. */
   languageSetting: LanguageSetting;
-  /** Restores the stored sign-in without using the network. Safe to call more than once. */
+  /** Reads the phone's zone, and restores the stored sign-in once, without using the network. */
   restore(): Promise<void>;
   requestCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
@@ -77,6 +78,13 @@ export function createClient(services: ClientServices): Client {
   /** The account whose request to end its session may have succeeded without a response. */
   let endingAccount: Account | undefined;
   let pendingRestore: Promise<void> | undefined;
+
+  function refreshLocalZone(): void {
+    setLocalZone(services.getTimeZone());
+  }
+
+  // Subscribed first, so that the account's own listeners see the new zone.
+  services.foreground.subscribe(refreshLocalZone);
 
   async function closeAccount(account: Account, signOutReason?: SignOutReason): Promise<void> {
     account.stop();
@@ -155,6 +163,7 @@ export function createClient(services: ClientServices): Client {
     appearance,
     languageSetting,
     restore() {
+      refreshLocalZone();
       // A locked keychain fails a background launch; the next call must try again.
       pendingRestore ??= restoreAccount().catch((error: unknown) => {
         pendingRestore = undefined;

@@ -6,12 +6,15 @@ import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
+  toUtcDate,
   type DayWindow,
   type IsoDate,
 } from '@wayfellow/core/dates';
 import { getMetresPerDistanceUnit } from '@wayfellow/core/distanceUnits';
 import { t } from 'i18next';
+import { DateTime } from 'luxon';
 import { activeLocale } from '@/locales/activeLocale';
+import { getLocalZone, toWallTime } from './timeZone';
 
 // Hermes has no Intl.ListFormat or RelativeTimeFormat, and no dependable compact or unit notation.
 // Those formats are patterns in the catalogues.
@@ -132,24 +135,24 @@ export function formatOwnValue(
     : formatMetricValue(value, metric, distanceUnits);
 }
 
-export function formatDate(date: IsoDate, style: keyof typeof DATE_STYLES): string {
+function formatInUtc(epochMs: number, options: Intl.DateTimeFormatOptions): string {
   const { formatTag } = activeLocale.getState();
-  const key = `${formatTag} ${style}`;
-  dateFormats[key] ??= new Intl.DateTimeFormat(formatTag, {
-    ...DATE_STYLES[style],
-    timeZone: 'UTC',
-  });
-  return dateFormats[key].format(new Date(date));
+  const key = `${formatTag} ${JSON.stringify(options)}`;
+  dateFormats[key] ??= new Intl.DateTimeFormat(formatTag, { ...options, timeZone: 'UTC' });
+  return dateFormats[key].format(epochMs);
+}
+
+export function formatDate(date: IsoDate, style: keyof typeof DATE_STYLES): string {
+  return formatInUtc(Date.parse(date), DATE_STYLES[style]);
 }
 
 /** The phone's calendar date at an instant. For display only: the server defines scoring days. */
 export function toLocalDate(instant: number | string): IsoDate {
-  const date = new Date(instant);
-  return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
+  return toUtcDate(toWallTime(instant));
 }
 
 export function formatTime(instant: number | string): string {
-  return new Date(instant).toLocaleTimeString(activeLocale.getState().formatTag, TIME_STYLE);
+  return formatInUtc(toWallTime(instant), TIME_STYLE);
 }
 
 export function formatTimeAgo(instant: number | string, now: number): string {
@@ -163,8 +166,7 @@ export function formatTimeAgo(instant: number | string, now: number): string {
 
 /** The instant at which the phone's own clock shows `hour` on `date`. */
 export function getLocalInstant(date: IsoDate, hour: number): number {
-  const day = new Date(date);
-  return new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour).getTime();
+  return DateTime.fromISO(date, { zone: getLocalZone() }).set({ hour }).toMillis();
 }
 
 export function getLocalDay(instant: number): DayWindow {

@@ -31,10 +31,11 @@ import { FinaleCard } from '@/features/seasons/finale/FinaleCard';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { useGroups, useOverview, useSelectedGroup } from '@/hooks/queries';
 import { useNow } from '@/hooks/useNow';
+import { getLocalHour } from '@/lib/timeZone';
 import { space } from '@/theme';
 
 function getDayPart(now: number): 'morning' | 'afternoon' | 'evening' {
-  const hour = new Date(now).getHours();
+  const hour = getLocalHour(now);
   if (hour < 4 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
 }

@@ -3,7 +3,7 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { MINUTE_MS } from '@wayfellow/core/dates';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { createClient } from '@/client/createClient';
 import { createFakePush } from '../../../test/support/fakePush';
 import { createFakeSensors } from '../../../test/support/fakeSensors';
@@ -14,8 +14,6 @@ import { sendChat } from '../../../test/support/testMessages';
 import { createSeason } from '../../../test/support/testSeasons';
 import { TEST_START } from '../../../test/support/testServer';
 import { runBackgroundSync } from '../runBackgroundSync';
-
-vi.stubEnv('TZ', 'UTC');
 
 const NOW = Date.parse(TEST_START);
 const LAST_MINUTE = { start: NOW - MINUTE_MS, end: NOW };
@@ -45,6 +43,7 @@ const test = groupTest.extend({
       localization: createTestLocalization(),
       healthRecords: [],
       isOnline: true,
+      timeZone: 'UTC',
       groupId: group.id,
       runClient,
       runSync,
@@ -52,7 +51,7 @@ const test = groupTest.extend({
     const services = {
       apiUrl: server.url,
       clock: server.clock,
-      getTimeZone: () => 'UTC',
+      getTimeZone: () => phone.timeZone,
       localization: phone.localization,
       createId: randomUUID,
       storage: createMemoryStorage(),
@@ -85,7 +84,7 @@ const test = groupTest.extend({
       await client.signIn(ben.email, server.mailbox.getLatestCode(ben.email));
       client.store.getState().account.healthSync.settings.setState({ consent: 'granted' });
     });
-    await provide(phone);
+    await provide(Object.assign(phone, { services }));
   },
 });
 
@@ -117,6 +116,24 @@ test("a headless run words its notices in the phone's language", async ({ phone 
   await phone.runSync();
 
   expect(phone.push.shown).toMatchObject([{ title: 'Reto de hoy completado' }]);
+});
+
+test("after a flight, the same process schedules reminders in the phone's new zone", async ({
+  phone,
+}) => {
+  await phone.runClient(async (client) => {
+    await client.restore();
+    phone.timeZone = 'America/Denver';
+
+    await runBackgroundSync({ services: phone.services, client });
+  });
+
+  expect(phone.push.scheduled).toContainEqual(
+    expect.objectContaining({
+      id: 'daily.2026-03-05',
+      showAt: Date.parse('2026-03-05T19:00:00-07:00'),
+    }),
+  );
 });
 
 test('an ordinary sync shows no notice', async ({ phone }) => {

@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@wayfellow/core/dates';
+import { getLocalHour } from '@/lib/timeZone';
 import type { ScheduledNotice } from '@/services/pushService';
 
 export const QUIET_START_HOUR = 22;
 export const QUIET_END_HOUR = 8;
 
 export function isQuietTime(instant: number): boolean {
-  const hour = new Date(instant).getHours();
+  const hour = getLocalHour(instant);
   return hour >= QUIET_START_HOUR || hour < QUIET_END_HOUR;
 }
 
