@@ -1,7 +1,8 @@
 import type { IsoDate } from '@wayfellow/core/dates';
 import { MAX_SOURCES_PER_DAY } from '@wayfellow/core/limits';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { activityEvidence } from '../../db/schema';
 import { ApiError } from '../../lib/apiError';
 
@@ -14,25 +15,28 @@ export function createSourceLimitError(date: IsoDate): ApiError {
   );
 }
 
+const getSourcesQuery = definePreparedQuery((db) =>
+  db
+    .selectDistinct({ date: activityEvidence.date, deviceSource: activityEvidence.deviceSource })
+    .from(activityEvidence)
+    .where(
+      and(
+        eq(activityEvidence.userId, sql.placeholder('userId')),
+        sql`${activityEvidence.date} = any(${sql.placeholder('dates')})`,
+        eq(activityEvidence.source, 'health_store'),
+      ),
+    )
+    .prepare('list_day_sources'),
+);
+
 /** The health records that would take one of the locked user's days over `MAX_SOURCES_PER_DAY`. */
 export async function listExcessRecords<NewRecord extends { date: IsoDate; deviceSource: string }>(
   db: Executor,
   userId: string,
   records: readonly NewRecord[],
 ): Promise<NewRecord[]> {
-  const sources = await db
-    .selectDistinct({ date: activityEvidence.date, deviceSource: activityEvidence.deviceSource })
-    .from(activityEvidence)
-    .where(
-      and(
-        eq(activityEvidence.userId, userId),
-        inArray(
-          activityEvidence.date,
-          records.map(({ date }) => date),
-        ),
-        eq(activityEvidence.source, 'health_store'),
-      ),
-    );
+  const dates = records.map(({ date }) => date);
+  const sources = await getSourcesQuery(db).execute({ userId, dates });
   const excessRecords: NewRecord[] = [];
   for (const record of records) {
     const daySources = sources.filter(({ date }) => date === record.date);

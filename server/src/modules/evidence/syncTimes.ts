@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { definePreparedQuery, selectJsonRows } from '../../db/preparedQuery';
 import { syncTimes } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 
@@ -20,15 +20,26 @@ export async function findHealthSyncTime(
   return row?.healthSyncedAt?.getTime();
 }
 
+const getSyncTimeUpsert = definePreparedQuery((db) =>
+  db
+    .insert(syncTimes)
+    .select(selectJsonRows(syncTimes))
+    .onConflictDoUpdate({
+      target: syncTimes.userId,
+      set: {
+        syncedAt: sql`excluded.synced_at`,
+        healthSyncedAt: sql`coalesce(excluded.health_synced_at, ${syncTimes.healthSyncedAt})`,
+      },
+    })
+    .prepare('upsert_sync_time'),
+);
+
 export async function saveSyncTime(
   { db, now }: Transaction,
   userId: string,
   { isHealthSynced }: { isHealthSynced: boolean },
 ): Promise<void> {
   const syncedAt = new Date(now);
-  const times = { syncedAt, healthSyncedAt: isHealthSynced ? syncedAt : undefined };
-  await db
-    .insert(syncTimes)
-    .values({ userId, ...times })
-    .onConflictDoUpdate({ target: syncTimes.userId, set: times });
+  const row = { userId, syncedAt, healthSyncedAt: isHealthSynced ? syncedAt : null };
+  await getSyncTimeUpsert(db).execute({ rows: JSON.stringify([row]) });
 }

@@ -4,6 +4,7 @@ import { scheduleGoal } from '@wayfellow/core/goals/goalChanges';
 import type { DayActivity } from '@wayfellow/core/points';
 import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
+import { definePreparedQuery, selectJsonRows } from '../../db/preparedQuery';
 import { awayDays, dailySteps, stepGoals } from '../../db/schema';
 import { createFieldError } from '../../lib/apiError';
 
@@ -44,18 +45,24 @@ export async function saveAbsence(
     .values(listDates(absence.firstDate, absence.lastDate).map((date) => ({ userId, date })));
 }
 
+const getDailyStepsUpsert = definePreparedQuery((db) =>
+  db
+    .insert(dailySteps)
+    .select(selectJsonRows(dailySteps))
+    .onConflictDoUpdate({
+      target: [dailySteps.userId, dailySteps.date],
+      set: { steps: sql`excluded.steps` },
+      setWhere: sql`${dailySteps.steps} <> excluded.steps`,
+    })
+    .prepare('upsert_daily_steps'),
+);
+
 export async function saveDailySteps(
   db: Executor,
   userId: string,
   days: readonly DayActivity[],
 ): Promise<void> {
   if (days.length === 0) return;
-  await db
-    .insert(dailySteps)
-    .values(days.map(({ date, totals }) => ({ userId, date, steps: totals.steps })))
-    .onConflictDoUpdate({
-      target: [dailySteps.userId, dailySteps.date],
-      set: { steps: sql`excluded.steps` },
-      setWhere: sql`${dailySteps.steps} <> excluded.steps`,
-    });
+  const rows = days.map(({ date, totals }) => ({ userId, date, steps: totals.steps }));
+  await getDailyStepsUpsert(db).execute({ rows: JSON.stringify(rows) });
 }

@@ -2,6 +2,7 @@ import type { ErrorReason } from '@wayfellow/core/errors';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { rateLimitCounters as counters } from '../../db/schema';
 import { createRateLimitError } from '../../lib/apiError';
 import { hashWithKey } from '../../lib/secrets';
@@ -15,6 +16,27 @@ export interface RateLimit {
   reason?: ErrorReason;
 }
 
+const getCounterUpsert = definePreparedQuery((db) => {
+  const isExpired = sql`${counters.expiresAt} <= ${sql.placeholder('now')}`;
+  return db
+    .insert(counters)
+    .values({
+      subjectHash: sql.placeholder('subjectHash'),
+      name: sql.placeholder('name'),
+      count: sql.placeholder('amount'),
+      expiresAt: sql.placeholder('expiresAt'),
+    })
+    .onConflictDoUpdate({
+      target: [counters.subjectHash, counters.name],
+      set: {
+        count: sql`excluded.count + case when ${isExpired} then 0 else ${counters.count} end`,
+        expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${counters.expiresAt} end`,
+      },
+      setWhere: sql`${isExpired} or ${counters.count} + excluded.count <= ${sql.placeholder('maxCount')}::bigint`,
+    })
+    .prepare('upsert_rate_limit_counter');
+});
+
 /** Counts `amount` across all server processes. Throws a 429, uncounted, if that exceeds `maxCount`. */
 export async function consumeRateLimit(
   { db, clock, settings }: ServerContext,
@@ -24,18 +46,14 @@ export async function consumeRateLimit(
   if (amount > maxCount) throw createRateLimitError(windowMs, reason);
   const now = clock.now();
   const subjectHash = hashWithKey(settings.SECRET_KEY, subject);
-  const isExpired = sql`${counters.expiresAt} <= ${new Date(now)}`;
-  const { rowCount } = await db
-    .insert(counters)
-    .values({ subjectHash, name, count: amount, expiresAt: new Date(now + windowMs) })
-    .onConflictDoUpdate({
-      target: [counters.subjectHash, counters.name],
-      set: {
-        count: sql`excluded.count + case when ${isExpired} then 0 else ${counters.count} end`,
-        expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${counters.expiresAt} end`,
-      },
-      setWhere: sql`${isExpired} or ${counters.count} + excluded.count <= ${maxCount}::bigint`,
-    });
+  const { rowCount } = await getCounterUpsert(db).execute({
+    subjectHash,
+    name,
+    amount,
+    maxCount,
+    now: new Date(now),
+    expiresAt: new Date(now + windowMs),
+  });
   if (rowCount) return;
 
   const [counter] = await db

@@ -8,9 +8,10 @@ import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
 import { calculateGoalPercent, createGoalDay } from '@wayfellow/core/goals/goalDays';
 import { scoreWeek, type DayActivity, type DayScore } from '@wayfellow/core/points';
 import { calculateStreak } from '@wayfellow/core/streaks';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
+import { definePreparedQuery, selectJsonRows } from '../../db/preparedQuery';
 import { dayScores, groups, memberships, streaks } from '../../db/schema';
 import type { Locks, Transaction } from '../../db/transaction';
 import { getDayEnd, type MemberCalendar } from '../../lib/memberCalendar';
@@ -47,22 +48,10 @@ async function listWeekActivity(
   return days.sort((first, second) => first.date.localeCompare(second.date));
 }
 
-async function saveDayScores(
-  db: Executor,
-  userId: string,
-  scores: readonly (DayScore & { groupId: string; goalPercent: number })[],
-  now: number,
-): Promise<void> {
-  if (scores.length === 0) return;
-  const rows = scores.map(({ completesDaily, completesWeekly, ...columns }) => ({
-    ...columns,
-    userId,
-    dailyCompletedAt: completesDaily ? new Date(now) : null,
-    weeklyCompletedAt: completesWeekly ? new Date(now) : null,
-  }));
-  await db
+const getDayScoresUpsert = definePreparedQuery((db) =>
+  db
     .insert(dayScores)
-    .values(rows)
+    .select(selectJsonRows(dayScores))
     .onConflictDoUpdate({
       target: [dayScores.userId, dayScores.groupId, dayScores.date],
       set: {
@@ -80,36 +69,50 @@ async function saveDayScores(
       // Either completion changes `points`.
       setWhere: sql`(${dayScores.steps}, ${dayScores.distanceM}, ${dayScores.dailyValue}, ${dayScores.points}, ${dayScores.goalPercent})
         <> (excluded.steps, excluded.distance_m, excluded.daily_value, excluded.points, excluded.goal_percent)`,
-    });
+    })
+    .prepare('upsert_day_scores'),
+);
+
+async function saveDayScores(
+  db: Executor,
+  userId: string,
+  scores: readonly (DayScore & { groupId: string; goalPercent: number })[],
+  now: number,
+): Promise<void> {
+  if (scores.length === 0) return;
+  const rows: (typeof dayScores.$inferSelect)[] = scores.map(
+    ({ completesDaily, completesWeekly, ...columns }) => ({
+      ...columns,
+      userId,
+      dailyCompletedAt: completesDaily ? new Date(now) : null,
+      weeklyCompletedAt: completesWeekly ? new Date(now) : null,
+    }),
+  );
+  await getDayScoresUpsert(db).execute({ rows: JSON.stringify(rows) });
 }
 
-async function saveStreaks(
-  db: Executor,
-  { userId, calendar }: ScoredMember,
-  groupIds: readonly string[],
-): Promise<void> {
-  const completedDays = await db
+const getCompletedDatesQuery = definePreparedQuery((db) =>
+  db
     .select({
       groupId: dayScores.groupId,
       dates: sql<IsoDate[]>`array_agg(${dayScores.date}::text)`,
     })
     .from(memberships)
     .innerJoin(dayScores, isCountedScore)
-    .where(and(isActiveMembership({ userId }), isNotNull(dayScores.dailyCompletedAt)))
-    .groupBy(dayScores.groupId);
-  const rows = groupIds.map((groupId) => {
-    const streak = calculateStreak(
-      completedDays.find((days) => days.groupId === groupId)?.dates ?? [],
-    );
-    const { lastCompletedDate } = streak;
-    const expiresAt = lastCompletedDate
-      ? new Date(getDayEnd(calendar, addDays(lastCompletedDate, 1)))
-      : null;
-    return { groupId, userId, ...streak, expiresAt };
-  });
-  await db
+    .where(
+      and(
+        isActiveMembership({ userId: sql.placeholder('userId') }),
+        isNotNull(dayScores.dailyCompletedAt),
+      ),
+    )
+    .groupBy(dayScores.groupId)
+    .prepare('list_completed_dates'),
+);
+
+const getStreaksUpsert = definePreparedQuery((db) =>
+  db
     .insert(streaks)
-    .values(rows)
+    .select(selectJsonRows(streaks))
     .onConflictDoUpdate({
       target: [streaks.groupId, streaks.userId],
       set: {
@@ -119,8 +122,41 @@ async function saveStreaks(
         expiresAt: sql`excluded.expires_at`,
       },
       setWhere: sql`${streaks} is distinct from excluded`,
-    });
+    })
+    .prepare('upsert_streaks'),
+);
+
+async function saveStreaks(
+  db: Executor,
+  { userId, calendar }: ScoredMember,
+  groupIds: readonly string[],
+): Promise<void> {
+  const completedDays = await getCompletedDatesQuery(db).execute({ userId });
+  const rows = groupIds.map((groupId): typeof streaks.$inferSelect => {
+    const streak = calculateStreak(
+      completedDays.find((days) => days.groupId === groupId)?.dates ?? [],
+    );
+    const { lastCompletedDate } = streak;
+    const expiresAt = lastCompletedDate
+      ? new Date(getDayEnd(calendar, addDays(lastCompletedDate, 1)))
+      : null;
+    return { groupId, userId, ...streak, expiresAt };
+  });
+  await getStreaksUpsert(db).execute({ rows: JSON.stringify(rows) });
 }
+
+const getMemberGroupsQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      groupId: groups.id,
+      rules: groups.challengeRules,
+      joinedDate: memberships.joinedDate,
+    })
+    .from(memberships)
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .where(isActiveMembership({ userId: sql.placeholder('userId') }))
+    .prepare('list_member_rules'),
+);
 
 /** The locks for rescoring a user in all their groups. */
 export function getRescoreLocks(userId: string): Locks {
@@ -144,15 +180,9 @@ export async function rescoreMemberWeek(
   const days = await listWeekActivity(db, member, date);
   await saveDailySteps(db, userId, days);
 
-  const memberGroups = await db
-    .select({
-      groupId: groups.id,
-      rules: groups.challengeRules,
-      joinedDate: memberships.joinedDate,
-    })
-    .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(and(isActiveMembership({ userId }), inArray(groups.id, lockedGroupIds)));
+  const memberGroups = (await getMemberGroupsQuery(db).execute({ userId })).filter(({ groupId }) =>
+    lockedGroupIds.includes(groupId),
+  );
   if (memberGroups.length === 0) return;
 
   const schedule = await getGoalSchedule(db, userId);
