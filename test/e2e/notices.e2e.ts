@@ -153,6 +153,17 @@ test('after a rejection, Profile leads to the settings that allow notices', asyn
   await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
 });
 
+test("marking today as away cancels only today's reminder", async ({ user, openApp }) => {
+  const page = await openApp({ user, path: '/profile' });
+  await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
+
+  await page.getByRole('button', { name: /Time away/ }).click();
+  await page.getByRole('button', { name: 'Mark 1 day as away' }).click();
+
+  await expectScheduledIds(page).not.toContain(TODAY_REMINDER_ID);
+  await expectScheduledIds(page).toContain('daily.2026-03-05');
+});
+
 test('signing out cancels every reminder', async ({ user, openApp }) => {
   const page = await openApp({
     user,

@@ -1,5 +1,6 @@
 import type { Clock } from '@wayfellow/core/clock';
 import { isInAbsence } from '@wayfellow/core/goals/absence';
+import { isGoalMet } from '@wayfellow/core/goals/goalDays';
 import { toLocalDate } from '@/lib/format';
 import { findCachedGoalStatus } from '@/queries/goals';
 import { subscribeToQueryData, type QueryContext } from '@/queries/queryContext';
@@ -16,18 +17,23 @@ export function omitAwayReminders(
   return reminders.filter(({ showAt }) => !isInAbsence(absence, toLocalDate(showAt)));
 }
 
-/** Calls `listener` when the member's days away change. */
-export function subscribeToAbsence(
+/** Calls `listener` when the member's goal or days away change, or today's goal is met. */
+export function subscribeToGoalChanges(
   context: QueryContext,
   clock: Clock,
   listener: () => void,
 ): Unsubscribe {
-  const serializeAbsence = (): string =>
-    JSON.stringify(findCachedGoalStatus(context, toLocalDate(clock.now()))?.away ?? null);
-  let previousAbsence = serializeAbsence();
+  function serializeStatus(): string {
+    const status = findCachedGoalStatus(context, toLocalDate(clock.now()));
+    const isMet = status !== undefined && isGoalMet(status.today);
+    return JSON.stringify([status?.steps, status?.today.goalSteps, status?.away, isMet]);
+  }
+
+  let previousStatus = serializeStatus();
   return subscribeToQueryData(context.queryClient, OVERVIEW_KEY, () => {
-    if (serializeAbsence() === previousAbsence) return;
-    previousAbsence = serializeAbsence();
+    const status = serializeStatus();
+    if (status === previousStatus) return;
+    previousStatus = status;
     listener();
   });
 }

@@ -2,10 +2,12 @@ import type { Clock } from '@wayfellow/core/clock';
 import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
 import { activeLocale } from '@/locales/activeLocale';
+import { findCachedGoalStatus } from '@/queries/goals';
 import { getCachedGroups, subscribeToGroups } from '@/queries/groups';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
 import type { QueuedWrite } from '../queue/writeKinds';
+import { omitAwayReminders, subscribeToGoalChanges } from './awayReminders';
 import { buildChallengeReminders, buildUpcomingReminders } from './challengeReminders';
 import { fetchGroupChallenges, type GroupChallenges } from './groupChallenges';
 import { buildCompletionAnnouncement } from './verdictAnnouncements';
@@ -15,8 +17,9 @@ function hasQueuedWalk({ writes }: { writes: QueuedWrite[] }): boolean {
 }
 
 /** Today's reminders would leave out a walk that the server has not received. */
-function cancelCurrentReminders({ notifier }: Account, now: number): Promise<void> {
-  return notifier.replaceSchedule('challengeReminder', buildUpcomingReminders(toLocalDate(now)));
+function cancelCurrentReminders(account: Account, now: number): Promise<void> {
+  const reminders = omitAwayReminders(account, buildUpcomingReminders(toLocalDate(now)), now);
+  return account.notifier.replaceSchedule('challengeReminder', reminders);
 }
 
 /** Reschedules the reminders, which cancels those of completed challenges, and reports completions. */
@@ -27,8 +30,10 @@ export async function updateChallengeNotices(
 ): Promise<void> {
   const { notifier, profile, queue } = account;
   const { distanceUnits } = profile.store.getState();
+  const goal = findCachedGoalStatus(account, toLocalDate(now));
+  const reminders = omitAwayReminders(account, buildChallengeReminders(groups, now, goal), now);
   if (hasQueuedWalk(queue.store.getState())) await cancelCurrentReminders(account, now);
-  else await notifier.replaceSchedule('challengeReminder', buildChallengeReminders(groups, now));
+  else await notifier.replaceSchedule('challengeReminder', reminders);
   await notifier.announce(buildCompletionAnnouncement('daily', groups, distanceUnits, now));
   await notifier.announce(buildCompletionAnnouncement('weekly', groups, distanceUnits, now));
 }
@@ -66,6 +71,9 @@ export function startChallengeNotices(account: Account, clock: Clock): Unsubscri
     activeLocale.subscribe(translateReminders),
     notifier.preferences.store.subscribe((preferences, previous) => {
       if (preferences.challengeReminder !== previous.challengeReminder) void refreshNotices();
+    }),
+    subscribeToGoalChanges(account, clock, () => {
+      if (latestChallenges) void updateChallengeNotices(account, latestChallenges, clock.now());
     }),
     healthSync.store.subscribe(({ status }, previous) => {
       if (status !== previous.status) void refreshNotices();

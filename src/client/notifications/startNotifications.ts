@@ -14,7 +14,7 @@ import {
 import { subscribeToQueryData } from '@/queries/queryContext';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
-import { omitAwayReminders, subscribeToAbsence } from './awayReminders';
+import { omitAwayReminders, subscribeToGoalChanges } from './awayReminders';
 import { startChallengeNotices } from './challengeNotices';
 import { dismissReadChat } from './groupAnnouncements';
 import { startSyncReminders } from './syncReminders';
@@ -49,7 +49,7 @@ function startWeighInReminders(account: Account, clock: Clock): Unsubscribe {
     subscribeToQueryData(queryClient, JOURNEY_KEY_PREFIX, scheduleReminders),
     notifier.permission.subscribe(scheduleReminders),
     notifier.preferences.store.subscribe(scheduleReminders),
-    subscribeToAbsence(account, clock, scheduleReminders),
+    subscribeToGoalChanges(account, clock, scheduleReminders),
     activeLocale.subscribe(scheduleReminders),
     // The schedule holds instants, which fall at night after a move to another zone.
     profile.store.subscribe(({ timeZone }, previous) => {

@@ -8,7 +8,7 @@ import { activeLocale } from '@/locales/activeLocale';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { ScheduledNotice } from '@/services/pushService';
 import type { Account } from '../account';
-import { omitAwayReminders, subscribeToAbsence } from './awayReminders';
+import { omitAwayReminders, subscribeToGoalChanges } from './awayReminders';
 import { isSchedulable } from './noticeTimes';
 
 const GRACE_DAY_COUNT = SUBMISSION_GRACE_MS / DAY_MS;
@@ -49,7 +49,7 @@ export function startSyncReminders(account: Account, clock: Clock): Unsubscribe 
     healthSync.store.subscribe(({ status }, previous) => {
       if (status === 'idle' && previous.status !== 'idle') scheduleReminders();
     }),
-    subscribeToAbsence(account, clock, scheduleReminders),
+    subscribeToGoalChanges(account, clock, scheduleReminders),
     activeLocale.subscribe(scheduleReminders),
   ]);
 }

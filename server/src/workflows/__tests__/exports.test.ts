@@ -111,6 +111,8 @@ test("an export holds the member's part of every module", async ({ server }) => 
   expect(data).toMatchObject({
     profile: { authId: ANA.email, birthDate: ANA.birthDate },
     dailyActivity: [{ steps: ANA.steps }],
+    stepGoals: [{ steps: ANA.steps }],
+    awayDays: ['2026-03-10', '2026-03-11', '2026-03-12'],
     weighIns: [{ kg: ANA.kg, seasonId: null }, { kg: ANA.kg }],
     messages: [{ body: ANA.body }],
     reports: [{ note: ANA.note }],
