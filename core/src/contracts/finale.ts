@@ -21,7 +21,13 @@ const seasonTotalsSchema = z.object({
 
 /** The totals and awards of the members in an ended championship's standings. */
 export const finaleSchema = seasonTotalsSchema.extend({
-  awards: z.array(awardSchema.extend({ key: z.enum(SEASON_AWARD_KEYS) })),
+  awards: z.array(
+    awardSchema.extend({
+      key: z.enum(SEASON_AWARD_KEYS),
+      /** Null once every holder has deleted their account. */
+      value: z.int().nullable(),
+    }),
+  ),
 });
 
 /** A championship whose results have just become final. */

@@ -49,7 +49,7 @@ const standingSchema = z.object({
   /** Empty for a member who erased their data. */
   displayName: z.string(),
   points: z.int(),
-  /** Only in a championship, and not in results that release 1.0.0 stored. */
+  /** Only in a championship. Absent or 0 for a deleted account, and in results that release 1.0.0 stored. */
   steps: z.int().optional(),
   /** In a championship with teams. */
   team: teamLabelSchema.nullish(),

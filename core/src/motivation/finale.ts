@@ -41,11 +41,13 @@ export interface MemberSeason extends Candidate {
   days: readonly SeasonDay[];
 }
 
-/** One member's part of a finale. It is stored with a final result. */
-export interface SeasonSummary extends SeasonTotals {
+/** One member's part of a finale, stored with their final result. Deleting the account erases its figures. */
+export interface SeasonSummary extends Partial<SeasonTotals> {
   /** The value of each award that the member holds. */
-  awards: Partial<Record<SeasonAwardKey, number>>;
+  awards: Partial<Record<SeasonAwardKey, number | null>>;
 }
+
+type SummaryRow = Candidate & { summary?: SeasonSummary };
 
 function sumSteps(days: readonly SeasonDay[]): number {
   return sumBy(days, (day) => day.steps);
@@ -125,20 +127,29 @@ export function summarizeSeason(
 }
 
 /** Undefined when no row has a summary, as for results that release 1.0.0 stored. */
-export function buildFinale(
-  rows: readonly (Candidate & { summary?: SeasonSummary })[],
-): Finale | undefined {
+export function sumSeasonTotals(rows: readonly SummaryRow[]): SeasonTotals | undefined {
   const summaries = rows.flatMap(({ summary }) => summary ?? []);
   if (summaries.length === 0) return undefined;
   return {
-    steps: sumBy(summaries, (summary) => summary.steps),
-    distanceM: sumBy(summaries, (summary) => summary.distanceM),
-    completedDayCount: sumBy(summaries, (summary) => summary.completedDayCount),
-    awards: SEASON_AWARD_KEYS.flatMap((key) => {
-      const award = createAward(rows, ({ summary }) => summary?.awards[key] ?? 0);
-      return award ? [{ key, ...award }] : [];
-    }),
+    steps: sumBy(summaries, (summary) => summary.steps ?? 0),
+    distanceM: sumBy(summaries, (summary) => summary.distanceM ?? 0),
+    completedDayCount: sumBy(summaries, (summary) => summary.completedDayCount ?? 0),
   };
+}
+
+export function buildFinale(
+  rows: readonly SummaryRow[],
+  storedTotals?: SeasonTotals | null,
+): Finale | undefined {
+  const totals = storedTotals ?? sumSeasonTotals(rows);
+  if (!totals) return undefined;
+  const awards = SEASON_AWARD_KEYS.flatMap((key) => {
+    const holders = rows.filter(({ summary }) => summary?.awards[key] !== undefined);
+    const [value = null] = holders.flatMap(({ summary }) => summary?.awards[key] ?? []);
+    const members = holders.map(({ userId, displayName }) => ({ userId, displayName }));
+    return members.length > 0 ? [{ key, members, value }] : [];
+  });
+  return { ...totals, awards };
 }
 
 /** Everyone who shares first place. Nobody wins with no points. */

@@ -21,7 +21,7 @@ export async function findSeason(db: Executor, seasonId: string): Promise<Season
 }
 
 export function toSeason(
-  { finalizedAt, createdAt, ...columns }: SeasonRow,
+  { finalizedAt, createdAt, totals, ...columns }: SeasonRow,
   today: IsoDate,
 ): Season {
   return {

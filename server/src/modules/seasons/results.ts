@@ -1,5 +1,5 @@
 import type { Standing } from '@wayfellow/core/contracts/seasons';
-import type { SeasonSummary } from '@wayfellow/core/motivation/finale';
+import { sumSeasonTotals, type SeasonSummary } from '@wayfellow/core/motivation/finale';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ExportSections, ServerContext } from '../../context';
 import { isActiveMembership } from '../../db/conditions';
@@ -51,9 +51,18 @@ export async function listFinalResults(
 ): Promise<(SeasonResult & { streak: number })[]> {
   const rows = await getResultsQuery(db).execute({ seasonId: id, groupId, now: new Date(now) });
   return rows.map(({ summary, ...row }) =>
-    summary ? { ...row, summary, steps: summary.steps, distanceM: summary.distanceM } : row,
+    summary
+      ? { ...row, summary, steps: summary.steps ?? 0, distanceM: summary.distanceM ?? 0 }
+      : row,
   );
 }
+
+/** Keeps which awards a result holds, and none of its figures. Null if it holds none. */
+const erasedSummarySql = sql`(
+  select jsonb_build_object('awards', jsonb_object_agg(key, null::int))
+  from jsonb_object_keys(${seasonResults.summary} -> 'awards') as key
+  having count(*) > 0
+)`;
 
 /** Unlinks the member from their final result in one season, or in all without `seasonId`. */
 export async function anonymizeResults(
@@ -80,7 +89,7 @@ export async function anonymizeResults(
   }
   await tx
     .update(seasonResults)
-    .set({ userId: null })
+    .set({ userId: null, summary: erasedSummarySql })
     .where(and(eq(seasonResults.userId, userId), isInSeason));
 }
 
@@ -99,7 +108,7 @@ export async function saveFinalResults(
   if (results.length > 0) await db.insert(seasonResults).values(results);
   await db
     .update(seasons)
-    .set({ finalizedAt: new Date(now) })
+    .set({ finalizedAt: new Date(now), totals: sumSeasonTotals(standings) })
     .where(eq(seasons.id, seasonId));
 }
 

@@ -75,5 +75,5 @@ export async function getStandings(
     return { season: viewerSeason, rows: await omitBlockers(db, viewer.id, rows) };
   const teams = await listTeamStandings(db, seasonId);
   const teamRows = rows.map((row) => ({ ...row, team: findMemberTeam(teams, row.userId) }));
-  return { season: viewerSeason, rows: teamRows, teams, finale: buildFinale(rows) };
+  return { season: viewerSeason, rows: teamRows, teams, finale: buildFinale(rows, season.totals) };
 }

@@ -46,7 +46,7 @@ export function listSeasonAwards(
     return {
       ...symbol,
       title: t(`finale:awards.${key}`),
-      value: formatValue(value, isOwn),
+      value: value === null ? '' : formatValue(value, isOwn),
       members,
       isOwn,
     };
