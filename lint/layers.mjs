@@ -36,7 +36,7 @@ export const LAYERS = {
     ['components'],
     ['data'],
     ['features/*'],
-    ['screens'],
+    ['screens', 'routeContext'],
     ['Root'],
   ],
 };

@@ -11,14 +11,6 @@ import { createWeightServices } from './fakeWeightServices';
 import { createGroup } from './testGroups';
 import { createTestPhone, type TestPhone } from './testPhone';
 
-// Jest has no layout engine: FlashList gets a phone-sized viewport and the shortest possible rows.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 48 }),
-}));
-
 let runningClient: Client | undefined;
 
 function stopClient() {

@@ -1,0 +1,1 @@
+export const routeContext = require.context('../app');
