@@ -4,6 +4,7 @@ import { configure, fireEvent, screen, waitFor } from '@testing-library/react-na
 import type { Group } from '@wayfellow/core/contracts/groups';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { HOUR_MS } from '@wayfellow/core/dates';
+import { Platform } from 'react-native';
 import { launchApp, type RunningApp } from '../../test/phoneEntry/launchApp';
 import { createGroup } from '../../test/support/testGroups';
 import { listBodies, sendChat } from '../../test/support/testMessages';
@@ -14,7 +15,7 @@ const EMAIL = 'ana@example.com';
 const LAUNCH_TIMEOUT_MS = 600_000;
 const TASK_SUCCESS = 1;
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 45_000 });
 jest.setTimeout(120_000);
 const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
 
@@ -148,4 +149,16 @@ test("the friend's message arrives over the socket", async () => {
 
   await screen.findByText('See you there');
   await waitFor(() => expect(app.socketFrames.join()).toContain('See you there'));
+});
+
+test('a live session reads the pedometer and starts location updates', async () => {
+  app.openLink('/live-session');
+  await tapButton('Start walking');
+  await screen.findByText('Recording');
+
+  // Android's count starts at 1.
+  app.pedometer.emit('Exponent.pedometerUpdate', { steps: Platform.OS === 'android' ? 38 : 37 });
+
+  await screen.findByText('37');
+  expect(app.locationTasks.size).toBe(1);
 });

@@ -8,6 +8,7 @@ import {
 } from './healthModules';
 import { createNetworkModules } from './networkModules';
 import { createNotifeeModule } from './notifeeModule';
+import { createLocationModule, createPedometerModule } from './sensorModules';
 import { createAsyncStorageModule, createSecureStoreModule } from './storageModules';
 
 export const TASK_EVENT_NAME = 'TaskManager.executeTask';
@@ -41,6 +42,8 @@ export function installNativeModules(launchUrl: string) {
     triggerTimes: new Map<string, number>(),
     registeredTasks: [] as string[],
     taskResults: [] as number[],
+    locationTasks: new Set<string>(),
+    pedometer: createPedometerModule(),
   };
   const { ExpoFetchModule, ...networkModules } = createNetworkModules();
   const localization = jest.requireActual<object>('expo-localization/mocks/ExpoLocalization');
@@ -54,7 +57,7 @@ export function installNativeModules(launchUrl: string) {
     IntentAndroid: { getInitialURL: async () => launchUrl },
     LinkingManager: { getInitialURL: async () => launchUrl },
     NotifeeApiModule: createNotifeeModule(state.triggerTimes),
-    RNBackgroundTimer: {},
+    RNBackgroundTimer: { setTimeout() {} },
     RNCAsyncStorage: createAsyncStorageModule(state.storedItems),
     RNCNetInfo: {
       configure() {},
@@ -70,7 +73,9 @@ export function installNativeModules(launchUrl: string) {
     },
     ExpoCrypto: { randomUUID },
     ExpoGo: null,
+    ExpoLightSensor: {},
     ExpoLinking: { getLinkingURL: () => launchUrl },
+    ExpoLocation: createLocationModule(state.locationTasks),
     ExpoLocalization: { ...localization, getCalendars: () => [{ timeZone: backend.timeZone }] },
     ExpoSecureStore: createSecureStoreModule(state.secureItems),
     ExpoTaskManager: {
@@ -82,6 +87,7 @@ export function installNativeModules(launchUrl: string) {
         state.taskResults.push(result);
       },
     },
+    ExponentPedometer: state.pedometer,
     ExponentConstants: {
       executionEnvironment: 'bare',
       manifest: { scheme: 'wayfellow', extra: { serverUrl: backend.server.url } },
