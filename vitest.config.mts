@@ -25,7 +25,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{core,server}/src/**/*.test.ts', '{src,dev,lint}/**/*.test.ts'],
+          include: ['{core,server}/src/**/*.test.ts', '{src,dev,lint,release}/**/*.test.ts'],
           exclude: INTEGRATION_TESTS,
         },
       },

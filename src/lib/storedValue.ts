@@ -9,7 +9,7 @@ export interface StoredValue<Value> {
 }
 
 /** The phone store's format. A change to any stored shape raises it and adds a migration here. */
-const STORE_VERSION = 1;
+export const STORE_VERSION = 1;
 
 interface StoredValueOptions<Value> {
   /** Also checks the value's shape. */
