@@ -7,6 +7,7 @@ import { hashWithKey } from './lib/secrets';
 /** A member's deletion that restoring a backup must not undo. */
 export type Deletion =
   | { kind: 'account'; userId: string; eraseMessages: boolean }
+  | { kind: 'profilePhoto'; userId: string }
   | { kind: 'group'; groupId: string }
   | { kind: 'message'; userId: string; groupId: string; messageId: string }
   | { kind: 'journey'; userId: string; seasonId: string; keepWeighIns: boolean }

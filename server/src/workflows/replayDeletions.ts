@@ -10,6 +10,7 @@ import { getMemberDate } from '../lib/memberCalendar';
 import { getCalendar } from '../modules/accounts';
 import { eraseMessage } from '../modules/feed';
 import { deleteGroup, getGroupRow } from '../modules/groups';
+import { deleteOwnProfilePhoto } from '../modules/images';
 import { listWeightKeys } from '../modules/weight';
 import { deleteAccount } from './deleteAccount';
 import { deleteHistoryEntry, deleteWeighIn, eraseHistory, leaveJourney } from './eraseJourneyData';
@@ -19,6 +20,7 @@ const MESSAGE_PAGE_SIZE = 5000;
 async function* listUserDeletions(db: Executor, userId: string): AsyncGenerator<Deletion> {
   yield { kind: 'account', userId, eraseMessages: false };
   yield { kind: 'account', userId, eraseMessages: true };
+  yield { kind: 'profilePhoto', userId };
   yield { kind: 'history', userId };
   const { seasonIds, dates } = await listWeightKeys(db, userId);
   for (const date of dates) yield { kind: 'historyEntry', userId, date };
@@ -61,6 +63,8 @@ async function applyDeletion(context: ServerContext, deletion: Deletion): Promis
   switch (deletion.kind) {
     case 'account':
       return deleteAccount(context, deletion.userId, deletion);
+    case 'profilePhoto':
+      return deleteOwnProfilePhoto(context, deletion.userId);
     case 'group': {
       const { id: groupId, ownerId } = await getGroupRow(context.db, deletion.groupId);
       return deleteGroup(context, { groupId, ownerId });

@@ -7,6 +7,7 @@ import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { memberships, profilePhotos } from '../../db/schema';
 import { runTransaction, type Transaction } from '../../db/transaction';
+import { logDeletion } from '../../deletionLog';
 import { createNotFoundError } from '../../lib/apiError';
 import { encodePhoto } from './encodePhoto';
 import { consumeUploadLimit } from './uploadImage';
@@ -109,4 +110,9 @@ export async function deleteProfilePhoto(
     .where(and(eq(profilePhotos.userId, userId), content && eq(profilePhotos.content, content)))
     .returning({ id: profilePhotos.id });
   if (deletedRows.length > 0) await publishPhotoChange(tx, userId);
+}
+
+export async function deleteOwnProfilePhoto(context: ServerContext, userId: string): Promise<void> {
+  await runTransaction(context, { actorId: userId }, (tx) => deleteProfilePhoto(tx, userId));
+  await logDeletion(context, { kind: 'profilePhoto', userId });
 }

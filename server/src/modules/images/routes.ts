@@ -5,9 +5,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Viewer } from '../../access/access';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../db/transaction';
 import {
-  deleteProfilePhoto,
+  deleteOwnProfilePhoto,
   listProfilePhotos,
   readProfilePhoto,
   setProfilePhoto,
@@ -56,7 +55,7 @@ export function registerImageRoutes(app: FastifyInstance, context: ServerContext
     return setProfilePhoto(context, viewer.id, body);
   });
   addRoute(app, imageRoutes.deleteProfilePhoto, ({ viewer }) =>
-    runTransaction(context, { actorId: viewer.id }, (tx) => deleteProfilePhoto(tx, viewer.id)),
+    deleteOwnProfilePhoto(context, viewer.id),
   );
 
   for (const { path, access, summary, readContent } of DOWNLOADS) {

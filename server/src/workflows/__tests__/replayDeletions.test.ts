@@ -3,10 +3,12 @@ import { join } from 'node:path';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
+import { imageRoutes } from '@wayfellow/core/contracts/images';
 import { weightRoutes } from '@wayfellow/core/contracts/weight';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSnapshot } from '../../../../test/support/databaseSnapshot';
 import { createTemporaryDirectory } from '../../../../test/support/temporaryDirectory';
+import { setProfilePhoto } from '../../../../test/support/testImages';
 import { sendChat } from '../../../../test/support/testMessages';
 import {
   createJourney,
@@ -87,6 +89,18 @@ test('a deleted message is deleted again, whatever the case of its id', async ()
   await restoreBackup();
 
   expect(await listBodies()).toEqual(['Kept']);
+});
+
+test('a removed profile photo is removed again', async () => {
+  const { ana, ben, createBackup } = await createScenario();
+  await setProfilePhoto(ana);
+  const keptPhoto = await setProfilePhoto(ben);
+  const restoreBackup = await createBackup();
+  await ana.call(imageRoutes.deleteProfilePhoto);
+
+  await restoreBackup();
+
+  expect((await ben.call(imageRoutes.listProfilePhotos)).photos).toEqual([keptPhoto]);
 });
 
 test('a deleted group is deleted again', async () => {
