@@ -1,9 +1,11 @@
 import type { Account } from '@/client/account';
 import type { Client } from '@/client/createClient';
 import { updateChallengeNotices } from '@/client/notifications/challengeNotices';
-import { fetchGroupChallenges } from '@/client/notifications/groupChallenges';
+import { listGroupChallenges } from '@/client/notifications/groupChallenges';
 import { hasFullAccess } from '@/client/profile';
+import { toLocalDate } from '@/lib/format';
 import { createGroupsQuery } from '@/queries/groups';
+import { createOverviewQuery } from '@/queries/overview';
 import type { ClientServices } from '@/services/clientServices';
 import { announceGroupNews } from './announceGroupNews';
 
@@ -35,15 +37,15 @@ export async function runBackgroundSync({
   if (!account || !hasFullAccess(user)) return;
 
   await uploadActivity(account);
-  const groups = await account.queryClient.fetchQuery({
-    ...createGroupsQuery(account),
-    staleTime: 0,
-  });
+  const { queryClient } = account;
+  const [groups, overview] = await Promise.all([
+    queryClient.fetchQuery({ ...createGroupsQuery(account), staleTime: 0 }),
+    queryClient.fetchQuery({
+      ...createOverviewQuery(account, toLocalDate(clock.now())),
+      staleTime: 0,
+    }),
+  ]);
   await account.saveQueryCache();
-  await updateChallengeNotices(
-    account,
-    await fetchGroupChallenges(account.api, groups),
-    clock.now(),
-  );
+  await updateChallengeNotices(account, listGroupChallenges(overview, groups), clock.now());
   await announceGroupNews(account, groups, clock);
 }

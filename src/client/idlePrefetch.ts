@@ -31,14 +31,20 @@ import { createSeasonsQuery, createStandingsQuery, getCachedSeasons } from '@/qu
 import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import { systemClock } from '@/services/systemClock';
 import type { Account } from './account';
+import { isFeedBehindSummary } from './feed/unreadState';
 
 /** The pause before each group, which leaves the network and the request limit to the open screen. */
-const IDLE_DELAY_MS = 3 * SECOND_MS;
+export const IDLE_DELAY_MS = 3 * SECOND_MS;
 /** A screen refreshes its own data when it opens, so the offline copy can be this old. */
 const MAX_COPY_AGE_MS = 6 * HOUR_MS;
 
 /** The latest seasons, which include every scheduled and running one. */
 const MAX_SEASON_COUNT = 6;
+
+/** TanStack Query stamps its data with the system's clock, which is the default for `now`. */
+export function isCopyOutdated(updatedAt: number, now = systemClock.now()): boolean {
+  return now - updatedAt >= MAX_COPY_AGE_MS;
+}
 
 /** A generator, because the later queries depend on the responses to the earlier ones. */
 function* listGroupQueries(
@@ -86,13 +92,24 @@ export function startIdlePrefetch(
     for (const query of (batches.shift() ?? []) as Iterable<QueryDefinition<unknown>>) {
       if (batches !== currentBatches) return;
       const { dataUpdatedAt = 0 } = queryClient.getQueryState(query.queryKey) ?? {};
-      // TanStack Query stamps its data with the system's clock.
-      if (systemClock.now() - dataUpdatedAt < MAX_COPY_AGE_MS) continue;
+      if (!isCopyOutdated(dataUpdatedAt)) continue;
       await queryClient.prefetchQuery(query);
       if (!account.isServerReachable.getState()) return;
     }
     if (batches === currentBatches && batches.length > 0)
       timer = setTimeout(fetchNextBatch, IDLE_DELAY_MS, batches);
+  }
+
+  async function startRun(groups: readonly Group[], batches: Iterable<unknown>[]): Promise<void> {
+    for (const { id } of groups) {
+      const feed = account.feeds.getFeed(id);
+      feed.watchCopy();
+      const { updatedAt } = feed.store.getState();
+      if (isFeedBehindSummary(account, id) || isCopyOutdated(updatedAt ?? 0, clock.now()))
+        await feed.sync();
+      if (batches !== currentBatches || !account.isServerReachable.getState()) return;
+    }
+    await fetchNextBatch(batches);
   }
 
   function stopRun(): void {
@@ -109,7 +126,7 @@ export function startIdlePrefetch(
       ...groups.map((group) => listGroupQueries(account, group, today)),
       listAccountQueries(account, today),
     ];
-    timer = setTimeout(fetchNextBatch, IDLE_DELAY_MS, currentBatches);
+    timer = setTimeout(startRun, IDLE_DELAY_MS, groups, currentBatches);
   }
 
   return combineSubscriptions([

@@ -1,7 +1,9 @@
 import type { User } from '@wayfellow/core/contracts/accounts';
 import { RequestError } from '@/api/requestError';
+import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
 import { setPushWording } from '@/locales/setUpTranslations';
+import { createOverviewQuery } from '@/queries/overview';
 import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import type { Account } from './account';
 import { startReadMarkerUpload } from './feed/readMarkers';
@@ -11,6 +13,7 @@ import { startNotifications } from './notifications/startNotifications';
 import { startPrefetching } from './prefetch';
 import { hasFullAccess } from './profile';
 import { startRecovery } from './recovery';
+import { startWeightPrefetch } from './weightPrefetch';
 
 /** Keeps the user record current, so that a suspension or a change on another phone applies here. */
 function startProfileRefresh(
@@ -33,12 +36,13 @@ function startProfileRefresh(
 
 /** Connects and refreshes on each return to the foreground. A headless launch does none of this. */
 function startForegroundWork(services: ClientServices, account: Account): Unsubscribe {
-  const { foreground, network } = services;
+  const { clock, foreground, network } = services;
   const { socket, healthSync, notifier, liveSession, queryClient } = account;
   let stopPrefetching: Unsubscribe | undefined;
 
   function refreshData(): void {
     void healthSync.sync();
+    void queryClient.prefetchQuery(createOverviewQuery(account, toLocalDate(clock.now())));
     void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
   }
 
@@ -46,6 +50,7 @@ function startForegroundWork(services: ClientServices, account: Account): Unsubs
     stopPrefetching ??= combineSubscriptions([
       startPrefetching(services, account),
       startIdlePrefetch(services, account),
+      startWeightPrefetch(services, account),
     ]);
     socket.connect();
     refreshData();
@@ -92,11 +97,13 @@ export function startLifecycle(services: ClientServices, account: Account): Unsu
   }
 
   const stopWording = startWording(account);
+  // First, so that its reload joins the `GET /home` of the foreground work.
+  const stopProfileRefresh = startProfileRefresh(services, account);
   applyUser(account.profile.store.getState());
   return combineSubscriptions([
     stopWording,
     account.profile.store.subscribe(applyUser),
-    startProfileRefresh(services, account),
+    stopProfileRefresh,
     () => stopMemberWork?.(),
   ]);
 }

@@ -1,10 +1,12 @@
 import type { User } from '@wayfellow/core/contracts/accounts';
 import type { Group } from '@wayfellow/core/contracts/groups';
+import { SECOND_MS } from '@wayfellow/core/dates';
 import { createStore } from 'zustand/vanilla';
 import type { Session } from '@/api/session';
 import { createSocketClient } from '@/api/socketClient';
 import { createVerdictTracker } from '@/api/verdictTracker';
 import { subscribeToGroups } from '@/queries/groups';
+import { createRefreshScheduler } from '@/queries/refreshScheduler';
 import { registerInvalidation } from '@/queries/registerInvalidation';
 import { cacheWeighIn } from '@/queries/weightHistory';
 import type { ClientServices } from '@/services/clientServices';
@@ -12,7 +14,7 @@ import type { Account } from './account';
 import { createAccountStorage } from './accountStorage';
 import { createFeedSync } from './feed/feedSync';
 import { openHealthSettings } from './health/healthSettings';
-import { createHealthSync } from './health/healthSync';
+import { createHealthSync, isSyncRunning } from './health/healthSync';
 import { startLifecycle } from './lifecycle';
 import { createSessionController } from './liveSession/sessionController';
 import { openLocalStores } from './localStores';
@@ -24,6 +26,8 @@ import { createTimeZoneReporter } from './timeZoneReporter';
 import { openUnsentStorage } from './unsentStorage';
 
 export type SessionOrigin = 'signIn' | 'restored';
+
+const MAX_SYNC_WAIT_MS = 3 * SECOND_MS;
 
 function saveGroupNames({ groupNames, queue }: Account, groups: readonly Group[]): void {
   const { writes } = queue.store.getState();
@@ -38,7 +42,7 @@ function saveGroupNames({ groupNames, queue }: Account, groups: readonly Group[]
 
 /** Connects the account's parts to each other. These subscriptions end with the parts. */
 function connectParts(account: Account): void {
-  const { socket, queue, feeds, profile, healthSync, liveOnly } = account;
+  const { socket, queue, feeds, profile, healthSync, liveOnly, refreshScheduler } = account;
   registerInvalidation(account);
   subscribeToGroups(account, (groups) => {
     const groupIds = groups.map(({ id }) => id);
@@ -54,6 +58,11 @@ function connectParts(account: Account): void {
   // The server is reachable again, so the queue need not wait for its backoff.
   socket.subscribe('resync', queue.flush);
   socket.subscribe('rejected', (user) => profile.store.setState(user));
+  // A sync may outdate the scores again, so one refetch follows it.
+  healthSync.store.subscribe(({ status }, previous) => {
+    if (status !== previous.status)
+      refreshScheduler.pause(isSyncRunning(status) ? MAX_SYNC_WAIT_MS : 0);
+  });
   // Granting access clears the choice, so that a later revocation shows the banner again.
   healthSync.store.subscribe(({ access }, previous) => {
     if (access === 'granted' && previous.access !== access)
@@ -113,6 +122,7 @@ export async function openAccount(
     feeds,
     healthSync,
     queryClient: queryCache.queryClient,
+    refreshScheduler: createRefreshScheduler(queryCache.queryClient),
     saveQueryCache: queryCache.save,
     liveSession: createSessionController({
       services,
@@ -125,6 +135,7 @@ export async function openAccount(
       queue.stop();
       socket.disconnect();
       verdicts.stop();
+      account.refreshScheduler.stop();
       queryCache.stop();
     },
     eraseCache,

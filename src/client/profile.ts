@@ -3,6 +3,7 @@ import type { RouteInput } from '@wayfellow/core/contracts/route';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/api';
+import { fetchHomePart } from '@/api/fetchHomePart';
 import { isRejection } from '@/api/requestError';
 import { createSerialRunner } from '@/lib/serialRunner';
 
@@ -36,7 +37,7 @@ export function createProfile(api: Api, initialUser: User): Profile {
   }
 
   function reload(): Promise<void> {
-    return storeResponse(() => api.call(accountRoutes.getMe));
+    return storeResponse(() => fetchHomePart(api, 'user'));
   }
 
   return {

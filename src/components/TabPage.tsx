@@ -8,12 +8,15 @@ import { PageFrame } from './PageFrame';
 /** The height of all that floats over a tab's bottom edge: tab bar, banner and session bar. */
 export const TabOverlayHeightContext = createContext(0);
 
+const SCROLL_THROTTLE_MS = 100;
+
 interface TabPageProps {
   /** A greeting or date above the title. */
   overline: string;
   title: string;
   actions?: ReactNode;
   onRefresh?(): Promise<unknown>;
+  onScroll?(offset: number): void;
   children: ReactNode;
 }
 
@@ -23,6 +26,7 @@ export function TabPage({
   title,
   actions,
   onRefresh,
+  onScroll,
   children,
 }: TabPageProps): ReactElement {
   const palette = usePalette();
@@ -38,6 +42,8 @@ export function TabPage({
     <PageFrame>
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: overlayHeight + space.x6 }]}
+        onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
         refreshControl={
           onRefresh && (
             <RefreshControl

@@ -59,6 +59,7 @@ import {
 import { createWeightHistoryQuery, type CachedEntry } from '@/queries/weightHistory';
 import { useAccount } from './appContext';
 import { useLocalDate } from './useNow';
+import { useVisibleQuery } from './useVisibleQuery';
 
 export function useGroups(): UseQueryResult<Group[]> {
   return useQuery(createGroupsQuery(useAccount()));
@@ -73,7 +74,7 @@ export function useSelectedGroup(): Group | undefined {
 }
 
 export function useOverview(): UseQueryResult<Overview> {
-  return useQuery(createOverviewQuery(useAccount(), useLocalDate()));
+  return useVisibleQuery(createOverviewQuery(useAccount(), useLocalDate()));
 }
 
 export function useMembers(groupId: string): UseQueryResult<Member[]> {
@@ -91,15 +92,15 @@ export function useTargets(groupId: string): UseQueryResult<GroupTargets> {
 }
 
 export function useChallenges(groupId: string): UseQueryResult<Challenges> {
-  return useQuery(createChallengesQuery(useAccount(), groupId, useLocalDate()));
+  return useVisibleQuery(createChallengesQuery(useAccount(), groupId, useLocalDate()));
 }
 
 export function useReceipt(groupId: string, date: IsoDate): UseQueryResult<Receipt> {
-  return useQuery(createReceiptQuery(useAccount(), groupId, date));
+  return useVisibleQuery(createReceiptQuery(useAccount(), groupId, date));
 }
 
 export function useProgress(groupId: string): UseQueryResult<Progress> {
-  return useQuery(createProgressQuery(useAccount(), groupId, useLocalDate()));
+  return useVisibleQuery(createProgressQuery(useAccount(), groupId, useLocalDate()));
 }
 
 export function useGoalStatus(): GoalStatus | undefined {
@@ -114,11 +115,11 @@ export function useLeaderboard(
   groupId: string,
   period: LeaderboardPeriod,
 ): UseQueryResult<LeaderboardRow[]> {
-  return useQuery(createLeaderboardQuery(useAccount(), groupId, period, useLocalDate()));
+  return useVisibleQuery(createLeaderboardQuery(useAccount(), groupId, period, useLocalDate()));
 }
 
 export function useMemberActivity(groupId: string, userId: string): UseQueryResult<MemberActivity> {
-  return useQuery(createMemberActivityQuery(useAccount(), groupId, userId));
+  return useVisibleQuery(createMemberActivityQuery(useAccount(), groupId, userId));
 }
 
 export function usePinnedMessage(groupId: string): Message | null {
@@ -131,15 +132,15 @@ export function useFeedSummary(groupId: string): FeedSummary | undefined {
 }
 
 export function useTrailState(groupId: string): UseQueryResult<TrailState> {
-  return useQuery(createTrailQuery(useAccount(), groupId));
+  return useVisibleQuery(createTrailQuery(useAccount(), groupId));
 }
 
 export function useMostImproved(groupId: string): UseQueryResult<MostImproved> {
-  return useQuery(createMostImprovedQuery(useAccount(), groupId));
+  return useVisibleQuery(createMostImprovedQuery(useAccount(), groupId));
 }
 
 export function useRecap(groupId: string, week?: IsoDate): UseQueryResult<Recap | null> {
-  return useQuery(createRecapQuery(useAccount(), groupId, week));
+  return useVisibleQuery(createRecapQuery(useAccount(), groupId, week));
 }
 
 export function useCheers(): UseQueryResult<Cheers> {
@@ -167,7 +168,7 @@ export function useSeasons(groupId: string): UseQueryResult<Season[]> {
 }
 
 export function useStandings(groupId: string, seasonId: string): UseQueryResult<Standings> {
-  return useQuery(createStandingsQuery(useAccount(), groupId, seasonId));
+  return useVisibleQuery(createStandingsQuery(useAccount(), groupId, seasonId));
 }
 
 export function useStepAverages(groupId: string): UseQueryResult<StepAverage[]> {

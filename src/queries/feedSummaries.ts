@@ -33,11 +33,11 @@ export function getCachedFeedSummaries({ queryClient }: QueryContext): FeedSumma
 }
 
 export function registerFeedSummaryInvalidation(context: QueryContext): void {
-  const { socket, queryClient } = context;
-  subscribeToGroups(
-    context,
-    () => void queryClient.invalidateQueries({ queryKey: FEED_SUMMARIES_KEY }),
-  );
+  const { socket, queryClient, refreshScheduler } = context;
+  const refreshSummaries = (): void => refreshScheduler.schedule(FEED_SUMMARIES_KEY);
+  subscribeToGroups(context, refreshSummaries);
+  // Covers the messages sent before the room's events started.
+  socket.subscribe('joined', refreshSummaries);
   socket.subscribe('feedPreferences.changed', () =>
     refreshQueries(queryClient, FEED_SUMMARIES_KEY),
   );

@@ -62,7 +62,7 @@ export function subscribeToGroups(
 }
 
 export function registerGroupInvalidation(context: QueryContext): void {
-  const { socket, queryClient } = context;
+  const { socket, queryClient, refreshScheduler } = context;
   const refreshList = (): Promise<void> => refreshQueries(queryClient, GROUP_LIST_KEY);
   const refreshGroup = ({ groupId }: { groupId: string }): Promise<void> =>
     refreshQueries(queryClient, getGroupKey(groupId));
@@ -70,7 +70,7 @@ export function registerGroupInvalidation(context: QueryContext): void {
   socket.subscribe('group.changed', refreshList);
   socket.subscribe('group.changed', refreshGroup);
   // Covers what changed between a screen's first fetch and the start of the room's events.
-  socket.subscribe('joined', refreshGroup);
+  socket.subscribe('joined', ({ groupId }) => refreshScheduler.schedule(getGroupKey(groupId)));
   socket.subscribe('membership.ended', refreshList);
   // A rejected join means that the membership ended while the socket was closed.
   socket.subscribe('error', refreshList);

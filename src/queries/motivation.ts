@@ -15,6 +15,7 @@ import type { Unsubscribe } from '@/services/clientServices';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey } from './queryKeys';
 import { refreshQueries } from './refreshQueries';
+import { SLOW_CHANGING_META } from './refreshScheduler';
 
 /** Part of every query key in this file. */
 const MOTIVATION_KEY_PART = 'motivation';
@@ -30,6 +31,7 @@ function getTrailKey(groupId: string): QueryKey {
 export function createTrailQuery({ api }: QueryContext, id: string): QueryDefinition<TrailState> {
   return {
     queryKey: getTrailKey(id),
+    meta: SLOW_CHANGING_META,
     queryFn: () => api.call(motivationRoutes.getTrail, { params: { id } }),
   };
 }
@@ -40,6 +42,7 @@ export function createMostImprovedQuery(
 ): QueryDefinition<MostImproved> {
   return {
     queryKey: getScoresKey(id, MOTIVATION_KEY_PART, 'mostImproved'),
+    meta: SLOW_CHANGING_META,
     queryFn: () => api.call(motivationRoutes.getMostImproved, { params: { id } }),
   };
 }
@@ -53,6 +56,7 @@ export function createRecapQuery(
   const input = { params: { id }, query: { week } };
   return {
     queryKey: getScoresKey(id, MOTIVATION_KEY_PART, 'recap', week ?? 'latest'),
+    meta: SLOW_CHANGING_META,
     queryFn: async () => (await api.call(motivationRoutes.getRecap, input)).recap,
   };
 }
@@ -128,10 +132,12 @@ export function registerMotivationInvalidation({
   socket,
   verdicts,
   queryClient,
+  refreshScheduler,
 }: QueryContext): void {
   verdicts.subscribe(() => refreshQueries(queryClient, BADGES_KEY));
   verdicts.subscribe(() => refreshQueries(queryClient, RECORDS_KEY));
-  for (const type of ['joined', 'group.changed', 'blocks.changed'] as const) {
+  socket.subscribe('joined', () => refreshScheduler.schedule([MOTIVATION_KEY_PART]));
+  for (const type of ['group.changed', 'blocks.changed'] as const) {
     socket.subscribe(type, () => refreshQueries(queryClient, [MOTIVATION_KEY_PART]));
   }
 }

@@ -9,7 +9,6 @@ import { createDatedQueryOptions, getRollOverPollInterval, storeDatedCopy } from
 import { findCachedTargets } from './groups';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey, OVERVIEW_KEY } from './queryKeys';
-import { refreshQueries } from './refreshQueries';
 
 export function createOverviewQuery(
   { api, queryClient }: QueryContext,
@@ -71,16 +70,11 @@ export function evictMemberFromOverview(context: QueryContext, userId: string): 
 }
 
 export function registerOverviewInvalidation(context: QueryContext): void {
-  const { socket, verdicts, queryClient } = context;
-  const refreshOverview = (): Promise<void> => refreshQueries(queryClient, OVERVIEW_KEY);
+  const { socket, verdicts, refreshScheduler } = context;
+  const refreshOverview = (): void => refreshScheduler.schedule(OVERVIEW_KEY);
 
-  for (const type of [
-    'joined',
-    'group.changed',
-    'feed.changed',
-    'blocks.changed',
-    'leaderboard.changed',
-  ] as const)
+  socket.subscribe('leaderboard.changed', () => refreshScheduler.scheduleThrottled(OVERVIEW_KEY));
+  for (const type of ['joined', 'group.changed', 'feed.changed', 'blocks.changed'] as const)
     socket.subscribe(type, refreshOverview);
   verdicts.subscribe(refreshOverview);
   for (const type of ['message.hidden', 'message.changed'] as const) {
@@ -88,7 +82,7 @@ export function registerOverviewInvalidation(context: QueryContext): void {
       updateCachedOverview(context, (group) =>
         group.latestMessage?.id === id ? { ...group, latestMessage: null } : group,
       );
-      return refreshOverview();
+      refreshOverview();
     });
   }
 }

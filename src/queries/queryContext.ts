@@ -8,12 +8,14 @@ import type { Api } from '@/api/api';
 import type { SocketClient } from '@/api/socketClient';
 import type { VerdictTracker } from '@/api/verdictTracker';
 import type { Unsubscribe } from '@/services/clientServices';
+import type { RefreshScheduler } from './refreshScheduler';
 
 /** The part of an open account that its reads and writes need. */
 export interface QueryContext {
   userId: string;
   api: Api;
   queryClient: QueryClient;
+  refreshScheduler: RefreshScheduler;
   socket: SocketClient;
   verdicts: VerdictTracker;
 }

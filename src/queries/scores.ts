@@ -22,7 +22,6 @@ import {
 import { findCachedTargets, getCachedGroups } from './groups';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey } from './queryKeys';
-import { refreshQueries } from './refreshQueries';
 
 export const LEADERBOARD_PERIODS: readonly LeaderboardPeriod[] = ['today', 'week', 'season'];
 
@@ -119,12 +118,12 @@ export function createLeaderboardQuery(
 }
 
 export function registerScoreInvalidation(context: QueryContext): void {
-  const { socket, verdicts, queryClient } = context;
+  const { socket, verdicts, refreshScheduler } = context;
   socket.subscribe('leaderboard.changed', ({ groupId }) =>
-    refreshQueries(queryClient, getScoresKey(groupId)),
+    refreshScheduler.scheduleThrottled(getScoresKey(groupId)),
   );
   verdicts.subscribe(() => {
     for (const { id } of getCachedGroups(context) ?? [])
-      void refreshQueries(queryClient, getScoresKey(id));
+      refreshScheduler.schedule(getScoresKey(id));
   });
 }

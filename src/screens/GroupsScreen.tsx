@@ -2,7 +2,7 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { GroupOverview, Overview } from '@wayfellow/core/contracts/home';
 import { MINUTE_MS } from '@wayfellow/core/dates';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/Flex';
 import { NoGroupState } from '@/components/NoGroupState';
@@ -31,6 +31,7 @@ import { FinaleCard } from '@/features/seasons/finale/FinaleCard';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { useGroups, useOverview, useSelectedGroup } from '@/hooks/queries';
 import { useNow } from '@/hooks/useNow';
+import { IsInViewContext } from '@/hooks/useVisibleQuery';
 import { getLocalHour } from '@/lib/timeZone';
 import { space } from '@/theme';
 
@@ -67,10 +68,16 @@ interface DashboardProps {
   groups: Group[];
   selectedGroup: Group;
   overviewQuery: UseQueryResult<Overview>;
+  isScrolled: boolean;
 }
 
 /** A section takes its data from the overview: a query of its own would add a request to each launch. */
-function Dashboard({ groups, selectedGroup, overviewQuery }: DashboardProps): ReactElement {
+function Dashboard({
+  groups,
+  selectedGroup,
+  overviewQuery,
+  isScrolled,
+}: DashboardProps): ReactElement {
   const overview = findGroupOverview(overviewQuery.data, selectedGroup);
   return (
     <>
@@ -98,7 +105,10 @@ function Dashboard({ groups, selectedGroup, overviewQuery }: DashboardProps): Re
         groups={groups}
         renderRow={(group) => <GroupListRow group={group} overview={overviewQuery.data} />}
       />
-      <TogetherCards group={selectedGroup} />
+      {/* These cards start below a phone's first screen. */}
+      <IsInViewContext value={isScrolled}>
+        <TogetherCards group={selectedGroup} />
+      </IsInViewContext>
     </>
   );
 }
@@ -116,6 +126,7 @@ export function GroupsScreen(): ReactElement {
       ? { ...overviewQuery, data: groupsQuery.data }
       : groupsQuery;
   const selectedGroup = useSelectedGroup();
+  const [isScrolled, setIsScrolled] = useState(false);
   const dayPart = getDayPart(useNow(MINUTE_MS));
   // Below the health banner, the icon would push "Join with code" under the tab bar.
   const emptyStateIcon = useIsHealthBannerVisible() ? undefined : 'people';
@@ -125,6 +136,7 @@ export function GroupsScreen(): ReactElement {
       overline={t(`greeting.${dayPart}`, { name: displayName })}
       title={t('title')}
       actions={selectedGroup && <AddGroupButton />}
+      onScroll={(offset) => setIsScrolled(offset > 0)}
       onRefresh={() => Promise.all([healthSync.sync(), queryClient.invalidateQueries()])}
     >
       <UnreadableDataCallout />
@@ -138,6 +150,7 @@ export function GroupsScreen(): ReactElement {
               groups={groups}
               selectedGroup={selectedGroup}
               overviewQuery={overviewQuery}
+              isScrolled={isScrolled}
             />
           ) : (
             <NoGroupState

@@ -3,8 +3,8 @@ import type { TestUser } from './testUsers';
 
 /** Resolves with the group as its owner sees it. */
 export async function createGroup(
-  owner: TestUser,
-  members: TestUser[] = [],
+  owner: Pick<TestUser, 'call'>,
+  members: Pick<TestUser, 'call'>[] = [],
   name = 'Lunch Walkers',
 ) {
   const group = await owner.call(groupRoutes.createGroup, { body: { name } });

@@ -39,6 +39,13 @@ export async function createFeedSync(
     return getFeed(message.groupId).applyMessage(message);
   }
 
+  async function applyEvent(message: Message): Promise<void> {
+    const feed = getFeed(message.groupId);
+    await feed.applyMessage(message);
+    // A restored copy may lack the messages before this one.
+    if (feed.store.getState().cursor === null) await feed.sync(message.changedAt);
+  }
+
   async function updateAll(update: (feed: GroupFeed) => unknown): Promise<void> {
     await Promise.all([...feedByGroupId.values()].map(update));
   }
@@ -47,13 +54,13 @@ export async function createFeedSync(
     return updateAll((feed) => feed.reload());
   }
 
-  for (const type of MESSAGE_EVENT_TYPES) socket.subscribe(type, applyMessage);
-  socket.subscribe('joined', ({ groupId }) => getFeed(groupId).sync());
+  for (const type of MESSAGE_EVENT_TYPES) socket.subscribe(type, applyEvent);
+  socket.subscribe('joined', ({ groupId }) => getFeed(groupId).catchUp());
   socket.subscribe('feed.changed', ({ groupId }) => getFeed(groupId).sync());
   socket.subscribe('blocks.changed', reloadAll);
   socket.subscribe('heartbeat', ({ rooms }) => {
     for (const { groupId, changedAt } of rooms)
-      void getFeed(groupId).sync(changedAt ?? INITIAL_CURSOR);
+      void getFeed(groupId).catchUp(changedAt ?? INITIAL_CURSOR);
   });
   queue.subscribeToSent('message', applyMessage);
   queue.subscribeToSent('reaction', applyMessage);

@@ -37,6 +37,13 @@ export interface GroupFeed {
    * `latestChangedAt`. A failure is stored in the feed's `error`.
    */
   sync(latestChangedAt?: string): Promise<void>;
+  /**
+   * Like `sync`, once that has been called. Until then it fetches only a watched copy that
+   * `latestChangedAt` shows to be outdated, so that a launch costs no request for each group.
+   */
+  catchUp(latestChangedAt?: string): Promise<void>;
+  /** Makes `catchUp` keep the restored copy current. */
+  watchCopy(): void;
   /** Replaces the feed with the server's newest page, now or on the next successful sync. */
   reload(): Promise<void>;
   loadOlder(): Promise<void>;
@@ -58,6 +65,8 @@ export function createGroupFeed(
   // One request at a time, so that no page is older than a cursor that has already passed it.
   const runSerially = createSerialRunner();
   let isErased = false;
+  let hasSyncStarted = false;
+  let isCopyWatched = false;
 
   async function updateFeed(changes: Partial<Feed>): Promise<void> {
     store.setState(changes);
@@ -89,6 +98,7 @@ export function createGroupFeed(
   }
 
   async function syncFeed(latestChangedAt?: string): Promise<void> {
+    hasSyncStarted = true;
     const { cursor } = store.getState();
     if (cursor && latestChangedAt && cursor >= latestChangedAt) {
       return store.setState({ updatedAt: clock.now(), error: null });
@@ -101,6 +111,10 @@ export function createGroupFeed(
     } catch (error) {
       store.setState({ error });
     }
+  }
+
+  function sync(latestChangedAt?: string): Promise<void> {
+    return runSerially(() => syncFeed(latestChangedAt));
   }
 
   async function fetchOlderPage(limit?: number): Promise<void> {
@@ -124,7 +138,16 @@ export function createGroupFeed(
     applyMessage,
     deleteMessage: async (id) =>
       applyMessage(await api.call(feedRoutes.deleteMessage, { params: { id } })),
-    sync: (latestChangedAt) => runSerially(() => syncFeed(latestChangedAt)),
+    sync,
+    async catchUp(latestChangedAt) {
+      const { messages } = store.getState();
+      const isOutdatedCopy =
+        isCopyWatched && (latestChangedAt ?? '') > advanceCursor(INITIAL_CURSOR, messages);
+      if (hasSyncStarted || isOutdatedCopy) await sync(latestChangedAt);
+    },
+    watchCopy() {
+      isCopyWatched = true;
+    },
     reload: () =>
       runSerially(() => {
         store.setState({ cursor: null });

@@ -1,3 +1,4 @@
+import type { FeedSummary } from '@wayfellow/core/contracts/feed';
 import { createFeedSummariesQuery, getCachedFeedSummaries } from '@/queries/feedSummaries';
 import type { Account } from '../account';
 import { getLaterInstant, isLoadedBackTo } from './feedState';
@@ -10,12 +11,21 @@ export interface UnreadState {
   firstMessageId: string | undefined;
 }
 
+function findSummary(account: Account, groupId: string): FeedSummary | undefined {
+  return getCachedFeedSummaries(account).find((summary) => summary.groupId === groupId);
+}
+
+/** Whether the feed is a restored copy that lacks an unread message. */
+export function isFeedBehindSummary(account: Account, groupId: string): boolean {
+  const { cursor, messages } = account.feeds.getFeed(groupId).store.getState();
+  const latestUnreadAt = findSummary(account, groupId)?.latestUnreadAt ?? '';
+  return cursor === null && latestUnreadAt > (messages.at(-1)?.createdAt ?? '');
+}
+
 /** Counts the phone's own feed where that reaches back to the marker, and adds to the server's count otherwise. */
 export function getUnreadState(account: Account, groupId: string): UnreadState {
   const feed = account.feeds.getFeed(groupId).store.getState();
-  const summary = getCachedFeedSummaries(account).find(
-    (candidate) => candidate.groupId === groupId,
-  );
+  const summary = findSummary(account, groupId);
   const readUpTo = getLaterInstant(
     summary?.readUpTo ?? '',
     account.readMarkers.getState()[groupId] ?? '',
@@ -29,7 +39,8 @@ export function getUnreadState(account: Account, groupId: string): UnreadState {
       !hidden &&
       !erased,
   );
-  if (!summary || (feed.updatedAt !== null && isLoadedBackTo(feed, readUpTo))) {
+  const isCurrent = feed.updatedAt !== null && !isFeedBehindSummary(account, groupId);
+  if (!summary || (isCurrent && isLoadedBackTo(feed, readUpTo))) {
     return { readUpTo, count: messages.length, firstMessageId: messages[0]?.id };
   }
   const laterMessages = messages.filter(

@@ -77,6 +77,10 @@ const REPORTED_ACCESS: Record<HealthAccessState, HealthAccess> = {
   updateRequired: 'denied',
 };
 
+export function isSyncRunning(status: HealthSyncState['status']): boolean {
+  return status === 'syncing' || status === 'verifying';
+}
+
 export async function createHealthSync(
   context: WriteContext & {
     profile: Profile;

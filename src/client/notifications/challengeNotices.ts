@@ -1,15 +1,20 @@
 import type { Clock } from '@wayfellow/core/clock';
+import type { Overview } from '@wayfellow/core/contracts/home';
 import { toLocalDate } from '@/lib/format';
 import { combineSubscriptions } from '@/lib/listeners';
 import { activeLocale } from '@/locales/activeLocale';
 import { findCachedGoalStatus } from '@/queries/goals';
 import { getCachedGroups, subscribeToGroups } from '@/queries/groups';
+import { createOverviewQuery } from '@/queries/overview';
+import { subscribeToQueryData, type QueryDefinition } from '@/queries/queryContext';
+import { OVERVIEW_KEY } from '@/queries/queryKeys';
 import type { Unsubscribe } from '@/services/clientServices';
 import type { Account } from '../account';
+import { isSyncRunning } from '../health/healthSync';
 import type { QueuedWrite } from '../queue/writeKinds';
 import { omitAwayReminders, subscribeToGoalChanges } from './awayReminders';
 import { buildChallengeReminders, buildUpcomingReminders } from './challengeReminders';
-import { fetchGroupChallenges, type GroupChallenges } from './groupChallenges';
+import { listGroupChallenges, type GroupChallenges } from './groupChallenges';
 import { buildCompletionAnnouncement } from './verdictAnnouncements';
 
 function hasQueuedWalk({ writes }: { writes: QueuedWrite[] }): boolean {
@@ -38,25 +43,40 @@ export async function updateChallengeNotices(
   await notifier.announce(buildCompletionAnnouncement('weekly', groups, distanceUnits, now));
 }
 
-/** Updates the challenge notices after each health sync and each live session's verdict. */
+/** Keeps the challenge notices equal to the overview, which Home shows too. */
 export function startChallengeNotices(account: Account, clock: Clock): Unsubscribe {
-  const { api, notifier, healthSync, verdicts, queue } = account;
-  let latestUpdateNumber = 0;
+  const { queryClient, notifier, healthSync, verdicts, queue } = account;
+  const getQuery = (): QueryDefinition<Overview> =>
+    createOverviewQuery(account, toLocalDate(clock.now()));
   let latestChallenges: readonly GroupChallenges[] | undefined;
+  let isUpdateDue = false;
 
-  async function refreshNotices(): Promise<void> {
-    latestUpdateNumber += 1;
-    const updateNumber = latestUpdateNumber;
+  function canUpdate(): boolean {
+    return (
+      Boolean(notifier.permission.getState()) && !isSyncRunning(healthSync.store.getState().status)
+    );
+  }
+
+  async function applyOverview(): Promise<void> {
     const groups = getCachedGroups(account);
-    const { status } = healthSync.store.getState();
-    const isSyncing = status === 'syncing' || status === 'verifying';
-    if (!groups || isSyncing || !notifier.permission.getState()) return;
-    // The query cache can be older than a background sync, so this asks the server. When that
-    // fails, the earlier schedule stays until the next sync.
-    const challenges = await fetchGroupChallenges(api, groups).catch(() => undefined);
-    if (!challenges || updateNumber !== latestUpdateNumber) return;
+    const { data, isInvalidated } = queryClient.getQueryState<Overview>(getQuery().queryKey) ?? {};
+    if (!groups || !data || isInvalidated || !canUpdate()) return;
+    const challenges = listGroupChallenges(data, groups);
+    // Most new overviews differ only in other members' figures.
+    if (!isUpdateDue && JSON.stringify(challenges) === JSON.stringify(latestChallenges)) return;
+    isUpdateDue = false;
     latestChallenges = challenges;
     await updateChallengeNotices(account, challenges, clock.now());
+  }
+
+  /** When the request fails, the earlier schedule stays. */
+  async function refreshNotices(): Promise<void> {
+    isUpdateDue = true;
+    if (!canUpdate()) return;
+    const query = queryClient.getQueryCache().find({ queryKey: getQuery().queryKey });
+    const isRefetchScheduled = query?.isActive() && query.state.isInvalidated && !query.state.error;
+    if (isRefetchScheduled) return;
+    await queryClient.fetchQuery(getQuery()).then(applyOverview, () => undefined);
   }
 
   /** Needs no connection. */
@@ -66,6 +86,7 @@ export function startChallengeNotices(account: Account, clock: Clock): Unsubscri
   }
 
   return combineSubscriptions([
+    subscribeToQueryData(queryClient, OVERVIEW_KEY, applyOverview),
     subscribeToGroups(account, refreshNotices),
     notifier.permission.subscribe(refreshNotices),
     activeLocale.subscribe(translateReminders),

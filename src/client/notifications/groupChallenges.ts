@@ -1,19 +1,17 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
-import { scoreRoutes, type Challenges } from '@wayfellow/core/contracts/scores';
-import type { Api } from '@/api/api';
+import type { Overview } from '@wayfellow/core/contracts/home';
+import type { Challenges } from '@wayfellow/core/contracts/scores';
 
 export interface GroupChallenges extends Pick<Challenges, 'date' | 'daily' | 'weekly'> {
   groupName: string;
 }
 
-export function fetchGroupChallenges(
-  api: Api,
+export function listGroupChallenges(
+  overview: Overview,
   groups: readonly Group[],
-): Promise<GroupChallenges[]> {
-  return Promise.all(
-    groups.map(async ({ id, name }) => ({
-      ...(await api.call(scoreRoutes.getChallenges, { params: { id } })),
-      groupName: name,
-    })),
-  );
+): GroupChallenges[] {
+  return groups.flatMap(({ id, name }) => {
+    const challenges = overview.groups.find(({ groupId }) => groupId === id)?.challenges;
+    return challenges ? [{ ...challenges, groupName: name }] : [];
+  });
 }

@@ -3,6 +3,7 @@ import { cheerRoutes } from '@wayfellow/core/contracts/cheers';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { homeRoutes } from '@wayfellow/core/contracts/home';
+import { imageRoutes } from '@wayfellow/core/contracts/images';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { scoreRoutes, type LeaderboardPeriod } from '@wayfellow/core/contracts/scores';
 import { MAX_OVERVIEW_FRIENDS } from '@wayfellow/core/overview';
@@ -55,6 +56,7 @@ test("each part of Home equals its own route's response", async ({ server }) => 
     user: await ana.call(accountRoutes.getMe),
     ...(await ana.call(groupRoutes.listGroups)),
     ...(await ana.call(feedRoutes.listFeedSummaries)),
+    ...(await ana.call(imageRoutes.listProfilePhotos)),
     cheers: await ana.call(cheerRoutes.getCheers),
     overview: await ana.call(homeRoutes.getOverview),
   });
