@@ -1,5 +1,11 @@
-import { accountRoutes, type TokenPair } from '@wayfellow/core/contracts/accounts';
+import type { Clock } from '@wayfellow/core/clock';
+import {
+  accountRoutes,
+  TOKEN_LIFETIME_MS,
+  tokenPairSchema,
+} from '@wayfellow/core/contracts/accounts';
 import type { AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createListeners } from '@/lib/listeners';
 import type { StoredValue } from '@/lib/storedValue';
@@ -7,10 +13,16 @@ import type { Unsubscribe } from '@/services/clientServices';
 import { createApi, type Api } from './api';
 import { isUnauthorized } from './requestError';
 
-/** One sign-in: an API that sends its token and refreshes it on a 401. */
+/** `receivedAt` is on the phone's clock. Tokens that an earlier release stored have none. */
+export const storedTokensSchema = tokenPairSchema.extend({ receivedAt: z.number().optional() });
+
+export type StoredTokens = z.infer<typeof storedTokensSchema>;
+
+/** One sign-in: an API that sends its token, and refreshes it once it has expired or gets a 401. */
 export interface Session {
   api: Api;
-  tokens: StoreApi<TokenPair>;
+  tokens: StoreApi<StoredTokens>;
+  isTokenExpired(): boolean;
   /** Callers that hold the same `expiredToken` share one refresh. */
   refreshTokens(expiredToken: string): Promise<void>;
   /** Calls `listener` with the error of every failed request. */
@@ -20,13 +32,14 @@ export interface Session {
 
 interface SessionOptions {
   publicApi: Api;
-  initialTokens: TokenPair;
-  storedTokens: StoredValue<TokenPair>;
+  clock: Clock;
+  initialTokens: StoredTokens;
+  storedTokens: StoredValue<StoredTokens>;
   onRefreshRejected(): Promise<void>;
 }
 
 export function createSession(options: SessionOptions): Session {
-  const { publicApi, storedTokens } = options;
+  const { publicApi, clock, storedTokens } = options;
   const tokens = createStore(() => options.initialTokens);
   let pendingRefresh: Promise<void> | undefined;
   const errorListeners = createListeners<unknown>();
@@ -35,7 +48,8 @@ export function createSession(options: SessionOptions): Session {
   async function rotateTokens(): Promise<void> {
     try {
       const body = { refreshToken: tokens.getState().refreshToken };
-      const rotatedTokens = await publicApi.call(accountRoutes.refreshSession, { body });
+      const tokenPair = await publicApi.call(accountRoutes.refreshSession, { body });
+      const rotatedTokens = { ...tokenPair, receivedAt: clock.now() };
       // An ended session stores nothing, but its revocation request still needs a valid token.
       if (!hasEnded) await storedTokens.write(rotatedTokens);
       tokens.setState(rotatedTokens);
@@ -53,12 +67,22 @@ export function createSession(options: SessionOptions): Session {
     await pendingRefresh;
   }
 
+  function isTokenExpired(): boolean {
+    return clock.now() >= (tokens.getState().receivedAt ?? Infinity) + TOKEN_LIFETIME_MS;
+  }
+
   function sendWithToken(config: AxiosRequestConfig): ReturnType<Api['sendRequest']> {
     const headers = { ...config.headers, Authorization: `Bearer ${tokens.getState().token}` };
     return publicApi.sendRequest({ ...config, headers });
   }
 
   const api = createApi(async (config) => {
+    if (isTokenExpired()) {
+      await refreshTokens(tokens.getState().token).catch((error: unknown) => {
+        void errorListeners.emit(error);
+        throw error;
+      });
+    }
     const { token } = tokens.getState();
     try {
       return await sendWithToken(config);
@@ -73,6 +97,7 @@ export function createSession(options: SessionOptions): Session {
   return {
     api,
     tokens,
+    isTokenExpired,
     refreshTokens,
     subscribeToErrors: errorListeners.add,
     end() {

@@ -74,6 +74,16 @@ export function createSocketClient(services: ClientServices, session: Session): 
     if (mayBeUnauthorized) checkAccount();
   }
 
+  async function connectAfterRefresh(): Promise<void> {
+    const [{ status }] = await Promise.allSettled([
+      session.refreshTokens(session.tokens.getState().token),
+    ]);
+    const isDisconnected = unsubscribeFromNetwork === undefined;
+    if (isDisconnected) return;
+    if (status === 'fulfilled') updateConnection();
+    else handleDrop(false);
+  }
+
   /** Opens the socket while the phone is online, and closes it otherwise. */
   function updateConnection(): void {
     clearTimeout(reconnectTimer);
@@ -82,6 +92,7 @@ export function createSocketClient(services: ClientServices, session: Session): 
       hasMissedEvents = true;
       return;
     }
+    if (!connection && session.isTokenExpired()) return void connectAfterRefresh();
     connection ??= openSocketConnection(services, session.tokens.getState().token, {
       onOpen: handleOpen,
       onFrame: handleFrame,

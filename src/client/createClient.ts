@@ -1,15 +1,10 @@
-import {
-  accountRoutes,
-  tokenPairSchema,
-  type TokenPair,
-  type User,
-} from '@wayfellow/core/contracts/accounts';
+import { accountRoutes, type User } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
 import { MINUTE_MS } from '@wayfellow/core/dates';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createPublicApi } from '@/api/api';
 import { isTransient, isUnauthorized } from '@/api/requestError';
-import { createSession } from '@/api/session';
+import { createSession, storedTokensSchema, type StoredTokens } from '@/api/session';
 import { createPersistedStore } from '@/lib/persistedStore';
 import { createStoredValue } from '@/lib/storedValue';
 import { setLocalZone } from '@/lib/timeZone';
@@ -58,7 +53,7 @@ const SIGNED_OUT: SignedOutState = { status: 'signedOut', user: null, account: n
 export function createClient(services: ClientServices): Client {
   const publicApi = createPublicApi(services);
   const storedTokens = createStoredValue(services.secrets, 'session.tokens', {
-    schema: tokenPairSchema,
+    schema: storedTokensSchema,
   });
   const storedUser = createStoredValue(services.storage, 'session.user', {
     schema: storedUserSchema,
@@ -112,11 +107,12 @@ export function createClient(services: ClientServices): Client {
 
   async function activateAccount(
     user: User,
-    initialTokens: TokenPair,
+    initialTokens: StoredTokens,
     origin: SessionOrigin,
   ): Promise<void> {
     const session = createSession({
       publicApi,
+      clock: services.clock,
       initialTokens,
       storedTokens,
       // The account may have been deleted. Unsent data stays, for the same account's next sign-in.
@@ -180,10 +176,11 @@ export function createClient(services: ClientServices): Client {
       });
     },
     async signIn(email, code) {
-      const { user, ...tokens } = await publicApi.call(accountRoutes.createSession, {
+      const { user, ...tokenPair } = await publicApi.call(accountRoutes.createSession, {
         body: { email, code, submissionId: (await storedCodeRequest.read())?.submissionId },
       });
       await Promise.all([storedCodeRequest.remove(), storedReason.remove()]);
+      const tokens = { ...tokenPair, receivedAt: services.clock.now() };
       await storedTokens.write(tokens);
       await activateAccount(user, tokens, 'signIn');
       // Last, so that a session is never restored without the settings that opening it stores.

@@ -35,11 +35,11 @@ const test = baseTest.extend<{ scenarios: ReturnType<typeof createRequestScenari
 
 describe.each([1, 20])('with %i groups', (groupCount) => {
   test('a launch reaches a fresh Home within the target', async ({ scenarios }) => {
-    const { first, changed, unchanged } = await scenarios.measureLaunches(groupCount);
+    const launches = await scenarios.measureLaunches(groupCount);
 
-    for (const { requests } of [first, changed, unchanged])
+    for (const { requests } of Object.values(launches))
       expect(requests.length, requests.join()).toBeLessThanOrEqual(REQUEST_TARGETS.launch);
-    expect(changed.shownData.groups).toMatchObject(
+    expect(launches.changed.shownData.groups).toMatchObject(
       Array(groupCount).fill({
         challenges: { steps: 2 * STEPS_PER_WALK },
         latestMessage: { body: 'Morning!' },

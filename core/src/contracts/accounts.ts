@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HOUR_MS } from '../dates';
 import { createIssue } from '../errors';
 import { LANGUAGES } from '../languages';
 import { createNameSchema, dateSchema, idSchema, instantSchema } from './common';
@@ -70,6 +71,8 @@ export const userSchema = z.object({
   supportEmail: z.string(),
   createdAt: instantSchema,
 });
+
+export const TOKEN_LIFETIME_MS = HOUR_MS;
 
 export const tokenPairSchema = z.object({ token: z.string(), refreshToken: z.string() });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { TokenPair } from '@wayfellow/core/contracts/accounts';
-import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
+import { TOKEN_LIFETIME_MS, type TokenPair } from '@wayfellow/core/contracts/accounts';
+import { DAY_MS } from '@wayfellow/core/dates';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
@@ -10,7 +10,6 @@ import { createUnauthorizedError } from '../../lib/apiError';
 import { generateSignedToken, generateToken, hashToken } from '../../lib/secrets';
 import type { Settings } from '../../settings';
 
-const TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 
 async function issueTokens(
