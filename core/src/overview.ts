@@ -54,8 +54,8 @@ export function listMostActiveFriends(
 }
 
 /**
- * The fewest further steps that earn `points` more today; undefined if today cannot. A distance
- * challenge is left out, since steps do not determine it.
+ * The fewest further steps that earn `points` more today; undefined if that takes more than the
+ * day's last step point does. A distance challenge is left out, since steps do not determine it.
  */
 export function findStepsToEarn(challenges: Challenges, points: number): number | undefined {
   const { steps, daily, weekly, points: earned } = challenges;
@@ -67,7 +67,10 @@ export function findStepsToEarn(challenges: Challenges, points: number): number 
   );
 
   return [...stepPointThresholds, getMissingSteps(daily), getMissingSteps(weekly)]
-    .filter((extraSteps) => extraSteps > 0 && extraSteps < Infinity)
+    .filter(
+      (extraSteps) =>
+        extraSteps > 0 && steps + extraSteps <= MAX_STEP_POINTS_PER_DAY * STEPS_PER_POINT,
+    )
     .sort((first, second) => first - second)
     .find((extraSteps) => {
       const { total } = calculateDayPoints({

@@ -38,8 +38,8 @@ const MAX_BATCH_SIZE = 32;
  * A cheap lookup whose concurrent calls share one round trip. `buildQuery` selects at most one row
  * with a JSON `value`. Nothing is cached: each call is answered by a statement that starts after it.
  *
- * Use it only where the benchmark shows 1.5× or more. Its two uses, the caller and the member's
- * scores, make `GET /groups/:id/challenges` 1.7× as fast as two prepared queries do.
+ * Use it only where the benchmark shows 1.5× or more. The caller and the member's
+ * scores make `GET /groups/:id/challenges` 1.7× as fast as two prepared queries do.
  */
 export function defineBatchedQuery<Key extends object, Value>(
   name: string,

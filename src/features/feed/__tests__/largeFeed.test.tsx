@@ -12,6 +12,7 @@ test('a feed of 10,000 messages mounts under 60 rows and renders only a new one'
   const { ana, ben, group } = await createFakeGroup();
   const { runtime } = await renderApp(ana, `/group/${group.id}?tab=members`);
   await screen.findByText('Ben');
+  await runAndSettle(() => runtime.client.store.getState().account!.feeds.getFeed(group.id).sync());
   await runAndSettle(() => ana.setOnline(false));
   for (let index = 1; index <= MESSAGE_COUNT; index += 1) {
     const { createdAt } = await sendChat(ben, group.id, `Lap ${index}`);
