@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/query-core';
 import {
   scoreRoutes,
   type Challenges,
@@ -16,6 +17,7 @@ import {
 import { getLocalDay, getLocalInstant } from '@/lib/format';
 import {
   createDatedQueryOptions,
+  findLatestState,
   getRollOverPollInterval,
   getStandInStaleTime,
 } from './datedQuery';
@@ -24,6 +26,15 @@ import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey } from './queryKeys';
 
 export const LEADERBOARD_PERIODS: readonly LeaderboardPeriod[] = ['today', 'week', 'season'];
+
+function rollOverCachedChallenges(
+  queryClient: QueryClient,
+  challenges: Challenges,
+  date: IsoDate,
+): Challenges {
+  const targets = findCachedTargets(queryClient, challenges.daily.groupId, date);
+  return rollOverChallenges(challenges, getLocalDay(getLocalInstant(date, 12)), targets);
+}
 
 export function createChallengesQuery(
   { api, queryClient }: QueryContext,
@@ -35,12 +46,7 @@ export function createChallengesQuery(
       baseKey: getScoresKey(id, 'challenges'),
       date,
       fetchData: () => api.call(scoreRoutes.getChallenges, { params: { id } }),
-      rollOver: (challenges) =>
-        rollOverChallenges(
-          challenges,
-          getLocalDay(getLocalInstant(date, 12)),
-          findCachedTargets(queryClient, id, date),
-        ),
+      rollOver: (challenges) => rollOverCachedChallenges(queryClient, challenges, date),
     }),
     refetchInterval: ({ state }) => getRollOverPollInterval(state.data, date),
   };
@@ -52,9 +58,12 @@ export function createReceiptQuery(
   id: string,
   date: IsoDate,
 ): QueryDefinition<Receipt> {
-  const challenges = queryClient.getQueryState<Challenges>(getScoresKey(id, 'challenges', date));
-  const emptyDay =
-    challenges?.dataUpdateCount === 0 && challenges.data?.steps === 0 ? challenges.data : undefined;
+  const challenges = findLatestState<Challenges>(queryClient, getScoresKey(id, 'challenges'), date);
+  const cachedDay = challenges?.data;
+  const isEmptyDay =
+    cachedDay &&
+    (cachedDay.date < date || (challenges.dataUpdateCount === 0 && cachedDay.steps === 0));
+  const emptyDay = isEmptyDay ? rollOverCachedChallenges(queryClient, cachedDay, date) : undefined;
   return {
     queryKey: getScoresKey(id, 'receipt', date),
     queryFn: () => api.call(scoreRoutes.getReceipt, { params: { id, date } }),

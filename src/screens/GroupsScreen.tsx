@@ -57,9 +57,9 @@ function GroupListRow({ group, overview }: { group: Group; overview?: Overview }
       footer={overview && <LatestMessage group={group} overview={overview} />}
     >
       <Column align="center" gap={space.x1}>
+        {groupOverview && <DailyRing challenge={groupOverview.challenges.daily} />}
         <UnreadBadge groupId={group.id} />
       </Column>
-      {groupOverview && <DailyRing challenge={groupOverview.challenges.daily} />}
     </GroupRow>
   );
 }

@@ -183,3 +183,21 @@ for (const [label, path] of [
     await expect(page).toHaveURL(path);
   });
 }
+
+test('large text keeps the rank and the group row inside a narrow screen', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, ben, group } = await createGroupOfSix(server);
+  await sendChat(ben, group.id, 'Anyone up for the river loop after work today?');
+  const page = await openApp({ user: ana });
+  await page.setViewportSize({ width: 320, height: 1600 });
+  const texts = page.getByRole('button', { name: /4th of 6/ }).getByText(/\w/);
+  await expect(page.getByText(/^Ben: Anyone/)).toBeVisible();
+
+  // The web build has no system text size.
+  await texts.evaluateAll((elements) => elements.forEach(({ style }) => (style.zoom = '1.6')));
+
+  for (const text of await texts.all()) await expect(text).toBeInViewport({ ratio: 0.99 });
+  await checkScreen(page, 'home-large-text', { height: 1300 });
+});

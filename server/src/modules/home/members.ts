@@ -1,5 +1,5 @@
 import type { OverviewMember } from '@wayfellow/core/overview';
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isAwayOn, isBlocking, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
@@ -15,16 +15,24 @@ export function selectMembers(
     lastDate,
   }: Record<'viewerId' | 'today' | 'firstDate' | 'lastDate', SQL>,
 ): SQL<OverviewMember[]> {
-  const points = db
-    .select({ points: sql`coalesce(sum(${dayScores.points}), 0)` })
+  // The period always holds `today`, so one scan of the covering index gives all three.
+  const sumToday = (column: SQLWrapper): SQL<number> =>
+    sql`coalesce(sum(${column}) filter (where ${eq(dayScores.date, today)}), 0)`;
+  const totals = db
+    .select({
+      points: sql<number>`coalesce(sum(${dayScores.points}), 0)`.as('points'),
+      steps: sumToday(dayScores.steps).as('steps'),
+      distanceM: sumToday(dayScores.distanceM).as('distance_m'),
+    })
     .from(dayScores)
-    .where(and(isCountedScore, between(dayScores.date, firstDate, lastDate)));
+    .where(and(isCountedScore, between(dayScores.date, firstDate, lastDate)))
+    .as('totals');
   const member = selectObject({
     userId: users.id,
     displayName: users.displayName,
-    points: sql<number>`${points}`,
-    steps: sql<number>`coalesce(${dayScores.steps}, 0)`,
-    distanceM: sql<number>`coalesce(${dayScores.distanceM}, 0)`,
+    points: totals.points,
+    steps: totals.steps,
+    distanceM: totals.distanceM,
     isAway: isAwayOn(users.id, today),
     isBlocked: isBlocking(viewerId, users.id),
   });
@@ -32,7 +40,7 @@ export function selectMembers(
     .select({ members: aggregateArray(member, [users.displayName, users.id]) })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(dayScores, and(isCountedScore, eq(dayScores.date, today)))
+    .crossJoinLateral(totals)
     .where(isActiveMembership({ groupId: groups.id }));
   return sql`${members}`;
 }

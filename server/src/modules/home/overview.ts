@@ -33,9 +33,10 @@ interface GroupRow
 const listGroupRows = defineBatchedQuery<OverviewKey, GroupRow[]>(
   'list_overviews',
   (db, readKey) => {
-    const viewerId = readKey('viewerId', 'uuid');
+    // As subqueries, these two are parsed from the key once instead of for each member and day.
+    const viewerId = sql`(select ${readKey('viewerId', 'uuid')})`;
+    const today = sql`(select ${readKey('today', 'date')})`;
     const now = readKey('now', 'timestamptz');
-    const today = readKey('today', 'date');
     const weekStart = readKey('weekStart', 'date');
     const weekEnd = readKey('weekEnd', 'date');
     // A group's championships never overlap, so the join adds no rows.
