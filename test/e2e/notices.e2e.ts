@@ -96,7 +96,7 @@ test('a tap that launches the app opens its screen above Home', async ({
     deviceState: { tappedNotice: { path: `/group/${group.id}?tab=feed` } },
   });
 
-  await expect(page.getByText('Park at six?')).toBeVisible();
+  await expect(page.getByText('Park at six?', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByRole('tab', { name: 'Groups' })).toBeVisible();
 });
@@ -115,7 +115,7 @@ test('a background sync reports unread chat, and a tap opens the feed', async ({
   await setDeviceState(page, 'backgroundSyncCount', 1);
   await tapOnlyNotice(page, 'Family');
 
-  await expect(page.getByText('Park at six?')).toBeVisible();
+  await expect(page.getByText('Park at six?', { exact: true })).toBeVisible();
 });
 
 test('the switch in Profile cancels and restores the reminders', async ({ user, openApp }) => {

@@ -21,7 +21,7 @@ async function holdRequests(page: Page, serverUrl: string) {
   };
 }
 
-test('with an empty cache, the Groups tab is complete after two round trips', async ({
+test('with an empty cache, the Groups tab is complete after one round trip', async ({
   server,
   openApp,
 }) => {
@@ -34,11 +34,11 @@ test('with an empty cache, the Groups tab is complete after two round trips', as
   const releaseRequests = await holdRequests(page, server.url);
   await page.goto('/');
 
-  await releaseRequests(['groups', 'feeds', 'cheers']);
-  await releaseRequests(['challenges', 'messages', 'trail', 'recap', 'most-improved']);
+  await releaseRequests(['home']);
 
   await expect(page.getByRole('button', { name: '6,200 of 6,000 steps' })).toBeVisible();
   await expect(page.getByRole('img', { name: '1 unread message' })).toBeVisible();
-  await expect(page.getByText('Pick a real walk')).toBeVisible();
+  await expect(page.getByText('1st of 2, 5 days left')).toBeVisible();
+  await expect(page.getByText('Ben: Morning!')).toBeVisible();
   await expect(page.getByText('Last updated')).toBeHidden();
 });

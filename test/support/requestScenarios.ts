@@ -20,7 +20,8 @@ export const STEPS_PER_WALK = 1000;
 
 /** Covers every coalescing delay, and ends before the idle prefetch starts. */
 const SETTLE_MS = 2 * SECOND_MS;
-const PREFETCH_MS_PER_GROUP = 4 * SECOND_MS;
+/** Longer than any pause within the idle prefetch. */
+const PREFETCH_GAP_MS = 5 * SECOND_MS;
 
 /** Lets the apps' timers run for `durationMs`, in real or in fake time. */
 export type AdvanceTime = (durationMs: number, isBusy: () => boolean) => Promise<void>;
@@ -41,9 +42,16 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
   const today = toLocalDate(server.clock.now());
   const accounts: Account[] = [];
   let pendingCount = 0;
+  let sentCount = 0;
 
   const waitFor = (durationMs: number) => advanceTime(durationMs, () => pendingCount > 0);
-  const waitForPrefetch = (groupCount: number) => waitFor((groupCount + 1) * PREFETCH_MS_PER_GROUP);
+
+  async function waitForPrefetch() {
+    for (let previousCount = -1; previousCount !== sentCount;) {
+      previousCount = sentCount;
+      await waitFor(PREFETCH_GAP_MS);
+    }
+  }
 
   /** Returns the requests since the previous call. */
   const takeRequests = (phone: TestPhone) =>
@@ -72,6 +80,7 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
     phone.services.push.isAllowed = async () => true;
     phone.setInterceptor((config, send) => {
       pendingCount += 1;
+      sentCount += 1;
       return send(config).finally(() => (pendingCount -= 1));
     });
     setWalkCount(phone, 1);
@@ -88,7 +97,7 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
     return { phone, account, getShownData: () => observer.getCurrentResult()[0]!.data };
   }
 
-  /** The first launch has no cache. The second follows a walk and a message in each group. */
+  /** Four launches: without a cache, after a walk and a message in each group, with nothing new, and hours later. */
   async function measureLaunches(groupCount: number) {
     const [phone, friend] = [await createPhone('Ana'), await createPhone('Ben')];
     const groups = [];
@@ -100,7 +109,7 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
       const { account, getShownData } = await openApp(phone, 'home');
       await waitFor(SETTLE_MS);
       const launch = { requests: takeRequests(phone), shownData: getShownData() };
-      await waitForPrefetch(groupCount);
+      await waitForPrefetch();
       await account.saveQueryCache();
       account.stop();
       return { ...launch, prefetchRequests: takeRequests(phone) };
@@ -128,8 +137,8 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
     const { viewer, friendPhones } = await openFullGroup('home');
     const friends = await Promise.all(friendPhones.map((phone) => openApp(phone, 'home')));
     const takeCount = () => sumBy([viewer, ...friends], ({ phone }) => takeRequests(phone).length);
-    do await waitForPrefetch(1);
-    while (takeCount() > 0);
+    await waitForPrefetch();
+    takeCount();
 
     setWalkCount(viewer.phone, 2);
     await viewer.account.healthSync.sync();
@@ -143,7 +152,7 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
     for (const phone of friendPhones) setWalkCount(phone, 2);
     const friendAccounts = await Promise.all(friendPhones.map((phone) => phone.launchApp()));
     accounts.push(...friendAccounts);
-    await waitForPrefetch(1);
+    await waitForPrefetch();
     takeRequests(viewer.phone);
 
     for (const { healthSync } of friendAccounts)
