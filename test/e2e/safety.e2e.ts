@@ -52,7 +52,7 @@ test('unblocking in Profile brings the messages back', async ({ server, openApp 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Groups' }).click();
   await page.getByRole('button', { name: /^Lunch Walkers/ }).click();
-  await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
+  await expect(page.getByText(REPORTED_TEXT, { exact: true })).toBeVisible();
 });
 
 test('a report without a reason is rejected', async ({ server, openApp }) => {

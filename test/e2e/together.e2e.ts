@@ -81,6 +81,7 @@ test('the recap of a group of one appears when Monday begins', async ({ server, 
   await submitWalk(ana, { steps: 6200 });
   const page = await openApp({ user: ana });
   await expect(page.getByText('The first one arrives on Monday')).toBeVisible();
+  await page.getByText('The first one arrives on Monday').scrollIntoViewIfNeeded();
 
   await setBrowserTime(server, [page], '2026-03-09T00:05:00Z');
   await bringToForeground(page);
