@@ -128,12 +128,13 @@ export function invalidateMotivation({ queryClient }: QueryContext): Promise<voi
 }
 
 /** Covers the cheers and badges, which are under no group's key. */
-export function registerMotivationInvalidation({
-  socket,
-  verdicts,
-  queryClient,
-  refreshScheduler,
-}: QueryContext): void {
+export function registerMotivationInvalidation(context: QueryContext): void {
+  const { socket, verdicts, queryClient, refreshScheduler } = context;
+  // A waypoint is announced on any screen, from the cached trail.
+  socket.subscribe('message.new', ({ groupId, highlight }) => {
+    if (highlight?.type === 'waypoint')
+      void queryClient.prefetchQuery(createTrailQuery(context, groupId));
+  });
   verdicts.subscribe(() => refreshQueries(queryClient, BADGES_KEY));
   verdicts.subscribe(() => refreshQueries(queryClient, RECORDS_KEY));
   socket.subscribe('joined', () => refreshScheduler.schedule([MOTIVATION_KEY_PART]));

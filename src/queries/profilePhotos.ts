@@ -41,7 +41,11 @@ export async function deleteProfilePhoto(context: QueryContext): Promise<void> {
   cacheProfilePhoto(context, context.userId, null);
 }
 
-export function registerProfilePhotoInvalidation({ socket, queryClient, refreshScheduler }: QueryContext): void {
+export function registerProfilePhotoInvalidation({
+  socket,
+  queryClient,
+  refreshScheduler,
+}: QueryContext): void {
   socket.subscribe('joined', () => refreshScheduler.schedule(PROFILE_PHOTOS_KEY));
   for (const type of ['group.changed', 'membership.ended', 'blocks.changed'] as const)
     socket.subscribe(type, () => refreshQueries(queryClient, PROFILE_PHOTOS_KEY));
