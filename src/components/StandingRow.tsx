@@ -12,7 +12,7 @@ import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
-import { TeamName } from './teams/TeamName';
+import { TeamBadge } from './teams/TeamMarks';
 
 interface StandingRowProps {
   row: Standing & Partial<LeaderboardRow>;
@@ -101,7 +101,10 @@ export function StandingRow({
           </Row>
         )}
       </Column>
-      <Avatar id={userId} name={displayName} />
+      <Column>
+        <Avatar id={userId} name={displayName} />
+        {row.team && <TeamBadge color={row.team.color} />}
+      </Column>
       <Column fills style={styles.name}>
         <AppText variant="smallStrong" numberOfLines={2}>
           {displayName}
@@ -112,7 +115,6 @@ export function StandingRow({
               {t('you')}
             </AppText>
           )}
-          {row.team && <TeamName team={row.team} />}
           {isAway && (
             <AppText variant="noteStrong" tone="distance">
               {t('away')}

@@ -172,7 +172,7 @@ export function useStandings(groupId: string, seasonId: string): UseQueryResult<
 }
 
 export function useStepAverages(groupId: string): UseQueryResult<StepAverage[]> {
-  return useQuery(createStepAveragesQuery(useAccount(), groupId));
+  return useQuery({ ...createStepAveragesQuery(useAccount(), groupId), refetchOnMount: 'always' });
 }
 
 export function useSeasonGroupId(seasonId: string, knownGroupId?: string): UseQueryResult<string> {

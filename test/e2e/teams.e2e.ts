@@ -43,7 +43,7 @@ test('the owner balances and names teams, and everyone follows the race', async 
   await getButton(page, /^Move Ben to /).click();
   await expect(page.getByText('Team averages are 3,000 steps apart.')).toBeVisible();
   await getButton(page, 'Balance').click();
-  await expect(page.getByText('Team averages are 0 steps apart.')).toBeVisible();
+  await expect(page.getByText('Team averages are even.')).toBeVisible();
   await page.getByLabel('Name of team 1').fill(' foxes');
   await getButton(page, 'Done').click();
   await expect(page.getByText('Another team already has this name.')).toBeVisible();

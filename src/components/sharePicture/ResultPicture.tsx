@@ -12,7 +12,7 @@ import { BrandMark } from '../BrandMark';
 import { Column, Row } from '../Flex';
 import { GradientFill } from '../GradientFill';
 import { IconTile } from '../Icon';
-import { TeamTile } from '../teams/TeamName';
+import { TeamTile } from '../teams/TeamMarks';
 
 interface PictureRow {
   title: string;

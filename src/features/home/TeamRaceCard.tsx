@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
-import { TeamName } from '@/components/teams/TeamName';
+import { TeamName } from '@/components/teams/TeamMarks';
 import { TEAM_SYMBOLS } from '@/components/teams/teamSymbols';
 import { formatCount } from '@/lib/format';
 import { describeTeam, describeTeamRace } from '@/lib/teamLabels';

@@ -141,11 +141,6 @@ export function CreateSeasonSheet({
   return (
     <Sheet title={t('create.title')} hasChanges={hasChanges} onClose={onClose}>
       <SeasonTypePicker value={type} onChange={setType} />
-      {isChampionship && (
-        <MenuGroup>
-          <MenuLink {...getTeamsRowProps(teams)} onPress={() => setIsEditingTeams(true)} />
-        </MenuGroup>
-      )}
       <DayPicker
         label={t('create.startDate')}
         dates={dates}
@@ -167,6 +162,11 @@ export function CreateSeasonSheet({
         <AppText variant="note" tone="textMuted">
           {formatSeasonDates({ startDate, endDate: getWeekEndDate(startDate, weeks) }, today)}
         </AppText>
+      )}
+      {isChampionship && (
+        <MenuGroup>
+          <MenuLink {...getTeamsRowProps(teams)} onPress={() => setIsEditingTeams(true)} />
+        </MenuGroup>
       )}
       <FormField
         control={form.control}

@@ -45,6 +45,7 @@ export const teamsStrings = {
     balance: 'Ausgleichen',
     hint: '„Ausgleichen“ verteilt nach den letzten Schritten und gleich großen Teams. Tipp auf ein Mitglied, um es zu verschieben.',
     gap: 'Die Teams liegen im Schnitt {{steps}} auseinander.',
+    noGap: 'Die Teams liegen im Schnitt gleichauf.',
     name: 'Name von Team {{number}}',
     color: 'Farbe von Team {{number}}',
     average: '{{steps}} am Tag',

@@ -48,6 +48,7 @@ export const teamsStrings = {
     balance: 'Balance',
     hint: 'Balance evens out recent steps and team sizes. Tap a member to move them.',
     gap: 'Team averages are {{steps}} apart.',
+    noGap: 'Team averages are even.',
     name: 'Name of team {{number}}',
     color: 'Colour of team {{number}}',
     average: '{{steps}} a day',

@@ -45,6 +45,7 @@ export const teamsStrings = {
     balance: 'Equilibrar',
     hint: 'Equilibrar iguala los pasos recientes y el tamaño de los equipos. Toca a un miembro para moverlo.',
     gap: 'Entre las medias de los equipos hay {{steps}}.',
+    noGap: 'Las medias de los equipos son iguales.',
     name: 'Nombre del equipo {{number}}',
     color: 'Color del equipo {{number}}',
     average: '{{steps}} al día',

@@ -7,7 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
-import { TeamName } from '@/components/teams/TeamName';
+import { TeamName } from '@/components/teams/TeamMarks';
 import { TEAM_SYMBOLS } from '@/components/teams/teamSymbols';
 import { useAccount } from '@/hooks/appContext';
 import { formatOwnSteps, formatSteps } from '@/lib/format';
@@ -26,6 +26,7 @@ export function DraftMemberRow({ member, otherTeams, onMove }: DraftMemberRowPro
   const palette = usePalette();
   const [isChoosing, setIsChoosing] = useState(false);
   const { userId, displayName: name, averageSteps } = member;
+  const formatAverage = useAccount().userId === userId ? formatOwnSteps : formatSteps;
   const onlyTeam = otherTeams.length === 1 ? otherTeams[0] : undefined;
   const action = onlyTeam
     ? t('editor.moveTo', { name, team: onlyTeam.name })

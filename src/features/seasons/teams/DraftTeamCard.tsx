@@ -9,7 +9,7 @@ import { FormField } from '@/components/FormField';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
-import { TeamTile } from '@/components/teams/TeamName';
+import { TeamTile } from '@/components/teams/TeamMarks';
 import { TEAM_SYMBOLS } from '@/components/teams/teamSymbols';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { Meter } from '@/components/Meter';
-import { TeamTile } from '@/components/teams/TeamName';
+import { TeamTile } from '@/components/teams/TeamMarks';
 import { TEAM_SYMBOLS } from '@/components/teams/teamSymbols';
 import { formatCount } from '@/lib/format';
 import { describeTeam } from '@/lib/teamLabels';

@@ -22,7 +22,8 @@ interface ShareRowProps {
   avatar: ReactNode;
 }
 
-const COLLAPSED_MEMBER_COUNT = 4;
+/** Divided among the teams, so that a large group's race stays in view. */
+const INITIAL_ROW_COUNT = 8;
 const AVATAR_SIZE = 28;
 
 function ShareRow({ name, percent, avatar }: ShareRowProps): ReactElement {
@@ -47,13 +48,19 @@ function ShareRow({ name, percent, avatar }: ShareRowProps): ReactElement {
   );
 }
 
-function MemberShares({ team }: { team: TeamStanding }): ReactElement {
+function MemberShares({
+  team,
+  initialRowCount,
+}: {
+  team: TeamStanding;
+  initialRowCount: number;
+}): ReactElement {
   const { t } = useTranslation(['teams', 'common']);
   const { userId: viewerId } = useAccount();
   const [isExpanded, setIsExpanded] = useState(false);
   const { members, formerSharePercent } = team;
   const visibleMembers = members.filter(
-    ({ userId }, index) => isExpanded || index < COLLAPSED_MEMBER_COUNT || userId === viewerId,
+    ({ userId }, index) => isExpanded || index < initialRowCount || userId === viewerId,
   );
   const total = formatCount(members.length);
 
@@ -113,7 +120,10 @@ export function TeamStandings({
       {teams.map((team) => (
         <Panel key={team.name}>
           <TeamBar team={team} teams={teams} isOwn={team === ownTeam} />
-          <MemberShares team={team} />
+          <MemberShares
+            team={team}
+            initialRowCount={Math.round(INITIAL_ROW_COUNT / teams.length)}
+          />
         </Panel>
       ))}
       <AppText variant="note" tone="textMuted">

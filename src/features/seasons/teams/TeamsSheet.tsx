@@ -80,7 +80,7 @@ function TeamsEditor({
         </AppText>
         {averages.length > 1 && (
           <AppText variant="noteStrong" aria-live="polite">
-            {t('editor.gap', { steps: formatSteps(gapSteps) })}
+            {gapSteps === 0 ? t('editor.noGap') : t('editor.gap', { steps: formatSteps(gapSteps) })}
           </AppText>
         )}
       </Column>
@@ -115,7 +115,7 @@ export function TeamsSheet(props: TeamsSheetProps): ReactElement {
   const { t } = useTranslation('teams');
   const query = useStepAverages(props.groupId);
   // A copy from an earlier visit would give an outdated balance, so the editor waits for the request.
-  const members = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
+  const members = query.isFetchedAfterMount ? query.data : undefined;
   if (members) return <TeamsEditor {...props} members={members} />;
   return (
     <Sheet title={t('title')} onClose={props.onClose}>

@@ -1,6 +1,8 @@
 import type { TeamLabel } from '@wayfellow/core/contracts/teams';
 import type { TeamColor } from '@wayfellow/core/teams/lineup';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/theme';
 import { AppText } from '../AppText';
 import { Row } from '../Flex';
 import { Icon, IconTile } from '../Icon';
@@ -23,3 +25,29 @@ export function TeamName({ team }: { team: TeamLabel }): ReactElement {
     </Row>
   );
 }
+
+/** A team's icon on its colour, over the corner of the avatar that shares its parent. */
+export function TeamBadge({ color }: { color: TeamColor }): ReactElement {
+  const palette = usePalette();
+  const { icon, tone } = TEAM_SYMBOLS[color];
+  const colors = { backgroundColor: palette[tone], borderColor: palette.raisedPanel };
+  return (
+    <View style={[styles.badge, colors]}>
+      <Icon name={icon} tone="onAccent" size={12} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    right: -6,
+    bottom: -5,
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
