@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common';
 import { awardSchema } from './motivation';
+import { teamResultSchema } from './teams';
 
 /** Their values are steps, steps, days, days, a percentage and a percentage, in this order. */
 export const SEASON_AWARD_KEYS = [
@@ -38,6 +39,8 @@ export const recentResultSchema = z.object({
   memberCount: z.int(),
   /** Null for a viewer who is not in the standings. */
   viewerRank: z.int().nullable(),
+  /** Only if it had teams. */
+  teamResult: teamResultSchema.optional(),
   /** When Home stops showing it. */
   expiresAt: instantSchema,
 });

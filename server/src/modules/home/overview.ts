@@ -2,7 +2,7 @@ import type { GroupOverview, Overview, ViewerStanding } from '@wayfellow/core/co
 import type { TeamStanding } from '@wayfellow/core/contracts/teams';
 import { getWeekEnd, getWeekStart, toIsoInstant, type IsoDate } from '@wayfellow/core/dates';
 import { listMostActiveFriends, rankViewer, type OverviewMember } from '@wayfellow/core/overview';
-import { findTeamRace } from '@wayfellow/core/teams/teamScore';
+import { findTeamRace, findTeamResult } from '@wayfellow/core/teams/teamScore';
 import { and, between, eq, exists, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
@@ -80,7 +80,7 @@ function toGroupOverview(
   row: GroupRow,
   teamsBySeasonId: Map<string, TeamStanding[]>,
 ): GroupOverview {
-  const { groupId, season, endDate, members, latestMessage } = row;
+  const { groupId, season, endDate, members, latestMessage, recentResult } = row;
   const challenges = buildChallenges(viewer, row, viewer.today, row.scores);
   const teamRace = findTeamRace((season && teamsBySeasonId.get(season.id)) ?? [], viewer.id);
   return {
@@ -89,7 +89,10 @@ function toGroupOverview(
     standing: { season, endDate, teamRace, ...rankViewer(members, viewer.id) },
     friends: listMostActiveFriends(members, viewer.id, challenges.daily.metric),
     latestMessage,
-    recentResult: row.recentResult,
+    recentResult: recentResult && {
+      ...recentResult,
+      teamResult: findTeamResult(teamsBySeasonId.get(recentResult.seasonId) ?? [], viewer.id),
+    },
   };
 }
 
@@ -107,10 +110,11 @@ export async function getOverview({ db, clock }: ServerContext, viewer: Viewer):
     getGoalStatus(db, viewerId, today),
   ]);
   const rows = groupRows ?? [];
-  const teamsBySeasonId = await getTeamStandingsBySeasonId(
-    db,
-    rows.filter((row) => row.hasTeams).flatMap((row) => row.season?.id ?? []),
-  );
+  const seasonIds = rows
+    .filter((row) => row.hasTeams)
+    .flatMap(({ season, recentResult }) => [season?.id, recentResult?.seasonId])
+    .filter((id) => id !== undefined);
+  const teamsBySeasonId = await getTeamStandingsBySeasonId(db, seasonIds);
   return {
     date: today,
     readAt: now,

@@ -28,7 +28,7 @@ export function FinaleCard({ group, result }: FinaleCardProps): ReactElement | n
   const now = useNow(MINUTE_MS);
   if (Date.parse(result.expiresAt) <= now) return null;
   const { seasonId, name, viewerRank, memberCount } = result;
-  const tone = viewerRank === 1 ? 'done' : 'accent';
+  const tone = viewerRank === 1 || result.teamResult?.hasOwnTeamWon ? 'done' : 'accent';
 
   return (
     <Tappable onPress={() => router.navigate(`/seasons/${seasonId}?groupId=${group.id}`)}>

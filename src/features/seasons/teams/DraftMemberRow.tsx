@@ -26,7 +26,6 @@ export function DraftMemberRow({ member, otherTeams, onMove }: DraftMemberRowPro
   const palette = usePalette();
   const [isChoosing, setIsChoosing] = useState(false);
   const { userId, displayName: name, averageSteps } = member;
-  const formatAverage = useAccount().userId === userId ? formatOwnSteps : formatSteps;
   const onlyTeam = otherTeams.length === 1 ? otherTeams[0] : undefined;
   const action = onlyTeam
     ? t('editor.moveTo', { name, team: onlyTeam.name })

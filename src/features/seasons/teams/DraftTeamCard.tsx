@@ -4,7 +4,7 @@ import { listLineupMembers } from '@wayfellow/core/teams/lineup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { Column, Row } from '@/components/Flex';
+import { Row } from '@/components/Flex';
 import { FormField } from '@/components/FormField';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';

@@ -296,6 +296,19 @@ test("Home has the viewer's team and the best of the others", async ({ server })
   });
 });
 
+test("Home's recent result names the winning team", async ({ server }) => {
+  const { ana, ben } = await createTeamSeason(server);
+  await submitWalk(ben, { steps: 2000 });
+  await server.setTime(FINALIZATION_TIME);
+
+  const { overview } = await ana.call(homeRoutes.getHome);
+
+  expect(overview.groups[0]?.recentResult?.teamResult).toEqual({
+    winnerNames: ['Foxes'],
+    hasOwnTeamWon: true,
+  });
+});
+
 test("Home reads all groups' teams in one statement, and in none without teams", async ({
   server,
 }) => {
