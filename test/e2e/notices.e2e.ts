@@ -154,7 +154,11 @@ test('after a rejection, Profile leads to the settings that allow notices', asyn
 });
 
 test("marking today as away cancels only today's reminder", async ({ user, openApp }) => {
-  const page = await openApp({ user, path: '/profile' });
+  const page = await openApp({
+    user,
+    path: '/profile',
+    deviceState: { noticePermission: 'granted' },
+  });
   await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
 
   await page.getByRole('button', { name: /Time away/ }).click();

@@ -9,6 +9,7 @@ import { createFakePush } from '../../../test/support/fakePush';
 import { createFakeSensors } from '../../../test/support/fakeSensors';
 import { test as groupTest } from '../../../test/support/feedTest';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { setAbsence, setStepGoal } from '../../../test/support/testGoals';
 import { createTestLocalization } from '../../../test/support/testLocalization';
 import { sendChat } from '../../../test/support/testMessages';
 import { createSeason } from '../../../test/support/testSeasons';
@@ -107,6 +108,29 @@ test("completion cancels today's reminder", async ({ phone }) => {
   await phone.runSync();
 
   expect(phone.push.scheduled).not.toContainEqual(todayReminder);
+});
+
+test("meeting a lower goal cancels today's reminder", async ({ phone, ben }) => {
+  const todayReminder = expect.objectContaining({ id: 'daily.2026-03-04' });
+  await setStepGoal(ben, 3000);
+  await phone.runSync();
+  expect(phone.push.scheduled).toContainEqual(todayReminder);
+
+  phone.healthRecords = [buildStepRecord(3500, 60)];
+  await phone.runSync();
+
+  expect(phone.push.scheduled).not.toContainEqual(todayReminder);
+});
+
+test('no reminder is scheduled on a day away', async ({ phone, ben }) => {
+  await setAbsence(ben, '2026-03-04', '2026-03-09');
+
+  await phone.runSync();
+
+  expect(phone.push.scheduled.map(({ id }) => id).sort()).toEqual([
+    'daily.2026-03-10',
+    'sync.2026-03-08',
+  ]);
 });
 
 test("a headless run words its notices in the phone's language", async ({ phone }) => {
