@@ -152,3 +152,18 @@ test("offline, the finale opens from the phone's copy and its card still expires
   await expect(page.getByText('Your groups')).toBeVisible();
   await expect(card).toHaveCount(0);
 });
+
+test("a recap's winner becomes a former member when they delete their account", async ({
+  server,
+  openApp,
+}) => {
+  const { ana, ben, group } = await createEstablishedGroup(server, 'kungsleden');
+  const page = await openApp({ user: ana, path: `/group/${group.id}/recap` });
+  await expect(page.getByRole('group', { name: 'Winner: Ben, 205 points' })).toBeVisible();
+
+  await ben.request('DELETE', '/me');
+
+  await expect(
+    page.getByRole('group', { name: 'Winner: Former member, 205 points' }),
+  ).toBeVisible();
+});

@@ -3,7 +3,7 @@ import type { Award } from '../contracts/motivation';
 /** The steps that make a day count as walked, for consistency and for a comeback. */
 export const ACTIVE_DAY_STEPS = 2000;
 
-export interface Consistency {
+interface Consistency {
   activeDayCount: number;
   /** The lowest active day as a fraction of the highest, which does not favour high step counts. */
   evenness: number;

@@ -36,7 +36,7 @@ export interface SeasonDay {
   completedDaily: boolean;
 }
 
-export interface MemberSeason extends Candidate {
+interface MemberSeason extends Candidate {
   /** One entry per date of the season that has a counted score row. */
   days: readonly SeasonDay[];
 }

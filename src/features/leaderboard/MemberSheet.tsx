@@ -134,7 +134,7 @@ export function MemberSheet({
   return (
     <Sheet
       title={displayName}
-      avatar={<Avatar id={userId} name={displayName} size={44} />}
+      avatar={<Avatar id={userId} name={displayName} size={36} />}
       onClose={onClose}
     >
       {isAway && (

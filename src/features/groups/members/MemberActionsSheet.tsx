@@ -72,7 +72,7 @@ export function MemberActionsSheet({
   return (
     <Sheet
       title={name}
-      avatar={<Avatar id={member.userId} name={name} size={44} />}
+      avatar={<Avatar id={member.userId} name={name} size={36} />}
       onClose={onClose}
     >
       <MenuGroup>
