@@ -1,4 +1,4 @@
-export interface Strings {
+interface Strings {
   readonly [key: string]: string | readonly string[] | Strings;
 }
 

@@ -3,4 +3,5 @@ import { pageErrors } from './pageErrors';
 import { pages } from './pages';
 import { privacyNotice } from './privacy';
 
+/** @public `loadCatalog` imports it by a computed path. */
 export const catalog = { mail, pageErrors, pages, privacyNotice };
