@@ -32,7 +32,7 @@ test("acceptance 9: a blocked member's messages disappear from the feed", async 
   await expect(page.getByText(REPORTED_TEXT)).toBeHidden();
   await sendChat(author, groupId, 'Still selling');
   await sendChat(owner, groupId, 'Walk at noon?');
-  await expect(page.getByText('Walk at noon?')).toBeVisible();
+  await expect(page.getByText('Walk at noon?', { exact: true })).toBeVisible();
   await expect(page.getByText('Still selling')).toBeHidden();
 });
 
@@ -80,7 +80,7 @@ test('a third report hides a message until a moderator restores it', async ({
   await expect(page.getByRole('heading', { name: 'Thanks' })).toBeVisible();
   await checkScreen(page, 'report-thanks');
   await page.getByRole('button', { name: 'Done' }).click();
-  await expect(page.getByText(REPORTED_TEXT)).toBeHidden();
+  await expect(page.getByText(REPORTED_TEXT, { exact: true })).toBeHidden();
 
   const consolePage = await openApp({ path: `${server.url}/console` });
   await checkScreen(consolePage, 'console-sign-in');
@@ -89,16 +89,16 @@ test('a third report hides a message until a moderator restores it', async ({
   await consolePage.getByRole('button', { name: 'Restore message' }).click();
 
   await expect(consolePage.getByText('Nothing is waiting.')).toBeVisible();
-  await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
+  await expect(page.getByText(REPORTED_TEXT, { exact: true })).toBeVisible();
 });
 
 /** Suspends the author in the console while the author's app is open. */
 async function suspendAuthor(server: TestServer, openApp: OpenApp) {
   const { author, groupId, reportUntilHidden } = await createReportScenario(server);
   const page = await openApp({ user: author, path: `/group/${groupId}` });
-  await expect(page.getByText(REPORTED_TEXT)).toBeVisible();
+  await expect(page.getByText(REPORTED_TEXT, { exact: true })).toBeVisible();
   await reportUntilHidden();
-  await expect(page.getByText(REPORTED_TEXT)).toBeHidden();
+  await expect(page.getByText(REPORTED_TEXT, { exact: true })).toBeHidden();
   const consolePage = await openApp({ path: `${server.url}/console` });
   await signInToConsole(consolePage, server);
   await consolePage.getByText('Suspend Cleo').click();

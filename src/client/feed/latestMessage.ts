@@ -6,7 +6,7 @@ import type { Feed } from './feedState';
  * counts only where it is newer than the overview, since its other messages may have been deleted.
  */
 export function findLatestMessage(
-  { messages, cursor }: Feed,
+  { messages, cursor, hasOlder }: Feed,
   overview: Overview,
   groupId: string,
 ): MessagePreview | null {
@@ -15,5 +15,6 @@ export function findLatestMessage(
   );
   if (message && (cursor !== null || message.createdAt > overview.readAt))
     return { ...message, body: message.offensive ? null : message.body };
+  if (cursor !== null && !hasOlder) return null;
   return overview.groups.find((group) => group.groupId === groupId)?.latestMessage ?? null;
 }
