@@ -16,7 +16,15 @@ export interface GoalSchedule {
   awayDates: readonly IsoDate[];
 }
 
+/** The streaks once the day before `nextDate` has ended. */
+export interface GoalCheckpoint {
+  nextDate: IsoDate;
+  streak: number;
+  bestStreak: number;
+}
+
 export interface GoalHistory extends GoalSchedule {
+  checkpoint?: GoalCheckpoint | null;
   /** Verified steps. */
   stepsByDate: Readonly<Record<IsoDate, number>>;
 }

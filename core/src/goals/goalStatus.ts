@@ -8,6 +8,7 @@ import {
   findGoalSteps,
   isGoalMet,
   listGoalDays,
+  type GoalCheckpoint,
   type GoalHistory,
   type GoalSchedule,
 } from './goalDays';
@@ -15,17 +16,31 @@ import { suggestGoal } from './suggestion';
 
 const CALENDAR_WEEK_COUNT = 12;
 
-/** `history` needs the steps from the first goal's date on. */
-export function calculateGoalStatus(history: GoalHistory, date: IsoDate): GoalStatus {
-  const today = createGoalDay(history, date, history.stepsByDate[date] ?? 0);
-  // Today can extend the streak, but cannot end it yet.
-  const lastDecidedDate = isGoalMet(today) ? date : addDays(date, -1);
-  let streak = 0;
-  let bestStreak = 0;
-  for (const day of listGoalDays(history, history.goals[0]?.firstDate ?? date, lastDecidedDate)) {
+export function getGoalCalendarStart(date: IsoDate): IsoDate {
+  return addDays(getWeekStart(date), -7 * (CALENDAR_WEEK_COUNT - 1));
+}
+
+/** `history` needs the steps from its checkpoint on, or without one from the first goal's date. */
+export function calculateGoalCheckpoint(history: GoalHistory, nextDate: IsoDate): GoalCheckpoint {
+  const { checkpoint, goals } = history;
+  const firstDate = checkpoint?.nextDate ?? goals[0]?.firstDate ?? nextDate;
+  let streak = checkpoint?.streak ?? 0;
+  let bestStreak = checkpoint?.bestStreak ?? 0;
+  for (const day of listGoalDays(history, firstDate, addDays(nextDate, -1))) {
     streak = advanceGoalStreak(streak, day);
     bestStreak = Math.max(bestStreak, streak);
   }
+  return { nextDate, streak, bestStreak };
+}
+
+/** `history` needs the same steps as for `calculateGoalCheckpoint`. */
+export function calculateGoalStatus(history: GoalHistory, date: IsoDate): GoalStatus {
+  const today = createGoalDay(history, date, history.stepsByDate[date] ?? 0);
+  // Today can extend the streak, but cannot end it yet.
+  const { streak, bestStreak } = calculateGoalCheckpoint(
+    history,
+    isGoalMet(today) ? addDays(date, 1) : date,
+  );
   return {
     steps: findGoalSteps(history.goals, addDays(date, 1)),
     streak,
@@ -35,11 +50,10 @@ export function calculateGoalStatus(history: GoalHistory, date: IsoDate): GoalSt
   };
 }
 
-/** `history` also needs the steps of the last `BASELINE_DAY_COUNT` days. */
+/** `history` also needs the steps from `getGoalCalendarStart(date)` on. */
 export function calculateStepGoal(history: GoalHistory, date: IsoDate): StepGoal {
   const status = calculateGoalStatus(history, date);
-  const calendarStart = addDays(getWeekStart(date), -7 * (CALENDAR_WEEK_COUNT - 1));
-  const days = listGoalDays(history, calendarStart, date);
+  const days = listGoalDays(history, getGoalCalendarStart(date), date);
   return {
     ...status,
     suggestedSteps: suggestGoal(days.slice(-1 - BASELINE_DAY_COUNT, -1), status.steps),

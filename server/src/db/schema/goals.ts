@@ -27,3 +27,11 @@ export const dailySteps = pgTable(
   { userId: referenceUser(), date: date().notNull(), steps: integer().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.date] })],
 );
+
+/** A member's goal streak over their closed weeks, so that a read needs only the days from `nextDate`. */
+export const goalCheckpoints = pgTable('goal_checkpoints', {
+  userId: referenceUser().primaryKey(),
+  nextDate: date().notNull(),
+  streak: integer().notNull(),
+  bestStreak: integer().notNull(),
+});

@@ -1,3 +1,4 @@
+export { updateGoalCheckpoint } from './checkpoint';
 export { getGoalSchedule, getGoalStatus, getStepGoal } from './readGoals';
 export { registerGoalRoutes } from './routes';
 export { saveAbsence, saveDailySteps, saveStepGoal } from './saveGoals';

@@ -1,13 +1,16 @@
 import type { GoalStatus, StepGoal } from '@wayfellow/core/contracts/goals';
-import { addDays, type IsoDate } from '@wayfellow/core/dates';
+import type { IsoDate } from '@wayfellow/core/dates';
 import type { GoalHistory, GoalSchedule } from '@wayfellow/core/goals/goalDays';
-import { calculateGoalStatus, calculateStepGoal } from '@wayfellow/core/goals/goalStatus';
-import { BASELINE_DAY_COUNT } from '@wayfellow/core/motivation/improvement';
+import {
+  calculateGoalStatus,
+  calculateStepGoal,
+  getGoalCalendarStart,
+} from '@wayfellow/core/goals/goalStatus';
 import { and, eq, gte, min, sql, type SQL } from 'drizzle-orm';
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
-import { awayDays, dailySteps, stepGoals, users } from '../../db/schema';
+import { awayDays, dailySteps, goalCheckpoints, stepGoals, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 
 const userIdParameter = sql.placeholder('userId');
@@ -47,12 +50,21 @@ const getHistoryQuery = definePreparedQuery((db) => {
     .where(
       and(
         eq(dailySteps.userId, userIdParameter),
-        gte(dailySteps.date, sql`least(${firstGoalDate}, ${sql.placeholder('firstDate')})`),
+        gte(
+          dailySteps.date,
+          sql`least(coalesce(${goalCheckpoints.nextDate}, ${firstGoalDate}), ${sql.placeholder('firstDate')})`,
+        ),
       ),
     );
+  const { nextDate, streak, bestStreak } = goalCheckpoints;
   return db
-    .select({ ...selectSchedule(db), stepsByDate: sql<GoalHistory['stepsByDate']>`${stepsByDate}` })
+    .select({
+      ...selectSchedule(db),
+      checkpoint: { nextDate, streak, bestStreak },
+      stepsByDate: sql<GoalHistory['stepsByDate']>`${stepsByDate}`,
+    })
     .from(users)
+    .leftJoin(goalCheckpoints, eq(goalCheckpoints.userId, users.id))
     .where(eq(users.id, userIdParameter))
     .prepare('get_goal_history');
 });
@@ -63,8 +75,8 @@ export async function getGoalSchedule(db: Executor, userId: string): Promise<Goa
   return schedule;
 }
 
-/** The steps start at `firstDate` or at the first goal, whichever is earlier. */
-async function getGoalHistory(
+/** The steps start at `firstDate` or where the streak needs them, whichever is earlier. */
+export async function getGoalHistory(
   db: Executor,
   userId: string,
   firstDate: IsoDate,
@@ -85,6 +97,6 @@ export async function getGoalStatus(
 
 /** The status with the calendar and a suggestion. */
 export async function getStepGoal(db: Executor, userId: string, today: IsoDate): Promise<StepGoal> {
-  const history = await getGoalHistory(db, userId, addDays(today, -BASELINE_DAY_COUNT));
+  const history = await getGoalHistory(db, userId, getGoalCalendarStart(today));
   return calculateStepGoal(history, today);
 }

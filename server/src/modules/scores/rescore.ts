@@ -17,7 +17,7 @@ import type { Locks, Transaction } from '../../db/transaction';
 import { getDayEnd, type MemberCalendar } from '../../lib/memberCalendar';
 import { getCalendar } from '../accounts';
 import { isVerified, listEvidenceRecords } from '../evidence';
-import { getGoalSchedule, saveDailySteps } from '../goals';
+import { getGoalSchedule, saveDailySteps, updateGoalCheckpoint } from '../goals';
 import { listActiveGroupIds } from '../groups';
 
 interface ScoredMember {
@@ -172,20 +172,22 @@ export function getRescoreLocks(userId: string): Locks {
  * verified evidence, in each locked group of which they are a member.
  */
 export async function rescoreMemberWeek(
-  { db, now, lockedGroupIds }: Transaction,
+  tx: Transaction,
   userId: string,
   date: IsoDate,
 ): Promise<void> {
+  const { db, now, lockedGroupIds } = tx;
   const member = { userId, calendar: await getCalendar(db, userId) };
   const days = await listWeekActivity(db, member, date);
   await saveDailySteps(db, userId, days);
+  const schedule = await getGoalSchedule(db, userId);
+  if (schedule.goals.length > 0) await updateGoalCheckpoint(tx, userId, date);
 
   const memberGroups = (await getMemberGroupsQuery(db).execute({ userId })).filter(({ groupId }) =>
     lockedGroupIds.includes(groupId),
   );
   if (memberGroups.length === 0) return;
 
-  const schedule = await getGoalSchedule(db, userId);
   const scores = memberGroups.flatMap(({ groupId, rules, joinedDate }) => {
     const coveredDays = days.filter((day) => day.date >= joinedDate);
     return scoreWeek(coveredDays, rules).map((score) => ({
