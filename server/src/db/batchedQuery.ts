@@ -47,8 +47,10 @@ export function defineBatchedQuery<Key extends object, Value>(
 ): (db: Executor, key: Key) => Promise<Value | null> {
   const readKey: KeyReader<Key> = (field, type) => sql.raw(`(batch.key->>'${field}')::${type}`);
   const getLoader = definePreparedQuery((db) => {
+    // With a constant such as a limit bound as a parameter, PostgreSQL plans every execution again.
+    const value = sql`${buildQuery(db, readKey)}`.inlineParams();
     const query = db
-      .select({ value: sql<Value | null>`${buildQuery(db, readKey)}` })
+      .select({ value: sql<Value | null>`${value}` })
       .from(
         sql`jsonb_array_elements(${sql.placeholder('keys')}) with ordinality as batch (key, index)`,
       )

@@ -7,7 +7,7 @@ import { and, between, eq, getTableColumns, sql, type SQL, type SQLWrapper } fro
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { definePreparedQuery, isInArrayPlaceholder } from '../../db/preparedQuery';
 import {
   awayDays,
   dayScores,
@@ -81,7 +81,7 @@ const getTeamsQuery = definePreparedQuery((db) => {
     })
     .from(teams)
     .innerJoin(seasons, eq(seasons.id, teams.seasonId))
-    .where(sql`${teams.seasonId} = any(${sql.placeholder('seasonIds')})`)
+    .where(isInArrayPlaceholder(teams.seasonId, 'seasonIds'))
     .orderBy(teams.position)
     .prepare('list_team_activity');
 });
