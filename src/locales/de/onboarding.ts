@@ -84,7 +84,8 @@ export const onboardingStrings = {
     readsTitle: 'Nur Schritte und Strecke',
     reads: 'Sonst wird nichts gelesen und nichts geschrieben.',
     groupsTitle: 'Nur für deine Gruppen',
-    groups: 'Kein Schritt verlässt dein Handy, bevor du in einer Gruppe bist.',
+    groups:
+      'Kein Schritt verlässt dein Handy, bevor du in einer Gruppe bist oder dir ein Ziel setzt.',
     adsTitle: 'Nie für Werbung',
     ads: 'Deine Health-Daten werden weder verkauft noch für Werbung genutzt.',
     skip: 'Jetzt nicht',

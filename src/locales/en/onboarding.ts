@@ -84,7 +84,7 @@ export const onboardingStrings = {
     readsTitle: 'Steps and distance only',
     reads: 'Nothing else is read, and nothing is written.',
     groupsTitle: 'Only for your groups',
-    groups: 'No steps leave your phone until you join a group.',
+    groups: 'No steps leave your phone until you join a group or set a goal.',
     adsTitle: 'Never for advertising',
     ads: 'Your health data is not sold or used for ads.',
     skip: 'Not now',

@@ -84,7 +84,7 @@ export const onboardingStrings = {
     readsTitle: 'Solo pasos y distancia',
     reads: 'No se lee nada más ni se escribe nada.',
     groupsTitle: 'Solo para tus grupos',
-    groups: 'Ningún paso sale de tu teléfono hasta que te unes a un grupo.',
+    groups: 'Ningún paso sale de tu teléfono hasta que te unes a un grupo o eliges tu meta.',
     adsTitle: 'Nunca para publicidad',
     ads: 'Tus datos de salud no se venden ni se usan para anuncios.',
     skip: 'Ahora no',
