@@ -1,6 +1,7 @@
 import type { Message, MessagePage, MessagePageQuery } from '@wayfellow/core/contracts/feed';
 import { redactMessage } from '@wayfellow/core/messageVisibility';
 import { and, asc, desc, eq, max, not, sql, type SQL } from 'drizzle-orm';
+import { selectObject } from '../../db/batchedQuery';
 import { isMessageBlocked } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
@@ -26,7 +27,8 @@ const keyPlaceholder = sql.placeholder('key');
 function defineMessageReader(name: string, condition: SQL, order: SQL): MessageReader {
   const getQuery = definePreparedQuery((db) =>
     db
-      .select(selectMessage(sql.placeholder('viewerId')))
+      // One JSON value a row, which costs Node less than mapping each column.
+      .select({ message: selectObject(selectMessage(sql.placeholder('viewerId'))) })
       .from(messages)
       .leftJoin(users, eq(users.id, messages.authorId))
       .where(
@@ -42,7 +44,7 @@ function defineMessageReader(name: string, condition: SQL, order: SQL): MessageR
   );
   return async (db, parameters) => {
     const rows = await getQuery(db).execute({ ...parameters });
-    return rows.map(redactMessage);
+    return rows.map(({ message }) => redactMessage(message));
   };
 }
 

@@ -1,10 +1,10 @@
 import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
 import { and, between, eq, gt, gte, or, sql } from 'drizzle-orm';
-import { isActiveMembership, isAwayOn } from '../../db/conditions';
+import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
-import { dayScores, memberships, users } from '../../db/schema';
+import { awayDays, dayScores, memberships, users } from '../../db/schema';
 
 // Rejoining moves `joinedDate`, which must not take an earlier week from the member.
 const isScoreOfWeek = and(
@@ -20,7 +20,12 @@ const isCurrentMember = isActiveMembership({ groupId: sql.placeholder('groupId')
 const getMemberWeeksQuery = definePreparedQuery((db) => {
   const { points, steps } = dayScores;
   const isInWeek = gte(dayScores.date, sql.placeholder('weekStart'));
-  const isUsualDay = sql`${steps} > 0 and not ${isInWeek} and not ${isAwayOn(dayScores.userId, dayScores.date)}`;
+  // Read once for each member instead of once for each day.
+  const awayDates = db
+    .select({ date: awayDays.date })
+    .from(awayDays)
+    .where(eq(awayDays.userId, users.id));
+  const isUsualDay = sql`${steps} > 0 and not ${isInWeek} and ${dayScores.date} <> all(array${awayDates})`;
   const totals = db
     .select({
       points: sql<number>`coalesce(sum(${points}) filter (where ${isInWeek}), 0)::int`.as('points'),
