@@ -193,6 +193,31 @@ test('a likely typo is not saved before it is confirmed', async ({ server, openA
   await expect(getWeighInRow(page, 'Today 72.2 kg')).toBeVisible();
 });
 
+test('a typo in the first weigh-in is compared with the start weight', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, seasonId } = await createJourney(server);
+  const page = await openApp({ user: ana, path: `/journey/${seasonId}` });
+
+  await page.getByRole('button', { name: 'Add weigh-in' }).click();
+  await submitWeight(page, '72.2');
+
+  await expect(page.getByText('That is 9.8 kg away from your 82.0 kg on 4 Mar.')).toBeVisible();
+  expect((await getJourney(ana, seasonId)).weighIns).toEqual([]);
+});
+
+test('a weigh-in at the goal is announced before the trend reaches it', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openJourneyInWeekFour(server, openApp);
+
+  await addWeighIn(page, '78');
+
+  await expect(page.getByText('You reached your goal')).toBeInViewport();
+});
+
 test('correcting week 1 in week 3 gives week 2 a true reason', async ({ server, openApp }) => {
   const { ana, seasonId } = await createJourney(server);
   const { date } = await saveWeighIn(ana, seasonId, 79.8);

@@ -5,7 +5,7 @@ import { test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createJourney, getHistory, saveHistoryEntry } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
-import { createUser } from '../support/testUsers';
+import { createUser, type TestUser } from '../support/testUsers';
 import { addWeighIn, getWeighInRow } from '../support/weightScreens';
 
 async function openHistoryWithTwoEntries(server: TestServer, openApp: OpenApp) {
@@ -92,4 +92,36 @@ test('earlier scale readings are sent only after a confirmation', async ({ serve
   await expect(page.getByRole('img', { name: /Chart of 59 weigh-ins/ })).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await checkScreen(page, 'my-weight', { height: 1900 });
+});
+
+/** `kgByDaysAgo` starts with yesterday. */
+async function startImport(openApp: OpenApp, user: TestUser, kgByDaysAgo: number[]) {
+  const bodyMassSamples = kgByDaysAgo.map((kg, index) => ({
+    time: user.server.clock.now() - (index + 1) * DAY_MS,
+    kg,
+  }));
+  const page = await openApp({ user, path: '/my-weight', deviceState: { bodyMassSamples } });
+  await page.getByRole('switch', { name: 'Read weight from Apple Health' }).click();
+  await page.getByRole('button', { name: 'Bring in earlier readings' }).click();
+  return page;
+}
+
+test("an import omits another person's readings and says so", async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  const page = await startImport(openApp, ana, [82, 61.3, 82.2, 61.1, 82.4]);
+
+  await expect(page.getByText("2 readings that look like someone else's")).toBeVisible();
+  await page.getByRole('button', { name: 'Add to my history' }).click();
+
+  await expect.poll(() => getHistory(ana)).toMatchObject([{ kg: 82.4 }, { kg: 82.2 }, { kg: 82 }]);
+});
+
+test("an import with only another person's readings says so", async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await saveHistoryEntry(ana, 82.4, '2026-02-27');
+  await saveHistoryEntry(ana, 82);
+
+  const page = await startImport(openApp, ana, [61.3, 61.1]);
+
+  await expect(page.getByText("looks like someone else's weight")).toBeVisible();
 });

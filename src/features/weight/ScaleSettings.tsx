@@ -34,11 +34,12 @@ export function ScaleSettings(): ReactElement {
     async mutationFn() {
       const storedDates = new Set(entries.map(({ date }) => date));
       const readings = await readDailyReadings(services, IMPORT_DAY_COUNT);
-      return readings.filter(({ date }) => date < today && !storedDates.has(date));
+      const candidates = readings.filter(({ date }) => date < today && !storedDates.has(date));
+      const ownReadings = omitOutliers(candidates, entries);
+      return { newReadings: ownReadings, outlierCount: candidates.length - ownReadings.length };
     },
   });
-  const newReadings = search.data ? omitOutliers(search.data, entries) : [];
-  const outlierCount = (search.data?.length ?? 0) - newReadings.length;
+  const { newReadings = [], outlierCount = 0 } = search.data ?? {};
 
   function describeImport(firstDate: IsoDate): string {
     const message = t('scale.importMessage', { store, date: formatDate(firstDate, 'withYear') });
@@ -51,9 +52,11 @@ export function ScaleSettings(): ReactElement {
     else account.bodyMassSetting.setState({ isEnabled: false });
   }
 
-  function findProblem(): 'failed' | 'empty' | 'denied' | 'unavailable' | undefined {
+  function findProblem():
+    'failed' | 'empty' | 'onlyOutliers' | 'denied' | 'unavailable' | undefined {
     if (accessRequest.isError || search.isError) return 'failed';
-    if (search.isSuccess && newReadings.length === 0) return 'empty';
+    if (search.isSuccess && newReadings.length === 0)
+      return outlierCount > 0 ? 'onlyOutliers' : 'empty';
     return accessRequest.data === 'granted' ? undefined : accessRequest.data;
   }
   const problem = findProblem();

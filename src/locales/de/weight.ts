@@ -214,6 +214,8 @@ export const weightStrings = {
       '{{message}} {{count}} Messungen, die von jemand anderem zu sein scheinen, bleiben außen vor.',
     importConfirm: 'In meinen Verlauf',
     problems: {
+      onlyOutliers:
+        'Was in {{store}} neu ist, scheint das Gewicht von jemand anderem zu sein und bleibt außen vor.',
       denied:
         'Wayfellow darf dein Gewicht nicht lesen. Erlaube es in {{store}} und schalte das hier wieder ein.',
       unavailable:

@@ -210,6 +210,7 @@ export const weightStrings = {
       "{{message}} {{count}} readings that look like someone else's are left out.",
     importConfirm: 'Add to my history',
     problems: {
+      onlyOutliers: "What is new in {{store}} looks like someone else's weight, so it is left out.",
       denied: 'Wayfellow may not read your weight. Allow it in {{store}}, then turn this on again.',
       unavailable:
         "{{store}} isn't available on this phone, or needs an update. You can still type your weight.",

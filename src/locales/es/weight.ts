@@ -210,6 +210,7 @@ export const weightStrings = {
     importOutliers_other: '{{message}} Se omiten {{count}} pesajes que parecen de otra persona.',
     importConfirm: 'Añadir a mi historial',
     problems: {
+      onlyOutliers: 'Lo nuevo en {{store}} parece el peso de otra persona, así que se omite.',
       denied:
         'Wayfellow no tiene permiso para leer tu peso. Dáselo en {{store}} y vuelve a activar esto.',
       unavailable:

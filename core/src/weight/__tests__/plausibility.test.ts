@@ -38,6 +38,15 @@ test('an earlier entry takes precedence over the start weight', () => {
   ).toBeUndefined();
 });
 
+test('the start weight takes precedence over an older entry', () => {
+  const startWeight = { date: '2026-03-04', grams: 82_400 };
+  const entries = [{ date: '2025-09-01', grams: 80_000 }];
+
+  expect(findConflictingEntry(entries, { date: '2026-03-04', grams: 72_200 }, startWeight)).toBe(
+    startWeight,
+  );
+});
+
 test.for([
   {
     name: 'one in the middle',
@@ -49,6 +58,16 @@ test.for([
     name: 'none of a steady loss',
     kg: [84, 83.4, 82.9, 82.1, 81.6],
     expectedKg: [84, 83.4, 82.9, 82.1, 81.6],
+  },
+  {
+    name: 'every second one',
+    kg: [82.1, 61.3, 82.4, 61.1, 81.9, 61.4, 82],
+    expectedKg: [82.1, 82.4, 81.9, 82],
+  },
+  {
+    name: 'four in a row',
+    kg: [82.1, 82.4, 81.9, 61.3, 61.1, 61.4, 61.2, 82, 81.8],
+    expectedKg: [82.1, 82.4, 81.9, 82, 81.8],
   },
   { name: 'neither of only two', kg: [82.1, 61.3], expectedKg: [82.1, 61.3] },
 ])('omitOutliers omits $name', ({ kg, expectedKg }) => {
@@ -67,4 +86,14 @@ test('omitOutliers compares a single reading with the stored entries', () => {
   ];
 
   expect(omitOutliers([{ date: '2026-03-05', grams: 61_300 }], entries)).toEqual([]);
+});
+
+test('omitOutliers keeps the series of the stored entries when another is longer', () => {
+  const ownReading = { date: '2026-03-02', grams: 82_300 };
+  const otherReadings = ['2026-02-27', '2026-02-28', '2026-03-01', '2026-03-03'].map((date) => ({
+    date,
+    grams: 61_300,
+  }));
+
+  expect(omitOutliers([...otherReadings, ownReading], ENTRIES)).toEqual([ownReading]);
 });
