@@ -1,10 +1,13 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { test, type OpenApp } from '../support/browserTest';
 import { buildHealthRecords, getChallengeCard } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
 import { createEstablishedGroup } from '../support/testMotivation';
+import { createSeason } from '../support/testSeasons';
+import type { TestServer } from '../support/testServer';
 import { createUser, type TestUser } from '../support/testUsers';
+import { submitWalk } from '../support/testWalks';
 
 const PUSH_RECORDS = buildHealthRecords(2400, { source: 'Health · Watch' }).slice(0, 1);
 
@@ -13,6 +16,22 @@ async function enablePushes(openApp: OpenApp, user: TestUser, pushRecords = PUSH
   await page.getByRole('switch', { name: 'Count wheelchair pushes' }).click();
   await expect(page.getByText('2,400 pushes today from Health · Watch')).toBeVisible();
   return page;
+}
+
+/** Ana records 7,000 on the first day of a championship, and opens the app on `date`. */
+async function enablePushesAfterWalk(server: TestServer, openApp: OpenApp, date: string) {
+  const ana = await createUser(server, 'Ana');
+  const group = await createGroup(ana);
+  const season = await createSeason(ana, group.id, { type: 'championship' });
+  await submitWalk(ana, { steps: 7000 });
+  await server.setTime(`${date}T15:00:00Z`);
+  const start = `${date}T07:00:00Z`;
+  const pushRecords = buildHealthRecords(2400, { source: 'Health · Watch', start }).slice(0, 1);
+  return { page: await enablePushes(openApp, ana, pushRecords), group, season };
+}
+
+function getPicture(page: Page) {
+  return page.getByRole('group', { name: 'Preview of the picture' });
 }
 
 test('the switch in Profile makes pushes count', async ({ server, openApp }) => {
@@ -81,6 +100,24 @@ test('a friend sees pushes as steps', async ({ server, openApp }) => {
   const page = await openApp({ user: ben, path: `/group/${group.id}/progress` });
 
   await expect(page.getByRole('group').filter({ hasText: 'Ana' })).toContainText('2,400 steps');
+});
+
+test("a recap's picture shows the member's pushes as steps", async ({ server, openApp }) => {
+  const { page, group } = await enablePushesAfterWalk(server, openApp, '2026-03-10');
+  await page.goto(`/group/${group.id}/recap`);
+
+  await page.getByRole('button', { name: 'Share the recap' }).click();
+
+  await expect(getPicture(page)).toContainText(/My week.*7,000 steps/);
+});
+
+test("a result's picture shows the member's pushes as steps", async ({ server, openApp }) => {
+  const { page, season } = await enablePushesAfterWalk(server, openApp, '2026-04-06');
+  await page.goto(`/seasons/${season.id}?groupId=${season.groupId}`);
+
+  await page.getByRole('button', { name: 'Share the result' }).click();
+
+  await expect(getPicture(page)).toContainText(/Best day.*7,000 steps/);
 });
 
 test('a live session says that it needs a pedometer', async ({ server, openApp }) => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SharePictureButton } from '@/components/sharePicture/SharePictureButton';
 import { useUser } from '@/hooks/appContext';
-import { formatCount, formatOwnSteps } from '@/lib/format';
+import { formatCount, formatSteps } from '@/lib/format';
 import { formatWeek } from '../summaries';
 import { listRecapAwards } from './listRecapAwards';
 
@@ -18,7 +18,8 @@ export function ShareRecapButton({ groupName, recap }: ShareRecapButtonProps): R
   const ownSteps = recap.viewer?.steps ?? 0;
   const ownRow = {
     title: t('share.ownWeek'),
-    value: formatOwnSteps(ownSteps),
+    // Friends see the picture, so it must not reveal that the member counts pushes.
+    value: formatSteps(ownSteps),
     members: [{ userId, displayName }],
   };
   return (

@@ -53,7 +53,9 @@ export function ShareResultButton({
       value: formatPoints(team.points),
       team,
     }));
-  const ownAwards = finale ? listSeasonAwards(finale, viewerId).filter(({ isOwn }) => isOwn) : [];
+  const ownAwards = (finale ? listSeasonAwards(finale) : []).filter(({ members }) =>
+    members.some(({ userId }) => userId === viewerId),
+  );
   return (
     <SharePictureButton
       label={t('share.result')}

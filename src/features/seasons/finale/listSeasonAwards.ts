@@ -36,10 +36,8 @@ const AWARD_STYLES: Record<SeasonAwardKey, AwardStyle> = {
   },
 };
 
-export function listSeasonAwards(
-  finale: Finale,
-  viewerId: string,
-): (AwardDetails & { isOwn: boolean })[] {
+/** The awards of `viewerId` can read as pushes, so omit it for anything that others see. */
+export function listSeasonAwards(finale: Finale, viewerId?: string): AwardDetails[] {
   return finale.awards.map(({ key, members, value }) => {
     const { formatValue, ...symbol } = AWARD_STYLES[key];
     const isOwn = members.some((member) => member.userId === viewerId);
@@ -48,7 +46,6 @@ export function listSeasonAwards(
       title: t(`finale:awards.${key}`),
       value: value === null ? '' : formatValue(value, isOwn),
       members,
-      isOwn,
     };
   });
 }
