@@ -109,6 +109,7 @@ export function rollOverProgress(
       date: newDate,
       verifiedValue: 0,
       lateValue: 0,
+      expiredSteps: 0,
       status: 'open',
     })),
   );

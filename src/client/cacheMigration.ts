@@ -20,7 +20,7 @@ export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
     const progress = data as Record<'days' | 'friends', object[]>;
     return {
       ...progress,
-      days: progress.days.map((day) => ({ lateValue: 0, ...day })),
+      days: progress.days.map((day) => ({ lateValue: 0, expiredSteps: 0, ...day })),
       friends: progress.friends.map((friend) => ({ isAway: false, ...friend })),
     };
   }

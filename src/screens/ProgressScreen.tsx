@@ -1,5 +1,6 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { Progress } from '@wayfellow/core/contracts/scores';
+import type { IsoDate } from '@wayfellow/core/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CapsuleToggle } from '@/components/CapsuleToggle';
@@ -7,6 +8,7 @@ import { MenuGroup } from '@/components/Menu';
 import { Page } from '@/components/Page';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
+import { openReceipt } from '@/features/challenges/navigation';
 import { GoalHero } from '@/features/goals/GoalHero';
 import { GoalLink } from '@/features/goals/GoalLinks';
 import { GroupGuard } from '@/features/groups/GroupGuard';
@@ -16,13 +18,19 @@ import { HistorySections } from '@/features/progress/HistorySections';
 import { StreakHero } from '@/features/progress/StreakHero';
 import { useGoalStatus, useProgress, useStepGoal } from '@/hooks/queries';
 
-function GoalHistory(): ReactElement | null {
+interface OwnProgressProps {
+  progress: Progress;
+  onOpenReceipt(date: IsoDate): void;
+}
+
+function GoalHistory({ progress, onOpenReceipt }: OwnProgressProps): ReactElement | null {
   const goal = useStepGoal().data;
-  return goal ? <HistorySections history={toGoalHistory(goal)} /> : null;
+  if (!goal) return null;
+  return <HistorySections history={toGoalHistory(goal, progress)} onOpenReceipt={onOpenReceipt} />;
 }
 
 /** A member with a goal of their own sees it first, and can switch to the group's target. */
-function OwnProgress({ progress }: { progress: Progress }): ReactElement {
+function OwnProgress({ progress, onOpenReceipt }: OwnProgressProps): ReactElement {
   const { t } = useTranslation('progress');
   const status = useGoalStatus();
   const [kind, setKind] = useState<HistoryKind>('goal');
@@ -40,7 +48,7 @@ function OwnProgress({ progress }: { progress: Progress }): ReactElement {
       {hasGoal && kind === 'goal' ? (
         <>
           <GoalHero status={status} />
-          <GoalHistory />
+          <GoalHistory progress={progress} onOpenReceipt={onOpenReceipt} />
         </>
       ) : (
         <>
@@ -50,7 +58,10 @@ function OwnProgress({ progress }: { progress: Progress }): ReactElement {
               <GoalLink status={status} />
             </MenuGroup>
           )}
-          <HistorySections history={{ ...progress, kind: 'target' }} />
+          <HistorySections
+            history={{ ...progress, kind: 'target' }}
+            onOpenReceipt={onOpenReceipt}
+          />
         </>
       )}
     </>
@@ -65,7 +76,10 @@ function ProgressPage({ group }: { group: Group }): ReactElement {
       <QueryView query={query}>
         {(progress) => (
           <>
-            <OwnProgress progress={progress} />
+            <OwnProgress
+              progress={progress}
+              onOpenReceipt={(date) => openReceipt(group.id, date)}
+            />
             <Section index={3} title={t('friends.title')}>
               <FriendsToday progress={progress} />
             </Section>

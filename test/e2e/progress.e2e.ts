@@ -3,9 +3,10 @@ import { DAY_MS } from '@wayfellow/core/dates';
 import { test, type OpenApp } from '../support/browserTest';
 import { buildHealthRecords } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
+import { setStepGoal } from '../support/testGoals';
 import { createGroup } from '../support/testGroups';
 import type { TestServer } from '../support/testServer';
-import { createUser } from '../support/testUsers';
+import { createUser, type TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 
 async function openProgressAfterThirtyDays(server: TestServer, openApp: OpenApp) {
@@ -61,8 +62,8 @@ test('progress shows how far each friend is today and when they synced', async (
   await checkScreen(page, 'progress-first-day', { height: 1300 });
 });
 
-test('a late day shows its steps, marked as late', async ({ server, openApp }) => {
-  const ana = await createUser(server, 'Ana');
+/** 7 March arrives after its week has closed, and 9 March too late for its daily challenge. */
+async function openProgressWithLateDays(server: TestServer, openApp: OpenApp, ana: TestUser) {
   const group = await createGroup(ana);
   await server.setTime('2026-03-12T10:00:00Z');
   const healthRecords = [
@@ -72,11 +73,15 @@ test('a late day shows its steps, marked as late', async ({ server, openApp }) =
     ...buildHealthRecords(2100, { start: '2026-03-12T08:00:00Z' }),
   ];
 
-  const page = await openApp({
+  return openApp({
     user: ana,
     path: `/group/${group.id}/progress`,
     deviceState: { healthRecords },
   });
+}
+
+test('a late day shows its steps, marked as late', async ({ server, openApp }) => {
+  const page = await openProgressWithLateDays(server, openApp, await createUser(server, 'Ana'));
 
   await expect(
     page.getByRole('img', {
@@ -85,4 +90,25 @@ test('a late day shows its steps, marked as late', async ({ server, openApp }) =
   ).toBeVisible();
   await expect(page.getByText('Arrived too late')).toBeVisible();
   await checkScreen(page, 'progress-late', { height: 1200 });
+});
+
+test("a late day is marked in the view of the member's own goal", async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await setStepGoal(ana, 4000);
+
+  const page = await openProgressWithLateDays(server, openApp, ana);
+
+  await expect(
+    page.getByRole('img', {
+      name: /7 March: 0 steps of 4,000 steps. Another 7,000 steps arrived late/,
+    }),
+  ).toBeVisible();
+});
+
+test('a late day links to its receipt', async ({ server, openApp }) => {
+  const page = await openProgressWithLateDays(server, openApp, await createUser(server, 'Ana'));
+
+  await page.getByRole('button', { name: /7 Mar 7,000 steps arrived late/ }).click();
+
+  await expect(page.getByText('These steps arrived more than 48 hours after')).toBeVisible();
 });

@@ -119,6 +119,8 @@ const progressSchema = z.object({
       verifiedValue: z.int(),
       /** What arrived too late for the daily challenge, on top of `verifiedValue`. */
       lateValue: z.int(),
+      /** The steps that arrived after their week had closed, and count for nothing. */
+      expiredSteps: z.int(),
       status: challengeStatusSchema,
     }),
   ),

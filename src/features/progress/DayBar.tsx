@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { GradientFill } from '@/components/GradientFill';
 import { space, usePalette } from '@/theme';
@@ -15,10 +15,12 @@ interface DayBarProps {
 
 const MIN_BAR_HEIGHT = 4;
 
-/** A vertical bar that grows to the day's share of its own target. */
+/** A vertical bar that grows to the day's share of its own target, with its late part on top. */
 export function DayBar({ day, targetHeight }: DayBarProps): ReactElement {
-  const palette = usePalette();
+  const levelColors = getLevelColors(usePalette());
   const level = getDayLevel(day);
+  const lateFraction = day?.lateValue ? day.lateValue / getWalkedValue(day) : 0;
+  const backgroundColor = levelColors[level === 'late' ? 'partial' : level];
   const fraction = day ? getWalkedValue(day) / day.target : 0;
   const height = useSharedValue(MIN_BAR_HEIGHT);
   useEffect(() => {
@@ -27,10 +29,11 @@ export function DayBar({ day, targetHeight }: DayBarProps): ReactElement {
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
 
   return (
-    <Animated.View
-      style={[styles.bar, { backgroundColor: getLevelColors(palette)[level] }, heightStyle]}
-    >
+    <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]}>
       {level === 'completed' && <GradientFill style={StyleSheet.absoluteFill} />}
+      {lateFraction > 0 && (
+        <View style={{ height: `${lateFraction * 100}%`, backgroundColor: levelColors.late }} />
+      )}
     </Animated.View>
   );
 }

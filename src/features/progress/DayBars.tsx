@@ -14,7 +14,7 @@ import { useUser } from '@/hooks/appContext';
 import { formatCount, formatDate, formatDecimal, formatOwnValue } from '@/lib/format';
 import { space, usePalette } from '@/theme';
 import { DayBar } from './DayBar';
-import { getDayLevel, getLevelColors } from './dayLevel';
+import { getLevelColors } from './dayLevel';
 import { getWalkedValue, type DayHistory, type ProgressDay } from './history';
 
 type ChartRange = 'week' | 'month';
@@ -139,7 +139,7 @@ export function DayBars({ history }: { history: DayHistory }): ReactElement {
           </AppText>
         </Row>
       )}
-      {days.some((day) => getDayLevel(day) === 'late') && (
+      {days.some((day) => day.lateValue > 0) && (
         <ChartLegend
           entries={[{ label: t('bars.late'), style: { backgroundColor: levelColors.late } }]}
         />

@@ -8,7 +8,7 @@ import { getChallengeStatus } from '@wayfellow/core/points';
 export const HISTORY_KINDS = ['goal', 'target'] as const;
 
 export type HistoryKind = (typeof HISTORY_KINDS)[number];
-export type ProgressDay = Progress['days'][number] & { isAway?: boolean };
+export type ProgressDay = Omit<Progress['days'][number], 'expiredSteps'> & { isAway?: boolean };
 
 export interface DayHistory {
   kind: HistoryKind;
@@ -19,7 +19,9 @@ export interface DayHistory {
 const CONSISTENCY_DAY_COUNT = 28;
 const CALENDAR_WEEK_COUNT = 12;
 
-export function toGoalHistory({ today, days }: StepGoal): DayHistory {
+/** Late steps are not part of a goal's days, so they come from `progress`. */
+export function toGoalHistory({ today, days }: StepGoal, progress?: Progress): DayHistory {
+  const expiredStepsByDate = new Map(progress?.days.map((day) => [day.date, day.expiredSteps]));
   return {
     kind: 'goal',
     today: today.date,
@@ -28,7 +30,7 @@ export function toGoalHistory({ today, days }: StepGoal): DayHistory {
       metric: 'steps',
       target: day.goalSteps ?? Infinity,
       verifiedValue: day.steps,
-      lateValue: 0,
+      lateValue: expiredStepsByDate.get(day.date) ?? 0,
       status: getChallengeStatus(isGoalMet(day), day.date < today.date),
       isAway: day.isAway,
     })),

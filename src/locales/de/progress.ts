@@ -25,6 +25,7 @@ export const progressStrings = {
     daySummary: '{{date}}: {{value}}, Ziel: {{target}}.',
     lateSummary: 'Dazu {{value}} verspätet.',
     late: 'Zu spät angekommen',
+    showLateDays: 'Alle {{total}} zeigen',
     thousands: '{{value}}k',
   },
   calendar: {

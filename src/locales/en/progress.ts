@@ -25,6 +25,7 @@ export const progressStrings = {
     daySummary: '{{date}}: {{value}} of {{target}}.',
     lateSummary: 'Another {{value}} arrived late.',
     late: 'Arrived too late',
+    showLateDays: 'Show all {{total}}',
     thousands: '{{value}}k',
   },
   calendar: {

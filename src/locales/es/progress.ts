@@ -25,6 +25,7 @@ export const progressStrings = {
     daySummary: '{{date}}: {{value}} de {{target}}.',
     lateSummary: 'Y {{value}} más con retraso.',
     late: 'Llegó demasiado tarde',
+    showLateDays: 'Ver los {{total}}',
     thousands: '{{value}}k',
   },
   calendar: {

@@ -53,15 +53,15 @@ export async function getProgress(
     const score = scoresByDate.get(date);
     const { metric, target } = findChallengeTarget(scores.rules, 'daily', date);
     const verifiedValue = score?.dailyValue ?? 0;
-    const walkedTotals = sumSamples(
-      [score, lateTotalsByDate.get(date)].filter((totals) => totals !== undefined),
-    );
+    const lateTotals = lateTotalsByDate.get(date);
+    const walkedTotals = sumSamples([score, lateTotals].filter((totals) => totals !== undefined));
     return {
       date,
       metric,
       target,
       verifiedValue,
       lateValue: getMetricValue(walkedTotals, metric) - verifiedValue,
+      expiredSteps: lateTotals?.steps ?? 0,
       status: getChallengeStatus(Boolean(score?.dailyCompletedAt), date < today),
     };
   });
