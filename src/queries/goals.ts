@@ -6,6 +6,7 @@ import {
 } from '@wayfellow/core/contracts/goals';
 import type { Overview } from '@wayfellow/core/contracts/home';
 import type { IsoDate } from '@wayfellow/core/dates';
+import { subtractAbsence } from '@wayfellow/core/goals/absence';
 import { rollOverGoalStatus, rollOverStepGoal } from '@wayfellow/core/goals/goalStatus';
 import { createDatedQueryOptions, findLatestState } from './datedQuery';
 import type { QueryContext, QueryDefinition } from './queryContext';
@@ -37,12 +38,12 @@ export function findCachedGoalStatus(
 
 async function cacheStepGoal({ queryClient }: QueryContext, goal: StepGoal): Promise<void> {
   const { days, suggestedSteps, ...status } = goal;
-  const { date } = goal.today;
   // A read in flight may predate the write.
   await queryClient.cancelQueries({ queryKey: GOAL_KEY });
-  queryClient.setQueryData([...GOAL_KEY, date], goal);
-  queryClient.setQueryData<Overview>(
-    [...OVERVIEW_KEY, date],
+  // The keys hold the phone's date, which after a move west can be earlier than the member's.
+  queryClient.setQueriesData({ queryKey: GOAL_KEY }, goal);
+  queryClient.setQueriesData<Overview>(
+    { queryKey: OVERVIEW_KEY },
     (overview) => overview && { ...overview, goal: status },
   );
   void refreshQueries(queryClient, OVERVIEW_KEY);
@@ -56,10 +57,17 @@ export async function updateStepGoal(context: QueryContext, steps: number | null
   await cacheStepGoal(context, goal);
 }
 
-/** A null `absence` ends the present or planned one. */
-export async function updateAbsence(context: QueryContext, absence: Absence | null): Promise<void> {
-  if (absence) await context.api.call(goalRoutes.setAbsence, { body: absence });
-  else await context.api.call(goalRoutes.endAbsence);
+/** Without `oldAbsence` this adds one, and without `newAbsence` it removes one. */
+export async function replaceAbsence(
+  context: QueryContext,
+  oldAbsence: Absence | undefined,
+  newAbsence: Absence | undefined,
+): Promise<void> {
+  // Marking comes first, so that a rejected request removes nothing.
+  for (const body of subtractAbsence(newAbsence, oldAbsence))
+    await context.api.call(goalRoutes.setAbsence, { body });
+  for (const query of subtractAbsence(oldAbsence, newAbsence))
+    await context.api.call(goalRoutes.endAbsence, { query, body: undefined });
   await cacheStepGoal(context, await context.api.call(goalRoutes.getStepGoal));
 }
 

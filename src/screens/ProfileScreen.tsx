@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuLink } from '@/components/Menu';
 import { Section } from '@/components/Section';
 import { TabPage } from '@/components/TabPage';
-import { AwayLink, GoalLink } from '@/features/goals/GoalLinks';
+import { GoalLink, GoalMenu } from '@/features/goals/GoalLinks';
 import { HealthSettingsMenu } from '@/features/health/HealthSettingsMenu';
 import { BadgesSection } from '@/features/motivation/BadgesSection';
 import { RecordsSection } from '@/features/motivation/RecordsSection';
@@ -23,10 +23,9 @@ export function ProfileScreen(): ReactElement {
   return (
     <TabPage overline={t('overline')} title={t('common:tabs.profile')}>
       <IdentityCard />
-      <MenuGroup>
+      <GoalMenu status={goalStatus}>
         <GoalLink status={goalStatus} />
-        {goalStatus && <AwayLink status={goalStatus} />}
-      </MenuGroup>
+      </GoalMenu>
       <RecordsSection />
       <BadgesSection />
       <Section title={t('preferences.title')} index={2}>

@@ -24,6 +24,10 @@ function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
 
+function pickDay(page: Page, pickerName: string, name: RegExp) {
+  return page.getByRole('radiogroup', { name: pickerName }).getByRole('radio', { name }).click();
+}
+
 async function checkNoFailure(page: Page, name: string, options?: { height: number }) {
   await expect(getVisibleText(page, FAILURE_PATTERN)).toHaveCount(0);
   await checkScreen(page, name, options);
@@ -146,8 +150,7 @@ test('a friend sees marked days as Away without a reload', async ({ server, open
   const page = await openApp({ user: ana, path: '/my-goal' });
   await page.getByRole('button', { name: /Time away/ }).click();
 
-  const lastDayPicker = page.getByRole('radiogroup', { name: 'Last day' });
-  await lastDayPicker.getByRole('radio', { name: /Tuesday,? 10 March/ }).click();
+  await pickDay(page, 'Last day', /Tuesday,? 10 March/);
   await expect(page.getByText("Your streak in a group doesn't wait")).toBeVisible();
   await checkScreen(page, 'away-sheet');
   await page.getByRole('button', { name: 'Mark 4 days as away' }).click();
@@ -173,5 +176,38 @@ test('Home shows an absence, and leads to ending it', async ({ server, openApp }
   await page.getByRole('button', { name: "I'm back" }).click();
 
   await expect(page.getByText('Pause reminders and your goal')).toBeVisible();
-  expect((await ana.call(goalRoutes.getStepGoal)).away).toBeNull();
+  expect((await ana.call(goalRoutes.getStepGoal)).absences).toEqual([]);
+});
+
+test('a second absence outlasts a change to the first', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await setAbsence(ana, '2026-03-04', '2026-03-08');
+  const page = await openApp({ user: ana, path: '/profile' });
+  await page.getByRole('button', { name: 'Add more time away' }).click();
+  await pickDay(page, 'First day', /12 March/);
+  await page.getByRole('button', { name: 'Mark 1 day as away' }).click();
+  await page.getByRole('button', { name: /Away on Thu,? 12 Mar/ }).waitFor();
+
+  await page.getByRole('button', { name: /Away until Sun,? 8 Mar/ }).click();
+  await pickDay(page, 'Last day', / 6 March/);
+  await page.getByRole('button', { name: 'Mark 3 days as away' }).click();
+
+  await expect(page.getByRole('button', { name: /^Time away/ })).toHaveText([
+    /Away until Fri,? 6 Mar/,
+    /Away on Thu,? 12 Mar/,
+  ]);
+});
+
+test("a saved goal shows while the phone's date is behind the member's", async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana', { timeZone: 'Australia/Sydney' });
+  const page = await openApp({ user: ana, path: '/my-goal', timeZone: 'America/Los_Angeles' });
+  await page.getByRole('button', { name: 'Set my goal' }).click();
+
+  await page.getByLabel('Daily goal').fill('3000');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('3,000 steps to go')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { getWeekStart, listDates } from '@wayfellow/core/dates';
+import { listAwayDates } from '@wayfellow/core/goals/absence';
 import { scheduleGoal } from '@wayfellow/core/goals/goalChanges';
 import type { GoalSchedule } from '@wayfellow/core/goals/goalDays';
 import { calculateStepGoal } from '@wayfellow/core/goals/goalStatus';
@@ -32,17 +33,18 @@ export function addGoalRoutes(
     return getStepGoal(userId);
   }
 
-  function saveAwayDates(userId: string, dates: string[]): undefined {
-    const schedule = getSchedule(userId);
-    schedule.awayDates = [...schedule.awayDates.filter((date) => date < getToday()), ...dates];
-  }
-
   addRoute(goalRoutes.getStepGoal, ({ viewer }) => getStepGoal(viewer.id));
   addRoute(goalRoutes.setStepGoal, ({ viewer, body }) => saveStepGoal(viewer.id, body.steps));
   addRoute(goalRoutes.removeStepGoal, ({ viewer }) => saveStepGoal(viewer.id, null));
-  addRoute(goalRoutes.endAbsence, ({ viewer }) => saveAwayDates(viewer.id, []));
   addRoute(goalRoutes.setAbsence, ({ viewer, body }) => {
-    saveAwayDates(viewer.id, listDates(body.firstDate, body.lastDate));
+    const schedule = getSchedule(viewer.id);
+    schedule.awayDates = [...new Set([...schedule.awayDates, ...listAwayDates(body)])].sort();
     return body;
+  });
+  addRoute(goalRoutes.endAbsence, ({ viewer, query: { firstDate, lastDate } }): undefined => {
+    const schedule = getSchedule(viewer.id);
+    schedule.awayDates = schedule.awayDates.filter(
+      (date) => date < getToday() || date < (firstDate ?? date) || date > (lastDate ?? date),
+    );
   });
 }

@@ -7,6 +7,7 @@ import { defineRoute } from './route';
 export const MIN_GOAL_STEPS = 1000;
 export const MAX_GOAL_STEPS = 40_000;
 export const MAX_AWAY_DAYS = 21;
+export const MAX_AWAY_DELAY_DAYS = 365;
 
 const absenceSchema = z.object({ firstDate: dateSchema, lastDate: dateSchema });
 
@@ -24,8 +25,8 @@ export const goalStatusSchema = z.object({
   streak: z.int(),
   bestStreak: z.int(),
   today: goalDaySchema,
-  /** The days away from today on. */
-  away: absenceSchema.nullable(),
+  /** Each run of days away from today on, earliest first. */
+  absences: z.array(absenceSchema),
 });
 
 const stepGoalSchema = goalStatusSchema.extend({
@@ -42,6 +43,14 @@ export type StepGoal = z.infer<typeof stepGoalSchema>;
 function hasAllowedLength({ firstDate, lastDate }: Absence): boolean {
   return firstDate <= lastDate && countDaysBetween(firstDate, lastDate) < MAX_AWAY_DAYS;
 }
+
+/** An omitted date leaves that end open. */
+const openRangeSchema = absenceSchema
+  .partial()
+  .refine(({ firstDate, lastDate }) => !firstDate || !lastDate || firstDate <= lastDate, {
+    path: ['lastDate'],
+    message: 'Expected firstDate or later',
+  });
 
 export const goalRoutes = {
   getStepGoal: defineRoute({
@@ -70,7 +79,7 @@ export const goalRoutes = {
     method: 'PUT',
     path: '/me/away',
     access: 'user',
-    summary: 'Mark days as away, replacing those from today on',
+    summary: 'Mark days as away, in addition to those already marked',
     body: absenceSchema.refine(hasAllowedLength, {
       path: ['lastDate'],
       ...createIssue(`Expected 1 to ${MAX_AWAY_DAYS} days from firstDate to lastDate`, {
@@ -84,6 +93,8 @@ export const goalRoutes = {
     method: 'DELETE',
     path: '/me/away',
     access: 'user',
-    summary: 'Unmark the days away from today on',
+    summary: 'Unmark the days away from today on, within the dates of the query or body if any',
+    query: openRangeSchema,
+    body: openRangeSchema.nullish(),
   }),
 };

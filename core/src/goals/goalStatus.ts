@@ -1,7 +1,7 @@
 import type { GoalDay, GoalStatus, StepGoal } from '../contracts/goals';
-import { addDays, getWeekStart, listDates, type IsoDate } from '../dates';
+import { addDays, getWeekStart, type IsoDate } from '../dates';
 import { BASELINE_DAY_COUNT } from '../motivation/improvement';
-import { findAbsence } from './absence';
+import { listAbsences, listAwayDates } from './absence';
 import {
   advanceGoalStreak,
   createGoalDay,
@@ -46,7 +46,7 @@ export function calculateGoalStatus(history: GoalHistory, date: IsoDate): GoalSt
     streak,
     bestStreak,
     today,
-    away: findAbsence(history.awayDates, date),
+    absences: listAbsences(history.awayDates, date),
   };
 }
 
@@ -62,10 +62,10 @@ export function calculateStepGoal(history: GoalHistory, date: IsoDate): StepGoal
 }
 
 /** What a status says about the dates after its own. */
-function getUpcomingSchedule({ steps, today, away }: GoalStatus): GoalSchedule {
+function getUpcomingSchedule({ steps, today, absences }: GoalStatus): GoalSchedule {
   return {
     goals: steps === null ? [] : [{ firstDate: addDays(today.date, 1), lastDate: null, steps }],
-    awayDates: away ? listDates(away.firstDate, away.lastDate) : [],
+    awayDates: absences.flatMap(listAwayDates),
   };
 }
 
@@ -82,7 +82,7 @@ export function rollOverGoalStatus(status: GoalStatus, date: IsoDate): GoalStatu
     ...status,
     today,
     streak: endedDays.every((day) => day.isAway || isGoalMet(day)) ? status.streak : 0,
-    away: findAbsence(getUpcomingSchedule(status).awayDates, today.date),
+    absences: listAbsences(getUpcomingSchedule(status).awayDates, today.date),
   };
 }
 

@@ -18,7 +18,7 @@ import { deleteHistoryEntry, deleteWeighIn, eraseHistory, leaveJourney } from '.
 import { createGroup, joinGroup } from './joinGroup';
 import { leaveGroup, removeMember } from './leaveGroup';
 import { reviewCaseAsOwner } from './reviewReport';
-import { updateAbsence, updateStepGoal } from './updateGoals';
+import { markAwayDays, unmarkAwayDays, updateStepGoal } from './updateGoals';
 import { updateProfile } from './updateProfile';
 import { submitEvidence, syncHealth } from './verifyEvidence';
 
@@ -55,11 +55,10 @@ export function registerWorkflowRoutes(app: FastifyInstance, context: ServerCont
     updateStepGoal(context, viewer, body.steps),
   );
   addRoute(app, goalRoutes.removeStepGoal, ({ viewer }) => updateStepGoal(context, viewer, null));
-  addRoute(app, goalRoutes.setAbsence, async ({ viewer, body }) => {
-    await updateAbsence(context, viewer, body);
-    return body;
-  });
-  addRoute(app, goalRoutes.endAbsence, ({ viewer }) => updateAbsence(context, viewer, null));
+  addRoute(app, goalRoutes.setAbsence, ({ viewer, body }) => markAwayDays(context, viewer, body));
+  addRoute(app, goalRoutes.endAbsence, ({ viewer, query, body }) =>
+    unmarkAwayDays(context, viewer, { ...query, ...body }),
+  );
 
   addRoute(app, seasonRoutes.cancelSeason, ({ viewer, membership: { groupId }, params }) =>
     cancelSeason(context, { groupId, ownerId: viewer.id }, params.id),

@@ -3,7 +3,7 @@ import type { Viewer } from '../access/access';
 import type { ServerContext } from '../context';
 import type { Executor } from '../db/connection';
 import { runTransaction } from '../db/transaction';
-import { getStepGoal, saveAbsence, saveStepGoal } from '../modules/goals';
+import { deleteAwayDays, getStepGoal, insertAwayDays, saveStepGoal } from '../modules/goals';
 import { getRescoreLocks, rescoreMemberWeek } from '../modules/scores';
 
 /** Score rows hold the percent of goal, which a goal or an absence can change for today. */
@@ -30,11 +30,19 @@ export async function updateStepGoal(
   return getStepGoal(context.db, viewer.id, viewer.today);
 }
 
-/** A null `absence` ends the present or planned one. */
-export function updateAbsence(
+export async function markAwayDays(
   context: ServerContext,
   viewer: Viewer,
-  absence: Absence | null,
+  absence: Absence,
+): Promise<Absence> {
+  await saveAndRescore(context, viewer, (db) => insertAwayDays(db, viewer, absence));
+  return absence;
+}
+
+export function unmarkAwayDays(
+  context: ServerContext,
+  viewer: Viewer,
+  range: Partial<Absence>,
 ): Promise<void> {
-  return saveAndRescore(context, viewer, (db) => saveAbsence(db, viewer, absence));
+  return saveAndRescore(context, viewer, (db) => deleteAwayDays(db, viewer, range));
 }

@@ -1,5 +1,5 @@
 import type { Clock } from '@wayfellow/core/clock';
-import { isInAbsence } from '@wayfellow/core/goals/absence';
+import { findAbsence } from '@wayfellow/core/goals/absence';
 import { isGoalMet } from '@wayfellow/core/goals/goalDays';
 import { toLocalDate } from '@/lib/format';
 import { findCachedGoalStatus } from '@/queries/goals';
@@ -13,8 +13,8 @@ export function omitAwayReminders(
   reminders: readonly ScheduledNotice[],
   now: number,
 ): ScheduledNotice[] {
-  const absence = findCachedGoalStatus(context, toLocalDate(now))?.away ?? null;
-  return reminders.filter(({ showAt }) => !isInAbsence(absence, toLocalDate(showAt)));
+  const absences = findCachedGoalStatus(context, toLocalDate(now))?.absences ?? [];
+  return reminders.filter(({ showAt }) => !findAbsence(absences, toLocalDate(showAt)));
 }
 
 /** Calls `listener` when the member's goal or days away change, or today's goal is met. */
@@ -26,7 +26,7 @@ export function subscribeToGoalChanges(
   function serializeStatus(): string {
     const status = findCachedGoalStatus(context, toLocalDate(clock.now()));
     const isMet = status !== undefined && isGoalMet(status.today);
-    return JSON.stringify([status?.steps, status?.today.goalSteps, status?.away, isMet]);
+    return JSON.stringify([status?.steps, status?.today.goalSteps, status?.absences, isMet]);
   }
 
   let previousStatus = serializeStatus();

@@ -1,4 +1,5 @@
 import type { GoalStatus } from '@wayfellow/core/contracts/goals';
+import { findAbsence } from '@wayfellow/core/goals/absence';
 import { isGoalMet } from '@wayfellow/core/goals/goalDays';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -39,17 +40,18 @@ function CardLayout({
 export function GoalCard({ status }: { status: GoalStatus | undefined }): ReactElement | null {
   const { t } = useTranslation('goals');
   if (!status) return null;
-  const { today, away } = status;
+  const { today } = status;
+  const absence = findAbsence(status.absences, today.date);
   const streakText = (
     <AppText variant="note" tone="textMuted">
       {describeStreak(status)}
     </AppText>
   );
 
-  if (today.isAway && away) {
+  if (absence) {
     return (
       <CardLayout picture={<IconTile name="pause" tone="distance" size={PICTURE_SIZE} />}>
-        <AppText variant="smallStrong">{describeAbsence(away, today.date)}</AppText>
+        <AppText variant="smallStrong">{describeAbsence(absence, today.date)}</AppText>
         {streakText}
       </CardLayout>
     );

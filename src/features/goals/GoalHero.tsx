@@ -1,4 +1,5 @@
 import type { GoalDay, GoalStatus } from '@wayfellow/core/contracts/goals';
+import { findAbsence } from '@wayfellow/core/goals/absence';
 import { isGoalMet } from '@wayfellow/core/goals/goalDays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,8 @@ function DayProgress({ day }: { day: GoalDay }): ReactElement | null {
 /** Today against the member's own goal, with its streak. */
 export function GoalHero({ status }: { status: GoalStatus }): ReactElement {
   const { t } = useTranslation(['goals', 'common']);
-  const { today, away, streak, bestStreak } = status;
+  const { today, streak, bestStreak } = status;
+  const absence = findAbsence(status.absences, today.date);
   return (
     <HeroCard tone={isGoalMet(today) ? 'done' : 'accent'}>
       <Row justify="space-between" gap={space.x1} wraps>
@@ -49,9 +51,9 @@ export function GoalHero({ status }: { status: GoalStatus }): ReactElement {
           <Tag label={t('streak.best', { count: bestStreak })} tone="onAccent" />
         )}
       </Row>
-      {today.isAway && away ? (
+      {absence ? (
         <AppText variant="title" tone="onAccent">
-          {describeAbsence(away, today.date)}
+          {describeAbsence(absence, today.date)}
         </AppText>
       ) : (
         <DayProgress day={today} />

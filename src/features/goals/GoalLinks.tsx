@@ -1,8 +1,8 @@
-import type { GoalStatus } from '@wayfellow/core/contracts/goals';
+import type { Absence, GoalStatus } from '@wayfellow/core/contracts/goals';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuLink } from '@/components/Menu';
+import { MenuGroup, MenuLink, type MenuLabelProps } from '@/components/Menu';
 import { AwaySheet } from './AwaySheet';
 import { describeAbsence, describeChosenGoal } from './goalText';
 
@@ -18,20 +18,38 @@ export function GoalLink({ status }: { status: GoalStatus | undefined }): ReactE
   );
 }
 
-export function AwayLink({ status }: { status: GoalStatus }): ReactElement {
+/** A menu of `children`, then a row for each absence and one that adds another. */
+export function GoalMenu({
+  status,
+  children,
+}: {
+  status: GoalStatus | undefined;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('goals');
-  const [isOpen, setIsOpen] = useState(false);
-  const { away, today } = status;
+  const [sheet, setSheet] = useState<{ absence?: Absence }>();
+  const addLabels: MenuLabelProps = status?.absences.length
+    ? { icon: 'add', label: t('away.add') }
+    : { icon: 'pause', label: t('away.title'), detail: t('away.linkDetail') };
   return (
     <>
-      <MenuLink
-        icon="pause"
-        tone="distance"
-        label={t('away.title')}
-        detail={away ? describeAbsence(away, today.date) : t('away.linkDetail')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <AwaySheet status={status} onClose={() => setIsOpen(false)} />}
+      <MenuGroup>
+        {children}
+        {status?.absences.map((absence) => (
+          <MenuLink
+            key={absence.lastDate}
+            icon="pause"
+            tone="distance"
+            label={t('away.title')}
+            detail={describeAbsence(absence, status.today.date)}
+            onPress={() => setSheet({ absence })}
+          />
+        ))}
+        {status && <MenuLink {...addLabels} tone="distance" onPress={() => setSheet({})} />}
+      </MenuGroup>
+      {status && sheet && (
+        <AwaySheet status={status} {...sheet} onClose={() => setSheet(undefined)} />
+      )}
     </>
   );
 }

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { MenuGroup, MenuLink } from '@/components/Menu';
+import { MenuLink } from '@/components/Menu';
 import { GoalHero } from './GoalHero';
-import { AwayLink } from './GoalLinks';
+import { GoalMenu } from './GoalLinks';
 import { GoalSuggestion } from './GoalSuggestion';
 import { describeChosenGoal } from './goalText';
 import { StepGoalSheet } from './StepGoalSheet';
@@ -30,7 +30,7 @@ export function GoalOverview({ goal }: { goal: StepGoal }): ReactElement {
       {goal.steps !== null && !goal.today.isAway && (
         <GoalSuggestion goal={goal} onAccept={(initialSteps) => setSheet({ initialSteps })} />
       )}
-      <MenuGroup>
+      <GoalMenu status={goal}>
         {hasGoal && (
           <MenuLink
             icon="flag"
@@ -39,8 +39,7 @@ export function GoalOverview({ goal }: { goal: StepGoal }): ReactElement {
             onPress={() => setSheet({ initialSteps: goal.steps ?? goal.today.goalSteps })}
           />
         )}
-        <AwayLink status={goal} />
-      </MenuGroup>
+      </GoalMenu>
       {sheet && <StepGoalSheet goal={goal} {...sheet} onClose={() => setSheet(undefined)} />}
     </>
   );

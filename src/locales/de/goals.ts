@@ -46,6 +46,7 @@ export const goalsStrings = {
   away: {
     title: 'Abwesenheit',
     linkDetail: 'Erinnerungen und dein Ziel pausieren',
+    add: 'Weitere Abwesenheit eintragen',
     current: 'Abwesend bis {{last}}',
     endsToday: 'Heute abwesend',
     planned: 'Abwesend von {{first}} bis {{last}}',

@@ -46,6 +46,7 @@ export const goalsStrings = {
   away: {
     title: 'Time away',
     linkDetail: 'Pause reminders and your goal',
+    add: 'Add more time away',
     current: 'Away until {{last}}',
     endsToday: 'Away today',
     planned: 'Away from {{first}} to {{last}}',

@@ -46,6 +46,7 @@ export const goalsStrings = {
   away: {
     title: 'Ausencia',
     linkDetail: 'Pausa los recordatorios y tu meta',
+    add: 'Añadir otra ausencia',
     current: 'Ausente hasta el {{last}}',
     endsToday: 'Ausente hoy',
     planned: 'Ausente del {{first}} al {{last}}',

@@ -1,8 +1,9 @@
-import type { Absence } from '@wayfellow/core/contracts/goals';
-import { listDates, type IsoDate } from '@wayfellow/core/dates';
+import { MAX_AWAY_DELAY_DAYS, type Absence } from '@wayfellow/core/contracts/goals';
+import { addDays, getLaterDate, type IsoDate } from '@wayfellow/core/dates';
+import { listAwayDates } from '@wayfellow/core/goals/absence';
 import { scheduleGoal } from '@wayfellow/core/goals/goalChanges';
 import type { DayActivity } from '@wayfellow/core/points';
-import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
+import { and, between, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery, selectJsonRows } from '../../db/preparedQuery';
 import { awayDays, dailySteps, stepGoals } from '../../db/schema';
@@ -30,19 +31,30 @@ export async function saveStepGoal(
   if (rows.length > 0) await db.insert(stepGoals).values(rows);
 }
 
-/** Replaces the days away from today on. Earlier ones stay. */
-export async function saveAbsence(
+export async function insertAwayDays(
   db: Executor,
   { id: userId, today }: GoalOwner,
-  absence: Absence | null,
+  absence: Absence,
 ): Promise<void> {
-  if (absence && absence.firstDate < today)
+  if (absence.firstDate < today)
     throw createFieldError('firstDate', `Expected ${today} or later`, 'away_in_past');
-  await db.delete(awayDays).where(and(eq(awayDays.userId, userId), gte(awayDays.date, today)));
-  if (!absence) return;
+  const maxDate = addDays(today, MAX_AWAY_DELAY_DAYS);
+  if (absence.firstDate > maxDate)
+    throw createFieldError('firstDate', `Expected ${maxDate} or earlier`);
   await db
     .insert(awayDays)
-    .values(listDates(absence.firstDate, absence.lastDate).map((date) => ({ userId, date })));
+    .values(listAwayDates(absence).map((date) => ({ userId, date })))
+    .onConflictDoNothing();
+}
+
+/** Days before today stay, whatever `firstDate` is. */
+export async function deleteAwayDays(
+  db: Executor,
+  { id: userId, today }: GoalOwner,
+  { firstDate = today, lastDate = 'infinity' }: Partial<Absence>,
+): Promise<void> {
+  const isInRange = between(awayDays.date, getLaterDate(firstDate, today), lastDate);
+  await db.delete(awayDays).where(and(eq(awayDays.userId, userId), isInRange));
 }
 
 const getDailyStepsUpsert = definePreparedQuery((db) =>
