@@ -5,6 +5,7 @@ import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
 import { expect, onTestFinished, test as baseTest } from 'vitest';
 import { createArchive, downloadArchive, parseArchive } from '../support/testExports';
+import { setStepGoal } from '../support/testGoals';
 import { listMessages } from '../support/testMessages';
 import { getHistory, getStandings, listRanks } from '../support/testSeasons';
 import { signIn, type TestUser } from '../support/testUsers';
@@ -38,6 +39,15 @@ test('version 1 evidence adds up with a new walk', async ({ ana }) => {
   });
 });
 
+test('version 1 steps count for a first goal', async ({ ana }) => {
+  const goal = await setStepGoal(ana, 5000);
+  const input = { params: { id: GROUP_ID }, query: { period: 'week' as const } };
+  const { rows } = await ana.call(scoreRoutes.getLeaderboard, input);
+
+  expect(goal).toMatchObject({ streak: 1, today: { steps: 6200 } });
+  expect(rows.find(({ userId }) => userId === ana.id)?.goalPercent).toBe(124);
+});
+
 test('a version 1 championship keeps its result, without a finale', async ({ ana }) => {
   const standings = await getStandings(ana, FINAL_CHAMPIONSHIP_ID);
 
@@ -68,6 +78,10 @@ test("a version 1 database keeps a member's private history", async ({ ana }) =>
   expect(data).toMatchObject({
     profile: { displayName: 'Ana Quillfeather', birthDate: '1987-11-23' },
     dailyActivity: [
+      { date: '2026-03-04', steps: 13_579 },
+      { date: '2026-04-08', steps: 6200 },
+    ],
+    dailySteps: [
       { date: '2026-03-04', steps: 13_579 },
       { date: '2026-04-08', steps: 6200 },
     ],
