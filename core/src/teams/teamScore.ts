@@ -1,7 +1,8 @@
 import { sumBy } from '../collections';
 import type { TeamResult, TeamStanding } from '../contracts/teams';
-import { listDates, type IsoDate } from '../dates';
+import { getWeekStart, listDates, type IsoDate } from '../dates';
 import { listChampions } from '../motivation/finale';
+import { WEEKLY_CHALLENGE_POINTS } from '../points';
 import { rankByPoints } from '../ranking';
 import type { SeasonDates } from '../seasons';
 import { findMemberTeam, type TeamColor } from './lineup';
@@ -15,6 +16,8 @@ export interface MembershipPeriod {
 export interface TeamMemberActivity {
   periods: readonly MembershipPeriod[];
   pointsByDate: Record<IsoDate, number>;
+  /** The dates that earned a weekly challenge. Needed only with several `periods`. */
+  weeklyCompletionDates?: readonly IsoDate[];
   awayDates: readonly IsoDate[];
 }
 
@@ -40,6 +43,17 @@ function isCountedOn({ periods, awayDates }: TeamMemberActivity, date: IsoDate):
   );
 }
 
+/** Rejoining a group restarts the weekly challenge, but a team earns it from a member once a week. */
+function getCountedPoints(
+  { pointsByDate, weeklyCompletionDates = [] }: TeamMemberActivity,
+  date: IsoDate,
+): number {
+  const repeatsWeekly =
+    weeklyCompletionDates.includes(date) &&
+    weeklyCompletionDates.some((other) => getWeekStart(date) <= other && other < date);
+  return (pointsByDate[date] ?? 0) - (repeatsWeekly ? WEEKLY_CHALLENGE_POINTS : 0);
+}
+
 /** Ends the open period. The day of leaving still counts, so leaving changes no score. */
 export function closePeriods(
   periods: readonly MembershipPeriod[],
@@ -60,7 +74,7 @@ export function addToDayTotals(
     const { points = 0, memberCount = 0 } = totals[date] ?? {};
     if (memberCount + countedMembers.length === 0) continue;
     newTotals[date] = {
-      points: points + sumBy(countedMembers, ({ pointsByDate }) => pointsByDate[date] ?? 0),
+      points: points + sumBy(countedMembers, (member) => getCountedPoints(member, date)),
       memberCount: memberCount + countedMembers.length,
     };
   }
@@ -81,7 +95,7 @@ export function scoreTeam<Member extends TeamMemberActivity>(
     members: members.filter(isCurrentMember).map((member) => ({
       ...member,
       contribution: sumBy(days, ([date, { memberCount }]) =>
-        isCountedOn(member, date) ? (member.pointsByDate[date] ?? 0) / memberCount : 0,
+        isCountedOn(member, date) ? getCountedPoints(member, date) / memberCount : 0,
       ),
     })),
   };

@@ -54,6 +54,14 @@ test('a day on which the whole team is away adds nothing', () => {
   expect(buildTeam([buildMember([10, 30], ['2026-03-02'])]).score).toBe(10);
 });
 
+test('a weekly challenge counts once in each week', () => {
+  // Sunday, Monday and Tuesday.
+  const weeklyCompletionDates = ['2026-03-01', '2026-03-02', '2026-03-03'];
+  const member = { ...buildMember([50, 50, 50]), weeklyCompletionDates };
+
+  expect(buildTeam([member]).score).toBe(50 + 50 + 20);
+});
+
 test('a team without members has no points and no shares', () => {
   expect(rankTeams([buildTeam([])])).toMatchObject([{ points: 0, formerSharePercent: 0 }]);
 });

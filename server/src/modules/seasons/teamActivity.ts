@@ -3,7 +3,16 @@ import { addDays, type IsoDate } from '@wayfellow/core/dates';
 import type { SeasonDates } from '@wayfellow/core/seasons';
 import { calculateRecentAverage, RECENT_DAY_COUNT } from '@wayfellow/core/teams/recentAverage';
 import type { TeamMemberActivity } from '@wayfellow/core/teams/teamScore';
-import { and, between, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  isNotNull,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
@@ -33,22 +42,34 @@ export type TeamActivity = typeof teams.$inferSelect & {
 type ScoreRange = Record<'groupId' | 'startDate' | 'endDate', SQLWrapper>;
 
 /** Includes the rows of an earlier membership, which `isCountedScore` would omit. */
+function isScoreInRange({ groupId, startDate, endDate }: ScoreRange): SQL | undefined {
+  return and(
+    eq(dayScores.groupId, groupId),
+    eq(dayScores.userId, users.id),
+    between(dayScores.date, startDate, endDate),
+  );
+}
+
 function selectScoresByDate(
   db: Executor,
   column: 'points' | 'steps',
-  { groupId, startDate, endDate }: ScoreRange,
+  range: ScoreRange,
 ): SQL<Record<IsoDate, number>> {
   const scores = db
     .select({ values: sql`json_object_agg(${dayScores.date}, ${dayScores[column]})` })
     .from(dayScores)
-    .where(
-      and(
-        eq(dayScores.groupId, groupId),
-        eq(dayScores.userId, users.id),
-        between(dayScores.date, startDate, endDate),
-      ),
-    );
+    .where(isScoreInRange(range));
   return sql`coalesce(${scores}, '{}')`;
+}
+
+/** Empty, and read from no row, for a member who has not rejoined. */
+function selectWeeklyCompletionDates(db: Executor): SQL<IsoDate[]> {
+  const hasRejoined = sql`jsonb_array_length(${teamMembers.periods}) > 1`;
+  const dates = db
+    .select({ date: sql`${dayScores.date}::text` })
+    .from(dayScores)
+    .where(and(hasRejoined, isScoreInRange(seasons), isNotNull(dayScores.weeklyCompletedAt)));
+  return sql`array${dates}`;
 }
 
 function selectAwayDates(db: Executor, { startDate, endDate }: ScoreRange): SQL<IsoDate[]> {
@@ -66,6 +87,7 @@ const getTeamsQuery = definePreparedQuery((db) => {
     periods: teamMembers.periods,
     finalContribution: teamMembers.finalContribution,
     pointsByDate: selectScoresByDate(db, 'points', seasons),
+    weeklyCompletionDates: selectWeeklyCompletionDates(db),
     awayDates: selectAwayDates(db, seasons),
   });
   const members = db

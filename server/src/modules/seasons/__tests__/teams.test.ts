@@ -203,6 +203,29 @@ test('someone who rejoins returns to their team and counts once', async ({ serve
   expect(await listTeamRanks(ana, seasonId)).toContainEqual([1, 'Foxes', 18 / 3]);
 });
 
+test('rejoining earns the team no second weekly challenge in one week', async ({ server }) => {
+  const [ana, ben] = [await createUser(server, 'Ana'), await createUser(server, 'Ben')];
+  const { id, inviteCode } = await ana.call(groupRoutes.createGroup, {
+    body: {
+      name: 'Low Target',
+      daily: { metric: 'steps', target: 6000 },
+      weekly: { metric: 'steps', target: 20_000 },
+    },
+  });
+  const joinGroup = () => ben.call(groupRoutes.joinGroup, { body: { code: inviteCode! } });
+  await joinGroup();
+  const teams = buildTeams({ Foxes: [ana], Owls: [ben] });
+  const season = await createSeason(ana, id, { type: 'championship', teams });
+  await submitWalk(ben, { steps: 20_000 });
+  await server.setTime(SECOND_DAY);
+
+  await ben.call(groupRoutes.removeMember, { params: { id, userId: ben.id } });
+  await joinGroup();
+  await submitWalk(ben, { steps: 20_000 });
+
+  expect(await listTeamRanks(ana, season.id)).toContainEqual([1, 'Owls', 2 * (20 + 10) + 30]);
+});
+
 test('final results outlast the score rows and a deleted account', async ({ server }) => {
   const { ana, ben, seasonId } = await createTeamSeason(server);
   await submitWalk(ana, { steps: 1000 });
