@@ -6,6 +6,9 @@ export interface DemoMessage {
   isPost?: boolean;
   hasPhoto?: boolean;
   isReported?: boolean;
+  isPinned?: boolean;
+  /** Quotes the conversation's first message. */
+  isReply?: boolean;
   /** Each comes from a different member. */
   reactions?: string[];
 }
@@ -26,7 +29,7 @@ export const CONVERSATIONS: DemoMessage[][] = [
       body: 'Got off the bus two stops early. Might make it a habit.',
       reactions: ['👏', '💪', '👏'],
     },
-    { author: 'elif', body: "That's exactly how it started for me" },
+    { author: 'elif', body: "That's exactly how it started for me", isReply: true },
   ],
   [
     {
@@ -36,7 +39,7 @@ export const CONVERSATIONS: DemoMessage[][] = [
       hasPhoto: true,
       reactions: ['❤️', '❤️', '🔥'],
     },
-    { author: 'devi', body: 'Some of us were asleep, Chloe', reactions: ['😂'] },
+    { author: 'devi', body: 'Some of us were asleep, @Chloe Demo', reactions: ['😂'] },
   ],
   [
     {
@@ -49,11 +52,12 @@ export const CONVERSATIONS: DemoMessage[][] = [
   [
     {
       author: 'elif',
-      body: 'Reservoir loop tomorrow? 9:30 at the gate, coffee after.',
+      body: 'Reservoir loop on Saturdays: 9:30 at the gate, coffee after. https://example.com/loop',
       isPost: true,
+      isPinned: true,
       reactions: ['👍', '👍', '❤️'],
     },
-    { author: 'devi', body: 'You had me at coffee' },
+    { author: 'devi', body: 'You had me at coffee', isReply: true },
   ],
   [
     {
@@ -63,11 +67,12 @@ export const CONVERSATIONS: DemoMessage[][] = [
       hasPhoto: true,
       reactions: ['❤️', '❤️', '👏', '😂'],
     },
-    { author: 'femi', body: 'My legs would like a word' },
+    { author: 'femi', body: 'My legs would like a word', isReply: true },
   ],
   [
     { author: 'devi', body: 'My cousin sells insoles, 20% off today only!!!', isReported: true },
-    { author: 'chloe', body: 'Slow Sunday stroll for me. See you all tomorrow.' },
+    { author: 'chloe', body: 'Slow Sunday stroll for me. @Ana Demo, canal path tomorrow?' },
+    { author: 'chloe', body: '', isPost: true, hasPhoto: true, reactions: ['❤️'] },
   ],
   [
     {
@@ -89,7 +94,7 @@ export const CONVERSATIONS: DemoMessage[][] = [
       hasPhoto: true,
       reactions: ['❤️', '🔥', '❤️'],
     },
-    { author: 'ana', body: 'Show us on Saturday?' },
+    { author: 'ana', body: 'Show us on Saturday?', isReply: true },
   ],
   [
     { author: 'ben', body: 'Not feeling it today. Someone talk me into it.' },
@@ -97,8 +102,12 @@ export const CONVERSATIONS: DemoMessage[][] = [
     { author: 'ben', body: 'Went. Kept going. Thank you.', reactions: ['❤️', '👏', '👏'] },
   ],
   [
-    { author: 'femi', body: 'Usual bench at half twelve?', reactions: ['👍', '👍', '👍'] },
-    { author: 'ana', body: "I'll be there. Long way round the park this time?" },
+    {
+      author: 'femi',
+      body: 'Usual bench at half twelve? You too, @Ben Demo',
+      reactions: ['👍', '👍', '👍'],
+    },
+    { author: 'ana', body: "I'll be there. Long way round the park this time?", isReply: true },
     { author: 'elif', body: 'Always the long way', reactions: ['❤️'] },
   ],
   [

@@ -3,6 +3,7 @@ import type { Server } from '@wayfellow/server/app';
 import { createCalendar, getDayWindow, getMemberDate } from '@wayfellow/server/lib/memberCalendar';
 import { startSession } from '@wayfellow/server/modules/accounts/sessions';
 import { findOrCreateUser } from '@wayfellow/server/modules/accounts/users';
+import { runScheduledTasks } from '@wayfellow/server/plugins/scheduledTasks';
 import { AxiosHeaders } from 'axios';
 import type { InjectOptions } from 'fastify';
 import { createApi, type Api } from '@/api/api';
@@ -32,6 +33,7 @@ export interface DemoContext extends DemoTimeline {
   getUserId(person: DemoPerson): Promise<string>;
   /** The product's own API, signed in as `person` and called in process. */
   getApi(person: DemoPerson): Api;
+  runScheduledTasks(): Promise<void>;
 }
 
 export class DemoRequestError extends Error {}
@@ -73,5 +75,6 @@ export function createDemoContext({ app, context }: Server, timeline: DemoTimeli
     getInstant: (date, hour) => getDayWindow(calendar, date).start + Math.round(hour * HOUR_MS),
     getUserId,
     getApi,
+    runScheduledTasks: () => runScheduledTasks(context),
   };
 }

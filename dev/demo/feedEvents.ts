@@ -11,6 +11,8 @@ import { getSeededFraction, getSeededId } from './seededValues';
 const FIRST_CHAT_DAY_INDEX = 35;
 const EARLIEST_CHAT_HOUR = 9;
 const HOURS_BETWEEN_MESSAGES = 0.4;
+// The clock jumps between events, so the server's own timer would miss these days' highlights.
+const HIGHLIGHT_HOURS = [8, 21.5];
 
 async function uploadPhoto(api: Api, seed: string): Promise<string> {
   const imageId = getSeededId(`photo ${seed}`);
@@ -23,13 +25,17 @@ async function uploadPhoto(api: Api, seed: string): Promise<string> {
   return imageId;
 }
 
-async function sendMessage(demo: DemoContext, id: string, message: DemoMessage): Promise<void> {
+async function sendMessage(
+  demo: DemoContext,
+  message: DemoMessage,
+  { id, replyToId }: { id: string; replyToId?: string },
+): Promise<void> {
   const author = WALKERS[message.author];
   const api = demo.getApi(author);
   const imageId = message.hasPhoto ? await uploadPhoto(api, id) : undefined;
   const { authorId } = await api.call(feedRoutes.sendMessage, {
     params: { id: DEMO_GROUP_ID },
-    body: { id, kind: message.isPost ? 'post' : 'chat', body: message.body, imageId },
+    body: { id, kind: message.isPost ? 'post' : 'chat', body: message.body, imageId, replyToId },
   });
 
   const readers = Object.values(WALKERS).filter((walker) => walker !== author);
@@ -37,6 +43,13 @@ async function sendMessage(demo: DemoContext, id: string, message: DemoMessage):
     const emoji = message.reactions?.[index];
     if (!emoji) break;
     await demo.getApi(reader).call(feedRoutes.setReaction, { params: { id }, body: { emoji } });
+  }
+
+  if (message.isPinned) {
+    await demo.getApi(WALKERS.ana).call(feedRoutes.setPinnedMessage, {
+      params: { id: DEMO_GROUP_ID },
+      body: { messageId: id },
+    });
   }
 
   if (message.isReported) {
@@ -51,8 +64,18 @@ export function listFeedEvents(demo: DemoContext, date: IsoDate): DemoEvent[] {
   if (chatDayIndex < 0) return [];
   const firstHour = EARLIEST_CHAT_HOUR + 2 * getSeededFraction(`chat ${date}`);
   const messages = CONVERSATIONS[chatDayIndex % CONVERSATIONS.length] ?? [];
-  return messages.map((message, index) => ({
+  const getMessageId = (index: number): string => getSeededId(`message ${date} ${index}`);
+  const messageEvents = messages.map((message, index): DemoEvent => ({
     instant: demo.getInstant(date, firstHour + index * HOURS_BETWEEN_MESSAGES),
-    run: () => sendMessage(demo, getSeededId(`message ${date} ${index}`), message),
+    run: () =>
+      sendMessage(demo, message, {
+        id: getMessageId(index),
+        replyToId: message.isReply ? getMessageId(0) : undefined,
+      }),
   }));
+  const highlightEvents = HIGHLIGHT_HOURS.map((hour) => ({
+    instant: demo.getInstant(date, hour),
+    run: demo.runScheduledTasks,
+  }));
+  return [...messageEvents, ...highlightEvents];
 }

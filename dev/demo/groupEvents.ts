@@ -3,7 +3,8 @@ import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import type { RouteInput } from '@wayfellow/core/contracts/route';
 import { addDays } from '@wayfellow/core/dates';
 import { DEMO_GROUP_ID, DISTANCE_GROUP_ID, type DemoContext, type DemoEvent } from './demoContext';
-import { NEWCOMERS, WALKERS, type DemoPerson } from './people';
+import { NEW_OWNER, NEWCOMERS, WALKERS, type DemoPerson } from './people';
+import { getSeededId } from './seededValues';
 
 interface GroupPlan {
   owner: DemoPerson;
@@ -30,9 +31,15 @@ const DISTANCE_GROUP: GroupPlan = {
   },
 };
 
+const NEW_GROUP: GroupPlan = {
+  owner: NEW_OWNER,
+  members: [],
+  body: { id: getSeededId('new group'), name: 'Sunday Strollers' },
+};
+
 async function createAccounts(demo: DemoContext): Promise<void> {
   const { timeZone } = demo;
-  for (const person of Object.values({ ...WALKERS, ...NEWCOMERS })) {
+  for (const person of [...Object.values({ ...WALKERS, ...NEWCOMERS }), NEW_OWNER]) {
     const { displayName } = person;
     const api = demo.getApi(person);
     await api.call(accountRoutes.submitBirthDate, { body: { birthDate: '1988-06-15', timeZone } });
@@ -64,5 +71,6 @@ export function listGroupEvents(demo: DemoContext): DemoEvent[] {
       run: () => createGroup(demo, DISTANCE_GROUP),
     },
     { instant: getInstant(addDays(firstDate, 41), 6), run: () => regenerateInvite(demo) },
+    { instant: getInstant(addDays(firstDate, 41), 18), run: () => createGroup(demo, NEW_GROUP) },
   ];
 }

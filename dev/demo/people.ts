@@ -31,6 +31,9 @@ export const WALKERS = {
 /** Adults who have finished onboarding and have no data. */
 export const NEWCOMERS = { sam: definePerson('Sam'), robin: definePerson('Robin') };
 
+/** Alone in a group that is a few days old, so Home shows the owner's checklist. */
+export const NEW_OWNER = definePerson('Noor');
+
 /** The fixed adult user and token, for calling the dev server from a script. */
 export const FIXED_SESSION = { person: NEWCOMERS.sam, token: 'wayfellow-dev-token' };
 

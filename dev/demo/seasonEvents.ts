@@ -9,6 +9,7 @@ import { getSeededFraction, getSeededId } from './seededValues';
 interface SeasonPlan {
   startDate: IsoDate;
   weeks: number;
+  championship: { name: string; prize: string };
 }
 
 interface JourneyPlan {
@@ -54,11 +55,12 @@ async function buildTeams(demo: DemoContext): Promise<NewTeam[]> {
 }
 
 async function createSeasons(demo: DemoContext, season: SeasonPlan): Promise<void> {
+  const { championship, ...dates } = season;
   for (const type of ['championship', 'weight_journey'] as const) {
-    const teams = type === 'championship' ? await buildTeams(demo) : undefined;
+    const details = type === 'championship' && { ...championship, teams: await buildTeams(demo) };
     await demo.getApi(WALKERS.ana).call(seasonRoutes.createSeason, {
       params: { id: DEMO_GROUP_ID },
-      body: { id: getSeasonId(type, season), type, teams, ...season },
+      body: { id: getSeasonId(type, season), type, ...dates, ...details },
     });
   }
 }
@@ -90,8 +92,16 @@ function listJourneyEvents(demo: DemoContext, season: SeasonPlan, plan: JourneyP
 /** One finished and one active season of each type. */
 export function listSeasonEvents(demo: DemoContext): DemoEvent[] {
   const seasons: SeasonPlan[] = [
-    { startDate: demo.firstDate, weeks: 4 },
-    { startDate: addDays(demo.firstDate, 28), weeks: 8 },
+    {
+      startDate: demo.firstDate,
+      weeks: 4,
+      championship: { name: 'Canal Classic', prize: 'The good seat on the bench' },
+    },
+    {
+      startDate: addDays(demo.firstDate, 28),
+      weeks: 8,
+      championship: { name: 'Reservoir Cup', prize: 'The other team buys lunch' },
+    },
   ];
   return seasons.flatMap((season): DemoEvent[] => [
     { instant: demo.getInstant(season.startDate, 6.1), run: () => createSeasons(demo, season) },

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@wayfellow/core/dates';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sendRequest } from '../../../test/support/testUsers';
 import { DEMO_GROUP_ID } from '../../demo/demoContext';
-import { FIXED_SESSION, WALKERS } from '../../demo/people';
+import { FIXED_SESSION, NEW_OWNER, WALKERS } from '../../demo/people';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../postgresAdmin';
 import { startDevServer } from '../startDevServer';
 
@@ -90,6 +90,42 @@ test("Ana's Home has a finale and four profile photos", async () => {
 
   expect(overview.groups.map(({ recentResult }) => recentResult?.name)).toContain('Ridge Cup');
   expect(photos).toHaveLength(4);
+});
+
+test('the demo feed has a reply, a mention and a photo without text', async () => {
+  const { messages } = await getAs(WALKERS.ana.email, `${GROUP_PATH}/messages`);
+
+  expect(messages).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ replyTo: expect.objectContaining({ authorName: 'Elif Demo' }) }),
+      expect.objectContaining({ body: expect.stringContaining('@Ana Demo') }),
+      expect.objectContaining({ body: '', imageUrl: expect.any(String) }),
+    ]),
+  );
+});
+
+test('the demo feed has a pinned link', async () => {
+  const { message } = await getAs(WALKERS.ben.email, `${GROUP_PATH}/pin`);
+
+  expect(message.body).toContain('https://example.com/');
+});
+
+test('the demo feed has each recap highlight on its Monday', async () => {
+  const { messages } = await getAs(WALKERS.ana.email, `${GROUP_PATH}/messages?limit=200`);
+
+  const recaps = messages.filter(({ highlight }) => highlight?.type === 'recap');
+  expect(recaps.slice(0, 2).map(({ createdAt }) => createdAt.slice(0, 10))).toEqual([
+    '2026-03-30',
+    '2026-03-23',
+  ]);
+});
+
+test("the new owner's group is three days old and has one member", async () => {
+  const { groups } = await getAs(NEW_OWNER.email, '/groups');
+
+  expect(groups).toMatchObject([
+    { role: 'owner', memberCount: 1, createdAt: expect.stringContaining('2026-03-29') },
+  ]);
 });
 
 test("the demo group's invite is still valid", async () => {

@@ -6,7 +6,7 @@ import { ErrorCallout } from '@/components/Callout';
 import { Row } from '@/components/Flex';
 import { Tappable } from '@/components/Tappable';
 import { radii, space, usePalette } from '@/theme';
-import { NEWCOMERS, WALKERS } from '../../demo/people';
+import { NEW_OWNER, NEWCOMERS, WALKERS } from '../../demo/people';
 import { devRoutes } from '../../devRoutes';
 import { devApi } from '../../phone/devApi';
 import { ControlCard } from '../ControlCard';
@@ -23,6 +23,7 @@ const TEST_LOGINS: TestLogin[] = [
   { ...WALKERS.ana, detail: 'Owner, with history' },
   { ...WALKERS.ben, detail: 'Member, with history' },
   { ...WALKERS.chloe, detail: 'Member, with history' },
+  { ...NEW_OWNER, detail: 'Owner of a new group' },
   { ...NEWCOMERS.sam, detail: 'Adult with no data' },
   { ...NEWCOMERS.robin, detail: 'Adult with no data' },
   { displayName: 'Fresh install', detail: 'Use any address' },
