@@ -36,7 +36,7 @@ export const groupsStrings = {
   visibility: {
     title: 'Was die Gruppe sieht',
     message:
-      'Deinen Namen, Schritte, Strecke, Punkte und Serie. Nie dein Gewicht oder wo du unterwegs bist.',
+      'Deinen Namen, tägliche Schritte, Strecke, Punkte, Serie und deinen letzten Abgleich. Dazu Profilbild, Schrittziel und Abwesenheit, wenn du sie angibst. Nie dein Gewicht oder wo du unterwegs bist.',
   },
   checklist: {
     title: 'Für den Start',

@@ -29,7 +29,8 @@ export const groupsStrings = {
   tabs: { label: 'Group sections', feed: 'Feed', leaderboard: 'Leaderboard', members: 'Members' },
   visibility: {
     title: 'What the group will see',
-    message: 'Your name, steps, distance, points and streak. Never your weight or where you walk.',
+    message:
+      'Your name, daily steps, distance, points, streak and when you last synced. Also your photo, step goal and days away, if you add them. Never your weight or where you walk.',
   },
   checklist: {
     title: 'Get started',

@@ -29,7 +29,8 @@ export const groupsStrings = {
   tabs: { label: 'Secciones del grupo', feed: 'Muro', leaderboard: 'Ranking', members: 'Miembros' },
   visibility: {
     title: 'Lo que verá el grupo',
-    message: 'Tu nombre, pasos, distancia, puntos y racha. Nunca tu peso ni por dónde caminas.',
+    message:
+      'Tu nombre, pasos diarios, distancia, puntos, racha y última sincronización. También tu foto, meta de pasos y días de ausencia, si los añades. Nunca tu peso ni por dónde caminas.',
   },
   checklist: {
     title: 'Para empezar',

@@ -47,7 +47,7 @@ export const pages = {
     askFriend:
       'Frag die Person, die dich eingeladen hat, wie du Wayfellow bekommst, und tipp dann noch einmal auf den Link.',
     contact: 'Schreib uns',
-    note: 'Die Gruppe sieht deinen Namen, Schritte, Strecke, Punkte und Serie, aber nie dein Gewicht. Wayfellow ist kostenlos und für Erwachsene ab 18.',
+    note: 'Die Gruppe sieht deinen Namen, tägliche Schritte, Strecke, Punkte, Serie und deinen letzten Abgleich, dazu Profilbild, Schrittziel und Abwesenheit, wenn du sie angibst. Dein Gewicht sieht sie nie. Wayfellow ist kostenlos und für Erwachsene ab 18.',
   },
   contact: {
     title: 'Kontakt',

@@ -47,7 +47,7 @@ export const pages = {
     askFriend:
       'Ask the friend who invited you how to get Wayfellow, then tap the invite link again.',
     contact: 'Contact us',
-    note: 'The group will see your name, steps, distance, points and streak, and never your weight. Wayfellow is free and for adults aged 18 and over.',
+    note: 'The group will see your name, daily steps, distance, points, streak and when you last synced, and your photo, step goal and days away if you add them. It never sees your weight. Wayfellow is free and for adults aged 18 and over.',
   },
   contact: {
     title: 'Contact',

@@ -44,7 +44,7 @@ export const pages = {
     install: 'Instala la app y vuelve a tocar el enlace, o elige «Unirse con código» en la app.',
     askFriend: 'Pregunta a quien te invitó cómo conseguir Wayfellow y vuelve a tocar el enlace.',
     contact: 'Escríbenos',
-    note: 'El grupo verá tu nombre, pasos, distancia, puntos y racha, nunca tu peso. Wayfellow es gratis y para mayores de 18 años.',
+    note: 'El grupo verá tu nombre, pasos diarios, distancia, puntos, racha y última sincronización, y tu foto, meta de pasos y días de ausencia si los añades. Nunca verá tu peso. Wayfellow es gratis y para mayores de 18 años.',
   },
   contact: {
     title: 'Contacto',
