@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
-import { test } from '../support/browserTest';
+import { setBrowserTime, setDeviceState, test } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createChatGroup, getComposer, getSentMessage, typeAndSend } from '../support/feedPage';
 import { sendChat } from '../support/testMessages';
@@ -40,6 +40,21 @@ test("the owner's pin shows to a member", async ({ server, openApp }) => {
 
   await expect(memberPage.getByRole('button', { name: `Pinned: ${body}` })).toBeVisible();
   await checkScreen(memberPage, 'chat-pinned');
+});
+
+test('the pin opens after an offline restart past midnight', async ({ server, openApp }) => {
+  const { ana, ben, group, path } = await createChatGroup(server);
+  const { id, body } = await sendChat(ana, group.id, 'We meet at nine');
+  await ana.call(feedRoutes.setPinnedMessage, { params: group, body: { messageId: id } });
+  const page = await openApp({ user: ben, path });
+  await page.waitForFunction(() => Object.values(sessionStorage).join().includes('"pin"'));
+  await setDeviceState(page, 'airplaneMode', true);
+  await setBrowserTime(server, [page], '2026-03-05T07:00:00Z');
+  await page.reload();
+
+  await page.getByRole('button', { name: `Pinned: ${body}` }).click();
+
+  await expect(page.getByRole('dialog').getByText(body)).toBeVisible();
 });
 
 test('a link in a message opens, without the full stop after it', async ({ server, openApp }) => {

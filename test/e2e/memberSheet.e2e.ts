@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/browserTest';
+import { setBrowserTime, setDeviceState, test } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createEstablishedGroup } from '../support/testMotivation';
 import { submitWalk } from '../support/testWalks';
@@ -29,4 +29,24 @@ test("a row opens the member's four weeks", async ({ server, openApp }) => {
 
   await expect(page.getByText('300,000 steps')).toBeVisible();
   await checkScreen(page, 'member-sheet');
+});
+
+test("after an offline restart past midnight, the sheet shows the row's figures until it reconnects", async ({
+  server,
+  openApp,
+}) => {
+  const { ana, group } = await createEstablishedGroup(server, 'kungsleden');
+  const page = await openApp({ user: ana, path: `/group/${group.id}?tab=leaderboard&period=week` });
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('hasWeeklyPoints'));
+  await setDeviceState(page, 'airplaneMode', true);
+  await setBrowserTime(server, [page], '2026-03-25T07:00:00Z');
+  await page.reload();
+
+  await page.getByRole('group', { name: /^Rank 1: Ben/ }).click();
+
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText(/Week.*15,000 steps.*1st · 25 points.*once you're connected/);
+  await checkScreen(page, 'member-sheet-offline');
+  await setDeviceState(page, 'airplaneMode', false);
+  await expect(sheet.getByText('300,000 steps')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/browserTest';
+import { setBrowserTime, setDeviceState, test } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
 import { createSeason } from '../support/testSeasons';
@@ -24,6 +24,27 @@ test('a season gets a name and a prize, and is reviewed before it starts', async
   await expect(page.getByText('Week 1 of 8')).toBeVisible();
   await expect(page.getByText('Prize: Dinner at the harbour')).toHaveCount(1);
   await checkScreen(page, 'season-named');
+});
+
+test('a review left open offline past midnight is refused, and its start does not move', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await createUser(server, 'Ana');
+  await createGroup(ana);
+  const page = await openApp({ user: ana, path: '/season' });
+  await page.getByRole('button', { name: 'Start a season' }).click();
+  await page.getByRole('button', { name: 'Review' }).click();
+  await setDeviceState(page, 'airplaneMode', true);
+  await page.getByRole('button', { name: 'Create season' }).click();
+  await expect(page.getByRole('alert')).toContainText('This needs a connection');
+  await setBrowserTime(server, [page], '2026-03-05T00:05:00Z');
+  await setDeviceState(page, 'airplaneMode', false);
+
+  await page.getByRole('button', { name: 'Create season' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('A season starts today or later');
+  await expect(page.getByText(/^Wednesday,? 4 March to/)).toBeVisible();
 });
 
 test('an overlap is explained, and the start stays where it was put', async ({

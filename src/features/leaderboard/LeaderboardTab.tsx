@@ -91,7 +91,8 @@ export function LeaderboardTab({
       {member && (
         <MemberSheet
           groupId={group.id}
-          member={member}
+          member={query.data?.find(({ userId }) => userId === member.userId) ?? member}
+          period={period}
           onSafetyAction={onSafetyAction}
           onClose={() => setMember(null)}
           cheerButton={

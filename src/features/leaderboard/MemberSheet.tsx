@@ -1,10 +1,15 @@
 import { sumBy } from '@wayfellow/core/collections';
-import type { LeaderboardRow, MemberActivity } from '@wayfellow/core/contracts/scores';
+import type {
+  LeaderboardPeriod,
+  LeaderboardRow,
+  MemberActivity,
+} from '@wayfellow/core/contracts/scores';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
+import { Callout } from '@/components/Callout';
 import { ComparisonBars } from '@/components/ComparisonBars';
 import { FigureTile } from '@/components/FigureTile';
 import { Row } from '@/components/Flex';
@@ -15,13 +20,17 @@ import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { useAccount } from '@/hooks/appContext';
 import { useMemberActivity } from '@/hooks/queries';
+import { useIsOnline, useIsServerReachable } from '@/hooks/useIsOnline';
 import { formatCount, formatDate, formatOwnSteps, formatSteps } from '@/lib/format';
 import type { SafetyAction } from '@/lib/safetyAction';
 import { space, usePalette } from '@/theme';
+import { RowSummary } from './RowSummary';
 
 interface MemberSheetProps {
   groupId: string;
-  member: Pick<LeaderboardRow, 'userId' | 'displayName' | 'isAway'>;
+  member: LeaderboardRow;
+  /** The period of `member`'s figures. */
+  period: LeaderboardPeriod;
   cheerButton: ReactNode;
   onSafetyAction(action: SafetyAction): void;
   onClose(): void;
@@ -117,14 +126,18 @@ function ActivityDetails({
 
 export function MemberSheet({
   groupId,
-  member: { userId, displayName, isAway },
+  member,
+  period,
   cheerButton,
   onSafetyAction,
   onClose,
 }: MemberSheetProps): ReactElement {
   const { t } = useTranslation(['leaderboard', 'common']);
+  const { userId, displayName, isAway } = member;
   const query = useMemberActivity(groupId, userId);
   const isViewer = userId === useAccount().userId;
+  const isOnline = useIsOnline();
+  const isConnected = useIsServerReachable() && isOnline;
 
   function startSafetyAction(type: SafetyAction['type']): void {
     onClose();
@@ -142,11 +155,18 @@ export function MemberSheet({
           <Tag icon="pause" tone="distance" label={t('common:away')} />
         </Row>
       )}
-      <QueryView query={query}>
-        {(activity) => (
-          <ActivityDetails activity={activity} name={isViewer ? undefined : displayName} />
-        )}
-      </QueryView>
+      {query.data === undefined && !isConnected ? (
+        <>
+          <RowSummary row={member} period={period} isViewer={isViewer} />
+          <Callout icon="cloud-offline" message={t('member.offline')} />
+        </>
+      ) : (
+        <QueryView query={query}>
+          {(activity) => (
+            <ActivityDetails activity={activity} name={isViewer ? undefined : displayName} />
+          )}
+        </QueryView>
+      )}
       {!isViewer && (
         <MenuGroup>
           <MenuRow label={t('member.cheer')}>{cheerButton}</MenuRow>

@@ -24,6 +24,8 @@ export const leaderboardStrings = {
     bestDay: 'Bester Tag, {{date}}',
     streak: 'Serie (Rekord: {{best}})',
     goal: 'Eigenes Ziel: {{steps}} am Tag',
+    offline:
+      'Das ist der letzte Stand auf diesem Handy. Die letzten vier Wochen werden geladen, sobald die Verbindung wieder da ist.',
     report: 'Melden',
     block: 'Blockieren',
     cheer: 'Applaus senden',

@@ -23,6 +23,8 @@ export const leaderboardStrings = {
     bestDay: 'Best day, {{date}}',
     streak: 'Streak (best {{best}})',
     goal: 'Own goal: {{steps}} a day',
+    offline:
+      "These are the latest figures on this phone. The last four weeks will load once you're connected.",
     report: 'Report',
     block: 'Block',
     cheer: 'Cheer them on',

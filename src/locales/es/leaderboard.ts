@@ -24,6 +24,8 @@ export const leaderboardStrings = {
     bestDay: 'Mejor día, {{date}}',
     streak: 'Racha (récord: {{best}})',
     goal: 'Meta propia: {{steps}} al día',
+    offline:
+      'Estas son las cifras guardadas en el teléfono. Las últimas cuatro semanas se cargarán cuando vuelva la conexión.',
     report: 'Denunciar',
     block: 'Bloquear',
     cheer: 'Dale ánimos',
