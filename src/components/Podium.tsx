@@ -12,8 +12,6 @@ import { GradientFill } from './GradientFill';
 
 interface PodiumEntry {
   rank: number;
-  /** Shown in place of the points. */
-  score?: string;
   userId: string;
   displayName: string;
   points: number;
@@ -30,7 +28,7 @@ function PodiumStep({ entry, showsSteps }: PodiumStepProps): ReactElement {
   const palette = usePalette();
   const { rank, userId } = entry;
   const displayName = getStandingName(entry);
-  const points = entry.score ?? formatPoints(entry.points);
+  const points = formatPoints(entry.points);
   const formatTotal = userId === useAccount().userId ? formatOwnSteps : formatSteps;
   const steps = showsSteps && entry.steps ? formatTotal(entry.steps) : undefined;
   const standing = { rank, name: displayName, points };

@@ -3,10 +3,18 @@ import type { Standing } from '@wayfellow/core/contracts/seasons';
 import { WEEKLY_CHALLENGE_POINTS } from '@wayfellow/core/points';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { formatCount, formatOwnSteps, formatPoints, formatSteps } from '@/lib/format';
 import { getStandingName } from '@/lib/seasonLabels';
-import { COMPACT_MAX_FONT_SCALE, getTint, radii, space, usePalette } from '@/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  fixedColors,
+  getTint,
+  medalColors,
+  radii,
+  space,
+  usePalette,
+} from '@/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Flex';
@@ -21,8 +29,25 @@ interface StandingRowProps {
   /** Shows the percent of the member's own goal in place of the points. */
   showsGoal?: boolean;
   onPress?(): void;
+  style?: StyleProp<ViewStyle>;
   /** A control at the end of the row. */
   children?: ReactNode;
+}
+
+function Rank({ rank, hasScore }: { rank: number; hasScore: boolean }): ReactElement {
+  const backgroundColor = hasScore ? medalColors[rank - 1] : undefined;
+  return (
+    <Column align="center" style={[styles.medal, { backgroundColor }]}>
+      <AppText
+        variant="smallStrong"
+        tone="textMuted"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={backgroundColor !== undefined && { color: fixedColors.charcoal }}
+      >
+        {rank}
+      </AppText>
+    </Column>
+  );
 }
 
 function Score({ value, unit }: { value: string; unit: string }): ReactElement {
@@ -44,6 +69,7 @@ export function StandingRow({
   isViewer,
   showsGoal,
   onPress,
+  style,
   children,
 }: StandingRowProps): ReactElement {
   const { t } = useTranslation(['common', 'leaderboard', 'teams']);
@@ -85,9 +111,7 @@ export function StandingRow({
       style={styles.summary}
     >
       <Column align="center" style={styles.rank}>
-        <AppText variant="smallStrong" tone="textMuted">
-          {rank}
-        </AppText>
+        <Rank rank={rank} hasScore={Boolean(showsGoal ? goalPercent : points)} />
         {gain !== 0 && (
           <Row>
             <Icon name={`caret-${direction}`} tone={gain > 0 ? 'done' : 'textFaint'} size={11} />
@@ -106,10 +130,10 @@ export function StandingRow({
         {row.team && <TeamBadge color={row.team.color} />}
       </Column>
       <Column fills style={styles.name}>
-        <AppText variant="smallStrong" numberOfLines={2}>
-          {displayName}
-        </AppText>
         <Row wraps style={styles.details}>
+          <AppText variant="smallStrong" numberOfLines={2} style={styles.displayName}>
+            {displayName}
+          </AppText>
           {isViewer && (
             <AppText variant="noteStrong" tone="accent">
               {t('you')}
@@ -120,6 +144,13 @@ export function StandingRow({
               {t('away')}
             </AppText>
           )}
+          {hasWeeklyPoints && (
+            <AppText variant="noteStrong" tone="done">
+              {weeklyLabel}
+            </AppText>
+          )}
+        </Row>
+        <Row wraps style={styles.details}>
           {steps > 0 && (
             <AppText variant="note" tone="textMuted">
               {stepsLabel}
@@ -136,11 +167,6 @@ export function StandingRow({
           {isViewer && !showsGoal && goalPercent !== null && goalPercent >= 100 && (
             <AppText variant="noteStrong" tone="done">
               {goalLabel}
-            </AppText>
-          )}
-          {hasWeeklyPoints && (
-            <AppText variant="noteStrong" tone="done">
-              {weeklyLabel}
             </AppText>
           )}
         </Row>
@@ -163,7 +189,7 @@ export function StandingRow({
   );
 
   return (
-    <Row style={[styles.row, isViewer && { backgroundColor: getTint(palette.accent) }]}>
+    <Row style={[styles.row, isViewer && { backgroundColor: getTint(palette.accent) }, style]}>
       <Column fills>{onPress ? <Tappable onPress={onPress}>{summary}</Tappable> : summary}</Column>
       {children}
     </Row>
@@ -172,8 +198,10 @@ export function StandingRow({
 
 const styles = StyleSheet.create({
   row: { borderRadius: radii.field },
-  summary: { minHeight: 60, padding: space.x2 },
-  rank: { minWidth: 22 },
-  name: { marginLeft: space.x1 },
+  summary: { minHeight: 56, paddingHorizontal: space.x2, paddingVertical: space.x1 },
+  rank: { minWidth: 26 },
+  medal: { minWidth: 24, paddingVertical: 2, borderRadius: radii.capsule },
+  displayName: { maxWidth: '100%' },
+  name: { marginLeft: space.x1, paddingVertical: space.x1 },
   details: { columnGap: space.x2 },
 });

@@ -116,6 +116,9 @@ export const palettes = { light, dark, frosted };
 /** The same in every palette. */
 export const fixedColors = { white: '#FFFFFF', black: '#000000', charcoal: '#1C1917' };
 
+/** Gold, silver and bronze. Charcoal has AA contrast on each. */
+export const medalColors = ['#F7C948', '#D0D3D9', '#E3A56F'];
+
 /** White initials have AA contrast on each. */
 export const avatarColors = [
   '#B4480F',

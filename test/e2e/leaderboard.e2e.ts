@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { seasonRoutes } from '@wayfellow/core/contracts/seasons';
-import { test } from '../support/browserTest';
+import { SAFE_AREA_SIZE, test } from '../support/browserTest';
 import { buildHealthRecords, syncHealthRecords } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
 import { createGroup } from '../support/testGroups';
+import { buildTeams, createSeason } from '../support/testSeasons';
 import { createUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 
@@ -109,4 +110,31 @@ test("among 50 members, the viewer's row is in view exactly once at both ends of
 
   await expect(viewerRow).toHaveCount(1);
   await expect(viewerRow).toBeInViewport();
+});
+
+test('nine rows with teams, streaks and the weekly tag fit on the screen', async ({
+  server,
+  openApp,
+}) => {
+  const members = await Promise.all(
+    Array.from({ length: 12 }, (_, index) => createUser(server, `Walker ${index + 1}`)),
+  );
+  const [owner] = members;
+  const group = await createGroup(owner, members.slice(1));
+  const teams = buildTeams({ Larks: members.slice(0, 6), Owls: members.slice(6) });
+  await createSeason(owner, group.id, { type: 'championship', teams });
+  for (const date of ['2026-03-09', '2026-03-10', '2026-03-11', '2026-03-12']) {
+    await server.setTime(`${date}T15:00:00Z`);
+    await Promise.all(
+      members.map((member, index) => submitWalk(member, { steps: 20_000 - 1000 * index })),
+    );
+  }
+
+  const page = await openApp({ user: owner, path: `${getLeaderboardPath(group)}&period=week` });
+  await page.setViewportSize(SAFE_AREA_SIZE);
+
+  await expect(page.getByRole('group', { name: /^Rank 9: .*\+30 weekly/ })).toBeInViewport({
+    ratio: 1,
+  });
+  await checkScreen(page, 'leaderboard-teams-week');
 });

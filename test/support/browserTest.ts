@@ -19,6 +19,9 @@ interface OpenAppOptions {
 
 export type OpenApp = (options?: OpenAppOptions) => Promise<Page>;
 
+/** A 390 by 844 phone without its status bar and home bar. */
+export const SAFE_AREA_SIZE = { width: 390, height: 763 };
+
 // Chromium itself logs every rejected or failed request.
 const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
 

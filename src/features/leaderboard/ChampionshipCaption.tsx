@@ -5,6 +5,8 @@ import { useSeasons } from '@/hooks/queries';
 import { useLocalDate } from '@/hooks/useNow';
 import { formatSeasonDates, formatSeasonPhase } from '@/lib/seasonLabels';
 
+const MIN_WIDTH = 120;
+
 /** Says which championship the Season leaderboard ranks: the latest one that has begun. */
 export function ChampionshipCaption({ groupId }: { groupId: string }): ReactElement | null {
   const { t } = useTranslation('leaderboard');
@@ -15,7 +17,7 @@ export function ChampionshipCaption({ groupId }: { groupId: string }): ReactElem
   );
   if (!championship) return null;
   return (
-    <AppText variant="note" tone="textMuted" isCentered>
+    <AppText variant="note" tone="textMuted" style={{ flexGrow: 1, flexBasis: MIN_WIDTH }}>
       {t('championshipCaption', {
         dates: formatSeasonDates(championship, today),
         phase: formatSeasonPhase(championship, today),

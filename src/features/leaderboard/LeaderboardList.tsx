@@ -50,6 +50,7 @@ function ListRow({ group, slots, row, sortKey, onSelect }: ListRowProps): ReactE
       row={row}
       isViewer={isViewer}
       showsGoal={sortKey === 'goal'}
+      style={styles.row}
       onPress={hasLeft ? undefined : () => onSelect(row)}
     >
       {group.memberCount > 1 && (
@@ -109,18 +110,12 @@ export function LeaderboardList({
           <ListRow group={group} slots={slots} row={item} sortKey={sortKey} onSelect={onSelect} />
         )}
         ListHeaderComponent={
-          <LeaderboardHeader
-            groupId={group.id}
-            period={period}
-            rows={rowsByPoints}
-            sortKey={sortKey}
-          >
+          <LeaderboardHeader groupId={group.id} period={period} rows={rowsByPoints}>
             <Button
               label={t(`sort.${sortKey}`)}
               icon="swap-vertical"
               variant="plain"
               isCompact
-              style={styles.sortButton}
               onPress={() => onSort(nextSortKey)}
             />
           </LeaderboardHeader>
@@ -177,7 +172,8 @@ export function LeaderboardList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  sortButton: { alignSelf: 'flex-end' },
+  // A row's own padding lines its content up with the gutter.
+  row: { marginHorizontal: -space.x2 },
   cheerSlot: { minWidth: MIN_TOUCH_SIZE },
   pinnedRow: {
     position: 'absolute',
