@@ -73,5 +73,5 @@ export function TabPage({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: space.x5, gap: space.x5 },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: space.x3, gap: space.x4 },
 });

@@ -25,6 +25,7 @@ import { FriendsStrip } from '@/features/home/FriendsStrip';
 import { DailyRing, LatestMessage } from '@/features/home/GroupSummary';
 import { StandingCard } from '@/features/home/StandingCard';
 import { describeRank } from '@/features/home/standingText';
+import { TeamRaceCard } from '@/features/home/TeamRaceCard';
 import { CheersInbox } from '@/features/motivation/CheersInbox';
 import { TogetherCards } from '@/features/motivation/TogetherCards';
 import { FinaleCard } from '@/features/seasons/finale/FinaleCard';
@@ -81,7 +82,6 @@ function Dashboard({
   const overview = findGroupOverview(overviewQuery.data, selectedGroup);
   return (
     <>
-      <GroupSwitcher />
       {overview ? (
         <>
           <TodayHero group={selectedGroup} challenges={overview.challenges} />
@@ -92,6 +92,7 @@ function Dashboard({
           })}
           <StandingCard overview={overview} />
           <FriendsStrip overview={overview} />
+          <TeamRaceCard overview={overview} />
         </>
       ) : (
         <QueryView query={{ ...overviewQuery, data: undefined }}>{() => null}</QueryView>
@@ -135,7 +136,14 @@ export function GroupsScreen(): ReactElement {
     <TabPage
       overline={t(`greeting.${dayPart}`, { name: displayName })}
       title={t('title')}
-      actions={selectedGroup && <AddGroupButton />}
+      actions={
+        selectedGroup && (
+          <>
+            <GroupSwitcher isCompact />
+            <AddGroupButton />
+          </>
+        )
+      }
       onScroll={(offset) => setIsScrolled(offset > 0)}
       onRefresh={() => Promise.all([healthSync.sync(), queryClient.invalidateQueries()])}
     >

@@ -1,12 +1,15 @@
 import { expect } from '@playwright/test';
 import { feedRoutes } from '@wayfellow/core/contracts/feed';
+import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
-import { setBrowserTime, setDeviceState, test } from '../support/browserTest';
+import { SAFE_AREA_SIZE, setBrowserTime, setDeviceState, test } from '../support/browserTest';
+import { buildHealthRecords } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
 import { clickInSheet, LONG_NAME } from '../support/groupSteps';
 import { createGroup } from '../support/testGroups';
 import { sendChat } from '../support/testMessages';
-import { createSeason } from '../support/testSeasons';
+import { startTrail } from '../support/testMotivation';
+import { buildTeams, createSeason } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
@@ -20,7 +23,7 @@ async function createGroupOfSix(server: TestServer) {
   await Promise.all(
     Object.values(stepsByName).map((steps, index) => submitWalk(users[index], { steps })),
   );
-  return { ana, ben, cleo, dev, group };
+  return { ana, ben, cleo, dev, users, group };
 }
 
 test('Home has four tabs and opens on Groups', async ({ server, openApp }) => {
@@ -47,6 +50,8 @@ test('Home shows the day, the week, the championship and friends with no tap', a
 }) => {
   const { ana, ben, group } = await createGroupOfSix(server);
   await createSeason(ana, group.id, { type: 'championship', name: 'Spring Cup' });
+  // Completes the owner's checklist, which would stand above the group's row.
+  await startTrail(ana, group, 'kungsleden');
   await sendChat(ben, group.id, 'Anyone up for the river loop after work today?');
 
   const page = await openApp({ user: ana });
@@ -64,6 +69,29 @@ test('Home shows the day, the week, the championship and friends with no tap', a
     page.getByRole('button', { name: /Lunch Walkers 4th of 6 Ben: Anyone up.*71%/ }),
   ).toBeInViewport();
   await checkScreen(page, 'home-6');
+});
+
+test("with a goal, teams and two groups, friends' rings are still above the banner", async ({
+  server,
+  openApp,
+}) => {
+  const { ana, ben, users, group } = await createGroupOfSix(server);
+  const teams = buildTeams({ Larks: users.slice(0, 3), Owls: users.slice(3) });
+  await createSeason(ana, group.id, { type: 'championship', teams });
+  await createGroup(ben, [ana], 'Sunday Strollers');
+  await ana.call(goalRoutes.setStepGoal, { body: { steps: 7000 } });
+
+  const page = await openApp({
+    user: ana,
+    deviceState: { healthRecords: buildHealthRecords(500) },
+  });
+  await page.setViewportSize(SAFE_AREA_SIZE);
+
+  await expect(page.getByText('4,800 of 7,000 steps')).toBeVisible();
+  const ring = await page.getByRole('img', { name: /^Ben: 151%/ }).boundingBox();
+  const banner = await page.getByRole('complementary').boundingBox();
+  expect(ring!.y + ring!.height).toBeLessThan(banner!.y);
+  await checkScreen(page, 'home-goal-teams');
 });
 
 test('the rank opens its leaderboard', async ({ server, openApp }) => {
@@ -116,7 +144,7 @@ test('offline past midnight, a restart keeps the rank and empties the rings', as
 }) => {
   const page = await openApp({ user: (await createGroupOfSix(server)).ana });
   await page.waitForFunction(() => Object.values(sessionStorage).join().includes('"standing"'));
-  await setDeviceState(page, 'isOnline', false);
+  await setDeviceState(page, 'airplaneMode', true);
   await setBrowserTime(server, [page], '2026-03-05T07:00:00Z');
 
   await page.reload();

@@ -13,8 +13,8 @@ import { radii, space, usePalette } from '@/theme';
 import { GroupAvatar } from './GroupAvatar';
 import { GroupRow } from './GroupRow';
 
-/** Picks the selected group; renders nothing for someone in one group. */
-export function GroupSwitcher(): ReactElement | null {
+/** Picks the selected group; renders nothing for someone in one group. `isCompact` omits the name. */
+export function GroupSwitcher({ isCompact }: { isCompact?: boolean }): ReactElement | null {
   const { t } = useTranslation('groups');
   const account = useAccount();
   const palette = usePalette();
@@ -28,13 +28,19 @@ export function GroupSwitcher(): ReactElement | null {
       <Tappable
         aria-label={t('switcher.label', { name: selectedGroup.name })}
         onPress={() => setIsOpen(true)}
-        style={[styles.capsule, { backgroundColor: palette.panel, borderColor: palette.border }]}
+        style={[
+          styles.capsule,
+          { backgroundColor: palette.panel, borderColor: palette.border },
+          isCompact && styles.compact,
+        ]}
       >
         <Row gap={space.x2}>
           <GroupAvatar group={selectedGroup} size={26} />
-          <AppText variant="smallStrong" numberOfLines={1} style={styles.name}>
-            {selectedGroup.name}
-          </AppText>
+          {!isCompact && (
+            <AppText variant="smallStrong" numberOfLines={1} style={styles.name}>
+              {selectedGroup.name}
+            </AppText>
+          )}
           <Icon name="chevron-down" tone="textMuted" size={16} />
         </Row>
       </Tappable>
@@ -73,5 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  compact: { alignSelf: 'auto' },
   name: { flexShrink: 1 },
 });

@@ -10,7 +10,6 @@ import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
 import { space } from '@/theme';
 import { describeGap, describePosition, isStandingCurrent } from './standingText';
-import { TeamRaceCard } from './TeamRaceCard';
 
 /** The viewer's rank in the running championship or the week. A tap opens that leaderboard. */
 export function StandingCard({ overview }: { overview: GroupOverview }): ReactElement | null {
@@ -27,7 +26,7 @@ export function StandingCard({ overview }: { overview: GroupOverview }): ReactEl
           router.navigate(`/group/${overview.groupId}?tab=leaderboard&period=${period}`)
         }
       >
-        <Panel>
+        <Panel style={{ paddingVertical: space.x3 }}>
           <Row gap={space.x2}>
             <Column fills gap={2}>
               <Row gap={space.x1}>
@@ -52,7 +51,6 @@ export function StandingCard({ overview }: { overview: GroupOverview }): ReactEl
           </Row>
         </Panel>
       </Tappable>
-      <TeamRaceCard overview={overview} />
     </Section>
   );
 }
