@@ -1,3 +1,4 @@
+import { groupBy } from '@wayfellow/core/collections';
 import { getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import {
   calculateWeekScores,
@@ -5,12 +6,12 @@ import {
   getLatestRecapWeek,
   type WeekCandidate,
 } from '@wayfellow/core/motivation/recap';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, erasedAwards, groups } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
-import { listMemberWeeks } from './memberWeeks';
+import { listAllMemberWeeks } from './memberWeeks';
 
 type WeekAwards = typeof erasedAwards.$inferInsert;
 
@@ -27,41 +28,52 @@ const getErasedAwardsQuery = definePreparedQuery((db) =>
     .prepare('list_erased_awards'),
 );
 
+function toCandidate({ id, scores }: { id: string; scores: WeekAwards['scores'] }): WeekCandidate {
+  return { userId: id, displayName: '', ...scores };
+}
+
 /** The week's award holders who have deleted their account, each with an id that belongs to nobody. */
 export async function listErasedCandidates(
   db: Executor,
   week: { groupId: string; weekStart: IsoDate },
 ): Promise<WeekCandidate[]> {
   const rows = await getErasedAwardsQuery(db).execute(week);
-  return rows.map(({ id, scores }) => ({ userId: id, displayName: '', ...scores }));
+  return rows.map(toCandidate);
 }
 
-/** The user's awards in each recap that exists on `today`. It makes two queries a week, so hold no lock. */
+async function listGroupAwards(
+  db: Executor,
+  { groupId, userId }: { groupId: string; userId: string },
+  lastDate: IsoDate,
+): Promise<WeekAwards[]> {
+  const [memberWeeks, erasedRows] = await Promise.all([
+    listAllMemberWeeks(db, groupId, lastDate),
+    db.select().from(erasedAwards).where(eq(erasedAwards.groupId, groupId)),
+  ]);
+  return [...groupBy(memberWeeks, (week) => week.weekStart)].flatMap(([weekStart, members]) => {
+    const candidates = [
+      ...members.map(calculateWeekScores),
+      ...erasedRows.filter((row) => row.weekStart === weekStart).map(toCandidate),
+    ];
+    const scores = findWinningScores(candidates, userId);
+    return scores ? [{ groupId, weekStart, scores }] : [];
+  });
+}
+
+/** The user's awards in each recap that exists on `today`. It reads their groups' whole history, so hold no lock. */
 export async function listWeekAwards(
   db: Executor,
   userId: string,
   today: IsoDate,
 ): Promise<WeekAwards[]> {
-  const weeks = await db
-    .selectDistinct({
-      groupId: dayScores.groupId,
-      weekStart: sql<IsoDate>`date_trunc('week', ${dayScores.date}::timestamp)::date::text`,
-    })
+  const lastDate = getWeekEnd(getLatestRecapWeek(today));
+  const scoredGroups = await db
+    .selectDistinct({ groupId: dayScores.groupId })
     .from(dayScores)
-    .where(
-      and(eq(dayScores.userId, userId), lte(dayScores.date, getWeekEnd(getLatestRecapWeek(today)))),
-    );
+    .where(eq(dayScores.userId, userId));
   const weekAwards: WeekAwards[] = [];
-  for (const week of weeks) {
-    const lastDate = getWeekEnd(week.weekStart);
-    const [members, erasedCandidates] = await Promise.all([
-      listMemberWeeks(db, { ...week, lastDate, includesFormerMembers: true }),
-      listErasedCandidates(db, week),
-    ]);
-    const candidates = [...members.map(calculateWeekScores), ...erasedCandidates];
-    const scores = findWinningScores(candidates, userId);
-    if (scores) weekAwards.push({ ...week, scores });
-  }
+  for (const { groupId } of scoredGroups)
+    weekAwards.push(...(await listGroupAwards(db, { groupId, userId }, lastDate)));
   return weekAwards;
 }
 

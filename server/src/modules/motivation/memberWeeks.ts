@@ -1,21 +1,22 @@
 import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
-import { and, between, eq, gt, gte, or, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { awayDays, dayScores, memberships, users } from '../../db/schema';
 
-// Rejoining moves `joinedDate`, which must not take an earlier week from the member.
-const isScoreOfWeek = and(
-  eq(dayScores.groupId, memberships.groupId),
-  eq(dayScores.userId, memberships.userId),
-  or(
-    gte(dayScores.date, memberships.joinedDate),
-    gt(memberships.joinedDate, sql.placeholder('weekEnd')),
-  ),
-);
+const isSinceJoining = gte(dayScores.date, memberships.joinedDate);
 const isCurrentMember = isActiveMembership({ groupId: sql.placeholder('groupId') });
+
+/** Rejoining moves `joinedDate`, which must not take an earlier week from the member. */
+function isScoreOfWeek(weekEnd: SQLWrapper): SQL | undefined {
+  return and(
+    eq(dayScores.groupId, memberships.groupId),
+    eq(dayScores.userId, memberships.userId),
+    or(isSinceJoining, gt(memberships.joinedDate, weekEnd)),
+  );
+}
 
 const getMemberWeeksQuery = definePreparedQuery((db) => {
   const { points, steps } = dayScores;
@@ -42,7 +43,7 @@ const getMemberWeeksQuery = definePreparedQuery((db) => {
     .from(dayScores)
     .where(
       and(
-        isScoreOfWeek,
+        isScoreOfWeek(sql.placeholder('weekEnd')),
         between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
       ),
     )
@@ -86,4 +87,36 @@ export function listMemberWeeks(
     firstDate,
     weekEnd: getWeekEnd(request.weekStart),
   });
+}
+
+/** `listMemberWeeks` for every week up to the Sunday `lastDate`, without names or empty weeks. */
+export function listAllMemberWeeks(
+  db: Executor,
+  groupId: string,
+  lastDate: IsoDate,
+): Promise<(MemberWeek & { weekStart: IsoDate })[]> {
+  const { userId, date, points, steps } = dayScores;
+  const weekStart = sql`date_trunc('week', ${date}::timestamp)::date`;
+  // With `isAwayOn`, the estimated cost triggers a JIT compilation that takes over a second.
+  const isUsualDay = sql`${steps} > 0 and ${awayDays.date} is null`;
+  const sumBaselineWeeks = (aggregate: SQL): SQL<number> =>
+    sql`coalesce(sum((${aggregate} filter (where ${isUsualDay}))::int) over (
+      partition by ${userId}, ${isSinceJoining} order by ${weekStart}
+      range between make_interval(days => ${BASELINE_DAY_COUNT}) preceding and '1 day' preceding
+    ), 0)::int`;
+  return db
+    .select({
+      weekStart: sql<IsoDate>`${weekStart}::text`,
+      userId,
+      displayName: sql<string>`''`,
+      points: sql<number>`sum(${points})::int`,
+      dailySteps: sql<number[]>`json_agg(${steps})`,
+      earlierSteps: sumBaselineWeeks(sql`sum(${steps})`),
+      earlierDayCount: sumBaselineWeeks(sql`count(*)`),
+    })
+    .from(dayScores)
+    .innerJoin(memberships, isScoreOfWeek(sql`${weekStart} + 6`))
+    .leftJoin(awayDays, and(eq(awayDays.userId, userId), eq(awayDays.date, date)))
+    .where(and(eq(dayScores.groupId, groupId), lte(date, lastDate)))
+    .groupBy(userId, isSinceJoining, weekStart);
 }
