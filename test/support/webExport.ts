@@ -3,24 +3,25 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sirv from 'sirv';
 import { OFFLINE_EXPO_ENVIRONMENT } from '../../dev/expoEnvironment';
 import createTemplateDatabase from './templateDatabase';
 
-const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
-const EXPORT_DIRECTORY = fileURLToPath(new URL('../../build/web', import.meta.url));
+const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Exports the dev entry and serves it on loopback. REUSE_WEB_EXPORT=1 keeps the last export. */
-export async function serveWebExport() {
-  if (!process.env.REUSE_WEB_EXPORT || !existsSync(EXPORT_DIRECTORY)) {
-    execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY], {
-      cwd: DEV_DIRECTORY,
+export async function serveWebExport(projectRoot = PROJECT_ROOT) {
+  const exportDirectory = join(projectRoot, 'build/web');
+  if (!process.env.REUSE_WEB_EXPORT || !existsSync(exportDirectory)) {
+    execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', exportDirectory], {
+      cwd: join(projectRoot, 'dev'),
       env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
   }
-  const server = createServer(sirv(EXPORT_DIRECTORY, { single: true, dotfiles: true })).listen(
+  const server = createServer(sirv(exportDirectory, { single: true, dotfiles: true })).listen(
     0,
     '127.0.0.1',
   );
