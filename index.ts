@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import * as BackgroundTask from 'expo-background-task';
 import { Image } from 'expo-image';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import * as TaskManager from 'expo-task-manager';
 import { createElement } from 'react';
 import { Appearance } from 'react-native';
@@ -11,6 +12,8 @@ import { Root } from '@/Root';
 import { createNativeServices } from '@/services/native/createNativeServices';
 import { clearImageCacheOnSignOut } from '@/services/native/imageCache';
 import { syncSystemAppearance } from '@/services/native/systemAppearance';
+
+void preventAutoHideAsync();
 
 // The system also runs this file headless, for a background task.
 const services = createNativeServices();

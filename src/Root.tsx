@@ -1,11 +1,8 @@
 import { ExpoRoot } from 'expo-router';
-import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import type { AppRuntime } from '@/hooks/appContext';
 import { routeContext } from '@/routeContext';
 import { AppProviders } from '@/screens/layouts/AppProviders';
-
-void preventAutoHideAsync();
 
 /** The whole app. An entry point hands it the device's services and the client built on them. */
 export function Root(runtime: AppRuntime): ReactElement {

@@ -8,6 +8,7 @@ import { createSession, storedTokensSchema, type StoredTokens } from '@/api/sess
 import { createPersistedStore } from '@/lib/persistedStore';
 import { createStoredValue } from '@/lib/storedValue';
 import { setLocalZone } from '@/lib/timeZone';
+import '@/locales/setUpTranslations';
 import type { ClientServices } from '@/services/clientServices';
 import type { Account } from './account';
 import { createLanguageSetting, type LanguageSetting } from './languageSetting';
