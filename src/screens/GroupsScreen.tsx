@@ -1,9 +1,10 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { GroupOverview, Overview } from '@wayfellow/core/contracts/home';
 import { MINUTE_MS } from '@wayfellow/core/dates';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '@/components/Deferred';
 import { Column } from '@/components/Flex';
 import { NoGroupState } from '@/components/NoGroupState';
 import { QueryView } from '@/components/QueryView';
@@ -65,51 +66,65 @@ function GroupListRow({ group, overview }: { group: Group; overview?: Overview }
   );
 }
 
+/** The overview's loading, error or offline state. */
+function OverviewPlaceholder(): ReactElement {
+  return <QueryView query={{ ...useOverview(), data: undefined }}>{() => null}</QueryView>;
+}
+
+/** Reads the request states here, so that a refetch with equal data does not render `children` again. */
+function HomeQueryView({ children }: { children: ReactNode }): ReactElement {
+  const groupsQuery = useGroups();
+  const overviewQuery = useOverview();
+  // "Last updated" is about the figures, which change more often than the list.
+  const pageQuery =
+    groupsQuery.data && overviewQuery.data
+      ? { ...overviewQuery, data: groupsQuery.data }
+      : groupsQuery;
+  return <QueryView query={pageQuery}>{() => children}</QueryView>;
+}
+
 interface DashboardProps {
   groups: Group[];
   selectedGroup: Group;
-  overviewQuery: UseQueryResult<Overview>;
+  overview: Overview | undefined;
   isScrolled: boolean;
 }
 
 /** A section takes its data from the overview: a query of its own would add a request to each launch. */
-function Dashboard({
-  groups,
-  selectedGroup,
-  overviewQuery,
-  isScrolled,
-}: DashboardProps): ReactElement {
-  const overview = findGroupOverview(overviewQuery.data, selectedGroup);
+function Dashboard({ groups, selectedGroup, overview, isScrolled }: DashboardProps): ReactElement {
+  const groupOverview = findGroupOverview(overview, selectedGroup);
   return (
     <>
-      {overview ? (
+      {groupOverview ? (
         <>
-          <TodayHero group={selectedGroup} challenges={overview.challenges} />
+          <TodayHero group={selectedGroup} challenges={groupOverview.challenges} />
           <HealthIssueLink />
           {groups.map((group) => {
-            const result = findGroupOverview(overviewQuery.data, group)?.recentResult;
+            const result = findGroupOverview(overview, group)?.recentResult;
             return result && <FinaleCard key={group.id} group={group} result={result} />;
           })}
-          <StandingCard overview={overview} />
-          <FriendsStrip overview={overview} />
-          <TeamRaceCard overview={overview} />
+          <StandingCard overview={groupOverview} />
         </>
       ) : (
-        <QueryView query={{ ...overviewQuery, data: undefined }}>{() => null}</QueryView>
+        <OverviewPlaceholder />
       )}
-      <CheersInbox />
-      {groups.map((group) => (
-        <InviteExpiryNotice key={group.id} group={group} />
-      ))}
-      <OwnerChecklist group={selectedGroup} />
-      <GroupList
-        groups={groups}
-        renderRow={(group) => <GroupListRow group={group} overview={overviewQuery.data} />}
-      />
-      {/* These cards start below a phone's first screen. */}
-      <IsInViewContext value={isScrolled}>
-        <TogetherCards group={selectedGroup} />
-      </IsInViewContext>
+      <Deferred>
+        {groupOverview && <FriendsStrip overview={groupOverview} />}
+        {groupOverview && <TeamRaceCard overview={groupOverview} />}
+        <CheersInbox />
+        {groups.map((group) => (
+          <InviteExpiryNotice key={group.id} group={group} />
+        ))}
+        <OwnerChecklist group={selectedGroup} />
+        <GroupList
+          groups={groups}
+          renderRow={(group) => <GroupListRow group={group} overview={overview} />}
+        />
+        {/* These cards start below a phone's first screen. */}
+        <IsInViewContext value={isScrolled}>
+          <TogetherCards group={selectedGroup} />
+        </IsInViewContext>
+      </Deferred>
     </>
   );
 }
@@ -119,13 +134,8 @@ export function GroupsScreen(): ReactElement {
   const { displayName } = useUser();
   const { healthSync } = useAccount();
   const queryClient = useQueryClient();
-  const groupsQuery = useGroups();
-  const overviewQuery = useOverview();
-  // "Last updated" is about the figures, which change more often than the list.
-  const pageQuery =
-    groupsQuery.data && overviewQuery.data
-      ? { ...overviewQuery, data: groupsQuery.data }
-      : groupsQuery;
+  const groups = useGroups().data;
+  const overview = useOverview().data;
   const selectedGroup = useSelectedGroup();
   const [isScrolled, setIsScrolled] = useState(false);
   const dayPart = getDayPart(useNow(MINUTE_MS));
@@ -150,25 +160,23 @@ export function GroupsScreen(): ReactElement {
       <UnreadableDataCallout />
       <HealthAccessBanner />
       <OrphanedWrites />
-      <GoalCard status={overviewQuery.data?.goal} />
-      <QueryView query={pageQuery}>
-        {(groups) =>
-          selectedGroup ? (
-            <Dashboard
-              groups={groups}
-              selectedGroup={selectedGroup}
-              overviewQuery={overviewQuery}
-              isScrolled={isScrolled}
-            />
-          ) : (
-            <NoGroupState
-              icon={emptyStateIcon}
-              title={t('empty.title')}
-              message={t('empty.message')}
-            />
-          )
-        }
-      </QueryView>
+      <GoalCard status={overview?.goal} />
+      <HomeQueryView>
+        {groups && selectedGroup ? (
+          <Dashboard
+            groups={groups}
+            selectedGroup={selectedGroup}
+            overview={overview}
+            isScrolled={isScrolled}
+          />
+        ) : (
+          <NoGroupState
+            icon={emptyStateIcon}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        )}
+      </HomeQueryView>
     </TabPage>
   );
 }

@@ -1,13 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { TabOverlayHeightContext } from '@/components/TabPage';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { HOME_TABS, TabOverlay } from './TabOverlay';
 
 export function HomeLayout(): ReactElement {
   const [overlayHeight, setOverlayHeight] = useState(0);
-  return (
-    <TabOverlayHeightContext value={overlayHeight}>
+  // Memoised, so that measuring the overlay does not render the navigator again.
+  const tabs = useMemo(
+    () => (
       <Tabs
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
@@ -17,6 +18,8 @@ export function HomeLayout(): ReactElement {
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-    </TabOverlayHeightContext>
+    ),
+    [],
   );
+  return <TabOverlayHeightContext value={overlayHeight}>{tabs}</TabOverlayHeightContext>;
 }
