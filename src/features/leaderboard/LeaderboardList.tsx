@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
-import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,8 +38,9 @@ interface LeaderboardListProps extends Omit<ListRowProps, 'row'> {
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
 const PINNED_ROW_CLEARANCE = 80;
-// Off-screen rows are most of the cost of opening a long leaderboard.
 const DRAW_DISTANCE = 120;
+/** More rows than any phone's screen holds. */
+const MAX_VISIBLE_ROW_COUNT = 20;
 
 function ListRow({ group, slots, row, sortKey, onSelect }: ListRowProps): ReactElement {
   const isViewer = row.userId === useAccount().userId;
@@ -96,19 +97,27 @@ export function LeaderboardList({
   const pinnedRowColors = { backgroundColor: palette.raisedPanel, borderColor: palette.border };
   const bottomInset = Math.max(useSafeAreaInsets().bottom, space.x2);
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
+  // What is off screen is most of the cost of opening a long list, so it waits for the first scroll.
+  const [isScrolled, setIsScrolled] = useState(false);
   const viewerIndex = rows.findIndex((row) => row.userId === userId);
   const pinnedRow = visibleIndexes?.includes(viewerIndex) === false ? rows[viewerIndex] : undefined;
+
+  const renderRow = useCallback<ListRenderItem<LeaderboardRow>>(
+    ({ item }) => (
+      <ListRow group={group} slots={slots} row={item} sortKey={sortKey} onSelect={onSelect} />
+    ),
+    [group, slots, sortKey, onSelect],
+  );
 
   // Memoised, because scrolling changes `visibleIndexes` and must not render every row again.
   const list = useMemo(
     () => (
       <FlashList
         data={rows}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isScrolled ? DRAW_DISTANCE : 0}
+        onScroll={() => setIsScrolled(true)}
         keyExtractor={(row) => row.userId}
-        renderItem={({ item }) => (
-          <ListRow group={group} slots={slots} row={item} sortKey={sortKey} onSelect={onSelect} />
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={
           <LeaderboardHeader groupId={group.id} period={period} rows={rowsByPoints}>
             <Button
@@ -121,9 +130,11 @@ export function LeaderboardList({
           </LeaderboardHeader>
         }
         ListFooterComponent={
-          <LeaderboardFooter sortKey={sortKey}>
-            <slots.Links group={group} />
-          </LeaderboardFooter>
+          isScrolled || rows.length <= MAX_VISIBLE_ROW_COUNT ? (
+            <LeaderboardFooter sortKey={sortKey}>
+              <slots.Links group={group} />
+            </LeaderboardFooter>
+          ) : null
         }
         // By default the scroll position follows a row whose rank changes.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -147,7 +158,8 @@ export function LeaderboardList({
       sortKey,
       nextSortKey,
       onSort,
-      onSelect,
+      renderRow,
+      isScrolled,
       t,
     ],
   );

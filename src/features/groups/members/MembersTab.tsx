@@ -1,5 +1,5 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,34 @@ import { RegenerateInviteRow } from '../invite/RegenerateInviteRow';
 import { MemberActionsSheet } from './MemberActionsSheet';
 import { MemberRow } from './MemberRow';
 
+const FIRST_SCREEN_ROW_COUNT = 8;
+const BATCH_ROW_COUNT = 4;
+const WINDOW_SCREEN_COUNT = 5;
+
+interface ListRowProps {
+  member: Member;
+  isBlocked: boolean;
+  onSelect(member: Member): void;
+}
+
+const ListRow = memo(function ListRow({ member, isBlocked, onSelect }: ListRowProps): ReactElement {
+  const { t } = useTranslation('groups');
+  const isViewer = useAccount().userId === member.userId;
+  return (
+    <MemberRow member={member} isBlocked={isBlocked}>
+      {!isViewer && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="textMuted"
+          label={t('members.options', { name: member.displayName })}
+          isPlain
+          onPress={() => onSelect(member)}
+        />
+      )}
+    </MemberRow>
+  );
+});
+
 interface MembersTabProps {
   group: Group;
   onSafetyAction(action: SafetyAction): void;
@@ -24,7 +52,6 @@ interface MembersTabProps {
 
 export function MembersTab({ group, onSafetyAction }: MembersTabProps): ReactElement {
   const { t } = useTranslation('groups');
-  const { userId: viewerId } = useAccount();
   const insets = useSafeAreaInsets();
   const membersQuery = useMembers(group.id);
   const blockedUsers = useBlocks().data ?? [];
@@ -32,22 +59,6 @@ export function MembersTab({ group, onSafetyAction }: MembersTabProps): ReactEle
 
   function isBlocked(member: Member): boolean {
     return blockedUsers.some(({ userId }) => userId === member.userId);
-  }
-
-  function renderMember({ item: member }: { item: Member }): ReactElement {
-    return (
-      <MemberRow member={member} isBlocked={isBlocked(member)}>
-        {member.userId !== viewerId && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            tone="textMuted"
-            label={t('members.options', { name: member.displayName })}
-            isPlain
-            onPress={() => setSelectedMember(member)}
-          />
-        )}
-      </MemberRow>
-    );
   }
 
   const inviteActions = (
@@ -69,10 +80,14 @@ export function MembersTab({ group, onSafetyAction }: MembersTabProps): ReactEle
           <FlatList
             data={members}
             keyExtractor={(member) => member.userId}
-            renderItem={renderMember}
+            renderItem={({ item }) => (
+              <ListRow member={item} isBlocked={isBlocked(item)} onSelect={setSelectedMember} />
+            )}
+            initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+            maxToRenderPerBatch={BATCH_ROW_COUNT}
+            windowSize={WINDOW_SCREEN_COUNT}
             ListHeaderComponent={group.role === 'owner' ? inviteActions : inviteNote}
             ListHeaderComponentStyle={{ paddingVertical: space.x2 }}
-
             contentContainerStyle={{
               paddingHorizontal: GUTTER,
               paddingBottom: insets.bottom + space.x6,
