@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
@@ -33,11 +33,11 @@ export function ApiImage({
   const { token } = useStore(useAccount().session.tokens);
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [failure, setFailure] = useState<{ path: string; attemptNumber: number } | null>(null);
-  const source = {
-    uri: apiUrl + path,
-    cacheKey: path,
-    headers: { Authorization: `Bearer ${token}` },
-  };
+  // expo-image can download again for each new source object.
+  const source = useMemo(
+    () => ({ uri: apiUrl + path, cacheKey: path, headers: { Authorization: `Bearer ${token}` } }),
+    [apiUrl, path, token],
+  );
 
   useEffect(() => {
     if (failure?.path !== path || !isOnline) return undefined;
