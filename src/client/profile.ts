@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import { accountRoutes, type User } from '@wayfellow/core/contracts/accounts';
 import type { RouteInput } from '@wayfellow/core/contracts/route';
 import type { IsoDate } from '@wayfellow/core/dates';
@@ -33,7 +34,11 @@ export function createProfile(api: Api, initialUser: User): Profile {
   const runSerially = createSerialRunner();
 
   function storeResponse(sendRequest: () => Promise<User>): Promise<void> {
-    return runSerially(async () => store.setState(await sendRequest()));
+    return runSerially(async () => {
+      const user = await sendRequest();
+      // An equal record keeps its identity, because a new one renders every layout again.
+      store.setState(replaceEqualDeep(store.getState(), user));
+    });
   }
 
   function reload(): Promise<void> {
