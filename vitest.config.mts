@@ -5,7 +5,7 @@ import { defineConfig } from 'vitest/config';
 const INTEGRATION_TESTS = [
   'server/src/{commands,db,modules,plugins,web,workflows}/**/*.test.ts',
   'src/background/**/*.test.ts',
-  'src/{api,client}/__tests__/{session,socketClient,signOut,lostResponses}.test.ts',
+  'src/{api,client}/__tests__/{session,socketClient,signOut,lostResponses,profile}.test.ts',
   'src/client/{health,liveSession,queue}/**/*.test.ts',
   'src/features/weight/__tests__/queuedWeighIns.test.ts',
   'dev/server/**/*.test.ts',
