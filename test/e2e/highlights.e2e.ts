@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
-import { test, type OpenApp } from '../support/browserTest';
+import { setDeviceState, test, type OpenApp } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
 import { typeAndSend } from '../support/feedPage';
 import { createGroup } from '../support/testGroups';
 import { LONG_NAME } from '../support/testMotivation';
+import { createSeason } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
 import { createUser } from '../support/testUsers';
 
@@ -28,6 +29,33 @@ test("a day's highlights collapse after the third", async ({ server, openApp }) 
   await page.getByRole('button', { name: '2 more highlights' }).click();
 
   await expect(page.getByText('Eli joined the group')).toBeVisible();
+});
+
+test("a championship's start is not collapsed behind members' highlights", async ({
+  server,
+  openApp,
+}) => {
+  const [ana, ...friends] = await Promise.all(
+    ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli'].map((name) => createUser(server, name)),
+  );
+  const group = await createGroup(ana, friends);
+  await createSeason(ana, group.id, { type: 'championship', name: 'Spring Stride' });
+  await server.setTime(server.clock.now());
+
+  const page = await openApp({ user: ana, path: `/group/${group.id}` });
+
+  await expect(page.getByRole('log').getByText('Spring Stride')).toBeVisible();
+  await expect(page.getByRole('button', { name: '2 more highlights' })).toBeVisible();
+});
+
+test('highlights stay after an offline restart', async ({ server, openApp }) => {
+  const page = await openFeed(server, openApp);
+  await page.waitForFunction(() => Object.values(sessionStorage).join().includes('"joined"'));
+  await setDeviceState(page, 'airplaneMode', true);
+
+  await page.reload();
+
+  await expect(page.getByText('Ben joined the group')).toBeVisible();
 });
 
 test('a highlight takes a reaction', async ({ server, openApp }) => {
