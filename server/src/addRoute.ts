@@ -10,12 +10,13 @@ import { z } from 'zod';
 import type { Viewer, ViewerMembership } from './access/access';
 
 type Caller<Route extends RouteContract> = Route['access'] extends 'public'
-  ? { ip: string; acceptLanguage: string | undefined }
+  ? { ip: string }
   : Route['access'] extends 'groupMember' | 'groupOwner'
     ? { viewer: Viewer; membership: ViewerMembership }
     : { viewer: Viewer };
 
-export type RouteRequest<Route extends RouteContract> = ParsedRouteInput<Route> & Caller<Route>;
+export type RouteRequest<Route extends RouteContract> = ParsedRouteInput<Route> &
+  Caller<Route> & { acceptLanguage: string | undefined };
 
 type HandlerResult<Route extends RouteContract> = Route extends { response: z.ZodType }
   ? RouteResponse<Route> | Promise<RouteResponse<Route>>

@@ -4,6 +4,7 @@ import type { Viewer, ViewerMembership } from '../../access/access';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { createRateLimitError } from '../../lib/apiError';
+import { negotiateLanguage } from '../../lib/negotiateLanguage';
 import { deliverMessages } from './delivery';
 import { eraseMessage, setPinnedMessage, setReaction } from './messageActions';
 import { listFeedSummaries, updateFeedPreferences } from './preferences';
@@ -21,9 +22,10 @@ function registerSendRoute(app: FastifyInstance, context: ServerContext): void {
     const limit = await countMessage(request);
     if (!limit.isAllowed && limit.isExceeded) throw createRateLimitError(limit.ttl);
   });
-  addRoute(app, feedRoutes.sendMessage, ({ viewer, membership, body }) =>
-    sendMessage(context, viewer, { ...body, groupId: membership.groupId }),
-  );
+  addRoute(app, feedRoutes.sendMessage, ({ viewer, membership, body, acceptLanguage }) => {
+    const author = { ...viewer, language: negotiateLanguage(acceptLanguage) };
+    return sendMessage(context, author, { ...body, groupId: membership.groupId });
+  });
 }
 
 export async function registerFeedRoutes(

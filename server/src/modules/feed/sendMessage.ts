@@ -1,4 +1,5 @@
 import type { Message, MessageKind } from '@wayfellow/core/contracts/feed';
+import type { Language } from '@wayfellow/core/languages';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { definePreparedQuery } from '../../db/preparedQuery';
@@ -50,12 +51,16 @@ const NEW_MESSAGE_FIELDS = {
 /** Repeating an `id` stores nothing and returns the stored message. */
 export function sendMessage(
   context: ServerContext,
-  author: { id: string; displayName: string },
+  author: { id: string; displayName: string; language: Language },
   { imageId, replyToId, ...input }: NewMessage,
 ): Promise<Message> {
   const { id, groupId } = input;
   const scope = { groupId, viewerId: author.id };
-  const row = { ...input, authorId: author.id, offensive: isOffensive(input.body) };
+  const row = {
+    ...input,
+    authorId: author.id,
+    offensive: isOffensive(input.body, author.language),
+  };
 
   return runTransaction(context, { actorId: author.id, groupIds: [groupId] }, async (tx) => {
     const { db } = tx;

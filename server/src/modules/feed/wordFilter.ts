@@ -1,3 +1,4 @@
+import type { Language } from '@wayfellow/core/languages';
 import {
   DataSet,
   englishDataset,
@@ -5,6 +6,7 @@ import {
   RegExpMatcher,
   type MatchPayload,
 } from 'obscenity';
+import { WORD_LISTS } from './wordLists';
 
 /** Terms of the dataset that have an ordinary meaning for adults who talk about health and walks. */
 const ORDINARY_TERMS = new Set(['anus', 'hooker', 'penis', 'scat', 'semen', 'sex', 'vagina']);
@@ -44,6 +46,20 @@ const OFFENSIVE_SUFFIX = /^(bag|e|face|head|hole|ion|sucker|wit|[gmt]?(ed|er|in|
 /** A figure or a road number, such as 455 or A55, which the matcher would read as leetspeak. */
 const NUMBER_PATTERN = /^\p{L}?\d+\p{L}{0,2}$/u;
 
+function createWordPattern(words: string[]): RegExp {
+  return new RegExp(`^(${words.join('|')})$`, 'iu');
+}
+
+const wordLists = Object.values(WORD_LISTS);
+const offensivePattern = createWordPattern(wordLists.flatMap(({ offensive }) => offensive));
+const ordinaryPattern = createWordPattern(wordLists.flatMap(({ ordinary }) => ordinary));
+const homographPatterns = new Map(
+  Object.entries(WORD_LISTS).map(([language, { homographs }]) => [
+    language,
+    createWordPattern(homographs),
+  ]),
+);
+
 const dataset = new DataSet<{ originalWord: string }>()
   .addAll(englishDataset)
   .removePhrasesIf(({ metadata }) => ORDINARY_TERMS.has(metadata?.originalWord ?? ''));
@@ -55,7 +71,11 @@ const matcher = new RegExpMatcher({
 });
 
 /** The matcher also finds terms inside longer words, such as "Annalise" and "cockpit". */
-function isOffensiveWord(text: string, { startIndex, endIndex }: MatchPayload): boolean {
+function isOffensiveWord(
+  text: string,
+  { startIndex, endIndex }: MatchPayload,
+  language: Language,
+): boolean {
   const prefix =
     text
       .slice(0, startIndex)
@@ -64,9 +84,17 @@ function isOffensiveWord(text: string, { startIndex, endIndex }: MatchPayload): 
   const [suffix = ''] = text.slice(endIndex + 1).split(/[^\p{L}\p{N}]/u, 1);
   const word = prefix + text.slice(startIndex, endIndex + 1) + suffix;
   if (PROPER_NAMES.has(word) || NUMBER_PATTERN.test(word)) return false;
+  if (ordinaryPattern.test(word) || homographPatterns.get(language)?.test(word)) return false;
   return OFFENSIVE_PREFIX.test(prefix) && OFFENSIVE_SUFFIX.test(suffix);
 }
 
-export function isOffensive(text: string): boolean {
-  return matcher.getAllMatches(text).some((match) => isOffensiveWord(text, match));
+/** `language` is that of the sender's app. `text` can be in any language. */
+export function isOffensive(text: string, language: Language): boolean {
+  const composedText = text.normalize('NFC');
+  return (
+    composedText.split(/\P{L}+/u).some((word) => offensivePattern.test(word)) ||
+    matcher
+      .getAllMatches(composedText)
+      .some((match) => isOffensiveWord(composedText, match, language))
+  );
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../../../test/support/testMessages';
 import type { TestServer } from '../../../../../test/support/testServer';
 import { openTestSocket } from '../../../../../test/support/testSocket';
-import type { TestUser } from '../../../../../test/support/testUsers';
+import { sendRequest, type TestUser } from '../../../../../test/support/testUsers';
 import { findResourceGroupId } from '../../../access/resourceGroups';
 import { runTransaction } from '../../../db/transaction';
 import { toApiError } from '../../../plugins/errors';
@@ -165,6 +165,20 @@ test('an offensive message is flagged and stored unaltered', async ({ ana, ben, 
   expect(messages).toMatchObject([{ body: 'This hill is shit', offensive: true }]);
 });
 
+test("the word filter takes the sender's language from the request", async ({
+  server,
+  ana,
+  group,
+}) => {
+  const { body } = await sendRequest(server, 'POST', `/groups/${group.id}/messages`, {
+    token: (await ana.getTokens()).token,
+    headers: { 'accept-language': 'de' },
+    body: { id: randomUUID(), kind: 'chat', body: 'Das Eis ist dick' },
+  });
+
+  expect(body).toMatchObject({ body: 'Das Eis ist dick', offensive: false });
+});
+
 test.for([
   ['account', 401],
   ['group', 404],
@@ -174,7 +188,11 @@ test.for([
     await ana.request('DELETE', subject === 'account' ? '/me' : `/groups/${group.id}`);
 
     const message = { id: randomUUID(), groupId: group.id, kind: 'chat', body: 'Late' } as const;
-    const send = sendMessage(server.context, { id: ana.id, displayName: 'Ana' }, message);
+    const send = sendMessage(
+      server.context,
+      { id: ana.id, displayName: 'Ana', language: 'en' },
+      message,
+    );
 
     expect(await send.catch(toApiError)).toMatchObject({ statusCode });
   },
