@@ -1,13 +1,16 @@
-/** Each language in its own words. Its catalogues are in `src/locales` and `server/src/locales`. */
-export const LANGUAGE_NAMES = {
-  en: 'English',
-  es: 'Español',
-  de: 'Deutsch',
+/**
+ * The texts of each language that are needed while another is active. Its catalogues are in
+ * `src/locales` and `server/src/locales`.
+ */
+export const LANGUAGE_TEXTS = {
+  en: { name: 'English', deletedMember: 'Deleted member' },
+  es: { name: 'Español', deletedMember: 'Miembro eliminado' },
+  de: { name: 'Deutsch', deletedMember: 'Gelöschtes Mitglied' },
 } as const;
 
-export type Language = keyof typeof LANGUAGE_NAMES;
+export type Language = keyof typeof LANGUAGE_TEXTS;
 
-export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+export const LANGUAGES = Object.keys(LANGUAGE_TEXTS) as Language[];
 
 export const DEFAULT_LANGUAGE: Language = 'en';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { HOUR_MS } from '../dates';
 import { createIssue } from '../errors';
-import { LANGUAGES } from '../languages';
+import { LANGUAGE_TEXTS, LANGUAGES } from '../languages';
 import { createNameSchema, dateSchema, idSchema, instantSchema } from './common';
 import { defineRoute } from './route';
 
@@ -29,7 +29,8 @@ export const signInCodeSchema = z
     createIssue('Expected eight digits', { reason: 'sign_in_code_format' }),
   );
 
-export const DELETED_MEMBER_NAME = 'Deleted member';
+export const DELETED_MEMBER_NAME = LANGUAGE_TEXTS.en.deletedMember;
+const RESERVED_NAMES = Object.values(LANGUAGE_TEXTS).map(({ deletedMember }) => deletedMember);
 
 /** Drops case, accents, spacing, punctuation and invisible characters. */
 function normalizeName(name: string): string {
@@ -40,8 +41,10 @@ function normalizeName(name: string): string {
 }
 
 export const displayNameSchema = createNameSchema('displayName', 2, 30).refine(
-  (name) => normalizeName(name) !== normalizeName(DELETED_MEMBER_NAME),
-  createIssue(`Expected a name other than "${DELETED_MEMBER_NAME}"`, { reason: 'name_reserved' }),
+  (name) => !RESERVED_NAMES.map(normalizeName).includes(normalizeName(name)),
+  createIssue(`Expected a name other than "${DELETED_MEMBER_NAME}" and its translations`, {
+    reason: 'name_reserved',
+  }),
 );
 
 export const unitsSchema = z.enum(['kg', 'lb', 'st']);

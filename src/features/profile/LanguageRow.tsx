@@ -1,4 +1,4 @@
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@wayfellow/core/languages';
+import { LANGUAGE_TEXTS, LANGUAGES, type Language } from '@wayfellow/core/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ export function LanguageRow(): ReactElement {
   const title = t('preferences.language');
 
   function getLabel(option: Language | null): string {
-    return option ? LANGUAGE_NAMES[option] : t('preferences.systemLanguage');
+    return option ? LANGUAGE_TEXTS[option].name : t('preferences.systemLanguage');
   }
 
   function selectOption(option: Language | null): void {

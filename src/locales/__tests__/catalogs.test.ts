@@ -1,3 +1,4 @@
+import { displayNameSchema } from '@wayfellow/core/contracts/accounts';
 import { LANGUAGES } from '@wayfellow/core/languages';
 import { listWaypoints, TRAIL_KEYS } from '@wayfellow/core/motivation/trailCatalog';
 import { describe, expect, test } from 'vitest';
@@ -20,6 +21,15 @@ describe.each(LANGUAGES)('the %s catalogue', (language) => {
     const { strings } = await loadCatalog(language);
 
     expect(compareCatalogs(english, strings, language)).toEqual([]);
+  });
+
+  test('names a deleted member with a reserved name', async () => {
+    const { strings } = await loadCatalog(language);
+    const name = new Map(flattenStrings(strings)).get('common.deletedMember');
+
+    expect(displayNameSchema.safeParse(name).error?.issues).toMatchObject([
+      { params: { reason: 'name_reserved' } },
+    ]);
   });
 
   test('has the push wording of English', async () => {
