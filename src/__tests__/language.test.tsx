@@ -102,6 +102,33 @@ test('scheduled reminders change their language without a connection', async () 
   );
 });
 
+test("today's reminder survives a change of language after an offline restart", async () => {
+  const { phone, server } = await setUpScreen('/profile');
+  phone.push.isAllowed = async () => true;
+  await renderApp(phone, '/profile');
+  await runAndSettle(() => phone.setOnline(false));
+  await renderApp(phone, '/profile');
+
+  await chooseLanguage('Deutsch');
+
+  expect(phone.push.scheduled).toContainEqual(
+    expect.objectContaining({
+      id: `daily.${server.state.getToday()}`,
+      title: 'Heute ist noch Zeit',
+    }),
+  );
+});
+
+test("a field's error from the server follows a change of language", async () => {
+  const { phone } = await setUpScreen('/invite/[code]');
+  await renderApp(phone, '/invite/ZZZZ2222');
+  await tapButton('Join group');
+
+  await changePhoneLanguage(phone, 'de-DE');
+
+  expect(screen.getByText(/^Der Einladungscode ist ungültig/)).toBeOnTheScreen();
+});
+
 test("requests name the app's language", async () => {
   const { phone } = await setUpScreen('/');
   setPhoneLanguage(phone, 'de-CH');

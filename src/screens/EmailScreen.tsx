@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { StepPage } from '@/features/onboarding/StepPage';
 import { useClient } from '@/hooks/appContext';
+import { useRequestFieldError } from '@/hooks/useRequestFieldError';
 import { createFormResolver } from '@/lib/formResolver';
 
 export function EmailScreen(): ReactElement {
@@ -22,7 +22,7 @@ export function EmailScreen(): ReactElement {
     mutationFn: (email: string) => client.requestCode(email),
     onSuccess: (_result, email) =>
       router.navigate({ pathname: '/welcome/code', params: { email } }),
-    onError: (error) => form.setError('email', { message: getErrorMessage(error) }),
+    onError: useRequestFieldError(form, 'email'),
   });
   const submitEmail = form.handleSubmit(({ email }) => codeRequest.mutate(email));
 

@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { getErrorMessage } from '@/api/errorMessage';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
@@ -17,6 +16,7 @@ import { InvitePreviewCard } from '@/features/groups/invite/InvitePreviewCard';
 import { useInviteDraft } from '@/features/groups/invite/useInviteDraft';
 import { VisibilityNotice } from '@/features/groups/VisibilityNotice';
 import { useAccount } from '@/hooks/appContext';
+import { useRequestFieldError } from '@/hooks/useRequestFieldError';
 import { createFormResolver } from '@/lib/formResolver';
 import { joinGroup } from '@/queries/groupWrites';
 import { showErrorToast, showToast } from '@/store/toastStore';
@@ -36,9 +36,7 @@ export function JoinGroupScreen(): ReactElement {
   const completeCode = inviteCodeSchema.safeParse(codeText).data;
   useInviteDraft(codeText);
 
-  function showCodeError(error: unknown): void {
-    form.setError('code', { message: getErrorMessage(error) });
-  }
+  const showCodeError = useRequestFieldError(form, 'code');
   const joinRequest = useMutation({
     mutationFn: (code: string) => joinGroup(account, code),
     onSuccess: (group) => activateGroup(account, group),

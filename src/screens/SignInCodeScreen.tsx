@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/Button';
 import { ErrorCallout } from '@/components/Callout';
 import { CodeField } from '@/components/CodeField';
 import { StepPage } from '@/features/onboarding/StepPage';
 import { useClient } from '@/hooks/appContext';
+import { useRequestFieldError } from '@/hooks/useRequestFieldError';
 import { createFormResolver } from '@/lib/formResolver';
 import { showToast } from '@/store/toastStore';
 
@@ -25,7 +25,7 @@ function SignInCodeForm({ email }: { email: string }): ReactElement {
   });
   const sessionRequest = useMutation({
     mutationFn: (code: string) => client.signIn(email, code),
-    onError: (error) => form.setError('code', { message: getErrorMessage(error) }),
+    onError: useRequestFieldError(form, 'code'),
   });
   const codeRequest = useMutation({
     mutationFn: () => client.requestCode(email),

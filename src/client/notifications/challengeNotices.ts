@@ -27,18 +27,27 @@ function cancelCurrentReminders(account: Account, now: number): Promise<void> {
   return account.notifier.replaceSchedule('challengeReminder', reminders);
 }
 
+async function scheduleReminders(
+  account: Account,
+  groups: readonly GroupChallenges[],
+  now: number,
+): Promise<void> {
+  const { notifier, queue } = account;
+  const goal = findCachedGoalStatus(account, toLocalDate(now));
+  const reminders = omitAwayReminders(account, buildChallengeReminders(groups, now, goal), now);
+  if (hasQueuedWalk(queue.store.getState())) await cancelCurrentReminders(account, now);
+  else await notifier.replaceSchedule('challengeReminder', reminders);
+}
+
 /** Reschedules the reminders, which cancels those of completed challenges, and reports completions. */
 export async function updateChallengeNotices(
   account: Account,
   groups: readonly GroupChallenges[],
   now: number,
 ): Promise<void> {
-  const { notifier, profile, queue } = account;
+  const { notifier, profile } = account;
   const { distanceUnits } = profile.store.getState();
-  const goal = findCachedGoalStatus(account, toLocalDate(now));
-  const reminders = omitAwayReminders(account, buildChallengeReminders(groups, now, goal), now);
-  if (hasQueuedWalk(queue.store.getState())) await cancelCurrentReminders(account, now);
-  else await notifier.replaceSchedule('challengeReminder', reminders);
+  await scheduleReminders(account, groups, now);
   await notifier.announce(buildCompletionAnnouncement('daily', groups, distanceUnits, now));
   await notifier.announce(buildCompletionAnnouncement('weekly', groups, distanceUnits, now));
 }
@@ -79,10 +88,13 @@ export function startChallengeNotices(account: Account, clock: Clock): Unsubscri
     await queryClient.fetchQuery(getQuery()).then(applyOverview, () => undefined);
   }
 
-  /** Needs no connection. */
+  /** Needs no connection: until the first response, it uses the overview that the phone stored. */
   async function translateReminders(): Promise<void> {
-    if (latestChallenges) await updateChallengeNotices(account, latestChallenges, clock.now());
-    else if (getCachedGroups(account)?.length) await cancelCurrentReminders(account, clock.now());
+    const groups = getCachedGroups(account) ?? [];
+    const overview = queryClient.getQueryData<Overview>(getQuery().queryKey);
+    const challenges = latestChallenges ?? (overview && listGroupChallenges(overview, groups));
+    if (challenges) await scheduleReminders(account, challenges, clock.now());
+    else if (groups.length > 0) await cancelCurrentReminders(account, clock.now());
   }
 
   return combineSubscriptions([

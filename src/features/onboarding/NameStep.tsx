@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { useAccount } from '@/hooks/appContext';
+import { useRequestFieldError } from '@/hooks/useRequestFieldError';
 import { createFormResolver } from '@/lib/formResolver';
 import { getDefaultUnits } from './defaultUnits';
 import { StepPage } from './StepPage';
@@ -23,7 +23,7 @@ export function NameStep(): ReactElement {
   });
   const update = useMutation({
     mutationFn: (displayName: string) => profile.update({ displayName, ...getDefaultUnits() }),
-    onError: (error) => form.setError('displayName', { message: getErrorMessage(error) }),
+    onError: useRequestFieldError(form, 'displayName'),
   });
   const submitName = form.handleSubmit(({ displayName }) => update.mutate(displayName));
 
