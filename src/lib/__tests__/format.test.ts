@@ -77,8 +77,8 @@ test.each([
 });
 
 test.each([
-  ['es-ES', '4,5 km'],
-  ['es-MX', '4.5 km'],
+  ['es-ES', '4,5\u00A0km'],
+  ['es-MX', '4.5\u00A0km'],
 ] as const)('the region of %s sets the decimal mark', (tag, expected) => {
   activateTestLocale(tag);
 

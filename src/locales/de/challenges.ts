@@ -74,7 +74,7 @@ export const challengesStrings = {
     pending_one: 'Ausstehend: Ein Eintrag wird noch geprüft.',
     pending_other: 'Ausstehend: {{count}} Einträge werden noch geprüft.',
     sourcesTitle: 'Was gezählt hat',
-    noSourcesToday: 'Heute hat noch nichts gezählt. Dreh eine Runde und gleich dann ab.',
+    noSourcesToday: 'Heute hat noch nichts gezählt. Dreh eine Runde und starte dann den Abgleich.',
     noSources: 'An diesem Tag haben keine Schritte gezählt.',
     onlyLate:
       'Diese Schritte kamen über 48 Stunden nach dem Ende ihrer Woche an und bringen keine Punkte.',

@@ -37,7 +37,7 @@ export const commonStrings = {
     title: 'Diese Saison gibt es nicht mehr',
     message: 'Sie wurde abgesagt, oder du bist nicht mehr in ihrer Gruppe.',
   },
-  offline: { title: 'Du bist offline', message: 'Das wird geladen, sobald du wieder online bist.' },
+  offline: { title: 'Du bist offline', message: 'Es geht weiter, sobald du wieder online bist.' },
   loadFailed: 'Das Laden hat nicht geklappt',
   crash: {
     title: 'Diese Seite ließ sich nicht öffnen',
@@ -45,7 +45,7 @@ export const commonStrings = {
       'Deine Eingaben sind nicht verloren. Passiert es wieder, such nach einem Update für Wayfellow.',
   },
   unreadableData: {
-    title: 'Etwas Ungesendetes war nicht lesbar',
+    title: 'Ungesendete Daten waren nicht lesbar',
     writeQueue:
       'Nachrichten, Messungen oder Runden, die auf Empfang gewartet haben, sind vielleicht nicht angekommen. Prüf bitte die letzten.',
     liveSession:
@@ -67,8 +67,8 @@ export const commonStrings = {
     endBeforeI: '{{first}} und {{second}}',
   },
   units: {
-    kilometres: '{{value}} km',
-    miles: '{{value}} mi',
+    kilometres: '{{value}}\u00A0km',
+    miles: '{{value}}\u00A0mi',
     steps_one: '{{value}} Schritt',
     steps_other: '{{value}} Schritte',
     points_one: '{{value}} Punkt',
@@ -89,6 +89,6 @@ export const commonStrings = {
     stride: 'Die Strecke passt nicht zu den Schritten.',
     outside_window: 'Das liegt außerhalb der Tage deiner Challenges.',
     late: 'Das kam über 48 Stunden nach dem Ende der Woche an.',
-    other: 'Die Prüfung wurde nicht bestanden.',
+    other: 'Die Daten ließen sich nicht bestätigen.',
   },
 };

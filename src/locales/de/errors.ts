@@ -23,7 +23,8 @@ export const errorStrings = {
     local_error: 'Dein Handy konnte das nicht senden.',
     mail_rejected: 'Diese Adresse nimmt keine E-Mails an. Prüf sie auf Tippfehler.',
     mail_unavailable: 'Wir konnten die E-Mail nicht senden. Versuch es gleich noch einmal.',
-    member_blocked: 'Du hast dieses Mitglied blockiert. Gib es frei, um Applaus zu senden.',
+    member_blocked:
+      'Du hast dieses Mitglied blockiert. Heb die Blockierung auf, um Applaus zu senden.',
     network: 'Dafür musst du online sein. Prüf deinen Empfang oder versuch es gleich noch einmal.',
     not_a_member: 'Nur ein aktives Mitglied der Gruppe kann ihr Admin werden.',
     not_found: 'Das haben wir nicht gefunden. Vielleicht wurde es entfernt.',

@@ -14,8 +14,8 @@ export const feedStrings = {
     message: 'Sag Hallo, teil ein Foto oder plan die nächste Runde.',
     openers: {
       hello: 'Hallo zusammen! 👋',
-      walk: 'Wer dreht heute eine Runde mit?',
-      route: 'Wo geht ihr am liebsten?',
+      walk: 'Wer kommt heute mit auf eine Runde?',
+      route: 'Was ist eure Lieblingsrunde?',
     },
   },
   message: {
@@ -73,7 +73,7 @@ export const feedStrings = {
     deleteMessage: 'Sie verschwindet für alle in der Gruppe. Das ist endgültig.',
   },
   switches: {
-    muted: { label: 'Gruppe stummschalten', detail: 'Keine Mitteilungen bei neuen Nachrichten' },
+    muted: { label: 'Gruppe stumm schalten', detail: 'Keine Mitteilungen bei neuen Nachrichten' },
     sharesHighlights: {
       label: 'Highlights über mich',
       detail: 'Serien und beste Tage in diesem Feed. Ausschalten entfernt sie.',

@@ -49,8 +49,8 @@ export const finaleStrings = {
     winner: 'Platz eins',
     ownWeek: 'Meine Woche',
     friends_one: 'Jemand aus der Gruppe',
-    friends_other: '{{count}} Freunde',
+    friends_other: '{{count}} aus der Gruppe',
     withFriends_one: '{{name}} und noch jemand',
-    withFriends_other: '{{name}} und {{count}} Freunde',
+    withFriends_other: '{{name}} und {{count}} weitere',
   },
 };

@@ -21,7 +21,7 @@ export const goalsStrings = {
     waiting_one: 'Deine Serie von {{count}} Tag wartet auf dich',
     waiting_other: 'Deine Serie von {{count}} Tagen wartet auf dich',
     none: 'Erreiche es und starte eine Serie',
-    away: 'Erinnerungen pausieren',
+    away: 'Erinnerungen sind pausiert',
     best_one: 'Rekord: {{count}} Tag',
     best_other: 'Rekord: {{count}} Tage',
   },
@@ -38,7 +38,7 @@ export const goalsStrings = {
     unit: 'Schritte',
     startsToday: 'Es gilt ab heute, in all deinen Gruppen.',
     startsTomorrow: 'Eine Änderung gilt ab morgen. Vergangene Tage behalten ihr Ziel.',
-    visibilityTitle: 'Deine Freunde sehen es',
+    visibilityTitle: 'Deine Gruppen sehen es',
     visibility:
       'Deine Gruppen sehen dein Ziel, seine Serie und wie viel Prozent davon du schaffst. Punkte und Challenges bleiben, wie sie sind.',
     remove: 'Mein Ziel entfernen',
@@ -54,12 +54,12 @@ export const goalsStrings = {
     firstDay: 'Erster Tag',
     lastDay: 'Letzter Tag',
     effects:
-      'Freunde sehen „Abwesend“, und niemand fragt nach dem Grund. Erinnerungen pausieren, und die Serie deines Ziels wartet. Diese Tage zählen nicht für den Schnitt deines Teams, deine Prozent vom Ziel und deinen üblichen Tag.',
+      'Deine Gruppen sehen „Abwesend“, und niemand fragt nach dem Grund. Erinnerungen pausieren, und die Serie deines Ziels wartet. Diese Tage zählen nicht für den Schnitt deines Teams, deine Zielquote und deinen üblichen Tag.',
     groupStreak:
       'Punkte bekommst du weiter. Deine Serie in einer Gruppe wartet nicht: Sie braucht jeden Tag das Ziel der Gruppe.',
-    save_one: '{{count}} Tag abwesend melden',
-    save_other: '{{count}} Tage abwesend melden',
+    save_one: '{{count}} Tag eintragen',
+    save_other: '{{count}} Tage eintragen',
     end: 'Ich bin zurück',
-    cancel: 'Abwesenheit absagen',
+    cancel: 'Abwesenheit löschen',
   },
 };

@@ -6,12 +6,12 @@ export const groupsStrings = {
     evening: 'Guten Abend, {{name}}',
   },
   empty: {
-    title: 'Zusammen geht es sich besser',
+    title: 'Zusammen geht’s besser',
     message:
       'Gründe eine private Gruppe für deine Freunde oder tritt ihrer mit einer Einladung bei.',
   },
   addAction: 'Gruppe hinzufügen',
-  createAction: 'Gruppe gründen',
+  createAction: 'Gruppe erstellen',
   joinAction: 'Mit Code beitreten',
   inviteAction: 'Freunde einladen',
   yourGroups: 'Deine Gruppen',
@@ -99,10 +99,10 @@ export const groupsStrings = {
   },
   invite: {
     newTitle: 'Deine Gruppe steht',
-    cardTitle: 'Geh mit uns auf Wayfellow',
+    cardTitle: 'Mach mit bei Wayfellow',
     cardLabel: 'QR-Code für den Einladungslink',
-    code: 'Einladungscode',
-    link: 'Einladungslink',
+    code: 'Code',
+    link: 'Link',
     copyCode: 'Code kopieren',
     copyLink: 'Link kopieren',
     copied: 'Kopiert',

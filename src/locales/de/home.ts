@@ -13,7 +13,7 @@ export const homeStrings = {
     noPoints: 'Noch hat niemand Punkte. Der erste bringt die Führung.',
   },
   friends: {
-    label: 'Freunde heute',
+    label: 'Deine Gruppe heute',
     progress: '{{name}}: {{percent}} des Tagesziels',
     everyone: 'Alle',
   },

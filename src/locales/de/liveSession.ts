@@ -17,7 +17,7 @@ export const liveSessionStrings = {
   },
   ready: {
     title: 'Bereit für eine Runde?',
-    message: 'Sieh beim Gehen zu, wie deine Schritte mehr werden.',
+    message: 'Verfolge deine Schritte live beim Gehen.',
     start: 'Losgehen',
     motionTitle: 'Schritte per Sensor',
     motionMessage: 'Erfasst deine Health-App dieselbe Runde, zählt sie trotzdem nur einmal.',
@@ -42,7 +42,7 @@ export const liveSessionStrings = {
     title: 'Es zählen nur Schritte',
     denied: 'Erlaube den Standort in den Einstellungen, um auch Strecke und Tempo zu messen.',
     approximate:
-      'Die Strecke braucht den genauen Standort. Du kannst ihn in den Einstellungen einschalten.',
+      'Für die Strecke ist der genaue Standort nötig. Du kannst ihn in den Einstellungen einschalten.',
     disabled:
       'Der Standort ist auf diesem Handy aus. Schalt ihn ein, um auch die Strecke zu messen.',
     failed: 'Die Ortung ist nicht gestartet, daher wird die Strecke nicht gemessen.',
@@ -67,7 +67,8 @@ export const liveSessionStrings = {
   },
   interrupted: {
     title: 'Deine Runde ist gespeichert',
-    message: 'Die Aufzeichnung hat {{timeAgo}} aufgehört. Mach weiter oder beende die Runde so.',
+    message:
+      'Die Aufzeichnung wurde {{timeAgo}} unterbrochen. Mach weiter oder beende die Runde hier.',
   },
   noSteps: {
     title: 'Seit {{count}} Minuten keine Schritte',
@@ -99,7 +100,7 @@ export const liveSessionStrings = {
     estimated: '{{distance}} sind aus deinen Schritten geschätzt, weil dort der Standort fehlte.',
     emptyTitle: 'Diesmal keine Schritte',
     emptyMessage:
-      'Es gab nichts zu senden. Trag dein Handy in der Hand oder Tasche, damit es deine Schritte spürt.',
+      'Es gab nichts zu senden. Trag dein Handy in der Hand oder Tasche, damit es deine Schritte erkennt.',
     startAgain: 'Neu starten',
   },
   verdict: {

@@ -4,7 +4,7 @@ export const noticesStrings = {
     verdict: { label: 'Ergebnisse', detail: 'Geprüfte Runden, erreichte Ziele' },
     challengeReminder: { label: 'Erinnerung an Challenges', detail: 'Solange noch Zeit ist' },
     syncReminder: { label: 'Schritte ohne Abgleich', detail: 'Bevor sie nicht mehr zählen' },
-    chat: { label: 'Nachrichten', detail: 'Ungelesene Chats, außer stummen' },
+    chat: { label: 'Nachrichten', detail: 'Ungelesene Chats, wenn nicht stumm' },
     newSeason: { label: 'Neue Saisons', detail: 'Wenn eine Gruppe eine plant' },
     weighInReminder: {
       label: 'Check-in am Morgen',

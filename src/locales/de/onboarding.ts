@@ -15,11 +15,11 @@ export const onboardingStrings = {
     invitedTitle: 'Du bist eingeladen',
     invited: 'Melde dich an, um der privaten Gruppe beizutreten.',
     signIn: 'Mit E-Mail anmelden',
-    footnote: 'Neu hier? Beim Anmelden entsteht dein Konto.\nKostenlos, für Erwachsene ab 18.',
+    footnote: 'Neu hier? Dein Konto wird beim Anmelden erstellt.\nKostenlos, für Erwachsene ab 18.',
   },
   email: {
     eyebrow: 'Anmelden',
-    title: 'Wie lautet deine E-Mail?',
+    title: 'Deine E-Mail-Adresse?',
     intro: 'Wir schicken dir einen Code, du brauchst kein Passwort.',
     label: 'E-Mail-Adresse',
     placeholder: 'name@example.com',

@@ -8,8 +8,8 @@ export const profileStrings = {
     nameSaved: 'Name gespeichert',
   },
   photo: {
-    edit: 'Dein Foto ändern',
-    title: 'Dein Foto',
+    edit: 'Profilbild ändern',
+    title: 'Dein Profilbild',
     hint: 'Alle in deinen Gruppen sehen es, außer Personen, die du blockiert hast.',
     pick: 'Foto auswählen',
     pickAnother: 'Anderes Foto auswählen',
@@ -45,7 +45,7 @@ export const profileStrings = {
   },
   about: {
     title: 'Über Wayfellow',
-    disclaimer: 'Gesundheitshinweis',
+    disclaimer: 'Hinweis zur Gesundheit',
     privacy: 'Datenschutz',
     rules: 'Community-Regeln',
     contact: 'Kontakt',

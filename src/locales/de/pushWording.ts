@@ -14,7 +14,8 @@ export const pushWording = {
     },
     rejection: { lateTitle: 'Einige Schübe kamen zu spät' },
     receipt: {
-      noSourcesToday: 'Heute hat noch nichts gezählt. Dreh eine Runde und gleich dann ab.',
+      noSourcesToday:
+        'Heute hat noch nichts gezählt. Dreh eine Runde und starte dann den Abgleich.',
       noSources: 'An diesem Tag haben keine Schübe gezählt.',
       onlyLate:
         'Diese Schübe kamen über 48 Stunden nach dem Ende ihrer Woche an und bringen keine Punkte.',
@@ -96,8 +97,7 @@ export const pushWording = {
       ownerPrompt:
         'Wähl einen echten Wanderweg, und jeder Schub und Schritt bringt deine Gruppe voran.',
       memberPrompt: 'Sobald euer Admin einen Weg wählt, bringt euch jeder Schub und Schritt voran.',
-      soloHint:
-        'Ein Wanderweg geht auch allein. Wer dazukommt, ergänzt deine Schübe mit Schritten.',
+      soloHint: 'Du kannst auch allein wandern. Wer dazukommt, ergänzt deine Schübe mit Schritten.',
       rules:
         'Ab {{date}} bringen deine bestätigten Schübe und die Schritte der anderen die Gruppe je {{stride}} m weiter, höchstens {{limit}} pro Person und Tag. Die Strecken sind gerundet, die Zeichnung ist nicht maßstabsgetreu.',
     },
@@ -107,7 +107,7 @@ export const pushWording = {
     },
     improved: {
       building:
-        'Dafür braucht es {{required}} Tage mit Schüben in den vier Wochen vor dieser. Jeder aktive Tag ab jetzt zählt vom nächsten Montag an.',
+        'Dafür braucht es {{required}} Tage mit Schüben in den vier Vorwochen. Jeder aktive Tag ab jetzt zählt vom nächsten Montag an.',
       steadyTitle: 'Jeder Schub hilft',
       rules:
         'Die vollen Tage dieser Woche werden mit deinen Tagen mit Schüben aus den vier Wochen davor verglichen. Ein üblicher Tag hat mindestens {{steps}}. Die Liste zeigt nur Steigerungen und ändert keine Punkte.',

@@ -3,7 +3,7 @@ export const safetyStrings = {
     spam: { label: 'Spam', detail: 'Werbung, Betrug oder Nachrichtenflut' },
     harassment: { label: 'Belästigung', detail: 'Mobbing, Drohungen oder Bloßstellen' },
     inappropriate: { label: 'Unangemessen', detail: 'Sexuell, gewalttätig oder gefährlich' },
-    other: { label: 'Anderes', detail: 'Schreib es in die Notiz' },
+    other: { label: 'Sonstiges', detail: 'Schreib es in die Notiz' },
   },
   report: {
     messageTitle: 'Nachricht melden',

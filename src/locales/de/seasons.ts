@@ -4,7 +4,7 @@ export const seasonsStrings = {
   types: { championship: 'Meisterschaft', weight_journey: 'Gewichtsreise' },
   typeDetails: {
     championship: 'Alle machen mit. All deine Punkte fürs Gehen zählen.',
-    weight_journey: 'Freiwillig. Private Ziele; Freunde sehen nur Punkte und Platz.',
+    weight_journey: 'Freiwillig. Private Ziele; die Gruppe sieht nur Punkte und Platz.',
   },
   dates: '{{start}} – {{end}}',
   weekOf: 'Woche {{week}} von {{count}}',
@@ -59,7 +59,7 @@ export const seasonsStrings = {
     longer: 'Eine Woche länger',
     summary: 'Läuft von {{start}} bis {{end}} und lässt sich nach dem Start nicht mehr absagen.',
     name: 'Name (optional)',
-    namePlaceholder: 'Frühlingsmarsch',
+    namePlaceholder: 'Fit in den Frühling',
     prize: 'Preis (optional)',
     prizePlaceholder: 'Wer gewinnt, wählt das Lokal',
     overlap:

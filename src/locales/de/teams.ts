@@ -43,7 +43,7 @@ export const teamsStrings = {
     fewer: 'Ein Team weniger',
     more: 'Ein Team mehr',
     balance: 'Ausgleichen',
-    hint: '„Ausgleichen“ verteilt nach den letzten Schritten und gleich großen Teams. Tipp auf ein Mitglied, um es zu verschieben.',
+    hint: '„Ausgleichen“ bildet ähnlich starke und gleich große Teams. Tipp auf ein Mitglied, um es zu verschieben.',
     gap: 'Die Teams liegen im Schnitt {{steps}} auseinander.',
     noGap: 'Die Teams liegen im Schnitt gleichauf.',
     name: 'Name von Team {{number}}',
@@ -74,7 +74,7 @@ export const teamsStrings = {
     same: 'Gleiche Teams',
     sameDetail: 'Wer neu ist, geht ins kleinste Team',
     balance: 'Neu ausgleichen',
-    balanceDetail: 'Mischt die Teams nach den letzten Schritten aller',
+    balanceDetail: 'Mischt die Teams nach den aktuellen Schrittzahlen',
     submit: 'Revanche starten',
   },
 };

@@ -73,8 +73,8 @@ export const trackersStrings = {
     },
   },
   pushes: {
-    label: 'Rollstuhlschübe zählen',
-    detail: 'Ein Schub zählt als Schritt. Freunde erfahren es nicht.',
+    label: 'Schübe im Rollstuhl zählen',
+    detail: 'Ein Schub zählt als Schritt. Die anderen erfahren es nicht.',
     liveTitle: 'Live-Runden brauchen einen Schrittzähler',
     liveMessage:
       'Der Sensor dieses Handys erkennt keine Schübe. Was deine Uhr erfasst, zählt auch ohne Live-Runde.',

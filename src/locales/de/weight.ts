@@ -9,19 +9,19 @@ export const weightStrings = {
     gain: '+{{amount}}',
   },
   disclaimer:
-    'Wayfellow ist kein ärztlicher Rat und kein Medizinprodukt. Frag medizinisches Fachpersonal, was für dich richtig ist.',
+    'Wayfellow ersetzt keinen ärztlichen Rat und ist kein Medizinprodukt. Frag medizinisches Fachpersonal, was für dich richtig ist.',
   rules:
     'Eine Messung bringt 5 Punkte, bis zu dreimal pro Woche. Rückt der Wochenschnitt um bis zu {{limit}} an dein Ziel heran, gibt es 10. Dein Ziel zu erreichen bringt 50.',
   join: {
     title: 'Dein Gewicht bleibt deine Sache',
     message:
-      'Punkte gibt es fürs Dranbleiben und stetigen Fortschritt, nie für die größte Abnahme.',
-    friendsTitle: 'Was Freunde sehen',
+      'Punkte gibt es fürs Dranbleiben und für stetigen Fortschritt, nie für die größte Abnahme.',
+    friendsTitle: 'Was die Gruppe sieht',
     rankedLabel: 'Mit Wertung',
     ranked:
-      'Freunde sehen Name, Punkte und Platz, nie ein Gewicht oder dein Ziel. Wer täglich auf deine Punkte schaut, kann erkennen, wann du dich gewogen, in welchen Wochen du abgenommen und wann du dein Ziel erreicht hast. Wen du blockiert hast, sieht dich nicht.',
+      'Die Gruppe sieht Name, Punkte und Platz, nie ein Gewicht oder dein Ziel. Wer täglich auf deine Punkte schaut, kann erkennen, wann du dich gewogen, in welchen Wochen du abgenommen und wann du dein Ziel erreicht hast. Von dir blockierte Mitglieder sehen dich nicht.',
     unrankedLabel: 'Ohne Wertung',
-    unranked: 'Freunde sehen nichts, nicht einmal, dass du mitmachst.',
+    unranked: 'Die Gruppe sieht nichts, nicht einmal, dass du mitmachst.',
     choiceMissing: 'Wähl oben mit oder ohne Wertung.',
     goalTitle: 'Dein Ziel',
     pointsTitle: 'So gibt es Punkte',
@@ -59,17 +59,17 @@ export const weightStrings = {
   hero: {
     trend: 'Trend am {{date}}',
     rate: 'Pro Woche',
-    goalDate: 'Etwa dann bist du in diesem Tempo am Ziel',
+    goalDate: 'Etwa dann bist du am Ziel',
     noWeighIn: 'Dein Startgewicht',
     start: 'Start',
     goal: 'Ziel',
-    remaining: 'Noch',
+    remaining: 'Übrig',
     progress: '{{percent}} des Wegs zu deinem Ziel',
   },
   tooFast: {
     title: 'Geh es sanft an',
     message:
-      'Dein Schnitt ist um mehr als {{limit}} pro Woche gesunken, daher brachte Woche {{week}} keine Punkte für Fortschritt. Langsam tut deinem Körper besser. Passiert das öfter, hol dir ärztlichen Rat.',
+      'Dein Schnitt ist um mehr als {{limit}} pro Woche gesunken, daher brachte Woche {{week}} keine Punkte für Fortschritt. Ein ruhiges Tempo ist besser für deinen Körper. Passiert das öfter, hol dir ärztlichen Rat.',
   },
   outsideGroup:
     'Du bist nicht mehr in dieser Gruppe. Deine Reise kannst du weiter ansehen, exportieren oder löschen.',
@@ -174,7 +174,7 @@ export const weightStrings = {
   shortcut: {
     add: 'Wiegen',
     saved: 'Heute gewogen',
-    pending: 'Die heutige Messung wartet aufs Senden',
+    pending: 'Die heutige Messung ist noch nicht gesendet',
     failed: 'Eine Messung wurde nicht gespeichert',
     joinScheduled: 'Bei der nächsten Reise mitmachen',
     openScheduled: 'Meine nächste Reise öffnen',
@@ -202,7 +202,7 @@ export const weightStrings = {
     offerTitle: 'Heute in {{store}}',
     offerMessage: 'Der Wert bleibt auf diesem Handy, bis du ihn übernimmst.',
     offerAction: '{{weight}} übernehmen',
-    import: 'Frühere Messungen holen',
+    import: 'Frühere Messungen übernehmen',
     searching: 'Suche läuft…',
     importTitle_one: '{{count}} Messung übernehmen?',
     importTitle_other: '{{count}} Messungen übernehmen?',

@@ -10,11 +10,11 @@ export const challengesStrings = {
   ownSteps_many: '{{value}} de pasos',
   ownSteps_other: '{{value}} pasos',
   ofTarget: 'de {{target}}',
-  estimated: '{{distance}} de hoy se han estimado con tus pasos.',
+  estimated: 'Distancia de hoy estimada por tus pasos: {{distance}}.',
   percent: '{{percent}}\u00A0%',
   progressSummary: '{{period}}: {{value}} de {{target}}. {{status}}.',
   remaining: 'A {{amount}} de lograrlo',
-  remainingPerDay: 'Con cerca de {{amount}} al día lo consigues.',
+  remainingPerDay: 'Lo consigues con {{amount}} al día, más o menos.',
   reward: '+{{points}}',
   timeLeft: {
     minutes_one: 'Queda {{count}} min',

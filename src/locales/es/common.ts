@@ -64,8 +64,8 @@ export const commonStrings = {
     endBeforeI: '{{first}} e {{second}}',
   },
   units: {
-    kilometres: '{{value}} km',
-    miles: '{{value}} mi',
+    kilometres: '{{value}}\u00A0km',
+    miles: '{{value}}\u00A0mi',
     steps_one: '{{value}} paso',
     steps_many: '{{value}} de pasos',
     steps_other: '{{value}} pasos',

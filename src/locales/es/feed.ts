@@ -13,7 +13,7 @@ export const feedStrings = {
     title: 'Empieza la conversación',
     message: 'Saluda, comparte una foto o planea el próximo paseo.',
     openers: {
-      hello: '¡Hola, gente! 👋',
+      hello: '¡Hola, grupo! 👋',
       walk: '¿Quién se anima a caminar hoy?',
       route: '¿Cuál es tu paseo favorito?',
     },
@@ -91,8 +91,9 @@ export const feedStrings = {
     season_result: '{{member}} ha ganado {{name}}',
     other: 'Actualiza Wayfellow para ver este destacado',
     seasonEnded: 'Ya hay resultados en {{name}}',
-    teamResult: '{{teams}} ganan {{name}}',
-    teamAndMemberResult: '{{teams}} ganan {{name}}, y {{member}} suma más puntos que nadie',
+    teamResult: 'Victoria de {{teams}} en {{name}}',
+    teamAndMemberResult:
+      'Victoria de {{teams}} en {{name}}, y {{member}} suma más puntos que nadie',
     championship: 'el campeonato',
     more_one: '{{count}} destacado más',
     more_other: '{{count}} destacados más',

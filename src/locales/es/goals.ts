@@ -37,8 +37,8 @@ export const goalsStrings = {
     field: 'Meta diaria',
     unit: 'pasos',
     startsToday: 'Empieza hoy, en todos tus grupos.',
-    startsTomorrow: 'Un cambio empieza mañana. Los días pasados conservan su meta.',
-    visibilityTitle: 'Tus amigos la verán',
+    startsTomorrow: 'El cambio se aplica mañana. Los días pasados conservan su meta.',
+    visibilityTitle: 'Tus grupos la verán',
     visibility:
       'Tus grupos ven tu meta, su racha y el porcentaje que logras. Los puntos y los retos de tus grupos no cambian.',
     remove: 'Quitar mi meta',
@@ -54,7 +54,7 @@ export const goalsStrings = {
     firstDay: 'Primer día',
     lastDay: 'Último día',
     effects:
-      'Tus amigos ven «Ausente», y nadie pregunta por qué. Los recordatorios paran y tu racha de meta espera. Estos días no cuentan para la media de tu equipo, tu porcentaje de meta ni tu día habitual.',
+      'Tus grupos ven «Ausente», y nadie pregunta por qué. Los recordatorios se pausan y tu racha de meta espera. Estos días no cuentan para la media de tu equipo, tu porcentaje de meta ni tu día habitual.',
     groupStreak:
       'Sigues ganando puntos. Tu racha en un grupo no espera: necesita el objetivo de ese grupo cada día.',
     save_one: 'Marcar {{count}} día de ausencia',

@@ -70,7 +70,7 @@ export const groupsStrings = {
     distance: 'Distancia',
     suffix: { steps: 'pasos', km: 'km', mi: 'mi' },
     change: 'Cambiar objetivos',
-    appliesFrom: 'Un cambio se aplica desde el {{date}}.',
+    appliesFrom: 'El cambio se aplica desde el {{date}}.',
     withUpcoming: '{{current}}; desde el {{date}}, {{upcoming}}',
     saved: 'Objetivos guardados',
   },

@@ -56,16 +56,16 @@ export const healthStrings = {
   banner: {
     notRequested: {
       title: 'Cuenta tus pasos de cada día',
-      message: 'Deja que Wayfellow lea pasos y distancia, y cada paseo contará solo.',
+      message: 'Deja que Wayfellow lea pasos y distancia, y cada paseo contará sin que hagas nada.',
       action: 'Conectar pasos',
     },
     denied: {
-      title: 'El acceso a salud está desactivado',
+      title: 'Sin acceso a tus datos de salud',
       message: 'Actívalo para contar tus pasos de cada día, o registra cada paseo en vivo.',
       action: 'Abrir ajustes',
     },
     possiblyDenied: {
-      title: 'El acceso a salud puede estar desactivado',
+      title: 'Puede que falte el acceso a tus datos de salud',
       message:
         'Hace una semana que no llegan pasos. En la app Salud, toca tu foto, Apps y Wayfellow, y activa los pasos y la distancia.',
       action: 'Abrir ajustes',

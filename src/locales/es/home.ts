@@ -10,10 +10,10 @@ export const homeStrings = {
     pointsToPass: '{{points}} más para superar a {{name}}',
     lead: '{{points}} por delante de {{name}}',
     unnamedRival: 'la siguiente persona',
-    noPoints: 'Nadie tiene puntos aún. El primer punto da el liderato.',
+    noPoints: 'Nadie tiene puntos aún. Quien sume el primero se pone en cabeza.',
   },
   friends: {
-    label: 'Tus amigos hoy',
+    label: 'El grupo hoy',
     progress: '{{name}}: {{percent}} del objetivo de hoy',
     everyone: 'Todos',
   },

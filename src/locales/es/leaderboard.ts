@@ -39,7 +39,8 @@ export const leaderboardStrings = {
   championshipCaption: '{{dates}} · {{phase}}',
   noSeason: {
     title: 'Aún no hay campeonato',
-    ownerMessage: 'Crea uno y cada punto de actividad contará durante 4 a 12 semanas.',
+    ownerMessage:
+      'Crea uno y cada punto de actividad contará durante un periodo de 4 a 12 semanas.',
     memberMessage: 'Cuando el admin del grupo cree uno, cada punto de actividad contará.',
     action: 'Ir a Temporada',
   },

@@ -86,7 +86,7 @@ export const liveSessionStrings = {
     title: 'Modo bolsillo',
     action: 'Bloquear',
     unlock: 'Desbloquear',
-    hold: 'Mantén para desbloquear',
+    hold: 'Mantén pulsado para salir',
     confirm: 'Desbloquear ya',
   },
   summary: {
@@ -95,7 +95,7 @@ export const liveSessionStrings = {
     tooFast_other: '{{count}} minutos fueron más rápidos que a pie y no cuentan.',
     withoutSteps:
       'No se contaron pasos durante {{count}} minutos. Si caminabas con la pantalla apagada, prueba el modo bolsillo la próxima vez.',
-    estimated: '{{distance}} se han estimado con tus pasos, donde la ubicación no midió nada.',
+    estimated: 'Donde faltaba la ubicación, hemos estimado {{distance}} con tus pasos.',
     emptyTitle: 'Esta vez no hay pasos',
     emptyMessage:
       'No había nada que enviar. Lleva el teléfono en la mano o en el bolsillo para que note tus pasos.',
@@ -125,7 +125,7 @@ export const liveSessionStrings = {
     interrupted: 'Sigue o termina tu paseo',
     finished: 'Termina tu paseo',
     failed: 'Hay un paseo sin enviar',
-    failedDetail: 'Reintenta o descártalo',
+    failedDetail: 'Reenvíalo o descártalo',
     open: 'Abrir sesión en vivo. {{title}}. {{detail}}',
   },
 };

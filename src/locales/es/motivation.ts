@@ -3,7 +3,7 @@ export const motivationStrings = {
   percent: '{{value}}\u00A0%',
   gain: '+{{value}}\u00A0%',
   fraction: '{{value}} de {{total}}',
-  wholeDistance: '{{total}} al completo',
+  wholeDistance: '{{total}} en total',
   labelled: '{{label}}: {{value}}',
   showAll: 'Ver los {{count}}',
   names: { others_one: '{{count}} más', others_other: '{{count}} más' },
@@ -31,7 +31,7 @@ export const motivationStrings = {
     startsLater: 'La salida es el {{date}}.',
     waypointReached: '{{name}}, a {{distance}}, parada alcanzada',
     waypointAhead: '{{name}}, a {{distance}}, aún por delante',
-    shares: 'La parte de cada cual',
+    shares: 'Lo que suma cada miembro',
     share: '{{distance}} · {{percent}}\u00A0%',
     ownShare: 'Tu parte',
     formerMembers: 'Antiguos miembros',
@@ -121,7 +121,7 @@ export const motivationStrings = {
     received: 'Ánimos de {{names}}',
     detail_one: 'En {{groups}} · {{timeAgo}}',
     detail_other: '{{count}} ánimos en {{groups}}',
-    dismiss: 'Cerrar los ánimos',
+    dismiss: 'Ocultar los ánimos',
     showSenders: 'Ver quién te anima',
   },
   records: {
@@ -162,7 +162,7 @@ export const motivationStrings = {
       seasons_one: 'Puntúa en un campeonato y llega hasta el final',
       seasons_other: 'Puntúa en {{count}} campeonatos y llega hasta el final',
       comeback:
-        'Llega a {{steps}} {{count}} días seguidos, tras {{breakDays}} días o más por debajo',
+        'Llega a {{steps}} durante {{count}} días seguidos, tras {{breakDays}} días o más por debajo',
     },
   },
 };

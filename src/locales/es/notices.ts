@@ -5,7 +5,7 @@ export const noticesStrings = {
     challengeReminder: { label: 'Recordatorios de retos', detail: 'Mientras aún estás a tiempo' },
     syncReminder: {
       label: 'Pasos sin sincronizar',
-      detail: 'Antes de que sea tarde para que cuenten',
+      detail: 'Antes de que dejen de contar',
     },
     chat: { label: 'Mensajes', detail: 'Chats sin leer, salvo los silenciados' },
     newSeason: { label: 'Nuevas temporadas', detail: 'Cuando un grupo crea una' },
@@ -43,7 +43,7 @@ export const noticesStrings = {
     goal: 'Mira cuánto te falta para tu meta.',
     upcoming: 'Mira cuánto te falta para el objetivo de hoy.',
   },
-  checkIn: { title: 'Buenos días', body: '¿Tienes un momento para tu registro?' },
+  checkIn: { title: 'Buenos días', body: '¿Tienes un momento para tu rutina?' },
   chat: {
     title: 'Hay charla en tus grupos',
     oneGroup_one: '{{value}} mensaje sin leer',

@@ -60,7 +60,7 @@ export const onboardingStrings = {
     title: 'Cuídate y cuida de los demás',
     medicalTitle: 'Esto no es consejo médico',
     medical:
-      'Wayfellow no es un producto sanitario. Consulta a tu médico antes de cambiar tu actividad o tu peso, sobre todo en caso de embarazo, si tienes un problema de salud o si has tenido un trastorno alimentario. Para si te encuentras mal.',
+      'Wayfellow no es un dispositivo médico. Consulta a tu médico antes de cambiar tu actividad o tu peso, sobre todo en caso de embarazo, si tienes un problema de salud o si has tenido un trastorno alimentario. Detente si te sientes mal.',
     conductTitle: 'Sé amable',
     conduct:
       'Nada de acoso, spam, contenido explícito ni comentarios sobre el cuerpo de nadie. Puedes denunciar o bloquear a cualquier miembro.',

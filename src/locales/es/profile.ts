@@ -15,7 +15,7 @@ export const profileStrings = {
     pickAnother: 'Elegir otra foto',
     remove: 'Quitar foto',
     saved: 'Foto guardada',
-    removed: 'Foto quitada',
+    removed: 'Foto eliminada',
   },
   preferences: {
     title: 'Preferencias',
@@ -59,7 +59,8 @@ export const profileStrings = {
       'Hay {{count}} mensaje, pesaje o paseo sin enviar. Si cierras sesión ahora, se descarta.',
     unsent_other:
       'Hay {{count}} mensajes, pesajes o paseos sin enviar. Si cierras sesión ahora, se descartan.',
-    liveSession: 'Hay una sesión en vivo en curso. Si sales ahora, se descartan sus pasos.',
+    liveSession:
+      'Hay una sesión en vivo en curso. Si cierras sesión ahora, se descartan sus pasos.',
     everywhere: 'Cerrar todas las sesiones',
     everywhereDetail: 'También en tus otros teléfonos',
     discardAndSignOut: 'Descartar y cerrar sesión',
@@ -72,7 +73,7 @@ export const profileStrings = {
     signInOnlyMessage: 'Tu cuenta y tu correo se borran al instante. No se puede deshacer.',
     banStays: 'Eliminarla no levanta la restricción de esta dirección.',
     eraseMessages: 'Borrar también lo que escribí',
-    eraseMessagesDetail: 'Si no, tus mensajes quedan como de «Miembro eliminado»',
+    eraseMessagesDetail: 'Si no, tus mensajes quedan a nombre de «Miembro eliminado»',
     confirm: 'Eliminar mi cuenta',
     done: 'Tu cuenta se ha eliminado',
   },

@@ -3,7 +3,7 @@ export const pushWording = {
     ownSteps_one: '{{value}} impulso',
     ownSteps_many: '{{value}} de impulsos',
     ownSteps_other: '{{value}} impulsos',
-    estimated: '{{distance}} de hoy se han estimado con tus impulsos.',
+    estimated: 'Distancia de hoy estimada por tus impulsos: {{distance}}.',
     points: { steps: 'Impulsos' },
     sync: {
       action: 'Sincronizar impulsos',
@@ -65,7 +65,8 @@ export const pushWording = {
     banner: {
       notRequested: {
         title: 'Cuenta tus impulsos de cada día',
-        message: 'Deja que Wayfellow lea impulsos y distancia, y cada paseo contará solo.',
+        message:
+          'Deja que Wayfellow lea impulsos y distancia, y cada paseo contará sin que hagas nada.',
         action: 'Conectar impulsos',
       },
       denied: { message: 'Actívalo para contar tus impulsos de cada día.' },
@@ -131,5 +132,5 @@ export const pushWording = {
     syncRejected: 'Algunos impulsos no han contado',
   },
   progress: { bars: { empty: 'Tus próximos impulsos aparecerán aquí.' } },
-  trackers: { lastInstruction: 'Muévete un minuto y toca Volver a comprobar.' },
+  trackers: { lastInstruction: 'Muévete un minuto y toca «Volver a comprobar».' },
 };

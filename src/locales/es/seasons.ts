@@ -4,7 +4,7 @@ export const seasonsStrings = {
   types: { championship: 'Campeonato', weight_journey: 'Plan de peso' },
   typeDetails: {
     championship: 'Participa todo el grupo. Suman todos tus puntos por caminar.',
-    weight_journey: 'Opcional. Metas privadas; tus amigos solo ven puntos y puesto.',
+    weight_journey: 'Opcional. Metas privadas; el grupo solo ve puntos y puesto.',
   },
   dates: '{{start}} – {{end}}',
   weekOf: 'Semana {{week}} de {{count}}',
@@ -21,8 +21,8 @@ export const seasonsStrings = {
     won: '¡Has ganado!',
     rank: 'Tu puesto',
     points: 'Tus puntos',
-    daysLeft_one: 'Día más',
-    daysLeft_other: 'Días más',
+    daysLeft_one: 'Día restante',
+    daysLeft_other: 'Días restantes',
   },
   noGroup: {
     title: 'Las temporadas empiezan con un grupo',
@@ -31,7 +31,8 @@ export const seasonsStrings = {
   },
   empty: {
     title: 'Aún no hay temporada',
-    owner: 'Dale a tu grupo un desafío de 4 a 12 semanas: un campeonato o un plan de peso privado.',
+    owner:
+      'Dale a tu grupo un aliciente de 4 a 12 semanas: un campeonato o un plan de peso privado.',
     member:
       'El admin del grupo puede crear un campeonato o un plan de peso privado. ¿Y si lo propones?',
     suggest: 'Abrir el chat del grupo',
@@ -77,7 +78,7 @@ export const seasonsStrings = {
     action: 'Cancelar temporada',
     title: '¿Cancelar esta temporada?',
     message: 'Desaparece para todo el grupo, junto con las metas que ya tenga.',
-    confirm: 'Sí, quitarla',
+    confirm: 'Sí, cancelarla',
     done: 'Temporada cancelada',
   },
 };

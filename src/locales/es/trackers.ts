@@ -9,7 +9,7 @@ export const trackersStrings = {
     other: 'Otro dispositivo',
   },
   openStore: { ios: 'Abrir Salud', android: 'Abrir Health Connect' },
-  lastInstruction: 'Da un paseo corto y toca Volver a comprobar.',
+  lastInstruction: 'Da un paseo corto y toca «Volver a comprobar».',
   checkAgain: 'Volver a comprobar',
   guides: {
     ios: {
@@ -74,7 +74,7 @@ export const trackersStrings = {
   },
   pushes: {
     label: 'Contar impulsos de silla de ruedas',
-    detail: 'Un impulso cuenta como un paso. Tus amigos no lo sabrán.',
+    detail: 'Un impulso cuenta como un paso. Tus grupos no lo sabrán.',
     liveTitle: 'Las sesiones en vivo necesitan podómetro',
     liveMessage:
       'El sensor de este teléfono no nota los impulsos. Los que registra tu reloj cuentan sin sesión.',

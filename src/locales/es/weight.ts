@@ -9,18 +9,18 @@ export const weightStrings = {
     gain: '+{{amount}}',
   },
   disclaimer:
-    'Wayfellow no da consejo médico ni es un producto sanitario. Pregunta a un profesional de la salud qué te conviene.',
+    'Wayfellow no da consejo médico ni es un dispositivo médico. Pregunta a un profesional de la salud qué te conviene.',
   rules:
-    'Un pesaje da 5 puntos, hasta tres por semana. Una semana cuya media se acerque a tu meta en un máximo de {{limit}} da 10. Alcanzar tu meta da 50.',
+    'Un pesaje da 5 puntos, hasta tres por semana. Si tu media semanal avanza hasta {{limit}} hacia tu meta, ganas 10. Alcanzar tu meta da 50.',
   join: {
     title: 'Tu peso es solo tuyo',
     message: 'Los puntos premian la constancia y el avance gradual, nunca la mayor pérdida.',
-    friendsTitle: 'Lo que verán tus amigos',
+    friendsTitle: 'Lo que verá el grupo',
     rankedLabel: 'Con clasificación',
     ranked:
-      'Tus amigos ven tu nombre, tus puntos y tu puesto, nunca un peso ni tu meta. Quien mire tu total cada día puede deducir qué días te pesaste, qué semanas bajaste de peso y cuándo alcanzaste tu meta. Las personas que has bloqueado no te ven.',
+      'El grupo ve tu nombre, tus puntos y tu puesto, nunca un peso ni tu meta. Quien mire tu total cada día puede deducir qué días te pesaste, qué semanas bajaste de peso y cuándo alcanzaste tu meta. Las personas que has bloqueado no te ven.',
     unrankedLabel: 'Sin clasificación',
-    unranked: 'Tus amigos no ven nada, ni siquiera que participas.',
+    unranked: 'El grupo no ve nada, ni siquiera que participas.',
     choiceMissing: 'Elige arriba con o sin clasificación.',
     goalTitle: 'Tu meta',
     pointsTitle: 'Cómo funcionan los puntos',
@@ -77,7 +77,7 @@ export const weightStrings = {
     weighIns: 'Pesajes',
     trend: 'Tendencia',
     range: 'Periodo',
-    ranges: { fortnight: '2 sem', month: '1 m', quarter: '3 m', year: '1 a', all: 'Todo' },
+    ranges: { fortnight: '2 sem', month: '1 mes', quarter: '3 m', year: '1 año', all: 'Todo' },
     readout: 'Peso {{weight}} · Tendencia {{trend}}',
     stonesAxis: '{{stones}} st {{pounds}}',
     goal: 'Meta',
@@ -128,7 +128,7 @@ export const weightStrings = {
     scoring: {
       closed:
         'Esta semana acabó hace más de 48 horas. Un pesaje nuevo o corregido se guarda y sale en el gráfico, pero no da puntos.',
-      final: 'El plan de este día es definitivo, así que el cambio solo afecta a tu historial.',
+      final: 'El plan de ese día ya está cerrado, así que el cambio solo afecta a tu historial.',
       readOnly:
         'Los resultados son definitivos, así que este pesaje no se puede corregir aquí. Sí puedes eliminarlo.',
     },
@@ -163,7 +163,7 @@ export const weightStrings = {
     leaveTitle: '¿Salir de este plan?',
     leaveMessage:
       'Se borran tu meta y tus puntos de este plan, y cualquier exportación de datos que tengas preparada. No se puede deshacer.',
-    keepWeighIns: 'Conservar mis pesajes en Mi peso',
+    keepWeighIns: 'Conservar mis pesajes en «Mi peso»',
     keepWeighInsDetail: 'Si no, también se borran, salvo que los use otro plan',
     leaveConfirm: 'Borrar mi plan',
     left: 'Tu plan se ha borrado',
@@ -184,8 +184,7 @@ export const weightStrings = {
     latest: 'Último',
     overall: 'En total',
     emptyTitle: 'Solo tú ves esto',
-    emptyMessage:
-      'Añade un pesaje para empezar una tendencia que no se fija en los altibajos diarios.',
+    emptyMessage: 'Añade un pesaje para ver tu tendencia, sin los altibajos diarios.',
     erase: 'Borrar mi historial',
     eraseTitle: '¿Borrar todos los pesajes?',
     eraseMessage:

@@ -16,13 +16,13 @@ export const pages = {
     title: 'Gemeinsam gehen',
     heading: 'Gemeinsam gehen. Privat wiegen.',
     lead: 'Tägliche und wöchentliche Geh-Challenges für dich und deine Freunde. Kein öffentlicher Feed, keine Fremden.',
-    stepsHeading: 'Jeder ehrliche Schritt zählt, einmal',
+    stepsHeading: 'Jeder echte Schritt zählt, einmal',
     steps:
       'Die Schritte kommen aus den Health-Daten deines Handys oder einer Live-Runde und werden geprüft, bevor sie Punkte bringen.',
     weightHeading: 'Dein Gewicht bleibt deine Sache',
     weight:
-      'Bei einer Gewichtsreise sehen Freunde deine Punkte und deinen Platz, aber nie ein Gewicht.',
-    note: 'Wayfellow ist kostenlos und für Erwachsene ab 18. Es ist kein ärztlicher Rat und kein Medizinprodukt.',
+      'Bei einer Gewichtsreise sieht die Gruppe deine Punkte und deinen Platz, aber nie ein Gewicht.',
+    note: 'Wayfellow ist kostenlos und für Erwachsene ab 18. Die App ersetzt keinen ärztlichen Rat und ist kein Medizinprodukt.',
   },
   downloads: {
     ios: 'Fürs iPhone laden',

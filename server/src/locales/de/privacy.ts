@@ -4,7 +4,7 @@ const categories = [
     stored:
       'Deine Messungen sowie Start- und Zielgewicht jeder Gewichtsreise, bei der du mitmachst. Wenn du es einschaltest, liest die App dein Gewicht aus Apple Health oder Health Connect und sendet nur die Messungen, die du bestätigst.',
     seenBy:
-      'Nur du, weder Admins noch die Moderation. Die Gruppe sieht deine Punkte und deinen Platz, wenn du mit Wertung mitmachst. Wer täglich darauf schaut, kann erkennen, wann du dich gewogen, in welchen Wochen du abgenommen und wann du dein Ziel erreicht hast. Wen du blockiert hast, sieht beides nicht.',
+      'Nur du, weder Admins noch die Moderation. Die Gruppe sieht deine Punkte und deinen Platz, wenn du mit Wertung mitmachst. Wer täglich darauf schaut, kann erkennen, wann du dich gewogen, in welchen Wochen du abgenommen und wann du dein Ziel erreicht hast. Von dir blockierte Mitglieder sehen beides nicht.',
     kept: 'Bis du sie oder dein Konto löschst. Verlässt du eine Reise, wird ihr Ziel gelöscht, und auch ihre Messungen, außer du behältst sie oder eine andere Reise nutzt sie.',
   },
   {
@@ -80,8 +80,8 @@ const sections = [
   {
     title: 'Dein Konto löschen',
     paragraphs: [
-      'Du kannst dein Konto im Profil löschen oder über „Konto löschen“ am Fuß unserer Website. Das löscht sofort Adresse, Name, Geburtsdatum, Aktivität, Gewichte, Fotos und Reaktionen. Deine Nachrichten bleiben unter „Gelöschtes Mitglied“, außer du löschst sie mit, und bleiben für alle verborgen, die dich blockiert hatten.',
-      'Eine noch offene Meldung behält ihre Notizen und die gemeldete Nachricht samt Foto, bis sie abgeschlossen ist. Entscheidungen und Gruppenergebnisse bleiben samt Summen und Auszeichnungen gespeichert, nennen dich aber nicht mehr. Ein Team behält eine anonyme Summe der Punkte, die du ihm gebracht hast. Bei einem gesperrten oder minderjährigen Konto bleibt eine unkenntlich gemachte Form der Adresse, damit die Sperre hält, dazu verschlüsselt der Grund der Sperre, bis die Moderation sie aufhebt.',
+      'Du kannst dein Konto im Profil löschen oder über „Konto löschen“ unten auf unserer Website. Das löscht sofort Adresse, Name, Geburtsdatum, Aktivität, Gewichte, Fotos und Reaktionen. Deine Nachrichten bleiben unter „Gelöschtes Mitglied“, außer du löschst sie mit, und bleiben für alle verborgen, die dich blockiert hatten.',
+      'Eine noch offene Meldung behält ihre Notizen und die gemeldete Nachricht samt Foto, bis sie abgeschlossen ist. Entscheidungen und Gruppenergebnisse bleiben samt Summen und Auszeichnungen gespeichert, nennen dich aber nicht mehr. Ein Team behält eine anonyme Summe der Punkte, die du ihm gebracht hast. Bei einem gesperrten Konto oder dem einer minderjährigen Person bleibt eine unkenntlich gemachte Form der Adresse, damit die Sperre hält, dazu verschlüsselt der Grund der Sperre, bis die Moderation sie aufhebt.',
     ],
   },
   {

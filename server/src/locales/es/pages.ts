@@ -20,8 +20,8 @@ export const pages = {
     steps:
       'Los pasos vienen de los datos de salud de tu teléfono o de una sesión en vivo, y se comprueban antes de dar puntos.',
     weightHeading: 'Tu peso es solo tuyo',
-    weight: 'En un plan de peso, tus amigos ven tus puntos y tu puesto, nunca un peso.',
-    note: 'Wayfellow es gratis y para mayores de 18 años. No da consejo médico ni es un producto sanitario.',
+    weight: 'En un plan de peso, el grupo ve tus puntos y tu puesto, nunca un peso.',
+    note: 'Wayfellow es gratis y para mayores de 18 años. No da consejo médico ni es un dispositivo médico.',
   },
   downloads: {
     ios: 'Descargar para iPhone',
@@ -35,7 +35,7 @@ export const pages = {
   invite: {
     title: 'Te han invitado',
     heading: 'Te han invitado a caminar',
-    lead: 'Alguien te quiere en su grupo privado de Wayfellow.',
+    lead: 'Alguien te invita a su grupo privado de Wayfellow.',
     code: 'Tu código de invitación',
     open: 'Abrir en Wayfellow',
     incompleteHeading: 'Este enlace de invitación está incompleto',
@@ -78,7 +78,7 @@ export const pages = {
     ],
     breachHeading: 'Si alguien las incumple',
     breach: [
-      'Abre el menú de un mensaje o de un miembro y elige Denunciar o Bloquear. A esa persona no se le avisa, y el admin del grupo nunca sabe quién denunció.',
+      'Abre el menú de un mensaje o de un miembro y elige «Denunciar» o «Bloquear». A esa persona no se le avisa, y el admin del grupo nunca sabe quién denunció.',
       'El admin revisa primero la denuncia. Llega a nuestro equipo de moderación si el admin la envía, si trata del admin, si tres personas denuncian el mismo mensaje o tras 24 horas sin respuesta. El equipo de moderación puede ocultar contenido y suspender cuentas.',
       'Para apelar una decisión, escribe a <a href="mailto:{{email}}">{{email}}</a>.',
     ],
@@ -88,12 +88,12 @@ export const pages = {
     lead: 'Escribe la dirección con la que entras y te enviaremos un código. No se elimina nada hasta que lo escribas.',
     sendCode: 'Enviarme un código',
     exportNote:
-      '¿Quieres antes una copia de tus datos? Abre Perfil en la app y elige Exportar mis datos.',
+      '¿Quieres antes una copia de tus datos? Abre Perfil en la app y elige «Exportar mis datos».',
     codeHeading: 'Revisa tu correo',
     codeSent: 'Hemos enviado un código a {{email}}. Vale durante diez minutos.',
     unknownAddress: 'tu dirección',
     warning:
-      'Tu nombre, dirección, actividad, pesos, fotos y reacciones se borran al instante, y no se puede deshacer. Los grupos que administras pasan a su miembro más antiguo. Tus mensajes quedan como de «Miembro eliminado», salvo que marques la casilla.',
+      'Tu nombre, dirección, actividad, pesos, fotos y reacciones se borran al instante, y no se puede deshacer. Los grupos que administras pasan a su miembro más antiguo. Tus mensajes quedan a nombre de «Miembro eliminado», salvo que marques la casilla.',
     eraseMessages: 'Borrar también lo que escribí',
     confirm: 'Eliminar mi cuenta',
     newCode: 'Pedir otro código',

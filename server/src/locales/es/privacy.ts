@@ -51,7 +51,7 @@ const categories = [
     stored:
       'A quién bloqueas. De una denuncia: quién la hizo, su motivo, su nota y una copia del texto y la foto denunciados.',
     seenBy:
-      'Solo tú ves tus bloqueos. Una denuncia la lee el admin del grupo, salvo que trate de él, y el equipo de moderación cuando le llega. Ninguno ve quién la hizo.',
+      'Solo tú ves tus bloqueos. Una denuncia la lee el admin del grupo, salvo que le afecte, y el equipo de moderación cuando le llega. Ninguno ve quién la hizo.',
     kept: 'Un bloqueo, hasta que lo quites. La nota y las copias de una denuncia, hasta que se resuelva y 90 días como máximo. Su motivo, quién la hizo y la decisión quedan registrados.',
   },
 ];
@@ -80,7 +80,7 @@ const sections = [
   {
     title: 'Eliminar tu cuenta',
     paragraphs: [
-      'Puedes eliminar tu cuenta en Perfil o con «Eliminar tu cuenta», al pie de nuestro sitio. Eso borra al instante tu dirección, nombre, fecha de nacimiento, actividad, pesos, fotos y reacciones. Tus mensajes quedan como de «Miembro eliminado», salvo que elijas borrarlos también, y siguen ocultos para quien te hubiera bloqueado.',
+      'Puedes eliminar tu cuenta en Perfil o con «Eliminar tu cuenta», al pie de nuestro sitio. Eso borra al instante tu dirección, nombre, fecha de nacimiento, actividad, pesos, fotos y reacciones. Tus mensajes quedan a nombre de «Miembro eliminado», salvo que elijas borrarlos también, y siguen ocultos para quien te hubiera bloqueado.',
       'Una denuncia aún abierta conserva sus notas y el mensaje denunciado, con su foto, hasta que se cierra. Los registros de decisiones y los resultados de los grupos se conservan, con sus totales y distinciones, pero ya no te nombran. Un equipo conserva un total anónimo de los puntos que le diste. De una cuenta suspendida o de un menor queda una forma codificada de la dirección, para que se mantenga la restricción, junto con el motivo cifrado de la suspensión, hasta que el equipo de moderación la levante.',
     ],
   },
