@@ -70,7 +70,7 @@ export function Button({
       onPress={onPress}
       onPressIn={() => scale.set(withSpring(0.96, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      style={[styles.rounded, style]}
+      style={[styles.frame, styles.rounded, style]}
     >
       <Animated.View
         style={[styles.rounded, hasGlow && { boxShadow: getGlow(palette[tone]) }, scaleStyle]}
@@ -95,6 +95,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
   rounded: { borderRadius: radii.capsule },
   capsule: {
     minHeight: 56,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { radii, space, SPRING_CONFIG, usePalette } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, radii, space, SPRING_CONFIG, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { Tappable } from './Tappable';
@@ -61,6 +61,7 @@ export function CapsuleToggle<Value extends string>({
                 isCentered
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {option.label}
               </AppText>

@@ -58,7 +58,12 @@ export function PageHeader({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="note" tone="textMuted" numberOfLines={1}>
+          <AppText
+            variant="note"
+            tone="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

@@ -11,7 +11,7 @@ import { Row } from './Flex';
 
 interface SectionProps {
   title?: string;
-  /** Shown at the end of the title's line. */
+  /** Shown at the end of the title's line, or below it when both do not fit. */
   accessory?: ReactNode;
   /** The position on the page, which staggers the entrance. */
   index?: number;
@@ -35,7 +35,7 @@ export function Section({ title, accessory, index = 0, children }: SectionProps)
   return (
     <Animated.View style={[{ gap: space.x3 }, entranceStyle]}>
       {title !== undefined && (
-        <Row justify="space-between" gap={space.x3}>
+        <Row justify="space-between" wraps style={{ columnGap: space.x3 }}>
           <AppText variant="subheading" role="heading" style={{ flexShrink: 1 }}>
             {title}
           </AppText>

@@ -1,6 +1,6 @@
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { GUTTER, space, usePalette } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, GUTTER, space, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { PageFrame } from './PageFrame';
@@ -57,7 +57,12 @@ export function TabPage({
       >
         <Row gap={space.x2} align="flex-end">
           <Column fills>
-            <AppText variant="smallStrong" tone="textMuted" numberOfLines={1}>
+            <AppText
+              variant="smallStrong"
+              tone="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {overline}
             </AppText>
             <AppText variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit>

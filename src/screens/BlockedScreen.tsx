@@ -18,6 +18,9 @@ import { setBlocked } from '@/queries/safety';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { space } from '@/theme';
 
+/** With less room, the button moves below the name. */
+const MIN_NAME_WIDTH = 80;
+
 function BlockedRow({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation('safety');
   const { userId, displayName: name } = block;
@@ -28,9 +31,9 @@ function BlockedRow({ block }: { block: Block }): ReactElement {
     onError: showErrorToast,
   });
   return (
-    <Row gap={space.x3} style={{ paddingVertical: space.x3 }}>
+    <Row gap={space.x3} justify="flex-end" wraps style={{ paddingVertical: space.x3 }}>
       <Avatar id={userId} name={name} />
-      <Column fills>
+      <Column fills style={{ minWidth: MIN_NAME_WIDTH }}>
         <AppText variant="smallStrong" numberOfLines={2}>
           {name}
         </AppText>

@@ -43,12 +43,10 @@ function ShareRow({ trail, name, steps, picture, tone }: ShareRowProps): ReactEl
     >
       {picture}
       <Column fills gap={6}>
-        <Row gap={space.x2}>
-          <Column fills>
-            <AppText variant="smallStrong" numberOfLines={1}>
-              {name}
-            </AppText>
-          </Column>
+        <Row justify="space-between" wraps style={{ columnGap: space.x2 }}>
+          <AppText variant="smallStrong" numberOfLines={1} style={{ flexShrink: 1 }}>
+            {name}
+          </AppText>
           <AppText variant="note" tone="textMuted">
             {share}
           </AppText>
