@@ -38,7 +38,7 @@ export const goalsStrings = {
     unit: 'Schritte',
     startsToday: 'Es gilt ab heute, in all deinen Gruppen.',
     startsTomorrow: 'Eine Änderung gilt ab morgen. Vergangene Tage behalten ihr Ziel.',
-    visibilityTitle: 'Deine Gruppen sehen es',
+    visibilityTitle: 'Dein Ziel ist sichtbar',
     visibility:
       'Deine Gruppen sehen dein Ziel, seine Serie und wie viel Prozent davon du schaffst. Punkte und Challenges bleiben, wie sie sind.',
     remove: 'Mein Ziel entfernen',

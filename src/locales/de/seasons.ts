@@ -61,7 +61,7 @@ export const seasonsStrings = {
     name: 'Name (optional)',
     namePlaceholder: 'Fit in den Frühling',
     prize: 'Preis (optional)',
-    prizePlaceholder: 'Wer gewinnt, wählt das Lokal',
+    prizePlaceholder: 'Ein Abendessen',
     overlap:
       'In dieser Zeit läuft schon eine {{type}} ({{dates}}). Wähl einen späteren Beginn oder weniger Wochen.',
     review: 'Prüfen',

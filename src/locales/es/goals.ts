@@ -38,7 +38,7 @@ export const goalsStrings = {
     unit: 'pasos',
     startsToday: 'Empieza hoy, en todos tus grupos.',
     startsTomorrow: 'El cambio se aplica mañana. Los días pasados conservan su meta.',
-    visibilityTitle: 'Tus grupos la verán',
+    visibilityTitle: 'Tu meta es visible',
     visibility:
       'Tus grupos ven tu meta, su racha y el porcentaje que logras. Los puntos y los retos de tus grupos no cambian.',
     remove: 'Quitar mi meta',

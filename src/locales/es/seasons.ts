@@ -61,7 +61,7 @@ export const seasonsStrings = {
     name: 'Nombre (opcional)',
     namePlaceholder: 'Pasos de primavera',
     prize: 'Premio (opcional)',
-    prizePlaceholder: 'Quien gane elige restaurante',
+    prizePlaceholder: 'Una cena',
     overlap:
       'Estas fechas coinciden con otro {{type}}, {{dates}}. Elige un inicio posterior o menos semanas.',
     review: 'Revisar',
