@@ -3,10 +3,14 @@
 
 interface Fiber {
   return: Fiber | null;
-  memoizedProps?: { maxFontSizeMultiplier?: number; adjustsFontSizeToFit?: boolean } | null;
+  memoizedProps?: {
+    allowFontScaling?: boolean;
+    maxFontSizeMultiplier?: number;
+    adjustsFontSizeToFit?: boolean;
+  } | null;
 }
 
-/** Applies the two Text props that a phone honours and React Native Web ignores. */
+/** Applies the Text props that a phone honours and React Native Web ignores. */
 export function emulateFontScaling(fontScale: number) {
   /** A phone shrinks text further, but the result would be hard to read. */
   const MIN_SHRINK_FACTOR = 0.6;
@@ -19,10 +23,21 @@ export function emulateFontScaling(fontScale: number) {
     return fiber?.memoizedProps;
   }
 
+  /** `scrollWidth` is rounded, and a fraction of a pixel is enough for an ellipsis. */
+  function hasRoomForText(element: Element) {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return (
+      element.scrollWidth <= element.clientWidth &&
+      range.getBoundingClientRect().width <= element.getBoundingClientRect().width
+    );
+  }
+
   const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto]')].flatMap((element) => {
     const props = findTextProps(element);
     if (!props) return [];
-    const scale = Math.min(fontScale, props.maxFontSizeMultiplier!);
+    const scale =
+      props.allowFontScaling === false ? 1 : Math.min(fontScale, props.maxFontSizeMultiplier!);
     const { fontSize, lineHeight } = getComputedStyle(element);
     const size = parseFloat((element.dataset.fontSize ??= fontSize)) * scale;
     element.style.fontSize = `${size}px`;
@@ -31,15 +46,16 @@ export function emulateFontScaling(fontScale: number) {
   });
   for (const { element, size } of texts) {
     for (let factor = 0.95; factor >= MIN_SHRINK_FACTOR; factor -= 0.025) {
-      if (element.scrollWidth <= element.clientWidth) break;
+      if (hasRoomForText(element)) break;
       element.style.fontSize = `${size * factor}px`;
     }
   }
 }
 
-/** The height by which the longest scrolling view exceeds its frame. */
+/** The height by which the longest scrolling view exceeds its frame, in the open sheet if any. */
 export function measureOverflow() {
-  const overflows = [...document.querySelectorAll('div')]
+  const root = document.querySelector('[role=dialog]') ?? document;
+  const overflows = [...root.querySelectorAll('div')]
     .filter((element) => getComputedStyle(element).overflowY === 'auto')
     .map((element) => element.scrollHeight - element.clientHeight);
   return Math.max(0, ...overflows);
