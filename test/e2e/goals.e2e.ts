@@ -111,6 +111,7 @@ test('a suggested goal is set after a note that friends will see it', async ({
 
   await expect(page.getByText('of 3,500 steps', { exact: true })).toBeVisible();
   await expect(page.getByRole('img', { name: 'goal reached on 1 day' })).toBeVisible();
+  await expect(page.getByRole('img', { name: '3,540 steps, without a goal' })).toBeVisible();
   await checkScreen(page, 'goal-screen', { height: 1200 });
 });
 

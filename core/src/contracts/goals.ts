@@ -31,7 +31,7 @@ export const goalStatusSchema = z.object({
 
 const stepGoalSchema = goalStatusSchema.extend({
   suggestedSteps: z.int().nullable(),
-  /** The days of the last twelve weeks that had a goal, oldest first. */
+  /** The days of the last twelve weeks that had a goal, and recent ones with steps, oldest first. */
   days: z.array(goalDaySchema),
 });
 

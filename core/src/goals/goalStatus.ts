@@ -57,7 +57,7 @@ export function calculateStepGoal(history: GoalHistory, date: IsoDate): StepGoal
   return {
     ...status,
     suggestedSteps: suggestGoal(days.slice(-1 - BASELINE_DAY_COUNT, -1), status.steps),
-    days: days.filter((day) => day.goalSteps !== null),
+    days: days.filter((day) => day.goalSteps !== null || day.steps > 0),
   };
 }
 

@@ -81,9 +81,10 @@ export function DayBars({ history }: { history: DayHistory }): ReactElement {
     verifiedValue,
     lateValue,
     isAway,
+    hasNoGoal,
   }: ProgressDay): string {
     if (isAway) return t('bars.awaySummary', { date: formatDate(date, 'long') });
-    const summary = t('bars.daySummary', {
+    const summary = t(hasNoGoal ? 'bars.noGoalSummary' : 'bars.daySummary', {
       date: formatDate(date, 'long'),
       value: formatOwnValue(verifiedValue, metric, distanceUnits),
       target: formatOwnValue(target, metric, distanceUnits),

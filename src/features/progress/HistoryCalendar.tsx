@@ -14,7 +14,7 @@ import { countCompletedDays, listCalendarWeeks, type DayHistory } from './histor
 const WEEKS_PER_LABEL = 3;
 const WEEKDAY_COLUMN_WIDTH = 14;
 
-/** A column a week and a cell a day. Days outside the membership are only outlined. */
+/** A column a week and a cell a day. Days outside the membership or the goal are only outlined. */
 export function HistoryCalendar({ history }: { history: DayHistory }): ReactElement {
   const { t } = useTranslation('progress');
   const palette = usePalette();
@@ -33,7 +33,7 @@ export function HistoryCalendar({ history }: { history: DayHistory }): ReactElem
 
   function getCellStyle(date: IsoDate): ViewStyle {
     const day = daysByDate.get(date);
-    if (!day) return { borderWidth: 1, borderColor: palette.border };
+    if (!day || day.hasNoGoal) return { borderWidth: 1, borderColor: palette.border };
     const backgroundColor = levelColors[getDayLevel(day)];
     if (date !== history.today) return { backgroundColor };
     return { backgroundColor, borderWidth: 2, borderColor: palette.textPrimary };

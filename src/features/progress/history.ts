@@ -8,7 +8,11 @@ import { getChallengeStatus } from '@wayfellow/core/points';
 export const HISTORY_KINDS = ['goal', 'target'] as const;
 
 export type HistoryKind = (typeof HISTORY_KINDS)[number];
-export type ProgressDay = Omit<Progress['days'][number], 'expiredSteps'> & { isAway?: boolean };
+export type ProgressDay = Omit<Progress['days'][number], 'expiredSteps'> & {
+  isAway?: boolean;
+  /** The day had no goal, so `target` only scales its bar. */
+  hasNoGoal?: boolean;
+};
 
 export interface DayHistory {
   kind: HistoryKind;
@@ -28,11 +32,12 @@ export function toGoalHistory({ today, days }: StepGoal, progress?: Progress): D
     days: days.map((day) => ({
       date: day.date,
       metric: 'steps',
-      target: day.goalSteps ?? Infinity,
+      target: day.goalSteps ?? today.goalSteps ?? Infinity,
       verifiedValue: day.steps,
       lateValue: expiredStepsByDate.get(day.date) ?? 0,
       status: getChallengeStatus(isGoalMet(day), day.date < today.date),
       isAway: day.isAway,
+      hasNoGoal: day.goalSteps === null,
     })),
   };
 }

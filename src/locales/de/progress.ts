@@ -22,6 +22,7 @@ export const progressStrings = {
     target: 'Ziel: {{amount}}',
     goal: 'Mein Ziel: {{amount}}',
     awaySummary: '{{date}}: abwesend.',
+    noGoalSummary: '{{date}}: {{value}}, ohne Ziel.',
     daySummary: '{{date}}: {{value}}, Ziel: {{target}}.',
     lateSummary: 'Dazu {{value}} verspätet.',
     late: 'Zu spät angekommen',

@@ -22,6 +22,7 @@ export const progressStrings = {
     target: 'Target: {{amount}}',
     goal: 'My goal: {{amount}}',
     awaySummary: '{{date}}: away.',
+    noGoalSummary: '{{date}}: {{value}}, without a goal.',
     daySummary: '{{date}}: {{value}} of {{target}}.',
     lateSummary: 'Another {{value}} arrived late.',
     late: 'Arrived too late',

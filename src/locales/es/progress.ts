@@ -22,6 +22,7 @@ export const progressStrings = {
     target: 'Objetivo: {{amount}}',
     goal: 'Mi meta: {{amount}}',
     awaySummary: '{{date}}: ausente.',
+    noGoalSummary: '{{date}}: {{value}}, sin meta.',
     daySummary: '{{date}}: {{value}} de {{target}}.',
     lateSummary: 'Y {{value}} más con retraso.',
     late: 'Llegó demasiado tarde',

@@ -36,11 +36,21 @@ test('a day without a goal ends the streak', () => {
   expect(calculateGoalStatus({ ...history, goals }, getDate(2)).streak).toBe(1);
 });
 
+test('the days before a first goal are listed if they have steps', () => {
+  const history = buildGoalHistory(null, [3500, 0, 900]);
+  const goals = scheduleGoal([], 3000, getDate(2));
+
+  expect(calculateStepGoal({ ...history, goals }, getDate(2)).days).toMatchObject([
+    { steps: 3500, goalSteps: null },
+    { steps: 900, goalSteps: 3000 },
+  ]);
+});
+
 test('a rolled-over goal equals the one calculated on the later date', () => {
   const scenario = fc.record({
     dailySteps: fc.array(fc.constantFrom(0, 4000, 4000), { minLength: 4, maxLength: 4 }),
     nextGoal: fc.constantFrom(null, 3000, 5000),
-    awayDayIndexes: fc.constantFrom([], [1], [2, 3, 4], [4, 5], [6]),
+    awayDayIndexes: fc.constantFrom([], [1], [2, 3, 4], [4, 5], [6], [3, 5, 6]),
     laterDayIndex: fc.integer({ min: 3, max: 8 }),
   });
   fc.assert(
