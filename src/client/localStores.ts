@@ -10,10 +10,14 @@ interface GroupSelection {
   groupId: string | null;
 }
 
+export type SortKey = 'points' | 'goal' | 'steps';
+
 /** The account's state that only this phone has. */
 export interface LocalStores {
   /** The group that the Challenges and Season tabs show. */
   selectedGroup: StoreApi<GroupSelection>;
+  /** The order that the member last chose for a leaderboard. */
+  leaderboardSort: StoreApi<{ sortKey: SortKey }>;
   /** What the member has typed and not sent, by `GROUP_ID.KIND`. */
   drafts: StoreApi<Record<string, string>>;
   /** By group id: the `createdAt` of the newest message seen on this phone. The server may trail it. */
@@ -38,6 +42,10 @@ export async function openLocalStores(
     selectedGroup: createPersistedStore<GroupSelection>(
       createStoredValue(storage, 'selectedGroup'),
       { groupId: null },
+    ),
+    leaderboardSort: createPersistedStore<{ sortKey: SortKey }>(
+      createStoredValue(storage, 'leaderboardSort'),
+      { sortKey: 'points' },
     ),
     drafts: createPersistedStore<Record<string, string>>(unsentStorage.createValue('drafts'), {}),
     readMarkers: createPersistedStore<Record<string, string>>(

@@ -212,3 +212,16 @@ test("a saved goal shows while the phone's date is behind the member's", async (
 
   await expect(page.getByText('3,000 steps to go')).toBeVisible();
 });
+
+test('the leaderboard opens in the order that was last chosen', async ({ server, openApp }) => {
+  const [ana, ben] = [await createUser(server, 'Ana'), await createUser(server, 'Ben')];
+  const group = await createGroup(ana, [ben]);
+  await setStepGoal(ben, 3000);
+  await submitWalk(ben, { steps: 3500 });
+  const page = await openApp({ user: ana, path: `/group/${group.id}?tab=leaderboard` });
+  await page.getByRole('button', { name: 'Sorted by points' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Sorted by own goal' })).toBeVisible();
+});

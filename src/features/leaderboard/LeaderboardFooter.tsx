@@ -7,11 +7,11 @@ import {
 } from '@wayfellow/core/points';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SortKey } from '@/client/localStores';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
 import { formatSteps } from '@/lib/format';
 import { space } from '@/theme';
-import type { SortKey } from './sortRows';
 
 export function LeaderboardFooter({
   sortKey,

@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState, type ComponentType, type ReactElement }
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { SortKey } from '@/client/localStores';
 import { Button } from '@/components/Button';
 import { StandingRow } from '@/components/StandingRow';
 import { useAccount } from '@/hooks/appContext';
@@ -12,7 +13,7 @@ import { useMembers } from '@/hooks/queries';
 import { GUTTER, MIN_TOUCH_SIZE, space, usePalette } from '@/theme';
 import { LeaderboardFooter } from './LeaderboardFooter';
 import { LeaderboardHeader } from './LeaderboardHeader';
-import { listSortKeys, sortRows, type SortKey } from './sortRows';
+import { listSortKeys, sortRows } from './sortRows';
 
 /** Components of other features, which the screen supplies. */
 export interface LeaderboardSlots {

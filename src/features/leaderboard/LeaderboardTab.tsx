@@ -1,10 +1,11 @@
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { selectGroup } from '@/client/localStores';
+import { useStore } from 'zustand';
+import { selectGroup, type SortKey } from '@/client/localStores';
 import { Button } from '@/components/Button';
 import { CapsuleToggle } from '@/components/CapsuleToggle';
 import { EmptyState } from '@/components/EmptyState';
@@ -17,7 +18,6 @@ import { LEADERBOARD_PERIODS } from '@/queries/scores';
 import { GUTTER, space } from '@/theme';
 import { LeaderboardList, type LeaderboardSlots } from './LeaderboardList';
 import { MemberSheet } from './MemberSheet';
-import type { SortKey } from './sortRows';
 
 function NoChampionshipState({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('leaderboard');
@@ -58,7 +58,12 @@ export function LeaderboardTab({
     LEADERBOARD_PERIODS.find((name) => name === params.period) ?? 'today',
   );
   const [member, setMember] = useState<LeaderboardRow | null>(null);
-  const [sortKey, setSortKey] = useState<SortKey>('points');
+  const { leaderboardSort } = useAccount();
+  const { sortKey } = useStore(leaderboardSort);
+  const setSortKey = useCallback(
+    (newKey: SortKey) => leaderboardSort.setState({ sortKey: newKey }),
+    [leaderboardSort],
+  );
   const query = useLeaderboard(group.id, period);
   return (
     <Column fills gap={space.x2}>

@@ -1,7 +1,6 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import { rankByValue } from '@wayfellow/core/ranking';
-
-export type SortKey = 'points' | 'goal' | 'steps';
+import type { SortKey } from '@/client/localStores';
 
 /** In the order in which the sort button offers them. */
 export function listSortKeys(rows: readonly LeaderboardRow[]): SortKey[] {
