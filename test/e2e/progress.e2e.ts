@@ -112,3 +112,13 @@ test('a late day links to its receipt', async ({ server, openApp }) => {
 
   await expect(page.getByText('These steps arrived more than 48 hours after')).toBeVisible();
 });
+
+test('My goal lists a late day', async ({ server, openApp }) => {
+  const ana = await createUser(server, 'Ana');
+  await setStepGoal(ana, 4000);
+  const page = await openProgressWithLateDays(server, openApp, ana);
+
+  await page.goto('/my-goal');
+
+  await expect(page.getByRole('button', { name: /7 Mar 7,000 steps arrived late/ })).toBeVisible();
+});
