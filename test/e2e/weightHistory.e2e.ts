@@ -125,3 +125,16 @@ test("an import with only another person's readings says so", async ({ server, o
 
   await expect(page.getByText("looks like someone else's weight")).toBeVisible();
 });
+
+test('deleting a day with two values says which one Undo restores', async ({ server, openApp }) => {
+  const { ana } = await createJourney(server);
+  const { date } = await saveHistoryEntry(ana, 82.2);
+  await server.setTime('2026-04-05T08:00:00Z');
+  await saveHistoryEntry(ana, 81.5, date);
+  const page = await openApp({ user: ana, path: '/my-weight' });
+
+  await getWeighInRow(page, /Also 82.2 kg 81.5 kg/).click();
+  await page.getByRole('button', { name: 'Delete weigh-in' }).click();
+
+  await expect(page.getByText('undoing brings back 81.5 kg alone')).toBeVisible();
+});

@@ -51,7 +51,10 @@ export function JourneyOverview({ journey, goal }: { journey: Journey; goal: Goa
   const { entries, trend } = useJourneyEntries(journey.weighIns, facts);
   const journeyTrend = trend.filter(({ date }) => isJourneyDate(facts, date));
   const latestEntry = journeyTrend.at(-1);
-  const goalDate = status === 'active' ? estimateGoalDate(trend, facts.goalGrams, today) : null;
+  const goalDate =
+    status === 'active' && score.goalPoints === 0
+      ? estimateGoalDate(trend, facts.goalGrams, today)
+      : null;
   const missedDate = findLatestMissedDate(trend, status === 'ended' ? endDate : addDays(today, -1));
   const canAddMissedDate = !isFinal && isJourneyDate(facts, missedDate);
 

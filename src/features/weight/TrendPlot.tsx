@@ -23,9 +23,15 @@ interface TrendPlotProps {
 const CHART_HEIGHT = 220;
 /** Keeps the line and the goal off the plot's edges, in kg or lb. */
 const DOMAIN_MARGIN = 0.3;
-const MAX_DAYS_WITHOUT_YEAR = 365;
+const MAX_DAYS_WITHOUT_YEAR = 270;
+/** More dots overlap, and would hide the line at full size. */
+const MAX_FULL_SIZE_DOTS = 100;
 
-function listSeries(palette: Palette): LineChartSeries<TrendPoint>[] {
+function listSeries(palette: Palette, pointCount: number): LineChartSeries<TrendPoint>[] {
+  const dotStyle =
+    pointCount > MAX_FULL_SIZE_DOTS
+      ? { radius: 1.5, opacity: 0.2 }
+      : { radius: 2.5, opacity: 0.45 };
   return [
     {
       yKey: 'trend',
@@ -40,7 +46,7 @@ function listSeries(palette: Palette): LineChartSeries<TrendPoint>[] {
       yKey: 'weight',
       color: palette.private,
       strokeOpacity: 0,
-      dot: { radius: 2.5, fill: 'series', strokeWidth: 0, opacity: 0.45 },
+      dot: { ...dotStyle, fill: 'series', strokeWidth: 0 },
     },
   ];
 }
@@ -80,7 +86,7 @@ export function TrendPlot({
           height={CHART_HEIGHT}
           data={points}
           xKey="day"
-          series={listSeries(palette)}
+          series={listSeries(palette, points.length)}
           legend={false}
           tooltip={false}
           crosshair={{ color: palette.textFaint, strokeWidth: 1 }}

@@ -79,7 +79,7 @@ export const weightStrings = {
     trend: 'Trend',
     range: 'Zeitraum',
     ranges: { fortnight: '2 W', month: '1 M', quarter: '3 M', year: '1 J', all: 'Alle' },
-    readout: 'Gewogen {{weight}} · Trend {{trend}}',
+    readout: 'Gewogen {{weight}} · Trend\u00A0{{trend}}',
     stonesAxis: '{{stones}} st {{pounds}}',
     goal: 'Ziel',
     summary_one:

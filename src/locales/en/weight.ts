@@ -78,7 +78,7 @@ export const weightStrings = {
     trend: 'Trend',
     range: 'Period',
     ranges: { fortnight: '2 wk', month: '1 mo', quarter: '3 mo', year: '1 yr', all: 'All' },
-    readout: 'Weighed {{weight}} · Trend {{trend}}',
+    readout: 'Weighed {{weight}} · Trend\u00A0{{trend}}',
     stonesAxis: '{{stones}} st {{pounds}}',
     goal: 'Goal',
     summary_one: 'Chart of 1 weigh-in: {{last}} on {{lastDate}}. Your trend is {{trend}}.',

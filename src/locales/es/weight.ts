@@ -78,7 +78,7 @@ export const weightStrings = {
     trend: 'Tendencia',
     range: 'Periodo',
     ranges: { fortnight: '2 sem', month: '1 mes', quarter: '3 m', year: '1 año', all: 'Todo' },
-    readout: 'Peso {{weight}} · Tendencia {{trend}}',
+    readout: 'Peso {{weight}} · Tendencia\u00A0{{trend}}',
     stonesAxis: '{{stones}} st {{pounds}}',
     goal: 'Meta',
     summary_one: 'Gráfico de 1 pesaje: {{last}} el {{lastDate}}. Tu tendencia es {{trend}}.',
