@@ -155,5 +155,5 @@ const styles = StyleSheet.create({
     opacity: 0.4,
   },
   header: { paddingLeft: GUTTER, paddingRight: space.x3, paddingTop: space.x1 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
