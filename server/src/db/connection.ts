@@ -40,8 +40,10 @@ export function connectDatabase(
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     query_timeout: STATEMENT_TIMEOUT_MS + RESPONSE_MARGIN_MS,
-    // Not a startup parameter, which PgBouncer would reject. The pool awaits this hook.
-    onConnect: (client) => client.query(`set statement_timeout = ${STATEMENT_TIMEOUT_MS}`),
+    // Not startup parameters, which PgBouncer would reject. The pool awaits this hook.
+    // JIT compiles a statement with a high estimated cost on every execution, which takes far longer than running it.
+    onConnect: (client) =>
+      client.query(`set statement_timeout = ${STATEMENT_TIMEOUT_MS}; set jit = off`),
     // Kept open, since a new connection must prepare and plan every query again.
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
