@@ -1,5 +1,6 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { dataRightsRoutes } from '@wayfellow/core/contracts/dataRights';
+import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { safetyRoutes } from '@wayfellow/core/contracts/safety';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
@@ -46,6 +47,16 @@ test('version 1 steps count for a first goal', async ({ ana }) => {
 
   expect(goal).toMatchObject({ streak: 1, today: { steps: 6200 } });
   expect(rows.find(({ userId }) => userId === ana.id)?.goalPercent).toBe(124);
+});
+
+test('a version 1 day is one of the seven that a suggestion needs', async ({ ana }) => {
+  for (let day = 9; day <= 14; day += 1) {
+    ana.server.clock.setTime(Date.UTC(2026, 3, day, 15));
+    await submitWalk(ana, { steps: 3540 });
+  }
+  ana.server.clock.setTime(Date.UTC(2026, 3, 15, 15));
+
+  expect((await ana.call(goalRoutes.getStepGoal)).suggestedSteps).toBe(3500);
 });
 
 test('a version 1 championship keeps its result, without a finale', async ({ ana }) => {

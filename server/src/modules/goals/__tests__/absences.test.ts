@@ -58,6 +58,21 @@ test('steps on a day away earn points and are left out of the percent', async ({
   expect(await getAnaRow('today')).toMatchObject({ points: 2, goalPercent: null });
 });
 
+test('the percent omits an absence that spans two goals, and a later one', async ({ server }) => {
+  const { ana, getAnaRow } = await createFriends(server);
+  await setStepGoal(ana, 4000);
+  await submitWalk(ana, { steps: 4000 });
+  await setAbsence(ana, '2026-03-05', '2026-03-06');
+  await setAbsence(ana, '2026-03-08', '2026-03-09');
+  await advanceDays(server);
+  await setStepGoal(ana, 5000);
+  await advanceDays(server, 2);
+
+  await submitWalk(ana, { steps: 2500 });
+
+  expect((await getAnaRow('week')).goalPercent).toBe((100 + 50) / 2);
+});
+
 test('ending an absence counts today again', async ({ server }) => {
   const { ana, getAnaRow } = await createFriends(server);
   await setStepGoal(ana, 4000);
