@@ -26,7 +26,8 @@ export const LAYERS = {
     ['main'],
   ],
   src: [
-    ['locales', 'services', 'theme'],
+    ['locales', 'theme'],
+    ['services'],
     ['lib'],
     ['api'],
     ['queries'],

@@ -22,7 +22,7 @@ test('the best streak outlasts the current one', () => {
   expect(calculateGoalStatus(history, getDate(3))).toMatchObject({ streak: 1, bestStreak: 2 });
 });
 
-test('each day is judged by the goal that it had', () => {
+test('each day is compared with the goal that it had', () => {
   const history = buildGoalHistory(3000, [3000, 3000, 8000]);
   const goals = scheduleGoal(history.goals, 8000, getDate(1));
 

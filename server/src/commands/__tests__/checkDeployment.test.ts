@@ -146,7 +146,7 @@ test.for([
   { ageDays: 1.5, failures: {} },
   { ageDays: 3.5, failures: { backups: expect.stringContaining('latest dump is 3 days old') } },
 ])(
-  'the latest dump is judged at $ageDays days',
+  'the latest dump is checked at $ageDays days',
   async ({ ageDays, failures }, { findFailures }) => {
     const directory = await createTemporaryDirectory();
     const dumpPath = join(directory, 'wayfellow-20260304T031500Z.dump.enc');
