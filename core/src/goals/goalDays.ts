@@ -61,6 +61,11 @@ export function calculateGoalPercent({ steps, goalSteps, isAway }: GoalDay): num
   return Math.min(MAX_GOAL_PERCENT, (100 * steps) / goalSteps);
 }
 
+/** A period's percent, from the sum over its `dayCount` days that had a goal and were not away. */
+export function averageGoalPercents(percentSum: number, dayCount: number): number | null {
+  return dayCount === 0 ? null : Math.round(percentSum / dayCount);
+}
+
 /** The streak once `day` has ended. A day away neither extends nor ends it. */
 export function advanceGoalStreak(streak: number, day: GoalDay): number {
   if (day.isAway) return streak;

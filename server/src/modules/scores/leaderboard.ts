@@ -1,5 +1,6 @@
 import type { LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import type { IsoDate } from '@wayfellow/core/dates';
+import { averageGoalPercents } from '@wayfellow/core/goals/goalDays';
 import { and, between, eq, lt, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { aggregateArray } from '../../db/batchedQuery';
 import { isActiveMembership, isAwayOn, isCountedScore } from '../../db/conditions';
@@ -19,6 +20,11 @@ interface LeaderboardRequest {
   /** The viewer's date, for `previousRank`, `goalPercent` and `isAway`. */
   today?: IsoDate;
   now: number;
+}
+
+interface MemberRow extends Omit<LeaderboardRow, 'goalPercent'> {
+  goalPercentSum: number;
+  goalDayCount: number | null;
 }
 
 /** Names each column after its key, which makes that its key in JSON too. */
@@ -56,7 +62,7 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
 
   const members = db
     .select(
-      aliasFields<keyof LeaderboardRow>({
+      aliasFields<keyof MemberRow>({
         rank: sql`rank() over (order by ${totals.points} desc)`,
         userId: users.id,
         displayName: users.displayName,
@@ -66,7 +72,8 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
         distanceM: totals.distanceM,
         hasWeeklyPoints: totals.hasWeeklyPoints,
         previousRank: sql`case when ${hasPreviousRanks} then rank() over ${byEarlierPoints} end`,
-        goalPercent: sql`floor(${totals.goalPercentSum} / nullif(${goalDayCount}, 0) + 0.5)::int`,
+        goalPercentSum: totals.goalPercentSum,
+        goalDayCount,
         isAway: isAwayOn(users.id, today),
         team: selectMemberTeam(db, sql.placeholder('groupId'), lastPlayedDate),
       }),
@@ -84,7 +91,7 @@ const getLeaderboardQuery = definePreparedQuery((db) => {
     .as('members');
   const order = [members.rank, members.displayName, members.userId];
   return db
-    .select({ rows: aggregateArray(sql<LeaderboardRow>`members`, order) })
+    .select({ rows: aggregateArray(sql<MemberRow>`members`, order) })
     .from(members)
     .prepare('get_leaderboard');
 });
@@ -101,5 +108,9 @@ export async function rankMembers(
     joinedBy,
     now: new Date(now),
   });
-  return result?.rows ?? [];
+  return (result?.rows ?? []).map((row) =>
+    Object.assign(row, {
+      goalPercent: averageGoalPercents(row.goalPercentSum, row.goalDayCount ?? 0),
+    }),
+  );
 }
