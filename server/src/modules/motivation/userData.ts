@@ -27,7 +27,9 @@ export async function exportMotivationData(
       ...Object.entries({ bestDay, bestWeek, longestDay }).flatMap(([name, record]) =>
         record ? [{ name, ...record }] : [],
       ),
-      ...Object.entries(totals).map(([name, value]) => ({ name, date: null, value })),
+      ...Object.entries(totals).flatMap(([name, value]) =>
+        value > 0 ? [{ name, date: null, value }] : [],
+      ),
     ],
     earnedBadges: await db.select().from(earnedBadges).where(eq(earnedBadges.userId, userId)),
   };

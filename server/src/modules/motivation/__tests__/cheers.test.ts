@@ -118,9 +118,11 @@ test('a hidden cheer is exported to its sender only, with no sign of the block',
   expect(await exportMotivationData(server.context, ben.id)).toEqual({
     cheers: [],
     earnedBadges: [],
+    personalRecords: [],
   });
   expect(await exportMotivationData(server.context, cleo.id)).toEqual({
     earnedBadges: [],
+    personalRecords: [],
     cheers: [{ groupId: group.id, direction: 'sent', sentAt: expect.any(Date) }],
   });
 });
