@@ -40,7 +40,7 @@ test('Profile leads to what each source has written', async ({ server, openApp }
 test("a tracker's guide ends by reading the health store again", async ({ server, openApp }) => {
   const page = await openAsMember(server, openApp, '/step-sources');
   await page.getByRole('button', { name: 'Fitbit or Pixel Watch' }).click();
-  await expect(page.getByText('Pull down on the Today tab to sync.')).toBeVisible();
+  await expect(page.getByText('Open Google Health near your tracker to sync.')).toBeVisible();
   await checkScreen(page, 'tracker-guide');
   await setDeviceState(page, 'healthRecords', buildHealthRecords(3412, { source: 'Fitbit' }));
 

@@ -95,7 +95,9 @@ test('a member joins with an ambitious goal in pounds', async ({ server, openApp
   await expect(page.getByText('That would take more than 2.2 lb a week.')).toBeVisible();
   await checkScreen(page, 'journey-join-pounds', { height: 1300 });
   await page.getByRole('button', { name: 'Start my journey' }).click();
-  await addWeighIn(page, '151.0');
+  await page.getByRole('button', { name: 'Add weigh-in' }).click();
+  await submitWeight(page, '151.0');
+  await page.getByRole('button', { name: 'Yes, keep it' }).click();
 
   await expect(getWeighInRow(page, 'Today 151.0 lb')).toBeVisible();
 });
