@@ -107,7 +107,7 @@ const sections = [
   },
 ];
 
-/** The source of the page `/privacy` and of docs/privacy.md, which `npm run docs:privacy` rewrites. */
+/** The source of the page `/privacy` and of its excerpt in docs/privacy.md (`npm run docs:privacy`). */
 export const privacyNotice = {
   title: 'Privacy',
   lead: 'Your groups see how you walk. No other member or moderator sees what you weigh. We sell nothing about you, and use no ad network, tracker or analytics service.',
