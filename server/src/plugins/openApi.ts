@@ -1,8 +1,30 @@
-import swagger from '@fastify/swagger';
+import swagger, { type SwaggerTransformObject } from '@fastify/swagger';
 import buildSerializer, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+
+interface Operation {
+  requestBody?: {
+    required: boolean;
+    content: Record<string, { schema: { anyOf?: { type?: string }[] } }>;
+  };
+}
+
+/**
+ * @fastify/swagger marks every body as required. Fastify validates an absent body as null, so a body
+ * whose schema accepts null is optional.
+ */
+const markOptionalBodies: SwaggerTransformObject = (document) => {
+  if (!('openapiObject' in document)) return document.swaggerObject;
+  const paths = document.openapiObject.paths as Record<string, Record<string, Operation>>;
+  for (const { requestBody } of Object.values(paths).flatMap((path) => Object.values(path))) {
+    const alternatives = requestBody?.content['application/json']?.schema.anyOf;
+    if (requestBody && alternatives?.some(({ type }) => type === 'null'))
+      requestBody.required = false;
+  }
+  return document.openapiObject;
+};
 
 /** Validates requests, filters responses and documents routes from the same zod contracts. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
@@ -19,6 +41,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
+    transformObject: markOptionalBodies,
   });
   app.get('/openapi.json', { config: { access: 'public' } }, () => app.swagger());
 }
