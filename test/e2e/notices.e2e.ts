@@ -3,6 +3,7 @@ import type { Notice } from '@/services/pushService';
 import { setDeviceState, setBrowserTime, test as browserTest } from '../support/browserTest';
 import { buildHealthRecords, getChallengeCard, syncHealthRecords } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
+import { setStepGoal } from '../support/testGoals';
 import { createGroup } from '../support/testGroups';
 import { sendChat } from '../support/testMessages';
 import { createUser, type TestUser } from '../support/testUsers';
@@ -51,6 +52,18 @@ test('the evening reminder fires, and a tap opens Challenges', async ({
   await tapOnlyNotice(page, "There's still time today");
 
   await expect(getChallengeCard(page, 'Daily')).toBeVisible();
+});
+
+test('a member with a step goal and no group is asked for permission and gets the reminder', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createUser(server, 'Sam');
+  await setStepGoal(user, 5000);
+
+  const page = await openApp({ user });
+
+  await expectScheduledIds(page).toContain(TODAY_REMINDER_ID);
 });
 
 test('completing the challenge shows a notice', async ({ user, openApp }) => {
