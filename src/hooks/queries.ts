@@ -167,6 +167,11 @@ export function useSeasons(groupId: string): UseQueryResult<Season[]> {
   return useQuery(createSeasonsQuery(useAccount(), groupId));
 }
 
+/** From the cache alone, which the idle prefetch fills, so that Home can call it. */
+export function useCachedSeasons(groupId: string): Season[] {
+  return useQuery({ ...createSeasonsQuery(useAccount(), groupId), enabled: false }).data ?? [];
+}
+
 export function useStandings(groupId: string, seasonId: string): UseQueryResult<Standings> {
   return useVisibleQuery(createStandingsQuery(useAccount(), groupId, seasonId));
 }

@@ -2,12 +2,13 @@ import type { Standing } from '@wayfellow/core/contracts/seasons';
 import { countDaysBetween, type IsoDate } from '@wayfellow/core/dates';
 import {
   countSeasonWeeks,
+  getFinalizationTime,
   getSeasonStatus,
   getWeekNumber,
   type SeasonDates,
 } from '@wayfellow/core/seasons';
 import { t } from 'i18next';
-import { formatDate } from './format';
+import { formatDate, formatTime, toLocalDate } from './format';
 
 /** Includes the year when the season does not end in the current one. */
 export function formatSeasonDates({ startDate, endDate }: SeasonDates, today: IsoDate): string {
@@ -33,6 +34,16 @@ export function formatSeasonPhase(season: SeasonDates, today: IsoDate): string {
     case 'ended':
       return t('ended', { ns: 'seasons' });
   }
+}
+
+/** Says when an ended season's provisional results become final. */
+export function describeFinalization({ endDate }: SeasonDates): string {
+  const finalizationTime = getFinalizationTime(endDate);
+  return t('provisionalNote', {
+    ns: 'seasons',
+    date: formatDate(toLocalDate(finalizationTime), 'medium'),
+    time: formatTime(finalizationTime),
+  });
 }
 
 /** A final result has no name once its member has erased their data. */

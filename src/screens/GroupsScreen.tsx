@@ -30,6 +30,7 @@ import { TeamRaceCard } from '@/features/home/TeamRaceCard';
 import { CheersInbox } from '@/features/motivation/CheersInbox';
 import { TogetherCards } from '@/features/motivation/TogetherCards';
 import { FinaleCard } from '@/features/seasons/finale/FinaleCard';
+import { ProvisionalResultCard } from '@/features/seasons/finale/ProvisionalResultCard';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { useGroups, useOverview, useSelectedGroup } from '@/hooks/queries';
 import { useNow } from '@/hooks/useNow';
@@ -101,7 +102,15 @@ function Dashboard({ groups, selectedGroup, overview, isScrolled }: DashboardPro
           <HealthIssueLink />
           {groups.map((group) => {
             const result = findGroupOverview(overview, group)?.recentResult;
-            return result && <FinaleCard key={group.id} group={group} result={result} />;
+            return result ? (
+              <FinaleCard key={group.id} group={group} result={result} />
+            ) : (
+              <ProvisionalResultCard
+                key={group.id}
+                group={group}
+                today={groupOverview.challenges.date}
+              />
+            );
           })}
           <StandingCard overview={groupOverview} />
         </>

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { HOUR_MS } from '@wayfellow/core/dates';
+import { HOUR_MS, MINUTE_MS } from '@wayfellow/core/dates';
 import sharp from 'sharp';
 import { setBrowserTime, setDeviceState, test } from '../support/browserTest';
 import { checkScreen } from '../support/checkScreen';
@@ -119,6 +119,46 @@ test("a Weight Journey's result has no awards and cannot be shared", async ({
   await expect(page.getByText('Final results')).toBeVisible();
   await expect(page.getByRole('button', { name: /Share/ })).toHaveCount(0);
   await expect(page.getByText('Awards')).toHaveCount(0);
+});
+
+test("Home's card opens an ended championship's provisional results", async ({
+  server,
+  openApp,
+}) => {
+  const { ana } = await createPlayedChampionship(server, 6);
+  await server.setTime('2026-04-01T09:00:00Z');
+  const page = await openApp({ user: ana });
+  const card = page.getByRole('button', { name: /Spring Stride.*Provisional results/ });
+  await expect(card).toContainText('become final on Fri 3 Apr at 12:00');
+  await checkScreen(page, 'finale-home-provisional');
+
+  await card.click();
+
+  await expect(page.getByRole('img', { name: /^Rank 1: Ben/ })).toBeVisible();
+});
+
+test("Home's provisional card gives way to the final result", async ({ server, openApp }) => {
+  const { ana } = await createPlayedChampionship(server);
+  await server.setTime(FINAL_TIME - 30 * MINUTE_MS);
+  const page = await openApp({ user: ana });
+  await page.getByText('Provisional results').waitFor();
+
+  await server.setTime(FINAL_TIME);
+
+  await expect(page.getByRole('button', { name: /Ben won/ })).toBeVisible();
+  await expect(page.getByText('Provisional results')).toBeHidden();
+});
+
+test("Home has no provisional card on a championship's last day", async ({ server, openApp }) => {
+  const { ana } = await createPlayedChampionship(server);
+  await server.setTime('2026-03-31T15:00:00Z');
+  const page = await openApp({ user: ana, path: '/season' });
+  await page.getByText('Week 4 of 4').first().waitFor();
+
+  await page.getByRole('tab', { name: 'Groups' }).click();
+
+  await expect(page.getByText('2nd of 2, last day')).toBeVisible();
+  await expect(page.getByText('Provisional results')).toBeHidden();
 });
 
 test("Home's card opens the finale after a rematch has begun", async ({ server, openApp }) => {

@@ -1,12 +1,11 @@
 import type { Standings } from '@wayfellow/core/contracts/seasons';
-import { getFinalizationTime } from '@wayfellow/core/seasons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { Podium } from '@/components/Podium';
 import { Tag } from '@/components/Tag';
-import { formatDate, formatTime, toLocalDate } from '@/lib/format';
+import { describeFinalization } from '@/lib/seasonLabels';
 import { space } from '@/theme';
 
 /** An ended season's podium, marked provisional or final. */
@@ -16,7 +15,6 @@ export function SeasonResult({
   standings: Standings;
 }): ReactElement {
   const { t } = useTranslation('seasons');
-  const finalizationTime = getFinalizationTime(season.endDate);
   const scoringRows = rows.filter((row) => row.points > 0);
   return (
     <Column gap={space.x3}>
@@ -36,10 +34,7 @@ export function SeasonResult({
       )}
       {!season.isFinal && (
         <AppText variant="note" tone="textMuted" isCentered>
-          {t('provisionalNote', {
-            date: formatDate(toLocalDate(finalizationTime), 'medium'),
-            time: formatTime(finalizationTime),
-          })}
+          {describeFinalization(season)}
         </AppText>
       )}
     </Column>
