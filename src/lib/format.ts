@@ -125,6 +125,11 @@ export function formatOwnSteps(steps: number): string {
   return t('ownSteps', { ns: 'challenges', count: steps, value: formatCount(steps) });
 }
 
+/** A total that includes the viewer's steps, and so names pushes too for a member who counts those. */
+export function formatGroupSteps(steps: number): string {
+  return t('units.groupSteps', { count: steps, value: formatCount(steps) });
+}
+
 export function formatOwnValue(
   value: number,
   metric: Metric,

@@ -2,10 +2,13 @@ import { expect, type Page } from '@playwright/test';
 import { test, type OpenApp } from '../support/browserTest';
 import { buildHealthRecords, getChallengeCard } from '../support/challengePage';
 import { checkScreen } from '../support/checkScreen';
+import { typeAndSend } from '../support/feedPage';
+import { createPlayedChampionship } from '../support/testFinale';
 import { createGroup } from '../support/testGroups';
 import { createEstablishedGroup } from '../support/testMotivation';
 import { createSeason } from '../support/testSeasons';
 import type { TestServer } from '../support/testServer';
+import { insertStepHistory, repeatSteps } from '../support/testStepHistory';
 import { createUser, type TestUser } from '../support/testUsers';
 import { submitWalk } from '../support/testWalks';
 
@@ -18,16 +21,42 @@ async function enablePushes(openApp: OpenApp, user: TestUser, pushRecords = PUSH
   return page;
 }
 
+async function enablePushesOnDate(
+  server: TestServer,
+  openApp: OpenApp,
+  user: TestUser,
+  date: string,
+) {
+  await server.setTime(`${date}T15:00:00Z`);
+  const start = `${date}T07:00:00Z`;
+  const pushRecords = buildHealthRecords(2400, { source: 'Health · Watch', start }).slice(0, 1);
+  return enablePushes(openApp, user, pushRecords);
+}
+
 /** Ana records 7,000 on the first day of a championship, and opens the app on `date`. */
 async function enablePushesAfterWalk(server: TestServer, openApp: OpenApp, date: string) {
   const ana = await createUser(server, 'Ana');
   const group = await createGroup(ana);
   const season = await createSeason(ana, group.id, { type: 'championship' });
   await submitWalk(ana, { steps: 7000 });
-  await server.setTime(`${date}T15:00:00Z`);
-  const start = `${date}T07:00:00Z`;
-  const pushRecords = buildHealthRecords(2400, { source: 'Health · Watch', start }).slice(0, 1);
-  return { page: await enablePushes(openApp, ana, pushRecords), group, season };
+  return { page: await enablePushesOnDate(server, openApp, ana, date), group, season };
+}
+
+/** Ana's feed on the Monday after she and Ben have each had a best day. */
+async function openHighlights(server: TestServer, openApp: OpenApp) {
+  const ana = await createUser(server, 'Ana');
+  const ben = await createUser(server, 'Ben');
+  const group = await createGroup(ana, [ben]);
+  const addHistory = (user: TestUser, usualSteps: number) =>
+    insertStepHistory(server, { groupId: group.id, userId: user.id }, '2026-03-09', [
+      ...repeatSteps(usualSteps, 6),
+      5000,
+    ]);
+  await addHistory(ana, 3000);
+  await addHistory(ben, 4000);
+  const page = await enablePushesOnDate(server, openApp, ana, '2026-03-16');
+  await page.goto(`/group/${group.id}`);
+  return page;
 }
 
 function getPicture(page: Page) {
@@ -79,7 +108,7 @@ test('the trail, recap, badges and most improved say steps only of others', asyn
     [
       `/group/${group.id}/recap`,
       /Days of .* pushes/,
-      ['Steps together', /^Late steps can still arrive/],
+      ['Steps and pushes together', /^Late steps can still arrive/],
     ],
     [`/group/${group.id}/most-improved`, '4,500 pushes a day', []],
     ['/badges', /Reach .* pushes/, []],
@@ -89,6 +118,38 @@ test('the trail, recap, badges and most improved say steps only of others', asyn
     await expect(page.getByText(ownText)).toBeVisible();
     await expect(page.getByText(/\bsteps?\b/i).filter({ visible: true })).toHaveText(stepTexts);
   }
+});
+
+test("highlights name the member's pushes, a friend's steps and both in a total", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openHighlights(server, openApp);
+
+  await expect(page.getByText('A best day for Ana: past 3,000 pushes')).toBeVisible();
+  await expect(page.getByText('A best day for Ben: past 4,000 steps')).toBeVisible();
+  await expect(page.getByText('52,000 steps and pushes together')).toBeVisible();
+  await checkScreen(page, 'pushes-highlights');
+});
+
+test("a reply quotes the member's best day in pushes", async ({ server, openApp }) => {
+  const page = await openHighlights(server, openApp);
+  await page.getByRole('button', { name: /^A best day for Ana/ }).click();
+
+  await page.getByRole('button', { name: 'Reply' }).click();
+  await typeAndSend(page, 'Thank you!');
+
+  await expect(page.getByRole('log').getByText('past 3,000 pushes')).toHaveCount(2);
+});
+
+test("a finale's total names steps and pushes", async ({ server, openApp }) => {
+  const { ana, season } = await createPlayedChampionship(server);
+  const page = await enablePushesOnDate(server, openApp, ana, '2026-04-10');
+
+  await page.goto(`/seasons/${season.id}`);
+
+  await expect(page.getByText(/^[\d,]+ steps and pushes$/)).toBeVisible();
+  await checkScreen(page, 'pushes-finale', { height: 1200 });
 });
 
 test('a friend sees pushes as steps', async ({ server, openApp }) => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuLink } from '@/components/Menu';
 import { useUser } from '@/hooks/appContext';
 import { useMostImproved, useRecap, useTrailState } from '@/hooks/queries';
-import { formatCount, formatSteps } from '@/lib/format';
+import { formatCount, formatGroupSteps } from '@/lib/format';
 import { describeTrailPosition } from './summaries';
 
 interface LinkProps {
@@ -15,7 +15,7 @@ export function RecapLink({ groupId }: LinkProps): ReactElement {
   const { t } = useTranslation('motivation');
   const recap = useRecap(groupId).data;
   const summary = recap
-    ? t('recap.summary', { steps: formatSteps(recap.steps) })
+    ? t('recap.summary', { steps: formatGroupSteps(recap.steps) })
     : t('recap.pending');
   return (
     <MenuLink

@@ -6,6 +6,7 @@ import {
   formatDistance,
   formatInputNumber,
   formatList,
+  formatGroupSteps,
   formatOrdinal,
   formatOwnSteps,
   formatSteps,
@@ -40,6 +41,18 @@ test.each([
   activateTestLocale(tag);
 
   expect([formatOwnSteps(1), formatOwnSteps(20), formatSteps(20)]).toEqual(expected);
+});
+
+test.each([
+  ['en-GB', false, '20 steps'],
+  ['en-GB', true, '20 steps and pushes'],
+  ['es-ES', true, '20 pasos e impulsos'],
+  ['de-DE', true, '20 Schritte und Schübe'],
+] as const)("%s with push wording %s formats a group's total as %s", (tag, isEnabled, expected) => {
+  setPushWording(isEnabled);
+  activateTestLocale(tag);
+
+  expect(formatGroupSteps(20)).toBe(expected);
 });
 
 test.each([

@@ -71,6 +71,8 @@ export const commonStrings = {
     miles: '{{value}}\u00A0mi',
     steps_one: '{{value}} Schritt',
     steps_other: '{{value}} Schritte',
+    groupSteps_one: '{{value}} Schritt',
+    groupSteps_other: '{{value}} Schritte',
     points_one: '{{value}} Punkt',
     points_other: '{{value}} Punkte',
   },

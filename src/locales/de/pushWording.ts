@@ -31,6 +31,10 @@ export const pushWording = {
     },
   },
   common: {
+    units: {
+      groupSteps_one: '{{value}} Schritt oder Schub',
+      groupSteps_other: '{{value}} Schritte und Schübe',
+    },
     unreadableData: {
       liveSession:
         'Eine Live-Runde wurde auf diesem Handy beschädigt, ein Teil fehlt vielleicht. Schübe aus deiner Health-App zählen trotzdem.',
@@ -113,6 +117,7 @@ export const pushWording = {
         'Die vollen Tage dieser Woche werden mit deinen Tagen mit Schüben aus den vier Wochen davor verglichen. Ein üblicher Tag hat mindestens {{steps}}. Die Liste zeigt nur Steigerungen und ändert keine Punkte.',
     },
     recap: {
+      total: 'Schritte und Schübe zusammen',
       empty:
         'Sei diese Woche aktiv, dann siehst du am Montag die Summe, die Auszeichnungen und deine eigene Woche.',
       daysWalked: 'Tage ab {{value}} Schüben',

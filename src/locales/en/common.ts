@@ -77,6 +77,8 @@ export const commonStrings = {
     miles: '{{value}} mi',
     steps_one: '{{value}} step',
     steps_other: '{{value}} steps',
+    groupSteps_one: '{{value}} step',
+    groupSteps_other: '{{value}} steps',
     points_one: '{{value}} point',
     points_other: '{{value}} points',
   },

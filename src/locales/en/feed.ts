@@ -86,7 +86,7 @@ export const feedStrings = {
     all_completed: 'Everyone reached the target on {{date}}',
     new_leader: '{{member}} took the lead in {{name}}',
     waypoint: 'Together you reached {{name}}',
-    recap: 'Last week you walked {{steps}} together',
+    recap: 'Last week you reached {{steps}} together',
     season_start: 'The race is on in {{name}}',
     season_result: '{{member}} won {{name}}',
     other: 'Update Wayfellow to see this highlight',

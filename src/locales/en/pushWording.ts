@@ -1,6 +1,6 @@
 /**
  * What a member who counts wheelchair pushes reads about their own activity, under the keys that it
- * overrides. Friends' figures and group totals stay steps.
+ * overrides. Friends' figures and shared pictures stay steps.
  */
 export const pushWording = {
   challenges: {
@@ -34,6 +34,10 @@ export const pushWording = {
     },
   },
   common: {
+    units: {
+      groupSteps_one: '{{value}} step or push',
+      groupSteps_other: '{{value}} steps and pushes',
+    },
     unreadableData: {
       liveSession:
         'A live session was damaged on this phone, so some of it may be missing. Pushes in your health app still count.',
@@ -115,6 +119,7 @@ export const pushWording = {
         "This week's finished days are compared with your own days with pushes in the previous four weeks. A usual day is at least {{steps}}. Only gains are listed, and points are not affected.",
     },
     recap: {
+      total: 'Steps and pushes together',
       empty:
         'Get moving this week, and on Monday you will see the total, the standouts and your own week.',
       daysWalked: 'Days of {{value}}+ pushes',

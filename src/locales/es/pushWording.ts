@@ -31,6 +31,11 @@ export const pushWording = {
     },
   },
   common: {
+    units: {
+      groupSteps_one: '{{value}} paso o impulso',
+      groupSteps_many: '{{value}} de pasos e impulsos',
+      groupSteps_other: '{{value}} pasos e impulsos',
+    },
     unreadableData: {
       liveSession:
         'Una sesión en vivo se dañó en este teléfono y puede faltar una parte. Los impulsos de tu app de salud siguen contando.',
@@ -115,6 +120,7 @@ export const pushWording = {
         'Los días terminados de esta semana se comparan con tus días con impulsos de las cuatro anteriores. Un día habitual tiene al menos {{steps}}. Solo aparecen las mejoras, y los puntos no cambian.',
     },
     recap: {
+      total: 'Pasos e impulsos del grupo',
       empty: 'Muévete esta semana y el lunes verás el total, las distinciones y tu propia semana.',
       daysWalked: 'Días de {{value}} impulsos o más',
     },

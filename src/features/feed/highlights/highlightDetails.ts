@@ -1,12 +1,20 @@
 import type { Highlight } from '@wayfellow/core/contracts/highlights';
 import { t } from 'i18next';
-import { formatDate, formatSteps, formatWaypoint } from '@/lib/format';
+import {
+  formatDate,
+  formatGroupSteps,
+  formatOwnSteps,
+  formatSteps,
+  formatWaypoint,
+} from '@/lib/format';
 import { formatNames } from '@/lib/memberNames';
 import { getAuthorName } from '../messages/messageDetails';
 
+/** `isOwn` is true for a highlight about the viewer. */
 export function describeHighlight(
   { type, count = 0, date, name, teamNames }: Highlight,
   authorName: string | null,
+  isOwn: boolean,
 ): string {
   const subject = name ?? t('feed:highlights.championship');
   if (teamNames) {
@@ -19,11 +27,12 @@ export function describeHighlight(
       },
     );
   }
+  const formatMemberSteps = isOwn ? formatOwnSteps : formatSteps;
   return t(`highlights.${type === 'season_result' && authorName === null ? 'seasonEnded' : type}`, {
     ns: 'feed',
     count,
     member: getAuthorName({ authorName }),
-    steps: formatSteps(count),
+    steps: type === 'recap' ? formatGroupSteps(count) : formatMemberSteps(count),
     date: date ? formatDate(date, 'medium') : '',
     name: type === 'waypoint' ? formatWaypoint(subject) : subject,
   });

@@ -53,7 +53,7 @@ function VisibleMessage(props: MessageRowProps): ReactElement {
       <>
         <HighlightCard
           type={message.highlight.type}
-          text={describeHighlight(message.highlight, message.authorName)}
+          text={describeHighlight(message.highlight, message.authorName, isOwn)}
           onPress={() => onOpenOverlay('menu', message)}
         />
         {reactionSummary}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Flex';
+import { useAccount } from '@/hooks/appContext';
 import { space, usePalette } from '@/theme';
 import { describeHighlight } from '../highlights/highlightDetails';
 import { getAuthorName } from './messageDetails';
@@ -13,13 +14,17 @@ interface QuoteProps {
   isOnAccent?: boolean;
 }
 
-function describeQuote({ body, highlight, authorName }: QuoteProps['quote']): string {
-  if (highlight) return describeHighlight(highlight, authorName);
+function describeQuote(
+  { body, highlight, authorId, authorName }: QuoteProps['quote'],
+  viewerId: string,
+): string {
+  if (highlight) return describeHighlight(highlight, authorName, authorId === viewerId);
   return body === null ? t('feed:quote.unavailable') : body || t('feed:quote.photo');
 }
 
 export function Quote({ quote, isOnAccent }: QuoteProps): ReactElement {
   const palette = usePalette();
+  const { userId } = useAccount();
   return (
     <Column
       accessible
@@ -31,7 +36,7 @@ export function Quote({ quote, isOnAccent }: QuoteProps): ReactElement {
         </AppText>
       )}
       <AppText variant="note" tone={isOnAccent ? 'onAccent' : 'textMuted'} numberOfLines={2}>
-        {describeQuote(quote)}
+        {describeQuote(quote, userId)}
       </AppText>
     </Column>
   );

@@ -75,7 +75,7 @@ export function MessageMenu({
     <Sheet title={highlight ? t('highlights.title') : authorTitle} onClose={onClose}>
       {!message.offensive && (
         <AppText variant="small" tone="textMuted" numberOfLines={2}>
-          {highlight ? describeHighlight(highlight, message.authorName) : message.body}
+          {highlight ? describeHighlight(highlight, message.authorName, isOwn) : message.body}
         </AppText>
       )}
       <Row justify="space-between" gap={2}>

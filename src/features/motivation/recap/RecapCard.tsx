@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { Tappable } from '@/components/Tappable';
-import { formatSteps } from '@/lib/format';
+import { formatGroupSteps } from '@/lib/format';
 import { space } from '@/theme';
 import { describeWeekChange } from '../summaries';
 import { AwardList } from './AwardList';
@@ -23,7 +23,7 @@ export function RecapCard({ groupId, recap }: { groupId: string; recap: Recap })
             <AppText variant="eyebrow" tone="accent">
               {t('recap.lastWeek')}
             </AppText>
-            <AppText variant="heading">{formatSteps(recap.steps)}</AppText>
+            <AppText variant="heading">{formatGroupSteps(recap.steps)}</AppText>
             <AppText variant="small" tone="textMuted">
               {describeWeekChange(recap)}
             </AppText>

@@ -8,7 +8,7 @@ import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
 import { Tag } from '@/components/Tag';
 import { useUser } from '@/hooks/appContext';
-import { formatCount, formatDistance, formatOwnSteps, formatSteps } from '@/lib/format';
+import { formatCount, formatDistance, formatGroupSteps, formatOwnSteps } from '@/lib/format';
 import { space } from '@/theme';
 import { listSeasonAwards } from './listSeasonAwards';
 
@@ -26,7 +26,9 @@ export function FinaleDetails({ standings }: { standings: Standings }): ReactEle
     <>
       <Section title={t(`totals.${titleKey}`)} index={1}>
         <Panel>
-          <AppText variant="figure">{isSolo ? formatOwnSteps(steps) : formatSteps(steps)}</AppText>
+          <AppText variant="figure">
+            {isSolo ? formatOwnSteps(steps) : formatGroupSteps(steps)}
+          </AppText>
           <Row gap={space.x2} wraps>
             <Tag icon="map" tone="distance" label={formatDistance(distanceM, distanceUnits, 0)} />
             {completedDayCount > 0 && (
