@@ -47,7 +47,8 @@ export function addRoute<Route extends RouteContract>(
       const acceptLanguage = request.headers['accept-language'];
       const input: unknown = { params, query, body, ip, acceptLanguage, viewer, membership };
       const response = await handleRequest(input as RouteRequest<Route>);
-      return reply.code(status).send(response);
+      reply.code(status);
+      return response;
     },
   });
 }

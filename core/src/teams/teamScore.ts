@@ -24,6 +24,10 @@ export interface TeamMemberActivity {
 /** For each date, the sum of some members' points and the number of those members. */
 export type DayTotals = Record<IsoDate, { points: number; memberCount: number }>;
 
+type DayTotal = DayTotals[IsoDate] & { date: IsoDate };
+
+type CountedPoints = readonly (number | null)[];
+
 /** `score` and each `contribution` to it are unrounded. `members` omits former members. */
 export interface ScoredTeam {
   name: string;
@@ -62,23 +66,42 @@ export function closePeriods(
   return periods.map(({ firstDate, lastDate }) => ({ firstDate, lastDate: lastDate ?? today }));
 }
 
+/** The member's points for each of `dates`; null where they were not in the team, or away. */
+function listCountedPoints(member: TeamMemberActivity, dates: readonly IsoDate[]): CountedPoints {
+  return dates.map((date) => (isCountedOn(member, date) ? getCountedPoints(member, date) : null));
+}
+
+/** One total for each of `dates`. */
+function listDayTotals(
+  totals: DayTotals,
+  memberPoints: readonly CountedPoints[],
+  dates: readonly IsoDate[],
+): DayTotal[] {
+  return dates.map((date, dateIndex) => {
+    let { points = 0, memberCount = 0 } = totals[date] ?? {};
+    for (const countedPoints of memberPoints) {
+      const dayPoints = countedPoints[dateIndex] ?? null;
+      if (dayPoints === null) continue;
+      points += dayPoints;
+      memberCount += 1;
+    }
+    return { date, points, memberCount };
+  });
+}
+
 /** Adds each member to `totals` on the season's dates on which they were in the team and not away. */
 export function addToDayTotals(
   totals: DayTotals,
   members: readonly TeamMemberActivity[],
   { startDate, endDate }: SeasonDates,
 ): DayTotals {
-  const newTotals: DayTotals = {};
-  for (const date of listDates(startDate, endDate)) {
-    const countedMembers = members.filter((member) => isCountedOn(member, date));
-    const { points = 0, memberCount = 0 } = totals[date] ?? {};
-    if (memberCount + countedMembers.length === 0) continue;
-    newTotals[date] = {
-      points: points + sumBy(countedMembers, (member) => getCountedPoints(member, date)),
-      memberCount: memberCount + countedMembers.length,
-    };
-  }
-  return newTotals;
+  const dates = listDates(startDate, endDate);
+  const memberPoints = members.map((member) => listCountedPoints(member, dates));
+  return Object.fromEntries(
+    listDayTotals(totals, memberPoints, dates)
+      .filter(({ memberCount }) => memberCount > 0)
+      .map(({ date, ...total }) => [date, total]),
+  );
 }
 
 /**
@@ -87,17 +110,18 @@ export function addToDayTotals(
  */
 export function scoreTeam<Member extends TeamMemberActivity>(
   { members, erasedTotals }: { members: readonly Member[]; erasedTotals: DayTotals },
-  season: SeasonDates,
+  { startDate, endDate }: SeasonDates,
 ): { score: number; members: (Member & { contribution: number })[] } {
-  const days = Object.entries(addToDayTotals(erasedTotals, members, season));
+  const dates = listDates(startDate, endDate);
+  const memberPoints = members.map((member) => listCountedPoints(member, dates));
+  const days = listDayTotals(erasedTotals, memberPoints, dates);
+  const sumShares = (points: CountedPoints = []): number =>
+    days.reduce((sum, day, index) => sum + (points[index] ?? 0) / Math.max(1, day.memberCount), 0);
   return {
-    score: sumBy(days, ([, { points, memberCount }]) => points / memberCount),
-    members: members.filter(isCurrentMember).map((member) => ({
-      ...member,
-      contribution: sumBy(days, ([date, { memberCount }]) =>
-        isCountedOn(member, date) ? getCountedPoints(member, date) / memberCount : 0,
-      ),
-    })),
+    score: sumShares(days.map(({ points }) => points)),
+    members: members
+      .map((member, index) => ({ ...member, contribution: sumShares(memberPoints[index]) }))
+      .filter(isCurrentMember),
   };
 }
 

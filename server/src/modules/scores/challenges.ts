@@ -3,11 +3,24 @@ import type { Challenge, Challenges } from '@wayfellow/core/contracts/scores';
 import { getWeekEnd, getWeekStart, toIsoInstant, type IsoDate } from '@wayfellow/core/dates';
 import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { calculateDayPoints, getChallengeStatus, getMetricValue } from '@wayfellow/core/points';
+import { LRUCache } from 'lru-cache';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { getDayEnd, getDayWindow } from '../../lib/memberCalendar';
 import { getMemberScores, type MemberScores } from './memberScores';
+
+// Hashing is slow, and all of a group's members read the same two ids for a day.
+const challengeIdCache = new LRUCache<string, string>({ max: 20_000 });
+
+function getChallengeId(groupId: string, name: string): string {
+  const cacheKey = `${groupId} ${name}`;
+  const cachedId = challengeIdCache.get(cacheKey);
+  if (cachedId) return cachedId;
+  const id = createNameBasedUuid(name, groupId);
+  challengeIdCache.set(cacheKey, id);
+  return id;
+}
 
 /** Challenges are derived from the group's rules, so they exist without any job having run. */
 export function buildChallenges(
@@ -28,7 +41,7 @@ export function buildChallenges(
   ): Challenge {
     const { metric, target } = findChallengeTarget(rules, period, firstDate);
     return {
-      id: createNameBasedUuid(`${period} ${firstDate}`, groupId),
+      id: getChallengeId(groupId, `${period} ${firstDate}`),
       groupId,
       period,
       metric,
