@@ -7,17 +7,22 @@ import { createLockScenario } from './lockScenario';
 
 const LOCK_STATEMENT_PATTERN = /for no key update|pg_advisory_xact_lock/;
 
-/** Lets a test hold one transaction still between two of its statements. */
+/** Sends a script's statements singly, so that a test can pause a transaction between two locks. */
 function interceptLockStatements() {
   const { query } = pg.Client.prototype;
   const interceptor = { afterLock: undefined as (() => Promise<void> | void) | undefined };
+  async function runStatements(client: pg.Client, script: string) {
+    const results = [];
+    for (const statement of script.split(';')) {
+      results.push(await query.call(client, statement));
+      if (LOCK_STATEMENT_PATTERN.test(statement)) await interceptor.afterLock?.();
+    }
+    return results;
+  }
   pg.Client.prototype.query = function (config, ...otherArguments) {
-    const result = query.call(this, config, ...otherArguments);
-    if (!LOCK_STATEMENT_PATTERN.test(config.text ?? '')) return result;
-    return result.then(async (rows) => {
-      await interceptor.afterLock?.();
-      return rows;
-    });
+    return LOCK_STATEMENT_PATTERN.test(config.text ?? '')
+      ? runStatements(this, config.text)
+      : query.call(this, config, ...otherArguments);
   };
   onTestFinished(() => {
     pg.Client.prototype.query = query;

@@ -1,13 +1,10 @@
 import type { Clock } from '@wayfellow/core/clock';
-import { eq, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import type pg from 'pg';
+import pg from 'pg';
 import { createUnauthorizedError } from '../lib/apiError';
 import type { EventBus } from '../realtime/eventBus';
 import { createBulkExecutor, DRIZZLE_OPTIONS, type Database, type Executor } from './connection';
 import { isDatabaseUnavailable } from './isDatabaseUnavailable';
-import { definePreparedQuery } from './preparedQuery';
-import { users } from './schema';
 
 export interface JobQueue {
   /** Never throws: a job only brings forward work that a scheduled task would also do. */
@@ -55,46 +52,61 @@ export interface TransactionContext {
   jobs: JobQueue;
 }
 
-const getUserLockQuery = definePreparedQuery((db) =>
-  db
-    .select({ status: users.status })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .for('no key update')
-    .prepare('lock_user'),
-);
-
 // Advisory locks, because a report case outlives its group's row.
-const GROUP_LOCK_QUERIES = {
-  exclusive: {
-    name: 'lock_group',
-    text: 'select pg_advisory_xact_lock(uuid_hash_extended($1, 0))',
-  },
-  shared: {
-    name: 'lock_group_shared',
-    text: 'select pg_advisory_xact_lock_shared(uuid_hash_extended($1, 0))',
-  },
+const GROUP_LOCK_FUNCTIONS = {
+  exclusive: 'pg_advisory_xact_lock',
+  shared: 'pg_advisory_xact_lock_shared',
 };
 
 function sortIds(ids: string[]): string[] {
   return [...new Set(ids.map((id) => id.toLowerCase()))].sort();
 }
 
+function createUserLockStatement(userId: string): string {
+  return `select id, status from users where id = ${pg.escapeLiteral(userId)} for no key update`;
+}
+
+function createGroupLockStatements(
+  groupIds: string[],
+  { groupMode = 'exclusive' }: Locks,
+): string[] {
+  return groupIds.map(
+    (id) =>
+      `select ${GROUP_LOCK_FUNCTIONS[groupMode]}(uuid_hash_extended(${pg.escapeLiteral(id)}, 0))`,
+  );
+}
+
+/** Runs `statements` in order in one round trip, which rules out bound parameters. Returns all rows. */
+async function runScript(
+  connection: pg.PoolClient,
+  statements: string[],
+): Promise<pg.QueryResultRow[]> {
+  if (statements.length === 0) return [];
+  // pg returns an array only for several statements.
+  const results = [await connection.query({ text: statements.join(';\n') })].flat();
+  return results.flatMap(({ rows }) => rows);
+}
+
 /** The one lock order: users by id, then groups by id. Returns the group ids. */
-async function acquireLocks(
+async function beginWithLocks(
   connection: pg.PoolClient,
   db: Executor,
-  { actorId, userIds = [], groupIds = [], groupMode = 'exclusive' }: Locks,
+  locks: Locks,
 ): Promise<string[]> {
-  for (const userId of sortIds(actorId ? [actorId, ...userIds] : userIds)) {
-    const [user] = await getUserLockQuery(db).execute({ userId });
-    if (userId === actorId && (!user || user.status === 'deleted')) throw createUnauthorizedError();
-  }
-  const sortedGroupIds = sortIds(Array.isArray(groupIds) ? groupIds : await groupIds(db));
-  for (const groupId of sortedGroupIds) {
-    await connection.query({ ...GROUP_LOCK_QUERIES[groupMode], values: [groupId] });
-  }
-  return sortedGroupIds;
+  const { actorId, userIds = [], groupIds = [] } = locks;
+  const knownGroupIds = Array.isArray(groupIds) ? sortIds(groupIds) : [];
+  const rows = await runScript(connection, [
+    'begin',
+    ...sortIds(actorId ? [actorId, ...userIds] : userIds).map(createUserLockStatement),
+    ...createGroupLockStatements(knownGroupIds, locks),
+  ]);
+  if (actorId && !rows.some(({ id, status }) => id === actorId && status !== 'deleted'))
+    throw createUnauthorizedError();
+  if (Array.isArray(groupIds)) return knownGroupIds;
+
+  const listedGroupIds = sortIds(await groupIds(db));
+  await runScript(connection, createGroupLockStatements(listedGroupIds, locks));
+  return listedGroupIds;
 }
 
 // One executor per connection lets transactions reuse their prepared queries.
@@ -126,8 +138,7 @@ export async function runTransaction<Result>(
 
   let result: Result;
   try {
-    await connection.query('begin');
-    const lockedGroupIds = await acquireLocks(connection, db, locks);
+    const lockedGroupIds = await beginWithLocks(connection, db, locks);
     result = await runStatements({
       db: locks.isBulk ? await createBulkExecutor(connection) : db,
       now: clock.now(),

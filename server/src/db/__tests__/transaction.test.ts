@@ -64,3 +64,24 @@ test.for([
     expect(rows).toEqual([{ statement_timeout: expected }]);
   },
 );
+
+test.for(['userIds', 'groupIds'])(
+  'a value in %s is never read as SQL',
+  async (name, { server }) => {
+    const locks = { [name]: [`${randomUUID()}'; commit; --`] };
+
+    await expect(runTransaction(server.context, locks, async () => undefined)).rejects.toThrow(
+      'invalid input syntax for type uuid',
+    );
+  },
+);
+
+test('an unknown actor is rejected', async ({ server }) => {
+  const transaction = runTransaction(
+    server.context,
+    { actorId: randomUUID() },
+    async () => undefined,
+  );
+
+  await expect(transaction).rejects.toMatchObject({ statusCode: 401 });
+});

@@ -8,7 +8,7 @@ import { runTransaction } from '../../db/transaction';
 import { createIdTakenError } from '../../lib/apiError';
 import { attachImage } from '../images';
 import { assertMessageInGroup, getMessage } from './readMessages';
-import { advanceFeed } from './updateMessages';
+import { withAdvancedFeed } from './updateMessages';
 import { isOffensive } from './wordFilter';
 
 interface NewMessage {
@@ -20,8 +20,11 @@ interface NewMessage {
   replyToId?: string;
 }
 
-const getInsertQuery = definePreparedQuery((db) =>
-  db
+const getInsertQuery = definePreparedQuery((db) => {
+  const feed = withAdvancedFeed(db);
+  const createdAt = sql`(select ${feed.changedAt} from ${feed})`;
+  return db
+    .with(feed)
     .insert(messages)
     .values({
       id: sql.placeholder('id'),
@@ -31,12 +34,13 @@ const getInsertQuery = definePreparedQuery((db) =>
       body: sql.placeholder('body'),
       offensive: sql.placeholder('offensive'),
       replyToId: sql.placeholder('replyToId'),
-      createdAt: sql.placeholder('createdAt'),
-      changedAt: sql.placeholder('createdAt'),
+      createdAt,
+      changedAt: createdAt,
     })
     .onConflictDoNothing({ target: messages.id })
-    .prepare('insert_message'),
-);
+    .returning({ createdAt: messages.createdAt })
+    .prepare('insert_message');
+});
 
 const NEW_MESSAGE_FIELDS = {
   imageUrl: null,
@@ -65,13 +69,13 @@ export function sendMessage(
   return runTransaction(context, { actorId: author.id, groupIds: [groupId] }, async (tx) => {
     const { db } = tx;
     if (replyToId) await assertMessageInGroup(db, groupId, replyToId);
-    const createdAt = await advanceFeed(tx, groupId, 1);
-    const { rowCount } = await getInsertQuery(db).execute({
+    const [insertedRow] = await getInsertQuery(db).execute({
       ...row,
-      createdAt,
       replyToId: replyToId ?? null,
+      changeCount: 1,
+      now: new Date(tx.now),
     });
-    if (rowCount === 0) {
+    if (!insertedRow) {
       const storedMessage = await getMessage(db, scope, id);
       if (storedMessage.authorId !== author.id) throw createIdTakenError(id);
       return storedMessage;
@@ -79,7 +83,7 @@ export function sendMessage(
 
     tx.publish('message.written', { groupId, messageId: id, frameType: 'message.new' });
     if (!imageId && !replyToId) {
-      const instant = createdAt.toISOString();
+      const instant = insertedRow.createdAt.toISOString();
       return {
         ...NEW_MESSAGE_FIELDS,
         ...row,

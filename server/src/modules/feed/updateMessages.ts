@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
-import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import type { PgUpdateSetSource, WithSubqueryWithSelection } from 'drizzle-orm/pg-core';
+import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { feeds, messages } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
@@ -14,23 +15,32 @@ export const ERASED_CONTENT = {
   offensive: false,
 };
 
+type AdvancedFeed = WithSubqueryWithSelection<Pick<typeof feeds, 'changedAt'>, 'advanced_feed'>;
+
 interface MessageUpdate {
   groupId: string;
   messageIds: string[];
   changes?: PgUpdateSetSource<typeof messages>;
 }
 
-const getAdvanceQuery = definePreparedQuery((db) => {
+/** `advanceFeed` as a common table expression, with the placeholders `groupId`, `changeCount` and `now`. */
+export function withAdvancedFeed(db: Executor): AdvancedFeed {
   const earliestEnd = sql`${feeds.changedAt} + ${sql.placeholder('changeCount')} * interval '1 ms'`;
-  return db
-    .insert(feeds)
-    .values({ groupId: sql.placeholder('groupId'), changedAt: sql.placeholder('now') })
-    .onConflictDoUpdate({
-      target: feeds.groupId,
-      set: { changedAt: sql`greatest(excluded.changed_at, ${earliestEnd})` },
-    })
-    .returning({ changedAt: feeds.changedAt })
-    .prepare('advance_feed');
+  return db.$with('advanced_feed').as(
+    db
+      .insert(feeds)
+      .values({ groupId: sql.placeholder('groupId'), changedAt: sql.placeholder('now') })
+      .onConflictDoUpdate({
+        target: feeds.groupId,
+        set: { changedAt: sql`greatest(excluded.changed_at, ${earliestEnd})` },
+      })
+      .returning({ changedAt: feeds.changedAt }),
+  );
+}
+
+const getAdvanceQuery = definePreparedQuery((db) => {
+  const feed = withAdvancedFeed(db);
+  return db.with(feed).select().from(feed).prepare('advance_feed');
 });
 
 /** Reserves `changeCount` consecutive milliseconds of the locked group's feed; returns the last. */
