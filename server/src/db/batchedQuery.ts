@@ -2,6 +2,7 @@ import DataLoader from 'dataloader';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Executor } from './connection';
+import type { KeyReader } from './jsonQuery';
 import { definePreparedQuery } from './preparedQuery';
 
 /**
@@ -24,11 +25,6 @@ export function aggregateArray<Element>(
 ): SQL<Element[]> {
   return sql`coalesce(json_agg(${element} order by ${sql.join(order, sql`, `)}), '[]')`;
 }
-
-type KeyReader<Key> = (
-  name: keyof Key & string,
-  type: 'text' | 'uuid' | 'date' | 'timestamptz',
-) => SQL;
 
 interface ValueQuery<Value> extends SQLWrapper, PromiseLike<{ value: Value }[]> {}
 

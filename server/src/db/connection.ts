@@ -19,6 +19,14 @@ const BULK_STATEMENT_TIMEOUT_MS = 50_000;
 const RESPONSE_MARGIN_MS = 1000;
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
+const SESSION_SETTINGS = [
+  `set statement_timeout = ${STATEMENT_TIMEOUT_MS}`,
+  // JIT compiles a statement with a high estimated cost on every execution, which takes far longer than running it.
+  'set jit = off',
+  // The default of 4 assumes a spinning disk, and prefers scanning all users to looking up a group's.
+  'set random_page_cost = 1.1',
+];
+
 // A failed connection also rejects its queries, which is where the error is handled.
 function ignoreConnectionError(): void {}
 
@@ -41,9 +49,7 @@ export function connectDatabase(
     max: settings.DATABASE_POOL_SIZE,
     query_timeout: STATEMENT_TIMEOUT_MS + RESPONSE_MARGIN_MS,
     // Not startup parameters, which PgBouncer would reject. The pool awaits this hook.
-    // JIT compiles a statement with a high estimated cost on every execution, which takes far longer than running it.
-    onConnect: (client) =>
-      client.query(`set statement_timeout = ${STATEMENT_TIMEOUT_MS}; set jit = off`),
+    onConnect: (client) => client.query(SESSION_SETTINGS.join('; ')),
     // Kept open, since a new connection must prepare and plan every query again.
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });

@@ -10,4 +10,11 @@ export { registerAccountRoutes } from './routes';
 export { deleteExpiredCredentials } from './sessions';
 export { issueSignInCode, sendSignInCode } from './signInCodes';
 export { eraseAccount, exportAccount } from './userData';
-export { getCalendar, getUser, saveProfile, type ProfileChanges } from './users';
+export {
+  getCalendar,
+  getUser,
+  saveProfile,
+  selectUser,
+  toUser,
+  type ProfileChanges,
+} from './users';

@@ -1,11 +1,15 @@
 import { calculateAge, MINIMUM_AGE } from '@wayfellow/core/age';
 import type { accountRoutes, User } from '@wayfellow/core/contracts/accounts';
 import type { ParsedRouteInput } from '@wayfellow/core/contracts/route';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { ServerContext } from '../../context';
+import { selectObject } from '../../db/batchedQuery';
 import type { Executor } from '../../db/connection';
+import { formatInstant } from '../../db/formatInstant';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { definePreparedQuery } from '../../db/preparedQuery';
-import { addressBans, users, type UserRow } from '../../db/schema';
+import { addressBans, users } from '../../db/schema';
 import { runTransaction, type Transaction } from '../../db/transaction';
 import {
   ApiError,
@@ -32,16 +36,22 @@ const DEFAULT_DISPLAY_NAME = 'New walker';
 type BirthDateInput = ParsedRouteInput<typeof accountRoutes.submitBirthDate>['body'];
 export type ProfileChanges = ParsedRouteInput<typeof accountRoutes.updateMe>['body'];
 
-function toUser({ settings }: ServerContext, row: UserRow | undefined): User {
+const userFields = {
+  ...getTableColumns(users),
+  disclaimerAcceptedAt: sql<string | null>`${formatInstant(users.disclaimerAcceptedAt)}`,
+  createdAt: formatInstant(users.createdAt),
+};
+
+type StoredUser = SelectResultFields<typeof userFields>;
+
+export function toUser({ settings }: ServerContext, row: StoredUser | null | undefined): User {
   if (!row?.authId) throw createUnauthorizedError();
   const { calendar, ...columns } = row;
   return {
     ...columns,
     authId: row.authId,
     timeZone: getCurrentTimeZone(calendar),
-    disclaimerAcceptedAt: row.disclaimerAcceptedAt?.toISOString() ?? null,
     supportEmail: settings.SUPPORT_EMAIL,
-    createdAt: row.createdAt.toISOString(),
   };
 }
 
@@ -50,17 +60,19 @@ function assertKnownTimeZone(timeZone: string): void {
     throw createFieldError('timeZone', 'Expected an IANA time zone', 'time_zone_unknown');
 }
 
-const getUserQuery = definePreparedQuery((db) =>
-  db
-    .select()
+export function selectUser(db: Executor, userId: SQL): SQL<StoredUser | null> {
+  return sql`${db
+    .select({ user: selectObject(userFields) })
     .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('get_user'),
+    .where(eq(users.id, userId))}`;
+}
+
+const findUser = defineJsonQuery('get_user', (db, readKey: KeyReader<{ userId: string }>) =>
+  selectUser(db, readKey('userId', 'uuid')),
 );
 
 export async function getUser(context: ServerContext, userId: string): Promise<User> {
-  const [row] = await getUserQuery(context.db).execute({ userId });
-  return toUser(context, row);
+  return toUser(context, await findUser(context.db, { userId }));
 }
 
 export function findOrCreateUser(context: ServerContext, email: string): Promise<User> {
@@ -76,7 +88,7 @@ export function findOrCreateUser(context: ServerContext, email: string): Promise
         createdAt: new Date(now),
       })
       .onConflictDoUpdate({ target: users.authId, set: { authId: email } })
-      .returning();
+      .returning(userFields);
     // The insert waits for a concurrent deletion, so any ban that the deletion leaves is seen here.
     const [ban] = await db
       .delete(addressBans)
@@ -87,7 +99,7 @@ export function findOrCreateUser(context: ServerContext, email: string): Promise
       .update(users)
       .set(decryptBan(settings, email, ban))
       .where(eq(users.authId, email))
-      .returning();
+      .returning(userFields);
     return toUser(context, bannedRow);
   });
 }

@@ -1,6 +1,6 @@
 export { listGroupsDueForHighlights, saveHighlights } from './highlights';
 export { eraseMessage, setMessageHidden } from './messageActions';
-export { listFeedSummaries } from './preferences';
+export { selectFeedSummaries } from './preferences';
 export { getLatestChanges } from './readMessages';
 export { registerFeedRoutes } from './routes';
 export { eraseFeedData, exportFeedData } from './userData';

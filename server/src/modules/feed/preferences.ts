@@ -1,10 +1,11 @@
 import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isMessageBlocked } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { feedPreferences, feeds, memberships, messages } from '../../db/schema';
 import { getMemberLocks, runTransaction } from '../../db/transaction';
 import { eraseHighlights } from './highlights';
@@ -16,26 +17,26 @@ const UNREAD_SCAN_LIMIT = 2 * MAX_UNREAD_COUNT;
 // What was written before the member joined is not unread.
 const readUpTo = sql`greatest(${feedPreferences.readUpTo}, ${memberships.joinedAt} - interval '1 ms')`;
 
-const unread = sql`lateral (
-  select count(*) as count, max(created_at) as latest_at from (
-    select * from ${messages}
-    where ${messages.groupId} = ${memberships.groupId} and ${messages.createdAt} > ${readUpTo}
-    order by ${messages.createdAt} desc limit ${UNREAD_SCAN_LIMIT}
-  ) as recent
-  where author_id is distinct from ${memberships.userId} and not hidden and not erased and kind <> 'highlight'
-    and not ${isMessageBlocked(sql.placeholder('viewerId'), { id: sql`recent.id`, authorId: sql`author_id` })}
-) as unread`;
-
-const getSummariesQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      groupId: memberships.groupId,
-      unreadCount: sql<number>`least(unread.count, ${MAX_UNREAD_COUNT})::int`,
-      latestUnreadAt: formatInstant(sql`unread.latest_at`),
-      readUpTo: formatInstant(readUpTo),
-      muted: sql<boolean>`${feedPreferences.muted}  is true`,
-      sharesHighlights: sql<boolean>`${feedPreferences.sharesHighlights} is not false`,
-    })
+export function selectFeedSummaries(db: Executor, viewerId: SQL): SQL<FeedSummary[]> {
+  const unread = sql`lateral (
+    select count(*) as count, max(created_at) as latest_at from (
+      select id, author_id, kind, hidden, erased, created_at from ${messages}
+      where ${messages.groupId} = ${memberships.groupId} and ${messages.createdAt} > ${readUpTo}
+      order by ${messages.createdAt} desc limit ${UNREAD_SCAN_LIMIT}
+    ) as recent
+    where author_id is distinct from ${memberships.userId} and not hidden and not erased and kind <> 'highlight'
+      and not ${isMessageBlocked(viewerId, { id: sql`recent.id`, authorId: sql`author_id` })}
+  ) as unread`;
+  const summary = selectObject({
+    groupId: memberships.groupId,
+    unreadCount: sql<number>`least(unread.count, ${MAX_UNREAD_COUNT})`,
+    latestUnreadAt: formatInstant(sql`unread.latest_at`),
+    readUpTo: formatInstant(readUpTo),
+    muted: sql<boolean>`${feedPreferences.muted} is true`,
+    sharesHighlights: sql<boolean>`${feedPreferences.sharesHighlights} is not false`,
+  });
+  const summaries = db
+    .select({ summaries: aggregateArray(summary, [memberships.joinedAt, memberships.groupId]) })
     .from(memberships)
     .leftJoin(
       feedPreferences,
@@ -45,13 +46,15 @@ const getSummariesQuery = definePreparedQuery((db) =>
       ),
     )
     .crossJoin(unread)
-    .where(isActiveMembership({ userId: sql.placeholder('viewerId') }))
-    .prepare('get_feed_summaries'),
-);
-
-export function listFeedSummaries(db: Executor, viewerId: string): Promise<FeedSummary[]> {
-  return getSummariesQuery(db).execute({ viewerId });
+    .where(isActiveMembership({ userId: viewerId }));
+  return sql`${summaries}`;
 }
+
+export const listFeedSummaries = defineJsonQuery(
+  'get_feed_summaries',
+  (db, readKey: KeyReader<{ viewerId: string }>) =>
+    selectFeedSummaries(db, readKey('viewerId', 'uuid')),
+);
 
 /** The read marker never moves back, and never past the group's latest change. */
 export async function updateFeedPreferences(

@@ -1,11 +1,11 @@
 import type { Message, MessagePage, MessagePageQuery } from '@wayfellow/core/contracts/feed';
 import { redactMessage } from '@wayfellow/core/messageVisibility';
-import { and, asc, desc, eq, max, not, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, max, not, sql, type SQL } from 'drizzle-orm';
 import { selectObject } from '../../db/batchedQuery';
 import { isMessageBlocked } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { feeds, messages, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 import { selectMessage } from './messageFields';
@@ -15,58 +15,56 @@ export interface FeedScope {
   viewerId: string;
 }
 
-/** `key` is the value of the placeholder in the reader's condition. */
-type MessageReader = (
-  db: Executor,
-  parameters: FeedScope & { key?: string; limit: number },
-) => Promise<Message[]>;
-
-const keyPlaceholder = sql.placeholder('key');
+interface MessageKey extends FeedScope {
+  limit: number;
+  /** Only the readers whose condition uses one of these need it. */
+  bound?: string;
+  messageId?: string;
+}
 
 /** Every read for a viewer goes through here, so blocks and redaction always apply. */
-function defineMessageReader(name: string, condition: SQL, order: SQL): MessageReader {
-  const getQuery = definePreparedQuery((db) =>
-    db
-      // One JSON value a row, which costs Node less than mapping each column.
-      .select({ message: selectObject(selectMessage(sql.placeholder('viewerId'))) })
+function defineMessageReader(
+  name: string,
+  buildCondition: (readKey: KeyReader<MessageKey>) => SQL | undefined,
+  order: SQL,
+): (db: Executor, key: MessageKey) => Promise<Message[]> {
+  const readMessages = defineJsonQuery(name, (db, readKey: KeyReader<MessageKey>) => {
+    const viewerId = readKey('viewerId', 'uuid');
+    const visibleMessages = db
+      .select({ message: selectObject(selectMessage(viewerId)) })
       .from(messages)
       .leftJoin(users, eq(users.id, messages.authorId))
       .where(
         and(
-          eq(messages.groupId, sql.placeholder('groupId')),
-          condition,
-          not(isMessageBlocked(sql.placeholder('viewerId'), messages)),
+          eq(messages.groupId, readKey('groupId', 'uuid')),
+          buildCondition(readKey),
+          not(isMessageBlocked(viewerId, messages)),
         ),
       )
-      .orderBy(order)
-      .limit(sql.placeholder('limit'))
-      .prepare(name),
-  );
-  return async (db, parameters) => {
-    const rows = await getQuery(db).execute({ ...parameters });
-    return rows.map(({ message }) => redactMessage(message));
-  };
+      .orderBy(order);
+    return sql<Message[]>`to_json(array(${visibleMessages} limit ${readKey('limit', 'int')}))`;
+  });
+  return async (db, key) => (await readMessages(db, key)).map(redactMessage);
 }
 
 const readCreatedBefore = defineMessageReader(
   'get_messages_before',
-  sql`${messages.createdAt} < ${keyPlaceholder} and ${not(messages.erased)}`,
+  (readKey) => and(lt(messages.createdAt, readKey('bound', 'timestamptz')), not(messages.erased)),
   desc(messages.createdAt),
 );
 const readChangedSince = defineMessageReader(
   'get_messages_since',
-  sql`${messages.changedAt} > ${keyPlaceholder}`,
+  (readKey) => gt(messages.changedAt, readKey('bound', 'timestamptz')),
   asc(messages.changedAt),
 );
 const readById = defineMessageReader(
   'get_message',
-  eq(messages.id, keyPlaceholder),
+  (readKey) => eq(messages.id, readKey('messageId', 'uuid')),
   asc(messages.id),
 );
-
 const readPinned = defineMessageReader(
   'get_pinned_message',
-  sql`${messages.isPinned} and ${not(messages.hidden)} and ${not(messages.erased)}`,
+  () => and(messages.isPinned, not(messages.hidden), not(messages.erased)),
   asc(messages.isPinned),
 );
 
@@ -81,9 +79,9 @@ export async function listMessages(
   { limit, before, since }: MessagePageQuery,
 ): Promise<MessagePage> {
   const readPage = since ? readChangedSince : readCreatedBefore;
-  const bound = since ?? before;
-  const key = bound ? toUtcInstant(bound) : 'infinity';
-  const rows = await readPage(db, { ...scope, key, limit: limit + 1 });
+  const instant = since ?? before;
+  const bound = instant ? toUtcInstant(instant) : 'infinity';
+  const rows = await readPage(db, { ...scope, bound, limit: limit + 1 });
   return { messages: rows.slice(0, limit), hasMore: rows.length > limit };
 }
 
@@ -92,7 +90,7 @@ export async function getMessage(
   scope: FeedScope,
   messageId: string,
 ): Promise<Message> {
-  const [message] = await readById(db, { ...scope, key: messageId, limit: 1 });
+  const [message] = await readById(db, { ...scope, messageId, limit: 1 });
   if (!message) throw createNotFoundError();
   return message;
 }

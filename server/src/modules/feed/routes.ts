@@ -55,7 +55,7 @@ export async function registerFeedRoutes(
     setPinnedMessage(context, { groupId, ownerId: viewer.id }, body.messageId),
   );
   addRoute(app, feedRoutes.listFeedSummaries, async ({ viewer }) => ({
-    feeds: await listFeedSummaries(db, viewer.id),
+    feeds: await listFeedSummaries(db, { viewerId: viewer.id }),
   }));
   addRoute(app, feedRoutes.updateFeedPreferences, (request) =>
     updateFeedPreferences(context, getScope(request), request.body),

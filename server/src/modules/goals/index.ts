@@ -1,5 +1,5 @@
 export { updateGoalCheckpoint } from './checkpoint';
-export { getGoalSchedule, getGoalStatus, getStepGoal } from './readGoals';
+export { getGoalSchedule, getGoalStatus, getStepGoal, selectGoalHistory } from './readGoals';
 export { registerGoalRoutes } from './routes';
 export { deleteAwayDays, insertAwayDays, saveDailySteps, saveStepGoal } from './saveGoals';
 export { eraseGoals, exportGoals } from './userData';

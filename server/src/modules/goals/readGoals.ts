@@ -9,39 +9,38 @@ import {
 import { and, eq, gte, min, sql, type SQL } from 'drizzle-orm';
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
-import { awayDays, dailySteps, goalCheckpoints, stepGoals, users } from '../../db/schema';
-import { createNotFoundError } from '../../lib/apiError';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { awayDays, dailySteps, goalCheckpoints, stepGoals } from '../../db/schema';
 
-const userIdParameter = sql.placeholder('userId');
-const isOwnGoal = eq(stepGoals.userId, userIdParameter);
-
-function selectSchedule(db: Executor): { [Field in keyof GoalSchedule]: SQL<GoalSchedule[Field]> } {
+function selectSchedule(
+  db: Executor,
+  userId: SQL,
+): { [Field in keyof GoalSchedule]: SQL<GoalSchedule[Field]> } {
   const { firstDate, lastDate, steps } = stepGoals;
   const goals = db
     .select({ goals: aggregateArray(selectObject({ firstDate, lastDate, steps }), [firstDate]) })
     .from(stepGoals)
-    .where(isOwnGoal);
+    .where(eq(stepGoals.userId, userId));
   const awayDates = db
     .select({ dates: aggregateArray(sql`${awayDays.date}`, [awayDays.date]) })
     .from(awayDays)
-    .where(eq(awayDays.userId, userIdParameter));
+    .where(eq(awayDays.userId, userId));
   return { goals: sql`${goals}`, awayDates: sql`${awayDates}` };
 }
 
-const getScheduleQuery = definePreparedQuery((db) =>
-  db
-    .select(selectSchedule(db))
-    .from(users)
-    .where(eq(users.id, userIdParameter))
-    .prepare('get_goal_schedule'),
-);
-
-const getHistoryQuery = definePreparedQuery((db) => {
+/** The steps start at `firstDate` or where the streak needs them, whichever is earlier. */
+export function selectGoalHistory(
+  db: Executor,
+  { userId, firstDate }: Record<'userId' | 'firstDate', SQL>,
+): SQL<GoalHistory> {
+  const { nextDate, streak, bestStreak } = goalCheckpoints;
+  const selectFromCheckpoint = <Value>(value: SQL<Value>): SQL<Value | null> =>
+    sql`${db.select({ value }).from(goalCheckpoints).where(eq(goalCheckpoints.userId, userId))}`;
   const firstGoalDate = db
     .select({ date: min(stepGoals.firstDate) })
     .from(stepGoals)
-    .where(isOwnGoal);
+    .where(eq(stepGoals.userId, userId));
+  const firstStreakDate = sql`coalesce(${selectFromCheckpoint(sql`${nextDate}`)}, ${firstGoalDate})`;
   const stepsByDate = db
     .select({
       steps: sql`coalesce(json_object_agg(${dailySteps.date}, ${dailySteps.steps}), '{}')`,
@@ -49,41 +48,42 @@ const getHistoryQuery = definePreparedQuery((db) => {
     .from(dailySteps)
     .where(
       and(
-        eq(dailySteps.userId, userIdParameter),
-        gte(
-          dailySteps.date,
-          sql`least(coalesce(${goalCheckpoints.nextDate}, ${firstGoalDate}), ${sql.placeholder('firstDate')})`,
-        ),
+        eq(dailySteps.userId, userId),
+        gte(dailySteps.date, sql`least(${firstStreakDate}, ${firstDate})`),
       ),
     );
-  const { nextDate, streak, bestStreak } = goalCheckpoints;
-  return db
-    .select({
-      ...selectSchedule(db),
-      checkpoint: { nextDate, streak, bestStreak },
-      stepsByDate: sql<GoalHistory['stepsByDate']>`${stepsByDate}`,
-    })
-    .from(users)
-    .leftJoin(goalCheckpoints, eq(goalCheckpoints.userId, users.id))
-    .where(eq(users.id, userIdParameter))
-    .prepare('get_goal_history');
-});
-
-export async function getGoalSchedule(db: Executor, userId: string): Promise<GoalSchedule> {
-  const [schedule] = await getScheduleQuery(db).execute({ userId });
-  if (!schedule) throw createNotFoundError();
-  return schedule;
+  return selectObject({
+    ...selectSchedule(db, userId),
+    checkpoint: selectFromCheckpoint(selectObject({ nextDate, streak, bestStreak })),
+    stepsByDate: sql<GoalHistory['stepsByDate']>`${stepsByDate}`,
+  });
 }
 
-/** The steps start at `firstDate` or where the streak needs them, whichever is earlier. */
-export async function getGoalHistory(
+const readSchedule = defineJsonQuery(
+  'get_goal_schedule',
+  (db, readKey: KeyReader<{ userId: string }>) =>
+    selectObject(selectSchedule(db, readKey('userId', 'uuid'))),
+);
+
+const readHistory = defineJsonQuery(
+  'get_goal_history',
+  (db, readKey: KeyReader<{ userId: string; firstDate: IsoDate }>) =>
+    selectGoalHistory(db, {
+      userId: readKey('userId', 'uuid'),
+      firstDate: readKey('firstDate', 'date'),
+    }),
+);
+
+export function getGoalSchedule(db: Executor, userId: string): Promise<GoalSchedule> {
+  return readSchedule(db, { userId });
+}
+
+export function getGoalHistory(
   db: Executor,
   userId: string,
   firstDate: IsoDate,
 ): Promise<GoalHistory> {
-  const [history] = await getHistoryQuery(db).execute({ userId, firstDate });
-  if (!history) throw createNotFoundError();
-  return history;
+  return readHistory(db, { userId, firstDate });
 }
 
 /** `today` is the member's own date. */

@@ -9,7 +9,7 @@ export {
   publishMembersChanged,
 } from './memberships';
 export { replaceAllSuspendedOwners, replaceSuspendedOwners } from './ownership';
-export { getGroup, listGroups } from './queries';
+export { getGroup, selectGroups, toGroup } from './queries';
 export { registerGroupRoutes } from './routes';
 export { getLatestMemberDate } from './targets';
 export { clearGroupImages, eraseMemberships, exportMemberships, listAllGroupIds } from './userData';

@@ -1,62 +1,76 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
-import { DAY_MS } from '@wayfellow/core/dates';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { groups, memberships, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 
-const NEW_OWNER_NOTICE_MS = 7 * DAY_MS;
+const NEW_OWNER_NOTICE_HOURS = 7 * 24;
 
-const newOwnerName = sql<
-  string | null
->`case when ${groups.ownerChangedAt} > ${sql.placeholder('noticeStart')}
-  then (select ${users.displayName} from ${users} where ${eq(users.id, groups.ownerId)}) end`;
+interface StoredGroup extends Omit<Group, 'imageUrl' | 'inviteUrl'> {
+  imageId: string | null;
+}
 
-const getGroupsQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: groups.id,
-      name: groups.name,
-      imageId: groups.imageId,
-      ownerId: groups.ownerId,
-      newOwnerName,
-      inviteCode: groups.inviteCode,
-      inviteExpiresAt: formatInstant(groups.inviteExpiresAt),
-      maxMembers: groups.maxMembers,
-      createdAt: formatInstant(groups.createdAt),
-      role: memberships.role,
-      joinedDate: memberships.joinedDate,
-      memberCount: db.$count(memberships, isActiveMembership({ groupId: groups.id })),
-    })
+/** The user's groups in the order of joining. */
+export function selectGroups(
+  db: Executor,
+  { userId, now }: Record<'userId' | 'now', SQL>,
+): SQL<StoredGroup[]> {
+  const noticeStart = sql`${now} - make_interval(hours => ${NEW_OWNER_NOTICE_HOURS})`;
+  const group = selectObject({
+    id: groups.id,
+    name: groups.name,
+    imageId: groups.imageId,
+    ownerId: groups.ownerId,
+    newOwnerName: sql<string | null>`case when ${groups.ownerChangedAt} > ${noticeStart}
+      then (select ${users.displayName} from ${users} where ${eq(users.id, groups.ownerId)}) end`,
+    inviteCode: groups.inviteCode,
+    inviteExpiresAt: formatInstant(groups.inviteExpiresAt),
+    maxMembers: groups.maxMembers,
+    createdAt: formatInstant(groups.createdAt),
+    role: memberships.role,
+    joinedDate: memberships.joinedDate,
+    memberCount: db.$count(memberships, isActiveMembership({ groupId: groups.id })),
+  });
+  const userGroups = db
+    .select({ groups: aggregateArray(group, [memberships.joinedAt, groups.name, groups.id]) })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(isActiveMembership({ userId: sql.placeholder('userId') }))
-    .orderBy(memberships.joinedAt, groups.name, groups.id)
-    .prepare('list_groups'),
+    .where(isActiveMembership({ userId }));
+  return sql`${userGroups}`;
+}
+
+/** Only an owner gets the invite. */
+export function toGroup({ settings }: ServerContext, group: StoredGroup): Group {
+  const { imageId, inviteCode, inviteExpiresAt, ...columns } = group;
+  const isOwner = columns.role === 'owner';
+  return {
+    ...columns,
+    imageUrl: imageId && getImageUrl(imageId),
+    inviteCode: isOwner ? inviteCode : null,
+    inviteUrl: isOwner ? `${settings.PUBLIC_URL}/invite/${inviteCode}` : null,
+    inviteExpiresAt: isOwner ? inviteExpiresAt : null,
+  };
+}
+
+const listStoredGroups = defineJsonQuery(
+  'list_groups',
+  (db, readKey: KeyReader<{ userId: string; now: Date }>) =>
+    selectGroups(db, { userId: readKey('userId', 'uuid'), now: readKey('now', 'timestamptz') }),
 );
 
-/** The user's groups in the order of joining. Only an owner gets the invite. */
-export async function listGroups(
-  { db, clock, settings }: ServerContext,
-  userId: string,
-): Promise<Group[]> {
-  const noticeStart = new Date(clock.now() - NEW_OWNER_NOTICE_MS);
-  const rows = await getGroupsQuery(db).execute({ userId, noticeStart });
-  return rows.map(({ imageId, inviteCode, inviteExpiresAt, ...columns }) => {
-    const isOwner = columns.role === 'owner';
-    return {
-      ...columns,
-      imageUrl: imageId && getImageUrl(imageId),
-      inviteCode: isOwner ? inviteCode : null,
-      inviteUrl: isOwner ? `${settings.PUBLIC_URL}/invite/${inviteCode}` : null,
-      inviteExpiresAt: isOwner ? inviteExpiresAt : null,
-    };
+export async function listGroups(context: ServerContext, userId: string): Promise<Group[]> {
+  const storedGroups = await listStoredGroups(context.db, {
+    userId,
+    now: new Date(context.clock.now()),
   });
+  return storedGroups.map((group) => toGroup(context, group));
 }
 
 export async function getGroup(

@@ -6,12 +6,13 @@ import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
 import { groups, seasonResults, seasons, users } from '../../db/schema';
+import { selectTeamActivity, type TeamActivity } from '../seasons';
 
 /** For the outer query's group. Null unless a championship in which someone scored has just become final. */
 export function selectRecentResult(
   db: Executor,
   { viewerId, now }: Record<'viewerId' | 'now', SQL>,
-): SQL<RecentResult | null> {
+): SQL<(RecentResult & { teams: TeamActivity[] }) | null> {
   const isInSeason = eq(seasonResults.seasonId, seasons.id);
   const champion = selectObject({
     userId: sql<string>`coalesce(${seasonResults.userId}, ${seasonResults.id})`,
@@ -37,6 +38,7 @@ export function selectRecentResult(
           sql`min(${seasonResults.rank}) filter (where ${eq(seasonResults.userId, viewerId)})`,
         ),
         expiresAt: formatInstant(expiresAt),
+        teams: selectTeamActivity(db),
       }),
     })
     .from(seasons)

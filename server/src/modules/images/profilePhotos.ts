@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { getProfilePhotoUrl, type ProfilePhoto } from '@wayfellow/core/contracts/images';
-import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isBlocking } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { memberships, profilePhotos } from '../../db/schema';
 import { runTransaction, type Transaction } from '../../db/transaction';
@@ -16,8 +18,7 @@ import { consumeUploadLimit } from './uploadImage';
 const SQUARE_SIZE = { width: 288, height: 288, fit: 'cover' } as const;
 
 /** The viewer's own photo, and those of their groups' current members unless either blocks the other. */
-function isVisiblePhoto(db: Executor): SQL | undefined {
-  const viewerId = sql.placeholder('viewerId');
+function isVisiblePhoto(db: Executor, viewerId: SQLWrapper): SQL | undefined {
   const viewerGroupIds = db
     .select({ groupId: memberships.groupId })
     .from(memberships)
@@ -34,27 +35,36 @@ function isVisiblePhoto(db: Executor): SQL | undefined {
   );
 }
 
-const getPhotoListQuery = definePreparedQuery((db) =>
-  db
-    .select({ userId: profilePhotos.userId, id: profilePhotos.id })
+export function selectProfilePhotos(db: Executor, viewerId: SQL): SQL<ProfilePhoto[]> {
+  const photo = selectObject({
+    userId: profilePhotos.userId,
+    imageUrl: sql<string>`${getProfilePhotoUrl('')}::text || ${profilePhotos.id}`,
+  });
+  const photos = db
+    .select({ photos: aggregateArray(photo, [profilePhotos.userId]) })
     .from(profilePhotos)
-    .where(isVisiblePhoto(db))
-    .orderBy(profilePhotos.userId)
-    .prepare('list_profile_photos'),
+    .where(isVisiblePhoto(db, viewerId));
+  return sql`${photos}`;
+}
+
+export const listProfilePhotos = defineJsonQuery(
+  'list_profile_photos',
+  (db, readKey: KeyReader<{ viewerId: string }>) =>
+    selectProfilePhotos(db, readKey('viewerId', 'uuid')),
 );
 
 const getPhotoQuery = definePreparedQuery((db) =>
   db
     .select({ content: profilePhotos.content })
     .from(profilePhotos)
-    .where(and(eq(profilePhotos.id, sql.placeholder('photoId')), isVisiblePhoto(db)))
+    .where(
+      and(
+        eq(profilePhotos.id, sql.placeholder('photoId')),
+        isVisiblePhoto(db, sql.placeholder('viewerId')),
+      ),
+    )
     .prepare('read_profile_photo'),
 );
-
-export async function listProfilePhotos(db: Executor, viewerId: string): Promise<ProfilePhoto[]> {
-  const rows = await getPhotoListQuery(db).execute({ viewerId });
-  return rows.map(({ userId, id }) => ({ userId, imageUrl: getProfilePhotoUrl(id) }));
-}
 
 export async function readProfilePhoto(
   { db }: ServerContext,

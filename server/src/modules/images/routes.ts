@@ -48,7 +48,7 @@ export function registerImageRoutes(app: FastifyInstance, context: ServerContext
   });
 
   addRoute(app, imageRoutes.listProfilePhotos, async ({ viewer }) => ({
-    photos: await listProfilePhotos(context.db, viewer.id),
+    photos: await listProfilePhotos(context.db, { viewerId: viewer.id }),
   }));
   addRoute(app, imageRoutes.setProfilePhoto, (request) => {
     const { viewer, body = Buffer.alloc(0) }: typeof request & { body?: Buffer } = request;

@@ -1,16 +1,18 @@
 import type { Cheers } from '@wayfellow/core/contracts/cheers';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { CHEER_RETENTION_DAYS } from '@wayfellow/core/motivation/cheers';
-import { and, count, desc, eq, lt, lte, not, sql } from 'drizzle-orm';
+import { and, count, desc, eq, lt, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
+import { selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isBlocking } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { formatInstant } from '../../db/formatInstant';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { cheers, groups, memberships, users } from '../../db/schema';
 
-const getReceivedQuery = definePreparedQuery((db) => {
-  const lastSentAt = sql`max(${cheers.sentAt})`.mapWith(cheers.sentAt);
+function selectReceivedCheers(db: Executor, userId: SQL): SQL<Cheers['received']> {
+  const lastSentAt = sql`max(${cheers.sentAt})`;
   const activeMemberCount = db.$count(
     memberships,
     and(
@@ -18,21 +20,22 @@ const getReceivedQuery = definePreparedQuery((db) => {
       sql`${memberships.userId} in (${cheers.senderId}, ${cheers.recipientId})`,
     ),
   );
-  return db
-    .select({
-      groupId: groups.id,
-      groupName: groups.name,
-      senderId: users.id,
-      displayName: users.displayName,
-      count: count(),
-      lastSentAt,
-    })
+  const cheer = selectObject({
+    groupId: groups.id,
+    groupName: groups.name,
+    senderId: users.id,
+    displayName: users.displayName,
+    count: count(cheers.sentAt),
+    lastSentAt: formatInstant(lastSentAt),
+  });
+  const received = db
+    .select({ cheer })
     .from(cheers)
     .innerJoin(users, eq(users.id, cheers.senderId))
     .innerJoin(groups, eq(groups.id, cheers.groupId))
     .where(
       and(
-        eq(cheers.recipientId, sql.placeholder('userId')),
+        eq(cheers.recipientId, userId),
         not(cheers.dismissed),
         not(cheers.hidden),
         not(isBlocking(cheers.recipientId, cheers.senderId)),
@@ -41,30 +44,29 @@ const getReceivedQuery = definePreparedQuery((db) => {
       ),
     )
     .groupBy(groups.id, users.id)
-    .orderBy(desc(lastSentAt), users.displayName)
-    .prepare('list_received_cheers');
-});
+    .orderBy(desc(lastSentAt), users.displayName);
+  return sql`array${received}`;
+}
 
-const getSentQuery = definePreparedQuery((db) =>
-  db
+export function selectCheers(
+  db: Executor,
+  { userId, today }: Record<'userId' | 'today', SQL>,
+): SQL<Cheers> {
+  const recipientIds = db
     .select({ recipientId: cheers.recipientId })
     .from(cheers)
-    .where(
-      and(eq(cheers.senderId, sql.placeholder('userId')), eq(cheers.date, sql.placeholder('date'))),
-    )
-    .prepare('list_sent_cheers'),
-);
-
-export async function getCheers(db: Executor, viewer: Viewer): Promise<Cheers> {
-  const [received, sent] = await Promise.all([
-    getReceivedQuery(db).execute({ userId: viewer.id }),
-    getSentQuery(db).execute({ userId: viewer.id, date: viewer.today }),
-  ]);
-  return {
-    received: received.map((cheer) => ({ ...cheer, lastSentAt: cheer.lastSentAt.toISOString() })),
-    cheeredUserIds: sent.map((cheer) => cheer.recipientId),
-  };
+    .where(and(eq(cheers.senderId, userId), eq(cheers.date, today)));
+  return selectObject({
+    received: selectReceivedCheers(db, userId),
+    cheeredUserIds: sql<string[]>`array${recipientIds}`,
+  });
 }
+
+export const getCheers = defineJsonQuery(
+  'get_cheers',
+  (db, readKey: KeyReader<Pick<Viewer, 'id' | 'today'>>) =>
+    selectCheers(db, { userId: readKey('id', 'uuid'), today: readKey('today', 'date') }),
+);
 
 export async function dismissCheers(db: Executor, userId: string, upTo: string): Promise<void> {
   await db

@@ -1,5 +1,5 @@
 export { storeGroupAchievements } from './achievements';
-export { deleteExpiredCheers, getCheers } from './cheerInbox';
+export { deleteExpiredCheers, selectCheers } from './cheerInbox';
 export { listWeekAwards, saveErasedAwards } from './erasedAwards';
 export { registerMotivationRoutes } from './routes';
 export { anonymizeTrailSteps } from './trailChanges';

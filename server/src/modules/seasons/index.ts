@@ -3,10 +3,7 @@ export { anonymizeResults, exportSeasonResults, saveFinalResults } from './resul
 export { registerSeasonRoutes } from './routes';
 export { deleteScheduledSeason } from './schedule';
 export { calculateResults } from './standings';
+export { selectTeamActivity, type TeamActivity } from './teamActivity';
 export { addTeamMemberships, endTeamMemberships } from './teamMemberships';
-export {
-  getTeamStandingsBySeasonId,
-  listTeamStandings,
-  saveFinalTeamResults,
-} from './teamStandings';
+export { listTeamStandings, saveFinalTeamResults, toTeamStandings } from './teamStandings';
 export { anonymizeTeamMemberships, exportTeamMemberships } from './teamUserData';

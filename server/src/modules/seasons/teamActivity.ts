@@ -16,7 +16,8 @@ import {
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery, isInArrayPlaceholder } from '../../db/preparedQuery';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import {
   awayDays,
   dayScores,
@@ -80,13 +81,15 @@ function selectAwayDates(db: Executor, { startDate, endDate }: ScoreRange): SQL<
   return sql`array${dates}`;
 }
 
-const getTeamsQuery = definePreparedQuery((db) => {
+/** The teams of the outer query's season. A final team needs no points, so it has none. */
+export function selectTeamActivity(db: Executor): SQL<TeamActivity[]> {
   const member = selectObject({
     userId: users.id,
     displayName: users.displayName,
     periods: teamMembers.periods,
     finalContribution: teamMembers.finalContribution,
-    pointsByDate: selectScoresByDate(db, 'points', seasons),
+    pointsByDate: sql`case when ${teams.finalScore} is null
+      then ${selectScoresByDate(db, 'points', seasons)} else '{}' end`,
     weeklyCompletionDates: selectWeeklyCompletionDates(db),
     awayDates: selectAwayDates(db, seasons),
   });
@@ -95,22 +98,28 @@ const getTeamsQuery = definePreparedQuery((db) => {
     .from(teamMembers)
     .innerJoin(users, eq(users.id, teamMembers.userId))
     .where(eq(teamMembers.teamId, teams.id));
-  return db
-    .select({
-      ...getTableColumns(teams),
-      season: { startDate: seasons.startDate, endDate: seasons.endDate },
-      members: sql<TeamMember[]>`${members}`,
-    })
+  const team = selectObject({
+    ...getTableColumns(teams),
+    season: selectObject({ startDate: seasons.startDate, endDate: seasons.endDate }),
+    members,
+  });
+  const seasonTeams = db
+    .select({ teams: aggregateArray(team, [teams.position]) })
     .from(teams)
-    .innerJoin(seasons, eq(seasons.id, teams.seasonId))
-    .where(isInArrayPlaceholder(teams.seasonId, 'seasonIds'))
-    .orderBy(teams.position)
-    .prepare('list_team_activity');
-});
-
-export function listTeamActivity(db: Executor, seasonIds: string[]): Promise<TeamActivity[]> {
-  return getTeamsQuery(db).execute({ seasonIds });
+    .where(eq(teams.seasonId, seasons.id));
+  return sql`${seasonTeams}`;
 }
+
+export const listTeamActivity = defineJsonQuery(
+  'list_team_activity',
+  (db, readKey: KeyReader<{ seasonId: string }>) => {
+    const seasonTeams = db
+      .select({ teams: selectTeamActivity(db) })
+      .from(seasons)
+      .where(eq(seasons.id, readKey('seasonId', 'uuid')));
+    return sql<TeamActivity[]>`coalesce(${seasonTeams}, '[]')`;
+  },
+);
 
 const getRecentStepsQuery = definePreparedQuery((db) => {
   const range = {

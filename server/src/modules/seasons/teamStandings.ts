@@ -1,4 +1,3 @@
-import { groupBy } from '@wayfellow/core/collections';
 import type { TeamStanding } from '@wayfellow/core/contracts/teams';
 import { rankTeams, scoreTeam, type ScoredTeam } from '@wayfellow/core/teams/teamScore';
 import { and, eq } from 'drizzle-orm';
@@ -14,25 +13,18 @@ function toScoredTeam(team: TeamActivity): ScoredTeam {
   return { ...team, score: team.finalScore, members };
 }
 
-/** A final season has its stored results, and a season without teams has no entry. */
-export async function getTeamStandingsBySeasonId(
-  db: Executor,
-  seasonIds: string[],
-): Promise<Map<string, TeamStanding[]>> {
-  const allTeams = seasonIds.length === 0 ? [] : await listTeamActivity(db, seasonIds);
-  const entries = [...groupBy(allTeams, (team) => team.seasonId)];
-  return new Map(
-    entries.map(([id, seasonTeams]) => [id, rankTeams(seasonTeams.map(toScoredTeam))]),
-  );
+/** Ranks one season's teams. A final season has its stored results. */
+export function toTeamStandings(seasonTeams: readonly TeamActivity[]): TeamStanding[] {
+  return rankTeams(seasonTeams.map(toScoredTeam));
 }
 
 export async function listTeamStandings(db: Executor, seasonId: string): Promise<TeamStanding[]> {
-  return (await getTeamStandingsBySeasonId(db, [seasonId])).get(seasonId) ?? [];
+  return toTeamStandings(await listTeamActivity(db, { seasonId }));
 }
 
 /** The caller holds the group's lock. */
 export async function saveFinalTeamResults(db: Executor, seasonId: string): Promise<void> {
-  for (const team of await listTeamActivity(db, [seasonId])) {
+  for (const team of await listTeamActivity(db, { seasonId })) {
     const { score, members } = toScoredTeam(team);
     await db
       .update(teams)

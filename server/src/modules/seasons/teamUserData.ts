@@ -5,7 +5,7 @@ import { teamMembers, teams } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { getMemberDate } from '../../lib/memberCalendar';
 import { getCalendar } from '../accounts';
-import { listTeamActivity } from './teamActivity';
+import { listTeamActivity, type TeamActivity } from './teamActivity';
 
 export async function exportTeamMemberships(
   { db }: ServerContext,
@@ -31,8 +31,9 @@ export async function anonymizeTeamMemberships(
     .from(teamMembers)
     .innerJoin(teams, eq(teams.id, teamMembers.teamId))
     .where(and(eq(teamMembers.userId, userId), isNull(teams.finalScore)));
-  const seasonIds = provisionalTeams.map(({ seasonId }) => seasonId);
-  for (const { id, season, members, erasedTotals } of await listTeamActivity(db, seasonIds)) {
+  const seasonTeams: TeamActivity[] = [];
+  for (const team of provisionalTeams) seasonTeams.push(...(await listTeamActivity(db, team)));
+  for (const { id, season, members, erasedTotals } of seasonTeams) {
     const member = members.find((candidate) => candidate.userId === userId);
     if (!member) continue;
     const periods = closePeriods(member.periods, getMemberDate(await getCalendar(db, userId), now));

@@ -65,23 +65,25 @@ test("each part of Home equals its own route's response", async ({ server }) => 
   );
 });
 
-test('Home runs as many statements for 20 groups as for 1', async ({ server }) => {
+test('Home takes one statement after the access check, with 20 groups and teams', async ({
+  server,
+}) => {
   const ana = await createUser(server, 'Ana');
-  const querySpy = vi.spyOn(server.db.$client, 'query');
-  async function listStatementNames() {
-    await server.setTime(server.clock.now());
-    querySpy.mockClear();
-    await ana.call(homeRoutes.getHome);
-    const names = querySpy.mock.calls.map(([query]) => query.name);
-    return names.filter((name) => name !== 'publish_events').sort();
+  const teams = [
+    { name: 'Foxes', userIds: [ana.id] },
+    { name: 'Owls', userIds: [] },
+  ];
+  for (let index = 0; index < 20; index += 1) {
+    const group = await createGroup(ana, [], `Group ${index}`);
+    await createSeason(ana, group.id, { type: 'championship', teams });
   }
-  await createGroup(ana);
-  const expectedNames = await listStatementNames();
+  await server.setTime(server.clock.now());
+  const querySpy = vi.spyOn(server.db.$client, 'query');
 
-  for (let index = 1; index < 20; index += 1) await createGroup(ana, [], `Group ${index}`);
+  await ana.call(homeRoutes.getHome);
 
-  expect(await listStatementNames()).toEqual(expectedNames);
-  expect(expectedNames).not.toContain(undefined);
+  const names = querySpy.mock.calls.map(([query]) => query.name);
+  expect(names.filter((name) => name !== 'publish_events')).toEqual(['find_caller', 'get_home']);
 });
 
 describe('the standing', () => {
