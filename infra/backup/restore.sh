@@ -10,9 +10,17 @@ settings_file=$1
 dump_file=$2
 backup_time=${BASH_REMATCH[1]}
 
-source "$settings_file"
-export SECRET_KEY="${SECRET_KEY:?}"
+source "$(dirname "$0")/readSettings.sh" "$settings_file"
 
-openssl enc -d -aes-256-cbc -pbkdf2 -pass env:SECRET_KEY -in "$dump_file" |
-  pg_restore --no-owner --single-transaction --dbname "${DATABASE_URL:?}"
+decrypt_dump() {
+  openssl enc -d -aes-256-cbc -pbkdf2 -pass env:SECRET_KEY -in "$dump_file"
+}
+
+# Every dump starts with this signature.
+if ! cmp --silent <(printf PGDMP) <(decrypt_dump 2>/dev/null | head -c 5); then
+  echo "$dump_file is unreadable, or was not encrypted with the SECRET_KEY in $settings_file" >&2
+  exit 1
+fi
+
+decrypt_dump | pg_restore --no-owner --single-transaction --dbname "$DATABASE_URL"
 node --env-file="$settings_file" "$(dirname "$0")/../../server/dist/main.js" replay-deletions "$backup_time"

@@ -20,7 +20,7 @@ export interface DeletionEntry {
   hash: string;
 }
 
-// One file per day, so that infra/backup.sh can expire the entries.
+// One file per day, so that infra/backup/backup.sh can expire the entries.
 const FILE_NAME_PATTERN = /^deletions-.+\.log$/;
 // Not anchored to a line's start, because a full disk can leave a partial entry before this one.
 const ENTRY_PATTERN = /(\d{4}-\d\d-\d\dT[\d:.]{12}Z) ([\w-]{43})$/gm;

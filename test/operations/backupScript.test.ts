@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdir, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@wayfellow/core/dates';
 import { expect, onTestFinished, test } from 'vitest';
@@ -10,9 +10,15 @@ interface BackupOptions {
   /** The files that the backup directory holds beforehand, each with its age in days. */
   fileAges?: Record<string, number>;
   isDatabaseMissing?: boolean;
+  /** The last line of the settings file, which overrides an earlier one. */
+  settingsLine?: string;
 }
 
-async function runBackup({ fileAges = {}, isDatabaseMissing }: BackupOptions = {}) {
+async function runBackup({
+  fileAges = {},
+  isDatabaseMissing,
+  settingsLine = '',
+}: BackupOptions = {}) {
   const database = await createTestDatabase();
   onTestFinished(database.drop);
   if (isDatabaseMissing) await database.drop();
@@ -29,10 +35,14 @@ async function runBackup({ fileAges = {}, isDatabaseMissing }: BackupOptions = {
     `DATABASE_URL='${database.url}'\n`,
     `BACKUP_DIRECTORY='${directory}'\n`,
     `SECRET_KEY='${TEST_SETTINGS.SECRET_KEY}'\n`,
+    `${settingsLine}\n`,
   ]);
 
-  const { status, stdout } = spawnSync('infra/backup/backup.sh', [settingsFile]);
-  return { status, dumpPath: stdout.toString().trim(), fileNames: await readdir(directory) };
+  const { status, stdout, stderr } = spawnSync('infra/backup/backup.sh', [settingsFile], {
+    encoding: 'utf8',
+  });
+  const fileNames = await readdir(directory);
+  return { status, stderr, settingsFile, dumpPath: stdout.trim(), fileNames };
 }
 
 test('the dump is encrypted', async () => {
@@ -42,6 +52,44 @@ test('the dump is encrypted', async () => {
 
   expect(dump).toMatch(/^Salted__/);
   expect(dump).not.toContain('weigh_ins');
+});
+
+test.for(['MAIL_FROM=Wayfellow <hello@example.com>', 'PORT = 3000', '\r'])(
+  'the settings line %j, which the server accepts, does not fail the backup',
+  async (settingsLine) => {
+    expect(await runBackup({ settingsLine })).toMatchObject({ status: 0, stderr: '' });
+  },
+);
+
+test('a $ in SECRET_KEY is not expanded', async () => {
+  const secretKey = `${TEST_SETTINGS.SECRET_KEY}$$`;
+  const { dumpPath } = await runBackup({ settingsLine: `SECRET_KEY="${secretKey}"` });
+
+  const { stdout } = spawnSync(
+    'openssl',
+    ['enc', '-d', '-aes-256-cbc', '-pbkdf2', '-pass', `pass:${secretKey}`],
+    { input: await readFile(dumpPath), encoding: 'latin1' },
+  );
+
+  expect(stdout).toMatch(/^PGDMP/);
+});
+
+test('an empty setting is named', async () => {
+  expect(await runBackup({ settingsLine: 'BACKUP_DIRECTORY=' })).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('BACKUP_DIRECTORY is not set'),
+  });
+});
+
+test('a restore with another key names SECRET_KEY', async () => {
+  const { settingsFile, dumpPath } = await runBackup();
+  await appendFile(settingsFile, 'SECRET_KEY=another-key\n');
+
+  const result = spawnSync('infra/backup/restore.sh', [settingsFile, dumpPath], {
+    encoding: 'utf8',
+  });
+
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('SECRET_KEY') });
 });
 
 test.for([
