@@ -1,4 +1,4 @@
-import { appIdSchema } from '@wayfellow/core/appId';
+import { appIdSchema, appleTeamIdSchema } from '@wayfellow/core/appId';
 import { z } from 'zod';
 
 /** Google Play's limit for `versionCode`. */
@@ -7,10 +7,7 @@ const MAX_BUILD_NUMBER = 2_100_000_000;
 const buildSettingsSchema = z.object({
   WAYFELLOW_APP_ID: appIdSchema,
   WAYFELLOW_BUILD_NUMBER: z.coerce.number().int().min(1).max(MAX_BUILD_NUMBER).default(1),
-  WAYFELLOW_APPLE_TEAM_ID: z
-    .string()
-    .regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters and digits')
-    .optional(),
+  WAYFELLOW_APPLE_TEAM_ID: appleTeamIdSchema,
 });
 
 export function parseBuildSettings(

@@ -8,3 +8,8 @@ export const appIdSchema = z
     'must be dot-separated names of letters and digits, such as com.example.walk',
   )
   .default('app.wayfellow');
+
+export const appleTeamIdSchema = z
+  .string()
+  .regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters and digits')
+  .optional();

@@ -1,4 +1,5 @@
 import { printChecks } from './commands/checkDeployment';
+import { describeError } from './commands/describeError';
 import { replayDeletionLog } from './commands/replayDeletionLog';
 import { startServer } from './commands/startServer';
 import { parseSettings, type Settings } from './settings';
@@ -15,6 +16,6 @@ try {
   if (!runCommand) throw new Error('Usage: main.js [start | check | replay-deletions BACKUP_TIME]');
   await runCommand(parseSettings(process.env), argument);
 } catch (error) {
-  console.error(`Wayfellow: ${commandName} failed. ${String(error)}`);
+  console.error(`Wayfellow: ${commandName} failed. ${describeError(error)}`);
   process.exit(1);
 }

@@ -26,6 +26,44 @@ test('SMTP to another host always requires TLS', () => {
   expect(settings.SMTP_URL).toBe('smtp://mail.example.com:587?requireTLS=true');
 });
 
+test("PUBLIC_URL gets a lower-case host, which Android's app links need", () => {
+  const settings = parseSettings({ ...VALID_SETTINGS, PUBLIC_URL: 'https://Walk.Example.com/' });
+
+  expect(settings.PUBLIC_URL).toBe('https://walk.example.com');
+});
+
+test.each([
+  ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', 'localhost'],
+  ['APPLE_TEAM_ID', 'Ana Example'],
+  ['ANDROID_CERT_FINGERPRINTS', Array(20).fill('AB').join(':')],
+])('an invalid %s of %s is named', (name, value) => {
+  expect(() => parseSettings({ ...VALID_SETTINGS, [name]: value })).toThrow(name);
+});
+
+test('TRUST_PROXY takes addresses, subnets and range names', () => {
+  const settings = parseSettings({ ...VALID_SETTINGS, TRUST_PROXY: '::1, 10.0.0.0/8, loopback' });
+
+  expect(settings.TRUST_PROXY).toEqual(['::1', '10.0.0.0/8', 'loopback']);
+});
+
+test("a fingerprint is read from keytool's whole line", () => {
+  const fingerprint = Array(32).fill('AB').join(':');
+
+  const settings = parseSettings({
+    ...VALID_SETTINGS,
+    ANDROID_CERT_FINGERPRINTS: `SHA256: ${fingerprint}`,
+  });
+
+  expect(settings.ANDROID_CERT_FINGERPRINTS).toEqual([fingerprint]);
+});
+
+test('SUPPORT_EMAIL loses its display name, which would break mailto links', () => {
+  const settings = parseSettings({ ...VALID_SETTINGS, SUPPORT_EMAIL: 'Help <help@example.com>' });
+
+  expect(settings.SUPPORT_EMAIL).toBe('help@example.com');
+});
+
 test('moderator addresses are split and normalised', () => {
   const settings = parseSettings({
     ...VALID_SETTINGS,

@@ -8,6 +8,7 @@ import { createSmtpMailer } from '../mailer';
 import { HEALTHY_RESPONSE } from '../plugins/health';
 import type { Settings } from '../settings';
 import { systemClock } from '../systemClock';
+import { describeError } from './describeError';
 
 interface Check {
   name: string;
@@ -96,12 +97,12 @@ const CHECKS: Check[] = [
   {
     name: 'database',
     run: checkDatabase,
-    hint: 'DATABASE_URL must name a UTF8 database that its role owns, on a running PostgreSQL.',
+    hint: 'DATABASE_URL must name a UTF8 database that its role owns, on a running PostgreSQL, with any password percent-encoded.',
   },
   {
     name: 'mail',
     run: checkMail,
-    hint: 'SMTP_URL must name a reachable server whose account may send as MAIL_FROM to SUPPORT_EMAIL.',
+    hint: 'SMTP_URL must name a reachable server (smtps:// for port 465, smtp:// for 587) whose account may send as MAIL_FROM to SUPPORT_EMAIL.',
   },
   {
     name: 'public address',
@@ -120,13 +121,6 @@ const CHECKS: Check[] = [
     hint: 'The server and a nightly backup must write to BACKUP_DIRECTORY.',
   },
 ];
-
-/** The innermost cause, since `fetch` and the mailer wrap the error that names the fault. */
-function describeError(error: unknown): string {
-  if (error instanceof AggregateError) return error.errors.map(describeError).join(', ');
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? describeError(error.cause) : error.message;
-}
 
 export function checkDeployment(settings: Settings): Promise<CheckResult[]> {
   return Promise.all(

@@ -81,6 +81,12 @@ test('a stopped SMTP server is named', async ({ findFailures, smtp }) => {
   expect(await findFailures()).toEqual({ mail: expect.stringMatching(/ECONNREFUSED.*SMTP_URL/) });
 });
 
+test('smtps on a port without TLS is named', async ({ findFailures, smtp }) => {
+  expect(await findFailures({ SMTP_URL: smtp.url.replace('smtp', 'smtps') })).toEqual({
+    mail: expect.stringMatching(/^TLS handshake failed: [\w ]+\. SMTP_URL .*smtp:\/\/ for 587/),
+  });
+});
+
 test("the SMTP server's rejection is quoted", async ({ findFailures, smtp }) => {
   smtp.faults.recipientReplyCode = 550;
 
