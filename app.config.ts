@@ -13,6 +13,8 @@ import { palettes } from './src/theme/palettes';
 function listPlugins(serverUrl: URL): ExpoConfig['plugins'] {
   return [
     ['expo-router', { sitemap: false }],
+    './plugins/withoutBackgroundFetch.ts',
+    'expo-task-manager',
     'expo-background-task',
     // Lists the app in both systems' per-app language settings.
     ['expo-localization', { supportedLocales: LANGUAGES }],

@@ -7,9 +7,11 @@ export const PURPOSES = {
   motion: 'Wayfellow counts your steps during a live walk.',
   location:
     'Wayfellow measures the distance of a live walk. Your location never leaves this phone.',
-  pickPhoto: 'Wayfellow uses the photos that you choose for a post or a group picture.',
+  pickPhoto:
+    'Wayfellow uses the photos that you choose for a post, your profile or a group picture.',
   // The App Store requires this string of every app that links expo-image-picker's camera calls.
-  camera: 'Wayfellow uses the camera only if you take a photo for a post or a group picture.',
+  camera:
+    'Wayfellow uses the camera only if you take a photo for a post, your profile or a group picture.',
   // The share sheet's "Save Image" runs under this app's permissions.
   savePhoto: 'Wayfellow saves a card to your photos when you choose Save Image.',
 };

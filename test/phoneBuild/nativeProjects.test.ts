@@ -267,9 +267,9 @@ describe('iOS', () => {
     expect(readProjectFile('ios/Wayfellow.xcodeproj/project.pbxproj')).toContain(path);
   });
 
-  test('permits background sync and a live session behind the lock screen', () => {
-    expect(nativeConfig.infoPlist).toMatchObject({
-      UIBackgroundModes: expect.arrayContaining(['location', 'processing']),
+  test('has background modes for a live session and the sync, and no other', () => {
+    expect(plist.parse(readProjectFile('ios/Wayfellow/Info.plist'))).toMatchObject({
+      UIBackgroundModes: ['location', 'processing'],
       BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
     });
   });
