@@ -1,4 +1,5 @@
 import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
+import { listDates } from '@wayfellow/core/dates';
 import type { BadgeKey } from '@wayfellow/core/motivation/badges';
 import { expect } from 'vitest';
 import { createGroup } from '../../../../../test/support/testGroups';
@@ -25,6 +26,15 @@ test('two live sessions on one date count as one live day', async ({ friends: { 
   await submitWalk(ana, { steps: 500, source: 'live_session' });
 
   expect(await getBadgeValue(ana, 'live_10')).toBe(1);
+});
+
+test('eleven live days reach the highest target', async ({ server, friends: { ana } }) => {
+  for (const date of listDates('2026-03-05', '2026-03-15')) {
+    await server.setTime(`${date}T20:00:00Z`);
+    await submitWalk(ana, { steps: 500, source: 'live_session' });
+  }
+
+  expect(await getBadgeValue(ana, 'live_10')).toBe(10);
 });
 
 test('a rejected live session does not count', async ({ friends: { ana } }) => {

@@ -1,3 +1,4 @@
+import { goalRoutes } from '@wayfellow/core/contracts/goals';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { motivationRoutes } from '@wayfellow/core/contracts/motivation';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
@@ -61,6 +62,23 @@ test('the baseline covers exactly the previous four weeks', async ({ server, fri
   const { viewer } = await ana.call(getMostImproved, { params });
 
   expect(viewer).toEqual({ earlierDayCount: 28, baselineSteps: 3000, averageSteps: null });
+});
+
+test("days away on the baseline's first and last date are left out", async ({
+  server,
+  friends,
+}) => {
+  const { ana, params, addHistory } = friends;
+  for (const date of ['2026-03-09', '2026-04-05']) {
+    await server.setTime(`${date}T08:00:00Z`);
+    await ana.call(goalRoutes.setAbsence, { body: { firstDate: date, lastDate: date } });
+  }
+  await addHistory(ana, '2026-03-09', [25_000, ...repeatSteps(3000, 26), 25_000]);
+  await server.setTime('2026-04-06T08:00:00Z');
+
+  const { viewer } = await ana.call(getMostImproved, { params });
+
+  expect(viewer).toMatchObject({ earlierDayCount: 26, baselineSteps: 3000 });
 });
 
 test('rejoining starts the baseline afresh', async ({ server, friends }) => {
