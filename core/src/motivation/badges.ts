@@ -30,6 +30,11 @@ export const BADGE_RULES: Record<BadgeKey, { metric: BadgeMetric; target: number
   comeback: { metric: 'comeback', target: 3 },
 };
 
+export function getHighestTarget(metric: BadgeMetric): number {
+  const rules = Object.values(BADGE_RULES).filter((rule) => rule.metric === metric);
+  return Math.max(...rules.map(({ target }) => target));
+}
+
 interface BadgeFacts {
   summary: ActivitySummary;
   liveDayCount: number;

@@ -6,22 +6,14 @@ import {
   extendActivitySummary,
   type ActivitySummary,
 } from '@wayfellow/core/motivation/activitySummary';
-import { calculateBadges, type Badge, type BadgeKey } from '@wayfellow/core/motivation/badges';
-import { and, count, countDistinct, eq, gt, gte, lte, min, sql } from 'drizzle-orm';
+import { calculateBadges, type Badge } from '@wayfellow/core/motivation/badges';
+import { and, eq, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
-import {
-  activityEvidence,
-  activitySummaries,
-  dayScores,
-  earnedBadges,
-  memberships,
-  seasonResults,
-  seasons,
-  users,
-} from '../../db/schema';
+import { activitySummaries, earnedBadges, memberships, users } from '../../db/schema';
 import { runTransaction } from '../../db/transaction';
+import { getAchievementFacts } from './achievementFacts';
 
 interface Achievements {
   badges: Badge[];
@@ -29,93 +21,19 @@ interface Achievements {
   /** Of the weeks before `nextDate`, which can no longer change. */
   closedSummary: ActivitySummary;
   nextDate: IsoDate;
+  /** The stored summary that `closedSummary` extends. */
+  storedSummary: ActivitySummary | null;
   /** Whether a badge or a closed week is not stored yet. */
   hasChanges: boolean;
-  isDeleted: boolean;
 }
-
-const userIdPlaceholder = sql.placeholder('userId');
-
-// One walk has a row in each of the member's groups, so rows are merged per date.
-const getDaysQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      date: dayScores.date,
-      steps: sql<number>`max(${dayScores.steps})`,
-      distanceM: sql<number>`max(${dayScores.distanceM})`,
-      completedDaily: sql<boolean>`bool_or(${dayScores.dailyCompletedAt} is not null)`,
-    })
-    .from(memberships)
-    .innerJoin(
-      dayScores,
-      and(eq(dayScores.groupId, memberships.groupId), eq(dayScores.userId, memberships.userId)),
-    )
-    .where(
-      and(
-        eq(memberships.userId, userIdPlaceholder),
-        gte(dayScores.date, sql.placeholder('firstDate')),
-      ),
-    )
-    .groupBy(dayScores.date)
-    .orderBy(dayScores.date)
-    .prepare('list_activity_days'),
-);
-
-const getFactsQuery = definePreparedQuery((db) => {
-  const joinedDate = db
-    .select({ date: min(memberships.joinedDate) })
-    .from(memberships)
-    .where(eq(memberships.userId, userIdPlaceholder));
-  const earnedKeys = db
-    .select({ key: earnedBadges.key })
-    .from(earnedBadges)
-    .where(eq(earnedBadges.userId, userIdPlaceholder));
-  const championshipCount = db
-    .select({ count: count() })
-    .from(seasonResults)
-    .innerJoin(seasons, eq(seasons.id, seasonResults.seasonId))
-    .where(
-      and(
-        eq(seasonResults.userId, userIdPlaceholder),
-        eq(seasons.type, 'championship'),
-        gt(seasonResults.points, 0),
-      ),
-    );
-  const liveDayCount = db
-    .select({ count: countDistinct(activityEvidence.date) })
-    .from(activityEvidence)
-    .where(
-      and(
-        eq(activityEvidence.userId, userIdPlaceholder),
-        // Literals, so that a generic plan can use the partial index.
-        sql`${activityEvidence.source} = 'live_session' and ${activityEvidence.verdict} = 'verified'`,
-      ),
-    );
-  return db
-    .select({
-      status: users.status,
-      storedDate: activitySummaries.nextDate,
-      storedSummary: activitySummaries.summary,
-      liveDayCount: sql<number>`${liveDayCount}::int`,
-      championshipCount: sql<number>`${championshipCount}::int`,
-      joinedDate: sql<IsoDate | null>`${joinedDate}::text`,
-      earnedKeys: sql<BadgeKey[]>`array${earnedKeys}`,
-    })
-    .from(users)
-    .leftJoin(activitySummaries, eq(activitySummaries.userId, users.id))
-    .where(eq(users.id, userIdPlaceholder))
-    .prepare('get_achievement_facts');
-});
 
 async function calculateAchievements(
   db: Executor,
   userId: string,
   now: number,
 ): Promise<Achievements> {
-  const [facts] = await getFactsQuery(db).execute({ userId });
-  if (!facts) throw new Error(`User ${userId} does not exist`);
-  const { storedDate, storedSummary, joinedDate, earnedKeys } = facts;
-  const days = await getDaysQuery(db).execute({ userId, firstDate: storedDate ?? '-infinity' });
+  const facts = await getAchievementFacts(db, userId);
+  const { storedSummary, days, joinedDate, earnedKeys } = facts;
   const nextDate = getEarliestOpenDate(now);
   const closedDays = days.filter(({ date }) => date < nextDate);
   const closedSummary = extendActivitySummary(
@@ -128,42 +46,47 @@ async function calculateAchievements(
   const hasChanges =
     closedDays.length > 0 ||
     badges.some(({ key, isEarned }) => isEarned && !earnedKeys.includes(key));
-  return {
-    badges,
-    summary,
-    closedSummary,
-    nextDate,
-    hasChanges,
-    isDeleted: facts.status === 'deleted',
-  };
+  return { badges, summary, closedSummary, nextDate, storedSummary, hasChanges };
 }
 
-/** With `includesOpenRecords`, a record from an open week is stored as if it were final. */
-function storeAchievements(
-  context: ServerContext,
-  userId: string,
-  { includesOpenRecords }: { includesOpenRecords: boolean },
-): Promise<void> {
-  return runTransaction(context, { userIds: [userId] }, async ({ db, now }) => {
-    const { badges, summary, closedSummary, nextDate, isDeleted } = await calculateAchievements(
-      db,
-      userId,
-      now,
-    );
-    if (isDeleted) return;
-    const badgeRows = badges.filter(({ isEarned }) => isEarned).map(({ key }) => ({ userId, key }));
-    if (badgeRows.length > 0) await db.insert(earnedBadges).values(badgeRows).onConflictDoNothing();
-    const { records } = includesOpenRecords ? summary : closedSummary;
-    const row = { userId, nextDate, summary: { ...closedSummary, records } };
-    await db
-      .insert(activitySummaries)
-      .values(row)
-      .onConflictDoUpdate({
-        target: activitySummaries.userId,
-        set: row,
+const getAchievementsUpsert = definePreparedQuery((db) => {
+  const selectUnlessDeleted = (columns: SQL): SQL =>
+    sql`select ${users.id}, ${columns} from ${users}
+      where ${and(eq(users.id, sql.placeholder('userId')), ne(users.status, 'deleted'))}`;
+  const badgesInsert = db
+    .insert(earnedBadges)
+    .select(selectUnlessDeleted(sql`unnest(${sql.placeholder('earnedKeys')}::text[])`))
+    .onConflictDoNothing();
+  return db
+    .with(db.$with('new_badges').as(badgesInsert))
+    .insert(activitySummaries)
+    .select(selectUnlessDeleted(sql`${sql.placeholder('nextDate')}, ${sql.placeholder('summary')}`))
+    .onConflictDoUpdate({
+      target: activitySummaries.userId,
+      set: { nextDate: sql`excluded.next_date`, summary: sql`excluded.summary` },
+      setWhere: and(
         // A process whose clock is behind must not make a week count twice.
-        setWhere: lte(activitySummaries.nextDate, nextDate),
-      });
+        lte(activitySummaries.nextDate, sql`excluded.next_date`),
+        // A summary stored since the calculation can hold the records of a deleted group.
+        sql`${activitySummaries.summary} = ${sql.placeholder('storedSummary')}`,
+      ),
+    })
+    .prepare('upsert_achievements');
+});
+
+/** The caller holds the user's lock. `records` are stored as if they were final. */
+async function storeAchievements(
+  db: Executor,
+  userId: string,
+  { badges, closedSummary, nextDate, storedSummary }: Achievements,
+  records: ActivitySummary['records'],
+): Promise<void> {
+  await getAchievementsUpsert(db).execute({
+    userId,
+    earnedKeys: badges.filter(({ isEarned }) => isEarned).map(({ key }) => key),
+    nextDate,
+    summary: { ...closedSummary, records },
+    storedSummary,
   });
 }
 
@@ -171,12 +94,13 @@ export async function getAchievements(
   context: ServerContext,
   userId: string,
 ): Promise<{ badges: Badge[]; records: PersonalRecords }> {
-  const { badges, summary, hasChanges } = await calculateAchievements(
-    context.db,
-    userId,
-    context.clock.now(),
-  );
-  if (hasChanges) await storeAchievements(context, userId, { includesOpenRecords: false });
+  const achievements = await calculateAchievements(context.db, userId, context.clock.now());
+  const { badges, summary, closedSummary, hasChanges } = achievements;
+  if (hasChanges) {
+    await runTransaction(context, { userIds: [userId] }, ({ db }) =>
+      storeAchievements(db, userId, achievements, closedSummary.records),
+    );
+  }
   const { records, totalSteps, totalDistanceM } = summary;
   return { badges, records: { ...records, totalSteps, totalDistanceM } };
 }
@@ -190,6 +114,10 @@ export async function storeGroupAchievements(
     .select({ userId: memberships.userId })
     .from(memberships)
     .where(eq(memberships.groupId, groupId));
-  for (const { userId } of rows)
-    await storeAchievements(context, userId, { includesOpenRecords: true });
+  for (const { userId } of rows) {
+    await runTransaction(context, { userIds: [userId] }, async ({ db, now }) => {
+      const achievements = await calculateAchievements(db, userId, now);
+      await storeAchievements(db, userId, achievements, achievements.summary.records);
+    });
+  }
 }
