@@ -41,18 +41,31 @@ export function calculateWeekAverage(member: MemberWeek, finishedDayCount: numbe
   return finishedDayCount === 0 ? null : Math.round(sumWeekSteps(member) / finishedDayCount);
 }
 
+/** Null unless the member gained on their own baseline. */
+export function calculateGain(
+  member: MemberWeek,
+  finishedDayCount: number,
+): Pick<Improvement, 'baselineSteps' | 'averageSteps' | 'gainPercent'> | null {
+  const baselineSteps = calculateBaseline(member);
+  const averageSteps = calculateWeekAverage(member, finishedDayCount);
+  if (baselineSteps === null || averageSteps === null) return null;
+  const gainPercent = calculateChangePercent(averageSteps, baselineSteps) ?? 0;
+  return gainPercent > 0 ? { baselineSteps, averageSteps, gainPercent } : null;
+}
+
 /** The members who gained on their own baseline, largest gain first. Equal gains share a rank. */
 export function rankImprovements(
   members: readonly MemberWeek[],
   finishedDayCount: number,
 ): Improvement[] {
-  const gains = members.flatMap((member) => {
-    const baselineSteps = calculateBaseline(member);
-    const averageSteps = calculateWeekAverage(member, finishedDayCount);
-    if (baselineSteps === null || averageSteps === null) return [];
-    const points = calculateChangePercent(averageSteps, baselineSteps) ?? 0;
-    const { userId, displayName } = member;
-    return points > 0 ? [{ userId, displayName, baselineSteps, averageSteps, points }] : [];
+  const rows = members.flatMap((member) => {
+    const gain = calculateGain(member, finishedDayCount);
+    return gain ? [{ member, gain, points: gain.gainPercent }] : [];
   });
-  return rankByPoints(gains).map(({ points, ...gain }) => ({ ...gain, gainPercent: points }));
+  return rankByPoints(rows).map(({ rank, member: { userId, displayName }, gain }) => ({
+    rank,
+    userId,
+    displayName,
+    ...gain,
+  }));
 }

@@ -8,7 +8,7 @@ import {
   type Candidate,
   type WeekScores,
 } from './awards';
-import { rankImprovements, type MemberWeek } from './improvement';
+import { calculateGain, type MemberWeek } from './improvement';
 import { calculateTrailPosition, type TrailActivity } from './trailProgress';
 
 /** The Monday of the last week that has ended. */
@@ -24,8 +24,9 @@ export type WeekCandidate = Candidate & WeekScores;
 
 export function calculateWeekScores(member: MemberWeek): WeekCandidate {
   const { userId, displayName, points, dailySteps } = member;
-  const gainPercent = rankImprovements([member], 7)[0]?.gainPercent ?? 0;
-  return { userId, displayName, points, gainPercent, ...calculateConsistency(dailySteps) };
+  const gainPercent = calculateGain(member, 7)?.gainPercent ?? 0;
+  const { activeDayCount, evenness } = calculateConsistency(dailySteps);
+  return { userId, displayName, points, gainPercent, activeDayCount, evenness };
 }
 
 /** Members who tie share an award. */

@@ -6,39 +6,28 @@ import {
   getLatestRecapWeek,
   type WeekCandidate,
 } from '@wayfellow/core/motivation/recap';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, erasedAwards, groups } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import { listAllMemberWeeks } from './memberWeeks';
 
 type WeekAwards = typeof erasedAwards.$inferInsert;
 
-const getErasedAwardsQuery = definePreparedQuery((db) =>
-  db
-    .select({ id: erasedAwards.id, scores: erasedAwards.scores })
-    .from(erasedAwards)
-    .where(
-      and(
-        eq(erasedAwards.groupId, sql.placeholder('groupId')),
-        eq(erasedAwards.weekStart, sql.placeholder('weekStart')),
-      ),
-    )
-    .prepare('list_erased_awards'),
-);
+/** An award holder who has deleted their account has an id that belongs to nobody. */
+const candidateSql = sql<WeekCandidate>`${erasedAwards.scores}
+  || jsonb_build_object('userId', ${erasedAwards.id}, 'displayName', '')`;
 
-function toCandidate({ id, scores }: { id: string; scores: WeekAwards['scores'] }): WeekCandidate {
-  return { userId: id, displayName: '', ...scores };
-}
-
-/** The week's award holders who have deleted their account, each with an id that belongs to nobody. */
-export async function listErasedCandidates(
+export function selectErasedCandidates(
   db: Executor,
-  week: { groupId: string; weekStart: IsoDate },
-): Promise<WeekCandidate[]> {
-  const rows = await getErasedAwardsQuery(db).execute(week);
-  return rows.map(toCandidate);
+  groupId: SQLWrapper,
+  weekStart: SQLWrapper,
+): SQL<WeekCandidate[]> {
+  const candidates = db
+    .select({ candidate: candidateSql })
+    .from(erasedAwards)
+    .where(and(eq(erasedAwards.groupId, groupId), eq(erasedAwards.weekStart, weekStart)));
+  return sql`array${candidates}`;
 }
 
 async function listGroupAwards(
@@ -48,12 +37,15 @@ async function listGroupAwards(
 ): Promise<WeekAwards[]> {
   const [memberWeeks, erasedRows] = await Promise.all([
     listAllMemberWeeks(db, groupId, lastDate),
-    db.select().from(erasedAwards).where(eq(erasedAwards.groupId, groupId)),
+    db
+      .select({ weekStart: erasedAwards.weekStart, candidate: candidateSql })
+      .from(erasedAwards)
+      .where(eq(erasedAwards.groupId, groupId)),
   ]);
   return [...groupBy(memberWeeks, (week) => week.weekStart)].flatMap(([weekStart, members]) => {
     const candidates = [
       ...members.map(calculateWeekScores),
-      ...erasedRows.filter((row) => row.weekStart === weekStart).map(toCandidate),
+      ...erasedRows.filter((row) => row.weekStart === weekStart).map((row) => row.candidate),
     ];
     const scores = findWinningScores(candidates, userId);
     return scores ? [{ groupId, weekStart, scores }] : [];

@@ -1,6 +1,18 @@
 import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
-import { and, between, eq, gt, gte, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  gte,
+  lt,
+  lte,
+  or,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
@@ -11,55 +23,63 @@ const isCurrentMember = isActiveMembership({ groupId: sql.placeholder('groupId')
 
 /** Rejoining moves `joinedDate`, which must not take an earlier week from the member. */
 function isScoreOfWeek(weekEnd: SQLWrapper): SQL | undefined {
+  const { joinedDate } = memberships;
   return and(
     eq(dayScores.groupId, memberships.groupId),
     eq(dayScores.userId, memberships.userId),
-    or(isSinceJoining, gt(memberships.joinedDate, weekEnd)),
+    gte(
+      dayScores.date,
+      sql`case when ${joinedDate} <= ${weekEnd} then ${joinedDate} else '-infinity' end`,
+    ),
   );
 }
 
 const getMemberWeeksQuery = definePreparedQuery((db) => {
-  const { points, steps } = dayScores;
-  const isInWeek = gte(dayScores.date, sql.placeholder('weekStart'));
+  const { date, points, steps } = dayScores;
+  const weekStart = sql.placeholder('weekStart');
+  const isMemberScore = isScoreOfWeek(sql.placeholder('weekEnd'));
+  const isBaselineDate = (column: Column): SQL | undefined =>
+    and(gte(column, sql.placeholder('firstDate')), lt(column, weekStart));
+  const week = db
+    .select({
+      points: sql<number>`coalesce(sum(${points}), 0)::int`.as('points'),
+      dailySteps: sql<number[]>`coalesce(json_agg(${steps}), '[]')`.as('daily_steps'),
+    })
+    .from(dayScores)
+    .where(and(isMemberScore, between(date, weekStart, sql.placeholder('lastDate'))))
+    .as('week');
   // Read once for each member instead of once for each day.
   const awayDates = db
     .select({ date: awayDays.date })
     .from(awayDays)
-    .where(eq(awayDays.userId, users.id));
-  const isUsualDay = sql`${steps} > 0 and not ${isInWeek} and ${dayScores.date} <> all(array${awayDates})`;
-  const totals = db
+    .where(and(eq(awayDays.userId, memberships.userId), isBaselineDate(awayDays.date)));
+  const baseline = db
     .select({
-      points: sql<number>`coalesce(sum(${points}) filter (where ${isInWeek}), 0)::int`.as('points'),
-      dailySteps: sql<number[]>`coalesce(json_agg(${steps}) filter (where ${isInWeek}), '[]')`.as(
-        'daily_steps',
-      ),
-      earlierSteps: sql<number>`coalesce(sum(${steps}) filter (where ${isUsualDay}), 0)::int`.as(
-        'earlier_steps',
-      ),
-      earlierDayCount: sql<number>`count(*) filter (where ${isUsualDay})::int`.as(
-        'earlier_day_count',
-      ),
+      steps: sql<number>`coalesce(sum(${steps}), 0)::int`.as('earlier_steps'),
+      dayCount: sql<number>`count(*)::int`.as('earlier_day_count'),
     })
     .from(dayScores)
     .where(
       and(
-        isScoreOfWeek(sql.placeholder('weekEnd')),
-        between(dayScores.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
+        isMemberScore,
+        isBaselineDate(date),
+        sql`${steps} > 0 and ${date} <> all(array${awayDates})`,
       ),
     )
-    .as('totals');
+    .as('baseline');
   return db
     .select({
       userId: users.id,
       displayName: sql<string>`case when ${isCurrentMember} then ${users.displayName} else '' end`,
-      points: totals.points,
-      dailySteps: totals.dailySteps,
-      earlierSteps: totals.earlierSteps,
-      earlierDayCount: totals.earlierDayCount,
+      points: week.points,
+      dailySteps: week.dailySteps,
+      earlierSteps: baseline.steps,
+      earlierDayCount: baseline.dayCount,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .crossJoinLateral(totals)
+    .crossJoinLateral(week)
+    .crossJoinLateral(baseline)
     .where(
       and(
         eq(memberships.groupId, sql.placeholder('groupId')),
