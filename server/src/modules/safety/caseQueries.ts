@@ -1,5 +1,14 @@
 import type { ReportCase } from '@wayfellow/core/contracts/safety';
-import { and, eq, getTableColumns, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNotNull,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery } from '../../db/preparedQuery';
@@ -35,11 +44,26 @@ const caseReportsSql = sql<CaseDetails['reports']>`(
 
 type CaseReader = (
   db: Executor,
-  placeholders: { limit: number; offset: number },
+  placeholders: Record<string, string | number>,
 ) => Promise<CaseDetails[]>;
 
-/** `condition` may refer to `reportCases` and `messages`, and to further placeholders. */
-export function defineCaseReader(name: string, condition: SQL | undefined, order: SQL): CaseReader {
+type Page = Record<'limit' | 'offset', number | Placeholder>;
+
+const PAGE_PLACEHOLDERS: Page = {
+  limit: sql.placeholder('limit'),
+  offset: sql.placeholder('offset'),
+};
+
+/**
+ * `condition` may refer to `reportCases` and `messages`, and to further placeholders. Pass a constant
+ * `page` where there is one: an unknown offset can make PostgreSQL plan every execution again.
+ */
+export function defineCaseReader(
+  name: string,
+  condition: SQL | undefined,
+  order: SQL,
+  page = PAGE_PLACEHOLDERS,
+): CaseReader {
   const getQuery = definePreparedQuery((db) =>
     db
       .select({
@@ -60,10 +84,11 @@ export function defineCaseReader(name: string, condition: SQL | undefined, order
       .leftJoin(memberships, isActiveMembership({ groupId: groups.id, userId: users.id }))
       .leftJoin(messages, eq(messages.id, reportCases.messageId))
       .leftJoin(reportCaseImages, eq(reportCaseImages.caseId, reportCases.id))
-      .where(condition)
+      // With the status as a parameter, only a plan made for each execution can use the partial index.
+      .where(sql`${condition}`.inlineParams())
       .orderBy(order)
-      .limit(sql.placeholder('limit'))
-      .offset(sql.placeholder('offset'))
+      .limit(page.limit)
+      .offset(page.offset)
       .prepare(name),
   );
   return (db, placeholders) => getQuery(db).execute(placeholders);

@@ -6,7 +6,7 @@ import { groups, messages, reportCases } from '../../db/schema';
 import type { OwnerRequest } from '../groups';
 import { defineCaseReader, type CaseDetails } from './caseQueries';
 
-const MAX_INBOX_CASES = 100;
+const INBOX_PAGE = { limit: 100, offset: 0 };
 
 const isAwaitingOwner = and(
   eq(reportCases.status, 'open'),
@@ -38,11 +38,13 @@ const readOpenCases = defineCaseReader(
   'list_owner_open_cases',
   and(isInInbox, isAwaitingOwner),
   asc(reportCases.sequence),
+  INBOX_PAGE,
 );
 const readHiddenCases = defineCaseReader(
   'list_owner_hidden_cases',
   and(isInInbox, isHiddenByOwner, eq(messages.erased, false)),
   desc(reportCases.sequence),
+  INBOX_PAGE,
 );
 
 function toReportCase(row: CaseDetails): ReportCase {
@@ -70,9 +72,9 @@ function toReportCase(row: CaseDetails): ReportCase {
 
 export async function getReviewInbox(
   { db }: ServerContext,
-  request: OwnerRequest,
+  { groupId, ownerId }: OwnerRequest,
 ): Promise<RouteResponse<typeof safetyRoutes.getReviewInbox>> {
-  const placeholders = { ...request, limit: MAX_INBOX_CASES, offset: 0 };
+  const placeholders = { groupId, ownerId };
   const [openRows, hiddenRows] = await Promise.all([
     readOpenCases(db, placeholders),
     readHiddenCases(db, placeholders),
