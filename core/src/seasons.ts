@@ -47,6 +47,16 @@ export function getLatestFinalEndDate(now: number): IsoDate {
   return toUtcDate(now - FINALIZATION_DELAY_MS);
 }
 
+/** The latest `startDate` up to which every season is final. `seasons` are ordered latest start first. */
+export function findLastFinalStart(
+  seasons: readonly { startDate: IsoDate; isFinal: boolean }[],
+): IsoDate | undefined {
+  const firstProvisionalStart = seasons.filter(({ isFinal }) => !isFinal).at(-1)?.startDate;
+  return seasons.find(
+    ({ startDate }) => !firstProvisionalStart || startDate < firstProvisionalStart,
+  )?.startDate;
+}
+
 export function canChangeLength(
   { type, startDate }: { type: string; startDate: IsoDate },
   today: IsoDate,

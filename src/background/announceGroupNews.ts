@@ -7,6 +7,7 @@ import {
   buildChatAnnouncement,
   buildSeasonAnnouncement,
   dismissReadChat,
+  getNewSeasonCutoff,
 } from '@/client/notifications/groupAnnouncements';
 
 /** Reports unread chat and new seasons in the groups that the member has not muted. */
@@ -24,7 +25,10 @@ export async function announceGroupNews(
   await dismissReadChat(notifier, feeds);
   await notifier.announce(buildChatAnnouncement(unmutedGroups));
   for (const group of unmutedGroups) {
-    const { seasons } = await api.call(seasonRoutes.listSeasons, { params: { id: group.id } });
+    const { seasons } = await api.call(seasonRoutes.listSeasons, {
+      params: { id: group.id },
+      query: { startsAfter: getNewSeasonCutoff(clock.now()) },
+    });
     for (const season of seasons) {
       await notifier.announce(buildSeasonAnnouncement(group, season, clock.now()));
     }

@@ -3,6 +3,8 @@ import type { QueryKey } from '@tanstack/query-core';
 /** Adds the fields that a response cached by an earlier release lacks. Current data is unchanged. */
 export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
   if (queryKey[0] === 'journey') return { finalPoints: null, ...(data as object) };
+  if (queryKey[0] === 'weightHistory' && Array.isArray(data))
+    return { firstDate: '1900-01-01', weighIns: data, earlierChecksum: null };
   if (queryKey.includes('receipt'))
     return { estimatedDistanceM: 0, timeline: [], ...(data as object) };
   if (queryKey.includes('leaderboard')) {

@@ -15,8 +15,16 @@ import type { Account } from './account';
 import { IDLE_DELAY_MS, isCopyOutdated } from './idlePrefetch';
 
 /** A copy that holds weights is always checked, so that an erasure on another phone reaches this one. */
-const refetchOnMount: QueryDefinition<unknown>['refetchOnMount'] = ({ state }) =>
-  !Array.isArray(state.data) || state.data.length > 0 || isCopyOutdated(state.dataUpdatedAt);
+function skipRecentEmptyCopy<Data>(
+  query: QueryDefinition<Data>,
+  countItems: (data: Data) => number,
+): QueryDefinition<Data> {
+  return {
+    ...query,
+    refetchOnMount: ({ state: { data, dataUpdatedAt } }) =>
+      data === undefined || countItems(data) > 0 || isCopyOutdated(dataUpdatedAt),
+  };
+}
 
 /** Keeps fresh what weigh-in reminders and offline weigh-ins need, once the open app is idle. */
 export function startWeightPrefetch(
@@ -30,11 +38,11 @@ export function startWeightPrefetch(
   function updateObservedQueries(): void {
     const journeyIds = listUnfinishedJourneyIds(account, toLocalDate(clock.now())) ?? [];
     const queries = [
-      createJourneyListQuery(account),
-      createWeightHistoryQuery(account),
+      skipRecentEmptyCopy(createJourneyListQuery(account), (journeys) => journeys.length),
+      skipRecentEmptyCopy(createWeightHistoryQuery(account), ({ weighIns }) => weighIns.length),
       ...journeyIds.map((seasonId) => createJourneyQuery(account, seasonId)),
     ] as QueryDefinition<unknown>[];
-    observer.setQueries(queries.map((query) => ({ ...query, refetchOnMount })));
+    observer.setQueries(queries);
     evictErasedJourneys(account);
   }
 

@@ -56,7 +56,7 @@ import {
   createStandingsQuery,
   createStepAveragesQuery,
 } from '@/queries/seasons';
-import { createWeightHistoryQuery, type CachedEntry } from '@/queries/weightHistory';
+import { createWeightHistoryQuery, type CachedHistory } from '@/queries/weightHistory';
 import { useAccount } from './appContext';
 import { useLocalDate } from './useNow';
 import { useVisibleQuery } from './useVisibleQuery';
@@ -192,7 +192,7 @@ export function useJourneyList(): UseQueryResult<JourneySummary[]> {
   return useQuery(createJourneyListQuery(useAccount()));
 }
 
-export function useWeightHistory(): UseQueryResult<CachedEntry[]> {
+export function useWeightHistory(): UseQueryResult<CachedHistory> {
   return useQuery(createWeightHistoryQuery(useAccount()));
 }
 

@@ -6,17 +6,31 @@ import {
   type Standings,
 } from '@wayfellow/core/contracts/seasons';
 import { teamRoutes, type NewTeam, type StepAverage } from '@wayfellow/core/contracts/teams';
+import { findLastFinalStart } from '@wayfellow/core/seasons';
 import { getCachedGroups } from './groups';
 import { invalidateGroup } from './groupWrites';
 import type { QueryContext, QueryDefinition } from './queryContext';
 import { getGroupKey, getScoresKey } from './queryKeys';
 
+/** A final season never changes, so the cached ones are not downloaded again. */
+async function fetchSeasons(context: QueryContext, id: string): Promise<Season[]> {
+  const cachedSeasons = getCachedSeasons(context, id);
+  const startsAfter = findLastFinalStart(cachedSeasons);
+  const { seasons } = await context.api.call(seasonRoutes.listSeasons, {
+    params: { id },
+    query: { startsAfter },
+  });
+  if (!startsAfter) return seasons;
+  return [
+    // A server of release 1.0.0 ignores `startsAfter`.
+    ...seasons.filter(({ startDate }) => startDate > startsAfter),
+    ...cachedSeasons.filter(({ startDate }) => startDate <= startsAfter),
+  ];
+}
+
 /** Latest start first. A cached `status` can be outdated, so screens derive it from the dates. */
-export function createSeasonsQuery({ api }: QueryContext, id: string): QueryDefinition<Season[]> {
-  return {
-    queryKey: getGroupKey(id, 'seasons'),
-    queryFn: async () => (await api.call(seasonRoutes.listSeasons, { params: { id } })).seasons,
-  };
+export function createSeasonsQuery(context: QueryContext, id: string): QueryDefinition<Season[]> {
+  return { queryKey: getGroupKey(id, 'seasons'), queryFn: () => fetchSeasons(context, id) };
 }
 
 export function getStandingsKey(groupId: string, seasonId: string): QueryKey {

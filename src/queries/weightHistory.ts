@@ -1,8 +1,8 @@
 import {
   MAX_IMPORT_BATCH_SIZE,
   weightRoutes,
-  type HistoryEntry,
   type Journey,
+  type RecentHistory,
   type SavedEntry,
 } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
@@ -12,17 +12,29 @@ import { replaceByDate } from '@/lib/replaceByDate';
 import { JOURNEY_KEY_PREFIX, updateCachedJourney, WEIGHT_HISTORY_KEY } from './journeys';
 import type { QueryContext, QueryDefinition } from './queryContext';
 
-/** The app calculates the trend itself, so that queued entries are part of it. */
-export type CachedEntry = Omit<HistoryEntry, 'trendKg'>;
+/**
+ * `weighIns` also has the entries before `firstDate`. The app calculates the trend itself, so that
+ * queued entries are part of it.
+ */
+export type CachedHistory = RecentHistory;
 
-export function createWeightHistoryQuery({ api }: QueryContext): QueryDefinition<CachedEntry[]> {
-  return {
-    queryKey: WEIGHT_HISTORY_KEY,
-    async queryFn() {
-      const { weighIns } = await api.call(weightRoutes.getHistory);
-      return weighIns.map(({ trendKg, ...entry }) => entry);
-    },
-  };
+/** Downloads the earlier entries only if their checksum differs from that of the cached ones. */
+async function fetchHistory({ api, queryClient }: QueryContext): Promise<CachedHistory> {
+  const recent = await api.call(weightRoutes.getRecentHistory);
+  const { firstDate, earlierChecksum } = recent;
+  if (earlierChecksum === null) return recent;
+
+  const cached = queryClient.getQueryData<CachedHistory>(WEIGHT_HISTORY_KEY);
+  if (cached?.firstDate === firstDate && cached.earlierChecksum === earlierChecksum) {
+    const earlierEntries = cached.weighIns.filter(({ date }) => date < firstDate);
+    return { ...recent, weighIns: [...earlierEntries, ...recent.weighIns] };
+  }
+  const { weighIns } = await api.call(weightRoutes.getHistory);
+  return { ...recent, weighIns: weighIns.map(({ trendKg, ...entry }) => entry) };
+}
+
+export function createWeightHistoryQuery(context: QueryContext): QueryDefinition<CachedHistory> {
+  return { queryKey: WEIGHT_HISTORY_KEY, queryFn: () => fetchHistory(context) };
 }
 
 function listCachedSeasonIds({ queryClient }: QueryContext): string[] {
@@ -38,10 +50,15 @@ export function cacheWeighIn(
   entry: SavedEntry | undefined,
 ): void {
   const { queryClient } = context;
-  queryClient.setQueryData<CachedEntry[]>(
+  const storedEntry = entry && { date, kg: entry.kg, otherKg: [] };
+  queryClient.setQueryData<CachedHistory>(
     WEIGHT_HISTORY_KEY,
-    (entries) =>
-      entries && replaceByDate(entries, date, entry && { date, kg: entry.kg, otherKg: [] }),
+    (history) =>
+      history && {
+        firstDate: history.firstDate,
+        weighIns: replaceByDate(history.weighIns, date, storedEntry),
+        earlierChecksum: date < history.firstDate ? null : history.earlierChecksum,
+      },
   );
   void queryClient.invalidateQueries({ queryKey: WEIGHT_HISTORY_KEY });
 
@@ -70,7 +87,10 @@ export async function importWeightHistory(
 export async function eraseWeightHistory(context: QueryContext): Promise<void> {
   await context.api.call(weightRoutes.eraseHistory);
   await context.queryClient.cancelQueries({ queryKey: WEIGHT_HISTORY_KEY });
-  context.queryClient.setQueryData(WEIGHT_HISTORY_KEY, []);
+  context.queryClient.setQueryData<CachedHistory>(
+    WEIGHT_HISTORY_KEY,
+    (history) => history && { ...history, weighIns: [], earlierChecksum: null },
+  );
   for (const seasonId of listCachedSeasonIds(context)) {
     updateCachedJourney(context, seasonId, () => ({ weighIns: [] }));
   }

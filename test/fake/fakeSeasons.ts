@@ -60,7 +60,9 @@ export function addSeasonRoutes(
   function listSeasons(groupId: string, viewer: User) {
     const group = state.getGroup(groupId, viewer);
     const seasons = [...state.seasons.values()].filter((season) => season.groupId === group.id);
-    return seasons.map(({ id }) => getSeason(id, viewer));
+    return seasons
+      .map(({ id }) => getSeason(id, viewer))
+      .sort((first, second) => second.startDate.localeCompare(first.startDate));
   }
 
   function rankJourneys(season: Season) {
@@ -80,8 +82,8 @@ export function addSeasonRoutes(
     return rankByPoints(rows);
   }
 
-  addRoute(seasonRoutes.listSeasons, ({ viewer, params }) => ({
-    seasons: listSeasons(params.id, viewer),
+  addRoute(seasonRoutes.listSeasons, ({ viewer, params, query: { startsAfter = '' } }) => ({
+    seasons: listSeasons(params.id, viewer).filter(({ startDate }) => startDate > startsAfter),
   }));
   addRoute(seasonRoutes.createSeason, ({ viewer, params, body }) => {
     const { id = randomUUID(), startDate, weeks } = body;

@@ -235,6 +235,7 @@ export const ACCESS_TABLE: Record<string, AccessRow> = {
   'PUT /me/away': [ACTIVE_USER, () => ({ body: { firstDate: TODAY, lastDate: '2026-03-10' } })],
   'DELETE /me/away': [ACTIVE_USER],
   'GET /me/weigh-ins': [OWN_DATA],
+  'GET /me/recent-weigh-ins': [OWN_DATA],
   'POST /me/weigh-ins': [
     ACTIVE_USER,
     () => ({ body: { weighIns: [{ date: '2026-02-01', kg: 83 }] } }),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   findFreeStartDate,
+  findLastFinalStart,
   getFinalizationTime,
   getLatestFinalEndDate,
   getSeasonStatus,
@@ -23,6 +24,18 @@ test('results become final at 12:00 UTC on the third day after endDate', () => {
   expect(getFinalizationTime(season.endDate)).toBe(expectedTime);
   expect(getLatestFinalEndDate(expectedTime)).toBe('2026-03-31');
   expect(getLatestFinalEndDate(expectedTime - 1)).toBe('2026-03-30');
+});
+
+test.each([
+  { finalFlags: [true, true, true, true], expected: '2026-05-01' },
+  { finalFlags: [false, true, true, true], expected: '2026-04-01' },
+  { finalFlags: [true, true, false, true], expected: '2026-03-01' },
+  { finalFlags: [true, true, true, false], expected: undefined },
+])('the last final start for $finalFlags is $expected', ({ finalFlags, expected }) => {
+  const startDates = ['2026-05-01', '2026-04-01', '2026-04-01', '2026-03-01'];
+  const seasons = startDates.map((startDate, index) => ({ startDate, isFinal: finalFlags[index] }));
+
+  expect(findLastFinalStart(seasons)).toBe(expected);
 });
 
 test('a free start date skips a gap that is too short', () => {

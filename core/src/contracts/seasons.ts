@@ -75,8 +75,9 @@ export const seasonRoutes = {
     method: 'GET',
     path: '/groups/:id/seasons',
     access: 'groupMember',
-    summary: "List a group's seasons, latest start first",
+    summary: "List a group's seasons, or those that start after `startsAfter`, latest start first",
     params: idParamsSchema,
+    query: z.object({ startsAfter: dateSchema.optional() }),
     response: z.object({ seasons: z.array(seasonSchema) }),
   }),
   createSeason: defineRoute({

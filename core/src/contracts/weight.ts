@@ -78,6 +78,16 @@ const historyEntrySchema = z.object({
   otherKg: z.array(z.number()),
 });
 
+const storedEntrySchema = historyEntrySchema.omit({ trendKg: true });
+
+const recentHistorySchema = z.object({
+  firstDate: dateSchema,
+  /** From `firstDate` on, oldest first. They have no trend, which depends on the earlier entries. */
+  weighIns: z.array(storedEntrySchema),
+  /** An opaque value that changes with the entries before `firstDate`; null if there are none. */
+  earlierChecksum: z.string().nullable(),
+});
+
 const savedEntrySchema = z.object({
   date: dateSchema,
   kg: z.number(),
@@ -96,6 +106,8 @@ export type WeighIn = z.infer<typeof weighInSchema>;
 export type JourneySummary = z.infer<typeof journeySummarySchema>;
 export type Journey = z.infer<typeof journeySchema>;
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export type StoredEntry = z.infer<typeof storedEntrySchema>;
+export type RecentHistory = z.infer<typeof recentHistorySchema>;
 export type SavedEntry = z.infer<typeof savedEntrySchema>;
 
 /** Every route here reads or writes the viewer's own rows only. */
@@ -172,6 +184,13 @@ export const weightRoutes = {
     access: 'ownData',
     summary: "List all the viewer's weigh-ins with their trend, oldest first",
     response: z.object({ weighIns: z.array(historyEntrySchema) }),
+  }),
+  getRecentHistory: defineRoute({
+    method: 'GET',
+    path: '/me/recent-weigh-ins',
+    access: 'ownData',
+    summary: "List the viewer's weigh-ins of twelve weeks, with a checksum of the earlier ones",
+    response: recentHistorySchema,
   }),
   importHistory: defineRoute({
     method: 'POST',

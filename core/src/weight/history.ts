@@ -1,5 +1,4 @@
-import { groupBy } from '../collections';
-import { addDays, type IsoDate } from '../dates';
+import { addDays, getWeekStart, type IsoDate } from '../dates';
 import { isInRange, toGrams, WEIGHT_RANGE } from './grams';
 import type { DatedWeight } from './trend';
 
@@ -9,16 +8,27 @@ export interface BodyMassSample {
   kg: number;
 }
 
+export interface MergedWeight extends DatedWeight {
+  otherGrams: number[];
+}
+
+const RECENT_WEEK_COUNT = 12;
+
+/** A Monday, so that the checksum of the earlier entries stays valid for a week. */
+export function getRecentHistoryStart(today: IsoDate): IsoDate {
+  return addDays(getWeekStart(today), -7 * (RECENT_WEEK_COUNT - 1));
+}
+
 /** One entry per date, oldest first. A date's first value in `weights` is its `grams`. */
-export function mergeByDate(
-  weights: readonly DatedWeight[],
-): (DatedWeight & { otherGrams: number[] })[] {
-  return [...groupBy(weights, ({ date }) => date)]
-    .map(([date, dayWeights]) => {
-      const [grams = 0, ...otherGrams] = new Set(dayWeights.map((weight) => weight.grams));
-      return { date, grams, otherGrams };
-    })
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+export function mergeByDate(weights: readonly DatedWeight[]): MergedWeight[] {
+  const entryByDate = new Map<IsoDate, MergedWeight>();
+  for (const { date, grams } of weights) {
+    const entry = entryByDate.get(date);
+    if (!entry) entryByDate.set(date, { date, grams, otherGrams: [] });
+    else if (grams !== entry.grams && !entry.otherGrams.includes(grams))
+      entry.otherGrams.push(grams);
+  }
+  return [...entryByDate.values()].sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
 /** Each day's earliest sample in the accepted range, oldest first. */

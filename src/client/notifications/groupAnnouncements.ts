@@ -1,7 +1,7 @@
 import type { FeedSummary } from '@wayfellow/core/contracts/feed';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { Season } from '@wayfellow/core/contracts/seasons';
-import { DAY_MS } from '@wayfellow/core/dates';
+import { addDays, DAY_MS, toUtcDate, type IsoDate } from '@wayfellow/core/dates';
 import { t } from 'i18next';
 import { formatDate, formatUnreadCount } from '@/lib/format';
 import type { NoticeKey } from '@/services/pushService';
@@ -11,6 +11,11 @@ type GroupChat = Pick<Group, 'id' | 'name'> & Pick<FeedSummary, 'unreadCount' | 
 
 /** An older season is not announced, for example to someone who has just joined the group. */
 const MAX_SEASON_AGE_MS = 3 * DAY_MS;
+
+/** Every season that is new at `now` starts after this date, whatever its owner's time zone. */
+export function getNewSeasonCutoff(now: number): IsoDate {
+  return addDays(toUtcDate(now - MAX_SEASON_AGE_MS), -2);
+}
 
 const CHAT_NOTICE_KEY: NoticeKey = { id: 'chat', kind: 'chat' };
 

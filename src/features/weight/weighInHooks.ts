@@ -20,7 +20,7 @@ export function useWeighInWrites(): WeighInWrite[] {
 
 /** The whole history with the queued writes applied, oldest first. */
 export function useHistoryEntries(): WeighInEntry[] {
-  const history = useWeightHistory().data;
+  const history = useWeightHistory().data?.weighIns;
   const writes = useWeighInWrites();
   return useMemo(() => listWeighInEntries(history ?? [], writes), [history, writes]);
 }

@@ -11,8 +11,8 @@ import { listStepAverages } from './teamActivity';
 import { setTeams } from './teamSetup';
 
 export function registerSeasonRoutes(app: FastifyInstance, context: ServerContext): void {
-  addRoute(app, seasonRoutes.listSeasons, async ({ viewer, membership }) => ({
-    seasons: await listSeasons(context.db, viewer, membership.groupId),
+  addRoute(app, seasonRoutes.listSeasons, async ({ viewer, membership, query }) => ({
+    seasons: await listSeasons(context.db, viewer, membership.groupId, query.startsAfter),
   }));
   addRoute(app, seasonRoutes.createSeason, ({ viewer, membership, body }) =>
     createSeason(context, viewer, membership.groupId, body),

@@ -7,10 +7,11 @@ import {
   getWeekEndDate,
   MAX_START_DELAY_DAYS,
 } from '@wayfellow/core/seasons';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { seasons } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
 import {
@@ -23,16 +24,27 @@ import { getLatestMemberDate, runOwnerTransaction } from '../groups';
 import { findSeason, toSeason } from './records';
 import { insertTeams } from './teamSetup';
 
+const getSeasonsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(seasons)
+    .where(
+      and(
+        eq(seasons.groupId, sql.placeholder('groupId')),
+        gt(seasons.startDate, sql.placeholder('startsAfter')),
+      ),
+    )
+    .orderBy(desc(seasons.startDate), seasons.type)
+    .prepare('list_seasons'),
+);
+
 export async function listSeasons(
   db: Executor,
   viewer: Viewer,
   groupId: string,
+  startsAfter: IsoDate = '-infinity',
 ): Promise<Season[]> {
-  const rows = await db
-    .select()
-    .from(seasons)
-    .where(eq(seasons.groupId, groupId))
-    .orderBy(desc(seasons.startDate), seasons.type);
+  const rows = await getSeasonsQuery(db).execute({ groupId, startsAfter });
   return rows.map((row) => toSeason(row, viewer.today));
 }
 

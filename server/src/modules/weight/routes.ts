@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../../addRoute';
 import type { ServerContext } from '../../context';
 import { setGoal, setRanking } from './goals';
-import { getHistory } from './history';
+import { getHistory, getRecentHistory } from './history';
 import { getJourney, listJourneys } from './journeys';
 import { importHistory, saveHistoryEntry, saveWeighIn } from './saveEntries';
 
@@ -33,6 +33,9 @@ export function registerWeightRoutes(app: FastifyInstance, context: ServerContex
   addRoute(app, weightRoutes.getHistory, async ({ viewer }) => ({
     weighIns: await getHistory(db, viewer.id),
   }));
+  addRoute(app, weightRoutes.getRecentHistory, ({ viewer }) =>
+    getRecentHistory(db, viewer.id, viewer.today),
+  );
   addRoute(app, weightRoutes.saveHistoryEntry, ({ viewer, params, body }) =>
     saveHistoryEntry(context, viewer, { date: params.date, kg: body.kg }),
   );

@@ -17,8 +17,8 @@ async function createFriends(server: TestServer) {
   return { ana, sam, groupId: (await createGroup(ana, [sam])).id };
 }
 
-async function listSeasons(viewer: TestUser, groupId: string) {
-  return (await viewer.call(seasonRoutes.listSeasons, { params: { id: groupId } })).seasons;
+async function listSeasons(viewer: TestUser, groupId: string, query = {}) {
+  return (await viewer.call(seasonRoutes.listSeasons, { params: { id: groupId }, query })).seasons;
 }
 
 async function listLeaderboardPoints(viewer: TestUser, groupId: string) {
@@ -27,6 +27,17 @@ async function listLeaderboardPoints(viewer: TestUser, groupId: string) {
 }
 
 const type = 'championship';
+
+test('startsAfter omits the seasons that start on or before it', async ({ server }) => {
+  const { ana, groupId } = await createFriends(server);
+  await createSeason(ana, groupId, { type, startDate: '2026-03-04' });
+  const journey = await createSeason(ana, groupId, {
+    type: 'weight_journey',
+    startDate: '2026-03-05',
+  });
+
+  expect(await listSeasons(ana, groupId, { startsAfter: '2026-03-04' })).toEqual([journey]);
+});
 
 describe('creating a season', () => {
   test('endDate is the last day of the last week', async ({ server }) => {
