@@ -43,6 +43,14 @@ export const weighIns = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.seasonId, table.date] }),
+    // A member's rows are spread over the heap, one page for each date. This covers their reads.
+    index('weigh_ins_history_index').on(
+      table.userId,
+      table.seasonId,
+      table.date,
+      table.grams,
+      table.isScored,
+    ),
     foreignKey({
       name: 'weigh_ins_goal_fk',
       columns: [table.userId, table.seasonId],
@@ -55,7 +63,10 @@ export const weighIns = pgTable(
 export const personalWeighIns = pgTable(
   'personal_weigh_ins',
   { userId: referenceUser(), date: date().notNull(), grams: integer().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.date] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.date] }),
+    index('personal_weigh_ins_history_index').on(table.userId, table.date, table.grams),
+  ],
 );
 
 export type GoalRow = typeof weightGoals.$inferSelect;

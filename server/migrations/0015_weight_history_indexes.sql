@@ -1,0 +1,2 @@
+CREATE INDEX "personal_weigh_ins_history_index" ON "personal_weigh_ins" USING btree ("user_id","date","grams");--> statement-breakpoint
+CREATE INDEX "weigh_ins_history_index" ON "weigh_ins" USING btree ("user_id","season_id","date","grams","is_scored");
