@@ -10,6 +10,8 @@ import { connectEventBus } from '../../../realtime/eventBus';
 import { sendHeartbeats } from '../heartbeat';
 
 test("messages reach another server's socket in order", async ({ server, ana, ben, group }) => {
+  // Posts the due highlights, which the other server would post concurrently as it starts.
+  await server.setTime(server.clock.now());
   const otherServer = await startTestServer({ databaseUrl: server.databaseUrl });
   try {
     const socket = await openTestSocket(ben, group.id, otherServer.url);
@@ -17,7 +19,7 @@ test("messages reach another server's socket in order", async ({ server, ana, be
     for (let index = 0; index < 20; index += 1) await sendChat(ana, group.id, String(index));
 
     await socket.waitForEvent('message.new', 20);
-    const { messages } = await listMessages(ben, group.id);
+    const { messages } = await listMessages(ben, group.id, { limit: 20 });
     expect(socket.getEvents('message.new')).toEqual(messages.reverse());
   } finally {
     await otherServer.stop();
