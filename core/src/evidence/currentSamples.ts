@@ -80,18 +80,24 @@ export function listObsoleteRecords<Stored extends VerifiedRecord & { submittedA
   );
 }
 
-/** What counts for the daily challenge: a record after `dailyDeadline` can lower it, never raise it. */
-export function calculateOnTimeTotals(
+/**
+ * `onTimeTotals` count for the daily challenge: a record after `dailyDeadline` can lower them, never
+ * raise them.
+ */
+export function calculateScoredTotals(
   records: readonly (VerifiedRecord & { submittedAt: number })[],
   dailyDeadline: number,
-): ActivityTotals {
+): Record<'totals' | 'onTimeTotals', ActivityTotals> {
   const totals = calculateVerifiedTotals(records);
   const onTimeRecords = records.filter((record) => record.submittedAt <= dailyDeadline);
-  if (onTimeRecords.length === records.length) return totals;
-  const onTimeTotals = calculateVerifiedTotals(onTimeRecords);
+  const { steps, distanceM } =
+    onTimeRecords.length === records.length ? totals : calculateVerifiedTotals(onTimeRecords);
   return {
-    steps: Math.min(totals.steps, onTimeTotals.steps),
-    distanceM: Math.min(totals.distanceM, onTimeTotals.distanceM),
+    totals,
+    onTimeTotals: {
+      steps: Math.min(totals.steps, steps),
+      distanceM: Math.min(totals.distanceM, distanceM),
+    },
   };
 }
 

@@ -25,6 +25,8 @@ export function sumSamples(
 }
 
 function listLeadingSamples(stretch: readonly Run[], field: keyof ActivityTotals): Sample[] {
+  const [firstRun] = stretch;
+  if (firstRun && stretch.length === 1) return firstRun.samples;
   return [...groupBy(stretch, (run) => run.sourceIndex).values()]
     .map((runs) => runs.flatMap((run) => run.samples))
     .reduce((leader, other) =>

@@ -1,29 +1,24 @@
+import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@wayfellow/core/collections';
-import { addDays, getWeekEnd, getWeekStart, type IsoDate } from '@wayfellow/core/dates';
-import {
-  calculateOnTimeTotals,
-  calculateVerifiedTotals,
-} from '@wayfellow/core/evidence/currentSamples';
+import { getWeekEnd, getWeekStart, type IsoDate } from '@wayfellow/core/dates';
+import { calculateScoredTotals } from '@wayfellow/core/evidence/currentSamples';
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
 import { calculateGoalPercent, createGoalDay } from '@wayfellow/core/goals/goalDays';
 import { scoreWeek, type DayActivity, type DayScore } from '@wayfellow/core/points';
-import { calculateStreak } from '@wayfellow/core/streaks';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, between, eq, isNotNull, sql } from 'drizzle-orm';
+import { aggregateArray } from '../../db/batchedQuery';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { definePreparedQuery, selectJsonRows } from '../../db/preparedQuery';
 import { dayScores, groups, memberships, streaks } from '../../db/schema';
 import type { Locks, Transaction } from '../../db/transaction';
-import { getDayEnd, type MemberCalendar } from '../../lib/memberCalendar';
+import { getDayEnd } from '../../lib/memberCalendar';
 import { getCalendar } from '../accounts';
 import { isVerified, listEvidenceRecords } from '../evidence';
 import { getGoalSchedule, saveDailySteps, updateGoalCheckpoint } from '../goals';
 import { listActiveGroupIds } from '../groups';
-
-interface ScoredMember {
-  userId: string;
-  calendar: MemberCalendar;
-}
+import { isMemberStreak } from './memberScores';
+import { saveStreaks, type ScoredMember } from './saveStreaks';
 
 async function listWeekActivity(
   db: Executor,
@@ -38,11 +33,7 @@ async function listWeekActivity(
   const days = [...groupBy(records.filter(isVerified), (record) => record.date)].map(
     ([date, dayRecords]) => {
       const dailyDeadline = getDayEnd(calendar, date) + SUBMISSION_GRACE_MS;
-      return {
-        date,
-        totals: calculateVerifiedTotals(dayRecords),
-        onTimeTotals: calculateOnTimeTotals(dayRecords, dailyDeadline),
-      };
+      return { date, ...calculateScoredTotals(dayRecords, dailyDeadline) };
     },
   );
   return days.sort((first, second) => first.date.localeCompare(second.date));
@@ -91,72 +82,32 @@ async function saveDayScores(
   await getDayScoresUpsert(db).execute({ rows: JSON.stringify(rows) });
 }
 
-const getCompletedDatesQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      groupId: dayScores.groupId,
-      dates: sql<IsoDate[]>`array_agg(${dayScores.date}::text)`,
-    })
-    .from(memberships)
-    .innerJoin(dayScores, isCountedScore)
+const getMemberGroupsQuery = definePreparedQuery((db) => {
+  const completedDates = db
+    .select({ dates: aggregateArray(sql`${dayScores.date}`, [dayScores.date]) })
+    .from(dayScores)
     .where(
       and(
-        isActiveMembership({ userId: sql.placeholder('userId') }),
+        isCountedScore,
+        between(dayScores.date, sql.placeholder('weekStart'), sql.placeholder('weekEnd')),
         isNotNull(dayScores.dailyCompletedAt),
       ),
-    )
-    .groupBy(dayScores.groupId)
-    .prepare('list_completed_dates'),
-);
-
-const getStreaksUpsert = definePreparedQuery((db) =>
-  db
-    .insert(streaks)
-    .select(selectJsonRows(streaks))
-    .onConflictDoUpdate({
-      target: [streaks.groupId, streaks.userId],
-      set: {
-        current: sql`excluded.current`,
-        best: sql`excluded.best`,
-        lastCompletedDate: sql`excluded.last_completed_date`,
-        expiresAt: sql`excluded.expires_at`,
-      },
-      setWhere: sql`${streaks} is distinct from excluded`,
-    })
-    .prepare('upsert_streaks'),
-);
-
-async function saveStreaks(
-  db: Executor,
-  { userId, calendar }: ScoredMember,
-  groupIds: readonly string[],
-): Promise<void> {
-  const completedDays = await getCompletedDatesQuery(db).execute({ userId });
-  const rows = groupIds.map((groupId): typeof streaks.$inferSelect => {
-    const streak = calculateStreak(
-      completedDays.find((days) => days.groupId === groupId)?.dates ?? [],
     );
-    const { lastCompletedDate } = streak;
-    const expiresAt = lastCompletedDate
-      ? new Date(getDayEnd(calendar, addDays(lastCompletedDate, 1)))
-      : null;
-    return { groupId, userId, ...streak, expiresAt };
-  });
-  await getStreaksUpsert(db).execute({ rows: JSON.stringify(rows) });
-}
-
-const getMemberGroupsQuery = definePreparedQuery((db) =>
-  db
+  const { current, best, lastCompletedDate } = streaks;
+  return db
     .select({
       groupId: groups.id,
       rules: groups.challengeRules,
       joinedDate: memberships.joinedDate,
+      streak: { current, best, lastCompletedDate },
+      completedDates: sql<IsoDate[]>`${completedDates}`,
     })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .leftJoin(streaks, isMemberStreak)
     .where(isActiveMembership({ userId: sql.placeholder('userId') }))
-    .prepare('list_member_rules'),
-);
+    .prepare('list_member_rules');
+});
 
 /** The locks for rescoring a user in all their groups. */
 export function getRescoreLocks(userId: string): Locks {
@@ -183,23 +134,32 @@ export async function rescoreMemberWeek(
   const schedule = await getGoalSchedule(db, userId);
   if (schedule.goals.length > 0) await updateGoalCheckpoint(tx, userId, date);
 
-  const memberGroups = (await getMemberGroupsQuery(db).execute({ userId })).filter(({ groupId }) =>
-    lockedGroupIds.includes(groupId),
-  );
+  const weekStart = getWeekStart(date);
+  const memberGroups = (
+    await getMemberGroupsQuery(db).execute({ userId, weekStart, weekEnd: getWeekEnd(date) })
+  ).filter(({ groupId }) => lockedGroupIds.includes(groupId));
   if (memberGroups.length === 0) return;
 
-  const scores = memberGroups.flatMap(({ groupId, rules, joinedDate }) => {
+  const scoredGroups = memberGroups.map(({ groupId, rules, joinedDate, ...stored }) => {
     const coveredDays = days.filter((day) => day.date >= joinedDate);
-    return scoreWeek(coveredDays, rules).map((score) => ({
-      ...score,
+    const scores = scoreWeek(coveredDays, rules).map((score) => ({
       groupId,
       goalPercent: calculateGoalPercent(createGoalDay(schedule, score.date, score.steps)),
+      ...score,
     }));
+    const completedDates = scores
+      .filter((score) => score.completesDaily)
+      .map((score) => score.date);
+    // In the week of rejoining, the stored streak can still be the earlier membership's.
+    const isStreakUnchanged =
+      joinedDate < weekStart && isDeepStrictEqual(completedDates, stored.completedDates);
+    return { groupId, scores, knownStreak: isStreakUnchanged ? stored.streak : null };
   });
-  await saveDayScores(db, userId, scores, now);
-  await saveStreaks(
+  await saveDayScores(
     db,
-    member,
-    memberGroups.map(({ groupId }) => groupId),
+    userId,
+    scoredGroups.flatMap(({ scores }) => scores),
+    now,
   );
+  await saveStreaks(db, member, scoredGroups);
 }
