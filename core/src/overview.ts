@@ -47,9 +47,11 @@ export function listMostActiveFriends(
     .filter(({ userId, isBlocked }) => userId !== viewerId && !isBlocked)
     .sort((first, second) => getMetricValue(second, metric) - getMetricValue(first, metric))
     .slice(0, MAX_OVERVIEW_FRIENDS)
-    .map(({ points, isBlocked, steps, distanceM, ...friend }) => ({
-      ...friend,
-      value: getMetricValue({ steps, distanceM }, metric),
+    .map((member) => ({
+      userId: member.userId,
+      displayName: member.displayName,
+      value: getMetricValue(member, metric),
+      isAway: member.isAway,
     }));
 }
 

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { defineBatchedQuery, selectObject } from '../db/batchedQuery';
 import { isActiveMembership } from '../db/conditions';
 import type { Executor } from '../db/connection';
-import { definePreparedQuery } from '../db/preparedQuery';
+import { definePreparedQuery, isInArrayPlaceholder } from '../db/preparedQuery';
 import { memberships, sessions, users, type UserRow } from '../db/schema';
 import { hashToken } from '../lib/secrets';
 
@@ -63,7 +63,7 @@ const getCallersQuery = definePreparedQuery((db) => {
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .where(isInArrayPlaceholder(sessions.tokenHash, 'tokenHashes'))
     .prepare('list_callers');
 });
 

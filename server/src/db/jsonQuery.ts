@@ -27,7 +27,7 @@ export function defineJsonQuery<Key extends object, Value>(
       .prepare(name),
   );
   return async (db, key) => {
-    const [row] = await getQuery(db).execute({ ...key } as Record<string, unknown>);
+    const [row] = await getQuery(db).execute(key as Record<string, unknown>);
     return row?.value as Value;
   };
 }

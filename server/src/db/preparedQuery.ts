@@ -1,5 +1,5 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from './connection';
 
 /** Builds a prepared query once per executor instead of once per request. */
@@ -23,4 +23,10 @@ export function selectJsonRows(table: PgTable): SQL {
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
   return sql`select * from json_to_recordset(${sql.placeholder('rows')}) as rows (${sql.join(columns, sql`, `)})`;
+}
+
+/** The subquery hides the array's length, for which PostgreSQL would plan every execution again. */
+export function isInArrayPlaceholder(column: PgColumn, name: string): SQL {
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.placeholder(name)}::${arrayType})::${arrayType})`;
 }

@@ -22,9 +22,9 @@ export async function insertRecord(
   const deviceSource =
     submission.samples[0]?.deviceSource ?? submission.deviceSource ?? ALL_DEVICE_SOURCES;
   const samples = submission.samples.map((sample) => ({
-    ...parseInterval(sample),
     steps: sample.steps,
     distanceM: sample.distanceM,
+    ...parseInterval(sample),
   }));
   if (source === 'health_store') {
     const [excessRecord] = await listExcessRecords(db, userId, [{ date, deviceSource }]);

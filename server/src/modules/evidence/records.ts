@@ -3,7 +3,7 @@ import type { IsoDate } from '@wayfellow/core/dates';
 import type { Sample } from '@wayfellow/core/evidence/sample';
 import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { definePreparedQuery, isInArrayPlaceholder } from '../../db/preparedQuery';
 import { activityEvidence } from '../../db/schema';
 
 export type EvidenceRecord = Omit<typeof activityEvidence.$inferSelect, 'submittedAt'> & {
@@ -42,7 +42,7 @@ const getEvidenceQuery = definePreparedQuery((db) => {
   return db
     .select({ id, source, date, steps, distanceM, submittedAt, verdict, rejectReason })
     .from(activityEvidence)
-    .where(and(isOwnRecord, sql`${id} = any(${sql.placeholder('evidenceIds')})`))
+    .where(and(isOwnRecord, isInArrayPlaceholder(id, 'evidenceIds')))
     .orderBy(activityEvidence.sequence)
     .prepare('list_evidence');
 });

@@ -2,7 +2,7 @@ import type { IsoDate } from '@wayfellow/core/dates';
 import { MAX_SOURCES_PER_DAY } from '@wayfellow/core/limits';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { definePreparedQuery, isInArrayPlaceholder } from '../../db/preparedQuery';
 import { activityEvidence } from '../../db/schema';
 import { ApiError } from '../../lib/apiError';
 
@@ -22,7 +22,7 @@ const getSourcesQuery = definePreparedQuery((db) =>
     .where(
       and(
         eq(activityEvidence.userId, sql.placeholder('userId')),
-        sql`${activityEvidence.date} = any(${sql.placeholder('dates')})`,
+        isInArrayPlaceholder(activityEvidence.date, 'dates'),
         eq(activityEvidence.source, 'health_store'),
       ),
     )

@@ -4,7 +4,7 @@ import { redactMessage, redactQuote } from '@wayfellow/core/messageVisibility';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isActiveMembership, isBlocking, isMessageBlocked } from '../../db/conditions';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { definePreparedQuery, isInArrayPlaceholder } from '../../db/preparedQuery';
 import { memberships, messages, reactions, users } from '../../db/schema';
 import { createBatcher } from '../../realtime/batcher';
 import { encodeFrame, type Connection } from '../../realtime/connection';
@@ -56,7 +56,7 @@ const getDeliveriesQuery = definePreparedQuery((db) => {
     })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))
-    .where(sql`${messages.id} = any(${sql.placeholder('messageIds')})`)
+    .where(isInArrayPlaceholder(messages.id, 'messageIds'))
     .prepare('get_message_deliveries');
 });
 

@@ -1,6 +1,6 @@
 import type { ChallengeRule } from '@wayfellow/core/challenges';
 import type { Streak } from '@wayfellow/core/contracts/scores';
-import type { IsoDate } from '@wayfellow/core/dates';
+import { toIsoInstant, type IsoDate } from '@wayfellow/core/dates';
 import type { ActivityTotals } from '@wayfellow/core/evidence/dayTotals';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
@@ -63,7 +63,7 @@ export function selectMemberScores(
   return selectObject({ rules: groups.challengeRules, streak, days: sql<ScoredDay[]>`${days}` });
 }
 
-const findMemberScores = defineBatchedQuery<ScoreRange & { now: Date }, MemberScores>(
+const findMemberScores = defineBatchedQuery<ScoreRange & { now: string }, MemberScores>(
   'find_member_scores',
   (db, readKey) =>
     db
@@ -90,7 +90,7 @@ export async function getMemberScores(
   { db, clock }: ServerContext,
   range: ScoreRange,
 ): Promise<MemberScores> {
-  const scores = await findMemberScores(db, { ...range, now: new Date(clock.now()) });
+  const scores = await findMemberScores(db, { now: toIsoInstant(clock.now()), ...range });
   if (!scores) throw createNotFoundError();
   return scores;
 }
