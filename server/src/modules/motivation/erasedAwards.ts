@@ -1,4 +1,3 @@
-import { groupBy } from '@wayfellow/core/collections';
 import { getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
 import {
   calculateWeekScores,
@@ -7,12 +6,16 @@ import {
   type WeekCandidate,
 } from '@wayfellow/core/motivation/recap';
 import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import PQueue from 'p-queue';
 import type { Executor } from '../../db/connection';
 import { dayScores, erasedAwards, groups } from '../../db/schema';
 import type { Transaction } from '../../db/transaction';
-import { listAllMemberWeeks } from './memberWeeks';
+import { getMembersByWeekStart } from './memberWeeks';
 
 type WeekAwards = typeof erasedAwards.$inferInsert;
+
+/** PostgreSQL sums one group's weeks while this process scores another's. */
+const GROUP_CONCURRENCY = 2;
 
 /** An award holder who has deleted their account has an id that belongs to nobody. */
 const candidateSql = sql<WeekCandidate>`${erasedAwards.scores}
@@ -35,14 +38,14 @@ async function listGroupAwards(
   { groupId, userId }: { groupId: string; userId: string },
   lastDate: IsoDate,
 ): Promise<WeekAwards[]> {
-  const [memberWeeks, erasedRows] = await Promise.all([
-    listAllMemberWeeks(db, groupId, lastDate),
+  const [membersByWeekStart, erasedRows] = await Promise.all([
+    getMembersByWeekStart(db, groupId, lastDate),
     db
       .select({ weekStart: erasedAwards.weekStart, candidate: candidateSql })
       .from(erasedAwards)
       .where(eq(erasedAwards.groupId, groupId)),
   ]);
-  return [...groupBy(memberWeeks, (week) => week.weekStart)].flatMap(([weekStart, members]) => {
+  return [...membersByWeekStart].flatMap(([weekStart, members]) => {
     const candidates = [
       ...members.map(calculateWeekScores),
       ...erasedRows.filter((row) => row.weekStart === weekStart).map((row) => row.candidate),
@@ -63,10 +66,17 @@ export async function listWeekAwards(
     .selectDistinct({ groupId: dayScores.groupId })
     .from(dayScores)
     .where(eq(dayScores.userId, userId));
-  const weekAwards: WeekAwards[] = [];
-  for (const { groupId } of scoredGroups)
-    weekAwards.push(...(await listGroupAwards(db, { groupId, userId }, lastDate)));
-  return weekAwards;
+  const queue = new PQueue({ concurrency: GROUP_CONCURRENCY });
+  const tasks = scoredGroups.map(
+    ({ groupId }) =>
+      () =>
+        listGroupAwards(db, { groupId, userId }, lastDate),
+  );
+  // After a failure, the remaining groups are not read.
+  const groupAwards = await queue
+    .addAll(tasks, { throwOnTimeout: true })
+    .finally(() => queue.clear());
+  return groupAwards.flat();
 }
 
 /** Stores `weekAwards` without their holder, so that they do not pass to the runners-up. */

@@ -1,14 +1,19 @@
-import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
+import { groupBy } from '@wayfellow/core/collections';
+import { addDays, getWeekEnd, getWeekStart, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
 import {
   and,
   between,
+  count,
   eq,
+  gt,
   gte,
   lt,
   lte,
+  notInArray,
   or,
   sql,
+  sum,
   type Column,
   type SQL,
   type SQLWrapper,
@@ -109,34 +114,65 @@ export function listMemberWeeks(
   });
 }
 
+type WeekTuple = [
+  weeksAgo: number,
+  points: number,
+  earlierSteps: number,
+  earlierDayCount: number,
+  ...dailySteps: number[],
+];
+
+/** For a `memberships` row. Three years of a full group are 8,000 weeks, so each is an array of integers. */
+function selectWeekTuples(db: Executor, lastDate: IsoDate): SQL<WeekTuple[]> {
+  const { date, points, steps } = dayScores;
+  const weeksAgo = sql`(${lastDate}::date - ${date}) / 7`.inlineParams();
+  const awayDates = db
+    .select({ date: awayDays.date })
+    .from(awayDays)
+    .where(eq(awayDays.userId, memberships.userId));
+  const isUsualDay = and(gt(steps, 0), notInArray(date, awayDates));
+  const sumBaselineWeeks = (aggregate: SQL): SQL =>
+    sql`coalesce(sum((${aggregate} filter (where ${isUsualDay}))::int) over (
+      partition by ${isSinceJoining} order by ${weeksAgo}
+      range between 1 following and ${BASELINE_DAY_COUNT / 7} following
+    ), 0)::int`.inlineParams();
+  const tuple = sql`to_json(array[
+    ${weeksAgo}, sum(${points})::int, ${sumBaselineWeeks(sum(steps))}, ${sumBaselineWeeks(count())}
+  ] || array_agg(${steps}))`;
+  const tuples = db
+    .select({ tuple })
+    .from(dayScores)
+    .where(and(isScoreOfWeek(sql`${lastDate}::date - ${weeksAgo} * 7`), lte(date, lastDate)))
+    .groupBy(isSinceJoining, weeksAgo);
+  return sql`to_json(array${tuples})`;
+}
+
 /** `listMemberWeeks` for every week up to the Sunday `lastDate`, without names or empty weeks. */
-export function listAllMemberWeeks(
+export async function getMembersByWeekStart(
   db: Executor,
   groupId: string,
   lastDate: IsoDate,
-): Promise<(MemberWeek & { weekStart: IsoDate })[]> {
-  const { userId, date, points, steps } = dayScores;
-  const weekStart = sql`date_trunc('week', ${date}::timestamp)::date`;
-  // With `isAwayOn`, the estimated cost triggers a JIT compilation that takes over a second.
-  const isUsualDay = sql`${steps} > 0 and ${awayDays.date} is null`;
-  const sumBaselineWeeks = (aggregate: SQL): SQL<number> =>
-    sql`coalesce(sum((${aggregate} filter (where ${isUsualDay}))::int) over (
-      partition by ${userId}, ${isSinceJoining} order by ${weekStart}
-      range between make_interval(days => ${BASELINE_DAY_COUNT}) preceding and '1 day' preceding
-    ), 0)::int`;
-  return db
-    .select({
-      weekStart: sql<IsoDate>`${weekStart}::text`,
+): Promise<Map<IsoDate, MemberWeek[]>> {
+  const members = await db
+    .select({ userId: memberships.userId, tuples: selectWeekTuples(db, lastDate) })
+    .from(memberships)
+    .where(eq(memberships.groupId, groupId));
+  const weeks = members.flatMap(({ userId, tuples }) =>
+    tuples.map(([weeksAgo, points, earlierSteps, earlierDayCount, ...dailySteps]) => ({
+      weeksAgo,
       userId,
-      displayName: sql<string>`''`,
-      points: sql<number>`sum(${points})::int`,
-      dailySteps: sql<number[]>`json_agg(${steps})`,
-      earlierSteps: sumBaselineWeeks(sql`sum(${steps})`),
-      earlierDayCount: sumBaselineWeeks(sql`count(*)`),
-    })
-    .from(dayScores)
-    .innerJoin(memberships, isScoreOfWeek(sql`${weekStart} + 6`))
-    .leftJoin(awayDays, and(eq(awayDays.userId, userId), eq(awayDays.date, date)))
-    .where(and(eq(dayScores.groupId, groupId), lte(date, lastDate)))
-    .groupBy(userId, isSinceJoining, weekStart);
+      displayName: '',
+      points,
+      dailySteps,
+      earlierSteps,
+      earlierDayCount,
+    })),
+  );
+  const lastWeekStart = getWeekStart(lastDate);
+  return new Map(
+    [...groupBy(weeks, ({ weeksAgo }) => weeksAgo)].map(([weeksAgo, memberWeeks]) => [
+      addDays(lastWeekStart, -7 * weeksAgo),
+      memberWeeks,
+    ]),
+  );
 }

@@ -7,9 +7,9 @@ import { test } from '../../../../../test/support/serverTest';
 import { createGroup } from '../../../../../test/support/testGroups';
 import { insertStepHistory } from '../../../../../test/support/testStepHistory';
 import { createUser } from '../../../../../test/support/testUsers';
-import { listAllMemberWeeks, listMemberWeeks } from '../memberWeeks';
+import { getMembersByWeekStart, listMemberWeeks } from '../memberWeeks';
 
-test('listAllMemberWeeks scores each week as listMemberWeeks does, across an absence and a rejoin', async ({
+test('getMembersByWeekStart scores each week as listMemberWeeks does, across an absence and a rejoin', async ({
   server,
 }) => {
   const [ana, ben] = [await createUser(server, 'Ana'), await createUser(server, 'Ben')];
@@ -28,12 +28,12 @@ test('listAllMemberWeeks scores each week as listMemberWeeks does, across an abs
   for (let weekStart = '2026-03-02'; weekStart < '2026-05-10'; weekStart = addDays(weekStart, 7)) {
     const week = { groupId, weekStart, lastDate: getWeekEnd(weekStart) };
     const [, benWeek] = await listMemberWeeks(server.db, week);
-    expectedScores.set(weekStart, calculateWeekScores({ ...benWeek, displayName: '' }));
+    expectedScores.set(weekStart, [calculateWeekScores({ ...benWeek, displayName: '' })]);
   }
 
-  const weeks = await listAllMemberWeeks(server.db, groupId, '2026-05-10');
+  const weeks = [...(await getMembersByWeekStart(server.db, groupId, '2026-05-10'))];
 
-  expect(new Map(weeks.map((week) => [week.weekStart, calculateWeekScores(week)]))).toEqual(
-    expectedScores,
-  );
+  expect(
+    new Map(weeks.map(([weekStart, members]) => [weekStart, members.map(calculateWeekScores)])),
+  ).toEqual(expectedScores);
 });
