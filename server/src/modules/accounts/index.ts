@@ -6,6 +6,7 @@ export {
   suspendUser,
 } from './bans';
 export { consumeSignInCode, type CodeSubmission } from './consumeSignInCode';
+export { currentCalendarSql } from './currentCalendar';
 export { registerAccountRoutes } from './routes';
 export { deleteExpiredCredentials } from './sessions';
 export { issueSignInCode, sendSignInCode } from './signInCodes';

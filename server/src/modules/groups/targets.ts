@@ -2,25 +2,32 @@ import { findChallengeTarget, type ChallengePeriod } from '@wayfellow/core/chall
 import type { GroupTargets, TargetsInput } from '@wayfellow/core/contracts/groups';
 import { getLaterDate, type IsoDate } from '@wayfellow/core/dates';
 import { getNextPeriodStart, getPeriodStart, scheduleTarget } from '@wayfellow/core/targetSchedule';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { groups, memberships, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 import { getMemberDate } from '../../lib/memberCalendar';
+import { currentCalendarSql } from '../accounts';
 import { runOwnerTransaction, type OwnerRequest } from './groupRows';
+
+const getCalendarsQuery = definePreparedQuery((db) =>
+  db
+    .select({ calendar: currentCalendarSql })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(isActiveMembership({ groupId: sql.placeholder('groupId') }))
+    .prepare('list_member_calendars'),
+);
 
 export async function getLatestMemberDate(
   db: Executor,
   groupId: string,
   now: number,
 ): Promise<IsoDate> {
-  const members = await db
-    .select({ calendar: users.calendar })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(isActiveMembership({ groupId }));
+  const members = await getCalendarsQuery(db).execute({ groupId });
   if (members.length === 0) throw createNotFoundError();
   return members.map(({ calendar }) => getMemberDate(calendar, now)).reduce(getLaterDate);
 }

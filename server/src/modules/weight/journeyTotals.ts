@@ -7,6 +7,7 @@ import { definePreparedQuery } from '../../db/preparedQuery';
 import { memberships, users, type SeasonRow } from '../../db/schema';
 import { weighIns, weightGoals } from '../../db/schema/weight';
 import { getMemberDate } from '../../lib/memberCalendar';
+import { currentCalendarSql } from '../accounts';
 
 const getParticipantsQuery = definePreparedQuery((db) => {
   const memberWeighIns = db
@@ -25,7 +26,7 @@ const getParticipantsQuery = definePreparedQuery((db) => {
   const columns = {
     userId: users.id,
     displayName: users.displayName,
-    calendar: users.calendar,
+    calendar: currentCalendarSql,
     startGrams: weightGoals.startGrams,
     goalGrams: weightGoals.goalGrams,
     joinedDate: weightGoals.joinedDate,
