@@ -42,6 +42,19 @@ test('the least recently updated query is left out of an oversized cache', async
   expect(restoredQueries.map((query) => query.queryKey)).toEqual([[3], [2]]);
 });
 
+test('a weight history that was cached as a list keeps its entries', async () => {
+  const weighIns = [{ date: '2026-03-04', kg: 81.4, otherKg: [] }];
+
+  const restoredClient = await saveAndRestore((queryClient) =>
+    queryClient.setQueryData(['weightHistory'], weighIns),
+  );
+
+  expect(restoredClient.getQueryData(['weightHistory'])).toMatchObject({
+    weighIns,
+    earlierChecksum: null,
+  });
+});
+
 test('a cache of another version is discarded', async () => {
   const restoredClient = await saveAndRestore(
     (queryClient) => queryClient.setQueryData(['groups'], ['Lunch Walkers']),
