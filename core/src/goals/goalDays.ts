@@ -46,8 +46,13 @@ export function createGoalDay(schedule: GoalSchedule, date: IsoDate, steps: numb
 }
 
 export function listGoalDays(history: GoalHistory, first: IsoDate, last: IsoDate): GoalDay[] {
+  // Without this, each day would search years of earlier goals and days away.
+  const schedule = {
+    goals: history.goals.filter(({ lastDate }) => lastDate === null || lastDate >= first),
+    awayDates: history.awayDates.filter((date) => date >= first),
+  };
   return listDates(first, last).map((date) =>
-    createGoalDay(history, date, history.stepsByDate[date] ?? 0),
+    createGoalDay(schedule, date, history.stepsByDate[date] ?? 0),
   );
 }
 

@@ -20,16 +20,19 @@ export async function findSeason(db: Executor, seasonId: string): Promise<Season
   return season;
 }
 
-export function toSeason(
-  { finalizedAt, createdAt, totals, ...columns }: SeasonRow,
-  today: IsoDate,
-): Season {
+export function toSeason(row: SeasonRow, today: IsoDate): Season {
   return {
-    ...columns,
-    weeks: countSeasonWeeks(columns),
-    status: getSeasonStatus(columns, today),
-    isFinal: finalizedAt !== null,
-    createdAt: createdAt.toISOString(),
+    id: row.id,
+    groupId: row.groupId,
+    type: row.type,
+    name: row.name,
+    prize: row.prize,
+    startDate: row.startDate,
+    endDate: row.endDate,
+    weeks: countSeasonWeeks(row),
+    status: getSeasonStatus(row, today),
+    isFinal: row.finalizedAt !== null,
+    createdAt: row.createdAt.toISOString(),
   };
 }
 
