@@ -1,4 +1,5 @@
-import { addDays, getWeekEnd, type IsoDate } from '@wayfellow/core/dates';
+import type { IsoDate } from '@wayfellow/core/dates';
+import type { MemberWeek } from '@wayfellow/core/motivation/improvement';
 import type { WeekCandidate } from '@wayfellow/core/motivation/recap';
 import type { DaySteps, TrailActivity } from '@wayfellow/core/motivation/trailProgress';
 import {
@@ -16,14 +17,15 @@ import {
 import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { dayScores, memberships, trails } from '../../db/schema';
-import { createNotFoundError } from '../../lib/apiError';
 import { selectErasedCandidates } from './erasedAwards';
+import { selectMemberWeeks } from './memberWeeks';
 import { firstScoredDateSql, selectTrailSteps } from './trailActivity';
 
-/** What a recap needs besides the members' weeks. */
+/** All that a recap is calculated from. */
 interface GroupWeek {
+  members: MemberWeek[];
   /** Both include former members', so that a past total does not fall when someone leaves. */
   steps: number;
   previousSteps: number;
@@ -34,30 +36,27 @@ interface GroupWeek {
   trails: TrailActivity[];
 }
 
-const groupId = sql.placeholder('groupId');
-const previousStart = sql.placeholder('previousStart');
-const previousEnd = sql.placeholder('previousEnd');
-const weekStart = sql.placeholder('weekStart');
-const weekEnd = sql.placeholder('weekEnd');
-
-function selectGroupSteps(db: Executor, firstDate: SQLWrapper, lastDate: SQLWrapper): SQL<number> {
+function selectGroupSteps(db: Executor, groupId: SQL, weekStart: SQL): SQL<number> {
   const steps = db
-    .select({ steps: sql`coalesce(sum(${dayScores.steps}), 0)::int` })
+    .select({ steps: sql`coalesce(sum(${dayScores.steps}), 0)` })
     .from(dayScores)
-    .where(and(eq(dayScores.groupId, groupId), between(dayScores.date, firstDate, lastDate)));
+    .where(
+      and(
+        eq(dayScores.groupId, groupId),
+        between(dayScores.date, weekStart, sql`${weekStart} + 6`),
+      ),
+    );
   return sql`${steps}`;
 }
 
 /** A trail's `days` are two totals: up to the previous week's end, and of the week itself. */
-function selectWeekTrails(db: Executor): SQL<TrailActivity[]> {
+function selectWeekTrails(db: Executor, groupId: SQL, weekStart: SQL): SQL<TrailActivity[]> {
   const { trailKey, startDate, erasedSteps, erasedUpToDate } = trails;
-  const selectTotal = (firstDate: SQLWrapper, lastDate: SQLWrapper): SQL<DaySteps> =>
-    selectObject({
-      date: sql<IsoDate>`${lastDate}::date`,
-      steps: selectTrailSteps(db, firstDate, lastDate),
-    });
+  const weekEnd = sql<IsoDate>`${weekStart} + 6`;
+  const selectTotal = (firstDate: SQLWrapper, lastDate: SQL<IsoDate>): SQL<DaySteps> =>
+    selectObject({ date: lastDate, steps: selectTrailSteps(db, firstDate, lastDate) });
   const days = sql<DaySteps[]>`json_build_array(
-    ${selectTotal(startDate, previousEnd)}, ${selectTotal(weekStart, weekEnd)})`;
+    ${selectTotal(startDate, sql`${weekStart} - 1`)}, ${selectTotal(weekStart, weekEnd)})`;
   const trail = selectObject({ trailKey, startDate, erasedSteps, erasedUpToDate, days });
   const weekTrails = db
     .select({ trails: aggregateArray(trail, [startDate]) })
@@ -72,36 +71,34 @@ function selectWeekTrails(db: Executor): SQL<TrailActivity[]> {
   return sql`${weekTrails}`;
 }
 
-const getGroupWeekQuery = definePreparedQuery((db) => {
-  const { date, steps } = dayScores;
-  const viewerDays = db
-    .select({ days: aggregateArray(selectObject({ date, steps }), [date]) })
-    .from(dayScores)
-    .where(and(isCountedScore, between(date, previousStart, weekEnd)));
-  return db
-    .select({
-      steps: selectGroupSteps(db, weekStart, weekEnd),
-      previousSteps: selectGroupSteps(db, previousStart, previousEnd),
+export const getGroupWeek = defineJsonQuery(
+  'get_group_week',
+  (
+    db,
+    readKey: KeyReader<{ groupId: string; viewerId: string; weekStart: IsoDate }>,
+  ): SQL<GroupWeek> => {
+    const groupId = readKey('groupId', 'uuid');
+    const weekStart = readKey('weekStart', 'date');
+    const previousStart = sql`${weekStart} - 7`;
+    const lastDate = sql`${weekStart} + 6`;
+    const { date, steps } = dayScores;
+    const viewerDays = db
+      .select({ days: aggregateArray(selectObject({ date, steps }), [date]) })
+      .from(memberships)
+      .innerJoin(dayScores, and(isCountedScore, between(date, previousStart, lastDate)))
+      .where(isActiveMembership({ groupId, userId: readKey('viewerId', 'uuid') }));
+    return selectObject({
+      members: selectMemberWeeks(
+        db,
+        { groupId, weekStart, lastDate },
+        { includesFormerMembers: true },
+      ),
+      steps: selectGroupSteps(db, groupId, weekStart),
+      previousSteps: selectGroupSteps(db, groupId, previousStart),
       viewerDays: sql<DaySteps[]>`${viewerDays}`,
       firstScoredDate: firstScoredDateSql,
       erasedCandidates: selectErasedCandidates(db, groupId, weekStart),
-      trails: selectWeekTrails(db),
-    })
-    .from(memberships)
-    .where(isActiveMembership({ groupId, userId: sql.placeholder('viewerId') }))
-    .prepare('get_group_week');
-});
-
-export async function getGroupWeek(
-  db: Executor,
-  request: { groupId: string; viewerId: string; weekStart: IsoDate },
-): Promise<GroupWeek> {
-  const [groupWeek] = await getGroupWeekQuery(db).execute({
-    ...request,
-    weekEnd: getWeekEnd(request.weekStart),
-    previousStart: addDays(request.weekStart, -7),
-    previousEnd: addDays(request.weekStart, -1),
-  });
-  if (!groupWeek) throw createNotFoundError();
-  return groupWeek;
-}
+      trails: selectWeekTrails(db, groupId, weekStart),
+    });
+  },
+);

@@ -1,5 +1,5 @@
 import { groupBy } from '@wayfellow/core/collections';
-import { addDays, getWeekEnd, getWeekStart, type IsoDate } from '@wayfellow/core/dates';
+import { addDays, getWeekStart, type IsoDate } from '@wayfellow/core/dates';
 import { BASELINE_DAY_COUNT, type MemberWeek } from '@wayfellow/core/motivation/improvement';
 import {
   and,
@@ -11,108 +11,101 @@ import {
   lt,
   lte,
   notInArray,
-  or,
   sql,
   sum,
-  type Column,
   type SQL,
-  type SQLWrapper,
 } from 'drizzle-orm';
+import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
 import { awayDays, dayScores, memberships, users } from '../../db/schema';
 
+interface WeekKey {
+  groupId: string;
+  weekStart: IsoDate;
+  lastDate: IsoDate;
+}
+
 const isSinceJoining = gte(dayScores.date, memberships.joinedDate);
-const isCurrentMember = isActiveMembership({ groupId: sql.placeholder('groupId') });
 
 /** Rejoining moves `joinedDate`, which must not take an earlier week from the member. */
-function isScoreOfWeek(weekEnd: SQLWrapper): SQL | undefined {
+function isScoreOfWeek(weekEnd: SQL, firstDate: SQL): SQL | undefined {
   const { joinedDate } = memberships;
+  const countedFrom = sql`case when ${joinedDate} <= ${weekEnd} then ${joinedDate} end`;
   return and(
     eq(dayScores.groupId, memberships.groupId),
     eq(dayScores.userId, memberships.userId),
-    gte(
-      dayScores.date,
-      sql`case when ${joinedDate} <= ${weekEnd} then ${joinedDate} else '-infinity' end`,
-    ),
+    gte(dayScores.date, sql`greatest(${firstDate}, ${countedFrom})`),
   );
 }
 
-const getMemberWeeksQuery = definePreparedQuery((db) => {
+/** Each member's rows from `weekStart` to `lastDate`, with their four weeks before. A former member has no name. */
+export function selectMemberWeeks(
+  db: Executor,
+  { groupId, weekStart, lastDate }: Record<keyof WeekKey, SQL>,
+  { includesFormerMembers = false } = {},
+): SQL<MemberWeek[]> {
   const { date, points, steps } = dayScores;
-  const weekStart = sql.placeholder('weekStart');
-  const isMemberScore = isScoreOfWeek(sql.placeholder('weekEnd'));
-  const isBaselineDate = (column: Column): SQL | undefined =>
-    and(gte(column, sql.placeholder('firstDate')), lt(column, weekStart));
+  const weekEnd = sql`${weekStart} + 6`;
+  const baselineStart = sql`${weekStart} - ${BASELINE_DAY_COUNT}`;
+  const isCurrentMember = isActiveMembership({});
   const week = db
     .select({
-      points: sql<number>`coalesce(sum(${points}), 0)::int`.as('points'),
+      points: sql<number>`coalesce(sum(${points}), 0)`.as('points'),
       dailySteps: sql<number[]>`coalesce(json_agg(${steps}), '[]')`.as('daily_steps'),
     })
     .from(dayScores)
-    .where(and(isMemberScore, between(date, weekStart, sql.placeholder('lastDate'))))
+    .where(and(isScoreOfWeek(weekEnd, weekStart), lte(date, lastDate)))
     .as('week');
   // Read once for each member instead of once for each day.
   const awayDates = db
     .select({ date: awayDays.date })
     .from(awayDays)
-    .where(and(eq(awayDays.userId, memberships.userId), isBaselineDate(awayDays.date)));
-  const baseline = db
-    .select({
-      steps: sql<number>`coalesce(sum(${steps}), 0)::int`.as('earlier_steps'),
-      dayCount: sql<number>`count(*)::int`.as('earlier_day_count'),
-    })
-    .from(dayScores)
     .where(
       and(
-        isMemberScore,
-        isBaselineDate(date),
-        sql`${steps} > 0 and ${date} <> all(array${awayDates})`,
+        eq(awayDays.userId, memberships.userId),
+        between(awayDays.date, baselineStart, weekStart),
       ),
-    )
-    .as('baseline');
-  return db
+    );
+  const isUsualDay = sql`${steps} > 0 and ${date} <> all(array${awayDates})`;
+  const baseline = db
     .select({
-      userId: users.id,
-      displayName: sql<string>`case when ${isCurrentMember} then ${users.displayName} else '' end`,
-      points: week.points,
-      dailySteps: week.dailySteps,
-      earlierSteps: baseline.steps,
-      earlierDayCount: baseline.dayCount,
+      steps: sql<number>`coalesce(sum(${steps}), 0)`.as('earlier_steps'),
+      dayCount: count().as('earlier_day_count'),
     })
+    .from(dayScores)
+    .where(and(isScoreOfWeek(weekEnd, baselineStart), lt(date, weekStart), isUsualDay))
+    .as('baseline');
+  const memberWeek = selectObject({
+    userId: users.id,
+    displayName: sql<string>`case when ${isCurrentMember} then ${users.displayName} else '' end`,
+    points: week.points,
+    dailySteps: week.dailySteps,
+    earlierSteps: baseline.steps,
+    earlierDayCount: baseline.dayCount,
+  });
+  const memberWeeks = db
+    .select({ weeks: aggregateArray(memberWeek, [users.displayName, users.id]) })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .crossJoinLateral(week)
     .crossJoinLateral(baseline)
     .where(
-      and(
-        eq(memberships.groupId, sql.placeholder('groupId')),
-        or(isCurrentMember, sql`${sql.placeholder('includesFormerMembers')}`),
-      ),
-    )
-    .orderBy(users.displayName, users.id)
-    .prepare('list_member_week_totals');
-});
-
-/** Each member's rows from `weekStart` to `lastDate`, with their four weeks before. A former member has no name. */
-export function listMemberWeeks(
-  db: Executor,
-  request: {
-    groupId: string;
-    weekStart: IsoDate;
-    lastDate: IsoDate;
-    includesFormerMembers?: boolean;
-  },
-): Promise<MemberWeek[]> {
-  const firstDate = addDays(request.weekStart, -BASELINE_DAY_COUNT);
-  return getMemberWeeksQuery(db).execute({
-    includesFormerMembers: false,
-    ...request,
-    firstDate,
-    weekEnd: getWeekEnd(request.weekStart),
-  });
+      and(eq(memberships.groupId, groupId), includesFormerMembers ? undefined : isCurrentMember),
+    );
+  return sql`${memberWeeks}`;
 }
+
+export const listMemberWeeks = defineJsonQuery(
+  'list_member_weeks',
+  (db, readKey: KeyReader<WeekKey>) =>
+    selectMemberWeeks(db, {
+      groupId: readKey('groupId', 'uuid'),
+      weekStart: readKey('weekStart', 'date'),
+      lastDate: readKey('lastDate', 'date'),
+    }),
+);
 
 type WeekTuple = [
   weeksAgo: number,
@@ -142,7 +135,12 @@ function selectWeekTuples(db: Executor, lastDate: IsoDate): SQL<WeekTuple[]> {
   const tuples = db
     .select({ tuple })
     .from(dayScores)
-    .where(and(isScoreOfWeek(sql`${lastDate}::date - ${weeksAgo} * 7`), lte(date, lastDate)))
+    .where(
+      and(
+        isScoreOfWeek(sql`${lastDate}::date - ${weeksAgo} * 7`, sql`'-infinity'`),
+        lte(date, lastDate),
+      ),
+    )
     .groupBy(isSinceJoining, weeksAgo);
   return sql`to_json(array${tuples})`;
 }

@@ -14,7 +14,6 @@ import type { DaySteps } from '@wayfellow/core/motivation/trailProgress';
 import type { Viewer, ViewerMembership } from '../../access/access';
 import type { ServerContext } from '../../context';
 import { getGroupWeek } from './groupWeek';
-import { listMemberWeeks } from './memberWeeks';
 
 function summarizeViewerWeek(
   member: MemberWeek,
@@ -45,11 +44,8 @@ export async function getRecap(
   if (weekStart > latestWeekStart) return null;
 
   const lastDate = getWeekEnd(weekStart);
-  const [members, groupWeek] = await Promise.all([
-    listMemberWeeks(db, { groupId, weekStart, lastDate, includesFormerMembers: true }),
-    getGroupWeek(db, { groupId, weekStart, viewerId: viewer.id }),
-  ]);
-  const { firstScoredDate, steps, previousSteps, erasedCandidates, trails, viewerDays } = groupWeek;
+  const { members, firstScoredDate, steps, previousSteps, erasedCandidates, trails, viewerDays } =
+    await getGroupWeek(db, { groupId, weekStart, viewerId: viewer.id });
   if (!firstScoredDate || firstScoredDate > lastDate) return null;
 
   const viewerWeek = members.find((member) => member.userId === viewer.id);
