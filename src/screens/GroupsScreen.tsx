@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { GroupOverview, Overview } from '@wayfellow/core/contracts/home';
 import { MINUTE_MS } from '@wayfellow/core/dates';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Deferred } from '@/components/Deferred';
 import { Column } from '@/components/Flex';
@@ -33,7 +33,7 @@ import { FinaleCard } from '@/features/seasons/finale/FinaleCard';
 import { ProvisionalResultCard } from '@/features/seasons/finale/ProvisionalResultCard';
 import { useAccount, useUser } from '@/hooks/appContext';
 import { useGroups, useOverview, useSelectedGroup } from '@/hooks/queries';
-import { useNow } from '@/hooks/useNow';
+import { useClockValue } from '@/hooks/useNow';
 import { IsInViewContext } from '@/hooks/useVisibleQuery';
 import { getLocalHour } from '@/lib/timeZone';
 import { space } from '@/theme';
@@ -138,16 +138,16 @@ function Dashboard({ groups, selectedGroup, overview, isScrolled }: DashboardPro
   );
 }
 
-export function GroupsScreen(): ReactElement {
+/** Memoised, because `useOverview` renders its caller at each change of tab or of app state. */
+const GroupsPage = memo(function GroupsPage({ overview }: { overview?: Overview }): ReactElement {
   const { t } = useTranslation('groups');
   const { displayName } = useUser();
   const { healthSync } = useAccount();
   const queryClient = useQueryClient();
   const groups = useGroups().data;
-  const overview = useOverview().data;
   const selectedGroup = useSelectedGroup();
   const [isScrolled, setIsScrolled] = useState(false);
-  const dayPart = getDayPart(useNow(MINUTE_MS));
+  const dayPart = useClockValue(getDayPart, MINUTE_MS);
   // Below the health banner, the icon would push "Join with code" under the tab bar.
   const emptyStateIcon = useIsHealthBannerVisible() ? undefined : 'people';
 
@@ -188,4 +188,8 @@ export function GroupsScreen(): ReactElement {
       </HomeQueryView>
     </TabPage>
   );
+});
+
+export function GroupsScreen(): ReactElement {
+  return <GroupsPage overview={useOverview().data} />;
 }
