@@ -18,6 +18,40 @@ interface ApiImageProps extends Pick<ImageProps, 'contentFit' | 'cachePolicy'> {
   hasPlaceholder?: boolean;
 }
 
+function Placeholder(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('photoPending')}
+      style={[styles.placeholder, { backgroundColor: palette.fill }]}
+    >
+      <Icon name="image-outline" tone="textFaint" size={28} />
+    </View>
+  );
+}
+
+interface RetryTimerProps {
+  failedAttemptNumber: number;
+  onRetry(attemptNumber: number): void;
+}
+
+/** A component, so that only a failed image subscribes to the network state. */
+function RetryTimer({ failedAttemptNumber, onRetry }: RetryTimerProps): null {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    const timer = setTimeout(
+      () => onRetry(failedAttemptNumber + 1),
+      getBackoffDelayMs(failedAttemptNumber),
+    );
+    return () => clearTimeout(timer);
+  }, [failedAttemptNumber, isOnline, onRetry]);
+  return null;
+}
+
 /** An image that only members may fetch. After a failed download it shows a placeholder and tries again. */
 export function ApiImage({
   path,
@@ -26,10 +60,7 @@ export function ApiImage({
   hasPlaceholder = true,
   ...imageProps
 }: ApiImageProps): ReactElement {
-  const { t } = useTranslation();
   const { apiUrl } = useServices();
-  const palette = usePalette();
-  const isOnline = useIsOnline();
   const { token } = useStore(useAccount().session.tokens);
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [failure, setFailure] = useState<{ path: string; attemptNumber: number } | null>(null);
@@ -38,28 +69,14 @@ export function ApiImage({
     () => ({ uri: apiUrl + path, cacheKey: path, headers: { Authorization: `Bearer ${token}` } }),
     [apiUrl, path, token],
   );
-
-  useEffect(() => {
-    if (failure?.path !== path || !isOnline) return undefined;
-    const timer = setTimeout(
-      () => setAttemptNumber(failure.attemptNumber + 1),
-      getBackoffDelayMs(failure.attemptNumber),
-    );
-    return () => clearTimeout(timer);
-  }, [failure, path, isOnline]);
+  const hasFailed = failure?.path === path;
 
   return (
     <View style={[style, styles.frame]}>
-      {hasPlaceholder && failure?.path === path && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('photoPending')}
-          style={[styles.placeholder, { backgroundColor: palette.fill }]}
-        >
-          <Icon name="image-outline" tone="textFaint" size={28} />
-        </View>
+      {hasFailed && (
+        <RetryTimer failedAttemptNumber={failure.attemptNumber} onRetry={setAttemptNumber} />
       )}
+      {hasFailed && hasPlaceholder && <Placeholder />}
       <Image
         key={attemptNumber}
         source={source}

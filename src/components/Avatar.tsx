@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { avatarColors, fixedColors, fontFamilies } from '@/theme';
 import { ApiImage } from './ApiImage';
+import { Deferred } from './Deferred';
 import { Column } from './Flex';
 import { useProfilePhotoUrl } from './ProfilePhotoProvider';
 
@@ -48,13 +49,16 @@ export function Avatar({ id, name, size = 40, isSquare, imageUrl }: AvatarProps)
         {getInitials(name)}
       </Text>
       {path !== undefined && (
-        <ApiImage
-          path={path}
-          alt={name}
-          cachePolicy="memory-disk"
-          hasPlaceholder={false}
-          style={[StyleSheet.absoluteFill, { borderRadius }]}
-        />
+        // A list's first frame does not wait for an image view and a download in each row.
+        <Deferred>
+          <ApiImage
+            path={path}
+            alt={name}
+            cachePolicy="memory-disk"
+            hasPlaceholder={false}
+            style={[StyleSheet.absoluteFill, { borderRadius }]}
+          />
+        </Deferred>
       )}
     </Column>
   );

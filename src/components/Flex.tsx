@@ -10,7 +10,7 @@ interface FlexProps extends ViewProps {
   wraps?: boolean;
 }
 
-export function Column({
+function toViewProps({
   gap,
   align,
   justify,
@@ -18,20 +18,25 @@ export function Column({
   wraps,
   style,
   ...viewProps
-}: FlexProps): ReactElement {
-  return (
-    <View
-      style={[
-        { gap, alignItems: align, justifyContent: justify },
-        fills && { flex: 1, minWidth: 0 },
-        wraps && { flexWrap: 'wrap' },
-        style,
-      ]}
-      {...viewProps}
-    />
-  );
+}: FlexProps): ViewProps {
+  return {
+    ...viewProps,
+    style: [
+      { gap, alignItems: align, justifyContent: justify },
+      fills && { flex: 1, minWidth: 0 },
+      wraps && { flexWrap: 'wrap' },
+      style,
+    ],
+  };
 }
 
-export function Row({ align = 'center', style, ...flexProps }: FlexProps): ReactElement {
-  return <Column align={align} style={[{ flexDirection: 'row' }, style]} {...flexProps} />;
+export function Column(flexProps: FlexProps): ReactElement {
+  return <View {...toViewProps(flexProps)} />;
+}
+
+export function Row(flexProps: FlexProps): ReactElement {
+  const { align = 'center', style } = flexProps;
+  return (
+    <View {...toViewProps({ ...flexProps, align, style: [{ flexDirection: 'row' }, style] })} />
+  );
 }

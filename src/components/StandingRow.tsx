@@ -102,6 +102,7 @@ export function StandingRow({
     row.team && t('teams:label', { name: row.team.name }),
   ];
 
+  const avatar = <Avatar id={userId} name={displayName} />;
   const summary = (
     <Row
       accessible
@@ -125,10 +126,14 @@ export function StandingRow({
           </Row>
         )}
       </Column>
-      <Column>
-        <Avatar id={userId} name={displayName} />
-        {row.team && <TeamBadge color={row.team.color} />}
-      </Column>
+      {row.team ? (
+        <Column>
+          {avatar}
+          <TeamBadge color={row.team.color} />
+        </Column>
+      ) : (
+        avatar
+      )}
       <Column fills style={styles.name}>
         <Row wraps style={styles.details}>
           <AppText variant="smallStrong" numberOfLines={2} style={styles.displayName}>

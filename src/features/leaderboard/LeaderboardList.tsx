@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { LeaderboardPeriod, LeaderboardRow } from '@wayfellow/core/contracts/scores';
 import { useCallback, useMemo, useState, type ComponentType, type ReactElement } from 'react';
@@ -27,11 +27,12 @@ interface ListRowProps {
   group: Group;
   slots: LeaderboardSlots;
   row: LeaderboardRow;
+  hasLeft: boolean;
   sortKey: SortKey;
   onSelect(row: LeaderboardRow): void;
 }
 
-interface LeaderboardListProps extends Omit<ListRowProps, 'row'> {
+interface LeaderboardListProps extends Omit<ListRowProps, 'row' | 'hasLeft'> {
   period: LeaderboardPeriod;
   rows: readonly LeaderboardRow[];
   onSort(sortKey: SortKey): void;
@@ -42,11 +43,11 @@ const PINNED_ROW_CLEARANCE = 80;
 const DRAW_DISTANCE = 120;
 /** More rows than any phone's screen holds. */
 const MAX_VISIBLE_ROW_COUNT = 20;
+/** By default FlashList fills its first screen two rows at a time, with a layout pass for each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: MAX_VISIBLE_ROW_COUNT };
 
-function ListRow({ group, slots, row, sortKey, onSelect }: ListRowProps): ReactElement {
+function ListRow({ group, slots, row, hasLeft, sortKey, onSelect }: ListRowProps): ReactElement {
   const isViewer = row.userId === useAccount().userId;
-  // A finished championship still lists those who have left since.
-  const hasLeft = useMembers(group.id).data?.every((member) => member.userId !== row.userId);
   return (
     <StandingRow
       row={row}
@@ -103,11 +104,21 @@ export function LeaderboardList({
   const viewerIndex = rows.findIndex((row) => row.userId === userId);
   const pinnedRow = visibleIndexes?.includes(viewerIndex) === false ? rows[viewerIndex] : undefined;
 
-  const renderRow = useCallback<ListRenderItem<LeaderboardRow>>(
-    ({ item }) => (
-      <ListRow group={group} slots={slots} row={item} sortKey={sortKey} onSelect={onSelect} />
+  const members = useMembers(group.id).data;
+
+  const renderRow = useCallback(
+    ({ item }: { item: LeaderboardRow }) => (
+      <ListRow
+        group={group}
+        slots={slots}
+        row={item}
+        // A finished championship still lists those who have left since.
+        hasLeft={members?.every((member) => member.userId !== item.userId) ?? false}
+        sortKey={sortKey}
+        onSelect={onSelect}
+      />
     ),
-    [group, slots, sortKey, onSelect],
+    [group, slots, members, sortKey, onSelect],
   );
 
   // Memoised, because scrolling changes `visibleIndexes` and must not render every row again.
@@ -116,6 +127,7 @@ export function LeaderboardList({
       <FlashList
         data={rows}
         drawDistance={isScrolled ? DRAW_DISTANCE : 0}
+        overrideProps={OVERRIDE_PROPS}
         onScroll={() => setIsScrolled(true)}
         keyExtractor={(row) => row.userId}
         renderItem={renderRow}
@@ -170,13 +182,7 @@ export function LeaderboardList({
       {list}
       {pinnedRow && (
         <View style={[styles.pinnedRow, pinnedRowColors, { paddingBottom: bottomInset }]}>
-          <ListRow
-            group={group}
-            slots={slots}
-            row={pinnedRow}
-            sortKey={sortKey}
-            onSelect={onSelect}
-          />
+          {renderRow({ item: pinnedRow })}
         </View>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -23,6 +23,16 @@ interface CheerButtonProps {
   displayName: string;
 }
 
+/** Scales its children up and back once, when it mounts. */
+function Pulse({ children }: { children: ReactNode }): ReactElement {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    scale.set(withSequence(withTiming(1.3, { duration: 110 }), withSpring(1, SPRING_CONFIG)));
+  }, [scale]);
+  return <Animated.View style={scaleStyle}>{children}</Animated.View>;
+}
+
 /** The 44-point cheer button at the end of a friend's row. The viewer and blocked members have none. */
 export function CheerButton({
   groupId,
@@ -34,8 +44,6 @@ export function CheerButton({
   const account = useAccount();
   const cheeredUserIds = useCheers().data?.cheeredUserIds ?? [];
   const isBlocked = useBlocks().data?.some((block) => block.userId === userId);
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const cheer = useMutation({
     mutationFn: (recipientId: string) => sendCheer(account, groupId, recipientId),
     onError: showErrorToast,
@@ -46,31 +54,29 @@ export function CheerButton({
   const isCheered =
     cheeredUserIds.includes(userId) || (cheer.isPending && cheer.variables === userId);
   const label = t(isCheered ? 'cheers.sent' : 'cheers.send', { name: displayName });
-
-  function handlePress(): void {
-    scale.set(withSequence(withTiming(1.3, { duration: 110 }), withSpring(1, SPRING_CONFIG)));
-    cheer.mutate(userId);
-  }
+  const disc = (
+    <View
+      style={[
+        styles.disc,
+        { backgroundColor: isCheered ? palette.accent : getTint(palette.accent) },
+      ]}
+    >
+      <Icon
+        name={isCheered ? 'heart' : 'heart-outline'}
+        tone={isCheered ? 'onAccent' : 'accent'}
+        size={18}
+      />
+    </View>
+  );
 
   return (
     <Tappable
       aria-label={label}
-      onPress={isCheered ? () => showToast(label) : handlePress}
+      onPress={isCheered ? () => showToast(label) : () => cheer.mutate(userId)}
       style={styles.button}
     >
-      <Animated.View
-        style={[
-          styles.disc,
-          { backgroundColor: isCheered ? palette.accent : getTint(palette.accent) },
-          scaleStyle,
-        ]}
-      >
-        <Icon
-          name={isCheered ? 'heart' : 'heart-outline'}
-          tone={isCheered ? 'onAccent' : 'accent'}
-          size={18}
-        />
-      </Animated.View>
+      {/* An animated view is slow to mount, and a list has one button in each row. */}
+      {cheer.isIdle ? disc : <Pulse key={cheer.submittedAt}>{disc}</Pulse>}
     </Tappable>
   );
 }

@@ -24,11 +24,16 @@ const WINDOW_SCREEN_COUNT = 5;
 interface ListRowProps {
   member: Member;
   isBlocked: boolean;
+  optionsLabel: string;
   onSelect(member: Member): void;
 }
 
-const ListRow = memo(function ListRow({ member, isBlocked, onSelect }: ListRowProps): ReactElement {
-  const { t } = useTranslation('groups');
+const ListRow = memo(function ListRow({
+  member,
+  isBlocked,
+  optionsLabel,
+  onSelect,
+}: ListRowProps): ReactElement {
   const isViewer = useAccount().userId === member.userId;
   return (
     <MemberRow member={member} isBlocked={isBlocked}>
@@ -36,7 +41,7 @@ const ListRow = memo(function ListRow({ member, isBlocked, onSelect }: ListRowPr
         <IconButton
           icon="ellipsis-horizontal"
           tone="textMuted"
-          label={t('members.options', { name: member.displayName })}
+          label={optionsLabel}
           isPlain
           onPress={() => onSelect(member)}
         />
@@ -81,7 +86,12 @@ export function MembersTab({ group, onSafetyAction }: MembersTabProps): ReactEle
             data={members}
             keyExtractor={(member) => member.userId}
             renderItem={({ item }) => (
-              <ListRow member={item} isBlocked={isBlocked(item)} onSelect={setSelectedMember} />
+              <ListRow
+                member={item}
+                isBlocked={isBlocked(item)}
+                optionsLabel={t('members.options', { name: item.displayName })}
+                onSelect={setSelectedMember}
+              />
             )}
             initialNumToRender={FIRST_SCREEN_ROW_COUNT}
             maxToRenderPerBatch={BATCH_ROW_COUNT}
