@@ -6,6 +6,7 @@ import { setPushWording } from '@/locales/setUpTranslations';
 import { createOverviewQuery } from '@/queries/overview';
 import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import type { Account } from './account';
+import { startBadgeRefresh } from './badgeRefresh';
 import { startReadMarkerUpload } from './feed/readMarkers';
 import { startIdlePrefetch } from './idlePrefetch';
 import { startLanguageReport } from './languageReport';
@@ -51,6 +52,7 @@ function startForegroundWork(services: ClientServices, account: Account): Unsubs
       startPrefetching(services, account),
       startIdlePrefetch(services, account),
       startWeightPrefetch(services, account),
+      startBadgeRefresh(account),
     ]);
     socket.connect();
     refreshData();

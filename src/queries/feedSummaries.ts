@@ -8,10 +8,14 @@ import { refreshQueries } from './refreshQueries';
 
 export const FEED_SUMMARIES_KEY: QueryKey = ['feedSummaries'];
 
-export function createFeedSummariesQuery({ api }: QueryContext): QueryDefinition<FeedSummary[]> {
+export function createFeedSummariesQuery({
+  api,
+  refreshScheduler,
+}: QueryContext): QueryDefinition<FeedSummary[]> {
   return {
     queryKey: FEED_SUMMARIES_KEY,
     queryFn: () => fetchHomePart(api, 'feeds'),
+    refetchOnMount: refreshScheduler.shouldRefetchOnMount,
   };
 }
 

@@ -61,8 +61,15 @@ export function createRecapQuery(
   };
 }
 
-export function createCheersQuery({ api }: QueryContext): QueryDefinition<Cheers> {
-  return { queryKey: CHEERS_KEY, queryFn: () => fetchHomePart(api, 'cheers') };
+export function createCheersQuery({
+  api,
+  refreshScheduler,
+}: QueryContext): QueryDefinition<Cheers> {
+  return {
+    queryKey: CHEERS_KEY,
+    queryFn: () => fetchHomePart(api, 'cheers'),
+    refetchOnMount: refreshScheduler.shouldRefetchOnMount,
+  };
 }
 
 export function createBadgesQuery({ api }: QueryContext): QueryDefinition<Badge[]> {

@@ -11,7 +11,7 @@ import type { QueryContext, QueryDefinition } from './queryContext';
 import { getScoresKey, OVERVIEW_KEY } from './queryKeys';
 
 export function createOverviewQuery(
-  { api, queryClient }: QueryContext,
+  { api, queryClient, refreshScheduler }: QueryContext,
   date: IsoDate,
 ): QueryDefinition<Overview> {
   async function fetchOverview(): Promise<Overview> {
@@ -40,6 +40,7 @@ export function createOverviewQuery(
         groups: overview.groups.map(rollOverGroup),
       }),
     }),
+    refetchOnMount: refreshScheduler.shouldRefetchOnMount,
     refetchInterval: ({ state }) => getRollOverPollInterval(state.data, date),
   };
 }

@@ -16,6 +16,8 @@ export interface RefreshScheduler {
   schedule(queryKey: QueryKey): void;
   /** For other members' activity, which can go on without a pause. */
   scheduleThrottled(queryKey: QueryKey): void;
+  /** A `refetchOnMount` option that leaves a query from `schedule` to its batch. */
+  shouldRefetchOnMount(query: { queryHash: string }): boolean;
   /** Starts no refetch for `durationMs`, and then for the usual delay. It replaces an earlier pause. */
   pause(durationMs: number): void;
   stop(): void;
@@ -75,6 +77,8 @@ export function createRefreshScheduler(queryClient: QueryClient): RefreshSchedul
     schedule: (queryKey) => enqueueQueries(queryKey, () => promptQueue),
     scheduleThrottled: (queryKey) =>
       enqueueQueries(queryKey, ({ meta }) => (meta?.isSlowChanging ? slowQueue : throttledQueue)),
+    shouldRefetchOnMount: ({ queryHash }) =>
+      ![...promptQueue.queries].some((query) => query.queryHash === queryHash),
     pause(durationMs) {
       clearTimeout(pauseTimer);
       pauseTimer = setTimeout(() => (pauseTimer = undefined), durationMs + COALESCE_DELAY_MS);

@@ -9,7 +9,7 @@ import {
 } from '@wayfellow/core/evidence/currentSamples';
 import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { getSpan } from '@wayfellow/core/evidence/sample';
-import { calculateChecksum, listStoredSources } from '@wayfellow/core/evidence/storedCopy';
+import { describeStoredDay, listStoredSources } from '@wayfellow/core/evidence/storedCopy';
 import { toDayWindow } from '@wayfellow/core/evidence/submission';
 import { findRejectReason } from '@wayfellow/core/evidence/verification';
 import {
@@ -146,11 +146,14 @@ export function addScoreRoutes(addRoute: AddFakeRoute, state: FakeState, emitter
     return evidence;
   }
 
-  addRoute(evidenceRoutes.listOpenDays, ({ viewer }) => ({
+  addRoute(evidenceRoutes.listOpenDays, ({ viewer, query }) => ({
     now: state.getNow(),
     days: listOpenDates(viewer.id).map((date) => ({
       ...toOpenDay(date),
-      checksum: calculateChecksum(listSources(viewer.id, date)),
+      ...describeStoredDay(
+        listSources(viewer.id, date, query.installationId),
+        query.knownChecksums,
+      ),
     })),
     closedDays: [],
   }));

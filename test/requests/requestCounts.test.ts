@@ -45,6 +45,11 @@ describe.each([1, 20])('with %i groups', (groupCount) => {
         latestMessage: { body: 'Morning!' },
       }),
     );
+    expect(launches.nextMorning.shownData.groups).toMatchObject(
+      Array(groupCount).fill({
+        challenges: { steps: STEPS_PER_WALK, weekly: { verifiedValue: 4 * STEPS_PER_WALK } },
+      }),
+    );
   });
 });
 
@@ -53,6 +58,17 @@ test('the idle prefetch repeats only a feed that has changed', async ({ scenario
 
   expect(changed.prefetchRequests).toEqual([expect.stringMatching(/\/messages$/)]);
   expect(unchanged.prefetchRequests).toEqual([]);
+});
+
+test('new steps update the badges without a request', async ({ scenarios }) => {
+  const { nextMorning } = await scenarios.measureLaunches(1);
+
+  expect([...nextMorning.requests, ...nextMorning.prefetchRequests]).not.toContain(
+    'GET /me/badges',
+  );
+  expect(nextMorning.badges).toContainEqual(
+    expect.objectContaining({ key: 'distance_marathon', value: 2960 }),
+  );
 });
 
 test(

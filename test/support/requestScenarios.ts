@@ -3,7 +3,12 @@ import { sumBy } from '@wayfellow/core/collections';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@wayfellow/core/dates';
 import type { Account } from '@/client/account';
 import { toLocalDate } from '@/lib/format';
-import { createMostImprovedQuery, createRecapQuery, createTrailQuery } from '@/queries/motivation';
+import {
+  createBadgesQuery,
+  createMostImprovedQuery,
+  createRecapQuery,
+  createTrailQuery,
+} from '@/queries/motivation';
 import { createOverviewQuery } from '@/queries/overview';
 import type { QueryDefinition } from '@/queries/queryContext';
 import { createLeaderboardQuery } from '@/queries/scores';
@@ -17,6 +22,9 @@ import { openNodeSocket } from './testSocket';
 export const REQUEST_TARGETS = { launch: 5, oneSync: 55, idleViewer: 30 };
 export const GROUP_SIZE = 50;
 export const STEPS_PER_WALK = 1000;
+
+/** From the scenario's start: two earlier walks, one that evening and one the next morning. */
+const WALK_OFFSETS_MS = [-200 * MINUTE_MS, -3 * HOUR_MS, 4 * HOUR_MS, 17 * HOUR_MS];
 
 /** Covers every coalescing delay, and ends before the idle prefetch starts. */
 const SETTLE_MS = 2 * SECOND_MS;
@@ -39,7 +47,7 @@ const SCREEN_QUERIES = {
 
 /** Counts the HTTP requests of the real client, without React, against the real server. */
 export function createRequestScenarios(server: TestServer, advanceTime: AdvanceTime) {
-  const today = toLocalDate(server.clock.now());
+  const startTime = server.clock.now();
   const accounts: Account[] = [];
   let pendingCount = 0;
   let sentCount = 0;
@@ -67,8 +75,8 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
   }
 
   function setWalkCount(phone: TestPhone, walkCount: number) {
-    const records = Array.from({ length: walkCount }, (_, index) => {
-      const start = server.clock.now() + (index - 10) * 20 * MINUTE_MS;
+    const records = WALK_OFFSETS_MS.slice(0, walkCount).map((offsetMs) => {
+      const start = startTime + offsetMs;
       return createWalkRecords('Phone', { start, end: start + 10 * MINUTE_MS }, STEPS_PER_WALK);
     });
     phone.setHealthRecords(records.flat());
@@ -91,13 +99,17 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
     phone.setForeground(true);
     const account = await phone.launchApp();
     accounts.push(account);
+    const today = toLocalDate(server.clock.now());
     const queries = SCREEN_QUERIES[screen](account, today, groupId) as QueryDefinition<unknown>[];
     const observer = new QueriesObserver(account.queryClient, queries);
     observer.subscribe(() => undefined);
     return { phone, account, getShownData: () => observer.getCurrentResult()[0]!.data };
   }
 
-  /** Four launches: without a cache, after a walk and a message in each group, with nothing new, and hours later. */
+  /**
+   * Five launches: without a cache, after a walk and a message in each group, with nothing new,
+   * hours later, and the next morning with new steps on both days.
+   */
   async function measureLaunches(groupCount: number) {
     const [phone, friend] = [await createPhone('Ana'), await createPhone('Ben')];
     const groups = [];
@@ -112,15 +124,19 @@ export function createRequestScenarios(server: TestServer, advanceTime: AdvanceT
       await waitForPrefetch();
       await account.saveQueryCache();
       account.stop();
-      return { ...launch, prefetchRequests: takeRequests(phone) };
+      const badges = account.queryClient.getQueryData(createBadgesQuery(account).queryKey);
+      return { ...launch, badges, prefetchRequests: takeRequests(phone) };
     }
 
     const first = await measureLaunch();
     setWalkCount(phone, 2);
     for (const { id } of groups) await sendChat(friend, id, 'Morning!');
     const [changed, unchanged] = [await measureLaunch(), await measureLaunch()];
-    server.clock.setTime(server.clock.now() + 2 * HOUR_MS);
-    return { first, changed, unchanged, expiredToken: await measureLaunch() };
+    server.clock.setTime(startTime + 2 * HOUR_MS);
+    const expiredToken = await measureLaunch();
+    server.clock.setTime(startTime + 18 * HOUR_MS);
+    setWalkCount(phone, 4);
+    return { first, changed, unchanged, expiredToken, nextMorning: await measureLaunch() };
   }
 
   /** A full group in which the owner's app is open on `screen`. */

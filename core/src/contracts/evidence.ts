@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DAY_MS } from '../dates';
 import { MAX_SAMPLES_PER_RECORD } from '../limits';
 import { createTextSchema, dateSchema, idParamsSchema, idSchema, instantSchema } from './common';
+import { badgeSchema } from './motivation';
 import { defineRoute } from './route';
 
 // Keeps the total of a full record inside a 32-bit column.
@@ -93,6 +94,13 @@ const healthSyncSchema = z.object({
     .max(MAX_RECORDS_PER_SYNC),
   /** False while further requests of the same sync follow. */
   isLast: z.boolean(),
+  includesBadges: z.boolean().optional(),
+});
+
+const syncResultSchema = z.object({
+  evidence: z.array(evidenceSchema),
+  /** With `includesBadges`: the viewer's badges once these records have been scored. */
+  badges: z.array(badgeSchema).optional(),
 });
 
 const storedSourceSchema = z.object({
@@ -105,8 +113,22 @@ const storedSourceSchema = z.object({
 
 const openDaySchema = z.object({ date: dateSchema, start: instantSchema, end: instantSchema });
 
-/** `checksum` covers the day's stored health samples; see `calculateChecksum`. */
-const syncDaySchema = openDaySchema.extend({ checksum: z.int() });
+const syncStateQuerySchema = z.object({
+  installationId: idSchema.optional(),
+  /** The checksums of the days that the phone holds. */
+  knownChecksums: z
+    .string()
+    .regex(/^\d{1,15}(,\d{1,15}){0,31}$/, 'Expected 1 to 32 comma-separated checksums')
+    .transform((list) => list.split(',').map(Number))
+    .optional(),
+});
+
+const syncDaySchema = openDaySchema.extend({
+  /** Covers the day's stored health samples; see `calculateChecksum`. */
+  checksum: z.int(),
+  /** Those samples, if the request has `knownChecksums` and `checksum` is not among them. */
+  storedSources: z.array(storedSourceSchema).optional(),
+});
 
 /** `sources` has the stored steps of each health source, rejected ones included. */
 const closedDaySchema = openDaySchema.extend({
@@ -122,6 +144,8 @@ const syncStateSchema = z.object({
 });
 
 export type SyncState = z.infer<typeof syncStateSchema>;
+export type SyncStateQuery = z.infer<typeof syncStateQuerySchema>;
+export type SyncResult = z.infer<typeof syncResultSchema>;
 export type HealthSyncInput = z.infer<typeof healthSyncSchema>;
 export type StoredSource = z.infer<typeof storedSourceSchema>;
 export type StoredSample = StoredSource['samples'][number];
@@ -138,6 +162,7 @@ export const evidenceRoutes = {
     path: '/evidence/days',
     access: 'user',
     summary: 'List the days that still accept evidence, oldest first',
+    query: syncStateQuerySchema,
     response: syncStateSchema,
   }),
   listStoredSamples: defineRoute({
@@ -154,7 +179,7 @@ export const evidenceRoutes = {
     access: 'user',
     summary: 'Submit and verify the changes that a read of the health store found, if any',
     body: healthSyncSchema,
-    response: z.object({ evidence: z.array(evidenceSchema) }),
+    response: syncResultSchema,
   }),
   submitEvidence: defineRoute({
     method: 'POST',

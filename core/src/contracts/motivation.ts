@@ -72,7 +72,7 @@ const recapSchema = z.object({
     .nullable(),
 });
 
-const badgeSchema = z.object({
+export const badgeSchema = z.object({
   key: z.enum(BADGE_KEYS),
   value: z.int(),
   target: z.int(),

@@ -62,3 +62,13 @@ export function calculateChecksum(
   }
   return checksum;
 }
+
+/** A day's checksum, and its samples too for a phone whose `knownChecksums` lack that checksum. */
+export function describeStoredDay(
+  storedSources: StoredSource[],
+  knownChecksums: readonly number[] | undefined,
+): { checksum: number; storedSources?: StoredSource[] } {
+  const checksum = calculateChecksum(storedSources);
+  const isUnknown = knownChecksums !== undefined && !knownChecksums.includes(checksum);
+  return isUnknown ? { checksum, storedSources } : { checksum };
+}

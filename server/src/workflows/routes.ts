@@ -11,7 +11,7 @@ import type { FastifyInstance } from 'fastify';
 import { addRoute } from '../addRoute';
 import type { ServerContext } from '../context';
 import { deleteGroup } from '../modules/groups';
-import { storeGroupAchievements } from '../modules/motivation';
+import { getAchievements, storeGroupAchievements } from '../modules/motivation';
 import { cancelSeason } from './cancelSeason';
 import { deleteAccount } from './deleteAccount';
 import { deleteHistoryEntry, deleteWeighIn, eraseHistory, leaveJourney } from './eraseJourneyData';
@@ -47,9 +47,11 @@ export function registerWorkflowRoutes(app: FastifyInstance, context: ServerCont
     return { id: body.id, verdict: 'pending' as const };
   });
 
-  addRoute(app, evidenceRoutes.syncHealth, async ({ viewer, body }) => ({
-    evidence: await syncHealth(context, viewer.id, body),
-  }));
+  addRoute(app, evidenceRoutes.syncHealth, async ({ viewer, body }) => {
+    const evidence = await syncHealth(context, viewer.id, body);
+    if (!body.includesBadges) return { evidence };
+    return { evidence, badges: (await getAchievements(context, viewer.id)).badges };
+  });
 
   addRoute(app, goalRoutes.setStepGoal, ({ viewer, body }) =>
     updateStepGoal(context, viewer, body.steps),

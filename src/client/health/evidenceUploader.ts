@@ -3,32 +3,51 @@ import {
   MAX_RECORDS_PER_SYNC,
   type Evidence,
   type HealthSyncInput,
+  type StoredSource,
+  type SyncResult,
+  type SyncState,
 } from '@wayfellow/core/contracts/evidence';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { copyStoredDistances, diffDay } from '@wayfellow/core/evidence/diffDay';
 import { calculateChecksum } from '@wayfellow/core/evidence/storedCopy';
 import type { EvidenceDraft } from '@wayfellow/core/evidence/submission';
+import type { Badge } from '@wayfellow/core/motivation/badges';
+import { shallow } from 'zustand/vanilla/shallow';
 import { isRejection } from '@/api/requestError';
 import { takeWithinJsonLength } from '../cacheLimits';
 import type { WriteContext } from '../queue/writeKind';
 
 type SyncRecord = HealthSyncInput['records'][number];
 
-export interface DayUpload {
+export interface LocalDay {
   date: IsoDate;
+  drafts: EvidenceDraft[];
+}
+
+export interface DayUpload extends LocalDay {
   /** Of the server's copy; null for a closed day. */
   checksum: number | null;
-  drafts: EvidenceDraft[];
+  /** The server's copy, if it is known without a further request. */
+  storedSources: StoredSource[] | undefined;
   canRetract: boolean;
   /** Whether the read that `drafts` came from had any distance record. */
   hasDistance: boolean;
 }
 
-interface EvidenceUploader {
+/** The inputs of a comparison that found no change. */
+interface Comparison extends Pick<DayUpload, 'checksum' | 'canRetract' | 'hasDistance'> {
+  localChecksum: number;
+}
+
+export interface EvidenceUploader {
+  /** The response includes the server's copy of each open day that differs from `localDays`. */
+  fetchSyncState(localDays?: readonly LocalDay[]): Promise<SyncState>;
   /** The records that make the server's copy of the day follow the phone's. */
   listChanges(day: DayUpload): Promise<SyncRecord[]>;
   /** Also without records, since the server notes the time of each sync. Resolves with the verdicts. */
   sendChanges(records: readonly SyncRecord[]): Promise<Evidence[]>;
+  /** The badges that came in the same response as a verdict. Only the latest response is kept. */
+  findBadges(evidenceId: string): Badge[] | undefined;
 }
 
 const MAX_REQUEST_JSON_LENGTH = 200_000;
@@ -38,24 +57,42 @@ export function createEvidenceUploader(
   installationId: string,
 ): EvidenceUploader {
   /** Days whose checksum differs only by another phone's samples, to save asking for them again. */
-  const unchangedKeysByDate = new Map<IsoDate, string>();
+  const comparisonsByDate = new Map<IsoDate, Comparison>();
+  let latestResult: SyncResult | undefined;
+
+  /** The checksum of a server's copy that would need no change. */
+  function getKnownChecksum({ date, drafts }: LocalDay): number {
+    const localChecksum = calculateChecksum(drafts);
+    const comparison = comparisonsByDate.get(date);
+    if (comparison?.localChecksum !== localChecksum) return localChecksum;
+    return comparison.checksum ?? localChecksum;
+  }
+
+  async function fetchStoredSources({ date, checksum }: DayUpload): Promise<StoredSource[]> {
+    if (checksum === calculateChecksum([])) return [];
+    const query = { date, installationId };
+    return (await api.call(evidenceRoutes.listStoredSamples, { query })).sources;
+  }
 
   return {
-    async listChanges({ date, checksum, drafts, canRetract, hasDistance }) {
-      const localChecksum = calculateChecksum(drafts);
-      const key = `${checksum} ${localChecksum} ${canRetract} ${hasDistance}`;
-      if (localChecksum === checksum || unchangedKeysByDate.get(date) === key) return [];
+    fetchSyncState(localDays) {
+      const knownChecksums = localDays?.map(getKnownChecksum).join(',');
+      return api.call(evidenceRoutes.listOpenDays, { query: { installationId, knownChecksums } });
+    },
 
-      const { sources } =
-        checksum === calculateChecksum([])
-          ? { sources: [] }
-          : await api.call(evidenceRoutes.listStoredSamples, { query: { date, installationId } });
+    async listChanges(day) {
+      const { date, checksum, drafts, canRetract, hasDistance } = day;
+      const localChecksum = calculateChecksum(drafts);
+      const comparison = { checksum, localChecksum, canRetract, hasDistance };
+      if (localChecksum === checksum || shallow(comparisonsByDate.get(date), comparison)) return [];
+
+      const sources = day.storedSources ?? (await fetchStoredSources(day));
       const changes = diffDay(
         hasDistance ? drafts : copyStoredDistances(drafts, sources),
         sources,
         canRetract,
       );
-      if (changes.length === 0) unchangedKeysByDate.set(date, key);
+      if (changes.length === 0) comparisonsByDate.set(date, comparison);
       return changes.map((change) => ({ ...change, id: services.createId(), date }));
     },
 
@@ -68,15 +105,18 @@ export function createEvidenceUploader(
           unsentRecords.slice(0, MAX_RECORDS_PER_SYNC),
           MAX_REQUEST_JSON_LENGTH,
         );
+        const isLast = length === unsentRecords.length;
         const body = {
           installationId,
           records: unsentRecords.splice(0, length),
-          isLast: unsentRecords.length === 0,
+          isLast,
+          // Only an open app announces a new badge.
+          includesBadges: isLast && length > 0 && services.foreground.isActive(),
         };
         try {
-          const { evidence } = await api.call(evidenceRoutes.syncHealth, { body });
-          evidence.forEach(verdicts.recordVerdict);
-          results.push(...evidence);
+          latestResult = await api.call(evidenceRoutes.syncHealth, { body });
+          latestResult.evidence.forEach(verdicts.recordVerdict);
+          results.push(...latestResult.evidence);
         } catch (error) {
           // One rejected request must not keep the other days from counting.
           if (!isRejection(error)) throw error;
@@ -86,5 +126,8 @@ export function createEvidenceUploader(
       if (rejection) throw rejection;
       return results;
     },
+
+    findBadges: (evidenceId) =>
+      latestResult?.evidence.some(({ id }) => id === evidenceId) ? latestResult.badges : undefined,
   };
 }

@@ -1,16 +1,9 @@
 import type { HealthAccess } from '@wayfellow/core/contracts/accounts';
-import { evidenceRoutes, type Evidence, type SyncState } from '@wayfellow/core/contracts/evidence';
+import type { Evidence, SyncState } from '@wayfellow/core/contracts/evidence';
+import { addDays, SECOND_MS, type DayWindow, type IsoDate } from '@wayfellow/core/dates';
+import { prepareDay, type DayExclusions } from '@wayfellow/core/evidence/prepareDay';
+import type { Interval } from '@wayfellow/core/evidence/sample';
 import {
-  addDays,
-  SECOND_MS,
-  toIsoInstant,
-  type DayWindow,
-  type IsoDate,
-} from '@wayfellow/core/dates';
-import type { DayExclusions } from '@wayfellow/core/evidence/prepareDay';
-import { getSpan } from '@wayfellow/core/evidence/sample';
-import {
-  ACTIVITY_HISTORY_MS,
   summarizeSourceActivity,
   type SourceActivity,
 } from '@wayfellow/core/evidence/sourceActivity';
@@ -29,9 +22,10 @@ import type {
 } from '@/services/healthSource';
 import type { Profile } from '../profile';
 import type { WriteContext } from '../queue/writeKind';
-import { createEvidenceUploader } from './evidenceUploader';
+import { createEvidenceUploader, type EvidenceUploader, type LocalDay } from './evidenceUploader';
 import type { HealthSettings } from './healthSettings';
 import { prepareUpload } from './prepareUpload';
+import { getReadInterval, predictOpenDays, predictReadInterval } from './readWindows';
 
 interface SyncSummary {
   lastSyncedAt: number | null;
@@ -54,7 +48,7 @@ export interface HealthSyncState extends SyncSummary {
   missingPermissions: OptionalPermission[];
 }
 
-export interface HealthSync {
+export interface HealthSync extends Pick<EvidenceUploader, 'findBadges'> {
   store: StoreApi<HealthSyncState>;
   settings: StoreApi<HealthSettings>;
   /** Shows the system's prompt, if it has one left, and records the account's consent. */
@@ -88,7 +82,7 @@ export async function createHealthSync(
     settings: StoreApi<HealthSettings>;
   },
 ): Promise<HealthSync> {
-  const { services, api, storage, profile, settings } = context;
+  const { services, storage, profile, settings } = context;
   const { clock } = services;
   const uploader = createEvidenceUploader(context, settings.getState().installationId);
   const storedSummary = createStoredValue<SyncSummary>(storage, 'healthSync');
@@ -126,43 +120,68 @@ export async function createHealthSync(
     return access;
   }
 
-  /** Also reads without a group, to tell the member whether steps arrive. */
-  async function readHealthStore(syncState: SyncState): Promise<HealthRead> {
-    const now = Date.parse(syncState.now);
-    const days = [...syncState.closedDays, ...syncState.days].map(toDayWindow);
-    const today = days.at(-1) ?? getLocalDay(now);
-    const interval = getSpan([...days, { start: now - ACTIVITY_HISTORY_MS, end: today.end }]);
+  function readHealthStore(interval: Interval): Promise<HealthRead> {
     const { includesPushes } = settings.getState();
-    const read = await addTimeout(
+    return addTimeout(
       services.health.readRecords(interval, { includesPushes }),
       HEALTH_STORE_TIMEOUT_MS,
     );
+  }
+
+  function storeActivity(read: HealthRead, now: number, today = getLocalDay(now)): void {
     store.setState({
       activity: summarizeSourceActivity(read.records, today, now),
       missingPermissions: read.missingPermissions,
     });
-    return read;
   }
 
-  async function fetchSyncState(access: HealthAccessState): Promise<SyncState> {
-    try {
-      await context.reportTimeZone();
-      await profile.updateField('healthAccess', REPORTED_ACCESS[access]);
-      return await api.call(evidenceRoutes.listOpenDays);
-    } catch (error) {
-      // Without the server, the member can still see the steps that are waiting.
-      if (access === 'granted')
-        await readHealthStore({ now: toIsoInstant(clock.now()), days: [], closedDays: [] });
+  async function fetchSyncState(
+    access: HealthAccessState,
+    localDays?: readonly LocalDay[],
+  ): Promise<SyncState> {
+    await context.reportTimeZone();
+    await profile.updateField('healthAccess', REPORTED_ACCESS[access]);
+    const syncState = await uploader.fetchSyncState(localDays);
+    await saveSummary({ days: syncState.days.map(toDayWindow) });
+    return syncState;
+  }
+
+  /**
+   * Reads the health store first, so that one request gets the open days and the samples of those
+   * that differ. Also reads without a group, to tell the member whether steps arrive.
+   */
+  async function readBothCopies(): Promise<{ syncState: SyncState; read: HealthRead }> {
+    const now = clock.now();
+    const predictedDays = predictOpenDays(store.getState().days, now);
+    const predictedInterval = predictReadInterval(predictedDays, now);
+    let read = await readHealthStore(predictedInterval).catch(async (error: unknown) => {
+      // The zone, the access and the open days do not depend on the read.
+      await fetchSyncState('granted');
       throw error;
-    }
+    });
+    const localDays = predictedDays.map((day) => prepareDay(read.records, day, now));
+    const syncState = await fetchSyncState('granted', localDays).catch((error: unknown) => {
+      // Without the server, the member can still see the steps that are waiting.
+      storeActivity(read, now);
+      throw error;
+    });
+
+    // The server's days reach further after a long absence, or with another clock or zone.
+    const interval = getReadInterval(syncState);
+    if (interval.start < predictedInterval.start || interval.end > predictedInterval.end)
+      read = await readHealthStore(interval);
+    storeActivity(read, Date.parse(syncState.now), store.getState().days.at(-1));
+    return { syncState, read };
   }
 
   async function syncDays(onUpload: () => void): Promise<Evidence[]> {
     const access = await readAccess();
-    const syncState = await fetchSyncState(access);
-    await saveSummary({ days: syncState.days.map(toDayWindow) });
-    if (access !== 'granted') return [];
-    const days = prepareUpload(syncState, await readHealthStore(syncState));
+    if (access !== 'granted') {
+      await fetchSyncState(access);
+      return [];
+    }
+    const { syncState, read } = await readBothCopies();
+    const days = prepareUpload(syncState, read);
     if (days.length === 0) return [];
 
     const records = (await Promise.all(days.map(uploader.listChanges))).flat();
@@ -208,5 +227,5 @@ export async function createHealthSync(
     settings.setState({ consent: 'granted', includesPushes });
   }
 
-  return { store, settings, requestAccess, sync };
+  return { store, settings, requestAccess, sync, findBadges: uploader.findBadges };
 }

@@ -26,12 +26,14 @@ export function prepareUpload(
   const openUploads = days.map((day) => ({
     ...prepareDay(records, toDayWindow(day), Date.parse(now)),
     checksum: day.checksum,
+    storedSources: day.storedSources,
     hasDistance,
   }));
   const lateUploads = closedDays.flatMap((day) => {
     const prepared = prepareDay(records, toDayWindow(day), Date.parse(now));
+    const storedSources = day.sources.length === 0 ? [] : undefined;
     return hasAddedSteps(prepared.drafts, day)
-      ? [{ ...prepared, checksum: null, hasDistance, canRetract: false }]
+      ? [{ ...prepared, checksum: null, storedSources, hasDistance, canRetract: false }]
       : [];
   });
   const canRetract = isComplete && openUploads.some(({ drafts }) => drafts.length > 0);

@@ -32,7 +32,7 @@ export const liveSessionWrites = {
     getPartitionKey: () => 'walks',
     // Day boundaries are fetched at send time: the cached days may not include today.
     async send({ services, api, verdicts }, walk: FinishedWalk): Promise<SentWalk> {
-      const syncState = await api.call(evidenceRoutes.listOpenDays);
+      const syncState = await api.call(evidenceRoutes.listOpenDays, { query: {} });
       const clockOffsetMs = calculateClockOffsetMs(
         walk,
         services.clock.now(),

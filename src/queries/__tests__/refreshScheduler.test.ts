@@ -76,3 +76,18 @@ test('a pause delays the request until it ends', async () => {
   await vi.advanceTimersByTimeAsync(SECOND_MS);
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
+
+test('an observer that mounts during a pause waits for the batch', async () => {
+  const { scheduler, observer, queryFn, unsubscribe } = await observeQuery();
+  unsubscribe();
+  observer.setOptions({ queryKey, queryFn, refetchOnMount: scheduler.shouldRefetchOnMount });
+  scheduler.pause(2 * SECOND_MS);
+  scheduler.schedule(queryKey);
+
+  observer.subscribe(() => undefined);
+
+  await vi.advanceTimersByTimeAsync(SECOND_MS);
+  expect(queryFn).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(2 * SECOND_MS);
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});

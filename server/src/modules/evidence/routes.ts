@@ -10,7 +10,9 @@ import { getSyncState } from './syncState';
 export function registerEvidenceRoutes(app: FastifyInstance, context: ServerContext): void {
   const { db, events, sockets } = context;
 
-  addRoute(app, evidenceRoutes.listOpenDays, ({ viewer }) => getSyncState(context, viewer));
+  addRoute(app, evidenceRoutes.listOpenDays, ({ viewer, query }) =>
+    getSyncState(context, viewer, query),
+  );
 
   addRoute(
     app,

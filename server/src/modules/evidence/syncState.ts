@@ -1,5 +1,5 @@
 import { groupBy } from '@wayfellow/core/collections';
-import type { SyncState } from '@wayfellow/core/contracts/evidence';
+import type { SyncState, SyncStateQuery } from '@wayfellow/core/contracts/evidence';
 import {
   addDays,
   DAY_MS,
@@ -11,7 +11,7 @@ import {
 } from '@wayfellow/core/dates';
 import { getEarliestOpenDate } from '@wayfellow/core/evidence/compactDay';
 import { ACTIVITY_HISTORY_MS } from '@wayfellow/core/evidence/sourceActivity';
-import { calculateChecksum, listStoredSources } from '@wayfellow/core/evidence/storedCopy';
+import { describeStoredDay, listStoredSources } from '@wayfellow/core/evidence/storedCopy';
 import { SUBMISSION_GRACE_MS } from '@wayfellow/core/evidence/verification';
 import { and, eq, gte, isNull, lt, min, or, sql } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
@@ -95,6 +95,7 @@ const MAX_CLOSED_DAY_AGE = 28;
 export async function getSyncState(
   { db, clock }: ServerContext,
   { id: userId, calendar, today }: Viewer,
+  { installationId, knownChecksums }: SyncStateQuery,
 ): Promise<SyncState> {
   const now = clock.now();
   const [firstCoveredDate, healthSyncedAt = 0] = await Promise.all([
@@ -120,10 +121,10 @@ export async function getSyncState(
   const recordsByDate = groupBy(records, (record) => record.date);
   return {
     now: toIsoInstant(now),
-    days: listDayWindows(calendar, firstOpenDate, today).map((day) => ({
-      ...day,
-      checksum: calculateChecksum(listStoredSources(recordsByDate.get(day.date) ?? [], undefined)),
-    })),
+    days: listDayWindows(calendar, firstOpenDate, today).map((day) => {
+      const sources = listStoredSources(recordsByDate.get(day.date) ?? [], installationId);
+      return { ...day, ...describeStoredDay(sources, knownChecksums) };
+    }),
     closedDays: listDayWindows(calendar, firstDate, addDays(firstOpenDate, -1)).map((day) => ({
       ...day,
       sources: sourceSteps.filter(({ date }) => date === day.date),

@@ -1,4 +1,4 @@
-export { storeGroupAchievements } from './achievements';
+export { getAchievements, storeGroupAchievements } from './achievements';
 export { deleteExpiredCheers, selectCheers } from './cheerInbox';
 export { listWeekAwards, saveErasedAwards } from './erasedAwards';
 export { registerMotivationRoutes } from './routes';

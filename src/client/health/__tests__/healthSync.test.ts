@@ -2,7 +2,7 @@ import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
 import { groupRoutes } from '@wayfellow/core/contracts/groups';
 import { scoreRoutes } from '@wayfellow/core/contracts/scores';
-import type { HealthRecord } from '@wayfellow/core/evidence/sample';
+import { hasOverlap, type HealthRecord } from '@wayfellow/core/evidence/sample';
 import { activityEvidence } from '@wayfellow/server/db/schema/evidence';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { createSnapshot } from '../../../../test/support/databaseSnapshot';
@@ -38,6 +38,47 @@ test('an unchanged store takes two requests and sends no record', async ({ serve
 
   expect(phone.requests.map(({ url }) => url)).toEqual(['/evidence/days', '/evidence/sync']);
   expect(JSON.parse(phone.requests[1].data).records).toEqual([]);
+});
+
+test('changes to several stored days take two requests', async ({ server }) => {
+  const { phone, syncRecords } = await setUpSync(server);
+  await server.setTime('2026-03-05T15:00Z');
+  const storedWalks = [MORNING_WALK, buildWalk('05T08:03', 900)];
+  await syncRecords(...storedWalks);
+  phone.requests.length = 0;
+
+  await syncRecords(...storedWalks, NOON_WALK, buildWalk('05T12:11', 700));
+
+  expect(phone.requests.map(({ url }) => url)).toEqual(['/evidence/days', '/evidence/sync']);
+  expect(JSON.parse(phone.requests[1].data).records).toHaveLength(2);
+});
+
+test("a second phone downloads the first phone's samples once", async ({ server }) => {
+  const { phone, syncRecords } = await setUpSync(server);
+  await syncRecords(MORNING_WALK);
+  const { healthSync } = await openSecondPhone(phone);
+  phone.setHealthRecords([]);
+  await healthSync.sync();
+  phone.requests.length = 0;
+
+  await healthSync.sync();
+
+  const { days } = await phone.call(evidenceRoutes.listOpenDays, {
+    query: phone.requests[0].params,
+  });
+  expect(days[0]).not.toHaveProperty('storedSources');
+});
+
+test('a regular sync reads the health store once', async ({ server }) => {
+  const { phone, account } = await setUpSync(server);
+  await server.setTime('2026-03-26T09:00Z');
+  await account.healthSync.sync();
+  await server.setTime('2026-03-27T09:00Z');
+  const readRecords = vi.spyOn(phone.services.health, 'readRecords');
+
+  await account.healthSync.sync();
+
+  expect(readRecords).toHaveBeenCalledOnce();
 });
 
 test('a later walk is sent without the earlier one', async ({ server }) => {
@@ -297,6 +338,29 @@ describe('a late day', () => {
     await syncRecords(MORNING_WALK);
 
     expect(phone.countRequests(evidenceRoutes.listStoredSamples.path)).toBe(0);
+  });
+
+  test('without stored steps costs no request for its samples', async ({ server }) => {
+    const { phone, syncRecords } = await setUpSync(server);
+    await server.setTime('2026-03-12T09:00Z');
+
+    await syncRecords(MORNING_WALK);
+
+    expect(phone.countRequests(evidenceRoutes.listStoredSamples.path)).toBe(0);
+  });
+
+  test('is found after three weeks without a sync', async ({ server }) => {
+    const { phone, account, listProgressDays } = await setUpSync(server);
+    phone.services.health.readRecords = async (interval) => ({
+      records: MORNING_WALK.filter((record) => hasOverlap(record, interval)),
+      isComplete: true,
+      missingPermissions: [],
+    });
+    await server.setTime('2026-03-26T09:00Z');
+
+    await account.healthSync.sync();
+
+    expect((await listProgressDays())[0]).toMatchObject({ date: '2026-03-04', lateValue: 6200 });
   });
 
   test('is reported by one sync only', async ({ server }) => {

@@ -1,7 +1,6 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import type { Trail } from '@wayfellow/core/contracts/motivation';
-import { SECOND_MS } from '@wayfellow/core/dates';
 import type { Badge } from '@wayfellow/core/motivation/badges';
 import { listPassedWaypoints } from '@wayfellow/core/motivation/trailProgress';
 import { t } from 'i18next';
@@ -22,9 +21,6 @@ export interface Milestone {
   eyebrow: string;
   title: string;
 }
-
-/** After a sync's last verdict, and after the moment for a reached target. */
-const BADGE_FETCH_DELAY_MS = 2 * SECOND_MS;
 
 function listBadgeMilestones(badges: readonly Badge[]): Milestone[] {
   return badges
@@ -59,21 +55,6 @@ function useReachedMilestones(): Map<string, Milestone[]> {
   const trailQueries = useQueries({
     queries: groups.map(({ id }) => ({ ...createTrailQuery(account, id), enabled: false })),
   });
-
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = account.verdicts.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(
-        () => account.queryClient.prefetchQuery(createBadgesQuery(account)),
-        BADGE_FETCH_DELAY_MS,
-      );
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [account]);
 
   const milestonesBySource = new Map<string, Milestone[]>();
   if (badges) milestonesBySource.set('badges', listBadgeMilestones(badges));

@@ -1,5 +1,6 @@
 import { accountRoutes } from '@wayfellow/core/contracts/accounts';
 import { evidenceRoutes } from '@wayfellow/core/contracts/evidence';
+import { sumSamples } from '@wayfellow/core/evidence/dayTotals';
 import { describe, expect } from 'vitest';
 import { test } from '../../../../../test/support/serverTest';
 import { createGroup } from '../../../../../test/support/testGroups';
@@ -18,17 +19,41 @@ describe('open days', () => {
   test('there are none before the first group', async ({ server }) => {
     const ana = await createUser(server, 'Ana');
 
-    expect(await ana.call(evidenceRoutes.listOpenDays)).toEqual({
+    expect(await ana.call(evidenceRoutes.listOpenDays, { query: {} })).toEqual({
       now: '2026-03-04T15:00:00.000Z',
       days: [],
       closedDays: [],
     });
   });
 
+  test('a day with an unknown checksum includes its samples', async ({ server }) => {
+    const ana = await createWalker(server);
+    await submitWalk(ana, { steps: 1500 });
+
+    const { days } = await ana.call(evidenceRoutes.listOpenDays, {
+      query: { knownChecksums: '0' },
+    });
+
+    const samples = days[0]!.storedSources!.flatMap((source) => source.samples);
+    expect(sumSamples(samples).steps).toBe(1500);
+  });
+
+  test('a day with a known checksum omits its samples', async ({ server }) => {
+    const ana = await createWalker(server);
+    await submitWalk(ana, { steps: 1500 });
+    const [today] = (await ana.call(evidenceRoutes.listOpenDays, { query: {} })).days;
+
+    const { days } = await ana.call(evidenceRoutes.listOpenDays, {
+      query: { knownChecksums: `0,${today!.checksum}` },
+    });
+
+    expect(days[0]).not.toHaveProperty('storedSources');
+  });
+
   test("they are the member's own calendar days", async ({ server }) => {
     const ana = await createWalker(server, 'Australia/Sydney');
 
-    const { days } = await ana.call(evidenceRoutes.listOpenDays);
+    const { days } = await ana.call(evidenceRoutes.listOpenDays, { query: {} });
 
     expect(days).toEqual([
       {
@@ -44,7 +69,7 @@ describe('open days', () => {
     const ana = await createWalker(server);
     await ana.call(accountRoutes.updateMe, { body: { timeZone: 'America/New_York' } });
 
-    const { days } = await ana.call(evidenceRoutes.listOpenDays);
+    const { days } = await ana.call(evidenceRoutes.listOpenDays, { query: {} });
 
     expect(days).toEqual([
       {
@@ -63,7 +88,7 @@ describe('open days', () => {
     const ana = await createWalker(server);
     await server.setTime(now);
 
-    const { days } = await ana.call(evidenceRoutes.listOpenDays);
+    const { days } = await ana.call(evidenceRoutes.listOpenDays, { query: {} });
 
     expect(days[0].date).toBe(expectedDate);
   });

@@ -32,7 +32,7 @@ test('a goal opens days for sync without a group', async ({ server }) => {
 
   await submitWalk(ana, { steps: 3500 });
 
-  expect((await ana.call(evidenceRoutes.listOpenDays)).days).toMatchObject([
+  expect((await ana.call(evidenceRoutes.listOpenDays, { query: {} })).days).toMatchObject([
     { date: '2026-03-04' },
   ]);
   expect(await getStepGoal(ana)).toMatchObject({ streak: 1, today: { steps: 3500 } });
@@ -45,7 +45,7 @@ test("sync stops once a removed goal's week has closed", async ({ server }) => {
 
   await advanceDays(server, 8);
 
-  expect((await ana.call(evidenceRoutes.listOpenDays)).days).toEqual([]);
+  expect((await ana.call(evidenceRoutes.listOpenDays, { query: {} })).days).toEqual([]);
 });
 
 test('rejected steps do not count for the goal', async ({ server }) => {
