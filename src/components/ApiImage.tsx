@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useServices } from '@/hooks/appContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { getBackoffDelayMs } from '@/lib/backoff';
 import { usePalette } from '@/theme';
 import { Icon } from './Icon';
@@ -38,17 +39,18 @@ interface RetryTimerProps {
   onRetry(attemptNumber: number): void;
 }
 
-/** A component, so that only a failed image subscribes to the network state. */
+/** A component, so that only a failed image subscribes to the network and to its screen's state. */
 function RetryTimer({ failedAttemptNumber, onRetry }: RetryTimerProps): null {
   const isOnline = useIsOnline();
+  const isVisible = useIsScreenVisible();
   useEffect(() => {
-    if (!isOnline) return undefined;
+    if (!isOnline || !isVisible) return undefined;
     const timer = setTimeout(
       () => onRetry(failedAttemptNumber + 1),
       getBackoffDelayMs(failedAttemptNumber),
     );
     return () => clearTimeout(timer);
-  }, [failedAttemptNumber, isOnline, onRetry]);
+  }, [failedAttemptNumber, isOnline, isVisible, onRetry]);
   return null;
 }
 
