@@ -5,7 +5,13 @@ import {
   type RouteResponse,
 } from '@wayfellow/core/contracts/route';
 import { SECOND_MS } from '@wayfellow/core/dates';
-import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  create as createAxios,
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { activeLocale } from '@/locales/activeLocale';
 import type { ClientServices } from '@/services/clientServices';
 import { parseResponse } from './parseResponse';
@@ -65,12 +71,14 @@ export function createApi(sendRequest: SendRequest): Api {
 }
 
 export function createPublicApi(services: Pick<ClientServices, 'apiUrl' | 'httpAdapter'>): Api {
-  const http = axios.create({
-    baseURL: services.apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    adapter: services.httpAdapter,
-  });
+  let http: AxiosInstance | undefined;
   return createApi(async (config) => {
+    // Created here, so that the first screen does not wait for axios's modules.
+    http ??= createAxios({
+      baseURL: services.apiUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      adapter: services.httpAdapter,
+    });
     try {
       const headers = { 'Accept-Language': activeLocale.getState().language, ...config.headers };
       return await http.request({ ...config, headers });

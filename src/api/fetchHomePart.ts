@@ -23,16 +23,23 @@ interface Batch {
 
 const openBatchByApi = new WeakMap<Api, Batch>();
 
-function openBatch(api: Api): Batch {
+// By default a batch closes in a microtask, because Android does not run timers in the background.
+function openBatch(api: Api, closeSignal: Promise<void> = Promise.resolve()): Batch {
   const parts = new Set<keyof Home>();
-  // A microtask, because Android does not run timers in the background.
-  const response = Promise.resolve().then(() => {
+  const response = closeSignal.then(() => {
     openBatchByApi.delete(api);
     return parts.size > 1 ? api.call(homeRoutes.getHome) : undefined;
   });
   const batch = { parts, response };
   openBatchByApi.set(api, batch);
   return batch;
+}
+
+/** Collects the requested parts into one batch, until the returned function is called. */
+export function holdHomeBatch(api: Api): () => void {
+  let closeBatch = (): void => undefined;
+  openBatch(api, new Promise((resolve) => (closeBatch = resolve)));
+  return closeBatch;
 }
 
 /**

@@ -26,6 +26,8 @@ export interface Account extends QueryContext, LocalStores {
   notifier: Notifier;
   /** Stores the query cache now, instead of after its usual delay. */
   saveQueryCache(): Promise<void>;
+  /** Starts syncs, timers and connections. Does nothing after the first call, or after `stop`. */
+  start(): void;
   /** Ends timers, sensors and connections; stored data stays. */
   stop(): void;
   /** Deletes the account's stored data, except what the server has not received. */

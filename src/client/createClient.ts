@@ -38,7 +38,9 @@ export interface Client {
   appearance: StoreApi<{ appearance: Appearance }>;
   /** Also belongs to the phone. */
   languageSetting: LanguageSetting;
-  /** Reads the phone's zone, and restores the stored sign-in once, without using the network. */
+  /** Reads the phone's zone, and opens the stored account once, without using the network. */
+  load(): Promise<void>;
+  /** Loads the stored account and starts it. For a caller that has no screen to draw first. */
   restore(): Promise<void>;
   requestCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
@@ -73,7 +75,7 @@ export function createClient(services: ClientServices): Client {
   const store = createStore<ClientState>(() => ({ status: 'loading', user: null, account: null }));
   /** The account whose request to end its session may have succeeded without a response. */
   let endingAccount: Account | undefined;
-  let pendingRestore: Promise<void> | undefined;
+  let pendingLoad: Promise<void> | undefined;
 
   function refreshLocalZone(): void {
     setLocalZone(services.getTimeZone());
@@ -118,14 +120,12 @@ export function createClient(services: ClientServices): Client {
       storedTokens,
       // The account may have been deleted. Unsent data stays, for the same account's next sign-in.
       async onRefreshRejected() {
-        // The queue starts sending before openAccount has resolved.
-        const rejectedAccount = await pendingAccount;
-        const reason = endingAccount === rejectedAccount ? undefined : 'revoked';
-        await Promise.all([closeAccount(rejectedAccount, reason), rejectedAccount.eraseCache()]);
+        const reason = endingAccount === account ? undefined : 'revoked';
+        await Promise.all([closeAccount(account, reason), account.eraseCache()]);
       },
     });
-    const pendingAccount = openAccount(services, session, user, origin);
-    const account = await pendingAccount;
+    const account = await openAccount(services, session, user, origin);
+    if (origin === 'signIn') account.start();
     store.setState({ status: 'signedIn', user, account });
     account.profile.store.subscribe((changedUser) => {
       if (store.getState().account !== account) return;
@@ -134,7 +134,7 @@ export function createClient(services: ClientServices): Client {
     });
   }
 
-  async function restoreAccount(): Promise<void> {
+  async function loadAccount(): Promise<void> {
     // First, so that a failure below is reported in the member's language.
     await languageSetting.restore();
     const wasSignedIn = (await services.storage.getItem(storedUser.key)) !== null;
@@ -155,18 +155,24 @@ export function createClient(services: ClientServices): Client {
     });
   }
 
+  function load(): Promise<void> {
+    refreshLocalZone();
+    // A locked keychain fails a background launch; the next call must try again.
+    pendingLoad ??= loadAccount().catch((error: unknown) => {
+      pendingLoad = undefined;
+      throw error;
+    });
+    return pendingLoad;
+  }
+
   return {
     store,
     appearance,
     languageSetting,
-    restore() {
-      refreshLocalZone();
-      // A locked keychain fails a background launch; the next call must try again.
-      pendingRestore ??= restoreAccount().catch((error: unknown) => {
-        pendingRestore = undefined;
-        throw error;
-      });
-      return pendingRestore;
+    load,
+    async restore() {
+      await load();
+      store.getState().account?.start();
     },
     async requestCode(email) {
       await publicApi.call(accountRoutes.requestCode, { body: { email } });

@@ -69,7 +69,7 @@ function startForegroundWork(services: ClientServices, account: Account): Unsubs
   ]);
 }
 
-function startWording({ healthSync: { settings } }: Account): Unsubscribe {
+export function startWording({ healthSync: { settings } }: Account): Unsubscribe {
   setPushWording(settings.getState().includesPushes);
   return combineSubscriptions([
     settings.subscribe(({ includesPushes }) => setPushWording(includesPushes)),
@@ -98,12 +98,10 @@ export function startLifecycle(services: ClientServices, account: Account): Unsu
     }
   }
 
-  const stopWording = startWording(account);
   // First, so that its reload joins the `GET /home` of the foreground work.
   const stopProfileRefresh = startProfileRefresh(services, account);
   applyUser(account.profile.store.getState());
   return combineSubscriptions([
-    stopWording,
     account.profile.store.subscribe(applyUser),
     stopProfileRefresh,
     () => stopMemberWork?.(),

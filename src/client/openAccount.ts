@@ -2,6 +2,7 @@ import type { User } from '@wayfellow/core/contracts/accounts';
 import type { Group } from '@wayfellow/core/contracts/groups';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import { createStore } from 'zustand/vanilla';
+import { holdHomeBatch } from '@/api/fetchHomePart';
 import type { Session } from '@/api/session';
 import { createSocketClient } from '@/api/socketClient';
 import { createVerdictTracker } from '@/api/verdictTracker';
@@ -9,13 +10,13 @@ import { subscribeToGroups } from '@/queries/groups';
 import { createRefreshScheduler } from '@/queries/refreshScheduler';
 import { registerInvalidation } from '@/queries/registerInvalidation';
 import { cacheWeighIn } from '@/queries/weightHistory';
-import type { ClientServices } from '@/services/clientServices';
+import type { ClientServices, Unsubscribe } from '@/services/clientServices';
 import type { Account } from './account';
 import { createAccountStorage } from './accountStorage';
 import { createFeedSync } from './feed/feedSync';
 import { openHealthSettings } from './health/healthSettings';
 import { createHealthSync, isSyncRunning } from './health/healthSync';
-import { startLifecycle } from './lifecycle';
+import { startLifecycle, startWording } from './lifecycle';
 import { createSessionController } from './liveSession/sessionController';
 import { openLocalStores } from './localStores';
 import { createNotifier } from './notifications/notifier';
@@ -70,7 +71,7 @@ function connectParts(account: Account): void {
   });
 }
 
-/** Restores the account's stored state without using the network, then starts its work. */
+/** Restores the account's stored state without using the network. */
 export async function openAccount(
   services: ClientServices,
   session: Session,
@@ -84,7 +85,13 @@ export async function openAccount(
     services.storage,
     user.id,
   );
-  const unsentStorage = await openUnsentStorage(storage, clock);
+  // Each `await` is a round trip to the native storage, and the splash screen waits for all of them.
+  const [unsentStorage, queryCache, settings] = await Promise.all([
+    openUnsentStorage(storage, clock),
+    openQueryCache(storage),
+    // A restored session without settings is from phone store 1, where it was already syncing.
+    openHealthSettings(storage, services.createId, origin === 'signIn' ? 'pending' : 'granted'),
+  ]);
   const socket = createSocketClient(services, session);
   const verdicts = createVerdictTracker(api, socket);
   const writeContext = {
@@ -93,19 +100,16 @@ export async function openAccount(
     verdicts,
     reportTimeZone: createTimeZoneReporter(services, storage, profile),
   };
-  const queue = await createWriteQueue(writeContext, unsentStorage);
-  // A restored session without settings is from phone store 1, where it was already syncing.
-  const settings = await openHealthSettings(
-    storage,
-    services.createId,
-    origin === 'signIn' ? 'pending' : 'granted',
-  );
-  const [queryCache, localStores, feeds, healthSync] = await Promise.all([
-    openQueryCache(storage),
+  const [queue, localStores, healthSync] = await Promise.all([
+    createWriteQueue(writeContext, unsentStorage),
     openLocalStores(storage, unsentStorage),
-    createFeedSync({ api, storage, clock, socket, queue }),
     createHealthSync({ ...writeContext, storage, profile, settings }),
   ]);
+  const feeds = await createFeedSync({ api, storage, clock, socket, queue });
+  // The first screen mounts before `start`, and its queries share one request with the account's.
+  const sendHomeBatch = holdHomeBatch(api);
+  let stopLifecycle: Unsubscribe | undefined;
+  let canStart = true;
 
   const account: Account = {
     ...localStores,
@@ -129,8 +133,17 @@ export async function openAccount(
       account: { storage, unsentStorage, queue, verdicts },
     }),
     notifier: createNotifier(services, storage),
+    start() {
+      if (!canStart) return;
+      canStart = false;
+      stopLifecycle = startLifecycle(services, account);
+      sendHomeBatch();
+      void queue.flush();
+    },
     stop() {
-      stopLifecycle();
+      canStart = false;
+      stopWording();
+      stopLifecycle?.();
       session.end();
       queue.stop();
       socket.disconnect();
@@ -146,7 +159,6 @@ export async function openAccount(
   };
 
   connectParts(account);
-  const stopLifecycle = startLifecycle(services, account);
-  void queue.flush();
+  const stopWording = startWording(account);
   return account;
 }

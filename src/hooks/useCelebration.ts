@@ -18,8 +18,8 @@ export function playSuccessHaptic(): void {
 export function useCelebration(id: string | null, version = ''): boolean {
   const { celebrations } = useAccount();
   const isMotionReduced = useReducedMotion();
-  const isVisible = useIsScreenVisible();
   const isNew = useStore(celebrations, (versions) => id !== null && versions[id] !== version);
+  const isVisible = useIsScreenVisible(isNew);
   const key = `${id}.${version}`;
   const [startedKey, setStartedKey] = useState<string>();
   if (isNew && isVisible && startedKey !== key) setStartedKey(key);

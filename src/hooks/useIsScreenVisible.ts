@@ -2,8 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useServices } from './appContext';
 
-export function useIsScreenVisible(): boolean {
+/** Without `isEnabled` it is false, so a change of app state does not render the caller. */
+export function useIsScreenVisible(isEnabled = true): boolean {
   const { foreground } = useServices();
-  const isInForeground = useSyncExternalStore(foreground.subscribe, foreground.isActive);
+  const isInForeground = useSyncExternalStore(
+    foreground.subscribe,
+    () => isEnabled && foreground.isActive(),
+  );
   return useIsFocused() && isInForeground;
 }

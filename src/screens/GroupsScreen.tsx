@@ -138,6 +138,13 @@ function Dashboard({ groups, selectedGroup, overview, isScrolled }: DashboardPro
   );
 }
 
+function EmptyDashboard(): ReactElement {
+  const { t } = useTranslation('groups');
+  // Below the health banner, the icon would push "Join with code" under the tab bar.
+  const icon = useIsHealthBannerVisible() ? undefined : 'people';
+  return <NoGroupState icon={icon} title={t('empty.title')} message={t('empty.message')} />;
+}
+
 /** Memoised, because `useOverview` renders its caller at each change of tab or of app state. */
 const GroupsPage = memo(function GroupsPage({ overview }: { overview?: Overview }): ReactElement {
   const { t } = useTranslation('groups');
@@ -148,8 +155,6 @@ const GroupsPage = memo(function GroupsPage({ overview }: { overview?: Overview 
   const selectedGroup = useSelectedGroup();
   const [isScrolled, setIsScrolled] = useState(false);
   const dayPart = useClockValue(getDayPart, MINUTE_MS);
-  // Below the health banner, the icon would push "Join with code" under the tab bar.
-  const emptyStateIcon = useIsHealthBannerVisible() ? undefined : 'people';
 
   return (
     <TabPage
@@ -179,11 +184,7 @@ const GroupsPage = memo(function GroupsPage({ overview }: { overview?: Overview 
             isScrolled={isScrolled}
           />
         ) : (
-          <NoGroupState
-            icon={emptyStateIcon}
-            title={t('empty.title')}
-            message={t('empty.message')}
-          />
+          <EmptyDashboard />
         )}
       </HomeQueryView>
     </TabPage>

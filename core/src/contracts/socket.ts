@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SECOND_MS } from '../dates';
+import type { MESSAGE_EVENT_TYPES } from '../messageEvents';
 import { idSchema, instantSchema } from './common';
 import { evidenceSchema } from './evidence';
 import { messageSchema } from './feed';
@@ -10,14 +11,6 @@ export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 
 /** The close code for a token that has expired or lost its access. */
 export const SOCKET_CLOSE_UNAUTHORIZED = 4401;
-
-/** Each carries the whole message. `message.changed` is a restoration or a deletion. */
-export const MESSAGE_EVENT_TYPES = [
-  'message.new',
-  'message.hidden',
-  'message.changed',
-  'reaction.set',
-] as const;
 
 export type MessageEventType = (typeof MESSAGE_EVENT_TYPES)[number];
 

@@ -1,5 +1,5 @@
 import type { Message } from '@wayfellow/core/contracts/feed';
-import { MESSAGE_EVENT_TYPES } from '@wayfellow/core/contracts/socket';
+import { MESSAGE_EVENT_TYPES } from '@wayfellow/core/messageEvents';
 import { isTransient } from '@/api/requestError';
 import type { SocketClient } from '@/api/socketClient';
 import type { WriteQueue } from '../queue/writeQueue';

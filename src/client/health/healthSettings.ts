@@ -18,11 +18,10 @@ export async function openHealthSettings(
   initialConsent: HealthSettings['consent'],
 ): Promise<StoreApi<HealthSettings>> {
   const storedSettings = createStoredValue<HealthSettings>(storage, SETTINGS_KEYS.health);
-  const settings = (await storedSettings.read()) ?? {
-    consent: initialConsent,
-    includesPushes: false,
-    installationId: createId(),
-  };
-  await storedSettings.write(settings);
+  let settings = await storedSettings.read();
+  if (!settings) {
+    settings = { consent: initialConsent, includesPushes: false, installationId: createId() };
+    await storedSettings.write(settings);
+  }
   return createPersistedStore(storedSettings, settings);
 }

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { RuntimeContext, type AppRuntime } from '@/hooks/appContext';
+import { RuntimeContext, useClientState, type AppRuntime } from '@/hooks/appContext';
 import { createQueryClient } from '@/queries/createQueryClient';
 import { fontAssets, PaletteContext, useChosenPalette } from '@/theme';
 import { CrashPage, ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -15,6 +15,16 @@ import { CrashPage, ScreenErrorBoundary } from './ScreenErrorBoundary';
 interface AppProvidersProps {
   runtime: AppRuntime;
   children: ReactNode;
+}
+
+/** Starts the stored account after the first frame, which its requests and its sync would delay. */
+function AccountStarter(): null {
+  const { account } = useClientState();
+  useEffect(() => {
+    // An effect can run before its commit is drawn; a task queued from the next frame cannot.
+    if (account) requestAnimationFrame(() => setTimeout(account.start));
+  }, [account]);
+  return null;
 }
 
 /** Holds the splash screen until the fonts and the stored sign-in have loaded, or have failed to. */
@@ -29,7 +39,7 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
   const isReady = (areFontsLoaded || fontError !== null) && (isRestored || hasRestoreFailed);
 
   const restoreClient = useCallback(() => {
-    client.restore().catch(() => setHasRestoreFailed(true));
+    client.load().catch(() => setHasRestoreFailed(true));
   }, [client]);
 
   useEffect(() => {
@@ -50,6 +60,7 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
           <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
+                <AccountStarter />
                 {isRestored ? (
                   <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
                 ) : (

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Deferred } from '@/components/Deferred';
 import { goBack } from '@/components/PageFrame';
 import { usePendingInviteRedirect } from '@/features/groups/invite/usePendingInviteRedirect';
 import { MilestoneBanner } from '@/features/motivation/milestones/MilestoneBanner';
@@ -30,7 +31,9 @@ export function MainLayout(): ReactElement {
           <ScreenErrorBoundary onBack={goBack}>{children}</ScreenErrorBoundary>
         )}
       />
-      <MilestoneBanner />
+      <Deferred>
+        <MilestoneBanner />
+      </Deferred>
     </AccountProvider>
   );
 }

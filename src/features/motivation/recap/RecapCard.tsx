@@ -1,6 +1,6 @@
 import type { Recap } from '@wayfellow/core/contracts/motivation';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
@@ -13,7 +13,13 @@ import { space } from '@/theme';
 import { describeWeekChange } from '../summaries';
 import { AwardList } from './AwardList';
 
-export function RecapCard({ groupId, recap }: { groupId: string; recap: Recap }): ReactElement {
+export const RecapCard = memo(function RecapCard({
+  groupId,
+  recap,
+}: {
+  groupId: string;
+  recap: Recap;
+}): ReactElement {
   const { t } = useTranslation('motivation');
   return (
     <Tappable onPress={() => router.navigate(`/group/${groupId}/recap`)}>
@@ -39,4 +45,4 @@ export function RecapCard({ groupId, recap }: { groupId: string; recap: Recap })
       </Panel>
     </Tappable>
   );
-}
+});

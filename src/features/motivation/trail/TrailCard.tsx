@@ -2,7 +2,7 @@ import type { Group } from '@wayfellow/core/contracts/groups';
 import type { Trail } from '@wayfellow/core/contracts/motivation';
 import { getTrailLengthM } from '@wayfellow/core/motivation/trailCatalog';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Meter } from '@/components/Meter';
@@ -10,7 +10,13 @@ import { useUser } from '@/hooks/appContext';
 import { describeTrailPosition, describeTrailProgress } from '../summaries';
 import { PanoramaCard } from './PanoramaCard';
 
-export function TrailCard({ group, trail }: { group: Group; trail: Trail | null }): ReactElement {
+export const TrailCard = memo(function TrailCard({
+  group,
+  trail,
+}: {
+  group: Group;
+  trail: Trail | null;
+}): ReactElement {
   const { t } = useTranslation('motivation');
   const { distanceUnits } = useUser();
   const openTrail = (): void => router.navigate(`/group/${group.id}/trail`);
@@ -42,4 +48,4 @@ export function TrailCard({ group, trail }: { group: Group; trail: Trail | null 
       </AppText>
     </PanoramaCard>
   );
-}
+});
