@@ -7,16 +7,17 @@ import { formatInstant } from '../../db/formatInstant';
 import { messages, reactions, users } from '../../db/schema';
 const reactors = alias(users, 'reactor');
 
+/** A reaction advances `changedAt`, so an unchanged message needs no lookup. */
 function selectReactions(viewerId: SQLWrapper | undefined): SQL<Message['reactions']> {
   const isVisible = viewerId && not(isBlocking(viewerId, reactions.userId));
-  return sql`array(
+  return sql`case when ${eq(messages.changedAt, messages.createdAt)} then '{}' else array(
     select json_build_object(
       'userId', ${reactors.id}, 'displayName', ${reactors.displayName}, 'emoji', ${reactions.emoji}
     )
     from ${reactions} join ${users} as ${reactors} on ${eq(reactors.id, reactions.userId)}
     where ${and(eq(reactions.messageId, messages.id), isVisible)}
     order by ${reactions.userId}
-  )`;
+  ) end`;
 }
 
 export const quotedMessages = alias(messages, 'quoted');
