@@ -21,11 +21,7 @@ async function fetchSeasons(context: QueryContext, id: string): Promise<Season[]
     query: { startsAfter },
   });
   if (!startsAfter) return seasons;
-  return [
-    // A server of release 1.0.0 ignores `startsAfter`.
-    ...seasons.filter(({ startDate }) => startDate > startsAfter),
-    ...cachedSeasons.filter(({ startDate }) => startDate <= startsAfter),
-  ];
+  return [...seasons, ...cachedSeasons.filter(({ startDate }) => startDate <= startsAfter)];
 }
 
 /** Latest start first. A cached `status` can be outdated, so screens derive it from the dates. */
