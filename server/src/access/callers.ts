@@ -1,9 +1,10 @@
 import type { Role } from '@wayfellow/core/contracts/groups';
 import type { IsoDate } from '@wayfellow/core/dates';
 import { eq, sql } from 'drizzle-orm';
-import { defineBatchedQuery, selectObject } from '../db/batchedQuery';
+import { defineBatchedQuery } from '../db/batchedQuery';
 import { isActiveMembership } from '../db/conditions';
 import type { Executor } from '../db/connection';
+import { selectObject } from '../db/jsonQuery';
 import { definePreparedQuery, isInArrayPlaceholder } from '../db/preparedQuery';
 import { memberships, sessions, users, type UserRow } from '../db/schema';
 import { hashToken } from '../lib/secrets';

@@ -1,30 +1,8 @@
 import DataLoader from 'dataloader';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from './connection';
 import type { KeyReader } from './jsonQuery';
 import { definePreparedQuery } from './preparedQuery';
-
-/**
- * Selects `fields` as one JSON object, the form in which a batched query returns each key's value.
- * Drizzle maps nothing inside it, so pass a timestamp through `formatInstant`.
- */
-export function selectObject<Fields extends Record<string, SQLWrapper>>(
-  fields: Fields,
-): SQL<SelectResultFields<Fields>> {
-  const columns = Object.entries(fields).map(
-    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
-  );
-  return sql`(select row_to_json(fields) from (select ${sql.join(columns, sql`, `)}) as fields)`;
-}
-
-/** Aggregates `element` over the query's rows into a JSON array. */
-export function aggregateArray<Element>(
-  element: SQL<Element>,
-  order: SQLWrapper[],
-): SQL<Element[]> {
-  return sql`coalesce(json_agg(${element} order by ${sql.join(order, sql`, `)}), '[]')`;
-}
 
 interface ValueQuery<Value> extends SQLWrapper, PromiseLike<{ value: Value }[]> {}
 

@@ -1,11 +1,10 @@
 import { MAX_UNREAD_COUNT, type FeedSummary } from '@wayfellow/core/contracts/feed';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isMessageBlocked } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { aggregateArray, defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { feedPreferences, feeds, memberships, messages } from '../../db/schema';
 import { getMemberLocks, runTransaction } from '../../db/transaction';
 import { eraseHighlights } from './highlights';

@@ -1,11 +1,10 @@
 import type { Message, MessagePage, MessagePageQuery } from '@wayfellow/core/contracts/feed';
 import { redactMessage } from '@wayfellow/core/messageVisibility';
 import { and, asc, desc, eq, gt, lt, max, not, sql, type SQL } from 'drizzle-orm';
-import { selectObject } from '../../db/batchedQuery';
 import { isMessageBlocked } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { feeds, messages, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 import { selectMessage } from './messageFields';

@@ -7,9 +7,8 @@ import {
   getGoalCalendarStart,
 } from '@wayfellow/core/goals/goalStatus';
 import { and, eq, gte, min, sql, type SQL } from 'drizzle-orm';
-import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import type { Executor } from '../../db/connection';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { aggregateArray, defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { awayDays, dailySteps, goalCheckpoints, stepGoals } from '../../db/schema';
 
 function selectSchedule(

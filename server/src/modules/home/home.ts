@@ -1,8 +1,7 @@
 import type { Home } from '@wayfellow/core/contracts/home';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { selectObject } from '../../db/batchedQuery';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { selectUser, toUser } from '../accounts';
 import { selectFeedSummaries } from '../feed';
 import { selectGroups, toGroup } from '../groups';

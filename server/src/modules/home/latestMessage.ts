@@ -1,8 +1,8 @@
 import type { MessagePreview } from '@wayfellow/core/contracts/home';
 import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
-import { selectObject } from '../../db/batchedQuery';
 import { isMessageBlocked } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
+import { selectObject } from '../../db/jsonQuery';
 import { groups, messages, users } from '../../db/schema';
 
 const MAX_PREVIEW_LENGTH = 120;

@@ -1,8 +1,8 @@
 import type { OverviewMember } from '@wayfellow/core/overview';
 import { and, between, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isAwayOn, isBlocking, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
+import { aggregateArray, selectObject } from '../../db/jsonQuery';
 import { dayScores, groups, memberships, users } from '../../db/schema';
 
 /** The active members of the outer query's group, in the leaderboard's order for equal points. */

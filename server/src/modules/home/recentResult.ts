@@ -2,9 +2,9 @@ import type { RecentResult } from '@wayfellow/core/contracts/finale';
 import { SECOND_MS } from '@wayfellow/core/dates';
 import { FINALE_LIFETIME_MS } from '@wayfellow/core/motivation/finale';
 import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
-import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
+import { aggregateArray, selectObject } from '../../db/jsonQuery';
 import { groups, seasonResults, seasons, users } from '../../db/schema';
 import { selectTeamActivity, type TeamActivity } from '../seasons';
 

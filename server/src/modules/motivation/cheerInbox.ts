@@ -4,11 +4,10 @@ import { CHEER_RETENTION_DAYS } from '@wayfellow/core/motivation/cheers';
 import { and, count, desc, eq, lt, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../access/access';
 import type { ServerContext } from '../../context';
-import { selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isBlocking } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { cheers, groups, memberships, users } from '../../db/schema';
 
 function selectReceivedCheers(db: Executor, userId: SQL): SQL<Cheers['received']> {

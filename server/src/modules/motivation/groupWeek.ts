@@ -14,10 +14,9 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { aggregateArray, defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { dayScores, memberships, trails } from '../../db/schema';
 import { selectErasedCandidates } from './erasedAwards';
 import { selectMemberWeeks } from './memberWeeks';

@@ -15,10 +15,9 @@ import {
   sum,
   type SQL,
 } from 'drizzle-orm';
-import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { aggregateArray, defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { awayDays, dayScores, memberships, users } from '../../db/schema';
 
 interface WeekKey {

@@ -1,9 +1,9 @@
 import type { Standing } from '@wayfellow/core/contracts/seasons';
 import { summarizeSeason, type SeasonDay } from '@wayfellow/core/motivation/finale';
 import { and, between, sql } from 'drizzle-orm';
-import { selectObject } from '../../db/batchedQuery';
 import { isActiveMembership, isCountedScore } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
+import { selectObject } from '../../db/jsonQuery';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { dayScores, memberships, type SeasonRow } from '../../db/schema';
 import type { SeasonResult } from './results';

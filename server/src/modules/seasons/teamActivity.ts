@@ -13,10 +13,9 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { aggregateArray, selectObject } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
-import { defineJsonQuery, type KeyReader } from '../../db/jsonQuery';
+import { aggregateArray, defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import {
   awayDays,
