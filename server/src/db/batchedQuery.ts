@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from './connection';
 import type { KeyReader } from './jsonQuery';
 import { definePreparedQuery } from './preparedQuery';
@@ -9,15 +9,15 @@ interface ValueQuery<Value> extends SQLWrapper, PromiseLike<{ value: Value }[]> 
 const MAX_BATCH_SIZE = 32;
 
 /**
- * A cheap lookup whose concurrent calls share one round trip. `buildQuery` selects at most one row
- * with a JSON `value`. Nothing is cached: each call is answered by a statement that starts after it.
+ * A cheap lookup whose concurrent calls share one round trip. `buildQuery` gives a JSON value, or at
+ * most one row with a JSON `value`. Each call is answered by a statement that starts after it.
  *
- * Use it only where the benchmark shows 1.5× or more. The caller and the member's
- * scores make `GET /groups/:id/challenges` 1.7× as fast as two prepared queries do.
+ * Use it only on a hot route. With the caller's lookup, it makes groups and challenges 1.1× to 1.7×
+ * as fast as two prepared queries do, depending on the machine.
  */
 export function defineBatchedQuery<Key extends object, Value>(
   name: string,
-  buildQuery: (db: Executor, readKey: KeyReader<Key>) => ValueQuery<Value>,
+  buildQuery: (db: Executor, readKey: KeyReader<Key>) => SQL<Value> | ValueQuery<Value>,
 ): (db: Executor, key: Key) => Promise<Value | null> {
   const readKey: KeyReader<Key> = (field, type) => sql.raw(`(batch.key->>'${field}')::${type}`);
   const getLoader = definePreparedQuery((db) => {

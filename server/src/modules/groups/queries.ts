@@ -1,20 +1,20 @@
 import type { Group, Member } from '@wayfellow/core/contracts/groups';
 import { getImageUrl } from '@wayfellow/core/contracts/images';
+import { toIsoInstant } from '@wayfellow/core/dates';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { defineBatchedQuery } from '../../db/batchedQuery';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
 import { formatInstant } from '../../db/formatInstant';
-import { aggregateArray, defineJsonQuery, selectObject, type KeyReader } from '../../db/jsonQuery';
+import { aggregateArray, selectObject, type KeyReader } from '../../db/jsonQuery';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { groups, memberships, users } from '../../db/schema';
 import { createNotFoundError } from '../../lib/apiError';
 
 const NEW_OWNER_NOTICE_HOURS = 7 * 24;
 
-interface StoredGroup extends Omit<Group, 'imageUrl' | 'inviteUrl'> {
-  imageId: string | null;
-}
+type StoredGroup = Omit<Group, 'inviteUrl'>;
 
 /** The user's groups in the order of joining. */
 export function selectGroups(
@@ -25,7 +25,7 @@ export function selectGroups(
   const group = selectObject({
     id: groups.id,
     name: groups.name,
-    imageId: groups.imageId,
+    imageUrl: sql<string | null>`${getImageUrl('')}::text || ${groups.imageId}`,
     ownerId: groups.ownerId,
     newOwnerName: sql<string | null>`case when ${groups.ownerChangedAt} > ${noticeStart}
       then (select ${users.displayName} from ${users} where ${eq(users.id, groups.ownerId)}) end`,
@@ -47,29 +47,21 @@ export function selectGroups(
 
 /** Only an owner gets the invite. */
 export function toGroup({ settings }: ServerContext, group: StoredGroup): Group {
-  const { imageId, inviteCode, inviteExpiresAt, ...columns } = group;
-  const isOwner = columns.role === 'owner';
-  return {
-    ...columns,
-    imageUrl: imageId && getImageUrl(imageId),
-    inviteCode: isOwner ? inviteCode : null,
-    inviteUrl: isOwner ? `${settings.PUBLIC_URL}/invite/${inviteCode}` : null,
-    inviteExpiresAt: isOwner ? inviteExpiresAt : null,
-  };
+  return group.role === 'owner'
+    ? { inviteUrl: `${settings.PUBLIC_URL}/invite/${group.inviteCode}`, ...group }
+    : { inviteUrl: null, ...group, inviteCode: null, inviteExpiresAt: null };
 }
 
-const listStoredGroups = defineJsonQuery(
+const listStoredGroups = defineBatchedQuery(
   'list_groups',
-  (db, readKey: KeyReader<{ userId: string; now: Date }>) =>
+  (db, readKey: KeyReader<{ userId: string; now: string }>) =>
     selectGroups(db, { userId: readKey('userId', 'uuid'), now: readKey('now', 'timestamptz') }),
 );
 
 export async function listGroups(context: ServerContext, userId: string): Promise<Group[]> {
-  const storedGroups = await listStoredGroups(context.db, {
-    userId,
-    now: new Date(context.clock.now()),
-  });
-  return storedGroups.map((group) => toGroup(context, group));
+  const now = toIsoInstant(context.clock.now());
+  const storedGroups = await listStoredGroups(context.db, { userId, now });
+  return (storedGroups ?? []).map((group) => toGroup(context, group));
 }
 
 export async function getGroup(
