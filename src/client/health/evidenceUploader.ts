@@ -21,10 +21,12 @@ type SyncRecord = HealthSyncInput['records'][number];
 
 export interface LocalDay {
   date: IsoDate;
-  drafts: EvidenceDraft[];
+  /** Of the phone's copy. */
+  localChecksum: number;
 }
 
 export interface DayUpload extends LocalDay {
+  drafts: EvidenceDraft[];
   /** Of the server's copy; null for a closed day. */
   checksum: number | null;
   /** The server's copy, if it is known without a further request. */
@@ -35,13 +37,11 @@ export interface DayUpload extends LocalDay {
 }
 
 /** The inputs of a comparison that found no change. */
-interface Comparison extends Pick<DayUpload, 'checksum' | 'canRetract' | 'hasDistance'> {
-  localChecksum: number;
-}
+type Comparison = Pick<DayUpload, 'checksum' | 'localChecksum' | 'canRetract' | 'hasDistance'>;
 
 export interface EvidenceUploader {
-  /** The response includes the server's copy of each open day that differs from `localDays`. */
-  fetchSyncState(localDays?: readonly LocalDay[]): Promise<SyncState>;
+  /** With `unchangedDays`, the response includes the server's samples of each day that differs from them. */
+  fetchSyncState(unchangedDays?: readonly LocalDay[]): Promise<SyncState>;
   /** The records that make the server's copy of the day follow the phone's. */
   listChanges(day: DayUpload): Promise<SyncRecord[]>;
   /** Also without records, since the server notes the time of each sync. Resolves with the verdicts. */
@@ -52,6 +52,8 @@ export interface EvidenceUploader {
 
 const MAX_REQUEST_JSON_LENGTH = 200_000;
 
+const EMPTY_DAY_CHECKSUM = calculateChecksum([]);
+
 export function createEvidenceUploader(
   { services, api, verdicts }: Pick<WriteContext, 'services' | 'api' | 'verdicts'>,
   installationId: string,
@@ -61,28 +63,27 @@ export function createEvidenceUploader(
   let latestResult: SyncResult | undefined;
 
   /** The checksum of a server's copy that would need no change. */
-  function getKnownChecksum({ date, drafts }: LocalDay): number {
-    const localChecksum = calculateChecksum(drafts);
+  function getKnownChecksum({ date, localChecksum }: LocalDay): number {
     const comparison = comparisonsByDate.get(date);
     if (comparison?.localChecksum !== localChecksum) return localChecksum;
     return comparison.checksum ?? localChecksum;
   }
 
   async function fetchStoredSources({ date, checksum }: DayUpload): Promise<StoredSource[]> {
-    if (checksum === calculateChecksum([])) return [];
+    if (checksum === EMPTY_DAY_CHECKSUM) return [];
     const query = { date, installationId };
     return (await api.call(evidenceRoutes.listStoredSamples, { query })).sources;
   }
 
   return {
-    fetchSyncState(localDays) {
-      const knownChecksums = localDays?.map(getKnownChecksum).join(',');
+    fetchSyncState(unchangedDays) {
+      if (!unchangedDays) return api.call(evidenceRoutes.listOpenDays, { query: {} });
+      const knownChecksums = [EMPTY_DAY_CHECKSUM, ...unchangedDays.map(getKnownChecksum)].join(',');
       return api.call(evidenceRoutes.listOpenDays, { query: { installationId, knownChecksums } });
     },
 
     async listChanges(day) {
-      const { date, checksum, drafts, canRetract, hasDistance } = day;
-      const localChecksum = calculateChecksum(drafts);
+      const { date, checksum, localChecksum, drafts, canRetract, hasDistance } = day;
       const comparison = { checksum, localChecksum, canRetract, hasDistance };
       if (localChecksum === checksum || shallow(comparisonsByDate.get(date), comparison)) return [];
 

@@ -1,7 +1,7 @@
 import type { HealthAccess } from '@wayfellow/core/contracts/accounts';
 import type { Evidence, SyncState } from '@wayfellow/core/contracts/evidence';
 import { addDays, SECOND_MS, type DayWindow, type IsoDate } from '@wayfellow/core/dates';
-import { prepareDay, type DayExclusions } from '@wayfellow/core/evidence/prepareDay';
+import type { DayExclusions } from '@wayfellow/core/evidence/prepareDay';
 import type { Interval } from '@wayfellow/core/evidence/sample';
 import {
   summarizeSourceActivity,
@@ -24,7 +24,7 @@ import type { Profile } from '../profile';
 import type { WriteContext } from '../queue/writeKind';
 import { createEvidenceUploader, type EvidenceUploader, type LocalDay } from './evidenceUploader';
 import type { HealthSettings } from './healthSettings';
-import { prepareUpload } from './prepareUpload';
+import { prepareLocalDay, prepareUpload } from './prepareUpload';
 import { getReadInterval, predictOpenDays, predictReadInterval } from './readWindows';
 
 interface SyncSummary {
@@ -33,6 +33,8 @@ interface SyncSummary {
   days: DayWindow[];
   /** What `prepareDay` excluded from the upload. */
   exclusionsByDate: Record<IsoDate, DayExclusions>;
+  /** The `localChecksum` of each day that the last successful sync covered. */
+  syncedChecksums: number[];
 }
 
 export interface HealthSyncState extends SyncSummary {
@@ -86,10 +88,12 @@ export async function createHealthSync(
   const { clock } = services;
   const uploader = createEvidenceUploader(context, settings.getState().installationId);
   const storedSummary = createStoredValue<SyncSummary>(storage, 'healthSync');
-  const summary = (await storedSummary.read()) ?? {
+  const summary: SyncSummary = {
     lastSyncedAt: null,
     days: [],
     exclusionsByDate: {},
+    syncedChecksums: [],
+    ...(await storedSummary.read()),
   };
   const store = createStore<HealthSyncState>(() => ({
     ...summary,
@@ -105,8 +109,8 @@ export async function createHealthSync(
 
   async function saveSummary(changes: Partial<SyncSummary>): Promise<void> {
     store.setState(changes);
-    const { lastSyncedAt, days, exclusionsByDate } = store.getState();
-    await storedSummary.write({ lastSyncedAt, days, exclusionsByDate });
+    const { lastSyncedAt, days, exclusionsByDate, syncedChecksums } = store.getState();
+    await storedSummary.write({ lastSyncedAt, days, exclusionsByDate, syncedChecksums });
   }
 
   async function readAccess(): Promise<HealthAccessState> {
@@ -137,11 +141,11 @@ export async function createHealthSync(
 
   async function fetchSyncState(
     access: HealthAccessState,
-    localDays?: readonly LocalDay[],
+    unchangedDays?: readonly LocalDay[],
   ): Promise<SyncState> {
     await context.reportTimeZone();
     await profile.updateField('healthAccess', REPORTED_ACCESS[access]);
-    const syncState = await uploader.fetchSyncState(localDays);
+    const syncState = await uploader.fetchSyncState(unchangedDays);
     await saveSummary({ days: syncState.days.map(toDayWindow) });
     return syncState;
   }
@@ -152,15 +156,19 @@ export async function createHealthSync(
    */
   async function readBothCopies(): Promise<{ syncState: SyncState; read: HealthRead }> {
     const now = clock.now();
-    const predictedDays = predictOpenDays(store.getState().days, now);
+    const { days: previousDays, syncedChecksums } = store.getState();
+    const predictedDays = predictOpenDays(previousDays, now);
     const predictedInterval = predictReadInterval(predictedDays, now);
     let read = await readHealthStore(predictedInterval).catch(async (error: unknown) => {
       // The zone, the access and the open days do not depend on the read.
       await fetchSyncState('granted');
       throw error;
     });
-    const localDays = predictedDays.map((day) => prepareDay(read.records, day, now));
-    const syncState = await fetchSyncState('granted', localDays).catch((error: unknown) => {
+    // Any other checksum could disclose steps that no group or goal covers.
+    const unchangedDays = predictedDays
+      .map((day) => prepareLocalDay(read.records, day, now))
+      .filter(({ localChecksum }) => syncedChecksums.includes(localChecksum));
+    const syncState = await fetchSyncState('granted', unchangedDays).catch((error: unknown) => {
       // Without the server, the member can still see the steps that are waiting.
       storeActivity(read, now);
       throw error;
@@ -195,7 +203,8 @@ export async function createHealthSync(
       ),
       ...days.map((day) => [day.date, day.exclusions] as const),
     ]);
-    await saveSummary({ lastSyncedAt: clock.now(), exclusionsByDate });
+    const syncedChecksums = days.map(({ localChecksum }) => localChecksum);
+    await saveSummary({ lastSyncedAt: clock.now(), exclusionsByDate, syncedChecksums });
     return evidence;
   }
 

@@ -112,6 +112,62 @@ test('nothing leaves the phone without a group', async ({ server }) => {
   expect(phone.countRequests('/evidence/sync')).toBe(0);
 });
 
+describe('no checksum of steps leaves the phone', () => {
+  /** 0 is the checksum of a day without steps. */
+  function listSentChecksums({ requests }: TestPhone): string[] {
+    return requests
+      .flatMap(({ params }) => params?.knownChecksums?.split(',') ?? [])
+      .filter((checksum) => checksum !== '0');
+  }
+
+  test('without a group or a goal', async ({ server }) => {
+    const { phone, group, syncRecords } = await setUpSync(server);
+    await phone.call(groupRoutes.deleteGroup, { params: group });
+
+    await syncRecords(MORNING_WALK);
+    await syncRecords(MORNING_WALK);
+
+    expect(listSentChecksums(phone)).toEqual([]);
+  });
+
+  test('for a day before the member joined', async ({ server }) => {
+    const { phone, syncRecords } = await setUpSync(server);
+    const earlierWalk = buildWalk('03T08:03', 6200);
+
+    await syncRecords(earlierWalk);
+    await syncRecords(earlierWalk);
+
+    expect(listSentChecksums(phone)).toEqual([]);
+  });
+
+  test('for a walk after the last group was deleted elsewhere', async ({ server }) => {
+    const { phone, group, syncRecords } = await setUpSync(server);
+    await syncRecords(MORNING_WALK);
+    await phone.call(groupRoutes.deleteGroup, { params: group });
+    phone.requests.length = 0;
+
+    await syncRecords(MORNING_WALK, NOON_WALK);
+
+    expect(listSentChecksums(phone)).toEqual([]);
+  });
+});
+
+test('a restart does not download the samples of an unchanged day', async ({ server }) => {
+  const { phone, account, syncRecords } = await setUpSync(server);
+  await syncRecords(MORNING_WALK);
+  account.stop();
+  const restartedAccount = await phone.launchApp();
+  onTestFinished(restartedAccount.stop);
+  phone.requests.length = 0;
+
+  await restartedAccount.healthSync.sync();
+
+  const { days } = await phone.call(evidenceRoutes.listOpenDays, {
+    query: phone.requests[0].params,
+  });
+  expect(days[0]).not.toHaveProperty('storedSources');
+});
+
 describe("the server's copy follows", () => {
   const changes: [string, HealthRecord[], number][] = [
     ['a moved walk', buildWalk('04T13:11', 4000), 10_200],
@@ -498,6 +554,15 @@ describe('consent to read the health store', () => {
 
     expect(healthSync.store.getState()).toMatchObject({ status: 'idle', access: 'notRequested' });
     expect(readRecords).not.toHaveBeenCalled();
+  });
+
+  test('is needed before the installation id leaves the phone', async ({ server }) => {
+    const { phone, account } = await setUpSync(server);
+    account.healthSync.settings.setState({ consent: 'declined' });
+
+    await account.healthSync.sync();
+
+    expect(phone.requests.findLast(({ url }) => url === '/evidence/days')?.params).toEqual({});
   });
 
   test("outlasts the same account's sign-out", async ({ server }) => {
