@@ -5,6 +5,9 @@ export function migrateQueryData(queryKey: QueryKey, data: unknown): unknown {
   if (queryKey[0] === 'journey') return { finalPoints: null, ...(data as object) };
   if (queryKey[0] === 'weightHistory' && Array.isArray(data))
     return { firstDate: '1900-01-01', weighIns: data, earlierChecksum: null };
+  // A final season is never fetched again, so it gets a new field only here.
+  if (queryKey.at(-1) === 'seasons')
+    return (data as object[]).map((season) => ({ name: null, prize: null, ...season }));
   if (queryKey.includes('receipt'))
     return { estimatedDistanceM: 0, timeline: [], ...(data as object) };
   if (queryKey.includes('leaderboard')) {

@@ -55,6 +55,20 @@ test('a weight history that was cached as a list keeps its entries', async () =>
   });
 });
 
+test('a season that was cached without a name and a prize gets null for both', async () => {
+  const queryKey = ['group', 'group-1', 'seasons'];
+  const namedSeason = { id: 'season-2', name: 'Spring Cup', prize: 'Cake' };
+
+  const restoredClient = await saveAndRestore((queryClient) =>
+    queryClient.setQueryData(queryKey, [namedSeason, { id: 'season-1' }]),
+  );
+
+  expect(restoredClient.getQueryData(queryKey)).toEqual([
+    namedSeason,
+    { id: 'season-1', name: null, prize: null },
+  ]);
+});
+
 test('a cache of another version is discarded', async () => {
   const restoredClient = await saveAndRestore(
     (queryClient) => queryClient.setQueryData(['groups'], ['Lunch Walkers']),
