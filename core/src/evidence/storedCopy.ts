@@ -39,7 +39,7 @@ export function listStoredSources(
         ? summarizeBursts(listRejectedSamples(record))
         : record.samples;
       const isOwn = record.installationId === installationId;
-      return { ...record, samples: samples.map((sample) => ({ ...sample, isOwn })) };
+      return { ...record, samples: samples.map((sample) => ({ isOwn, ...sample })) };
     });
   return listCurrentSamples(healthRecords);
 }

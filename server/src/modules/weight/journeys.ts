@@ -1,9 +1,10 @@
 import type { Journey, JourneySummary } from '@wayfellow/core/contracts/weight';
 import type { IsoDate } from '@wayfellow/core/dates';
-import { and, desc, eq, exists, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, isNull, sql, type SQL } from 'drizzle-orm';
 import { findResourceGroupId } from '../../access/resourceGroups';
 import { isActiveMembership } from '../../db/conditions';
 import type { Executor } from '../../db/connection';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { groups, memberships, seasonResults, seasons, users } from '../../db/schema';
 import { weightGoals, type GoalRow } from '../../db/schema/weight';
 import type { Locks } from '../../db/transaction';
@@ -18,7 +19,8 @@ interface JourneyAccess {
 const groupColumns = { id: groups.id, name: groups.name };
 
 /** These routes stay open to a suspended member, who must learn nothing of the group from them. */
-function matchSeasonMembership(db: Executor, userId: string): SQL | undefined {
+function matchSeasonMembership(db: Executor): SQL | undefined {
+  const userId = sql.placeholder('userId');
   const activeUser = db
     .select({ id: users.id })
     .from(users)
@@ -26,16 +28,21 @@ function matchSeasonMembership(db: Executor, userId: string): SQL | undefined {
   return and(isActiveMembership({ groupId: seasons.groupId, userId }), exists(activeUser));
 }
 
+const getMemberSeasonQuery = definePreparedQuery((db) =>
+  db
+    .select({ group: groupColumns, startDate: seasons.startDate, endDate: seasons.endDate })
+    .from(seasons)
+    .innerJoin(memberships, matchSeasonMembership(db))
+    .innerJoin(groups, eq(groups.id, seasons.groupId))
+    .where(and(eq(seasons.id, sql.placeholder('seasonId')), eq(seasons.type, 'weight_journey')))
+    .prepare('get_member_journey_season'),
+);
+
 /** A journey is open to the group's members and to whoever has a goal in it; others get 404. */
 export async function authorizeJourney(db: Executor, key: JourneyKey): Promise<JourneyAccess> {
   const { userId, seasonId } = key;
   const goal = await findGoal(db, key);
-  const [season] = await db
-    .select({ group: groupColumns, startDate: seasons.startDate, endDate: seasons.endDate })
-    .from(seasons)
-    .innerJoin(memberships, matchSeasonMembership(db, userId))
-    .innerJoin(groups, eq(groups.id, seasons.groupId))
-    .where(and(eq(seasons.id, seasonId), eq(seasons.type, 'weight_journey')));
+  const [season] = await getMemberSeasonQuery(db).execute({ userId, seasonId });
   if (season) return { goal, summary: { seasonId, ...season } };
   if (!goal) throw createNotFoundError();
   const { startDate, endDate } = goal;
@@ -70,18 +77,24 @@ export function getHistoryLocks(userId: string): Locks {
   };
 }
 
-async function findResultPoints(db: Executor, key: JourneyKey): Promise<number | undefined> {
-  const [result] = await db
+const getResultPointsQuery = definePreparedQuery((db) =>
+  db
     .select({ points: seasonResults.points })
     .from(seasonResults)
-    .where(and(eq(seasonResults.userId, key.userId), eq(seasonResults.seasonId, key.seasonId)));
-  return result?.points;
-}
+    .where(
+      and(
+        eq(seasonResults.userId, sql.placeholder('userId')),
+        eq(seasonResults.seasonId, sql.placeholder('seasonId')),
+      ),
+    )
+    .prepare('get_journey_result_points'),
+);
 
 export async function getJourney(db: Executor, key: JourneyKey, today: IsoDate): Promise<Journey> {
   const { summary, goal } = await authorizeJourney(db, key);
   const rows = await listWeighInRows(db, key);
-  const finalPoints = (await findResultPoints(db, key)) ?? goal?.finalPoints ?? null;
+  const [result] = await getResultPointsQuery(db).execute({ ...key });
+  const finalPoints = result?.points ?? goal?.finalPoints ?? null;
   return {
     ...summary,
     today,
@@ -91,8 +104,8 @@ export async function getJourney(db: Executor, key: JourneyKey, today: IsoDate):
   };
 }
 
-export function listJourneys(db: Executor, userId: string): Promise<JourneySummary[]> {
-  return db
+const getJourneysQuery = definePreparedQuery((db) =>
+  db
     .select({
       seasonId: weightGoals.seasonId,
       group: groupColumns,
@@ -101,8 +114,13 @@ export function listJourneys(db: Executor, userId: string): Promise<JourneySumma
     })
     .from(weightGoals)
     .leftJoin(seasons, eq(seasons.id, weightGoals.seasonId))
-    .leftJoin(memberships, matchSeasonMembership(db, userId))
+    .leftJoin(memberships, matchSeasonMembership(db))
     .leftJoin(groups, eq(groups.id, memberships.groupId))
-    .where(eq(weightGoals.userId, userId))
-    .orderBy(desc(weightGoals.startDate), weightGoals.seasonId);
+    .where(eq(weightGoals.userId, sql.placeholder('userId')))
+    .orderBy(desc(weightGoals.startDate), weightGoals.seasonId)
+    .prepare('list_journeys'),
+);
+
+export function listJourneys(db: Executor, userId: string): Promise<JourneySummary[]> {
+  return getJourneysQuery(db).execute({ userId });
 }
