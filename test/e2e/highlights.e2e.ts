@@ -50,7 +50,12 @@ test("a championship's start is not collapsed behind members' highlights", async
 
 test('highlights stay after an offline restart', async ({ server, openApp }) => {
   const page = await openFeed(server, openApp);
-  await page.waitForFunction(() => Object.values(sessionStorage).join().includes('"joined"'));
+  // The feed and the group are in separate caches, which are saved in either order.
+  await page.waitForFunction(() =>
+    ['"joined"', '"memberCount"'].every((text) =>
+      Object.values(sessionStorage).join().includes(text),
+    ),
+  );
   await setDeviceState(page, 'airplaneMode', true);
 
   await page.reload();
